@@ -1,0 +1,18 @@
+import { build } from "esbuild";
+import packageManifest from "../package.json" with { type: "json" };
+
+// The engine is TypeScript source outside this directory, so it is the one bundled dependency.
+const BUNDLED_PACKAGE_NAME = "@cairnfield/form-engine";
+
+await build({
+  entryPoints: ["src/main.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  target: "node20",
+  format: "esm",
+  sourcemap: true,
+  preserveSymlinks: true,
+  external: Object.keys(packageManifest.dependencies).filter((name) => name !== BUNDLED_PACKAGE_NAME),
+  logLevel: "info",
+});

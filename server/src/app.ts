@@ -1,0 +1,34 @@
+import express, { type Express } from "express";
+import helmet from "helmet";
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+import type { Clock } from "./clock.ts";
+import type { ServerConfig } from "./config.ts";
+import { createErrorHandler, rejectUnknownRoute } from "./http/error-handler.ts";
+import { createRequestLogger } from "./http/request-logger.ts";
+import { routes } from "./routes.ts";
+import { createServices } from "./services.ts";
+
+export interface AppDependencies {
+  config: Pick<ServerConfig, "PUBLIC_URL" | "TRUSTED_PROXIES">;
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+}
+
+export function createApp({ config, pool, clock, logger }: AppDependencies): Express {
+  const services = createServices(pool, clock);
+  const app = express();
+
+  app.set("trust proxy", config.TRUSTED_PROXIES);
+  app.use(createRequestLogger(logger));
+  app.use(helmet({ strictTransportSecurity: new URL(config.PUBLIC_URL).protocol === "https:" }));
+
+  for (const route of routes) {
+    app[route.method](route.path, (request, response) => route.handleRequest(request, response, services));
+  }
+
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,5 @@
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export const systemClock: Clock = { getCurrentTime: () => new Date() };

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { CommandError } from "./cli/command.ts";
+
+export const DEFAULT_PORT = 4000;
+const MAX_PORT = 65_535;
+
+const proxyAddressSchema = z
+  .union([z.enum(["loopback", "linklocal", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+    error: "expected IP addresses, CIDR ranges, loopback, linklocal or uniquelocal",
+  })
+  .refine((address) => !address.endsWith("/0"), { error: "a /0 range would trust every client" });
+
+const databaseConfigSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: "expected postgres://USER:PASSWORD@HOST:PORT/DATABASE",
+  }),
+});
+
+const serverConfigSchema = databaseConfigSchema.extend({
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: "expected the server's https:// or http:// URL" }),
+  HOST: z
+    .union([z.ipv6(), z.hostname()], { error: "expected an IP address or host name" })
+    .default("127.0.0.1"),
+  PORT: z.coerce
+    .number({ error: `expected an integer from 0 to ${MAX_PORT}` })
+    .int()
+    .min(0)
+    .max(MAX_PORT)
+    .default(DEFAULT_PORT),
+  LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(",").map((address) => address.trim()))
+    .pipe(z.array(proxyAddressSchema))
+    .default([]),
+});
+
+export type ServerConfig = z.output<typeof serverConfigSchema>;
+type Settings = Record<string, string | undefined>;
+
+/** Treats an empty setting as unset. The error names each bad setting, never its value. */
+export function parseSettings<Output>(schema: z.ZodType<Output>, settings: Settings): Output {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== "")),
+  );
+  if (!result.success) {
+    const causes = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
+    throw new CommandError(`Missing or invalid ${causes.join("; ")}`);
+  }
+  return result.data;
+}
+
+export function parseDatabaseUrl(environment: Settings): string {
+  return parseSettings(databaseConfigSchema, environment).DATABASE_URL;
+}
+
+export function parseServerConfig(environment: Settings): ServerConfig {
+  return parseSettings(serverConfigSchema, environment);
+}

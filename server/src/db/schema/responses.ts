@@ -1,0 +1,62 @@
+import type { Answers, Geopoint } from "@cairnfield/form-engine";
+import {
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts.ts";
+import { TIMESTAMP_OPTIONS } from "./columns.ts";
+import { surveyVersions } from "./surveys.ts";
+
+/** The columns that an edit replaces. */
+const revisionColumns = {
+  revisionId: uuid().notNull(),
+  surveyVersion: integer().notNull(),
+  answers: jsonb().$type<Answers>().notNull(),
+  geometry: jsonb().$type<Geopoint>(),
+  deviceId: text(),
+  /** ISO 8601 as sent: expressions are evaluated in its offset, which timestamptz would discard. */
+  submittedAt: text().notNull(),
+  revisedBy: uuid().references(() => users.id),
+  revisedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+};
+
+/** One row for each response, holding its current revision. `id` and `createdAt` are the device's. */
+export const responses = pgTable(
+  "responses",
+  {
+    id: uuid().primaryKey(),
+    surveyId: uuid().notNull(),
+    userId: uuid().references(() => users.id),
+    createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    receivedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    ...revisionColumns,
+  },
+  (table) => [
+    foreignKey({
+      name: "responses_survey_version_fk",
+      columns: [table.surveyId, table.surveyVersion],
+      foreignColumns: [surveyVersions.surveyId, surveyVersions.version],
+    }),
+    index().on(table.surveyId, table.receivedAt, table.id),
+    index().on(table.surveyId, table.userId, table.receivedAt, table.id),
+  ],
+);
+
+/** The revisions that edits have replaced. */
+export const responseRevisions = pgTable(
+  "response_revisions",
+  {
+    responseId: uuid()
+      .notNull()
+      .references(() => responses.id, { onDelete: "cascade" }),
+    ...revisionColumns,
+  },
+  (table) => [primaryKey({ columns: [table.responseId, table.revisionId] })],
+);

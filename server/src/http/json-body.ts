@@ -1,0 +1,59 @@
+import { promisify } from "node:util";
+import express, { type Request, type Response } from "express";
+import { ProblemError } from "./problem.ts";
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_JSON_DEPTH = 64;
+
+/** PostgreSQL's text and jsonb types cannot hold U+0000 or a lone surrogate. */
+function isStorableString(text: string): boolean {
+  return text.isWellFormed() && !text.includes("\u0000");
+}
+
+function assertStorableJson(value: unknown, path: string, depth: number): void {
+  if (typeof value === "string" && !isStorableString(value)) {
+    throw new ProblemError("invalid_request", `${path}: contains U+0000 or a lone surrogate`);
+  }
+  if (typeof value !== "object" || value === null) return;
+  if (depth > MAX_JSON_DEPTH) {
+    throw new ProblemError("invalid_request", `body: nesting exceeds MAX_JSON_DEPTH ${MAX_JSON_DEPTH}`);
+  }
+  for (const [key, child] of Object.entries(value)) {
+    if (!isStorableString(key)) {
+      throw new ProblemError("invalid_request", `${path}: a key contains U+0000 or a lone surrogate`);
+    }
+    assertStorableJson(child, `${path}.${key}`, depth + 1);
+  }
+}
+
+function mapParserError(error: unknown, maxBodyBytes: number): unknown {
+  if (!(error instanceof Error && "status" in error)) return error;
+  switch (error.status) {
+    case 400:
+      return new ProblemError("malformed_request", `body is not valid JSON: ${error.message}`);
+    case 413:
+      return new ProblemError("payload_too_large", `body exceeds the limit of ${maxBodyBytes} bytes`);
+    case 415:
+      return new ProblemError("unsupported_media_type", error.message);
+    default:
+      return error;
+  }
+}
+
+/** Returns JSON that PostgreSQL can store and that recursive code can traverse. */
+export async function readJsonBody(
+  request: Request,
+  response: Response,
+  maxBodyBytes: number,
+): Promise<unknown> {
+  if (!request.is("application/json")) {
+    throw new ProblemError("unsupported_media_type", "expected a body with Content-Type application/json");
+  }
+  try {
+    await promisify(express.json({ limit: maxBodyBytes }))(request, response);
+  } catch (error) {
+    throw mapParserError(error, maxBodyBytes);
+  }
+  assertStorableJson(request.body, "body", 1);
+  return request.body;
+}

@@ -1,0 +1,104 @@
+import { z } from "zod";
+import { definitionIssueSchema, validationErrorSchema } from "./engine-schemas.ts";
+
+const problemCodeSchema = z
+  .enum([
+    "malformed_request",
+    "unauthenticated",
+    "invalid_credentials",
+    "forbidden",
+    "survey_not_shared",
+    "not_found",
+    "email_taken",
+    "response_id_taken",
+    "response_already_received",
+    "revision_conflict",
+    "survey_version_unknown",
+    "payload_too_large",
+    "unsupported_media_type",
+    "invalid_request",
+    "invalid_definition",
+    "invalid_answers",
+    "attachments_not_supported",
+    "rate_limited",
+    "internal_error",
+    "database_unavailable",
+  ])
+  .meta({ id: "ProblemCode" });
+
+export type ProblemCode = z.output<typeof problemCodeSchema>;
+
+/** Clients branch on the code, so a released code keeps its name and status. */
+export const PROBLEM_CATALOGUE: Record<ProblemCode, { status: number; title: string }> = {
+  malformed_request: { status: 400, title: "Malformed request" },
+  unauthenticated: { status: 401, title: "Missing, expired or revoked token" },
+  invalid_credentials: { status: 401, title: "Invalid credentials" },
+  forbidden: { status: 403, title: "Admin role required" },
+  survey_not_shared: { status: 403, title: "Survey not shared with the caller" },
+  not_found: { status: 404, title: "Not found" },
+  email_taken: { status: 409, title: "E-mail address already registered" },
+  response_id_taken: { status: 409, title: "Response id already in use" },
+  response_already_received: { status: 409, title: "Response already received" },
+  revision_conflict: { status: 409, title: "Revision conflict" },
+  survey_version_unknown: { status: 409, title: "Survey version not published" },
+  payload_too_large: { status: 413, title: "Request body too large" },
+  unsupported_media_type: { status: 415, title: "Unsupported media type" },
+  invalid_request: { status: 422, title: "Invalid request" },
+  invalid_definition: { status: 422, title: "Invalid survey definition" },
+  invalid_answers: { status: 422, title: "Invalid answers" },
+  attachments_not_supported: { status: 422, title: "Attachments not supported" },
+  rate_limited: { status: 429, title: "Rate limit exceeded" },
+  internal_error: { status: 500, title: "Internal server error" },
+  database_unavailable: { status: 503, title: "Database unavailable" },
+};
+
+export const problemSchema = z
+  .object({
+    type: z.string(),
+    title: z.string(),
+    status: z.int(),
+    code: problemCodeSchema,
+    detail: z.string().describe("Technical English; clients show their own text for `code`."),
+    issues: z.array(definitionIssueSchema).optional().describe("Present with `invalid_definition`."),
+    errors: z.array(validationErrorSchema).optional().describe("Present with `invalid_answers`."),
+  })
+  .meta({ id: "Problem", description: "RFC 9457 problem details." });
+
+type Problem = z.output<typeof problemSchema>;
+
+interface ProblemOptions extends Pick<Problem, "issues" | "errors">, ErrorOptions {
+  retryAfterSeconds?: number;
+}
+
+/** Thrown anywhere below a route to end the request with a problem from the catalogue. */
+export class ProblemError extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    detail: string,
+    readonly options: ProblemOptions = {},
+  ) {
+    super(detail, options);
+  }
+
+  toProblem(): Problem {
+    return {
+      type: `urn:cairnfield:problem:${this.code}`,
+      ...PROBLEM_CATALOGUE[this.code],
+      code: this.code,
+      detail: this.message,
+      issues: this.options.issues,
+      errors: this.options.errors,
+    };
+  }
+}
+
+export function createNotFoundError(resourceName: string, id: string): ProblemError {
+  return new ProblemError("not_found", `${resourceName} ${id} not found`);
+}
+
+/** Refuses a request whose field at `path` lists an id that is not among `existingIds`. */
+export function assertIdsExist(path: string, requestedIds: string[], existingIds: Set<string>): void {
+  const unknownId = requestedIds.find((id) => !existingIds.has(id));
+  if (unknownId)
+    throw new ProblemError("invalid_request", `${path}: ${unknownId} is not in the organization`);
+}

@@ -1,0 +1,105 @@
+import type { Request, Response } from "express";
+import type { z } from "zod";
+import type { User } from "../modules/users/schemas.ts";
+import type { Services } from "../services.ts";
+import { BYTES_PER_MEGABYTE, readJsonBody } from "./json-body.ts";
+import { ProblemError, type ProblemCode } from "./problem.ts";
+
+const DEFAULT_MAX_BODY_BYTES = BYTES_PER_MEGABYTE;
+const MAX_REPORTED_ISSUE_COUNT = 10;
+
+interface RequestShape {
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+}
+
+/** A route's contract: the one source of its validation, its handler's types and its OpenAPI entry. */
+interface RouteContract<Input = unknown, Status extends number = number, Body = unknown> {
+  method: "get" | "post" | "put" | "patch" | "delete";
+  path: string;
+  operationId: string;
+  summary: string;
+  /** A `z.object` with any of `params`, `query` and `body`. */
+  request: z.ZodType<Input> & { shape: RequestShape };
+  maxBodyBytes?: number;
+  /** The body's schema, and a description of each success status. */
+  response: { schema?: z.ZodType<Body>; statuses: Record<Status, string> };
+  /** The codes that the handler throws; those of authentication and validation are implied. */
+  problems?: ProblemCode[];
+}
+
+type RouteHandler<Input, Status, Body> = (
+  input: Input,
+  services: Services,
+) => Promise<{ status: NoInfer<Status>; body: NoInfer<Body> }>;
+
+export interface Route extends RouteContract {
+  access: "public" | "authenticated" | "admin";
+  handleRequest(request: Request, response: Response, services: Services): Promise<void>;
+}
+
+async function parseRequest<Input>(
+  contract: RouteContract<Input>,
+  request: Request,
+  response: Response,
+): Promise<Input> {
+  const body = contract.request.shape.body
+    ? await readJsonBody(request, response, contract.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES)
+    : undefined;
+  const result = contract.request.safeParse({ params: request.params, query: request.query, body });
+  if (!result.success) {
+    const causes = result.error.issues
+      .slice(0, MAX_REPORTED_ISSUE_COUNT)
+      .map((issue) => `${issue.path.join(".")}: ${issue.message}`);
+    throw new ProblemError("invalid_request", causes.join("; "));
+  }
+  return result.data;
+}
+
+function getBearerToken(request: Request): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.get("Authorization") ?? "")?.[1];
+  if (!token) throw new ProblemError("unauthenticated", "Authorization header has no Bearer token");
+  return token;
+}
+
+/** Defines a route that needs a token. The caller is checked before the body is read. */
+export function defineRoute<Input, Status extends number, Body = undefined>({
+  handle,
+  ...contract
+}: RouteContract<Input, Status, Body> & {
+  access: "authenticated" | "admin";
+  handle: RouteHandler<Input & { user: User; token: string }, Status, Body>;
+}): Route {
+  return {
+    ...contract,
+    async handleRequest(request, response, services) {
+      const token = getBearerToken(request);
+      const user = await services.authService.authenticateToken(token);
+      if (contract.access === "admin" && user.role !== "admin") {
+        throw new ProblemError("forbidden", `${contract.operationId} requires role admin, not ${user.role}`);
+      }
+      const input = await parseRequest(contract, request, response);
+      const { status, body } = await handle({ ...input, user, token }, services);
+      response.status(status).json(body);
+    },
+  };
+}
+
+/** Defines a route that anyone may call. */
+export function definePublicRoute<Input, Status extends number, Body = undefined>({
+  handle,
+  ...contract
+}: RouteContract<Input, Status, Body> & {
+  handle: RouteHandler<Input & { ipAddress: string }, Status, Body>;
+}): Route {
+  return {
+    ...contract,
+    access: "public",
+    async handleRequest(request, response, services) {
+      const input = await parseRequest(contract, request, response);
+      const { status, body } = await handle({ ...input, ipAddress: request.ip ?? "unknown" }, services);
+      response.status(status).json(body);
+    },
+  };
+}

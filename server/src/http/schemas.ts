@@ -1,0 +1,18 @@
+import { z } from "zod";
+
+const MAX_NAME_LENGTH = 200;
+const MAX_ID_LIST_LENGTH = 10_000;
+
+/** Lowercased, as PostgreSQL returns it, so that ids compare as strings. */
+export const idSchema = z.uuid().toLowerCase();
+
+export const idListSchema = z
+  .array(idSchema)
+  .max(MAX_ID_LIST_LENGTH)
+  .overwrite((ids) => [...new Set(ids)]);
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+
+export const timestampSchema = z.iso.datetime({ offset: true });

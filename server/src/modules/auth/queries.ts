@@ -1,0 +1,50 @@
+import { eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { authTokens, organizations, users } from "../../db/schema/accounts.ts";
+import { userColumns } from "../users/queries.ts";
+import type { User } from "../users/schemas.ts";
+
+export async function findAccountByEmail(
+  database: Database,
+  email: string,
+): Promise<{ user: User; passwordHash: string } | undefined> {
+  const [account] = await database
+    .select({ user: userColumns, passwordHash: users.passwordHash })
+    .from(users)
+    .innerJoin(organizations, eq(organizations.id, users.orgId))
+    .where(eq(users.email, email));
+  return account;
+}
+
+export type FindToken = (tokenHash: string) => Promise<{ user: User; lastUsedAt: Date } | undefined>;
+
+/** A prepared statement, because every authenticated request runs it. */
+export function prepareFindToken(database: Database): FindToken {
+  const statement = database
+    .select({ user: userColumns, lastUsedAt: authTokens.lastUsedAt })
+    .from(authTokens)
+    .innerJoin(users, eq(users.id, authTokens.userId))
+    .innerJoin(organizations, eq(organizations.id, users.orgId))
+    .where(eq(authTokens.tokenHash, sql.placeholder("tokenHash")))
+    .prepare("find_token");
+  return async (tokenHash) => {
+    const [storedToken] = await statement.execute({ tokenHash });
+    return storedToken;
+  };
+}
+
+export async function insertToken(database: Database, token: typeof authTokens.$inferInsert): Promise<void> {
+  await database.insert(authTokens).values(token);
+}
+
+export async function updateTokenLastUsedAt(
+  database: Database,
+  tokenHash: string,
+  lastUsedAt: Date,
+): Promise<void> {
+  await database.update(authTokens).set({ lastUsedAt }).where(eq(authTokens.tokenHash, tokenHash));
+}
+
+export async function deleteToken(database: Database, tokenHash: string): Promise<void> {
+  await database.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash));
+}

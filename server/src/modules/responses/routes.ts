@@ -1,0 +1,71 @@
+import { MAX_RESPONSE_BYTES } from "@cairnfield/form-engine";
+import { z } from "zod";
+import { defineRoute } from "../../http/route.ts";
+import { idParamsSchema } from "../../http/schemas.ts";
+import {
+  pageQuerySchema,
+  responsePageSchema,
+  responseSubmissionSchema,
+  submissionReceiptSchema,
+  surveyResponseSchema,
+} from "./schemas.ts";
+
+export const responseRoutes = [
+  defineRoute({
+    method: "post",
+    path: "/surveys/:id/responses",
+    operationId: "submitResponse",
+    summary: "Store a response, or a new revision of it, exactly once",
+    access: "authenticated",
+    request: z.object({ params: idParamsSchema, body: responseSubmissionSchema }),
+    maxBodyBytes: MAX_RESPONSE_BYTES,
+    response: {
+      schema: submissionReceiptSchema,
+      statuses: { 200: "A replay: the revision was already stored", 201: "The revision is stored" },
+    },
+    problems: [
+      "not_found",
+      "survey_not_shared",
+      "response_id_taken",
+      "response_already_received",
+      "revision_conflict",
+      "survey_version_unknown",
+      "invalid_answers",
+      "attachments_not_supported",
+    ],
+    handle: async ({ user, params, body }, { submissionService }) => {
+      const { receipt, isReplay } = await submissionService.submitResponse(user, params.id, body);
+      return { status: isReplay ? 200 : 201, body: receipt };
+    },
+  }),
+
+  defineRoute({
+    method: "get",
+    path: "/surveys/:id/responses",
+    operationId: "listResponses",
+    summary: "List a survey's responses: a member's own, or all for an admin",
+    access: "authenticated",
+    request: z.object({ params: idParamsSchema, query: pageQuerySchema }),
+    response: { schema: responsePageSchema, statuses: { 200: "A page of responses, newest first" } },
+    problems: ["not_found"],
+    handle: async ({ user, params, query }, { responseService }) => ({
+      status: 200,
+      body: await responseService.listResponses(user, params.id, query),
+    }),
+  }),
+
+  defineRoute({
+    method: "get",
+    path: "/responses/:id",
+    operationId: "getResponse",
+    summary: "Get a response, as its author or an admin",
+    access: "authenticated",
+    request: z.object({ params: idParamsSchema }),
+    response: { schema: surveyResponseSchema, statuses: { 200: "The response's current revision" } },
+    problems: ["not_found"],
+    handle: async ({ user, params }, { responseService }) => ({
+      status: 200,
+      body: await responseService.getResponse(user, params.id),
+    }),
+  }),
+];

@@ -1,0 +1,107 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { responseRevisions, responses } from "../../db/schema/responses.ts";
+import { formerGrants } from "../../db/schema/sharing.ts";
+import { surveys } from "../../db/schema/surveys.ts";
+import { isSharedWithUser } from "../sharing/queries.ts";
+
+type ResponseRow = typeof responses.$inferSelect;
+export type Revision = Omit<typeof responseRevisions.$inferSelect, "responseId">;
+
+/** Everything that decides a submission's outcome, read in one snapshot. */
+export interface SubmissionState {
+  allowEdit: boolean;
+  isShared: boolean;
+  formerGrant: { latestVersion: number; heldUntil: Date } | null;
+  /** The response with the submitted id, in any organization: ids are unique across the server. */
+  storedResponse: Pick<ResponseRow, "surveyId" | "userId" | "revisionId"> | null;
+  /** Whether the submitted revision was stored earlier and then replaced by an edit. */
+  isReplacedRevision: boolean;
+}
+
+type SubmissionIds = Record<"orgId" | "surveyId" | "userId" | "responseId" | "revisionId", string>;
+export type FindSubmissionState = (ids: SubmissionIds) => Promise<SubmissionState | undefined>;
+
+/** The statement returns undefined if the organization has no such survey. */
+export function prepareFindSubmissionState(database: Database): FindSubmissionState {
+  const userId = sql.placeholder("userId");
+  const statement = database
+    .select({
+      allowEdit: surveys.allowEdit,
+      isShared: isSharedWithUser(userId),
+      formerGrant: { latestVersion: formerGrants.latestVersion, heldUntil: formerGrants.heldUntil },
+      storedResponse: {
+        surveyId: responses.surveyId,
+        userId: responses.userId,
+        revisionId: responses.revisionId,
+      },
+      isReplacedRevision: sql<boolean>`${responseRevisions.revisionId} is not null`,
+    })
+    .from(surveys)
+    .leftJoin(formerGrants, and(eq(formerGrants.surveyId, surveys.id), eq(formerGrants.userId, userId)))
+    .leftJoin(responses, eq(responses.id, sql.placeholder("responseId")))
+    .leftJoin(
+      responseRevisions,
+      and(
+        eq(responseRevisions.responseId, responses.id),
+        eq(responseRevisions.revisionId, sql.placeholder("revisionId")),
+      ),
+    )
+    .where(and(eq(surveys.orgId, sql.placeholder("orgId")), eq(surveys.id, sql.placeholder("surveyId"))))
+    .prepare("find_submission_state");
+  return async (ids) => {
+    const [state] = await statement.execute(ids);
+    return state;
+  };
+}
+
+export type InsertResponse = (response: ResponseRow) => Promise<boolean>;
+
+/** The statement returns false if a response with that id exists. */
+export function prepareInsertResponse(database: Database): InsertResponse {
+  const statement = database
+    .insert(responses)
+    .values({
+      id: sql.placeholder("id"),
+      surveyId: sql.placeholder("surveyId"),
+      userId: sql.placeholder("userId"),
+      createdAt: sql.placeholder("createdAt"),
+      receivedAt: sql.placeholder("receivedAt"),
+      revisionId: sql.placeholder("revisionId"),
+      surveyVersion: sql.placeholder("surveyVersion"),
+      answers: sql.placeholder("answers"),
+      // Wrapped so that pg encodes it: Drizzle would turn a null placeholder into JSON null, not SQL NULL.
+      geometry: sql`${sql.placeholder("geometry")}`,
+      deviceId: sql.placeholder("deviceId"),
+      submittedAt: sql.placeholder("submittedAt"),
+      revisedBy: sql.placeholder("revisedBy"),
+      revisedAt: sql.placeholder("revisedAt"),
+    })
+    .onConflictDoNothing({ target: responses.id })
+    .prepare("insert_response");
+  return async (response) => {
+    const { rowCount } = await statement.execute(response);
+    return rowCount === 1;
+  };
+}
+
+/** Archives the current revision and stores the new one. Returns false unless `baseRevisionId` is current. */
+export function replaceRevision(
+  database: Database,
+  responseId: string,
+  baseRevisionId: string,
+  revision: Revision,
+): Promise<boolean> {
+  return database.transaction(async (transaction) => {
+    const [current] = await transaction
+      .select()
+      .from(responses)
+      .where(eq(responses.id, responseId))
+      .for("no key update");
+    if (current?.revisionId !== baseRevisionId) return false;
+
+    await transaction.insert(responseRevisions).values({ ...current, responseId });
+    await transaction.update(responses).set(revision).where(eq(responses.id, responseId));
+    return true;
+  });
+}

@@ -1,0 +1,56 @@
+import { surveyDefinitionSchema } from "@cairnfield/form-engine";
+import { z } from "zod";
+import { surveyAccess } from "../../db/schema/surveys.ts";
+import { idSchema, timestampSchema } from "../../http/schemas.ts";
+import { sharingSchema } from "../sharing/schemas.ts";
+
+const accessSchema = z.enum(surveyAccess.enumValues);
+
+export const versionNumberSchema = z.int32().positive();
+
+const surveySummarySchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    title: z.string(),
+    version: versionNumberSchema.nullable().describe("The latest published version; null until published."),
+    access: accessSchema,
+    publicCode: z.string().nullable().describe("Null unless `access` is `public`."),
+    allowEdit: z.boolean(),
+    defaultLang: z.string(),
+    languages: z.array(z.string()),
+  })
+  .meta({ id: "SurveySummary" });
+
+export const surveyListSchema = z.object({ items: z.array(surveySummarySchema) }).meta({ id: "SurveyList" });
+
+export const surveySchema = surveySummarySchema
+  .extend({
+    definition: surveyDefinitionSchema
+      .nullable()
+      .describe("The definition of `version`; null until published."),
+  })
+  .meta({ id: "Survey" });
+
+// Strict, because a misspelled optional field would otherwise succeed and change nothing.
+export const surveyUpdateSchema = z
+  .strictObject({ access: accessSchema, allowEdit: z.boolean(), sharing: sharingSchema })
+  .partial()
+  .meta({ id: "SurveyUpdate" });
+
+export const draftContentSchema = z
+  .object({ definition: surveyDefinitionSchema })
+  .meta({ id: "DraftContent" });
+
+export const surveyDraftSchema = draftContentSchema
+  .extend({ updatedAt: timestampSchema })
+  .meta({ id: "SurveyDraft" });
+
+export const publishedVersionSchema = z
+  .object({ version: versionNumberSchema })
+  .meta({ id: "PublishedVersion" });
+
+export type SurveySummary = z.output<typeof surveySummarySchema>;
+export type Survey = z.output<typeof surveySchema>;
+export type SurveyUpdate = z.output<typeof surveyUpdateSchema>;
+export type SurveyDraft = z.output<typeof surveyDraftSchema>;

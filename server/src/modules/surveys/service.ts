@@ -1,0 +1,133 @@
+import { randomUUID } from "node:crypto";
+import { validateDefinition, type SurveyDefinition } from "@cairnfield/form-engine";
+import type { Clock } from "../../clock.ts";
+import type { Database } from "../../db/database.ts";
+import { assertIdsExist, createNotFoundError, ProblemError } from "../../http/problem.ts";
+import { selectExistingGroupIds } from "../groups/queries.ts";
+import { lockOrganization } from "../organizations/queries.ts";
+import { findSharing, recordSurveyGrants, replaceSharing } from "../sharing/queries.ts";
+import type { Sharing } from "../sharing/schemas.ts";
+import { selectExistingUserIds } from "../users/queries.ts";
+import type { User } from "../users/schemas.ts";
+import { generatePublicCode } from "./public-code.ts";
+import {
+  findDraft,
+  findSurveyForUpdate,
+  findVisibleSurvey,
+  insertSurvey,
+  insertVersion,
+  selectVisibleSurveys,
+  updateSurvey,
+  upsertDraft,
+} from "./queries.ts";
+import type { Survey, SurveyDraft, SurveySummary, SurveyUpdate } from "./schemas.ts";
+
+type SummaryFields = Pick<SurveyDefinition, "title" | "defaultLang" | "languages">;
+
+function getSummaryFields({ title, defaultLang, languages }: SurveyDefinition): SummaryFields {
+  return { title, defaultLang, languages };
+}
+
+export class SurveyService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  listSurveys(user: User): Promise<SurveySummary[]> {
+    return selectVisibleSurveys(this.database, user);
+  }
+
+  async getSurvey(user: User, surveyId: string): Promise<Survey> {
+    const survey = await findVisibleSurvey(this.database, user, surveyId);
+    if (!survey) throw createNotFoundError("survey", surveyId);
+    return survey;
+  }
+
+  async createSurvey(user: User, definition: SurveyDefinition): Promise<Survey> {
+    const surveyId = randomUUID();
+    await this.database.transaction(async (transaction) => {
+      await insertSurvey(transaction, { id: surveyId, orgId: user.orgId, ...getSummaryFields(definition) });
+      await upsertDraft(transaction, { surveyId, definition, updatedAt: this.clock.getCurrentTime() });
+    });
+    return this.getSurvey(user, surveyId);
+  }
+
+  async updateSurvey(user: User, surveyId: string, update: SurveyUpdate): Promise<Survey> {
+    await this.database.transaction(async (transaction) => {
+      // Serializes this with group changes, which alter the same grants.
+      await lockOrganization(transaction, user.orgId);
+      const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
+      if (!survey) throw createNotFoundError("survey", surveyId);
+
+      const { access = survey.access, allowEdit = survey.allowEdit, sharing } = update;
+      const publicCode = survey.publicCode ?? (access === "public" ? generatePublicCode() : null);
+      await updateSurvey(transaction, surveyId, { access, allowEdit, publicCode });
+      if (sharing) await this.setSharing(transaction, user.orgId, surveyId, sharing);
+    });
+    return this.getSurvey(user, surveyId);
+  }
+
+  async getSharing(user: User, surveyId: string): Promise<Sharing> {
+    const sharing = await findSharing(this.database, user.orgId, surveyId);
+    if (!sharing) throw createNotFoundError("survey", surveyId);
+    return sharing;
+  }
+
+  async getDraft(user: User, surveyId: string): Promise<SurveyDraft> {
+    const draft = await findDraft(this.database, user.orgId, surveyId);
+    if (!draft) throw createNotFoundError("survey", surveyId);
+    return draft;
+  }
+
+  replaceDraft(user: User, surveyId: string, definition: SurveyDefinition): Promise<SurveyDraft> {
+    return this.database.transaction(async (transaction) => {
+      const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
+      if (!survey) throw createNotFoundError("survey", surveyId);
+
+      const updatedAt = this.clock.getCurrentTime();
+      await upsertDraft(transaction, { surveyId, definition, updatedAt });
+      if (survey.latestVersion === null)
+        await updateSurvey(transaction, surveyId, getSummaryFields(definition));
+      return { definition, updatedAt: updatedAt.toISOString() };
+    });
+  }
+
+  /** Copies the draft to a new version and returns that version's number. */
+  publishDraft(user: User, surveyId: string): Promise<number> {
+    return this.database.transaction(async (transaction) => {
+      const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
+      const draft = await findDraft(transaction, user.orgId, surveyId);
+      if (!survey || !draft) throw createNotFoundError("survey", surveyId);
+
+      const { definition } = draft;
+      const issues = validateDefinition(definition);
+      if (issues.length > 0) {
+        throw new ProblemError("invalid_definition", `draft has ${issues.length} issue(s)`, { issues });
+      }
+
+      const version = (survey.latestVersion ?? 0) + 1;
+      const publishedAt = this.clock.getCurrentTime();
+      await insertVersion(transaction, { surveyId, version, definition, publishedBy: user.id, publishedAt });
+      await updateSurvey(transaction, surveyId, { latestVersion: version, ...getSummaryFields(definition) });
+      return version;
+    });
+  }
+
+  private async setSharing(
+    transaction: Database,
+    orgId: string,
+    surveyId: string,
+    sharing: Sharing,
+  ): Promise<void> {
+    const { userIds, groupIds } = sharing;
+    assertIdsExist("body.sharing.userIds", userIds, await selectExistingUserIds(transaction, orgId, userIds));
+    assertIdsExist(
+      "body.sharing.groupIds",
+      groupIds,
+      await selectExistingGroupIds(transaction, orgId, groupIds),
+    );
+    await recordSurveyGrants(transaction, surveyId, this.clock.getCurrentTime());
+    await replaceSharing(transaction, surveyId, sharing);
+  }
+}

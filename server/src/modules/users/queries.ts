@@ -1,0 +1,42 @@
+import { and, eq, inArray } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { organizations, users } from "../../db/schema/accounts.ts";
+import type { User } from "./schemas.ts";
+
+/** The columns of a `User`; the query must join `organizations`. */
+export const userColumns = {
+  id: users.id,
+  email: users.email,
+  displayName: users.displayName,
+  role: users.role,
+  orgId: users.orgId,
+  orgName: organizations.name,
+};
+
+export async function selectUsers(database: Database, orgId: string): Promise<User[]> {
+  return database
+    .select(userColumns)
+    .from(users)
+    .innerJoin(organizations, eq(organizations.id, users.orgId))
+    .where(eq(users.orgId, orgId))
+    .orderBy(users.displayName, users.id);
+}
+
+/** Returns those of `userIds` that belong to the organization. */
+export async function selectExistingUserIds(
+  database: Database,
+  orgId: string,
+  userIds: string[],
+): Promise<Set<string>> {
+  const rows = await database
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.orgId, orgId), inArray(users.id, userIds)));
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Returns false if the e-mail address is already registered. */
+export async function insertUser(database: Database, user: typeof users.$inferInsert): Promise<boolean> {
+  const { rowCount } = await database.insert(users).values(user).onConflictDoNothing({ target: users.email });
+  return rowCount === 1;
+}

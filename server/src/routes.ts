@@ -1,0 +1,18 @@
+import type { Route } from "./http/route.ts";
+import { authRoutes } from "./modules/auth/routes.ts";
+import { groupRoutes } from "./modules/groups/routes.ts";
+import { healthRoutes } from "./modules/health/routes.ts";
+import { organizationRoutes } from "./modules/organizations/routes.ts";
+import { responseRoutes } from "./modules/responses/routes.ts";
+import { surveyRoutes } from "./modules/surveys/routes.ts";
+import { userRoutes } from "./modules/users/routes.ts";
+
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...organizationRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...groupRoutes,
+  ...surveyRoutes,
+  ...responseRoutes,
+];

@@ -1,0 +1,57 @@
+import { once } from "node:events";
+import { createServer, type RequestListener, type Server } from "node:http";
+import type { AppDependencies } from "./app.ts";
+import { CommandError } from "./cli/command.ts";
+import { systemClock } from "./clock.ts";
+import type { ServerConfig } from "./config.ts";
+import { createPool } from "./db/database.ts";
+import { createLogger, describeError } from "./logger.ts";
+
+// Longer than the 60 s of common proxies, so that the proxy is the side that closes an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
+async function startListening(server: Server, { HOST, PORT }: ServerConfig): Promise<void> {
+  try {
+    await once(server.listen(PORT, HOST), "listening");
+  } catch (error) {
+    throw new CommandError(`Cannot listen on HOST ${HOST}, PORT ${PORT} (${describeError(error).message}).`);
+  }
+}
+
+function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  // The listeners stay registered: npm forwards a Ctrl-C that the terminal has already delivered.
+  return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+}
+
+async function drainConnections(server: Server): Promise<void> {
+  // close() ends only the connections that are idle now, not those that become idle later.
+  const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await once(server.close(), "close");
+  clearInterval(idleCheck);
+}
+
+/** Serves until SIGTERM or SIGINT, then finishes the requests in progress and closes the pool. */
+export async function runServer(
+  config: ServerConfig,
+  createRequestListener: (dependencies: AppDependencies) => RequestListener,
+): Promise<void> {
+  const logger = createLogger(config.LOG_LEVEL);
+  const pool = createPool(config.DATABASE_URL, logger);
+  const requestListener = createRequestListener({ config, pool, clock: systemClock, logger });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestListener);
+  const shutdownSignal = waitForShutdownSignal();
+
+  await startListening(server, config);
+  logger.info({ address: server.address(), publicUrl: config.PUBLIC_URL }, "server listening");
+
+  logger.info({ signal: await shutdownSignal }, "server stopping");
+  setTimeout(() => {
+    logger.error(`shutdown exceeded SHUTDOWN_TIMEOUT_MS ${SHUTDOWN_TIMEOUT_MS}`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await drainConnections(server);
+  await pool.end();
+  logger.info("server stopped");
+}
