@@ -4,6 +4,8 @@ export { VALIDATION_ERROR_CODES } from "./answers/validation-error.ts";
 export type { QuestionPath, ValidationError, ValidationErrorCode } from "./answers/validation-error.ts";
 export { DEFINITION_ISSUE_CODES } from "./definition/issue.ts";
 export type { DefinitionIssue } from "./definition/issue.ts";
+export { getLocalizedText } from "./definition/localized-text.ts";
+export { hasAppearance } from "./definition/question-types.ts";
 export { DEFAULT_RANGE, surveyDefinitionSchema } from "./definition/schema.ts";
 export type {
   Choice,
@@ -25,4 +27,23 @@ export {
   MAX_RESPONSE_BYTES,
   MAX_TEXT_ANSWER_LENGTH,
 } from "./limits.ts";
+export {
+  addRepeatRow,
+  createFormState,
+  removeRepeatRow,
+  setAnswer,
+  setFormContext,
+} from "./state/transitions.ts";
 export type { FormContext, FormState, QuestionState } from "./state/types.ts";
+export { getDraftAnswers, getSubmissionAnswers } from "./submission/response-answers.ts";
+export { listValidationErrors, validateSubmission } from "./submission/validation.ts";
+export { compileSurvey, validateDefinition } from "./survey/compile-survey.ts";
+export { getQuestion } from "./survey/compiled-survey.ts";
+export type { CompiledSurvey } from "./survey/compiled-survey.ts";
+export { findChoice } from "./survey/lookup-tables.ts";
+export { listChoices } from "./view/choices.ts";
+export { getResponseTitle, resolveText } from "./view/display-text.ts";
+export type { TextSegment } from "./view/display-text.ts";
+export { listPages, listRowQuestionPaths } from "./view/pages.ts";
+export type { FormPage } from "./view/pages.ts";
+export { getQuestionState, listRepeatRowIds } from "./view/question-selectors.ts";

@@ -9,7 +9,7 @@ export const geopointSchema = z
   })
   .refine((geopoint) => geopoint.source === "gps" || geopoint.accuracyM === null, {
     path: ["accuracyM"],
-    message: 'accuracyM must be null unless source is "gps"',
+    error: 'accuracyM must be null unless source is "gps"',
   })
   .meta({ id: "Geopoint", description: "A WGS 84 position." });
 

@@ -34,6 +34,8 @@ export interface ValidationError {
   messages?: LocalizedText;
 }
 
+export const RESPONSE_TOO_LARGE_ERROR: ValidationError = { path: { name: "" }, code: "response_too_large" };
+
 export function createQuestionPath(name: string, rowId: string | undefined): QuestionPath {
   return rowId === undefined ? { name } : { name, rowId };
 }

@@ -1,5 +1,6 @@
 import type { AnswerValue } from "../answers/schema.ts";
 import type { ValidationError, ValidationErrorCode } from "../answers/validation-error.ts";
+import type { QuestionLocation } from "../survey/compiled-survey.ts";
 
 export interface FormContext {
   /** ISO 8601 with offset. `today()` and `now()` read it in that offset. */
@@ -51,11 +52,6 @@ export interface Scope {
   /** In form order. An array, because copying one costs far less than copying an object of equal size. */
   readonly instances: readonly QuestionInstance[];
   readonly relevanceCacheKey: CacheKey;
-}
-
-export interface QuestionLocation {
-  readonly repeatName?: string;
-  readonly instanceIndex: number;
 }
 
 /** Plain immutable data with structural sharing. Read it only through the engine's functions. */

@@ -1,0 +1,19 @@
+import type { Question, QuestionType } from "./schema.ts";
+
+export function isSelectType(type: QuestionType): boolean {
+  return type === "select_one" || type === "select_multiple";
+}
+
+export function isAttachmentType(type: QuestionType): boolean {
+  return type === "photo" || type === "audio" || type === "signature";
+}
+
+/** Whether a question of this type holds a value of its own. A repeat holds rows instead. */
+export function isValueType(type: QuestionType): boolean {
+  return type !== "note" && type !== "group" && type !== "repeat";
+}
+
+/** `appearance` is a space-separated list, such as "quick minimal". */
+export function hasAppearance(question: Question, appearance: string): boolean {
+  return question.appearance?.split(/\s+/).includes(appearance) ?? false;
+}

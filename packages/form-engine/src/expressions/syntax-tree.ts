@@ -1,0 +1,46 @@
+export type ComparisonOperator = "=" | "!=" | "<" | "<=" | ">" | ">=";
+export type BinaryOperator = ComparisonOperator | "or" | "and" | "+" | "-" | "*" | "div" | "mod";
+
+export interface CallNode {
+  kind: "call";
+  name: string;
+  args: ExpressionNode[];
+  position: number;
+}
+
+/** Operators applied left to right. A list instead of nested pairs keeps a long sum off the call stack. */
+export interface ChainNode {
+  kind: "chain";
+  first: ExpressionNode;
+  steps: { operator: BinaryOperator; operand: ExpressionNode }[];
+}
+
+export type ExpressionNode =
+  | { kind: "literal"; value: string | number }
+  /** `${name}`, or a path that ends in a name. */
+  | { kind: "reference"; name: string; position: number }
+  /** `.` */
+  | { kind: "current"; position: number }
+  /** `..` or `../..` */
+  | { kind: "ancestor"; levelCount: number; position: number }
+  /** A bare name, which a choice filter reads from the candidate choice. */
+  | { kind: "column"; name: string; position: number }
+  | { kind: "negation"; operand: ExpressionNode }
+  | ChainNode
+  | CallNode;
+
+export function listChildNodes(node: ExpressionNode): readonly ExpressionNode[] {
+  if (node.kind === "call") return node.args;
+  if (node.kind === "chain") return [node.first, ...node.steps.map((step) => step.operand)];
+  if (node.kind === "negation") return [node.operand];
+  return [];
+}
+
+const QUOTED_REFERENCE_PATTERN = /^\s*\$\{([^{}]+)\}\s*$/;
+
+/** Reads an argument that names a question. XLSForm authors quote it in jr:choice-name. */
+export function getReferencedName(node: ExpressionNode | undefined): string | undefined {
+  if (node?.kind === "reference") return node.name;
+  if (node?.kind === "literal") return QUOTED_REFERENCE_PATTERN.exec(String(node.value))?.[1];
+  return undefined;
+}

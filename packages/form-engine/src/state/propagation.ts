@@ -1,0 +1,67 @@
+import { areAnswersEqual } from "../answers/conversion.ts";
+import type { CompiledQuestion } from "../survey/compiled-survey.ts";
+import { isEventDriven } from "../survey/dependency-graph.ts";
+import { evaluateInstance } from "./evaluate-instance.ts";
+import type { FormUpdate } from "./form-update.ts";
+import { getAncestorScope } from "./scopes.ts";
+import type { FormState, QuestionInstance } from "./types.ts";
+import { validateInstance } from "./validate-instance.ts";
+
+/**
+ * Evaluates the scheduled instances and whatever their changes affect. Sources precede their dependents
+ * in the evaluation order, so one pass is enough and no instance is evaluated twice.
+ */
+export function completeUpdate(update: FormUpdate): FormState {
+  const { survey, pendingEvaluations, pendingValidations } = update;
+  for (const question of survey.evaluationOrder) {
+    const scopeIds = pendingEvaluations.get(question);
+    if (!scopeIds) continue;
+    evaluateQuestion(update, question, scopeIds);
+    pendingEvaluations.delete(question);
+    if (pendingEvaluations.size === 0) break;
+  }
+  pendingValidations.forEach((scopeIds, question) => {
+    for (const scopeId of scopeIds) validateInstance(update, question, scopeId);
+  });
+  return update.builder.buildState();
+}
+
+function evaluateQuestion(
+  update: FormUpdate,
+  question: CompiledQuestion,
+  scopeIds: ReadonlySet<string>,
+): void {
+  const changedScopeIds: string[] = [];
+  for (const scopeId of scopeIds) {
+    const previousInstance = update.builder.getInstance(question, scopeId);
+    const instance = evaluateInstance(update, update.getSite(question, scopeId), previousInstance);
+    update.builder.setInstance(question, scopeId, instance);
+    update.scheduleValidation(question, scopeId);
+    if (isChangeObservable(previousInstance, instance)) changedScopeIds.push(scopeId);
+  }
+  // Loading schedules every instance from the start.
+  const isLoading = update.kind === "load" || update.kind === "verification";
+  if (!isLoading && changedScopeIds.length > 0) scheduleDependents(update, question, changedScopeIds);
+}
+
+function isChangeObservable(previous: QuestionInstance, next: QuestionInstance): boolean {
+  return (
+    previous.questionState.isRelevant !== next.questionState.isRelevant ||
+    previous.visibleRowIds !== next.visibleRowIds ||
+    !areAnswersEqual(previous.answer, next.answer)
+  );
+}
+
+function scheduleDependents(update: FormUpdate, source: CompiledQuestion, scopeIds: readonly string[]): void {
+  for (const dependent of source.dependents) {
+    if (isEventDriven(dependent.question, dependent.field)) continue;
+    // A repeat schedules its children itself, and only in the rows whose visibility changed.
+    if (dependent.isInherited && source.definition.type === "repeat") continue;
+    const levelCount = source.repeats.length - dependent.scopeDepth;
+    const sharedScopeIds =
+      levelCount === 0
+        ? scopeIds
+        : new Set(scopeIds.map((id) => getAncestorScope(update.builder, id, levelCount).id));
+    for (const sharedScopeId of sharedScopeIds) update.scheduleDependent(dependent, sharedScopeId);
+  }
+}

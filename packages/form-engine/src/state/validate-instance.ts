@@ -1,0 +1,42 @@
+import type { ValidationError, ValidationErrorCode } from "../answers/validation-error.ts";
+import type { LocalizedText, Question } from "../definition/schema.ts";
+import type { CompiledQuestion } from "../survey/compiled-survey.ts";
+import { evaluateCondition, type QuestionSite } from "./form-environment.ts";
+import type { FormUpdate } from "./form-update.ts";
+import { getPath } from "./scopes.ts";
+import type { QuestionInstance } from "./types.ts";
+
+/** Stores an instance's error, leaving its state untouched when the error is the same. */
+export function validateInstance(update: FormUpdate, question: CompiledQuestion, scopeId: string): void {
+  const instance = update.builder.getInstance(question, scopeId);
+  const code = findErrorCode(update.getSite(question, scopeId), instance);
+  if (code === instance.questionState.error?.code) return;
+  const error = code === undefined ? undefined : createError(question, scopeId, code);
+  update.builder.patchInstance(question, scopeId, { questionState: { ...instance.questionState, error } });
+}
+
+function findErrorCode(site: QuestionSite, instance: QuestionInstance): ValidationErrorCode | undefined {
+  const { definition, isDisplayed } = site.question;
+  if (!instance.questionState.isRelevant) return undefined;
+  if (instance.inputErrorCode) return instance.inputErrorCode;
+  // The user could neither see nor correct an error on these.
+  if (!isDisplayed || definition.type === "note") return undefined;
+  const isEmpty = instance.answer === undefined && !instance.visibleRowIds?.length;
+  if (isEmpty) return definition.required ? "required" : undefined;
+  return evaluateCondition(site, "constraint") ? undefined : "constraint";
+}
+
+function createError(
+  question: CompiledQuestion,
+  scopeId: string,
+  code: ValidationErrorCode,
+): ValidationError {
+  const path = getPath(question, scopeId);
+  const messages = getAuthorMessages(question.definition, code);
+  return messages ? { path, code, messages } : { path, code };
+}
+
+function getAuthorMessages(question: Question, code: ValidationErrorCode): LocalizedText | undefined {
+  if (code === "required") return question.requiredMsg;
+  return code === "constraint" ? question.constraintMsg : undefined;
+}

@@ -1,0 +1,102 @@
+import type { Choice, Question, SurveyDefinition } from "../definition/schema.ts";
+import type { ExpressionNode } from "../expressions/syntax-tree.ts";
+import type { ColumnIndex } from "../utils/column-index.ts";
+
+/** In compilation order: jr:choice-name() in a later field needs the compiled choice filters. */
+export const EXPRESSION_FIELDS = [
+  "choiceFilter",
+  "relevant",
+  "constraint",
+  "defaultValue",
+  "calculation",
+  "trigger",
+  "repeatCount",
+] as const;
+
+export type ExpressionField = (typeof EXPRESSION_FIELDS)[number];
+
+/** A question that an expression reads. */
+export interface Dependency {
+  source: CompiledQuestion;
+  /** The read stays inside the reader's own row at this repeat depth. 0 is the whole response. */
+  scopeDepth: number;
+  position: number;
+}
+
+export interface CompiledExpression {
+  root: ExpressionNode;
+  dependencies: Dependency[];
+  /** The subexpressions that read the form: references, `position()` and `indexed-repeat()`. */
+  inputNodes: ExpressionNode[];
+  readsContext: boolean;
+  isVolatile: boolean;
+  isRandom: boolean;
+}
+
+/** The reverse of a `Dependency`: an expression to evaluate again when its source changes. */
+export interface Dependent {
+  question: CompiledQuestion;
+  field: ExpressionField;
+  scopeDepth: number;
+  /** Marks the relevance that a question inherits from its group or repeat. */
+  isInherited?: boolean;
+}
+
+/** A node of the question tree. Only the compiler writes to it. */
+export interface CompiledQuestion {
+  readonly name: string;
+  readonly definition: Question;
+  readonly parent: CompiledQuestion | undefined;
+  /** The enclosing repeats, outermost first. */
+  readonly repeats: readonly CompiledQuestion[];
+  /** For a repeat, the questions of one row in form order, those inside groups included. */
+  readonly rowQuestions: CompiledQuestion[];
+  /** The index among its repeat's `rowQuestions`, or among the survey's `rootQuestions`. */
+  readonly instanceIndex: number;
+  /** False for a group and for a calculate with no label. */
+  readonly isDisplayed: boolean;
+  readonly expressions: Partial<Record<ExpressionField, CompiledExpression>>;
+  readonly dependents: Dependent[];
+}
+
+export interface QuestionLocation {
+  readonly repeatName?: string;
+  readonly instanceIndex: number;
+}
+
+/** The names that an expression can refer to. */
+export interface SurveySymbols {
+  readonly questionsByName: ReadonlyMap<string, CompiledQuestion>;
+  readonly choiceListsById: ReadonlyMap<string, ColumnIndex<Choice>>;
+  readonly dataTablesById: ReadonlyMap<string, ColumnIndex<string[]>>;
+}
+
+/** Holds maps and circular references, so it belongs beside the Redux store and not in it. */
+export interface CompiledSurvey extends SurveySymbols {
+  readonly definition: SurveyDefinition;
+  /** The questions outside every repeat, in form order. */
+  readonly rootQuestions: readonly CompiledQuestion[];
+  /** Every question, after those that its relevance and value depend on. */
+  readonly evaluationOrder: readonly CompiledQuestion[];
+  readonly questionLocations: Readonly<Record<string, QuestionLocation>>;
+  /** The expressions that call `today()`, `now()` or `property()`. */
+  readonly contextDependents: readonly Dependent[];
+  readonly responseTitle: CompiledExpression | undefined;
+}
+
+export function getCompiledQuestion(survey: SurveySymbols, name: string): CompiledQuestion {
+  const question = survey.questionsByName.get(name);
+  if (!question) throw new Error(`question "${name}" is not in the survey`);
+  return question;
+}
+
+/** Throws when the survey has no question with that name. */
+export function getQuestion(survey: CompiledSurvey, name: string): Question {
+  return getCompiledQuestion(survey, name).definition;
+}
+
+/** Each of a question's expressions, as a dependent of the whole response. */
+export function listExpressionDependents(question: CompiledQuestion): Dependent[] {
+  const fields = EXPRESSION_FIELDS.filter((field) => question.expressions[field]);
+  return fields.map((field) => ({ question, field, scopeDepth: 0 }));
+}
