@@ -21,11 +21,16 @@ export function createApp({ config, pool, clock, logger }: AppDependencies): Exp
   const app = express();
 
   app.set("trust proxy", config.TRUSTED_PROXIES);
+  app.disable("etag");
   app.use(createRequestLogger(logger));
   app.use(helmet({ strictTransportSecurity: new URL(config.PUBLIC_URL).protocol === "https:" }));
 
   for (const route of routes) {
-    app[route.method](route.path, (request, response) => route.handleRequest(request, response, services));
+    app[route.method](route.path, (request, response) => {
+      // Keeps one user's data out of a shared device's HTTP cache.
+      response.set("Cache-Control", "no-store");
+      return route.handleRequest(request, response, services);
+    });
   }
 
   app.use(rejectUnknownRoute);

@@ -1,4 +1,4 @@
-import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { Client, Pool } from "pg";
 import type { Logger } from "pino";
@@ -10,7 +10,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** A pool, a single connection or a transaction: query functions accept any of them. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export function createDatabase(client: Pool | Client): Database {
+export function createDatabase(client: Pool | Client): NodePgDatabase {
   return drizzle({ client, casing: "snake_case" });
 }
 
@@ -31,7 +31,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
 /** Runs a command's work on one connection, which is closed afterwards. */
 export async function runWithConnection<Result>(
   databaseUrl: string,
-  operation: (database: Database) => Promise<Result>,
+  operation: (database: NodePgDatabase) => Promise<Result>,
 ): Promise<Result> {
   const client = new Client({
     connectionString: databaseUrl,

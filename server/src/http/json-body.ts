@@ -1,9 +1,15 @@
 import { promisify } from "node:util";
-import express, { type Request, type Response } from "express";
+import express, { type Request, type RequestHandler, type Response } from "express";
 import { ProblemError } from "./problem.ts";
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_JSON_DEPTH = 64;
+
+/** Iterates an array lazily: Object.entries takes seconds on a very long one. */
+export function iterateJsonEntries(value: unknown): Iterable<[string | number, unknown]> {
+  if (Array.isArray(value)) return value.entries();
+  return typeof value === "object" && value !== null ? Object.entries(value) : [];
+}
 
 /** PostgreSQL's text and jsonb types cannot hold U+0000 or a lone surrogate. */
 function isStorableString(text: string): boolean {
@@ -18,8 +24,8 @@ function assertStorableJson(value: unknown, path: string, depth: number): void {
   if (depth > MAX_JSON_DEPTH) {
     throw new ProblemError("invalid_request", `body: nesting exceeds MAX_JSON_DEPTH ${MAX_JSON_DEPTH}`);
   }
-  for (const [key, child] of Object.entries(value)) {
-    if (!isStorableString(key)) {
+  for (const [key, child] of iterateJsonEntries(value)) {
+    if (typeof key === "string" && !isStorableString(key)) {
       throw new ProblemError("invalid_request", `${path}: a key contains U+0000 or a lone surrogate`);
     }
     assertStorableJson(child, `${path}.${key}`, depth + 1);
@@ -49,8 +55,9 @@ export async function readJsonBody(
   if (!request.is("application/json")) {
     throw new ProblemError("unsupported_media_type", "expected a body with Content-Type application/json");
   }
+  const parseJson: RequestHandler = express.json({ limit: maxBodyBytes });
   try {
-    await promisify(express.json({ limit: maxBodyBytes }))(request, response);
+    await promisify(parseJson)(request, response);
   } catch (error) {
     throw mapParserError(error, maxBodyBytes);
   }

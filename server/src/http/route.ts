@@ -4,9 +4,9 @@ import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
 import { BYTES_PER_MEGABYTE, readJsonBody } from "./json-body.ts";
 import { ProblemError, type ProblemCode } from "./problem.ts";
+import { parseRequestInput } from "./validation.ts";
 
 const DEFAULT_MAX_BODY_BYTES = BYTES_PER_MEGABYTE;
-const MAX_REPORTED_ISSUE_COUNT = 10;
 
 interface RequestShape {
   params?: z.ZodObject;
@@ -47,14 +47,7 @@ async function parseRequest<Input>(
   const body = contract.request.shape.body
     ? await readJsonBody(request, response, contract.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES)
     : undefined;
-  const result = contract.request.safeParse({ params: request.params, query: request.query, body });
-  if (!result.success) {
-    const causes = result.error.issues
-      .slice(0, MAX_REPORTED_ISSUE_COUNT)
-      .map((issue) => `${issue.path.join(".")}: ${issue.message}`);
-    throw new ProblemError("invalid_request", causes.join("; "));
-  }
-  return result.data;
+  return parseRequestInput(contract.request, { params: request.params, query: request.query, body });
 }
 
 function getBearerToken(request: Request): string {

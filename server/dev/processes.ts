@@ -1,0 +1,67 @@
+import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
+import { on } from "node:events";
+import { createInterface, type Interface } from "node:readline";
+import { text } from "node:stream/consumers";
+import { z } from "zod";
+
+type Environment = Record<string, string>;
+
+interface ServerProcess {
+  baseUrl: string;
+  /** Sends SIGTERM and resolves once the server has logged that it is stopping. */
+  beginShutdown(): Promise<void>;
+  exitCode: Promise<number | null>;
+}
+
+const listeningLogSchema = z.object({ address: z.object({ port: z.int() }) });
+
+function spawnEntryPoint(nodeArguments: string[], environment: Environment): ChildProcessWithoutNullStreams {
+  return spawn(process.execPath, ["--preserve-symlinks", "--import", "tsx", ...nodeArguments], {
+    env: { HOST: "127.0.0.1", PORT: "0", ...environment },
+  });
+}
+
+function waitForExit(child: ChildProcessWithoutNullStreams): Promise<number | null> {
+  return new Promise((resolve) => child.once("exit", resolve));
+}
+
+async function waitForLogLine(logLines: Interface, message: string): Promise<string> {
+  for await (const [line] of on(logLines, "line", { close: ["close"] })) {
+    if (String(line).includes(message)) return String(line);
+  }
+  throw new Error(`server process exited before logging "${message}"`);
+}
+
+export async function runEntryPoint(
+  nodeArguments: string[],
+  environment: Environment,
+): Promise<{ exitCode: number | null; stderr: string }> {
+  const child = spawnEntryPoint(nodeArguments, environment);
+  const [exitCode, stderr] = await Promise.all([waitForExit(child), text(child.stderr)]);
+  return { exitCode, stderr };
+}
+
+/** Starts a server on a free loopback port, for a test or benchmark. Aborting `signal` kills it. */
+export async function startServerProcess(
+  entryPoint: string,
+  environment: Environment,
+  signal: AbortSignal,
+): Promise<ServerProcess> {
+  const child = spawnEntryPoint([entryPoint], environment);
+  signal.addEventListener("abort", () => child.kill("SIGKILL"));
+  child.stderr.pipe(process.stderr);
+  const exitCode = waitForExit(child);
+  const logLines = createInterface({ input: child.stdout });
+
+  const { address } = listeningLogSchema.parse(
+    JSON.parse(await waitForLogLine(logLines, "server listening")),
+  );
+  return {
+    baseUrl: `http://127.0.0.1:${address.port}`,
+    exitCode,
+    async beginShutdown() {
+      child.kill("SIGTERM");
+      await waitForLogLine(logLines, "server stopping");
+    },
+  };
+}

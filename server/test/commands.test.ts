@@ -1,0 +1,131 @@
+import { once } from "node:events";
+import { request } from "node:http";
+import { describe, expect, onTestFinished } from "vitest";
+import { createEmptyDatabase, dropDatabase, generateTemporaryDatabaseUrl } from "../dev/databases.ts";
+import { runEntryPoint, startServerProcess } from "../dev/processes.ts";
+import { assertMigrationsApplied } from "../src/db/migrator.ts";
+import { organizations } from "../src/db/schema/accounts.ts";
+import { PASSWORD } from "./support/factories.ts";
+import { test } from "./support/fixtures.ts";
+import { runInParallel } from "./support/requests.ts";
+
+const PUBLIC_URL = "https://surveys.example.org";
+
+function reserveDatabaseUrl(): string {
+  const databaseUrl = generateTemporaryDatabaseUrl();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
+function startServer(entryPoint: string, databaseUrl: string) {
+  const abortController = new AbortController();
+  onTestFinished(() => abortController.abort());
+  return startServerProcess(entryPoint, { DATABASE_URL: databaseUrl, PUBLIC_URL }, abortController.signal);
+}
+
+function runCreateOrganization(databaseUrl: string, email: string, password: string) {
+  return runEntryPoint(["src/cli/create-organization.ts", "--name", "East Council", "--email", email], {
+    DATABASE_URL: databaseUrl,
+    ADMIN_PASSWORD: password,
+  });
+}
+
+describe("migrate", () => {
+  test("migrates an empty database when two runs overlap", async () => {
+    const databaseUrl = reserveDatabaseUrl();
+    await createEmptyDatabase(databaseUrl);
+
+    const results = await runInParallel(2, () =>
+      runEntryPoint(["src/cli/migrate.ts"], { DATABASE_URL: databaseUrl }),
+    );
+
+    expect(results).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);
+    await expect(assertMigrationsApplied(databaseUrl)).resolves.toBeUndefined();
+  });
+});
+
+describe("create-organization", () => {
+  test("names ADMIN_PASSWORD when it is unset and there is no terminal", async ({ databaseUrl }) => {
+    const result = await runCreateOrganization(databaseUrl, "admin@east.example", "");
+
+    expect(result).toEqual({ exitCode: 1, stderr: expect.stringContaining("ADMIN_PASSWORD") });
+  });
+
+  test("creates no organization when the e-mail address is taken", async ({
+    databaseUrl,
+    database,
+    admin,
+  }) => {
+    const result = await runCreateOrganization(databaseUrl, admin.user.email, PASSWORD);
+
+    expect(result).toEqual({ exitCode: 1, stderr: expect.stringContaining("email_taken") });
+    expect(await database.$count(organizations)).toBe(1);
+  });
+
+  test("creates an admin who can log in", async ({ databaseUrl, anonymous }) => {
+    const email = "admin@east.example";
+    await runCreateOrganization(databaseUrl, email, PASSWORD);
+
+    const reply = await anonymous.post("/auth/login").send({ email, password: PASSWORD });
+
+    expect(reply.body.user).toMatchObject({ role: "admin", orgName: "East Council" });
+  });
+});
+
+describe("start", () => {
+  test("refuses a database with pending migrations", async () => {
+    const databaseUrl = reserveDatabaseUrl();
+    await createEmptyDatabase(databaseUrl);
+
+    const result = await runEntryPoint(["src/main.ts"], { DATABASE_URL: databaseUrl, PUBLIC_URL });
+
+    expect(result).toEqual({ exitCode: 1, stderr: expect.stringContaining("npm run migrate") });
+  });
+
+  test("finishes a request in progress after SIGTERM, then exits with 0", async ({ databaseUrl, admin }) => {
+    const server = await startServer("src/main.ts", databaseUrl);
+    const headers = { "Content-Type": "application/json", Expect: "100-continue" };
+    const loginRequest = request(`${server.baseUrl}/auth/login`, { method: "POST", headers });
+    await once(loginRequest, "continue");
+
+    await server.beginShutdown();
+    loginRequest.end(JSON.stringify({ email: admin.user.email, password: PASSWORD }));
+
+    const [reply] = await once(loginRequest, "response");
+    expect(reply.statusCode).toBe(200);
+    expect(await server.exitCode).toBe(0);
+  });
+});
+
+describe("dev", () => {
+  test("prints one line when PostgreSQL refuses the login", async () => {
+    const databaseUrl = new URL(generateTemporaryDatabaseUrl());
+    databaseUrl.username = "cairnfield_unknown_role";
+
+    const result = await runEntryPoint(["dev/main.ts"], { DATABASE_URL: databaseUrl.href });
+
+    expect(result).toEqual({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Cannot connect to PostgreSQL .*DATABASE_URL.*\n$/),
+    });
+  });
+
+  test("creates and migrates a missing database", async () => {
+    const { baseUrl } = await startServer("dev/main.ts", reserveDatabaseUrl());
+
+    const reply = await fetch(`${baseUrl}/portal`);
+
+    expect(reply.status).toBe(200);
+  });
+
+  test("lets another origin read replies and their Retry-After header", async ({ databaseUrl }) => {
+    const { baseUrl } = await startServer("dev/main.ts", databaseUrl);
+
+    const reply = await fetch(`${baseUrl}/portal`, { headers: { Origin: "https://preview.example" } });
+
+    expect(Object.fromEntries(reply.headers)).toMatchObject({
+      "access-control-allow-origin": "*",
+      "access-control-expose-headers": "Retry-After",
+    });
+  });
+});

@@ -1,0 +1,48 @@
+import { expect, test } from "vitest";
+import { parseServerConfig } from "../src/config.ts";
+
+const REQUIRED_SETTINGS = {
+  DATABASE_URL: "postgres://user:secret@localhost/cairnfield",
+  PUBLIC_URL: "https://surveys.example.org",
+};
+
+test.each([
+  ["DATABASE_URL", undefined],
+  ["DATABASE_URL", "mysql://localhost/cairnfield"],
+  ["PUBLIC_URL", ""],
+  ["PUBLIC_URL", "surveys.example.org"],
+  ["HOST", "http://localhost"],
+  ["PORT", "http"],
+  ["PORT", "65536"],
+  ["LOG_LEVEL", "verbose"],
+  ["TRUSTED_PROXIES", "true"],
+  ["TRUSTED_PROXIES", "0.0.0.0/0"],
+])("refuses %s %j by name", (name, value) => {
+  expect(() => parseServerConfig({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(`invalid ${name}:`);
+});
+
+test("omits the value of a refused DATABASE_URL", () => {
+  const settings = { ...REQUIRED_SETTINGS, DATABASE_URL: "mysql://user:secret@localhost" };
+
+  expect(() => parseServerConfig(settings)).toThrow(
+    expect.objectContaining({ message: expect.not.stringContaining("secret") }),
+  );
+});
+
+test("applies defaults to unset and empty settings", () => {
+  const config = parseServerConfig({ ...REQUIRED_SETTINGS, PORT: "" });
+
+  expect(config).toEqual({
+    ...REQUIRED_SETTINGS,
+    HOST: "127.0.0.1",
+    PORT: 4000,
+    LOG_LEVEL: "info",
+    TRUSTED_PROXIES: [],
+  });
+});
+
+test("splits TRUSTED_PROXIES at commas", () => {
+  const config = parseServerConfig({ ...REQUIRED_SETTINGS, TRUSTED_PROXIES: "loopback, 10.0.0.0/8" });
+
+  expect(config.TRUSTED_PROXIES).toEqual(["loopback", "10.0.0.0/8"]);
+});

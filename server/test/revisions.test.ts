@@ -1,0 +1,157 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect } from "vitest";
+import { responseRevisions, responses } from "../src/db/schema/responses.ts";
+import { buildEdit } from "./support/factories.ts";
+import { test as baseTest } from "./support/fixtures.ts";
+import {
+  countByStatus,
+  createPublishedSurvey,
+  createResponse,
+  runInParallel,
+  sendSubmission,
+} from "./support/requests.ts";
+
+const test = baseTest.extend<{ editableSurveyId: string }>({
+  editableSurveyId: async ({ admin }, provide) =>
+    provide(await createPublishedSurvey(admin, { allowEdit: true })),
+});
+
+describe("POST /surveys/:id/responses with a stored id", () => {
+  test("refuses an edit by another organization's admin", async ({
+    member,
+    otherOrgAdmin,
+    editableSurveyId,
+  }) => {
+    const original = await createResponse(member, editableSurveyId);
+    const otherSurveyId = await createPublishedSurvey(otherOrgAdmin, { allowEdit: true });
+
+    const reply = await sendSubmission(otherOrgAdmin, otherSurveyId, buildEdit(original));
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+  });
+
+  test("refuses an edit by another member", async ({ member, otherMember, editableSurveyId }) => {
+    const original = await createResponse(member, editableSurveyId);
+
+    const reply = await sendSubmission(otherMember, editableSurveyId, buildEdit(original));
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+  });
+
+  test("refuses a replay by another member", async ({ member, otherMember, editableSurveyId }) => {
+    const original = await createResponse(member, editableSurveyId);
+
+    const reply = await sendSubmission(otherMember, editableSurveyId, original);
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+  });
+
+  test("refuses the author's edit when allowEdit is false", async ({ admin, member }) => {
+    const surveyId = await createPublishedSurvey(admin, { allowEdit: false });
+    const original = await createResponse(member, surveyId);
+
+    const reply = await sendSubmission(member, surveyId, buildEdit(original));
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "response_already_received" } });
+  });
+
+  test("refuses an edit without baseRevisionIds", async ({ member, editableSurveyId }) => {
+    const edit = buildEdit(await createResponse(member, editableSurveyId), { baseRevisionIds: undefined });
+
+    const reply = await sendSubmission(member, editableSurveyId, edit);
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "revision_conflict" } });
+  });
+
+  test("refuses an edit whose base revision was replaced", async ({ admin, member, editableSurveyId }) => {
+    const original = await createResponse(member, editableSurveyId);
+    await sendSubmission(admin, editableSurveyId, buildEdit(original)).expect(201);
+
+    const reply = await sendSubmission(member, editableSurveyId, buildEdit(original));
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "revision_conflict" } });
+  });
+
+  test("refuses an edit with invalid answers", async ({ member, editableSurveyId }) => {
+    const edit = buildEdit(await createResponse(member, editableSurveyId), { answers: { species: ["oak"] } });
+
+    const reply = await sendSubmission(member, editableSurveyId, edit);
+
+    expect(reply).toMatchObject({ status: 422, body: { code: "invalid_answers" } });
+  });
+
+  test("stores an edit and archives the earlier revision", async ({ member, editableSurveyId, database }) => {
+    const original = await createResponse(member, editableSurveyId);
+    const edit = buildEdit(original);
+
+    await sendSubmission(member, editableSurveyId, edit).expect(201);
+
+    expect(await database.select().from(responses)).toMatchObject([
+      { revisionId: edit.revisionId, answers: edit.answers },
+    ]);
+    expect(await database.select().from(responseRevisions)).toMatchObject([
+      { revisionId: original.revisionId, answers: original.answers },
+    ]);
+  });
+
+  test("accepts an edit that also lists a revision that never arrived", async ({
+    member,
+    editableSurveyId,
+  }) => {
+    const original = await createResponse(member, editableSurveyId);
+    const edit = buildEdit(original, { baseRevisionIds: [original.revisionId, randomUUID()] });
+
+    const reply = await sendSubmission(member, editableSurveyId, edit);
+
+    expect(reply.status).toBe(201);
+  });
+
+  test("lets an admin edit when allowEdit is false, keeping the author", async ({
+    admin,
+    member,
+    database,
+  }) => {
+    const surveyId = await createPublishedSurvey(admin, { allowEdit: false });
+    const original = await createResponse(member, surveyId);
+
+    await sendSubmission(admin, surveyId, buildEdit(original)).expect(201);
+
+    expect(await database.select().from(responses)).toMatchObject([
+      { userId: member.user.id, revisedBy: admin.user.id },
+    ]);
+  });
+
+  test("acknowledges a late replay of a replaced revision without restoring it", async ({
+    member,
+    editableSurveyId,
+    database,
+  }) => {
+    const original = await createResponse(member, editableSurveyId);
+    const edit = buildEdit(original);
+    await sendSubmission(member, editableSurveyId, edit).expect(201);
+
+    const reply = await sendSubmission(member, editableSurveyId, original);
+
+    expect(reply).toMatchObject({ status: 200, body: { revisionId: original.revisionId } });
+    expect(await database.select().from(responses)).toMatchObject([{ answers: edit.answers }]);
+  });
+
+  test("applies 20 parallel sends of one edit once", async ({ member, editableSurveyId, database }) => {
+    const edit = buildEdit(await createResponse(member, editableSurveyId));
+
+    const replies = await runInParallel(20, () => sendSubmission(member, editableSurveyId, edit));
+
+    expect(countByStatus(replies)).toEqual({ 201: 1, 200: 19 });
+    expect(await database.$count(responseRevisions)).toBe(1);
+  });
+
+  test("accepts one of 10 parallel edits of the same base revision", async ({ member, editableSurveyId }) => {
+    const original = await createResponse(member, editableSurveyId);
+
+    const replies = await runInParallel(10, () =>
+      sendSubmission(member, editableSurveyId, buildEdit(original)),
+    );
+
+    expect(countByStatus(replies)).toEqual({ 201: 1, 409: 9 });
+  });
+});

@@ -1,0 +1,102 @@
+import { once } from "node:events";
+import type { Server } from "node:http";
+import type { Pool } from "pg";
+import supertest from "supertest";
+import { test as baseTest } from "vitest";
+import { dropDatabase, generateTemporaryDatabaseUrl, provisionDatabase } from "../../dev/databases.ts";
+import { createApp } from "../../src/app.ts";
+import { createDatabase, createPool, type Database } from "../../src/db/database.ts";
+import { createLogger } from "../../src/logger.ts";
+import { OrganizationService } from "../../src/modules/organizations/service.ts";
+import type { User } from "../../src/modules/users/schemas.ts";
+import { buildNewUser, PASSWORD } from "./factories.ts";
+import { FakeClock } from "./fake-clock.ts";
+
+/** An HTTP client that sends its user's token. */
+export type Client = supertest.Agent & { user: User; token: string };
+
+interface Fixtures {
+  databaseUrl: string;
+  trustedProxies: string[];
+  pool: Pool;
+  database: Database;
+  clock: FakeClock;
+  logLines: string[];
+  server: Server;
+  anonymous: supertest.Agent;
+  admin: Client;
+  member: Client;
+  otherMember: Client;
+  otherOrgAdmin: Client;
+}
+
+async function createClient(server: Server, email: string): Promise<Client> {
+  const { body: session } = await supertest(server)
+    .post("/auth/login")
+    .send({ email, password: PASSWORD })
+    .expect(200);
+  return Object.assign(supertest.agent(server).auth(session.token, { type: "bearer" }), session);
+}
+
+async function createAdminClient(
+  server: Server,
+  database: Database,
+  orgName: string,
+  email: string,
+): Promise<Client> {
+  await new OrganizationService(database).createOrganization(
+    orgName,
+    buildNewUser({ email, displayName: "Admin" }),
+  );
+  return createClient(server, email);
+}
+
+async function createMemberClient(server: Server, admin: Client, email: string): Promise<Client> {
+  await admin.post("/users").send(buildNewUser({ email })).expect(201);
+  return createClient(server, email);
+}
+
+/** Each file has its own database, emptied before each test. A fixture exists only if a test names it. */
+export const test = baseTest.extend<Fixtures>({
+  trustedProxies: [],
+  /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
+  databaseUrl: [
+    async ({}, provide) => {
+      const databaseUrl = generateTemporaryDatabaseUrl();
+      try {
+        await provisionDatabase(databaseUrl);
+        await provide(databaseUrl);
+      } finally {
+        await dropDatabase(databaseUrl);
+      }
+    },
+    { scope: "file" },
+  ],
+  clock: ({}, provide) => provide(new FakeClock()),
+  logLines: ({}, provide) => provide([]),
+  /* eslint-enable no-empty-pattern */
+  pool: async ({ databaseUrl }, provide) => {
+    const pool = createPool(databaseUrl, createLogger("silent"));
+    await pool.query("truncate organizations, rate_limits cascade");
+    await provide(pool);
+    if (!pool.ended) await pool.end();
+  },
+  database: ({ pool }, provide) => provide(createDatabase(pool)),
+  server: async ({ pool, clock, logLines, trustedProxies }, provide) => {
+    const config = { PUBLIC_URL: "https://surveys.example.org", TRUSTED_PROXIES: trustedProxies };
+    const logger = createLogger("trace", { write: (line) => logLines.push(line) });
+    const server = createApp({ config, pool, clock, logger }).listen(0, "127.0.0.1");
+    await once(server, "listening");
+    await provide(server);
+    server.close().closeAllConnections();
+  },
+  anonymous: ({ server }, provide) => provide(supertest.agent(server)),
+  admin: async ({ server, database }, provide) =>
+    provide(await createAdminClient(server, database, "North Council", "admin@north.example")),
+  member: async ({ server, admin }, provide) =>
+    provide(await createMemberClient(server, admin, "member@north.example")),
+  otherMember: async ({ server, admin }, provide) =>
+    provide(await createMemberClient(server, admin, "other@north.example")),
+  otherOrgAdmin: async ({ server, database }, provide) =>
+    provide(await createAdminClient(server, database, "South Council", "admin@south.example")),
+});
