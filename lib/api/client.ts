@@ -1,0 +1,67 @@
+import axios, { AxiosError, isAxiosError, type AxiosAdapter } from "axios";
+import { z } from "zod";
+import { RequestError, type RequestFailure } from "./request-failure";
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+/** Passed with each request, so that a token is only ever sent to the portal that issued it. */
+export interface PortalConnection {
+  baseUrl: string;
+  token?: string;
+}
+
+interface ApiRequest<Reply> {
+  method: "GET" | "POST";
+  path: string;
+  body?: unknown;
+  replySchema: z.ZodType<Reply>;
+  timeoutMs?: number;
+}
+
+export interface ApiClient {
+  /** Rejects with a `RequestError` unless the reply is 2xx and matches `replySchema`. */
+  sendRequest: <Reply>(connection: PortalConnection, request: ApiRequest<Reply>) => Promise<Reply>;
+}
+
+const problemSchema = z.object({
+  code: z.string(),
+  errors: z.array(z.object({ path: z.object({ name: z.string() }) })).optional(),
+});
+const retryAfterSchema = z.coerce.number().positive();
+
+function getRequestFailure({ code, response }: AxiosError): RequestFailure {
+  if (code === AxiosError.ETIMEDOUT) return { kind: "timeout" };
+  if (!response?.status) return { kind: "network" };
+  // An error page from a proxy has a status and no problem document.
+  const problem = problemSchema.safeParse(response.data).data;
+  return {
+    kind: "http",
+    status: response.status,
+    code: problem?.code,
+    retryAfterSeconds: retryAfterSchema.safeParse(response.headers["retry-after"]).data,
+    questionNames: problem?.errors?.map((error) => error.path.name),
+  };
+}
+
+export function createApiClient(adapter: AxiosAdapter): ApiClient {
+  const httpClient = axios.create({ adapter, transitional: { clarifyTimeoutError: true } });
+  httpClient.interceptors.response.use(null, (error: unknown) => {
+    throw isAxiosError(error) ? new RequestError(getRequestFailure(error)) : error;
+  });
+
+  return {
+    sendRequest: async ({ baseUrl, token }, request) => {
+      const response = await httpClient.request<unknown>({
+        baseURL: baseUrl,
+        url: request.path,
+        method: request.method,
+        data: request.body,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      });
+      const reply = request.replySchema.safeParse(response.data);
+      if (!reply.success) throw new RequestError({ kind: "unexpected_reply" });
+      return reply.data;
+    },
+  };
+}

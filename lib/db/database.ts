@@ -1,0 +1,36 @@
+import { Mutex } from "async-mutex";
+import { sql } from "drizzle-orm";
+import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
+import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
+import type { SqliteConnection, SqliteValue } from "@/lib/device/sqlite-connection";
+
+type QueryBuilder = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
+type Operation<Result> = (db: QueryBuilder) => Promise<Result>;
+
+/**
+ * Operations run one at a time, in call order. There is one connection, so a statement issued during
+ * another caller's transaction would otherwise be rolled back with it.
+ */
+export interface Database {
+  runQuery: <Result>(operation: Operation<Result>) => Promise<Result>;
+  runTransaction: <Result>(operation: Operation<Result>) => Promise<Result>;
+}
+
+export async function createDatabase(connection: SqliteConnection): Promise<Database> {
+  const db = drizzle(
+    async (statement, parameters: SqliteValue[]) => ({
+      rows: await connection.executeStatement(statement, parameters),
+    }),
+    { casing: "snake_case" },
+  );
+  await db.run(sql`PRAGMA journal_mode = WAL`);
+  // FULL syncs each commit, so a saved answer survives a flat battery as well as a crash.
+  await db.run(sql`PRAGMA synchronous = FULL`);
+  await db.run(sql`PRAGMA foreign_keys = ON`);
+
+  const mutex = new Mutex();
+  return {
+    runQuery: (operation) => mutex.runExclusive(() => operation(db)),
+    runTransaction: (operation) => mutex.runExclusive(() => db.transaction(operation)),
+  };
+}

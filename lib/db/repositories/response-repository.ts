@@ -1,0 +1,117 @@
+import { and, count, desc, eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
+import type { ResponseSubmission } from "@/lib/api/responses";
+import type { Database } from "../database";
+import { responses } from "../schema";
+
+export type StoredResponse = typeof responses.$inferSelect;
+export type ResponseStatus = StoredResponse["status"];
+export type ResponseSummary = Omit<StoredResponse, "draftAnswers" | "submission">;
+export type ResponseIdentity = Pick<
+  StoredResponse,
+  "id" | "accountId" | "surveyId" | "surveyVersion" | "createdAt"
+>;
+export type ResponseContent = ResponseIdentity &
+  Pick<StoredResponse, "title" | "pageName" | "updatedAt" | "draftAnswers">;
+export type ResponseCursor = Pick<StoredResponse, "updatedAt" | "id">;
+
+export interface ResponseFilter {
+  accountId: string;
+  surveyId?: string;
+  statuses?: ResponseStatus[];
+}
+
+export interface ResponseCount {
+  surveyId: string;
+  status: ResponseStatus;
+  responseCount: number;
+}
+
+export const UNSENT_STATUSES: ResponseStatus[] = ["draft", "outbox", "sending", "failed"];
+export const EDITABLE_STATUSES: ResponseStatus[] = ["draft", "failed"];
+
+const { draftAnswers, submission, ...summaryColumns } = getTableColumns(responses);
+const isEditable = inArray(responses.status, EDITABLE_STATUSES);
+
+/** Reads responses and writes the user's changes. `ResponseQueueRepository` holds the sync transitions. */
+export class ResponseRepository {
+  constructor(private readonly database: Database) {}
+
+  async findResponseById(responseId: string): Promise<StoredResponse | undefined> {
+    const [response] = await this.database.runQuery((db) =>
+      db.select().from(responses).where(eq(responses.id, responseId)),
+    );
+    return response;
+  }
+
+  async findSummaryById(responseId: string): Promise<ResponseSummary | undefined> {
+    const [summary] = await this.database.runQuery((db) =>
+      db.select(summaryColumns).from(responses).where(eq(responses.id, responseId)),
+    );
+    return summary;
+  }
+
+  /** Lists up to `limit` responses after `cursor`, most recently changed first. */
+  listSummaries(filter: ResponseFilter, limit: number, cursor?: ResponseCursor): Promise<ResponseSummary[]> {
+    return this.database.runQuery((db) =>
+      db
+        .select(summaryColumns)
+        .from(responses)
+        .where(
+          and(
+            eq(responses.accountId, filter.accountId),
+            filter.surveyId ? eq(responses.surveyId, filter.surveyId) : undefined,
+            filter.statuses && inArray(responses.status, filter.statuses),
+            cursor && sql`(${responses.updatedAt}, ${responses.id}) < (${cursor.updatedAt}, ${cursor.id})`,
+          ),
+        )
+        .orderBy(desc(responses.updatedAt), desc(responses.id))
+        .limit(limit),
+    );
+  }
+
+  countResponsesByStatus(accountId: string): Promise<ResponseCount[]> {
+    return this.database.runQuery((db) =>
+      db
+        .select({ surveyId: responses.surveyId, status: responses.status, responseCount: count() })
+        .from(responses)
+        .where(eq(responses.accountId, accountId))
+        .groupBy(responses.surveyId, responses.status),
+    );
+  }
+
+  countResponsesSentSince(accountId: string, since: Date): Promise<number> {
+    return this.database.runQuery((db) =>
+      db.$count(
+        responses,
+        and(eq(responses.accountId, accountId), gte(responses.sentAt, since.toISOString())),
+      ),
+    );
+  }
+
+  saveDraft(content: ResponseContent): Promise<void> {
+    return this.upsertEditableResponse({ ...content, status: "draft" });
+  }
+
+  saveSubmission(content: ResponseContent, submission: ResponseSubmission): Promise<void> {
+    return this.upsertEditableResponse({ ...content, submission, status: "outbox" });
+  }
+
+  async deleteEditableResponse(responseId: string): Promise<void> {
+    await this.database.runQuery((db) =>
+      db.delete(responses).where(and(eq(responses.id, responseId), isEditable)),
+    );
+  }
+
+  /** Rejects when the stored response is queued or sent, so that a late write cannot alter it. */
+  private async upsertEditableResponse(response: typeof responses.$inferInsert): Promise<void> {
+    const values = { ...response, attemptCount: 0, nextAttemptAt: null, failure: null };
+    const writtenRows = await this.database.runQuery((db) =>
+      db
+        .insert(responses)
+        .values(values)
+        .onConflictDoUpdate({ target: responses.id, set: values, setWhere: isEditable })
+        .returning({ id: responses.id }),
+    );
+    if (writtenRows.length === 0) throw new Error(`response ${response.id} is not in an editable status`);
+  }
+}

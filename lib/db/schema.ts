@@ -1,0 +1,105 @@
+import type { Answers, SurveyDefinition } from "@cairnfield/form-engine";
+import { foreignKey, index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core";
+import type { RequestFailure } from "@/lib/api/request-failure";
+import type { ResponseSubmission } from "@/lib/api/responses";
+
+// Every `...At` column is ISO 8601 in UTC, which sorts as text and is serializable in the store.
+
+export const settings = sqliteTable("settings", {
+  key: text().primaryKey(),
+  value: text().notNull(),
+});
+
+/** One user on one portal. All other data belongs to an account and outlives its sign-in. */
+export const accounts = sqliteTable(
+  "accounts",
+  {
+    id: text().primaryKey(),
+    portalKind: text({ enum: ["cloud", "selfHosted"] }).notNull(),
+    portalUrl: text().notNull(),
+    userId: text().notNull(),
+    email: text().notNull(),
+    displayName: text().notNull(),
+    role: text({ enum: ["member", "admin"] }).notNull(),
+    orgId: text().notNull(),
+    orgName: text().notNull(),
+  },
+  (table) => [unique().on(table.portalUrl, table.userId)],
+);
+
+export const surveys = sqliteTable(
+  "surveys",
+  {
+    accountId: text()
+      .notNull()
+      .references(() => accounts.id),
+    id: text().notNull(),
+    title: text().notNull(),
+    access: text({ enum: ["org", "public"] }).notNull(),
+    latestVersion: integer().notNull(),
+    isShared: integer({ mode: "boolean" }).notNull(),
+    /** The form language that the user last chose. */
+    language: text(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.id] })],
+);
+
+export const surveyVersions = sqliteTable(
+  "survey_versions",
+  {
+    accountId: text().notNull(),
+    surveyId: text().notNull(),
+    version: integer().notNull(),
+    downloadedAt: text().notNull(),
+    definition: text({ mode: "json" }).$type<SurveyDefinition>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.surveyId, table.version] }),
+    foreignKey({
+      columns: [table.accountId, table.surveyId],
+      foreignColumns: [surveys.accountId, surveys.id],
+    }),
+  ],
+);
+
+export const responses = sqliteTable(
+  "responses",
+  {
+    id: text().primaryKey(),
+    accountId: text().notNull(),
+    surveyId: text().notNull(),
+    surveyVersion: integer().notNull(),
+    status: text({ enum: ["draft", "outbox", "sending", "sent", "failed"] }).notNull(),
+    title: text(),
+    /** The form page on which the draft reopens. */
+    pageName: text(),
+    createdAt: text().notNull(),
+    /** The user's last change. Sending does not alter it, so rows keep their order in a list. */
+    updatedAt: text().notNull(),
+    sentAt: text(),
+    attemptCount: integer().notNull().default(0),
+    nextAttemptAt: text(),
+    failure: text({ mode: "json" }).$type<RequestFailure>(),
+    // The large columns are last, so that SQLite reads no overflow pages for a list.
+    /** The answers as typed, hidden and invalid ones included. */
+    draftAnswers: text({ mode: "json" }).$type<Answers>().notNull(),
+    /** The request body fixed at the last Submit. Every attempt sends exactly this. */
+    submission: text({ mode: "json" }).$type<ResponseSubmission>(),
+  },
+  (table) => [
+    foreignKey({
+      columns: [table.accountId, table.surveyId, table.surveyVersion],
+      foreignColumns: [surveyVersions.accountId, surveyVersions.surveyId, surveyVersions.version],
+    }),
+    index("responses_by_status").on(table.accountId, table.status, table.updatedAt, table.id),
+    index("responses_by_survey").on(table.accountId, table.surveyId, table.updatedAt, table.id),
+    index("responses_by_survey_and_status").on(
+      table.accountId,
+      table.surveyId,
+      table.status,
+      table.updatedAt,
+      table.id,
+    ),
+    index("responses_by_sent_at").on(table.accountId, table.sentAt),
+  ],
+);

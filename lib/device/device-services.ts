@@ -1,0 +1,26 @@
+import type { AxiosAdapter } from "axios";
+import type { ComponentType } from "react";
+import type { AppLifecycle } from "./app-lifecycle";
+import type { Clock } from "./clock";
+import type { DatePickerProps } from "./date-picker";
+import type { Haptics } from "./haptics";
+import type { NetworkMonitor } from "./network-monitor";
+import type { SecureStore } from "./secure-store";
+import type { SqliteConnection } from "./sqlite-connection";
+
+/** Everything that the app needs from the device. The entry point chooses the implementations. */
+export interface DeviceServices {
+  openSqliteConnection: () => Promise<SqliteConnection>;
+  secureStore: SecureStore;
+  httpAdapter: AxiosAdapter;
+  network: NetworkMonitor;
+  lifecycle: AppLifecycle;
+  clock: Clock;
+  haptics: Haptics;
+  createUuid: () => string;
+  /** The user's languages as BCP 47 tags, most preferred first. */
+  preferredLanguages: string[];
+  /** Undefined in a build that is made for self-hosted servers only. */
+  cloudPortalUrl: string | undefined;
+  DatePicker: ComponentType<DatePickerProps>;
+}

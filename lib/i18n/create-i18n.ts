@@ -1,0 +1,35 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import "intl-pluralrules";
+import { createInstance, type i18n } from "i18next";
+import en from "@/locales/en.json";
+import es from "@/locales/es.json";
+import { findBestLanguage, isSameLanguage } from "./languages";
+
+const RESOURCES = { en: { translation: en }, es: { translation: es } };
+const FALLBACK_LANGUAGE = "en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: typeof RESOURCES.en;
+  }
+}
+
+/**
+ * Translates into `requestedLanguage` when the app has it, otherwise into the best of `deviceLanguages`.
+ * The device's region is kept, so that dates and times follow its conventions.
+ */
+export function createI18n(deviceLanguages: string[], requestedLanguage?: string): i18n {
+  const preferredLanguages = requestedLanguage ? [requestedLanguage, ...deviceLanguages] : deviceLanguages;
+  const language = findBestLanguage(Object.keys(RESOURCES), preferredLanguages) ?? FALLBACK_LANGUAGE;
+
+  const instance = createInstance();
+  void instance.init({
+    lng: deviceLanguages.find((tag) => isSameLanguage(tag, language)) ?? language,
+    fallbackLng: FALLBACK_LANGUAGE,
+    resources: RESOURCES,
+    initAsync: false,
+    // React renders every value as text.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

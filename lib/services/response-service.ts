@@ -1,0 +1,201 @@
+import {
+  createFormState,
+  getDraftAnswers,
+  getResponseTitle,
+  getSubmissionAnswers,
+  listValidationErrors,
+  setFormContext,
+  type CompiledSurvey,
+  type FormContext,
+  type FormState,
+  type ValidationError,
+} from "@cairnfield/form-engine";
+import { Mutex } from "async-mutex";
+import { formatRFC3339 } from "date-fns";
+import type { Account } from "@/lib/db/repositories/account-repository";
+import type { ResponseQueueRepository } from "@/lib/db/repositories/response-queue-repository";
+import {
+  EDITABLE_STATUSES,
+  type ResponseContent,
+  type ResponseIdentity,
+  type ResponseRepository,
+} from "@/lib/db/repositories/response-repository";
+import type { Survey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
+import type { Clock } from "@/lib/device/clock";
+import { findBestLanguage } from "@/lib/i18n/languages";
+import type { ServiceEvents } from "./service-events";
+import type { SurveyService } from "./survey-service";
+import type { SyncService } from "./sync-service";
+
+/** A response that is open in the form. Plain data, held in the store. */
+export interface WorkingResponse {
+  identity: ResponseIdentity;
+  formState: FormState;
+  language: string;
+  pageName: string | null;
+}
+
+export interface OpenedResponse {
+  survey: CompiledSurvey;
+  response: WorkingResponse;
+  isStoredDraft: boolean;
+}
+
+export type SubmitResult =
+  | { status: "queued"; responseId: string }
+  | { status: "invalid"; formState: FormState; firstError: ValidationError };
+
+interface ResponseDependencies {
+  surveyService: SurveyService;
+  syncService: SyncService;
+  surveyRepository: SurveyRepository;
+  responseRepository: ResponseRepository;
+  responseQueueRepository: ResponseQueueRepository;
+  clock: Clock;
+  events: ServiceEvents;
+  createUuid: () => string;
+  deviceId: string;
+  preferredLanguages: string[];
+}
+
+export class ResponseService {
+  // Submit and Discard wait for autosaves in progress, so that no older draft is written after them.
+  private readonly draftMutex = new Mutex();
+
+  constructor(private readonly dependencies: ResponseDependencies) {}
+
+  /** Starts a response on the newest downloaded version. Nothing is stored until `saveDraft`. */
+  async startResponse(account: Account, surveyId: string): Promise<OpenedResponse> {
+    const { surveyService, clock, createUuid } = this.dependencies;
+    const { downloadedVersion, language } = await this.getStoredSurvey(account.id, surveyId);
+    if (downloadedVersion === null) throw new Error(`surveyId ${surveyId} has no downloaded version`);
+
+    const identity = {
+      id: createUuid(),
+      accountId: account.id,
+      surveyId,
+      surveyVersion: downloadedVersion,
+      createdAt: clock.getCurrentTime().toISOString(),
+    };
+    const survey = await surveyService.loadCompiledSurvey(identity);
+    const formState = createFormState(survey, undefined, this.createFormContext(account));
+    const response = { identity, formState, language: this.chooseLanguage(survey, language), pageName: null };
+    return { survey, response, isStoredDraft: false };
+  }
+
+  /** Opens a draft or a failed response on its own survey version. Returns undefined for any other status. */
+  async openResponse(account: Account, responseId: string): Promise<OpenedResponse | undefined> {
+    const stored = await this.dependencies.responseRepository.findResponseById(responseId);
+    if (stored?.accountId !== account.id || !EDITABLE_STATUSES.includes(stored.status)) return undefined;
+
+    const { id, accountId, surveyId, surveyVersion, createdAt, pageName } = stored;
+    const identity = { id, accountId, surveyId, surveyVersion, createdAt };
+    const { language } = await this.getStoredSurvey(accountId, surveyId);
+    const survey = await this.dependencies.surveyService.loadCompiledSurvey(identity);
+    const formState = createFormState(survey, stored.draftAnswers, this.createFormContext(account));
+    const response = { identity, formState, language: this.chooseLanguage(survey, language), pageName };
+    return { survey, response, isStoredDraft: stored.status === "draft" };
+  }
+
+  saveDraft(response: WorkingResponse): Promise<void> {
+    const { surveyService, responseRepository } = this.dependencies;
+    return this.draftMutex.runExclusive(async () => {
+      const survey = await surveyService.loadCompiledSurvey(response.identity);
+      await responseRepository.saveDraft(this.buildContent(survey, response));
+    });
+  }
+
+  /** Validates at the current time and, when there is no error, moves the response to the outbox. */
+  async submitResponse(account: Account, response: WorkingResponse): Promise<SubmitResult> {
+    const { surveyService, responseRepository, syncService, events, createUuid, deviceId } =
+      this.dependencies;
+    const survey = await surveyService.loadCompiledSurvey(response.identity);
+    const context = this.createFormContext(account);
+    const formState = setFormContext(survey, response.formState, context);
+    const [firstError] = listValidationErrors(survey, formState);
+    if (firstError) return { status: "invalid", formState, firstError };
+
+    await this.draftMutex.waitForUnlock();
+    const { id, surveyVersion, createdAt } = response.identity;
+    // An earlier revision may have arrived although its reply did not, so the new one names them all.
+    const earlierSubmission = (await responseRepository.findResponseById(id))?.submission;
+    const baseRevisionIds = earlierSubmission
+      ? [...(earlierSubmission.baseRevisionIds ?? []), earlierSubmission.revisionId]
+      : undefined;
+
+    await responseRepository.saveSubmission(
+      this.buildContent(survey, { ...response, formState, pageName: null }),
+      {
+        id,
+        revisionId: createUuid(),
+        baseRevisionIds,
+        surveyVersion,
+        answers: getSubmissionAnswers(survey, formState),
+        createdAt,
+        submittedAt: context.now,
+        deviceId,
+        attachments: [],
+      },
+    );
+    events.emit("responsesChanged");
+    void syncService.sendQueuedResponses();
+    return { status: "queued", responseId: id };
+  }
+
+  async discardResponse(responseId: string): Promise<void> {
+    await this.draftMutex.waitForUnlock();
+    await this.dependencies.responseRepository.deleteEditableResponse(responseId);
+    this.dependencies.events.emit("responsesChanged");
+  }
+
+  /** Queues a refused edit as a separate response, leaving the server's earlier revision as it is. */
+  async resubmitAsNewResponse(responseId: string): Promise<void> {
+    const { responseRepository, responseQueueRepository, syncService, events, createUuid } =
+      this.dependencies;
+    const submission = (await responseRepository.findResponseById(responseId))?.submission;
+    // A second tap finds that the id has already been replaced.
+    if (!submission) return;
+    await responseQueueRepository.requeueWithNewId(responseId, {
+      ...submission,
+      id: createUuid(),
+      revisionId: createUuid(),
+      baseRevisionIds: undefined,
+    });
+    events.emit("responsesChanged");
+    void syncService.sendQueuedResponses();
+  }
+
+  private async getStoredSurvey(accountId: string, surveyId: string): Promise<Survey> {
+    const surveys = await this.dependencies.surveyRepository.listSurveys(accountId);
+    const survey = surveys.find(({ id }) => id === surveyId);
+    if (!survey) throw new Error(`surveyId ${surveyId} is not stored for accountId ${accountId}`);
+    return survey;
+  }
+
+  private chooseLanguage({ definition }: CompiledSurvey, lastChosenLanguage: string | null): string {
+    if (lastChosenLanguage !== null && definition.languages.includes(lastChosenLanguage))
+      return lastChosenLanguage;
+    return (
+      findBestLanguage(definition.languages, this.dependencies.preferredLanguages) ?? definition.defaultLang
+    );
+  }
+
+  private createFormContext(account: Account): FormContext {
+    const { clock, deviceId } = this.dependencies;
+    return {
+      now: formatRFC3339(clock.getCurrentTime(), { fractionDigits: 3 }),
+      username: account.email,
+      deviceId,
+    };
+  }
+
+  private buildContent(survey: CompiledSurvey, response: WorkingResponse): ResponseContent {
+    return {
+      ...response.identity,
+      title: getResponseTitle(survey, response.formState, response.language) ?? null,
+      pageName: response.pageName,
+      updatedAt: this.dependencies.clock.getCurrentTime().toISOString(),
+      draftAnswers: getDraftAnswers(survey, response.formState),
+    };
+  }
+}

@@ -1,0 +1,55 @@
+import { addMilliseconds, secondsToMilliseconds } from "date-fns";
+import type { RequestFailure } from "@/lib/api/request-failure";
+import type { AttemptOutcome } from "@/lib/db/repositories/response-queue-repository";
+import type { NetworkStatus } from "@/lib/device/network-monitor";
+
+export const MIN_RETRY_DELAY_MS = 30_000;
+export const MAX_RETRY_DELAY_MS = 600_000;
+export const RETRY_DELAYS_MS = [MIN_RETRY_DELAY_MS, 120_000, MAX_RETRY_DELAY_MS];
+
+interface FailedAttempt {
+  failure: RequestFailure;
+  /** The attempts counted before this one. */
+  attemptCount: number;
+  networkStatus: NetworkStatus;
+  now: Date;
+}
+
+/** A 4xx with no problem code came from a proxy or a captive portal, so it is no verdict on the response. */
+function isRefusal(failure: RequestFailure): boolean {
+  return failure.kind === "http" && failure.status < 500 && failure.code !== undefined;
+}
+
+/** Decides the status of a response after a failed attempt, and when it is next sent. */
+export function getAttemptOutcome({
+  failure,
+  attemptCount,
+  networkStatus,
+  now,
+}: FailedAttempt): AttemptOutcome {
+  const getNextAttemptAt = (delayMs?: number): string | null =>
+    delayMs === undefined ? null : addMilliseconds(now, delayMs).toISOString();
+  const returnToOutbox = (delayMs?: number): AttemptOutcome => ({
+    status: "outbox",
+    attemptCount,
+    nextAttemptAt: getNextAttemptAt(delayMs),
+    failure,
+  });
+
+  if (failure.kind === "http" && failure.status === 401) return returnToOutbox();
+  if (failure.kind === "http" && failure.status === 429) {
+    const delayMs = failure.retryAfterSeconds
+      ? secondsToMilliseconds(failure.retryAfterSeconds)
+      : MIN_RETRY_DELAY_MS;
+    return returnToOutbox(Math.min(delayMs, MAX_RETRY_DELAY_MS));
+  }
+  if (failure.kind !== "http" && networkStatus === "offline") return returnToOutbox();
+  if (failure.kind !== "http" && networkStatus === "no_internet") return returnToOutbox(MIN_RETRY_DELAY_MS);
+
+  return {
+    status: "failed",
+    attemptCount: attemptCount + 1,
+    nextAttemptAt: isRefusal(failure) ? null : getNextAttemptAt(RETRY_DELAYS_MS[attemptCount]),
+    failure,
+  };
+}

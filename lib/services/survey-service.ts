@@ -1,0 +1,61 @@
+import { compileSurvey, type CompiledSurvey } from "@cairnfield/form-engine";
+import { fetchPublishedSurvey, fetchSurveys } from "@/lib/api/surveys";
+import type { Survey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
+import type {
+  SurveyVersionKey,
+  SurveyVersionRepository,
+} from "@/lib/db/repositories/survey-version-repository";
+import type { Clock } from "@/lib/device/clock";
+import type { AuthService } from "./auth-service";
+import type { ServiceEvents } from "./service-events";
+
+interface SurveyDependencies {
+  authService: AuthService;
+  surveyRepository: SurveyRepository;
+  surveyVersionRepository: SurveyVersionRepository;
+  clock: Clock;
+  events: ServiceEvents;
+}
+
+export function hasUpdate({ isShared, downloadedVersion, latestVersion }: Survey): boolean {
+  return isShared && downloadedVersion !== null && downloadedVersion < latestVersion;
+}
+
+export class SurveyService {
+  // A crew fills in the same survey many times in a row, so only the last compiled version is cached.
+  private cachedSurvey: { cacheKey: string; survey: CompiledSurvey } | undefined;
+
+  constructor(private readonly dependencies: SurveyDependencies) {}
+
+  /** Stores the server's list of published surveys and returns the local list. */
+  async refreshSurveyList(accountId: string): Promise<Survey[]> {
+    const { authService, surveyRepository, events } = this.dependencies;
+    const summaries = await authService.callAsAccount(accountId, fetchSurveys);
+    const publishedSurveys = summaries.flatMap(({ version, ...summary }) =>
+      version === null ? [] : [{ ...summary, latestVersion: version }],
+    );
+    await surveyRepository.replaceSharedSurveys(accountId, publishedSurveys);
+    events.emit("surveysChanged");
+    return surveyRepository.listSurveys(accountId);
+  }
+
+  /** Adds the latest version. Earlier versions stay, because drafts are bound to them. */
+  async downloadSurvey(accountId: string, surveyId: string): Promise<void> {
+    const { authService, surveyVersionRepository, clock, events } = this.dependencies;
+    const { version, definition } = await authService.callAsAccount(accountId, (client, connection) =>
+      fetchPublishedSurvey(client, connection, surveyId),
+    );
+    const downloadedAt = clock.getCurrentTime().toISOString();
+    await surveyVersionRepository.insertVersion({ accountId, surveyId, version, definition, downloadedAt });
+    events.emit("surveysChanged");
+  }
+
+  async loadCompiledSurvey(key: SurveyVersionKey): Promise<CompiledSurvey> {
+    const cacheKey = `${key.accountId}/${key.surveyId}/${key.surveyVersion}`;
+    if (this.cachedSurvey?.cacheKey !== cacheKey) {
+      const definition = await this.dependencies.surveyVersionRepository.getDefinition(key);
+      this.cachedSurvey = { cacheKey, survey: compileSurvey(definition) };
+    }
+    return this.cachedSurvey.survey;
+  }
+}
