@@ -1,0 +1,51 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useColors } from "@/contexts/theme-context";
+import { useAppSelector } from "@/hooks/use-store";
+import { PortalChoiceScreen } from "./auth/portal-choice-screen";
+import { RenewSessionScreen } from "./auth/renew-session-screen";
+import { SignInScreen } from "./auth/sign-in-screen";
+import { WelcomeScreen } from "./auth/welcome-screen";
+import { FormScreen } from "./responses/form-screen";
+import { ResponseListScreen } from "./responses/response-list-screen";
+import { SubmissionResultScreen } from "./responses/submission-result-screen";
+import type { RouteParams } from "./routes";
+import { MySurveysScreen } from "./surveys/my-surveys-screen";
+import { SurveyHomeScreen } from "./surveys/survey-home-screen";
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function Navigator(): ReactNode {
+  const { isDark, primary, background, text, border } = useColors();
+  const accountId = useAppSelector((state) => state.auth.account?.id);
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary, background, text, border, card: background, notification: primary },
+  };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {accountId === undefined ? (
+          <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="PortalChoice" component={PortalChoiceScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          </Stack.Group>
+        ) : (
+          // The key closes one account's screens when another signs in.
+          <Stack.Group navigationKey={accountId}>
+            <Stack.Screen name="MySurveys" component={MySurveysScreen} />
+            <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
+            <Stack.Screen name="SurveyHome" component={SurveyHomeScreen} />
+            <Stack.Screen name="Form" component={FormScreen} />
+            <Stack.Screen name="SubmissionResult" component={SubmissionResultScreen} />
+            <Stack.Screen name="ResponseList" component={ResponseListScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

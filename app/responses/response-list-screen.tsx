@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ScreenProps } from "@/app/routes";
+import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
+import { ResponseCard } from "@/components/responses/response-card";
+import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
+import { StatusTabs } from "@/components/responses/status-tabs";
+import { CardList } from "@/components/shared/card-list";
+import { BottomBar, Screen } from "@/components/shared/screen";
+import { ScreenHeader } from "@/components/shared/screen-header";
+import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
+import { SurveyVersionLine } from "@/components/survey-list/survey-version-line";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { spacing } from "@/constants/design-tokens";
+import { useResponseCounts } from "@/hooks/use-response-counts";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useSurvey } from "@/hooks/use-survey";
+import { useToast } from "@/hooks/use-toast";
+import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+import { getStoredStatuses } from "@/lib/services/response-counts";
+import { selectAccount } from "@/store/auth-slice";
+import { useListResponsesInfiniteQuery } from "@/store/local-data-api";
+import { resubmitAsNewResponse, retryResponses, selectIsOffline } from "@/store/sync-slice";
+
+export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseList">): ReactNode {
+  const { surveyId, status } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const accountId = useAppSelector(selectAccount).id;
+  const isOffline = useAppSelector(selectIsOffline);
+  const isSessionExpired = useAppSelector((state) => state.auth.isSessionExpired);
+  const survey = useSurvey(surveyId);
+  const counts = useResponseCounts(surveyId);
+  const listQuery = useListResponsesInfiniteQuery({
+    accountId,
+    surveyId,
+    statuses: getStoredStatuses(status),
+  });
+  const hasQueuedResponses = (status === "outbox" || status === "failed") && counts[status] > 0;
+
+  function renderCard(response: ResponseSummary): ReactElement {
+    return (
+      <ResponseCard
+        response={response}
+        hasSurveyTitle={surveyId === undefined}
+        onEdit={() => navigation.navigate("Form", { surveyId: response.surveyId, responseId: response.id })}
+        onRetry={() => void dispatch(retryResponses({ accountId, responseId: response.id })).catch(showError)}
+        onSendAsNew={() => void dispatch(resubmitAsNewResponse(response.id)).catch(showError)}
+      />
+    );
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (listQuery.isError) return <LocalErrorState onRetry={() => void listQuery.refetch()} />;
+    if (!listQuery.currentData) return <LoadingState />;
+    return (
+      <StateMessage
+        {...STATUS_APPEARANCE[status]}
+        title={t(`responses.empty.${status}.title`)}
+        message={t(`responses.empty.${status}.message`)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={survey?.title ?? t("responses.allSurveys")}
+        subtitle={survey && <SurveyVersionLine survey={survey} variant="caption" />}
+        onBack={() => navigation.goBack()}
+      />
+      <CardList
+        items={listQuery.currentData?.pages.flat() ?? []}
+        renderCard={renderCard}
+        header={
+          <View style={styles.listHeader}>
+            <StatusTabs
+              counts={counts}
+              selectedStatus={status}
+              onSelect={(selectedStatus) => navigation.setParams({ status: selectedStatus })}
+            />
+            {hasQueuedResponses && isOffline && (
+              <Notice
+                tone="warning"
+                icon="cloud-offline-outline"
+                title={t("sync.offlineTitle")}
+                message={t(`responses.offline.${status}`, { count: counts[status] })}
+              />
+            )}
+            {hasQueuedResponses && (
+              <SessionExpiredNotice onSignIn={() => navigation.navigate("RenewSession")} />
+            )}
+          </View>
+        }
+        emptyState={renderEmptyState()}
+        onEndReached={listQuery.hasNextPage ? () => void listQuery.fetchNextPage() : undefined}
+      />
+      {hasQueuedResponses && (
+        <BottomBar>
+          <Button
+            label={t("responses.sendAll")}
+            icon={isOffline ? "cloud-offline-outline" : "cloud-upload-outline"}
+            isDisabled={isOffline || isSessionExpired}
+            onPress={() => void dispatch(retryResponses({ accountId, surveyId })).catch(showError)}
+          />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md, paddingTop: 6 },
+});

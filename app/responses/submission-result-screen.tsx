@@ -1,0 +1,107 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ScreenProps } from "@/app/routes";
+import { ResponseHeading } from "@/components/responses/response-heading";
+import { ResponseStatusPill } from "@/components/responses/response-status-pill";
+import { SubmissionBadge } from "@/components/responses/submission-badge";
+import { Screen, ScreenScrollView } from "@/components/shared/screen";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Panel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAppSelector } from "@/hooks/use-store";
+import { useSurvey } from "@/hooks/use-survey";
+import type { ResponseStatus } from "@/lib/db/repositories/response-repository";
+import { getListedStatus } from "@/lib/services/response-counts";
+import { useFindResponseQuery } from "@/store/local-data-api";
+import type { RootState } from "@/store/store";
+
+type SubmissionOutcome = "sent" | "failed" | "expired" | "offline" | "sending";
+
+function selectOutcome(state: RootState, status: ResponseStatus): SubmissionOutcome {
+  if (status === "sent" || status === "failed") return status;
+  if (state.auth.isSessionExpired) return "expired";
+  return state.sync.networkStatus === "online" ? "sending" : "offline";
+}
+
+/** Follows the submitted response live, from saved to sent. */
+export function SubmissionResultScreen({ navigation, route }: ScreenProps<"SubmissionResult">): ReactNode {
+  const { surveyId, responseId } = route.params;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const survey = useSurvey(surveyId);
+  const { data: response } = useFindResponseQuery(responseId);
+  const status = getListedStatus(response?.status ?? "outbox");
+  const outcome = useAppSelector((state) => selectOutcome(state, status));
+  const title = t(`result.${outcome}.title`);
+  useAnnouncement(title);
+
+  return (
+    <Screen>
+      <ScreenScrollView contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}>
+        <View style={styles.summary}>
+          <SubmissionBadge isSent={outcome === "sent"} />
+          <View style={styles.texts}>
+            <Text role="heading" variant="heading" isCentered>
+              {title}
+            </Text>
+            <Text isMuted isCentered>
+              {t(`result.${outcome}.message`)}
+            </Text>
+          </View>
+          {response && (
+            <Panel onPress={() => navigation.popTo("ResponseList", { surveyId, status })} style={styles.card}>
+              <ResponseHeading response={response} />
+              <Row
+                gap="sm"
+                justify="space-between"
+                isWrapping
+                style={[styles.cardFooter, { borderColor: colors.border }]}
+              >
+                <ResponseStatusPill response={response} />
+                <Row gap="xs">
+                  <Text variant="secondaryStrong" color={colors.primary}>
+                    {t("result.viewList", { listName: t(`responses.lists.${status}`) })}
+                  </Text>
+                  <Icon name="chevron-forward" size={18} color={colors.primary} />
+                </Row>
+              </Row>
+            </Panel>
+          )}
+        </View>
+        {survey?.isShared && (
+          <Button
+            label={t("surveyHome.newResponse.title")}
+            icon="add-circle-outline"
+            onPress={() => navigation.replace("Form", { surveyId })}
+          />
+        )}
+        <Button
+          label={t("result.backToSurvey")}
+          variant="outline"
+          onPress={() => navigation.popTo("SurveyHome", { surveyId })}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: 520, paddingHorizontal: spacing.xl },
+  summary: { flexGrow: 1, justifyContent: "center", gap: spacing.xxxl, paddingBottom: spacing.xl },
+  texts: { gap: spacing.sm },
+  card: { padding: spacing.lg, gap: spacing.lg },
+  cardFooter: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+  },
+});

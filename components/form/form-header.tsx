@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ScreenHeader } from "@/components/shared/screen-header";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { Panel } from "@/components/ui/panel";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { radius, size, spacing } from "@/constants/design-tokens";
+import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useColors } from "@/contexts/theme-context";
+import { useFormPages } from "@/hooks/use-form-pages";
+import { useFormLanguage } from "@/hooks/use-survey-text";
+import { getLanguageAbbreviation, getLanguageName } from "@/lib/i18n/languages";
+import { SaveStatusMark } from "./save-status-mark";
+
+interface FormHeaderProps {
+  onClose: () => void;
+  onOpenLanguages: () => void;
+  onOpenMenu: () => void;
+}
+
+export function FormHeader({ onClose, onOpenLanguages, onOpenMenu }: FormHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { definition } = useCompiledSurvey();
+  const language = useFormLanguage();
+  const { pages, pageIndex } = useFormPages();
+  const pageNumber = pageIndex + 1;
+  const pageCount = Math.max(pages.length, 1);
+
+  const actions = (
+    <>
+      {definition.languages.length > 1 && (
+        <Panel
+          aria-label={`${t("form.language")}: ${getLanguageName(language)}`}
+          onPress={onOpenLanguages}
+          style={styles.languageButton}
+        >
+          <Icon name="language" color={colors.text} />
+          <Text variant="secondaryStrong" allowFontScaling={false}>
+            {getLanguageAbbreviation(language)}
+          </Text>
+        </Panel>
+      )}
+      <IconButton icon="ellipsis-vertical" label={t("form.menu")} onPress={onOpenMenu} />
+    </>
+  );
+
+  return (
+    <ScreenHeader
+      title={definition.title}
+      subtitle={<SaveStatusMark />}
+      actions={actions}
+      backLabel={t("form.close")}
+      onBack={onClose}
+    >
+      <Row style={styles.progress}>
+        <ProgressBar label={t("form.progress")} value={pageNumber} maxValue={pageCount} />
+        <Text variant="captionStrong" isMuted aria-live="polite">
+          {t("form.pageNumber", { pageNumber, pageCount })}
+        </Text>
+      </Row>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  languageButton: {
+    minHeight: size.minTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    marginRight: -spacing.xs,
+    paddingVertical: 0,
+    borderRadius: radius.full,
+  },
+  progress: { paddingHorizontal: spacing.xl, paddingBottom: 10 },
+});

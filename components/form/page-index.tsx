@@ -1,0 +1,104 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { Pill } from "@/components/ui/pill";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import type { Tone } from "@/constants/color-schemes";
+import { radius, spacing } from "@/constants/design-tokens";
+import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useColors } from "@/contexts/theme-context";
+import { useFormPages } from "@/hooks/use-form-pages";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectWorkingResponse } from "@/store/form-slice";
+import { summarizePage, type PageStatus } from "./page-summary";
+
+const COUNTED_STATUSES = ["answered", "invalid", "unanswered"] as const;
+const APPEARANCE_BY_STATUS: Record<PageStatus, { tone: Tone; icon: IconName }> = {
+  answered: { tone: "success", icon: "checkmark-circle" },
+  invalid: { tone: "error", icon: "alert-circle" },
+  unanswered: { tone: "neutral", icon: "ellipse-outline" },
+  informational: { tone: "neutral", icon: "information-circle-outline" },
+};
+
+interface PageIndexProps {
+  onSelect: (pageIndex: number, questionName: string) => void;
+}
+
+function PageNumber({ pageNumber, hasError }: { pageNumber: number; hasError: boolean }): ReactNode {
+  const colors = useColors();
+  const backgroundColor = hasError ? colors.tones.error.foreground : colors.background;
+  return (
+    <View style={[styles.pageNumber, { backgroundColor, borderColor: colors.border }]}>
+      <Text variant="secondaryStrong" color={hasError ? colors.background : colors.secondaryText}>
+        {pageNumber}
+      </Text>
+    </View>
+  );
+}
+
+/** The content of "Go to question": one row for each visible page. */
+export function PageIndex({ onSelect }: PageIndexProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const survey = useCompiledSurvey();
+  const { pages } = useFormPages();
+  const { formState, language } = useAppSelector(selectWorkingResponse);
+  const isSubmitAttempted = useAppSelector((state) => state.form.isSubmitAttempted);
+  const summaries = pages.map((page) =>
+    summarizePage({ t, survey, language }, formState, page, isSubmitAttempted),
+  );
+
+  return (
+    <>
+      <Row gap="sm" isWrapping>
+        {COUNTED_STATUSES.map((status) => {
+          const count = summaries.filter((summary) => summary.status === status).length;
+          return (
+            count > 0 && (
+              <Pill
+                key={status}
+                {...APPEARANCE_BY_STATUS[status]}
+                label={t(`form.pageCount.${status}`, { count })}
+              />
+            )
+          );
+        })}
+      </Row>
+      <FlashList
+        data={summaries}
+        keyExtractor={(summary) => summary.questionName}
+        renderItem={({ item: { status, title, detail, questionName }, index }) => {
+          const { tone, icon } = APPEARANCE_BY_STATUS[status];
+          return (
+            <ListRow
+              title={title}
+              subtitle={detail}
+              leading={<PageNumber pageNumber={index + 1} hasError={status === "invalid"} />}
+              trailing={<Icon name={icon} size={24} color={colors.tones[tone].foreground} />}
+              hasError={status === "invalid"}
+              isFirst={index === 0}
+              isLast={index === summaries.length - 1}
+              onPress={() => onSelect(index, questionName)}
+            />
+          );
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pageNumber: {
+    minWidth: 32,
+    minHeight: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useColors } from "@/contexts/theme-context";
+import { useFailureText } from "@/hooks/use-failure-text";
+import { hasProblemCode, type RequestFailure } from "@/lib/api/request-failure";
+
+export interface FailureActions {
+  onEdit: () => void;
+  onRetry: () => void;
+  onSendAsNew: () => void;
+}
+
+interface FailureDetailsProps extends FailureActions {
+  failure: RequestFailure;
+}
+
+export function FailureDetails({ failure, onEdit, onRetry, onSendAsNew }: FailureDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const describeFailure = useFailureText();
+  const questionNames = failure.kind === "http" ? failure.questionNames : undefined;
+  const isConflict =
+    hasProblemCode(failure, "response_already_received") || hasProblemCode(failure, "revision_conflict");
+
+  return (
+    <>
+      <View>
+        <Text variant="secondaryStrong" color={colors.tones.error.foreground}>
+          {describeFailure(failure)}
+        </Text>
+        {questionNames && (
+          <Text variant="secondary" numberOfLines={4}>
+            {t("responses.checkQuestions", { questionNames: questionNames.join(", ") })}
+          </Text>
+        )}
+        <Text variant="secondary" isMuted>
+          {t(isConflict ? "responses.conflictAdvice" : "responses.safeOnDevice")}
+        </Text>
+      </View>
+      <Row gap="sm" isWrapping>
+        <Button
+          label={t("responses.edit")}
+          icon="create-outline"
+          variant="outline"
+          isCompact
+          onPress={onEdit}
+          style={styles.action}
+        />
+        <Button
+          label={t(isConflict ? "responses.sendAsNew" : "responses.retry")}
+          icon={isConflict ? "add-circle-outline" : "refresh-outline"}
+          variant="tonal"
+          isCompact
+          onPress={isConflict ? onSendAsNew : onRetry}
+          style={styles.action}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: "45%" },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Panel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { spacing } from "@/constants/design-tokens";
+import { useSurvey } from "@/hooks/use-survey";
+import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+import { RETRY_DELAYS_MS } from "@/lib/services/retry-policy";
+import { FailureDetails, type FailureActions } from "./failure-details";
+import { ResponseHeading } from "./response-heading";
+import { ResponseStatusPill } from "./response-status-pill";
+
+interface ResponseCardProps extends FailureActions {
+  response: ResponseSummary;
+  /** For a list that spans surveys. */
+  hasSurveyTitle: boolean;
+}
+
+export function ResponseCard({ response, hasSurveyTitle, ...actions }: ResponseCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { status, failure, nextAttemptAt, attemptCount, surveyVersion } = response;
+  const survey = useSurvey(response.surveyId);
+  const isDraft = status === "draft";
+
+  return (
+    <Panel onPress={isDraft ? actions.onEdit : undefined} style={styles.card}>
+      <ResponseHeading
+        response={response}
+        surveyTitle={hasSurveyTitle ? survey?.title : undefined}
+        hasChevron={isDraft}
+      />
+      <Row gap="sm" justify="space-between" isWrapping>
+        <ResponseStatusPill response={response} />
+        <Text variant="caption" isMuted>
+          {status === "failed" && nextAttemptAt
+            ? t("responses.retryNumber", { attemptCount, retryCount: RETRY_DELAYS_MS.length })
+            : t("surveys.version", { version: surveyVersion })}
+        </Text>
+      </Row>
+      {status === "failed" && failure && <FailureDetails failure={failure} {...actions} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.lg },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/notice";
+import { useSurveyDownload } from "@/hooks/use-survey-download";
+import type { Survey } from "@/lib/db/repositories/survey-repository";
+import { hasUpdate } from "@/lib/services/survey-service";
+import { SurveyActionTile } from "./survey-action-tile";
+
+interface SurveyActionsProps {
+  survey: Survey;
+  onStartResponse: () => void;
+}
+
+/** What the user can do with a survey in its current state: download it, update it or answer it. */
+export function SurveyActions({ survey, onStartResponse }: SurveyActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { isDownloading, startDownload } = useSurveyDownload(survey.id);
+
+  if (!survey.isShared) {
+    return (
+      <Notice
+        tone="warning"
+        icon="lock-closed-outline"
+        title={t("surveyHome.notShared.title")}
+        message={t("surveyHome.notShared.message")}
+      />
+    );
+  }
+  if (survey.downloadedVersion === null) {
+    return (
+      <SurveyActionTile
+        icon="download-outline"
+        title={t(isDownloading ? "surveys.downloading" : "surveyHome.download.title")}
+        description={t("surveyHome.download.description")}
+        isBusy={isDownloading}
+        onPress={startDownload}
+      />
+    );
+  }
+  return (
+    <>
+      {hasUpdate(survey) && (
+        <Notice
+          tone="primary"
+          icon="arrow-down-circle-outline"
+          title={t("surveys.updateAvailable")}
+          message={t("surveyHome.update.message", { version: survey.latestVersion })}
+          action={{ label: t("surveyHome.update.action"), isBusy: isDownloading, onPress: startDownload }}
+        />
+      )}
+      <SurveyActionTile
+        icon="add"
+        title={t("surveyHome.newResponse.title")}
+        description={t("surveyHome.newResponse.description")}
+        onPress={onStartResponse}
+      />
+    </>
+  );
+}

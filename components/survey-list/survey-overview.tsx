@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
+import { Icon } from "@/components/ui/icon";
+import { GradientPanel, Panel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { radius, spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+import type { CountsByStatus, ListedStatus } from "@/lib/services/response-counts";
+import { SyncStatusPill } from "./sync-status-pill";
+
+interface SurveyOverviewProps {
+  counts: CountsByStatus;
+  sentTodayCount: number;
+  onSelect: (status: ListedStatus) => void;
+}
+
+export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const figures = [
+    { status: "draft", count: counts.draft, label: t("responses.lists.draft") },
+    { status: "outbox", count: counts.outbox, label: t("responses.lists.outbox") },
+    { status: "sent", count: sentTodayCount, label: t("surveys.sentToday") },
+  ] as const;
+
+  return (
+    <GradientPanel>
+      <Row gap="sm" justify="space-between" isWrapping style={styles.heading}>
+        <Text role="heading" variant="title">
+          {t("surveys.title")}
+        </Text>
+        <SyncStatusPill counts={counts} />
+      </Row>
+      <Row gap="sm" isWrapping>
+        {figures.map(({ status, count, label }) => {
+          const { tone, icon } = STATUS_APPEARANCE[status];
+          const color = colors.tones[count > 0 ? tone : "neutral"].foreground;
+          return (
+            <Panel
+              key={status}
+              aria-label={`${label}, ${count}`}
+              onPress={() => onSelect(status)}
+              style={[styles.figure, { backgroundColor: colors.background }]}
+            >
+              <Row gap="xs" justify="space-between">
+                <Text variant="figure" color={color}>
+                  {count}
+                </Text>
+                <Icon name={icon} color={color} />
+              </Row>
+              <Text variant="caption" isMuted>
+                {label}
+              </Text>
+            </Panel>
+          );
+        })}
+      </Row>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingLeft: spacing.xs },
+  figure: {
+    flexGrow: 1,
+    minWidth: "30%",
+    gap: 0,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
+import { Pill } from "@/components/ui/pill";
+import { useAppSelector } from "@/hooks/use-store";
+import type { CountsByStatus } from "@/lib/services/response-counts";
+import { selectIsOffline } from "@/store/sync-slice";
+
+interface SyncStatusPillProps {
+  counts: CountsByStatus;
+}
+
+/** The most pressing fact about this device's contact with the server. */
+export function SyncStatusPill({ counts }: SyncStatusPillProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const isSessionExpired = useAppSelector((state) => state.auth.isSessionExpired);
+  const refreshStatus = useAppSelector((state) => state.surveys.refreshStatus);
+
+  if (isOffline) return <Pill tone="warning" icon="cloud-offline-outline" label={t("sync.offline")} />;
+  if (isSessionExpired) return <Pill tone="warning" icon="pause-circle-outline" label={t("sync.paused")} />;
+  if (counts.failed > 0)
+    return (
+      <Pill {...STATUS_APPEARANCE.failed} label={t("responses.count.failed", { count: counts.failed })} />
+    );
+  if (counts.outbox > 0) return <Pill {...STATUS_APPEARANCE.outbox} label={t("responses.status.outbox")} />;
+  if (refreshStatus === "failed")
+    return <Pill tone="warning" icon="cloud-offline-outline" label={t("sync.notChecked")} />;
+  if (refreshStatus !== "succeeded")
+    return <Pill tone="info" icon="sync-outline" label={t("sync.checking")} />;
+  return <Pill {...STATUS_APPEARANCE.sent} label={t("sync.upToDate")} />;
+}

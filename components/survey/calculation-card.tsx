@@ -1,0 +1,68 @@
+import { getQuestion, getQuestionState, type QuestionPath } from "@cairnfield/form-engine";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconTile } from "@/components/ui/icon-tile";
+import { GradientPanel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { size, spacing } from "@/constants/design-tokens";
+import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useColors } from "@/contexts/theme-context";
+import { useAppSelector } from "@/hooks/use-store";
+import { useFormLanguage, useSurveyText } from "@/hooks/use-survey-text";
+import { selectWorkingResponse } from "@/store/form-slice";
+import { formatAnswer, getPlainText } from "@/lib/i18n/form-text";
+import { RichText } from "./rich-text";
+
+const MAX_FIGURE_LENGTH = 12;
+const EMPTY_FIGURE = "–";
+
+interface CalculationCardProps {
+  path: QuestionPath;
+}
+
+export function CalculationCard({ path }: CalculationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const survey = useCompiledSurvey();
+  const language = useFormLanguage();
+  const question = getQuestion(survey, path.name);
+  const label = useSurveyText(path, question.labels);
+  const hint = getPlainText(useSurveyText(path, question.hints));
+  const value = useAppSelector(
+    (state) => getQuestionState(selectWorkingResponse(state).formState, path).value,
+  );
+  const result = formatAnswer({ t, survey, language }, question, value);
+
+  return (
+    <GradientPanel
+      role="status"
+      accessible
+      aria-label={`${getPlainText(label)}: ${result || t("form.notCalculated")}`}
+      style={styles.card}
+    >
+      <IconTile icon="calculator-outline" size={size.minTarget} backgroundColor={colors.background} />
+      <Row gap="sm" justify="space-between" isWrapping style={styles.content}>
+        <View style={styles.texts}>
+          <RichText segments={label} variant="label" />
+          <Text variant="secondary" isMuted>
+            {hint || t(result ? "form.calculated" : "form.notCalculated")}
+          </Text>
+        </View>
+        <Text
+          variant={result.length > MAX_FIGURE_LENGTH ? "title" : "figure"}
+          color={colors.tones.primary.foreground}
+        >
+          {result || EMPTY_FIGURE}
+        </Text>
+      </Row>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: spacing.lg },
+  content: { flex: 1 },
+  texts: { maxWidth: "100%" },
+});

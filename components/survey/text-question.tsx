@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { TextField } from "@/components/ui/text-field";
+import { getScalarText } from "@/lib/i18n/form-text";
+import { hasAppearance } from "./appearance";
+import type { QuestionInputProps } from "./question-input-props";
+
+export function TextQuestion({
+  question,
+  label,
+  value,
+  hasError,
+  isReadOnly,
+  onChange,
+}: QuestionInputProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={isReadOnly ? undefined : t("form.textPlaceholder")}
+      value={getScalarText(value)}
+      onChangeText={onChange}
+      hasError={hasError}
+      readOnly={isReadOnly}
+      multiline={hasAppearance(question, "multiline")}
+    />
+  );
+}

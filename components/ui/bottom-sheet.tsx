@@ -1,0 +1,121 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { motion, radius, size, spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+import { IconButton } from "./icon-button";
+import { Row } from "./row";
+import { Text } from "./text";
+
+const DISMISS_DISTANCE_DP = 80;
+
+interface BottomSheetProps {
+  title?: string;
+  onClose: () => void;
+  /** For a virtualized list, which needs a fixed height and scrolls itself. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** Open while mounted. iOS cannot present one modal while dismissing another: change the content instead. */
+export function BottomSheet({ title, onClose, isFullHeight, children }: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.sm)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) =>
+      translationY > DISMISS_DISTANCE_DP ? onClose() : dragOffset.set(withTiming(0)),
+    );
+
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xxxl }]}
+          />
+          <Animated.View
+            entering={FadeInDown.duration(motion.slideDurationMs)}
+            style={isFullHeight ? styles.fill : styles.shrink}
+          >
+            <Animated.View
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.sheet,
+                {
+                  backgroundColor: colors.background,
+                  borderColor: colors.border,
+                  paddingBottom: insets.bottom,
+                },
+                dragStyle,
+              ]}
+            >
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} style={styles.header}>
+                  <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+                  {title !== undefined && (
+                    <Row justify="space-between">
+                      <Text role="heading" variant="title" numberOfLines={2}>
+                        {title}
+                      </Text>
+                      <IconButton
+                        icon="close"
+                        variant="outline"
+                        label={t("common.close")}
+                        onPress={onClose}
+                      />
+                    </Row>
+                  )}
+                </View>
+              </GestureDetector>
+              {isFullHeight ? (
+                <View style={[styles.content, styles.fill]}>{children}</View>
+              ) : (
+                <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+            </Animated.View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  sheet: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: size.maxContentWidth,
+    alignSelf: "center",
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  handle: { width: 36, height: 4, alignSelf: "center", borderRadius: radius.full, opacity: 0.6 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

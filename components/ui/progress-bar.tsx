@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { motion, radius } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+
+interface ProgressBarProps {
+  label: string;
+  value: number;
+  maxValue: number;
+}
+
+export function ProgressBar({ label, value, maxValue }: ProgressBarProps): ReactNode {
+  const colors = useColors();
+  const width = `${(100 * value) / maxValue}%` as const;
+  const fillStyle = useAnimatedStyle(() => ({
+    width: withTiming(width, { duration: motion.slideDurationMs }),
+  }));
+
+  return (
+    <View
+      role="progressbar"
+      accessible
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={maxValue}
+      aria-valuenow={value}
+      style={[styles.track, { backgroundColor: colors.border }]}
+    >
+      <Animated.View style={[styles.fill, { backgroundColor: colors.primary }, fillStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1, height: 6, borderRadius: radius.full },
+  fill: { height: "100%", borderRadius: radius.full },
+});

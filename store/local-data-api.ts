@@ -1,0 +1,90 @@
+import {
+  miniSerializeError,
+  type SerializedError,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
+import { startOfDay } from "date-fns";
+import type { UnsentWork } from "@/lib/db/repositories/account-repository";
+import type {
+  ResponseCount,
+  ResponseCursor,
+  ResponseFilter,
+  ResponseSummary,
+} from "@/lib/db/repositories/response-repository";
+import type { Survey } from "@/lib/db/repositories/survey-repository";
+import type { AppServices } from "@/lib/services/app-services";
+
+const RESPONSE_PAGE_SIZE = 50;
+const RECENT_RESPONSE_COUNT = 5;
+
+type LocalQuery = (services: AppServices) => Promise<unknown>;
+
+const runLocalQuery: BaseQueryFn<LocalQuery, unknown, SerializedError> = async (query, api) => {
+  const dispatch: ThunkDispatch<unknown, AppServices, UnknownAction> = api.dispatch;
+  try {
+    return { data: (await dispatch((_dispatch, _getState, services) => query(services))) ?? null };
+  } catch (error) {
+    return { error: miniSerializeError(error) };
+  }
+};
+
+/** Cached reads of SQLite. A service event invalidates a tag, and every mounted screen reads again. */
+export const localDataApi = createApi({
+  reducerPath: "localData",
+  baseQuery: runLocalQuery,
+  tagTypes: ["Surveys", "Responses"],
+  keepUnusedDataFor: 0,
+  endpoints: (build) => ({
+    listSurveys: build.query<Survey[], string>({
+      query: (accountId) => (services) => services.surveyRepository.listSurveys(accountId),
+      providesTags: ["Surveys"],
+    }),
+    countResponses: build.query<ResponseCount[], string>({
+      query: (accountId) => (services) => services.responseRepository.countResponsesByStatus(accountId),
+      providesTags: ["Responses"],
+    }),
+    countSentToday: build.query<number, string>({
+      query:
+        (accountId) =>
+        ({ responseRepository, device }) =>
+          responseRepository.countResponsesSentSince(accountId, startOfDay(device.clock.getCurrentTime())),
+      providesTags: ["Responses"],
+    }),
+    listResponses: build.infiniteQuery<ResponseSummary[], ResponseFilter, ResponseCursor | null>({
+      query:
+        ({ queryArg, pageParam }) =>
+        (services) =>
+          services.responseRepository.listSummaries(queryArg, RESPONSE_PAGE_SIZE, pageParam ?? undefined),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (page) => page[RESPONSE_PAGE_SIZE - 1],
+      },
+      providesTags: ["Responses"],
+    }),
+    listRecentResponses: build.query<ResponseSummary[], ResponseFilter>({
+      query: (filter) => (services) =>
+        services.responseRepository.listSummaries(filter, RECENT_RESPONSE_COUNT),
+      providesTags: ["Responses"],
+    }),
+    findResponse: build.query<ResponseSummary | null, string>({
+      query: (responseId) => (services) => services.responseRepository.findSummaryById(responseId),
+      providesTags: ["Responses"],
+    }),
+    listUnsentWork: build.query<UnsentWork[], undefined>({
+      query: () => (services) => services.accountRepository.listUnsentWork(),
+      providesTags: ["Responses"],
+    }),
+  }),
+});
+
+export const {
+  useListSurveysQuery,
+  useCountResponsesQuery,
+  useCountSentTodayQuery,
+  useListResponsesInfiniteQuery,
+  useListRecentResponsesQuery,
+  useFindResponseQuery,
+  useListUnsentWorkQuery,
+} = localDataApi;
