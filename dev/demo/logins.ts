@@ -1,0 +1,18 @@
+export const DEMO_ORGANIZATION_NAME = "Alder Bay Council";
+export const DEMO_PASSWORD = "cairnfield-demo";
+
+export const DEMO_ADMIN = {
+  email: "admin@alderbay.example",
+  displayName: "Alex Morgan",
+  password: DEMO_PASSWORD,
+};
+export const DEMO_FIELD_WORKER = {
+  email: "field.worker@alderbay.example",
+  displayName: "Field Worker",
+  password: DEMO_PASSWORD,
+};
+export const DEMO_NEW_MEMBER = {
+  email: "new.member@alderbay.example",
+  displayName: "New Member",
+  password: DEMO_PASSWORD,
+};

@@ -1,0 +1,17 @@
+import type { SqliteConnection } from "@/lib/device/sqlite-connection";
+
+const WRITE_STATEMENT_PATTERN = /^(insert|update|delete)\b/i;
+
+export class FakeDisk {
+  isFull = false;
+
+  /** While `isFull` is set, every write fails. */
+  wrapConnection(connection: SqliteConnection): SqliteConnection {
+    return {
+      executeStatement: (sql, parameters) =>
+        this.isFull && WRITE_STATEMENT_PATTERN.test(sql)
+          ? Promise.reject(new Error("SQLITE_FULL: database or disk is full"))
+          : connection.executeStatement(sql, parameters),
+    };
+  }
+}

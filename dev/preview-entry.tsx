@@ -1,0 +1,47 @@
+import { getAdapter } from "axios";
+import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
+import { App } from "@/app/app";
+import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
+import { systemClock } from "@/lib/device/clock";
+import type { DeviceServices } from "@/lib/device/device-services";
+import { openExpoSqliteConnection } from "@/lib/device/sqlite-connection";
+import { FakeDatePicker } from "./fakes/fake-date-picker";
+import { FakeDisk } from "./fakes/fake-disk";
+import { FakeNetworkMonitor } from "./fakes/fake-network-monitor";
+import { createFakeSecureStore } from "./fakes/fake-secure-store";
+import { bindSwitch } from "./preview-switches";
+
+const network = new FakeNetworkMonitor();
+const disk = new FakeDisk();
+let isAirplaneModeOn = false;
+
+function updateNetworkStatus(): void {
+  network.setStatus(isAirplaneModeOn || !navigator.onLine ? "offline" : "online");
+}
+
+window.addEventListener("online", updateNetworkStatus);
+window.addEventListener("offline", updateNetworkStatus);
+bindSwitch("airplane-mode", (isOn) => {
+  isAirplaneModeOn = isOn;
+  updateNetworkStatus();
+});
+bindSwitch("storage-full", (isOn) => {
+  disk.isFull = isOn;
+});
+
+const services: DeviceServices = {
+  openSqliteConnection: async () => disk.wrapConnection(await openExpoSqliteConnection()),
+  secureStore: createFakeSecureStore(localStorage),
+  httpAdapter: network.wrapHttpAdapter(getAdapter("xhr")),
+  network,
+  lifecycle: nativeAppLifecycle,
+  clock: systemClock,
+  haptics: { playFeedback: () => undefined },
+  createUuid: randomUUID,
+  preferredLanguages: [...navigator.languages],
+  cloudPortalUrl: `http://${location.hostname}:${String(process.env.EXPO_PUBLIC_SERVER_PORT)}`,
+  DatePicker: FakeDatePicker,
+};
+
+registerRootComponent(() => <App services={services} />);

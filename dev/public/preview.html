@@ -1,0 +1,65 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Cairnfield preview</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        color-scheme: light dark;
+      }
+      #root {
+        display: flex;
+        overflow: hidden;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      aside {
+        display: none;
+      }
+      @media (min-width: 1000px) {
+        html {
+          width: 390px;
+          max-height: 844px;
+          margin: max(0px, 50vh - 422px) auto 0;
+          background: light-dark(#f0e9ee, #272025);
+        }
+        /* The transform confines the app's fixed-position sheets to the phone's width. */
+        body {
+          transform: translateZ(0);
+          box-shadow: 0 0 0 1px #98859055;
+        }
+        aside {
+          display: grid;
+          gap: 14px;
+          position: absolute;
+          top: 24px;
+          left: 430px;
+          width: 240px;
+          font:
+            15px/1.4 system-ui,
+            sans-serif;
+        }
+        aside input {
+          accent-color: #b8147c;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <aside aria-label="Preview switches">
+      <strong>Preview switches</strong>
+      <label><input type="checkbox" id="airplane-mode" disabled /> Airplane mode</label>
+      <label><input type="checkbox" id="storage-full" disabled /> Storage full</label>
+      <small>Language and dark mode follow the browser. Keep the preview in one tab.</small>
+    </aside>
+    <script src="/dev/preview-entry.bundle?platform=web&dev=true&lazy=true&transform.reactCompiler=true"></script>
+  </body>
+</html>
