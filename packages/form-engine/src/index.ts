@@ -39,11 +39,10 @@ export { getDraftAnswers, getSubmissionAnswers } from "./submission/response-ans
 export { listValidationErrors, validateSubmission } from "./submission/validation.ts";
 export { compileSurvey, validateDefinition } from "./survey/compile-survey.ts";
 export { getQuestion } from "./survey/compiled-survey.ts";
-export type { CompiledSurvey } from "./survey/compiled-survey.ts";
+export type { CompiledSurvey, FormPage } from "./survey/compiled-survey.ts";
 export { findChoice } from "./survey/lookup-tables.ts";
 export { listChoices } from "./view/choices.ts";
 export { getResponseTitle, resolveText } from "./view/display-text.ts";
 export type { TextSegment } from "./view/display-text.ts";
 export { listPages, listRowQuestionPaths } from "./view/pages.ts";
-export type { FormPage } from "./view/pages.ts";
 export { getQuestionState, listRepeatRowIds } from "./view/question-selectors.ts";

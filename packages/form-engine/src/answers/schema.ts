@@ -1,5 +1,10 @@
 import { z } from "zod";
 
+import { MAX_NESTING_DEPTH } from "../limits.ts";
+
+/** Each repeat adds an array, a row and its answers. The top level and a geopoint add one each. */
+const MAX_JSON_DEPTH = 3 * MAX_NESTING_DEPTH + 2;
+
 export const geopointSchema = z
   .strictObject({
     lat: z.number().min(-90).max(90),
@@ -30,7 +35,7 @@ const repeatRowSchema: z.ZodType<RepeatRow, RepeatRow> = z
   .strictObject({
     id: z.guid(),
     get answers() {
-      return answersSchema;
+      return recursiveAnswersSchema;
     },
   })
   .meta({ id: "RepeatRow" });
@@ -39,6 +44,19 @@ const answerValueSchema = z
   .union([z.string(), z.number(), z.boolean(), z.array(z.string()), geopointSchema, z.array(repeatRowSchema)])
   .meta({ id: "AnswerValue" });
 
-export const answersSchema: z.ZodType<Answers, Answers> = z
+const recursiveAnswersSchema: z.ZodType<Answers, Answers> = z
   .record(z.string(), answerValueSchema)
   .meta({ id: "Answers", description: "Answers keyed by question name." });
+
+function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== "object" || value === null) return false;
+  return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+}
+
+// Changes nothing: it only refuses input on which the recursive schema would overflow the stack.
+export const answersSchema = z.preprocess((answers: Answers, context) => {
+  if (exceedsDepth(answers, MAX_JSON_DEPTH)) {
+    context.addIssue(`answers are nested deeper than MAX_NESTING_DEPTH ${MAX_NESTING_DEPTH}`);
+  }
+  return answers;
+}, recursiveAnswersSchema);

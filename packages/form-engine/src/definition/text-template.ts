@@ -27,7 +27,13 @@ export function parseTextTemplate(template: string): TemplatePart[] {
     const depthChange = depthChanges.get(token);
     if (depthChange === undefined) {
       const kind = token.kind === "reference" ? "reference" : "text";
-      parts.push({ ...token, kind, isBold: boldDepth > 0, isItalic: italicDepth > 0 });
+      parts.push({
+        kind,
+        text: token.text,
+        position: token.position,
+        isBold: boldDepth > 0,
+        isItalic: italicDepth > 0,
+      });
       continue;
     }
     // One delimiter is italic, two are bold and three are both.

@@ -100,7 +100,7 @@ function parseOperand(scanner: Scanner, depth: number): ExpressionNode {
 /** Question names are unique in a survey, so a path's last segment identifies its target. */
 function createPathNode(path: string, position: number): ExpressionNode {
   const segments = path.replace("current()", ".").split("/");
-  const name = segments[segments.length - 1] ?? ".";
+  const name = segments.at(-1) ?? ".";
   if (name === ".") return { kind: "current", position };
   if (name !== "..") return { kind: "reference", name, position };
   return { kind: "ancestor", levelCount: segments.filter((segment) => segment === "..").length, position };
@@ -113,6 +113,8 @@ function parseNamedOperand(scanner: Scanner, name: string, position: number, dep
       args.push({ kind: "current", position });
     return { kind: "call", name, args, position };
   }
+  // XLSForm authors write a bare null for empty, which XPath reads as a path that matches nothing.
+  if (name === "null") return { kind: "literal", value: "" };
   if (name !== "not") return { kind: "column", name, position };
   return { kind: "call", name, args: [parseChain(scanner, EQUALITY_PRECEDENCE, depth + 1)], position };
 }

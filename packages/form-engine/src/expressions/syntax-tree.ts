@@ -29,11 +29,17 @@ export type ExpressionNode =
   | ChainNode
   | CallNode;
 
-export function listChildNodes(node: ExpressionNode): readonly ExpressionNode[] {
-  if (node.kind === "call") return node.args;
-  if (node.kind === "chain") return [node.first, ...node.steps.map((step) => step.operand)];
-  if (node.kind === "negation") return [node.operand];
-  return [];
+/** Visits a tree in source order. `visitNode` returns whether to descend into that node's children. */
+export function walkTree(node: ExpressionNode, visitNode: (node: ExpressionNode) => boolean): void {
+  if (!visitNode(node)) return;
+  if (node.kind === "chain") {
+    walkTree(node.first, visitNode);
+    node.steps.forEach((step) => walkTree(step.operand, visitNode));
+  } else if (node.kind === "call") {
+    node.args.forEach((argument) => walkTree(argument, visitNode));
+  } else if (node.kind === "negation") {
+    walkTree(node.operand, visitNode);
+  }
 }
 
 const QUOTED_REFERENCE_PATTERN = /^\s*\$\{([^{}]+)\}\s*$/;

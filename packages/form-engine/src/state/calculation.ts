@@ -2,6 +2,7 @@ import { convertAnswerToScalar, convertValueToAnswer } from "../answers/conversi
 import { parseAnswer } from "../answers/parse-answer.ts";
 import type { AnswerValue } from "../answers/schema.ts";
 import { evaluateNode } from "../expressions/evaluator.ts";
+import { walkTree, type ExpressionNode } from "../expressions/syntax-tree.ts";
 import type { CompiledExpression, CompiledQuestion } from "../survey/compiled-survey.ts";
 import { FormEnvironment, type QuestionSite } from "./form-environment.ts";
 import type { FormUpdate } from "./form-update.ts";
@@ -83,9 +84,21 @@ function evaluateAnswer(expression: CompiledExpression, site: QuestionSite): Ans
   return convertValueToAnswer(value, site.question.definition.type, site.state.utcOffsetMinutes);
 }
 
+/** Serializes the value of each subexpression that reads the form. */
 function readInputs(expression: CompiledExpression, site: QuestionSite): string[] {
   const environment = new FormEnvironment(site);
-  return expression.inputNodes.map((node) => JSON.stringify(evaluateNode(node, environment)));
+  const inputs: string[] = [];
+  walkTree(expression.root, (node) => {
+    if (!isInputNode(node)) return true;
+    inputs.push(JSON.stringify(evaluateNode(node, environment)));
+    return false;
+  });
+  return inputs;
+}
+
+function isInputNode(node: ExpressionNode): boolean {
+  if (node.kind === "call") return node.name === "position" || node.name === "indexed-repeat";
+  return node.kind === "reference";
 }
 
 function hasAnyInputChanged(

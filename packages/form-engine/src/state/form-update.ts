@@ -1,6 +1,7 @@
 import type { CompiledQuestion, CompiledSurvey, Dependent } from "../survey/compiled-survey.ts";
 import { getOrCreateValue } from "../utils/collections.ts";
 import type { QuestionSite } from "./form-environment.ts";
+import { ReadBudget } from "./read-budget.ts";
 import { listDescendantScopeIds } from "./scopes.ts";
 import { StateBuilder } from "./state-builder.ts";
 import type { FormState } from "./types.ts";
@@ -24,7 +25,7 @@ export class FormUpdate {
   constructor(survey: CompiledSurvey, baseState: FormState, kind: UpdateKind) {
     this.survey = survey;
     this.kind = kind;
-    this.builder = new StateBuilder(baseState);
+    this.builder = new StateBuilder(baseState, kind === "verification" ? new ReadBudget() : undefined);
   }
 
   getSite(question: CompiledQuestion, scopeId: string): QuestionSite {

@@ -5,7 +5,7 @@ import { evaluateInstance } from "./evaluate-instance.ts";
 import type { FormUpdate } from "./form-update.ts";
 import { getAncestorScope } from "./scopes.ts";
 import type { FormState, QuestionInstance } from "./types.ts";
-import { validateInstance } from "./validate-instance.ts";
+import { needsValidation, validateInstance } from "./validate-instance.ts";
 
 /**
  * Evaluates the scheduled instances and whatever their changes affect. Sources precede their dependents
@@ -36,7 +36,7 @@ function evaluateQuestion(
     const previousInstance = update.builder.getInstance(question, scopeId);
     const instance = evaluateInstance(update, update.getSite(question, scopeId), previousInstance);
     update.builder.setInstance(question, scopeId, instance);
-    update.scheduleValidation(question, scopeId);
+    if (needsValidation(question, instance)) update.scheduleValidation(question, scopeId);
     if (isChangeObservable(previousInstance, instance)) changedScopeIds.push(scopeId);
   }
   // Loading schedules every instance from the start.

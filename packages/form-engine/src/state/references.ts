@@ -20,7 +20,7 @@ export function findSharedScope(
 /** `${name}` is one answer from the same or an enclosing row, and every visible row's from outside. */
 export function readReference(state: StateView, scopeId: string, target: CompiledQuestion): Value {
   const { scope, depth } = findSharedScope(state, scopeId, target);
-  if (depth === target.repeats.length) return readInstance(getInstance(scope, target));
+  if (depth === target.repeats.length) return readInstance(state, getInstance(scope, target));
   const rowIds = listDescendantScopeIds(
     state,
     scope.id,
@@ -58,15 +58,16 @@ function listEnclosingRowIds(state: StateView, scopeId: string): string[] {
 }
 
 /** A repeat reads as its rows, so that `count(${repeat})` counts them. */
-function readInstance(instance: QuestionInstance): Value {
-  if (!instance.questionState.isRelevant) return [];
-  return instance.visibleRowIds ?? convertAnswerToScalar(instance.answer);
+function readInstance(state: StateView, { questionState, visibleRowIds, answer }: QuestionInstance): Value {
+  const value = questionState.isRelevant ? (visibleRowIds ?? convertAnswerToScalar(answer)) : [];
+  state.readBudget?.recordRead(value);
+  return value;
 }
 
 function readRows(state: StateView, rowIds: readonly string[], target: CompiledQuestion): Scalar[] {
   const scalars: Scalar[] = [];
   for (const rowId of rowIds) {
-    const value = readInstance(getInstance(state.scopes[rowId], target));
+    const value = readInstance(state, getInstance(state.scopes[rowId], target));
     if (typeof value === "object") scalars.push(...value);
     else scalars.push(value);
   }

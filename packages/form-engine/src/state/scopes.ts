@@ -1,6 +1,7 @@
 import { createQuestionPath, type QuestionPath } from "../answers/validation-error.ts";
 import type { CompiledQuestion } from "../survey/compiled-survey.ts";
 import { getOwnValue } from "../utils/collections.ts";
+import type { ReadBudget } from "./read-budget.ts";
 import type { FormState, QuestionInstance, Scope } from "./types.ts";
 
 export const ROOT_SCOPE_ID = "root";
@@ -12,7 +13,9 @@ export const HIDDEN_INSTANCE: QuestionInstance = {
 };
 
 /** What evaluation reads. Both a finished state and one under construction provide it. */
-export type StateView = Pick<FormState, "context" | "utcOffsetMinutes" | "scopes">;
+export interface StateView extends Pick<FormState, "context" | "utcOffsetMinutes" | "scopes"> {
+  readonly readBudget?: ReadBudget;
+}
 
 export function getScope(state: StateView, scopeId: string): Scope {
   const scope = state.scopes[scopeId];
@@ -61,7 +64,11 @@ export function listDescendantScopeIds(
 ): readonly string[] {
   let scopeIds: readonly string[] = [scopeId];
   for (const repeat of repeats) {
-    scopeIds = scopeIds.flatMap((id) => selectRowIds(getInstance(getScope(state, id), repeat), repeat) ?? []);
+    scopeIds = scopeIds.flatMap((id) => {
+      const rowIds = selectRowIds(getInstance(getScope(state, id), repeat), repeat) ?? NO_ROW_IDS;
+      state.readBudget?.recordRead(rowIds);
+      return rowIds;
+    });
   }
   return scopeIds;
 }

@@ -1,17 +1,26 @@
 import type { CompiledQuestion } from "../survey/compiled-survey.ts";
+import type { ReadBudget } from "./read-budget.ts";
 import { getInstance, getScope, getScopeSize, HIDDEN_INSTANCE, type StateView } from "./scopes.ts";
-import type { FormContext, FormState, QuestionInstance, RowLocation, Scope } from "./types.ts";
+import type { CacheKey, FormContext, FormState, QuestionInstance, RowLocation, Scope } from "./types.ts";
+
+interface WritableScope extends Scope {
+  row?: RowLocation;
+  instances: QuestionInstance[];
+  relevanceCacheKey: CacheKey;
+}
 
 /** Builds the next state by copy-on-write: a scope is copied on its first change and the rest are shared. */
 export class StateBuilder implements StateView {
   readonly context: FormContext;
   readonly utcOffsetMinutes: number;
+  readonly readBudget: ReadBudget | undefined;
   scopes: Record<string, Scope>;
   instanceCount: number;
   private readonly baseState: FormState;
-  private readonly copiedInstancesByScopeId = new Map<string, QuestionInstance[]>();
+  private readonly writableScopesById = new Map<string, WritableScope>();
 
-  constructor(baseState: FormState) {
+  constructor(baseState: FormState, readBudget: ReadBudget | undefined) {
+    this.readBudget = readBudget;
     this.baseState = baseState;
     this.context = baseState.context;
     this.utcOffsetMinutes = baseState.utcOffsetMinutes;
@@ -24,11 +33,10 @@ export class StateBuilder implements StateView {
   }
 
   setInstance(question: CompiledQuestion, scopeId: string, instance: QuestionInstance): void {
-    const wasRelevant = this.getInstance(question, scopeId).questionState.isRelevant;
-    this.getWritableInstances(scopeId)[question.instanceIndex] = instance;
-    if (wasRelevant !== instance.questionState.isRelevant) {
-      this.scopes[scopeId] = { ...getScope(this, scopeId), relevanceCacheKey: {} };
-    }
+    const scope = this.getWritableScope(scopeId);
+    const wasRelevant = getInstance(scope, question).questionState.isRelevant;
+    if (wasRelevant !== instance.questionState.isRelevant) scope.relevanceCacheKey = {};
+    scope.instances[question.instanceIndex] = instance;
   }
 
   patchInstance(question: CompiledQuestion, scopeId: string, changes: Partial<QuestionInstance>): void {
@@ -38,12 +46,11 @@ export class StateBuilder implements StateView {
   addScope(id: string, row: RowLocation | undefined, questionCount: number): void {
     const instances = new Array<QuestionInstance>(questionCount).fill(HIDDEN_INSTANCE);
     this.scopes[id] = { id, row, instances, relevanceCacheKey: {} };
-    this.copiedInstancesByScopeId.set(id, instances);
     this.instanceCount += getScopeSize(questionCount);
   }
 
   setRowLocation(scopeId: string, row: RowLocation): void {
-    this.scopes[scopeId] = { ...getScope(this, scopeId), row };
+    this.getWritableScope(scopeId).row = row;
   }
 
   /** Removes a scope and the rows nested in it. */
@@ -61,13 +68,13 @@ export class StateBuilder implements StateView {
     return { ...this.baseState, scopes: this.scopes, instanceCount: this.instanceCount };
   }
 
-  private getWritableInstances(scopeId: string): QuestionInstance[] {
-    const copiedInstances = this.copiedInstancesByScopeId.get(scopeId);
-    if (copiedInstances) return copiedInstances;
+  private getWritableScope(scopeId: string): WritableScope {
+    const existingCopy = this.writableScopesById.get(scopeId);
+    if (existingCopy) return existingCopy;
     const scope = getScope(this, scopeId);
-    const instances = scope.instances.slice();
-    this.scopes[scopeId] = { ...scope, instances };
-    this.copiedInstancesByScopeId.set(scopeId, instances);
-    return instances;
+    const copy = { ...scope, instances: scope.instances.slice() };
+    this.scopes[scopeId] = copy;
+    this.writableScopesById.set(scopeId, copy);
+    return copy;
   }
 }

@@ -4,10 +4,11 @@ import type { Answers, AnswerValue } from "../answers/schema.ts";
 import type { QuestionPath } from "../answers/validation-error.ts";
 import { isValueType } from "../definition/question-types.ts";
 import {
+  EXPRESSION_FIELDS,
   getCompiledQuestion,
-  listExpressionDependents,
   type CompiledQuestion,
   type CompiledSurvey,
+  type Dependent,
 } from "../survey/compiled-survey.ts";
 import { parseDatetime } from "../utils/calendar.ts";
 import { getOwnValue } from "../utils/collections.ts";
@@ -117,6 +118,11 @@ export function setFormContext(survey: CompiledSurvey, state: FormState, context
       : survey.evaluationOrder.flatMap(listExpressionDependents);
   for (const dependent of dependents) update.scheduleDependent(dependent, ROOT_SCOPE_ID);
   return completeUpdate(update);
+}
+
+function listExpressionDependents(question: CompiledQuestion): Dependent[] {
+  const fields = EXPRESSION_FIELDS.filter((field) => question.expressions[field]);
+  return fields.map((field) => ({ question, field, scopeDepth: 0 }));
 }
 
 function getUtcOffsetMinutes({ now }: FormContext): number {

@@ -6,6 +6,15 @@ import type { FormUpdate } from "./form-update.ts";
 import { getPath } from "./scopes.ts";
 import type { QuestionInstance } from "./types.ts";
 
+/** False for an instance that has no error and no rule that could give it one. */
+export function needsValidation(
+  { definition, expressions }: CompiledQuestion,
+  instance: QuestionInstance,
+): boolean {
+  const hasRule = definition.required === true || expressions.constraint !== undefined;
+  return hasRule || instance.inputErrorCode !== undefined || instance.questionState.error !== undefined;
+}
+
 /** Stores an instance's error, leaving its state untouched when the error is the same. */
 export function validateInstance(update: FormUpdate, question: CompiledQuestion, scopeId: string): void {
   const instance = update.builder.getInstance(question, scopeId);

@@ -33,7 +33,7 @@ export function listShapeErrors(survey: CompiledSurvey, rootAnswers: Answers): V
     repeat: CompiledQuestion | undefined,
   ): ValidationErrorCode | undefined {
     const question = survey.questionsByName.get(name);
-    if (!question || question.repeats[question.repeats.length - 1] !== repeat) return "unknown_question";
+    if (!question || question.repeats.at(-1) !== repeat) return "unknown_question";
     if (question.definition.type === "repeat") return checkRows(question, value);
     return hasSubmissionType(question.definition, value) ? undefined : "invalid_type";
   }

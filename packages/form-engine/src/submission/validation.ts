@@ -7,6 +7,7 @@ import {
   MAX_QUESTION_INSTANCE_COUNT,
   MAX_REPORTED_ERROR_COUNT,
 } from "../limits.ts";
+import { ReadBudgetExceededError } from "../state/read-budget.ts";
 import { getInstance, getScope, getScopeSize, NO_ROW_IDS, ROOT_SCOPE_ID } from "../state/scopes.ts";
 import { loadFormState } from "../state/transitions.ts";
 import type { FormContext, FormState } from "../state/types.ts";
@@ -61,7 +62,12 @@ export function validateSubmission(
 ): SubmissionResult {
   const shapeErrors = listShapeErrors(survey, answers);
   if (shapeErrors.length > 0) return { answers: {}, errors: shapeErrors };
-  const state = loadFormState(survey, answers, context, "verification");
-  const errors = listValidationErrors(survey, state).slice(0, MAX_REPORTED_ERROR_COUNT);
-  return { answers: getSubmissionAnswers(survey, state), errors };
+  try {
+    const state = loadFormState(survey, answers, context, "verification");
+    const errors = listValidationErrors(survey, state).slice(0, MAX_REPORTED_ERROR_COUNT);
+    return { answers: getSubmissionAnswers(survey, state), errors };
+  } catch (error) {
+    if (error instanceof ReadBudgetExceededError) return { answers: {}, errors: [RESPONSE_TOO_LARGE_ERROR] };
+    throw error;
+  }
 }

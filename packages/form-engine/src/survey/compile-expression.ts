@@ -3,7 +3,7 @@ import { findFunction } from "../expressions/functions/registry.ts";
 import { parseExpression } from "../expressions/parser.ts";
 import {
   getReferencedName,
-  listChildNodes,
+  walkTree,
   type CallNode,
   type ExpressionNode,
 } from "../expressions/syntax-tree.ts";
@@ -25,6 +25,8 @@ export function compileExpression(source: string, site: ExpressionSite): Express
   if (source.trim() === "") return { issues: [] };
   const result = parseExpression(source);
   if (result.status === "invalid") return { issues: [locateIssue(result.error, site)] };
+  // XLSForm demands a calculation on every calculate, so authors write "." to mean none.
+  if (site.field === "calculation" && result.root.kind === "current") return { issues: [] };
   if (site.field === "trigger" && result.root.kind !== "reference") {
     const message = "trigger must be one reference, such as ${name}";
     return { issues: [locateIssue({ code: "invalid_value", message, position: 0 }, site)] };
@@ -40,31 +42,36 @@ function locateIssue({ code, message, position }: ExpressionIssue, site: Express
 function analyzeExpression(root: ExpressionNode, site: ExpressionSite): CompiledExpression {
   const expression: CompiledExpression = {
     root,
-    dependencies: [],
-    inputNodes: [],
+    dependencies: listDependencies(root, site),
     readsContext: false,
     isVolatile: false,
     isRandom: false,
   };
 
-  function visitNode(node: ExpressionNode, isInsideInput: boolean): void {
-    const isInput = !isInsideInput && isInputNode(node);
-    if (isInput) expression.inputNodes.push(node);
-    expression.dependencies.push(...listNodeDependencies(node, site));
-    const definition = node.kind === "call" ? findFunction(node.name) : undefined;
-    if (definition?.readsContext || findImplicitFilter(node, site)?.readsContext)
+  walkTree(root, (node) => {
+    if (node.kind !== "call") return true;
+    const definition = findFunction(node.name);
+    if (definition?.readsContext || findImplicitFilter(node, site)?.readsContext) {
       expression.readsContext = true;
+    }
     if (definition?.isVolatile) expression.isVolatile = true;
     if (definition?.isRandom) expression.isRandom = true;
-    for (const child of listChildNodes(node)) visitNode(child, isInsideInput || isInput);
-  }
-  visitNode(root, false);
+    return true;
+  });
   return expression;
 }
 
-function isInputNode(node: ExpressionNode): boolean {
-  if (node.kind === "call") return node.name === "position" || node.name === "indexed-repeat";
-  return node.kind === "reference";
+/** One dependency per source, in the widest scope from which the expression reads it. */
+function listDependencies(root: ExpressionNode, site: ExpressionSite): Dependency[] {
+  const dependenciesBySource = new Map<CompiledQuestion, Dependency>();
+  walkTree(root, (node) => {
+    listNodeDependencies(node, site).forEach((dependency) => {
+      const knownDepth = dependenciesBySource.get(dependency.source)?.scopeDepth ?? Infinity;
+      if (dependency.scopeDepth < knownDepth) dependenciesBySource.set(dependency.source, dependency);
+    });
+    return true;
+  });
+  return [...dependenciesBySource.values()];
 }
 
 function listNodeDependencies(node: ExpressionNode, site: ExpressionSite): Dependency[] {

@@ -4,15 +4,9 @@ import type { SurveyDefinition } from "../definition/schema.ts";
 import { listLimitIssues, listStructureIssues } from "../definition/structure-checks.ts";
 import { MAX_REPORTED_ERROR_COUNT } from "../limits.ts";
 import { compileExpression } from "./compile-expression.ts";
-import {
-  EXPRESSION_FIELDS,
-  listExpressionDependents,
-  type CompiledQuestion,
-  type CompiledSurvey,
-  type QuestionLocation,
-  type SurveySymbols,
-} from "./compiled-survey.ts";
+import type { CompiledQuestion, CompiledSurvey, QuestionLocation, SurveySymbols } from "./compiled-survey.ts";
 import { listCycleIssues, sortByDependencies } from "./dependency-graph.ts";
+import { linkQuestions } from "./link-questions.ts";
 import { indexChoiceList, indexDataTable } from "./lookup-tables.ts";
 import { buildQuestionTree } from "./question-tree.ts";
 
@@ -47,7 +41,7 @@ function buildSurvey(definition: SurveyDefinition): SurveyCompilation {
     choiceListsById: new Map(definition.choiceLists.map((list) => [list.id, indexChoiceList(list)])),
     dataTablesById: new Map(definition.dataTables?.map((table) => [table.id, indexDataTable(table)])),
   };
-  const expressionIssues = linkQuestions(questions, symbols);
+  const { contextDependents, issues: expressionIssues } = linkQuestions(questions, symbols);
   const title = compileExpression(definition.responseTitle ?? "", {
     symbols,
     question: undefined,
@@ -64,45 +58,17 @@ function buildSurvey(definition: SurveyDefinition): SurveyCompilation {
     definition,
     rootQuestions,
     evaluationOrder: [...sortedQuestions],
-    questionLocations: Object.fromEntries(
-      questions.map((question) => [question.name, getLocation(question)]),
-    ),
-    contextDependents: questions
-      .flatMap(listExpressionDependents)
-      .filter(({ question, field }) => question.expressions[field]?.readsContext),
+    questionLocations: indexLocations(questions),
+    contextDependents,
     responseTitle: title.expression,
   };
   return { status: "compiled", survey };
 }
 
-/** Fills in each question's expressions and registers it as a dependent of everything that they read. */
-function linkQuestions(questions: readonly CompiledQuestion[], symbols: SurveySymbols): DefinitionIssue[] {
-  for (const question of questions) {
-    const { parent } = question;
-    parent?.dependents.push({
-      question,
-      field: "relevant",
-      scopeDepth: parent.repeats.length,
-      isInherited: true,
-    });
+function indexLocations(questions: readonly CompiledQuestion[]): Record<string, QuestionLocation> {
+  const locations: Record<string, QuestionLocation> = {};
+  for (const { name, repeats, instanceIndex } of questions) {
+    locations[name] = { repeatName: repeats.at(-1)?.name, instanceIndex };
   }
-  const issues: DefinitionIssue[] = [];
-  for (const field of EXPRESSION_FIELDS) {
-    for (const question of questions) {
-      const text = question.definition[field];
-      if (text === undefined) continue;
-      const { expression, issues: expressionIssues } = compileExpression(text, { symbols, question, field });
-      issues.push(...expressionIssues);
-      if (issues.length >= MAX_REPORTED_ERROR_COUNT) return issues;
-      question.expressions[field] = expression;
-      for (const { source, scopeDepth } of expression?.dependencies ?? []) {
-        source.dependents.push({ question, field, scopeDepth });
-      }
-    }
-  }
-  return issues;
-}
-
-function getLocation({ repeats, instanceIndex }: CompiledQuestion): QuestionLocation {
-  return { repeatName: repeats[repeats.length - 1]?.name, instanceIndex };
+  return locations;
 }

@@ -1,3 +1,4 @@
+import type { QuestionPath } from "../answers/validation-error.ts";
 import type { Choice, Question, SurveyDefinition } from "../definition/schema.ts";
 import type { ExpressionNode } from "../expressions/syntax-tree.ts";
 import type { ColumnIndex } from "../utils/column-index.ts";
@@ -26,8 +27,6 @@ export interface Dependency {
 export interface CompiledExpression {
   root: ExpressionNode;
   dependencies: Dependency[];
-  /** The subexpressions that read the form: references, `position()` and `indexed-repeat()`. */
-  inputNodes: ExpressionNode[];
   readsContext: boolean;
   isVolatile: boolean;
   isRandom: boolean;
@@ -40,6 +39,13 @@ export interface Dependent {
   scopeDepth: number;
   /** Marks the relevance that a question inherits from its group or repeat. */
   isInherited?: boolean;
+}
+
+export interface FormPage {
+  /** The name of the page's question, or of its `field-list` group. */
+  name: string;
+  groupPath?: QuestionPath;
+  questionPaths: QuestionPath[];
 }
 
 /** A node of the question tree. Only the compiler writes to it. */
@@ -55,6 +61,10 @@ export interface CompiledQuestion {
   readonly instanceIndex: number;
   /** False for a group and for a calculate with no label. */
   readonly isDisplayed: boolean;
+  /** The outermost `field-list` group that encloses the question. */
+  readonly pageGroup: CompiledQuestion | undefined;
+  /** The question's page when it has no `pageGroup`. Built once, so that it keeps its identity. */
+  readonly ownPage: FormPage;
   readonly expressions: Partial<Record<ExpressionField, CompiledExpression>>;
   readonly dependents: Dependent[];
 }
@@ -93,10 +103,4 @@ export function getCompiledQuestion(survey: SurveySymbols, name: string): Compil
 /** Throws when the survey has no question with that name. */
 export function getQuestion(survey: CompiledSurvey, name: string): Question {
   return getCompiledQuestion(survey, name).definition;
-}
-
-/** Each of a question's expressions, as a dependent of the whole response. */
-export function listExpressionDependents(question: CompiledQuestion): Dependent[] {
-  const fields = EXPRESSION_FIELDS.filter((field) => question.expressions[field]);
-  return fields.map((field) => ({ question, field, scopeDepth: 0 }));
 }

@@ -2,7 +2,7 @@ import type { DefinitionIssue } from "../definition/issue.ts";
 import { findFunction } from "../expressions/functions/registry.ts";
 import {
   getReferencedName,
-  listChildNodes,
+  walkTree,
   type CallNode,
   type ExpressionNode,
 } from "../expressions/syntax-tree.ts";
@@ -21,13 +21,12 @@ export type ExpressionIssue = Required<Pick<DefinitionIssue, "code" | "message" 
 /** Finds the unknown names and invalid calls in a syntax tree. */
 export function listExpressionIssues(root: ExpressionNode, site: ExpressionSite): ExpressionIssue[] {
   const issues: ExpressionIssue[] = [];
-  function visitNode(node: ExpressionNode): void {
+  walkTree(root, (node) => {
     const issue = findNodeIssue(node, site);
     if (issue) issues.push(issue);
     // position() checks its own argument, which is the only valid use of "..".
-    if (node.kind !== "call" || node.name !== "position") listChildNodes(node).forEach(visitNode);
-  }
-  visitNode(root);
+    return node.kind !== "call" || node.name !== "position";
+  });
   return issues;
 }
 

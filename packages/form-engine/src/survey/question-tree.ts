@@ -1,4 +1,5 @@
 import { createQuestionIssue, type DefinitionIssue } from "../definition/issue.ts";
+import { hasAppearance } from "../definition/question-types.ts";
 import type { Question } from "../definition/schema.ts";
 import { MAX_NESTING_DEPTH } from "../limits.ts";
 import { groupItems } from "../utils/collections.ts";
@@ -26,7 +27,7 @@ export function buildQuestionTree(definitions: readonly Question[]): QuestionTre
     repeats: CompiledQuestion[],
     depth: number,
   ): void {
-    const scopeQuestions = repeats[repeats.length - 1]?.rowQuestions ?? rootQuestions;
+    const scopeQuestions = repeats.at(-1)?.rowQuestions ?? rootQuestions;
     for (const definition of childrenByParentId.get(parent?.definition.id) ?? []) {
       const question = createCompiledQuestion(definition, parent, repeats, scopeQuestions.length);
       questions.push(question);
@@ -60,17 +61,24 @@ function createCompiledQuestion(
   repeats: readonly CompiledQuestion[],
   instanceIndex: number,
 ): CompiledQuestion {
+  const { name } = definition;
   return {
-    name: definition.name,
+    name,
     definition,
     parent,
     repeats,
     rowQuestions: [],
     instanceIndex,
     isDisplayed: isQuestionDisplayed(definition),
+    pageGroup: parent?.pageGroup ?? (parent && isFieldList(parent.definition) ? parent : undefined),
+    ownPage: { name, questionPaths: [{ name }] },
     expressions: {},
     dependents: [],
   };
+}
+
+function isFieldList(definition: Question): boolean {
+  return definition.type === "group" && hasAppearance(definition, "field-list");
 }
 
 function isQuestionDisplayed({ type, labels }: Question): boolean {

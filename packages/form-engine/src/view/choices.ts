@@ -49,7 +49,7 @@ function listCandidates(
 
 /** Splits `a and b and c` into its operands. Any other expression is its own single conjunct. */
 function listConjuncts(node: ExpressionNode): ExpressionNode[] {
-  if (node.kind !== "chain" || node.steps[node.steps.length - 1]?.operator !== "and") return [node];
+  if (node.kind !== "chain" || node.steps.at(-1)?.operator !== "and") return [node];
   // Precedence never rises along a chain, so its "and" steps are the last ones.
   const andIndex = node.steps.findIndex((step) => step.operator === "and");
   const head = andIndex === 0 ? node.first : { ...node, steps: node.steps.slice(0, andIndex) };

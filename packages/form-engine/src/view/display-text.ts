@@ -32,7 +32,7 @@ export function resolveText(
   for (const part of parseTextTemplate(getLocalizedText(survey, texts, language))) {
     const { isBold, isItalic } = part;
     const text = part.kind === "reference" ? formatAnswer(site, part.text) : part.text;
-    const lastSegment = segments[segments.length - 1];
+    const lastSegment = segments.at(-1);
     if (lastSegment?.isBold === isBold && lastSegment.isItalic === isItalic) lastSegment.text += text;
     else if (text !== "") segments.push({ text, isBold, isItalic });
   }

@@ -1,20 +1,13 @@
 import type { QuestionPath } from "../answers/validation-error.ts";
-import { hasAppearance } from "../definition/question-types.ts";
 import { getInstance, getPath, getScope, ROOT_SCOPE_ID } from "../state/scopes.ts";
 import type { CacheKey, FormState, Scope } from "../state/types.ts";
 import {
   getCompiledQuestion,
   type CompiledQuestion,
   type CompiledSurvey,
+  type FormPage,
 } from "../survey/compiled-survey.ts";
 import { getOrCreateValue, getOwnValue } from "../utils/collections.ts";
-
-export interface FormPage {
-  /** The name of the page's question, or of its `field-list` group. */
-  name: string;
-  groupPath?: QuestionPath;
-  questionPaths: QuestionPath[];
-}
 
 const NO_PATHS: readonly QuestionPath[] = [];
 const pagesCache = new WeakMap<CacheKey, readonly FormPage[]>();
@@ -50,20 +43,16 @@ function listVisibleQuestions(questions: readonly CompiledQuestion[], scope: Sco
 
 function buildPages(questions: readonly CompiledQuestion[]): FormPage[] {
   const pages: FormPage[] = [];
-  for (const { name, parent } of questions) {
-    const group = findOutermostFieldList(parent);
-    const lastPage = pages[pages.length - 1];
-    if (!group) pages.push({ name, questionPaths: [{ name }] });
-    else if (lastPage?.name === group.name) lastPage.questionPaths.push({ name });
-    else pages.push({ name: group.name, groupPath: { name: group.name }, questionPaths: [{ name }] });
+  let groupPage: FormPage | undefined;
+  for (const { name, pageGroup, ownPage } of questions) {
+    if (!pageGroup) {
+      pages.push(ownPage);
+    } else if (groupPage?.name === pageGroup.name) {
+      groupPage.questionPaths.push({ name });
+    } else {
+      groupPage = { name: pageGroup.name, groupPath: { name: pageGroup.name }, questionPaths: [{ name }] };
+      pages.push(groupPage);
+    }
   }
   return pages;
-}
-
-function findOutermostFieldList(group: CompiledQuestion | undefined): CompiledQuestion | undefined {
-  if (!group) return undefined;
-  return (
-    findOutermostFieldList(group.parent) ??
-    (hasAppearance(group.definition, "field-list") ? group : undefined)
-  );
 }
