@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { request } from "node:http";
+import { createServer } from "node:net";
 import { describe, expect, onTestFinished } from "vitest";
+import { z } from "zod";
 import { createEmptyDatabase, dropDatabase, generateTemporaryDatabaseUrl } from "../dev/databases.ts";
 import { runEntryPoint, startServerProcess } from "../dev/processes.ts";
 import { assertMigrationsApplied } from "../src/db/migrator.ts";
@@ -10,6 +12,7 @@ import { test } from "./support/fixtures.ts";
 import { runInParallel } from "./support/requests.ts";
 
 const PUBLIC_URL = "https://surveys.example.org";
+const CONNECTION_FAILURE_PATTERN = /^Cannot connect to PostgreSQL .*DATABASE_URL.*\n$/;
 
 function reserveDatabaseUrl(): string {
   const databaseUrl = generateTemporaryDatabaseUrl();
@@ -98,6 +101,19 @@ describe("start", () => {
 });
 
 describe("dev", () => {
+  test("prints one line when the port does not answer as PostgreSQL", async () => {
+    const listener = createServer((socket) => socket.destroy()).listen(0, "127.0.0.1");
+    onTestFinished(() => void listener.close());
+    await once(listener, "listening");
+    const { port } = z.object({ port: z.int() }).parse(listener.address());
+
+    const result = await runEntryPoint(["dev/main.ts"], {
+      DATABASE_URL: `postgres://user@127.0.0.1:${port}/name`,
+    });
+
+    expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(CONNECTION_FAILURE_PATTERN) });
+  });
+
   test("prints one line when PostgreSQL refuses the login", async () => {
     const databaseUrl = new URL(generateTemporaryDatabaseUrl());
     databaseUrl.username = "cairnfield_unknown_role";
@@ -106,7 +122,7 @@ describe("dev", () => {
 
     expect(result).toEqual({
       exitCode: 1,
-      stderr: expect.stringMatching(/^Cannot connect to PostgreSQL .*DATABASE_URL.*\n$/),
+      stderr: expect.stringMatching(CONNECTION_FAILURE_PATTERN),
     });
   });
 

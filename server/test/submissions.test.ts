@@ -43,6 +43,7 @@ describe("POST /surveys/:id/responses", () => {
     { field: "createdAt", value: "9999-12-31T23:59:59-23:59" },
     { field: "submittedAt", value: "2026-02-30T10:00:00Z" },
     { field: "submittedAt", value: "2026-03-02T10:00:00" },
+    { field: "submittedAt", value: "2026-03-02T10:00:00.0123456789Z" },
   ])("refuses $field $value by name", async ({ field, value }, { admin }) => {
     const surveyId = await createPublishedSurvey(admin);
 

@@ -4,16 +4,29 @@ import { ProblemError } from "./problem.ts";
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_JSON_DEPTH = 64;
+const MAX_ARRAY_LENGTH = 250_000;
+const MAX_OBJECT_KEY_COUNT = 10_000;
 
 /** Iterates an array lazily: Object.entries takes seconds on a very long one. */
-export function iterateJsonEntries(value: unknown): Iterable<[string | number, unknown]> {
-  if (Array.isArray(value)) return value.entries();
-  return typeof value === "object" && value !== null ? Object.entries(value) : [];
+export function iterateJsonEntries(value: object): Iterable<[string | number, unknown]> {
+  return Array.isArray(value) ? value.entries() : Object.entries(value);
 }
 
 /** PostgreSQL's text and jsonb types cannot hold U+0000 or a lone surrogate. */
 function isStorableString(text: string): boolean {
   return text.isWellFormed() && !text.includes("\u0000");
+}
+
+function assertEntryCount(container: object, path: string): void {
+  const [entryCount, maxEntryCount] = Array.isArray(container)
+    ? [container.length, MAX_ARRAY_LENGTH]
+    : [Object.keys(container).length, MAX_OBJECT_KEY_COUNT];
+  if (entryCount > maxEntryCount) {
+    throw new ProblemError(
+      "invalid_request",
+      `${path}: ${entryCount} entries exceed the limit of ${maxEntryCount}`,
+    );
+  }
 }
 
 function assertStorableJson(value: unknown, path: string, depth: number): void {
@@ -24,6 +37,7 @@ function assertStorableJson(value: unknown, path: string, depth: number): void {
   if (depth > MAX_JSON_DEPTH) {
     throw new ProblemError("invalid_request", `body: nesting exceeds MAX_JSON_DEPTH ${MAX_JSON_DEPTH}`);
   }
+  assertEntryCount(value, path);
   for (const [key, child] of iterateJsonEntries(value)) {
     if (typeof key === "string" && !isStorableString(key)) {
       throw new ProblemError("invalid_request", `${path}: a key contains U+0000 or a lone surrogate`);

@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { definitionIssueSchema, validationErrorSchema } from "./engine-schemas.ts";
 
+// A detail can quote a client's keys, which may be megabytes long.
+const MAX_DETAIL_LENGTH = 2000;
+
 const problemCodeSchema = z
   .enum([
     "malformed_request",
@@ -85,7 +88,7 @@ export class ProblemError extends Error {
       type: `urn:cairnfield:problem:${this.code}`,
       ...PROBLEM_CATALOGUE[this.code],
       code: this.code,
-      detail: this.message,
+      detail: this.message.slice(0, MAX_DETAIL_LENGTH).toWellFormed(),
       issues: this.options.issues,
       errors: this.options.errors,
     };

@@ -15,4 +15,6 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((timestamp) => !/\.\d{10}/.test(timestamp), "expected at most 9 fractional digits");
