@@ -13,6 +13,8 @@ await build({
   format: "esm",
   sourcemap: true,
   preserveSymlinks: true,
+  // Otherwise esbuild also reads the root's tsconfig.json, which needs the root's packages.
+  tsconfig: "tsconfig.json",
   external: Object.keys(packageManifest.dependencies).filter((name) => name !== BUNDLED_PACKAGE_NAME),
   logLevel: "info",
 });

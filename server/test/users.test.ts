@@ -24,7 +24,7 @@ describe("POST /users", () => {
     ["displayName", "  "],
     ["role", "owner"],
     ["password", "short"],
-  ])("refuses %s %j", async ([field, value], { admin }) => {
+  ] as const)("refuses %s %j", async ([field, value], { admin }) => {
     const reply = await admin.post("/users").send({ ...buildNewUser(), [field]: value });
 
     expect(reply).toMatchObject({ status: 422, body: { detail: expect.stringContaining(`body.${field}`) } });
