@@ -33,7 +33,8 @@ export type Answers = Record<string, AnswerValue>;
 
 const repeatRowSchema: z.ZodType<RepeatRow, RepeatRow> = z
   .strictObject({
-    id: z.guid(),
+    // Without `abort`, the enclosing union builds an issue for every invalid row, which takes seconds.
+    id: z.guid({ abort: true }),
     get answers() {
       return recursiveAnswersSchema;
     },
