@@ -5,6 +5,7 @@ import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { createElement } from "react";
+import { PixelRatio } from "react-native";
 import { z } from "zod";
 import { App } from "@/app/app";
 import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
@@ -25,6 +26,7 @@ const services: DeviceServices = {
   clock: systemClock,
   haptics: expoHaptics,
   createUuid: randomUUID,
+  getFontScale: () => PixelRatio.getFontScale(),
   preferredLanguages: getLocales().map((locale) => locale.languageTag),
   cloudPortalUrl: z.string().optional().parse(Constants.expoConfig?.extra?.cloudPortalUrl),
   DatePicker: NativeDatePicker,

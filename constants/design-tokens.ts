@@ -4,7 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radius = { small: 12, control: 14, panel: 16, tile: 18, sheet: 26, full: 999 } as const;
 
-export const size = { minTarget: 48, control: 56, maxContentWidth: 720, minTabletWidth: 680 } as const;
+export const size = { minTarget: 48, control: 56, maxContentWidth: 720, narrowContentWidth: 520 } as const;
 
 export const motion = { pressedScale: 0.97, pressDurationMs: 100, slideDurationMs: 250 } as const;
 

@@ -12,6 +12,8 @@ import { FakeNetworkMonitor } from "./fakes/fake-network-monitor";
 import { createFakeSecureStore } from "./fakes/fake-secure-store";
 import { bindSwitch } from "./preview-switches";
 
+const serverPort =
+  new URLSearchParams(location.search).get("serverPort") ?? String(process.env.EXPO_PUBLIC_SERVER_PORT);
 const network = new FakeNetworkMonitor();
 const disk = new FakeDisk();
 let isAirplaneModeOn = false;
@@ -39,8 +41,11 @@ const services: DeviceServices = {
   clock: systemClock,
   haptics: { playFeedback: () => undefined },
   createUuid: randomUUID,
+  // The screenshot run enlarges the text with this CSS property.
+  getFontScale: () =>
+    parseFloat(getComputedStyle(document.body).getPropertyValue("text-size-adjust")) / 100 || 1,
   preferredLanguages: [...navigator.languages],
-  cloudPortalUrl: `http://${location.hostname}:${String(process.env.EXPO_PUBLIC_SERVER_PORT)}`,
+  cloudPortalUrl: `http://${location.hostname}:${serverPort}`,
   DatePicker: FakeDatePicker,
 };
 

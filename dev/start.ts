@@ -2,17 +2,28 @@ import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import concurrently from "concurrently";
+import { z } from "zod";
 import { DEMO_ADMIN, DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_PASSWORD } from "./demo/logins";
 import { DEFAULT_DATABASE_URL, READY_MESSAGE } from "./environment";
 import { seedDemoData } from "./seed-demo-data";
 
 const POLL_INTERVAL_MS = 200;
 
-const serverPort = process.env.PORT ?? "4000";
-const metroPort = process.env.METRO_PORT ?? "8081";
+const environmentSchema = z.object({
+  PORT: z.string().default("4000"),
+  METRO_PORT: z.coerce.number().default(8081),
+  LAN_ADDRESS: z.string().default(() => findLanAddress() ?? "localhost"),
+  LOG_LEVEL: z.string().default("warn"),
+});
+
+const {
+  PORT: serverPort,
+  METRO_PORT: metroPort,
+  LAN_ADDRESS: lanAddress,
+  LOG_LEVEL,
+} = environmentSchema.parse(process.env);
 const serverUrl = `http://localhost:${serverPort}`;
 const previewUrl = `http://localhost:${metroPort}`;
-const lanAddress = process.env.LAN_ADDRESS ?? findLanAddress() ?? "localhost";
 
 function findLanAddress(): string | undefined {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -66,7 +77,7 @@ function main(): void {
   };
   const { result, commands } = concurrently(
     [
-      { command: "npm run --silent dev", cwd: "server", env: { LOG_LEVEL: process.env.LOG_LEVEL ?? "warn" } },
+      { command: "npm run --silent dev", cwd: "server", env: { LOG_LEVEL } },
       { command: `expo start --dev-client --port ${metroPort}`, env: metroEnvironment },
     ],
     { raw: true, killOthersOn: ["failure", "success"] },

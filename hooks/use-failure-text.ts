@@ -7,6 +7,7 @@ function describeFailure(t: TFunction, failure: RequestFailure): string {
   if (hasProblemCode(failure, "invalid_answers")) return t("errors.request.invalidAnswers");
   if (hasProblemCode(failure, "response_already_received")) return t("errors.request.alreadyReceived");
   if (hasProblemCode(failure, "revision_conflict")) return t("errors.request.revisionConflict");
+  if (hasProblemCode(failure, "survey_version_unknown")) return t("errors.request.surveyUnavailable");
 
   const { status, code } = failure;
   if (status === 401) return t("errors.request.sessionExpired");

@@ -5,7 +5,7 @@ import { RequestError } from "@/lib/api/request-failure";
 import { useFailureText } from "./use-failure-text";
 
 interface ToastActions {
-  showSuccess: (message: string) => void;
+  showToast: typeof showToast;
   /** Reports a rejected action in the user's words. */
   showError: (error: unknown) => void;
 }
@@ -19,7 +19,7 @@ export function useToast(): ToastActions {
   const { t } = useTranslation();
   const describeFailure = useFailureText();
   return {
-    showSuccess: (message) => showToast("success", message),
+    showToast,
     showError: (error) => {
       if (error instanceof RequestError) {
         showToast("error", describeFailure(error.failure));

@@ -1,4 +1,10 @@
-import { setAnswer, type AnswerValue, type CompiledSurvey, type QuestionPath } from "@cairnfield/form-engine";
+import {
+  setAnswer,
+  setFormContext,
+  type AnswerValue,
+  type CompiledSurvey,
+  type QuestionPath,
+} from "@cairnfield/form-engine";
 import type { SubmitResult } from "@/lib/services/response-service";
 import { selectAccount } from "./auth-slice";
 import {
@@ -55,10 +61,14 @@ export function changeAnswer(
   path: QuestionPath,
   value: AnswerValue | undefined,
 ): AppThunk<void> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { responseService }) => {
     const { response, phase } = getState().form;
-    if (response && phase === "editing")
-      dispatch(answersChanged(setAnswer(survey, response.formState, path, value)));
+    if (!response || phase !== "editing") return;
+    // A form can stay open for hours, and an expression may read the clock.
+    const context = responseService.createFormContext(selectAccount(getState()));
+    dispatch(
+      answersChanged(setAnswer(survey, setFormContext(survey, response.formState, context), path, value)),
+    );
   };
 }
 

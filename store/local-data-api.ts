@@ -1,9 +1,4 @@
-import {
-  miniSerializeError,
-  type SerializedError,
-  type ThunkDispatch,
-  type UnknownAction,
-} from "@reduxjs/toolkit";
+import { miniSerializeError, type SerializedError } from "@reduxjs/toolkit";
 import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import { startOfDay } from "date-fns";
 import type { UnsentWork } from "@/lib/db/repositories/account-repository";
@@ -15,6 +10,7 @@ import type {
 } from "@/lib/db/repositories/response-repository";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
 import type { AppServices } from "@/lib/services/app-services";
+import type { AppThunk } from "./store";
 
 const RESPONSE_PAGE_SIZE = 50;
 const RECENT_RESPONSE_COUNT = 5;
@@ -22,9 +18,10 @@ const RECENT_RESPONSE_COUNT = 5;
 type LocalQuery = (services: AppServices) => Promise<unknown>;
 
 const runLocalQuery: BaseQueryFn<LocalQuery, unknown, SerializedError> = async (query, api) => {
-  const dispatch: ThunkDispatch<unknown, AppServices, UnknownAction> = api.dispatch;
+  // `api.extra` is untyped, so the services are reached through a thunk.
+  const thunk: AppThunk<Promise<unknown>> = (_dispatch, _getState, services) => query(services);
   try {
-    return { data: (await dispatch((_dispatch, _getState, services) => query(services))) ?? null };
+    return { data: (await api.dispatch(thunk)) ?? null };
   } catch (error) {
     return { error: miniSerializeError(error) };
   }

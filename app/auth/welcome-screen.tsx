@@ -9,12 +9,12 @@ import type { ScreenProps } from "@/app/routes";
 import { WelcomeFeatures } from "@/components/account/welcome-features";
 import { LogoMark, Wordmark } from "@/components/shared/brand";
 import { ContourLines } from "@/components/shared/contour-lines";
-import { ScreenScrollView } from "@/components/shared/screen";
+import { BottomBar, ScreenScrollView } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { brandColors } from "@/constants/color-schemes";
-import { radius, spacing } from "@/constants/design-tokens";
+import { radius, size, spacing } from "@/constants/design-tokens";
 import { getAccountPortal } from "@/lib/services/auth-service";
 import { useListUnsentWorkQuery } from "@/store/local-data-api";
 
@@ -27,7 +27,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
   return (
     <LinearGradient colors={brandColors.gradient} style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <ScreenScrollView contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}>
+      <ScreenScrollView
+        hasBottomBar
+        contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}
+      >
         <View style={styles.brand}>
           <View>
             <ContourLines color={brandColors.onBrand} opacity={0.2} />
@@ -55,6 +58,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             }}
           />
         ))}
+      </ScreenScrollView>
+      <BottomBar isTransparent contentStyle={styles.content}>
         <Button
           label={t("welcome.signIn")}
           trailingIcon="arrow-forward"
@@ -62,14 +67,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
           onPress={() => navigation.navigate("PortalChoice")}
           style={styles.signInButton}
         />
-      </ScreenScrollView>
+      </BottomBar>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { maxWidth: 520, gap: spacing.xxl, padding: spacing.xxl },
+  content: {
+    maxWidth: size.narrowContentWidth,
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.xxl,
+  },
   brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.md },
   logoCircle: {
     width: 120,
@@ -81,5 +91,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 12px 28px ${brandColors.shadow}`,
   },
   tagline: { marginTop: -spacing.md, fontWeight: "500" },
-  signInButton: { marginTop: spacing.xxl, borderRadius: radius.full },
+  signInButton: { borderRadius: radius.full },
 });

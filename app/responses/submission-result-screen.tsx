@@ -6,13 +6,13 @@ import type { ScreenProps } from "@/app/routes";
 import { ResponseHeading } from "@/components/responses/response-heading";
 import { ResponseStatusPill } from "@/components/responses/response-status-pill";
 import { SubmissionBadge } from "@/components/responses/submission-badge";
-import { Screen, ScreenScrollView } from "@/components/shared/screen";
+import { BottomBar, Screen, ScreenScrollView } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { spacing } from "@/constants/design-tokens";
+import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppSelector } from "@/hooks/use-store";
@@ -45,7 +45,10 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
 
   return (
     <Screen>
-      <ScreenScrollView contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}>
+      <ScreenScrollView
+        hasBottomBar
+        contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}
+      >
         <View style={styles.summary}>
           <SubmissionBadge isSent={outcome === "sent"} />
           <View style={styles.texts}>
@@ -76,6 +79,8 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
             </Panel>
           )}
         </View>
+      </ScreenScrollView>
+      <BottomBar isTransparent contentStyle={styles.content}>
         {survey?.isShared && (
           <Button
             label={t("surveyHome.newResponse.title")}
@@ -88,14 +93,14 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
           variant="outline"
           onPress={() => navigation.popTo("SurveyHome", { surveyId })}
         />
-      </ScreenScrollView>
+      </BottomBar>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: 520, paddingHorizontal: spacing.xl },
-  summary: { flexGrow: 1, justifyContent: "center", gap: spacing.xxxl, paddingBottom: spacing.xl },
+  content: { maxWidth: size.narrowContentWidth, paddingHorizontal: spacing.xl },
+  summary: { flexGrow: 1, justifyContent: "center", gap: spacing.xxxl },
   texts: { gap: spacing.sm },
   card: { padding: spacing.lg, gap: spacing.lg },
   cardFooter: {

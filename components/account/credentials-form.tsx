@@ -36,7 +36,10 @@ export function CredentialsForm({ initialEmail = "", onSubmit }: CredentialsForm
   const [errors, setErrors] = useState<SignInErrors>({});
 
   function describeError(error: unknown): SignInErrors {
-    if (!(error instanceof RequestError)) return { request: t("errors.storage") };
+    if (!(error instanceof RequestError)) {
+      console.warn("storing the session failed", error);
+      return { request: t("errors.storage") };
+    }
     const { failure } = error;
     if (hasHttpStatus(failure, 401) || hasHttpStatus(failure, 422))
       return { password: t("signIn.errors.wrongCredentials") };

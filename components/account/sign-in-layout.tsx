@@ -7,7 +7,7 @@ import { ScreenHeader } from "@/components/shared/screen-header";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { spacing } from "@/constants/design-tokens";
+import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import type { Portal } from "@/lib/services/auth-service";
 
@@ -53,7 +53,12 @@ export function SignInLayout({ portal, onBack, children }: SignInLayoutProps): R
 
 const styles = StyleSheet.create({
   backdrop: { position: "absolute", top: 0, left: 0, right: 0, height: 320 },
-  content: { maxWidth: 520, gap: spacing.xl, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  content: {
+    maxWidth: size.narrowContentWidth,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+  },
   brand: { alignItems: "center" },
   portal: { gap: spacing.xs, marginBottom: spacing.md },
 });

@@ -1,3 +1,4 @@
+import type { ValidationError } from "@cairnfield/form-engine";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
@@ -27,7 +28,7 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = useDeviceServices();
-  const { showSuccess, showError } = useToast();
+  const { showToast, showError } = useToast();
   const { pages, pageIndex } = useFormPages();
   const [isMovingForward, setIsMovingForward] = useState(true);
   const [scrollTargetName, setScrollTargetName] = useState<string>();
@@ -43,6 +44,13 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
     dispatch(pageChanged(targetPage.name));
   }
 
+  function goToError({ path, code }: ValidationError): void {
+    const targetIndex = pages.findIndex((page) => page.questionPaths.some(({ name }) => name === path.name));
+    // An error of the whole response, such as its size, belongs to no page.
+    if (targetIndex === -1) showToast("error", t(`form.errors.${code}`));
+    else goToPage(targetIndex, path.name);
+  }
+
   function openSheet(name: FormSheetName): void {
     Keyboard.dismiss();
     onChangeSheet(name);
@@ -55,11 +63,7 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
       onSubmitted(result.responseId);
     } else if (result?.status === "invalid") {
       haptics.playFeedback("error");
-      const { name } = result.firstError.path;
-      goToPage(
-        pages.findIndex(({ questionPaths }) => questionPaths.some((path) => path.name === name)),
-        name,
-      );
+      goToError(result.firstError);
     }
   }
 
@@ -67,7 +71,7 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
     // An explicit save stores even an untouched response.
     dispatch(saveStatusChanged("pending"));
     if (!(await dispatch(saveDraft()))) return;
-    showSuccess(t("form.draftSaved"));
+    showToast("success", t("form.draftSaved"));
     onClose();
   }
 

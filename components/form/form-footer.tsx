@@ -3,11 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BottomBar } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { useFormPages } from "@/hooks/use-form-pages";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { saveDraft } from "@/store/form-thunks";
+import { useAppSelector } from "@/hooks/use-store";
 
 interface FormFooterProps {
   onGoToPage: (pageIndex: number) => void;
@@ -16,22 +14,11 @@ interface FormFooterProps {
 
 export function FormFooter({ onGoToPage, onSubmit }: FormFooterProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { pages, pageIndex } = useFormPages();
   const isFinishing = useAppSelector((state) => state.form.phase !== "editing");
-  const hasSaveFailed = useAppSelector((state) => state.form.saveStatus === "failed");
 
   return (
     <BottomBar>
-      {hasSaveFailed && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          title={t("form.saveFailed.title")}
-          message={t("form.saveFailed.message")}
-          action={{ label: t("common.tryAgain"), onPress: () => void dispatch(saveDraft()) }}
-        />
-      )}
       <Row isWrapping>
         <Button
           label={t("form.back")}

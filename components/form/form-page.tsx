@@ -9,7 +9,9 @@ import { NoteCard } from "@/components/survey/note-card";
 import { RichText } from "@/components/survey/rich-text";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useAppSelector } from "@/hooks/use-store";
 import { useSurveyText } from "@/hooks/use-survey-text";
+import { SaveFailureNotice } from "./save-failure-notice";
 
 interface FormPageProps {
   page: FormPageData;
@@ -39,6 +41,7 @@ function QuestionView({ path, isAloneOnPage }: { path: QuestionPath; isAloneOnPa
 
 export function FormPage({ page, scrollTargetName, onScrolled }: FormPageProps): ReactNode {
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasSaveFailed = useAppSelector((state) => state.form.saveStatus === "failed");
 
   function scrollToAnchor(event: LayoutChangeEvent): void {
     scrollView.current?.scrollTo({ y: event.nativeEvent.layout.y });
@@ -47,6 +50,7 @@ export function FormPage({ page, scrollTargetName, onScrolled }: FormPageProps):
 
   return (
     <ScreenScrollView ref={scrollView} hasBottomBar contentStyle={styles.page}>
+      {hasSaveFailed && <SaveFailureNotice />}
       {page.groupPath && <GroupHeading path={page.groupPath} />}
       {page.questionPaths.map((path) => (
         <Fragment key={path.name}>

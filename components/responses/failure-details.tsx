@@ -8,6 +8,9 @@ import { useColors } from "@/contexts/theme-context";
 import { useFailureText } from "@/hooks/use-failure-text";
 import { hasProblemCode, type RequestFailure } from "@/lib/api/request-failure";
 
+// The server holds something else under this response's id, so a retry cannot succeed.
+const CONFLICT_CODES = ["response_already_received", "revision_conflict", "response_id_taken"] as const;
+
 export interface FailureActions {
   onEdit: () => void;
   onRetry: () => void;
@@ -23,8 +26,7 @@ export function FailureDetails({ failure, onEdit, onRetry, onSendAsNew }: Failur
   const colors = useColors();
   const describeFailure = useFailureText();
   const questionNames = failure.kind === "http" ? failure.questionNames : undefined;
-  const isConflict =
-    hasProblemCode(failure, "response_already_received") || hasProblemCode(failure, "revision_conflict");
+  const isConflict = CONFLICT_CODES.some((code) => hasProblemCode(failure, code));
 
   return (
     <>

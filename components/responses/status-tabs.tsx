@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Grid } from "@/components/ui/grid";
 import { Panel } from "@/components/ui/panel";
 import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
@@ -20,39 +21,40 @@ export function StatusTabs({ counts, selectedStatus, onSelect }: StatusTabsProps
 
   return (
     <Panel role="tablist" style={styles.tabs}>
-      {LISTED_STATUSES.map((status) => {
-        const isSelected = status === selectedStatus;
-        const label = t(`responses.lists.${status}`);
-        return (
-          <ScalePressable
-            key={status}
-            role="tab"
-            aria-label={`${label}, ${counts[status]}`}
-            aria-selected={isSelected}
-            onPress={() => onSelect(status)}
-            style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
-          >
-            <Text variant="title" color={isSelected ? colors.onPrimary : colors.text}>
-              {counts[status]}
-            </Text>
-            <Text variant="secondary" color={isSelected ? colors.onPrimary : colors.secondaryText}>
-              {label}
-            </Text>
-          </ScalePressable>
-        );
-      })}
+      <Grid columnCounts={[4, 2]} minColumnWidthDp={72} gapDp={0}>
+        {LISTED_STATUSES.map((status) => {
+          const isSelected = status === selectedStatus;
+          const label = t(`responses.lists.${status}`);
+          return (
+            <ScalePressable
+              key={status}
+              role="tab"
+              aria-label={`${label}, ${counts[status]}`}
+              aria-selected={isSelected}
+              onPress={() => onSelect(status)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
+            >
+              <Text variant="title" color={isSelected ? colors.onPrimary : colors.text}>
+                {counts[status]}
+              </Text>
+              <Text variant="secondary" color={isSelected ? colors.onPrimary : colors.secondaryText}>
+                {label}
+              </Text>
+            </ScalePressable>
+          );
+        })}
+      </Grid>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: 3 },
+  tabs: { padding: 3 },
   tab: {
     flexGrow: 1,
-    minWidth: "24%",
     minHeight: size.minTarget,
     alignItems: "center",
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radius.small,
   },
 });

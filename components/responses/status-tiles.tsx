@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Grid } from "@/components/ui/grid";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Panel } from "@/components/ui/panel";
-import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { radius, size, spacing } from "@/constants/design-tokens";
+import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { LISTED_STATUSES, type CountsByStatus, type ListedStatus } from "@/lib/services/response-counts";
 import { STATUS_APPEARANCE } from "./status-appearance";
@@ -21,7 +21,7 @@ export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactNode {
   const colors = useColors();
 
   return (
-    <Row isWrapping>
+    <Grid columnCounts={[4, 2]} minColumnWidthDp={140} gapDp={spacing.md}>
       {LISTED_STATUSES.map((status) => {
         const label = t(`responses.lists.${status}`);
         return (
@@ -31,31 +31,38 @@ export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactNode {
             onPress={() => onSelect(status)}
             style={styles.tile}
           >
-            <IconTile {...STATUS_APPEARANCE[status]} size={size.minTarget} />
+            <IconTile {...STATUS_APPEARANCE[status]} />
             <View style={styles.texts}>
-              <Text variant="secondary" isMuted>
+              <Text variant="secondary" isMuted numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Text>
-              <Text variant="figure">{counts[status]}</Text>
+
+              <Text style={styles.figure} variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+                {counts[status]}
+              </Text>
             </View>
-            <Icon name="chevron-forward" size={18} color={colors.secondaryText} />
+            <View style={styles.chevron}>
+              <Icon name="chevron-forward" size={18} color={colors.secondaryText} />
+            </View>
           </Panel>
         );
       })}
-    </Row>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "47%",
     flexDirection: "row",
     alignItems: "center",
     gap: 0,
     paddingVertical: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
     borderRadius: radius.tile,
   },
-  texts: { flexGrow: 1, paddingLeft: 10 },
+  figure: { marginRight: spacing.lg },
+  // Out of the flow, so that a long label can extend above it.
+  chevron: { position: "absolute", right: spacing.sm },
+  texts: { flex: 1, paddingLeft: 10 },
 });

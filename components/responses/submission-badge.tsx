@@ -14,7 +14,7 @@ export function SubmissionBadge({ isSent }: SubmissionBadgeProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.badge}>
-      <ContourLines color={colors.primary} opacity={0.2} ringCount={13} />
+      <ContourLines color={colors.primary} opacity={0.17} ringCount={11} />
       <IconTile
         icon={isSent ? "cloud-done-outline" : "cloud-upload-outline"}
         tone={isSent ? "success" : "warning"}

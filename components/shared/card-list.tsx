@@ -1,11 +1,13 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
-import { size, spacing } from "@/constants/design-tokens";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { spacing } from "@/constants/design-tokens";
+import { useColumnCount } from "@/hooks/use-column-count";
 import { ContentColumn } from "./screen";
 
 const CELL_PADDING_DP = spacing.md / 2;
+const MIN_CARD_WIDTH_DP = 320;
 
 interface CardListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "refreshControl"> {
   items: Item[];
@@ -23,14 +25,14 @@ export function CardList<Item extends { id: string }>({
   ...listProps
 }: CardListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
-  const isTablet = useSafeAreaFrame().width >= size.minTabletWidth;
+  const columnCount = useColumnCount([2], MIN_CARD_WIDTH_DP);
 
   return (
     <ContentColumn style={styles.column}>
       <FlashList
         {...listProps}
         data={items}
-        numColumns={isTablet ? 2 : 1}
+        numColumns={columnCount}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -20,6 +20,12 @@ interface ScreenScrollViewProps {
   children: ReactNode;
 }
 
+interface BottomBarProps {
+  isTransparent?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const { left, right } = useSafeAreaInsets();
@@ -57,7 +63,7 @@ export function ScreenScrollView({
 }
 
 /** Holds a screen's main actions and stays above the keyboard. */
-export function BottomBar({ children }: { children: ReactNode }): ReactNode {
+export function BottomBar({ isTransparent, contentStyle, children }: BottomBarProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = Math.max(insets.bottom - spacing.md, 0);
@@ -65,11 +71,14 @@ export function BottomBar({ children }: { children: ReactNode }): ReactNode {
     <KeyboardStickyView
       offset={{ opened: bottomInset }}
       style={[
-        styles.bottomBar,
-        { backgroundColor: colors.background, borderColor: colors.border, paddingBottom: bottomInset },
+        { paddingBottom: bottomInset },
+        !isTransparent && [
+          styles.bottomBar,
+          { backgroundColor: colors.background, borderColor: colors.border },
+        ],
       ]}
     >
-      <ContentColumn style={styles.bottomBarContent}>{children}</ContentColumn>
+      <ContentColumn style={[styles.bottomBarContent, contentStyle]}>{children}</ContentColumn>
     </KeyboardStickyView>
   );
 }
@@ -80,5 +89,5 @@ const styles = StyleSheet.create({
   scrollContainer: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   bottomBar: { borderTopWidth: 1 },
-  bottomBarContent: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  bottomBarContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });

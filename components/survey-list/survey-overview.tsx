@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
+import { Grid } from "@/components/ui/grid";
 import { Icon } from "@/components/ui/icon";
 import { GradientPanel, Panel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
@@ -34,7 +35,7 @@ export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverv
         </Text>
         <SyncStatusPill counts={counts} />
       </Row>
-      <Row gap="sm" isWrapping>
+      <Grid columnCounts={[3]} minColumnWidthDp={80} gapDp={spacing.sm}>
         {figures.map(({ status, count, label }) => {
           const { tone, icon } = STATUS_APPEARANCE[status];
           const color = colors.tones[count > 0 ? tone : "neutral"].foreground;
@@ -46,7 +47,7 @@ export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverv
               style={[styles.figure, { backgroundColor: colors.background }]}
             >
               <Row gap="xs" justify="space-between">
-                <Text variant="figure" color={color}>
+                <Text variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
                   {count}
                 </Text>
                 <Icon name={icon} color={color} />
@@ -57,7 +58,7 @@ export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverv
             </Panel>
           );
         })}
-      </Row>
+      </Grid>
     </GradientPanel>
   );
 }
@@ -66,7 +67,6 @@ const styles = StyleSheet.create({
   heading: { paddingLeft: spacing.xs },
   figure: {
     flexGrow: 1,
-    minWidth: "30%",
     gap: 0,
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,

@@ -2,6 +2,7 @@ import { getQuestion, getQuestionState, type QuestionPath } from "@cairnfield/fo
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { FieldError } from "@/components/ui/field-error";
 import { IconTile } from "@/components/ui/icon-tile";
 import { GradientPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
@@ -9,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
+import { useQuestionError } from "@/hooks/use-question-error";
 import { useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage, useSurveyText } from "@/hooks/use-survey-text";
 import { selectWorkingResponse } from "@/store/form-slice";
@@ -34,34 +36,39 @@ export function CalculationCard({ path }: CalculationCardProps): ReactNode {
     (state) => getQuestionState(selectWorkingResponse(state).formState, path).value,
   );
   const result = formatAnswer({ t, survey, language }, question, value);
+  const errorMessage = useQuestionError(path);
 
   return (
-    <GradientPanel
-      role="status"
-      accessible
-      aria-label={`${getPlainText(label)}: ${result || t("form.notCalculated")}`}
-      style={styles.card}
-    >
-      <IconTile icon="calculator-outline" size={size.minTarget} backgroundColor={colors.background} />
-      <Row gap="sm" justify="space-between" isWrapping style={styles.content}>
-        <View style={styles.texts}>
-          <RichText segments={label} variant="label" />
-          <Text variant="secondary" isMuted>
-            {hint || t(result ? "form.calculated" : "form.notCalculated")}
+    <View style={styles.question}>
+      <GradientPanel
+        role="status"
+        accessible
+        aria-label={`${getPlainText(label)}: ${result || t("form.notCalculated")}`}
+        style={styles.card}
+      >
+        <IconTile icon="calculator-outline" size={size.minTarget} backgroundColor={colors.background} />
+        <Row gap="sm" justify="space-between" isWrapping style={styles.content}>
+          <View style={styles.texts}>
+            <RichText segments={label} variant="label" />
+            <Text variant="secondary" isMuted>
+              {hint || t(result ? "form.calculated" : "form.notCalculated")}
+            </Text>
+          </View>
+          <Text
+            variant={result.length > MAX_FIGURE_LENGTH ? "title" : "figure"}
+            color={colors.tones.primary.foreground}
+          >
+            {result || EMPTY_FIGURE}
           </Text>
-        </View>
-        <Text
-          variant={result.length > MAX_FIGURE_LENGTH ? "title" : "figure"}
-          color={colors.tones.primary.foreground}
-        >
-          {result || EMPTY_FIGURE}
-        </Text>
-      </Row>
-    </GradientPanel>
+        </Row>
+      </GradientPanel>
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  question: { gap: spacing.sm },
   card: { flexDirection: "row", alignItems: "center", padding: spacing.lg },
   content: { flex: 1 },
   texts: { maxWidth: "100%" },

@@ -1,13 +1,11 @@
 import { getQuestion, type QuestionPath } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { FieldError } from "@/components/ui/field-error";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Panel } from "@/components/ui/panel";
 import { RowContent } from "@/components/ui/row";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
-import { useQuestionError } from "@/hooks/use-question-error";
 import { useSurveyText } from "@/hooks/use-survey-text";
 import { RichText } from "./rich-text";
 
@@ -19,7 +17,6 @@ export function NoteCard({ path }: NoteCardProps): ReactNode {
   const question = getQuestion(useCompiledSurvey(), path.name);
   const label = useSurveyText(path, question.labels);
   const hint = useSurveyText(path, question.hints);
-  const errorMessage = useQuestionError(path);
 
   return (
     <Panel accessible style={styles.card}>
@@ -27,7 +24,6 @@ export function NoteCard({ path }: NoteCardProps): ReactNode {
       <RowContent style={styles.texts}>
         <RichText segments={label} />
         <RichText segments={hint} variant="secondary" isMuted />
-        {errorMessage !== undefined && <FieldError message={errorMessage} />}
       </RowContent>
     </Panel>
   );

@@ -1,4 +1,4 @@
-import { getLocalizedText, listChoices, type Choice } from "@cairnfield/form-engine";
+import { getLocalizedText, hasAppearance, listChoices, type Choice } from "@cairnfield/form-engine";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -11,7 +11,6 @@ import { useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { formatAnswer, getSelectedValues } from "@/lib/i18n/form-text";
-import { hasAppearance } from "./appearance";
 import { ChoiceSheet } from "./choice-sheet";
 import { ClearAnswerButton } from "./clear-answer-button";
 import type { QuestionInputProps } from "./question-input-props";

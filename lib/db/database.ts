@@ -21,6 +21,8 @@ export async function createDatabase(connection: SqliteConnection): Promise<Data
     async (statement, parameters: SqliteValue[]) => ({
       rows: await connection.executeStatement(statement, parameters),
     }),
+    // The proxy driver ignores `casing` unless the configuration is its third argument.
+    undefined,
     { casing: "snake_case" },
   );
   await db.run(sql`PRAGMA journal_mode = WAL`);

@@ -6,10 +6,7 @@ const STATEMENT_SEPARATOR = "--> statement-breakpoint";
 const BUNDLED_MIGRATIONS = Object.values<string>(migrationBundle.migrations);
 
 /** Applies the pending migrations atomically. `PRAGMA user_version` holds the count of applied ones. */
-export function migrateDatabase(
-  database: Database,
-  migrations: string[] = BUNDLED_MIGRATIONS,
-): Promise<void> {
+export function migrateDatabase(database: Database, migrations = BUNDLED_MIGRATIONS): Promise<void> {
   return database.runTransaction(async (db) => {
     const [versionRow] = await db.values<[number]>(sql`PRAGMA user_version`);
     const schemaVersion = versionRow?.[0] ?? 0;

@@ -18,6 +18,8 @@ export interface DeviceServices {
   clock: Clock;
   haptics: Haptics;
   createUuid: () => string;
+  /** The system's text size as a factor, 1 by default. */
+  getFontScale: () => number;
   /** The user's languages as BCP 47 tags, most preferred first. */
   preferredLanguages: string[];
   /** Undefined in a build that is made for self-hosted servers only. */

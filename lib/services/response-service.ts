@@ -165,6 +165,15 @@ export class ResponseService {
     void syncService.sendQueuedResponses();
   }
 
+  createFormContext(account: Account): FormContext {
+    const { clock, deviceId } = this.dependencies;
+    return {
+      now: formatRFC3339(clock.getCurrentTime(), { fractionDigits: 3 }),
+      username: account.email,
+      deviceId,
+    };
+  }
+
   private async getStoredSurvey(accountId: string, surveyId: string): Promise<Survey> {
     const surveys = await this.dependencies.surveyRepository.listSurveys(accountId);
     const survey = surveys.find(({ id }) => id === surveyId);
@@ -178,15 +187,6 @@ export class ResponseService {
     return (
       findBestLanguage(definition.languages, this.dependencies.preferredLanguages) ?? definition.defaultLang
     );
-  }
-
-  private createFormContext(account: Account): FormContext {
-    const { clock, deviceId } = this.dependencies;
-    return {
-      now: formatRFC3339(clock.getCurrentTime(), { fractionDigits: 3 }),
-      username: account.email,
-      deviceId,
-    };
   }
 
   private buildContent(survey: CompiledSurvey, response: WorkingResponse): ResponseContent {

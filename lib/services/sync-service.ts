@@ -90,7 +90,8 @@ export class SyncService {
     if (accountId === undefined) return;
 
     // No other run is active, so a `sending` response was interrupted by a restart or a failed write.
-    await responseQueueRepository.requeueInterruptedResponses(accountId);
+    const requeuedCount = await responseQueueRepository.requeueInterruptedResponses(accountId);
+    if (requeuedCount > 0) events.emit("responsesChanged");
     // An attempt further away than the longest delay means that the clock was set back.
     const now = clock.getCurrentTime();
     await responseQueueRepository.advanceAttemptsAfter(
@@ -98,7 +99,6 @@ export class SyncService {
       addMilliseconds(now, MAX_RETRY_DELAY_MS),
       now,
     );
-    events.emit("responsesChanged");
 
     const workers = Array.from({ length: MAX_CONCURRENT_REQUESTS }, () => this.drainQueue(accountId));
     // The mutex must stay locked until every worker has ended, also when one of them rejects.

@@ -92,10 +92,16 @@ export class ResponseQueueRepository {
     return this.updateResponses(eq(responses.id, responseId), outcome);
   }
 
-  /** Returns responses that were left in `sending` to the outbox, with no attempt counted. */
-  requeueInterruptedResponses(accountId: string): Promise<void> {
-    const isInterrupted = and(eq(responses.accountId, accountId), eq(responses.status, "sending"));
-    return this.updateResponses(isInterrupted, { status: "outbox", nextAttemptAt: null });
+  /** Moves responses that were left in `sending` to the outbox, with no attempt counted. Returns their count. */
+  async requeueInterruptedResponses(accountId: string): Promise<number> {
+    const requeuedRows = await this.database.runQuery((db) =>
+      db
+        .update(responses)
+        .set({ status: "outbox", nextAttemptAt: null })
+        .where(and(eq(responses.accountId, accountId), eq(responses.status, "sending")))
+        .returning({ id: responses.id }),
+    );
+    return requeuedRows.length;
   }
 
   /** Makes waiting responses due immediately and resets their attempt count. */

@@ -1,0 +1,128 @@
+import { screen } from "@testing-library/react-native";
+import { buildChoiceList } from "@/dev/demo/survey-builder";
+import { fillField, pressButton, pressControl, renderNewResponse } from "@/test/render-app";
+import { AREA_SURVEY, groupOnOnePage, ONE_QUESTION_SURVEY, SKIP_LOGIC_SURVEY } from "@/test/surveys";
+
+const SPECIES_CHOICES = buildChoiceList("species", {
+  ash: { en: "Ash" },
+  elm: { en: "Elm" },
+  oak: { en: "Oak" },
+});
+
+/** Opens a survey of one question. The returned function submits it and resolves to the sent answer. */
+async function renderQuestion(fields) {
+  const questions = [{ name: "answer", labels: { en: "Question" }, ...fields }];
+  const { api } = await renderNewResponse({ questions, choiceLists: [SPECIES_CHOICES] });
+  return async () => {
+    await pressButton("Submit");
+    await screen.findByText("Response sent");
+    return api.submissions[0].answers.answer;
+  };
+}
+
+test.each([
+  ["integer", "-12", -12],
+  ["decimal", "4,5", 4.5],
+  ["text", "007", "007"],
+])("sends the %s input %j as %j", async (type, input, expectedAnswer) => {
+  const submitAnswer = await renderQuestion({ type });
+
+  await fillField("Question", input);
+
+  expect(await submitAnswer()).toBe(expectedAnswer);
+});
+
+test("asks for a whole number before Submit is pressed", async () => {
+  await renderQuestion({ type: "integer" });
+
+  await fillField("Question", "2.5");
+
+  expect(await screen.findByText("Enter a whole number, like 12.")).toBeOnTheScreen();
+});
+
+test("sends the checkboxes that remain checked", async () => {
+  const submitAnswer = await renderQuestion({ type: "select_multiple", choiceListId: "species" });
+
+  for (const label of ["Ash", "Elm", "Oak", "Elm"]) await pressControl("checkbox", label);
+
+  expect(await submitAnswer()).toEqual(["ash", "oak"]);
+});
+
+test("clears an optional single choice", async () => {
+  const submitAnswer = await renderQuestion({ type: "select_one", choiceListId: "species" });
+  await pressControl("radio", "Ash");
+
+  await pressButton("Clear answer: Question");
+
+  expect(await submitAnswer()).toBeUndefined();
+});
+
+test("filters a dropdown by search", async () => {
+  await renderQuestion({ type: "select_one", choiceListId: "species", appearance: "minimal" });
+  await pressButton("Question: Choose one");
+
+  await fillField("Search the choices", "OA");
+
+  expect(screen.getByRole("radio")).toHaveAccessibleName("Oak");
+});
+
+test("shows the label of the choice picked in a dropdown", async () => {
+  await renderQuestion({ type: "select_one", choiceListId: "species", appearance: "minimal" });
+  await pressButton("Question: Choose one");
+
+  await pressControl("radio", "Elm");
+
+  expect(screen.getByRole("button", { name: "Question: Elm" })).toBeCollapsed();
+});
+
+test("sends the date from the picker", async () => {
+  const submitAnswer = await renderQuestion({ type: "date" });
+  await pressButton("Question: Choose a date");
+
+  await fillField("Date picker", "2028-02-29");
+
+  expect(await submitAnswer()).toBe("2028-02-29");
+});
+
+test("fills in a date with Today", async () => {
+  await renderQuestion({ type: "date" });
+
+  await pressButton("Today");
+
+  expect(screen.getByText("14 May 2027")).toBeOnTheScreen();
+});
+
+test("shows a calculation as its inputs are typed", async () => {
+  await renderNewResponse(AREA_SURVEY);
+
+  await fillField("Length", "2");
+  await fillField("Width", "4.5");
+
+  expect(screen.getByLabelText("Area: 9")).toBeOnTheScreen();
+});
+
+test("restores a hidden answer when its question is shown again", async () => {
+  await renderNewResponse(SKIP_LOGIC_SURVEY);
+  await pressControl("radio", "Yes");
+  await fillField("Describe the damage", "Split trunk");
+  await pressControl("radio", "No");
+
+  await pressControl("radio", "Yes");
+
+  expect(screen.getByLabelText("Describe the damage")).toHaveDisplayValue("Split trunk");
+});
+
+test("inserts an answer into a note as text, not markup", async () => {
+  const note = { name: "reminder", type: "note", labels: { en: "Lock the gate at ${site_name}." } };
+  await renderNewResponse({ questions: groupOnOnePage([...ONE_QUESTION_SURVEY.questions, note]) });
+
+  await fillField("Site name", "**Mill**");
+
+  expect(screen.getByText("Lock the gate at **Mill**.")).toBeOnTheScreen();
+});
+
+test("says so when it cannot show a question's type", async () => {
+  await renderQuestion({ type: "photo" });
+
+  expect(screen.getByText("This version of the app cannot show this question")).toBeOnTheScreen();
+});

@@ -1,0 +1,118 @@
+import { screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
+import { SERVER_ERROR } from "@/test/fake-api";
+import { silenceLogs } from "@/test/fake-device";
+import { fillField, pressButton, renderApp, runAndSettle } from "@/test/render-app";
+import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
+import { ONE_QUESTION_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
+
+/** "Site visit" is downloaded and "Árboles" is not. */
+async function renderTwoSurveys() {
+  const fixture = await createServiceFixture();
+  fixture.api.publishSurvey("trees", { ...ONE_QUESTION_SURVEY, title: "Árboles" });
+  await renderApp(fixture.device);
+  await screen.findByText("Árboles");
+  return fixture;
+}
+
+function pullToRefresh() {
+  return runAndSettle(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+}
+
+test("shows a survey's version, downloaded flag and counts", async () => {
+  const { device, network, saveDraft, submitResponse } = await createServiceFixture();
+  network.setStatus("offline");
+  await Promise.all([saveDraft(), saveDraft(), submitResponse()]);
+
+  await renderApp(device);
+
+  expect(await screen.findByRole("button", { name: /2 drafts/ })).toHaveTextContent(
+    /Site visit.*Version 1.*Downloaded.*1 in Outbox/,
+  );
+});
+
+test("downloads a survey from its row", async () => {
+  await renderTwoSurveys();
+
+  await pressButton("Download Árboles");
+
+  expect(screen.getAllByText("Downloaded")).toHaveLength(2);
+});
+
+test("says why a download failed", async () => {
+  const { api } = await renderTwoSurveys();
+  api.fault = SERVER_ERROR;
+
+  await pressButton("Download Árboles");
+
+  expect(await screen.findByText("The server had a problem (error 500).")).toBeOnTheScreen();
+});
+
+test("lists only downloaded surveys while offline", async () => {
+  const { network } = await renderTwoSurveys();
+
+  await runAndSettle(() => network.setStatus("offline"));
+
+  expect(screen.getByText("Site visit")).toBeOnTheScreen();
+  expect(screen.queryByText("Árboles")).toBeNull();
+});
+
+test("searches titles ignoring case and accents", async () => {
+  await renderTwoSurveys();
+
+  await fillField("Search surveys", "arbol");
+
+  expect(screen.getByText("Árboles")).toBeOnTheScreen();
+  expect(screen.queryByText("Site visit")).toBeNull();
+});
+
+test("updates a downloaded survey on refresh", async () => {
+  const { api } = await renderTwoSurveys();
+  api.publishSurvey(SURVEY_ID, TWO_PAGE_SURVEY);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText(/Version 2/)).toBeOnTheScreen();
+});
+
+test("removes a survey that is no longer shared and has no unsent work", async () => {
+  const { api } = await renderTwoSurveys();
+  api.surveys.delete(SURVEY_ID);
+
+  await pullToRefresh();
+
+  expect(screen.queryByText("Site visit")).toBeNull();
+});
+
+test("keeps the list when a refresh fails", async () => {
+  silenceLogs();
+  const { api } = await renderTwoSurveys();
+  api.fault = SERVER_ERROR;
+
+  await pullToRefresh();
+
+  expect(screen.getByText("Could not check for surveys")).toBeOnTheScreen();
+  expect(screen.getByText("Site visit")).toBeOnTheScreen();
+});
+
+test("signs out at once when there is no unsent work", async () => {
+  await renderTwoSurveys();
+  await pressButton("Account");
+
+  await pressButton("Sign out");
+
+  expect(await screen.findByText("Works without signal")).toBeOnTheScreen();
+});
+
+test("reports unsent work on Welcome after a confirmed sign-out", async () => {
+  const { device, saveDraft } = await createServiceFixture();
+  await saveDraft();
+  await renderApp(device);
+  await screen.findByText("1 draft");
+  await pressButton("Account");
+  await pressButton("Sign out");
+
+  await pressButton("Sign out anyway");
+
+  expect(await screen.findByText("1 response has not been sent")).toBeOnTheScreen();
+});

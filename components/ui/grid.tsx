@@ -1,0 +1,32 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColumnCount } from "@/hooks/use-column-count";
+
+interface GridProps {
+  /** The counts that leave no row part-filled, largest first. */
+  columnCounts: number[];
+  minColumnWidthDp: number;
+  gapDp: number;
+  children: ReactNode;
+}
+
+/** Equal columns, fewer of them on a narrow screen or with large text. */
+export function Grid({ columnCounts, minColumnWidthDp, gapDp, children }: GridProps): ReactNode {
+  const columnCount = useColumnCount(columnCounts, minColumnWidthDp);
+  const cells = Children.map(children, (child) => <View style={styles.cell}>{child}</View>) ?? [];
+
+  return (
+    <View style={{ gap: gapDp }}>
+      {Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, { gap: gapDp }]}>
+          {cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { createI18n } from "./create-i18n";
+import { findLanguageCode, getLanguageName } from "./languages";
+
+test.each(["es", "ES", "es-MX", "Spanish", "Español", "Español (es)"])("reads %j as Spanish", (language) => {
+  expect(findLanguageCode(language)).toBe("es");
+});
+
+test.each([
+  ["es", "Español"],
+  ["Q'eqchi'", "Q'eqchi'"],
+])("names the language %j %j", (language, expectedName) => {
+  expect(getLanguageName(language)).toBe(expectedName);
+});
+
+test.each([
+  [["es-MX"], undefined, "es-MX"],
+  [["cy-GB", "es-ES"], undefined, "es-ES"],
+  [["cy-GB"], undefined, "en"],
+  [["en-GB"], "Español (es)", "es"],
+  [["en-GB"], "sw", "en-GB"],
+])(
+  "with device languages %j and requested language %j, translates into %s",
+  (deviceLanguages, requested, expected) => {
+    expect(createI18n(deviceLanguages, requested).language).toBe(expected);
+  },
+);

@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import LibsqlDatabase from "libsql";
+import { TextInput } from "react-native";
+import { FakeDisk } from "@/dev/fakes/fake-disk";
+import { FakeNetworkMonitor } from "@/dev/fakes/fake-network-monitor";
+import { createFakeSecureStore } from "@/dev/fakes/fake-secure-store";
+import type { DeviceServices } from "@/lib/device/device-services";
+import type { SqliteConnection } from "@/lib/device/sqlite-connection";
+import { FakeApi, PORTAL } from "./fake-api";
+import { FakeClock } from "./fake-clock";
+
+export function createMemoryConnection(): SqliteConnection {
+  const database = new LibsqlDatabase(":memory:");
+  return {
+    executeStatement: async (sql, parameters) => {
+      const statement = database.prepare(sql);
+      if (statement.columns().length > 0) return statement.raw().all(parameters);
+      statement.run(parameters);
+      return [];
+    },
+  };
+}
+
+/** A device with real SQLite. Its storage outlives the services, so creating them again is an app restart. */
+export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
+  const api = new FakeApi();
+  const clock = new FakeClock();
+  const disk = new FakeDisk();
+  const network = new FakeNetworkMonitor();
+  const connection = disk.wrapConnection(createMemoryConnection());
+  const secureItems = new Map<string, string>();
+  const foregroundListeners = new Set<(isInForeground: boolean) => void>();
+
+  const device: DeviceServices = {
+    openSqliteConnection: async () => connection,
+    secureStore: createFakeSecureStore({
+      getItem: (key) => secureItems.get(key) ?? null,
+      setItem: (key, value) => secureItems.set(key, value),
+      removeItem: (key) => secureItems.delete(key),
+    }),
+    httpAdapter: network.wrapHttpAdapter(api.adapter),
+    network,
+    lifecycle: {
+      addForegroundListener: (listener) => {
+        foregroundListeners.add(listener);
+        return () => foregroundListeners.delete(listener);
+      },
+    },
+    clock,
+    haptics: { playFeedback: () => undefined },
+    createUuid: randomUUID,
+    getFontScale: () => 1,
+    preferredLanguages: ["en-GB"],
+    cloudPortalUrl: PORTAL.baseUrl,
+    DatePicker: ({ value, onChange }) => (
+      <TextInput aria-label="Date picker" value={value} onChangeText={onChange} />
+    ),
+    ...overrides,
+  };
+
+  function setForeground(isInForeground: boolean) {
+    for (const listener of foregroundListeners) listener(isInForeground);
+  }
+
+  return { device, api, clock, disk, network, setForeground };
+}
+
+/** For a test that provokes a failure that the app logs. */
+export function silenceLogs() {
+  jest.spyOn(console, "warn").mockImplementation();
+  jest.spyOn(console, "info").mockImplementation();
+}
+
+afterEach(() => {
+  for (const method of [console.warn, console.info]) if (jest.isMockFunction(method)) method.mockRestore();
+});

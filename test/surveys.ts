@@ -1,0 +1,59 @@
+import { YES_NO_CHOICES, type QuestionOutline, type SurveyOutline } from "@/dev/demo/survey-builder";
+
+const SITE_NAME: QuestionOutline = {
+  name: "site_name",
+  type: "text",
+  required: true,
+  labels: { en: "Site name" },
+};
+const REMARKS: QuestionOutline = { name: "remarks", type: "text", labels: { en: "Remarks" } };
+
+export function groupOnOnePage(questions: QuestionOutline[]): QuestionOutline[] {
+  return [
+    { name: "page", type: "group", appearance: "field-list", labels: {} },
+    ...questions.map((question) => ({ ...question, parentGroupId: "page" })),
+  ];
+}
+
+export const ONE_QUESTION_SURVEY: SurveyOutline = { questions: [SITE_NAME] };
+
+export const TWO_PAGE_SURVEY: SurveyOutline = { questions: [SITE_NAME, REMARKS] };
+
+export const SKIP_LOGIC_SURVEY: SurveyOutline = {
+  choiceLists: [YES_NO_CHOICES],
+  questions: groupOnOnePage([
+    { name: "is_damaged", type: "select_one", choiceListId: "yes_no", labels: { en: "Is it damaged?" } },
+    {
+      name: "damage",
+      type: "text",
+      relevant: "${is_damaged} = 'yes'",
+      labels: { en: "Describe the damage" },
+    },
+  ]),
+};
+
+export const AREA_SURVEY: SurveyOutline = {
+  questions: groupOnOnePage([
+    { name: "length", type: "decimal", labels: { en: "Length" } },
+    { name: "width", type: "decimal", labels: { en: "Width" } },
+    { name: "area", type: "calculate", calculation: "${length} * ${width}", labels: { en: "Area" } },
+  ]),
+};
+
+export const AGE_SURVEY: SurveyOutline = {
+  questions: [
+    {
+      name: "age",
+      type: "integer",
+      labels: { en: "Age" },
+      constraint: ". < 120",
+      constraintMsg: { en: "Age must be less than 120." },
+    },
+    REMARKS,
+  ],
+};
+
+export const BILINGUAL_SURVEY: SurveyOutline = {
+  languages: ["en", "es"],
+  questions: groupOnOnePage([{ ...SITE_NAME, labels: { en: "Site name", es: "Nombre del sitio" } }, REMARKS]),
+};
