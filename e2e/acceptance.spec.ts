@@ -1,0 +1,106 @@
+import { expect } from "@playwright/test";
+import { DEMO_FIELD_WORKER, DEMO_NEW_MEMBER } from "@/dev/demo/logins";
+import { AGE_SURVEY, AREA_SURVEY, BILINGUAL_SURVEY, SKIP_LOGIC_SURVEY } from "@/test/surveys";
+import { listStoredAnswers } from "./support/database";
+import { test } from "./support/fixtures";
+
+test("acceptance 1: a member with no shared surveys sees the empty state", async ({ app }) => {
+  await app.signIn(DEMO_NEW_MEMBER);
+
+  await expect(app.getText("No surveys shared with you yet.")).toBeVisible();
+});
+
+test("acceptance 2: a response submitted offline survives a restart and is sent once on reconnection", async ({
+  app,
+  page,
+}) => {
+  await app.signIn(DEMO_FIELD_WORKER);
+  await app.pressButton("Download Road defects");
+  await app.getText("Downloaded").waitFor();
+  await page.getByLabel("Airplane mode").check();
+  await app.openSurvey("Road defects");
+  await app.startResponse();
+  await app.fillField("Where is the defect?", "12 Harbour Street");
+  await app.pressButton("Next");
+  await app.selectChoice("Crack");
+  await app.pressButton("Next");
+  await app.pressButton("Submit");
+  await app.getText("Saved, will send when online").waitFor();
+
+  await page.reload();
+  await app.pressButton("Outbox, 1");
+  await expect(app.getText("12 Harbour Street")).toBeVisible();
+  expect(await listStoredAnswers(DEMO_FIELD_WORKER.email)).toEqual([]);
+
+  await page.getByLabel("Airplane mode").uncheck();
+  await page.getByRole("tab", { name: "Sent, 1" }).click({ timeout: 60_000 });
+  await expect(app.getText("12 Harbour Street")).toBeVisible();
+  expect(await listStoredAnswers(DEMO_FIELD_WORKER.email)).toEqual([
+    { street: "12 Harbour Street", defect_type: "crack" },
+  ]);
+});
+
+test("acceptance 3: a skipped question is hidden and absent from the submitted answers", async ({
+  app,
+  member,
+  openNewResponse,
+}) => {
+  await openNewResponse(SKIP_LOGIC_SURVEY);
+  await app.selectChoice("Yes");
+  await app.fillField("Describe the damage", "Split trunk");
+
+  await app.selectChoice("No");
+
+  await expect(app.getText("Describe the damage")).toBeHidden();
+  await app.pressButton("Submit");
+  await app.getText("Response sent").waitFor();
+  expect(await listStoredAnswers(member.email)).toEqual([{ is_damaged: "no" }]);
+});
+
+test("acceptance 4: a calculation follows the answers that it references", async ({
+  app,
+  page,
+  openNewResponse,
+}) => {
+  await openNewResponse(AREA_SURVEY);
+  const areaCard = page.getByRole("status");
+
+  await app.fillField("Length", "2");
+  await app.fillField("Width", "3");
+  await expect(areaCard.getByText("6", { exact: true })).toBeVisible();
+
+  await app.fillField("Width", "4.5");
+  await expect(areaCard.getByText("9", { exact: true })).toBeVisible();
+});
+
+test("acceptance 5: a failing constraint blocks Submit and shows its message", async ({
+  app,
+  page,
+  member,
+  openNewResponse,
+}) => {
+  await openNewResponse(AGE_SURVEY);
+  await app.fillField("Age", "150");
+  await app.pressButton("Next");
+
+  await app.pressButton("Submit");
+
+  await expect(app.getText("Age must be less than 120.")).toBeVisible();
+  await app.pressButton("Close form");
+  await expect(page.getByRole("button", { name: "Drafts, 1" })).toBeVisible();
+  expect(await listStoredAnswers(member.email)).toEqual([]);
+});
+
+test("acceptance 9: switching to Spanish translates labels and falls back to English", async ({
+  app,
+  openNewResponse,
+}) => {
+  await openNewResponse(BILINGUAL_SURVEY);
+
+  await app.pressButton("Language: English");
+  await app.selectChoice("Español");
+
+  await expect(app.getText("Nombre del sitio")).toBeVisible();
+  await expect(app.getText("Site name")).toBeHidden();
+  await expect(app.getText("Remarks")).toBeVisible();
+});

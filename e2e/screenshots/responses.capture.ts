@@ -1,0 +1,107 @@
+import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
+import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
+import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
+import type { AppDriver } from "../support/app-driver";
+import { failRequests, test } from "./fixtures";
+
+async function submitRoadDefect(app: AppDriver, street: string) {
+  await app.fillField("Where is the defect?", street);
+  await app.pressButton(app.t("form.next"));
+  await app.selectChoice("Crack");
+  await app.pressButton(app.t("form.next"));
+  await app.pressButton(app.t("form.submit"));
+}
+
+test("Surveys and response lists", async ({ app, page, admin, member, captureScreen }) => {
+  const { t } = app;
+  for (const definition of [ROAD_DEFECTS, STREET_TREE_INVENTORY, WATER_POINT_INSPECTION]) {
+    await admin.publishSurvey(definition, { userIds: [member.id] });
+  }
+  await app.signIn(member);
+  await app.pressButton(t("surveys.downloadNamed", { title: STREET_TREE_INVENTORY.title }));
+  await app.openSurvey(ROAD_DEFECTS.title);
+  await captureScreen("survey-home-empty");
+
+  await app.startResponse();
+  await app.fillField("Where is the defect?", "Mill Road, by the bridge");
+  await app.pressButton(t("form.close"));
+  await app.startResponse();
+  await submitRoadDefect(app, "12 Harbour Street");
+  await app.getText(t("result.sent.title")).waitFor();
+  await captureScreen("result-sent");
+
+  await failRequests(page, "**/responses", 500, "internal_error");
+  await app.startResponse();
+  await submitRoadDefect(app, "3 Glovers Row");
+  await app.getText(t("result.failed.title")).waitFor();
+  await captureScreen("result-failed");
+  await app.getText("3 Glovers Row").click();
+  await captureScreen("list-failed");
+  await app.goBack();
+  await app.goBack();
+  await captureScreen("my-surveys");
+
+  await app.setSwitch("Airplane mode", true);
+  await app.openSurvey(ROAD_DEFECTS.title);
+  for (const street of ["48 Fore Street", "The Quay, opposite the lifeboat station"]) {
+    await app.startResponse();
+    await submitRoadDefect(app, street);
+  }
+  await captureScreen("result-offline");
+  await app.getText(/^The Quay/).click();
+  await captureScreen("list-outbox-offline");
+  await page.getByRole("tab").nth(0).click();
+  await captureScreen("list-drafts");
+  await page.getByRole("tab").nth(2).click();
+  await captureScreen("list-sent");
+  await app.goBack();
+  await captureScreen("survey-home");
+  await app.goBack();
+  await captureScreen("my-surveys-offline");
+
+  await app.pressButton(t("account.title"));
+  await captureScreen("account");
+  await app.pressButton(t("account.signOut"));
+  await captureScreen("account-sign-out");
+  await app.pressButton(t("account.confirmSignOut.confirm"));
+  await captureScreen("welcome-unsent-work");
+});
+
+test("Empty response lists", async ({ app, page, member, captureScreen }) => {
+  await app.signIn(member);
+  await app.pressButton(app.t("sync.nothingToSend"));
+  for (const [index, name] of ["drafts", "outbox", "sent", "failed"].entries()) {
+    await page.getByRole("tab").nth(index).click();
+    await captureScreen(`list-${name}-empty`);
+  }
+});
+
+test("Expired sign-in", async ({ app, page, openNewResponse, captureScreen }) => {
+  await openNewResponse(ROAD_DEFECTS);
+  await failRequests(page, "**/responses", 401, "unauthenticated");
+  await submitRoadDefect(app, "12 Harbour Street");
+  await app.getText(app.t("result.expired.title")).waitFor();
+  await app.getText("12 Harbour Street").click();
+  await captureScreen("list-outbox-expired");
+  await app.pressButton(app.t("account.expired.action"));
+  await captureScreen("sign-in-expired");
+});
+
+test("Survey updated and unshared", async ({ app, page, admin, openNewResponse, captureScreen }) => {
+  const id = await openNewResponse(ROAD_DEFECTS);
+  await app.fillField("Where is the defect?", "12 Harbour Street");
+  await app.pressButton(app.t("form.close"));
+  const reconnectDevice = () =>
+    app.setSwitch("Airplane mode", true).then(() => app.setSwitch("Airplane mode", false));
+
+  const items = [{ id, title: ROAD_DEFECTS.title, version: 2, access: "org" }];
+  await page.route("**/surveys", (route) => route.fulfill({ json: { items } }), { times: 1 });
+  await reconnectDevice();
+  await app.getText(app.t("surveys.updateAvailable")).waitFor();
+  await captureScreen("survey-home-update-available");
+
+  await admin.shareSurvey(id, { userIds: [] });
+  await reconnectDevice();
+  await app.getText(app.t("surveyHome.notShared.title")).waitFor();
+  await captureScreen("survey-home-not-shared");
+});

@@ -1,0 +1,25 @@
+import { Client } from "pg";
+
+export async function queryDatabase(
+  connectionString: string | undefined,
+  sql: string,
+  parameters: unknown[] = [],
+) {
+  const client = new Client({ connectionString });
+  await client.connect();
+  try {
+    return (await client.query(sql, parameters)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** The `answers` of each row that PostgreSQL holds for the user. */
+export async function listStoredAnswers(email: string) {
+  const rows = await queryDatabase(
+    process.env.DATABASE_URL,
+    "select answers from responses join users on users.id = user_id where email = $1 order by received_at",
+    [email],
+  );
+  return rows.map((row) => row.answers);
+}
