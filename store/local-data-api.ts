@@ -21,7 +21,7 @@ const runLocalQuery: BaseQueryFn<LocalQuery, unknown, SerializedError> = async (
   // `api.extra` is untyped, so the services are reached through a thunk.
   const thunk: AppThunk<Promise<unknown>> = (_dispatch, _getState, services) => query(services);
   try {
-    return { data: (await api.dispatch(thunk)) ?? null };
+    return { data: (await api.dispatch<Promise<unknown>>(thunk)) ?? null };
   } catch (error) {
     return { error: miniSerializeError(error) };
   }
