@@ -21,6 +21,9 @@ function evaluateExpression(expression: string): AnswerValue | undefined {
 
 test.each([
   ["0.1 + 0.2", 0.3],
+  ["0.1 + 0.2 = 0.3", true],
+  ["0.1 + 0.2 <= 0.3", true],
+  ["1234567890123456 < 1234567890123457", true],
   ["7 / 2", 3.5],
   ["1 div 0", undefined],
   ["-2 * -(1 + 2)", 6],
@@ -93,4 +96,12 @@ test("evaluates calls nested to the maximum depth", () => {
   const expression = `${"abs(1 + ".repeat(MAX_EXPRESSION_DEPTH)}0${")".repeat(MAX_EXPRESSION_DEPTH)}`;
 
   expect(evaluateExpression(expression)).toBe(MAX_EXPRESSION_DEPTH);
+});
+
+test.each([
+  ["int(4.35 * 100)", 435],
+  ["floor(0.29 * 100)", 29],
+  ["ceiling(0.07 * 100)", 7],
+])("%s ignores binary rounding error and gives %i", (expression, expected) => {
+  expect(evaluateExpression(expression)).toBe(expected);
 });

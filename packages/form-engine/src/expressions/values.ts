@@ -46,6 +46,11 @@ export function roundToSignificantDigits(value: number): number {
   return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 
+/** Like `roundToSignificantDigits`, but leaves a 16-digit integer exact. */
+export function removeRoundingError(value: number): number {
+  return Number.isInteger(value) ? value : roundToSignificantDigits(value);
+}
+
 export function splitWords(text: string): string[] {
   return text.split(/\s+/).filter((word) => word !== "");
 }

@@ -1,4 +1,4 @@
-import { roundToSignificantDigits } from "../values.ts";
+import { removeRoundingError, roundToSignificantDigits } from "../values.ts";
 import type { FunctionDefinition, FunctionTable } from "./function-definition.ts";
 
 function defineUnaryFunction(computeResult: (operand: number) => number): FunctionDefinition {
@@ -13,9 +13,9 @@ function roundNumber(value: number, decimalCount: number): number {
 
 export const NUMBER_FUNCTIONS: FunctionTable = {
   number: { arity: [1, 1], evaluate: (args) => args.getNumber(0) },
-  int: defineUnaryFunction(Math.trunc),
-  floor: defineUnaryFunction(Math.floor),
-  ceiling: defineUnaryFunction(Math.ceil),
+  int: defineUnaryFunction((operand) => Math.trunc(removeRoundingError(operand))),
+  floor: defineUnaryFunction((operand) => Math.floor(removeRoundingError(operand))),
+  ceiling: defineUnaryFunction((operand) => Math.ceil(removeRoundingError(operand))),
   round: {
     arity: [1, 2],
     evaluate: (args) => roundNumber(args.getNumber(0), args.count === 2 ? args.getNumber(1) : 0),
