@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { findChoice, listChoices } from "../src/index.ts";
-import { buildCalculate, buildCascade, buildQuestion } from "./builders.ts";
+import { buildCalculate, buildCascade, buildChoice, buildList, buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
 test.each([
@@ -100,4 +100,22 @@ test.each([
   const { survey } = new FormScenario(buildCascade());
 
   expect(findChoice(survey, "ward", value)?.labels).toEqual(expected);
+});
+
+test("accepts 400 rows of a cascade whose choice value repeats 10,000 times", () => {
+  const items = buildList(10_000, (index) => buildChoice("1", "First", { village: `village${index}` }));
+  const questions = [
+    buildQuestion("village", "text", { defaultValue: "'village9999'" }),
+    buildQuestion("visits", "repeat", { repeatCount: "400" }),
+    buildQuestion("household", "select_one", {
+      parentRepeatId: "visits",
+      choiceListId: "households",
+      choiceFilter: "village = ${village}",
+      defaultValue: "'1'",
+    }),
+  ];
+
+  const form = new FormScenario(questions, { choiceLists: [{ id: "households", items }] });
+
+  expect(form.listErrors()).toEqual([]);
 });

@@ -2,9 +2,8 @@ import { areAnswersEqual, listSelectedValues } from "../answers/conversion.ts";
 import { parseAnswer, type ParsedAnswer } from "../answers/parse-answer.ts";
 import type { AnswerValue } from "../answers/schema.ts";
 import { isSelectType } from "../definition/question-types.ts";
-import { findChoicesByValue } from "../survey/lookup-tables.ts";
 import { computeValue } from "./calculation.ts";
-import { evaluateCondition, isChoiceAvailable, type QuestionSite } from "./form-environment.ts";
+import { evaluateCondition, findAvailableChoice, type QuestionSite } from "./form-environment.ts";
 import type { FormUpdate } from "./form-update.ts";
 import { evaluateRows } from "./repeat-rows.ts";
 import { getInstance, getScope } from "./scopes.ts";
@@ -66,9 +65,7 @@ function parseInput(site: QuestionSite, value: AnswerValue | undefined): ParsedA
 }
 
 function isValueAvailable(site: QuestionSite, choiceValue: string): boolean {
-  return findChoicesByValue(site.survey, site.question, choiceValue).some((choice) =>
-    isChoiceAvailable(site, choice),
-  );
+  return findAvailableChoice(site, choiceValue) !== undefined;
 }
 
 function removeFilteredChoices(site: QuestionSite, value: AnswerValue | undefined): AnswerValue | undefined {

@@ -8,7 +8,8 @@ import {
   type CompiledQuestion,
   type CompiledSurvey,
 } from "../survey/compiled-survey.ts";
-import { findChoicesByValue, getChoiceCell } from "../survey/lookup-tables.ts";
+import { findChoice, findChoiceList, findChoicesByValue, getChoiceCell } from "../survey/lookup-tables.ts";
+import { listChoiceCandidates } from "./choice-candidates.ts";
 import { findSharedScope, readIndexedReference, readReference } from "./references.ts";
 import { getAncestorScope, type StateView } from "./scopes.ts";
 import type { FormContext } from "./types.ts";
@@ -79,13 +80,12 @@ export class FormEnvironment implements Environment {
   readChoiceLabel(questionName: string, choiceValue: string): string {
     const { survey, state, language = survey.definition.defaultLang } = this.site;
     const question = getCompiledQuestion(survey, questionName);
-    const choices = findChoicesByValue(survey, question, choiceValue);
     const scopeId = findSharedScope(state, this.site.scopeId, question).scope.id;
     // When a cascade repeats the value, the filter tells which of those choices is meant.
-    const choice = choices.find((candidate) =>
-      isChoiceAvailable({ survey, state, scopeId, question }, candidate),
-    );
-    return getLocalizedText(survey, (choice ?? choices[0])?.labels, language);
+    const choice =
+      findAvailableChoice({ survey, state, scopeId, question }, choiceValue) ??
+      findChoice(survey, questionName, choiceValue);
+    return getLocalizedText(survey, choice?.labels, language);
   }
 
   readTableCell(tableId: string, column: string, keyColumn: string, key: string): string {
@@ -110,4 +110,18 @@ export function isChoiceAvailable(
   choice: Choice,
 ): boolean {
   return evaluateCondition({ survey, state, scopeId, question, choice }, "choiceFilter");
+}
+
+/** The first choice that has `choiceValue` and passes the question's filter. */
+export function findAvailableChoice(site: QuestionSite, choiceValue: string): Choice | undefined {
+  const { survey, question } = site;
+  const { choiceFilter } = question.expressions;
+  const choiceList = findChoiceList(survey, question);
+  let candidates = findChoicesByValue(survey, question, choiceValue);
+  // A cascade can repeat a value thousands of times, such as household 1 of every village.
+  if (candidates.length > 1 && choiceList && choiceFilter) {
+    const filterCandidates = listChoiceCandidates(new FormEnvironment(site), choiceList, choiceFilter.root);
+    if (filterCandidates.length < candidates.length) candidates = filterCandidates;
+  }
+  return candidates.find((choice) => choice.value === choiceValue && isChoiceAvailable(site, choice));
 }
