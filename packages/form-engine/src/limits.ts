@@ -14,7 +14,7 @@ export const MAX_TEXT_ANSWER_LENGTH = 20_000;
 export const MAX_REPEAT_ROW_COUNT = 2_000;
 /** Questions in a response, counted once per repeat row. Bounds the product of nested repeats. */
 export const MAX_QUESTION_INSTANCE_COUNT = 250_000;
-/** What the expressions of one submission may read on the server: 20 per value, plus its length. */
+/** What the expressions of one submission may read: 20 per value, plus its length. */
 export const MAX_VERIFICATION_READ_COST = 100_000_000;
 
 /** The JSON body of a response request. */

@@ -134,6 +134,15 @@ test("refuses a submission whose expressions exceed the read budget", () => {
   ]);
 });
 
+test("refuses to create the 40,000 rows that nested repeat counts call for and the submission lacks", () => {
+  const plots = buildQuestion("plots", "repeat", { repeatCount: "200" });
+  const stems = buildQuestion("stems", "repeat", { repeatCount: "200", parentRepeatId: "plots" });
+
+  const { errors } = submitAnswers({}, plots, stems);
+
+  expect(errors).toEqual([{ path: { name: "" }, code: "response_too_large" }]);
+});
+
 test("caps the number of errors that it reports", () => {
   const answers = Object.fromEntries(buildList(5_000, (index) => [`unknown${index}`, 1]));
 

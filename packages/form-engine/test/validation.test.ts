@@ -154,4 +154,19 @@ describe("a size limit", () => {
 
     expect(form.listErrors()).toEqual([{ path: { name: "" }, code: "response_too_large" }]);
   });
+
+  test("refuses on the phone a response whose expressions exceed the server's read budget", () => {
+    const form = new FormScenario([
+      buildQuestion("remarks", "text"),
+      buildQuestion("trees", "repeat", { repeatCount: "2000" }),
+      buildQuestion("height", "decimal", {
+        parentRepeatId: "trees",
+        relevant: "${remarks} != 'a' and ${remarks} != 'b' and ${remarks} != 'c'",
+      }),
+    ]);
+
+    form.setAnswer("remarks", "a".repeat(MAX_TEXT_ANSWER_LENGTH));
+
+    expect(form.listErrors()).toEqual([{ path: { name: "" }, code: "response_too_large" }]);
+  });
 });

@@ -2,6 +2,7 @@ import type { Value } from "../expressions/values.ts";
 import { MAX_VERIFICATION_READ_COST } from "../limits.ts";
 
 const BASE_READ_COST = 20;
+const CREATED_ROW_COST = 10_000;
 
 export class ReadBudgetExceededError extends Error {}
 
@@ -13,7 +14,18 @@ export class ReadBudget {
   private cost = 0;
 
   recordRead(value: Value): void {
-    this.cost += BASE_READ_COST + (typeof value === "string" || typeof value === "object" ? value.length : 0);
+    this.addCost(
+      BASE_READ_COST + (typeof value === "string" || typeof value === "object" ? value.length : 0),
+    );
+  }
+
+  /** Rows that a `repeatCount` calls for and the submission lacks. A phone sends them all. */
+  recordCreatedRows(rowCount: number): void {
+    this.addCost(rowCount * CREATED_ROW_COST);
+  }
+
+  private addCost(cost: number): void {
+    this.cost += cost;
     if (this.cost > MAX_VERIFICATION_READ_COST) {
       throw new ReadBudgetExceededError(
         `read cost exceeds MAX_VERIFICATION_READ_COST ${MAX_VERIFICATION_READ_COST}`,

@@ -58,6 +58,7 @@ function appendMissingRows(
   if (missingCount <= 0 || rowCount > MAX_REPEAT_ROW_COUNT || instanceCount > MAX_QUESTION_INSTANCE_COUNT)
     return rowIds;
 
+  update.builder.readBudget?.recordCreatedRows(missingCount);
   const newRowIds = Array.from({ length: missingCount }, createUuid);
   newRowIds.forEach((id, offset) => loadRow(update, question, scopeId, rowIds.length + offset, { id }));
   return [...rowIds, ...newRowIds];

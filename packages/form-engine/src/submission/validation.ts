@@ -22,8 +22,18 @@ interface SubmissionResult {
   errors: ValidationError[];
 }
 
-/** The errors that block Submit, in form order. "response_too_large" comes last. */
+/**
+ * The errors that block Submit, in form order. "response_too_large" comes last. For a form with no other
+ * error this costs as much as `createFormState`, so call it on Submit and not on each change.
+ */
 export function listValidationErrors(survey: CompiledSurvey, state: FormState): ValidationError[] {
+  const errors = listStateErrors(survey, state);
+  if (errors.length > 0) return errors;
+  // Only the server's own check measures the read budget, and the phone must not accept what it refuses.
+  return validateSubmission(survey, getSubmissionAnswers(survey, state), state.context).errors;
+}
+
+function listStateErrors(survey: CompiledSurvey, state: FormState): ValidationError[] {
   const errors: ValidationError[] = [];
   let instanceCount = 0;
   let attachmentCount = 0;
@@ -64,7 +74,7 @@ export function validateSubmission(
   if (shapeErrors.length > 0) return { answers: {}, errors: shapeErrors };
   try {
     const state = loadFormState(survey, answers, context, "verification");
-    const errors = listValidationErrors(survey, state).slice(0, MAX_REPORTED_ERROR_COUNT);
+    const errors = listStateErrors(survey, state).slice(0, MAX_REPORTED_ERROR_COUNT);
     return { answers: getSubmissionAnswers(survey, state), errors };
   } catch (error) {
     if (error instanceof ReadBudgetExceededError) return { answers: {}, errors: [RESPONSE_TOO_LARGE_ERROR] };
