@@ -1,6 +1,7 @@
+import { MAX_TEXT_ANSWER_LENGTH } from "@cairnfield/form-engine";
 import { describe, expect } from "vitest";
 import type { ResponsePage } from "../src/modules/responses/schemas.ts";
-import { buildEdit } from "./support/factories.ts";
+import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
 import { MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import { test, type Client } from "./support/fixtures.ts";
 import {
@@ -99,6 +100,20 @@ describe("GET /surveys/:id/responses", () => {
     const secondPage = await getPage(admin, surveyId, { limit: 4, cursor: firstPage.nextCursor });
 
     expect(getSortedIds([...firstPage.items, ...secondPage.items])).toEqual(getSortedIds(submissions));
+  });
+
+  test("continues on the next page once a page's answers exceed 10 MB", async ({ admin }) => {
+    const questions = Array.from({ length: 200 }, (_, index) => buildQuestion(`remarks${index}`));
+    const surveyId = await createPublishedSurvey(admin, { definition: buildDefinition({ questions }) });
+    const answers = Object.fromEntries(
+      questions.map(({ name }) => [name, "a".repeat(MAX_TEXT_ANSWER_LENGTH)]),
+    );
+    await runInParallel(4, () => createResponse(admin, surveyId, { answers }));
+
+    const firstPage = await getPage(admin, surveyId);
+    const secondPage = await getPage(admin, surveyId, { cursor: firstPage.nextCursor });
+
+    expect([firstPage.items.length, secondPage.items.length]).toEqual([3, 1]);
   });
 
   test("keeps the next page stable while responses are added and edited", async ({ admin, clock }) => {

@@ -1,4 +1,5 @@
 import type { Answers, Geopoint } from "@cairnfield/form-engine";
+import { sql } from "drizzle-orm";
 import {
   foreignKey,
   index,
@@ -37,6 +38,10 @@ export const responses = pgTable(
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     receivedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     ...revisionColumns,
+    /** Lets a list limit its size before it reads any answers. */
+    answersBytes: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`octet_length(answers::text)`),
   },
   (table) => [
     foreignKey({

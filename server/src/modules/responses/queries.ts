@@ -6,14 +6,27 @@ import { surveys } from "../../db/schema/surveys.ts";
 import type { User } from "../users/schemas.ts";
 import type { PageQuery, SurveyResponse } from "./schemas.ts";
 
+/** The sort key is unique and no edit changes it, so pages neither overlap nor leave gaps. */
+const NEWEST_FIRST = [desc(responses.receivedAt), desc(responses.id)];
+
 /** An admin reads the organization's responses; a member, their own. */
+function isResponseVisibleTo(user: User): SQL | undefined {
+  const isInOrganization = eq(surveys.orgId, user.orgId);
+  return user.role === "admin" ? isInOrganization : and(isInOrganization, eq(responses.userId, user.id));
+}
+
+function buildPageFilter(surveyId: string, cursor: PageQuery["cursor"]): SQL | undefined {
+  const isAfterCursor =
+    cursor && sql`(${responses.receivedAt}, ${responses.id}) < (${cursor.receivedAt}, ${cursor.id})`;
+  return and(eq(responses.surveyId, surveyId), isAfterCursor);
+}
+
 async function selectVisibleResponses(
   database: Database,
   user: User,
   filter: SQL | undefined,
   limit: number,
 ): Promise<SurveyResponse[]> {
-  const authorFilter = user.role === "admin" ? undefined : eq(responses.userId, user.id);
   const rows = await database
     .select({
       id: responses.id,
@@ -33,8 +46,8 @@ async function selectVisibleResponses(
     .from(responses)
     .innerJoin(surveys, eq(surveys.id, responses.surveyId))
     .leftJoin(users, eq(users.id, responses.userId))
-    .where(and(eq(surveys.orgId, user.orgId), authorFilter, filter))
-    .orderBy(desc(responses.receivedAt), desc(responses.id))
+    .where(and(isResponseVisibleTo(user), filter))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
   return rows.map((row) => ({
     ...row,
@@ -53,14 +66,28 @@ export async function findVisibleResponse(
   return response;
 }
 
-/** Newest first. The sort key is unique and no edit changes it, so pages neither overlap nor leave gaps. */
 export function selectSurveyResponses(
   database: Database,
   user: User,
   surveyId: string,
   { limit, cursor }: PageQuery,
 ): Promise<SurveyResponse[]> {
-  const isAfterCursor =
-    cursor && sql`(${responses.receivedAt}, ${responses.id}) < (${cursor.receivedAt}, ${cursor.id})`;
-  return selectVisibleResponses(database, user, and(eq(responses.surveyId, surveyId), isAfterCursor), limit);
+  return selectVisibleResponses(database, user, buildPageFilter(surveyId, cursor), limit);
+}
+
+/** The size in bytes of each `answers` that `selectSurveyResponses` returns for the same arguments. */
+export async function selectAnswersSizes(
+  database: Database,
+  user: User,
+  surveyId: string,
+  { limit, cursor }: PageQuery,
+): Promise<number[]> {
+  const rows = await database
+    .select({ answersBytes: responses.answersBytes })
+    .from(responses)
+    .innerJoin(surveys, eq(surveys.id, responses.surveyId))
+    .where(and(isResponseVisibleTo(user), buildPageFilter(surveyId, cursor)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+  return rows.map((row) => row.answersBytes);
 }

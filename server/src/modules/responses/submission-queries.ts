@@ -5,7 +5,7 @@ import { formerGrants } from "../../db/schema/sharing.ts";
 import { surveys } from "../../db/schema/surveys.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 
-type ResponseRow = typeof responses.$inferSelect;
+type ResponseRow = Omit<typeof responses.$inferSelect, "answersBytes">;
 export type Revision = Omit<typeof responseRevisions.$inferSelect, "responseId">;
 
 /** Everything that decides a submission's outcome, read in one snapshot. */

@@ -1,0 +1,1 @@
+ALTER TABLE "responses" ADD COLUMN "answers_bytes" integer GENERATED ALWAYS AS (octet_length(answers::text)) STORED NOT NULL;
