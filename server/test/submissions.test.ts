@@ -52,6 +52,35 @@ describe("POST /surveys/:id/responses", () => {
     expect(reply).toMatchObject({ status: 422, body: { detail: expect.stringContaining(`body.${field}`) } });
   });
 
+  test("refuses 10,001 base revisions and names the limit", async ({ admin }) => {
+    const surveyId = await createPublishedSurvey(admin);
+    const baseRevisionIds = Array.from({ length: 10_001 }, () => randomUUID());
+
+    const reply = await sendSubmission(admin, surveyId, buildSubmission({ baseRevisionIds }));
+
+    expect(reply).toMatchObject({ status: 422, body: { detail: expect.stringContaining("10000") } });
+  });
+
+  test("refuses a null answer and says to omit it", async ({ admin }) => {
+    const surveyId = await createPublishedSurvey(admin);
+
+    const reply = await sendSubmission(admin, surveyId, { ...buildSubmission(), answers: { species: null } });
+
+    expect(reply.body.detail).toMatch(/^body\.answers\.species: .*an unanswered question has no key$/);
+  });
+
+  test("attributes an error that belongs to no question to answers", async ({ admin }) => {
+    const questions = [
+      buildQuestion("plots", { type: "repeat", repeatCount: "200" }),
+      buildQuestion("stems", { type: "repeat", repeatCount: "200", parentRepeatId: "plots" }),
+    ];
+    const surveyId = await createPublishedSurvey(admin, { definition: buildDefinition({ questions }) });
+
+    const reply = await sendSubmission(admin, surveyId, buildSubmission({ answers: {} }));
+
+    expect(reply).toMatchObject({ status: 422, body: { detail: "answers: response_too_large" } });
+  });
+
   test("refuses a version that is not published", async ({ admin, member }) => {
     const surveyId = await createPublishedSurvey(admin);
 
@@ -131,6 +160,17 @@ describe("POST /surveys/:id/responses", () => {
     expect(countByStatus(replies)).toEqual({ 201: 1, 200: 19 });
     expect(await database.$count(responses)).toBe(1);
   });
+
+  test.for(["baseRevisionIds", "geometry", "deviceId", "publicCode"])(
+    "accepts null for the optional %s",
+    async (field, { admin }) => {
+      const surveyId = await createPublishedSurvey(admin);
+
+      const reply = await sendSubmission(admin, surveyId, { ...buildSubmission(), [field]: null });
+
+      expect(reply.status).toBe(201);
+    },
+  );
 
   test("stores an omitted geometry as SQL NULL", async ({ admin, database }) => {
     await createResponse(admin, await createPublishedSurvey(admin));

@@ -43,6 +43,16 @@ describe("POST /surveys", () => {
     });
   });
 
+  test("stores a definition without its null properties", async ({ admin }) => {
+    const question = { ...buildQuestion("species"), relevant: null, labels: { en: "species", es: null } };
+    const definition = { ...buildDefinition(), quickCaptureFieldId: null, questions: [question] };
+
+    const { body: survey } = await admin.post("/surveys").send({ definition }).expect(201);
+
+    const reply = await admin.get(`/surveys/${survey.id}/draft`);
+    expect(reply.body.definition).toEqual(buildDefinition());
+  });
+
   test("creates an unpublished survey", async ({ admin }) => {
     const reply = await admin.post("/surveys").send({ definition: buildDefinition() });
 

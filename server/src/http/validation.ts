@@ -10,7 +10,8 @@ type Key = string | number;
 type ContainerSchema = z.ZodArray | z.ZodRecord | z.ZodObject<z.core.$ZodShape>;
 
 function findContainerSchema(schema: Schema): ContainerSchema | undefined {
-  if (schema instanceof z.ZodOptional) return findContainerSchema(schema.unwrap());
+  if (schema instanceof z.ZodOptional || schema instanceof z.ZodNullable)
+    return findContainerSchema(schema.unwrap());
   if (schema instanceof z.ZodPipe) return findContainerSchema(schema.out);
   const isContainer =
     schema instanceof z.ZodArray || schema instanceof z.ZodRecord || schema instanceof z.ZodObject;

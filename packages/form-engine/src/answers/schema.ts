@@ -42,7 +42,13 @@ const repeatRowSchema: z.ZodType<RepeatRow, RepeatRow> = z
   .meta({ id: "RepeatRow" });
 
 const answerValueSchema = z
-  .union([z.string(), z.number(), z.boolean(), z.array(z.string()), geopointSchema, z.array(repeatRowSchema)])
+  .union(
+    [z.string(), z.number(), z.boolean(), z.array(z.string()), geopointSchema, z.array(repeatRowSchema)],
+    {
+      error:
+        "expected a string, number, boolean, string array, { lat, lon, accuracyM, source } or array of { id, answers }; an unanswered question has no key",
+    },
+  )
   .meta({ id: "AnswerValue" });
 
 const recursiveAnswersSchema: z.ZodType<Answers, Answers> = z

@@ -41,16 +41,16 @@ export const responseSubmissionSchema = z
       "New for each Submit. One that is already stored makes the request a replay.",
     ),
     baseRevisionIds: idListSchema
-      .optional()
+      .nullish()
       .describe("For a change: the last acknowledged revision, and any sent since without a reply."),
     surveyVersion: versionNumberSchema,
     answers: answersSchema,
     geometry: geopointSchema.nullish(),
     createdAt: deviceTimestampSchema.describe("When the response was started."),
     submittedAt: deviceTimestampSchema.describe("Expressions are evaluated at this time, in its offset."),
-    deviceId: identifierSchema.optional(),
+    deviceId: identifierSchema.nullish(),
     attachments: z.array(attachmentDeclarationSchema).max(MAX_ATTACHMENT_COUNT),
-    publicCode: identifierSchema.optional().describe("Ignored when the request has a token."),
+    publicCode: identifierSchema.nullish().describe("Ignored when the request has a token."),
   })
   .meta({ id: "ResponseSubmission" });
 

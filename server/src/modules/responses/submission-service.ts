@@ -23,7 +23,9 @@ interface SubmissionResult {
 }
 
 function createInvalidAnswersError(errors: ValidationError[]): ProblemError {
-  const causes = errors.slice(0, MAX_DETAIL_ERROR_COUNT).map(({ path, code }) => `${path.name}: ${code}`);
+  const causes = errors
+    .slice(0, MAX_DETAIL_ERROR_COUNT)
+    .map(({ path, code }) => `${path.name || "answers"}: ${code}`);
   return new ProblemError("invalid_answers", causes.join("; "), { errors });
 }
 
@@ -96,7 +98,7 @@ export class SubmissionService {
     if (!survey)
       throw new ProblemError("survey_version_unknown", `survey ${surveyId} has no version ${surveyVersion}`);
 
-    const context = { now: submittedAt, username: user.email, deviceId };
+    const context = { now: submittedAt, username: user.email, deviceId: deviceId ?? undefined };
     const { answers, errors } = validateSubmission(survey, submission.answers, context);
     if (errors.length > 0) throw createInvalidAnswersError(errors);
 

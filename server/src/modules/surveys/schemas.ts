@@ -38,12 +38,25 @@ export const surveyUpdateSchema = z
   .partial()
   .meta({ id: "SurveyUpdate" });
 
-export const draftContentSchema = z
-  .object({ definition: surveyDefinitionSchema })
-  .meta({ id: "DraftContent" });
+/** Mutates and returns `value`: copying a definition with 200,000 choices would block the event loop. */
+function deleteNullProperties(value: unknown): unknown {
+  if (Array.isArray(value)) {
+    value.forEach(deleteNullProperties);
+  } else if (typeof value === "object" && value !== null) {
+    for (const [key, child] of Object.entries(value)) {
+      if (child === null) Reflect.deleteProperty(value, key);
+      else deleteNullProperties(child);
+    }
+  }
+  return value;
+}
 
-export const surveyDraftSchema = draftContentSchema
-  .extend({ updatedAt: timestampSchema })
+export const draftContentSchema = z
+  .object({ definition: z.preprocess(deleteNullProperties, surveyDefinitionSchema) })
+  .meta({ id: "DraftContent", description: "A null property anywhere in `definition` counts as absent." });
+
+export const surveyDraftSchema = z
+  .object({ definition: surveyDefinitionSchema, updatedAt: timestampSchema })
   .meta({ id: "SurveyDraft" });
 
 export const publishedVersionSchema = z
