@@ -15,6 +15,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Cairnfield uses the local network to reach your organization's own server.",
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -41,7 +45,8 @@ const config: ExpoConfig = {
     "expo-sqlite",
     [
       "@react-native-community/datetimepicker",
-      { android: { datePicker: { colorAccent: { light: BRAND_COLOR, dark: "#FF7AC6" } } } },
+      // The plugin's dialog theme is light in dark mode too.
+      { android: { datePicker: { colorAccent: { light: BRAND_COLOR, dark: BRAND_COLOR } } } },
     ],
   ],
   experiments: { reactCompiler: true },

@@ -49,7 +49,8 @@ test("keeps the answers of a form whose rendering throws", async () => {
 
   await pressButton("Day: Choose a date");
   await pressButton("Try again");
+  await pressButton("Drafts, 1");
 
-  expect(await screen.findByRole("button", { name: "Drafts, 1" })).toBeOnTheScreen();
+  expect(await screen.findByText("Mill pond")).toBeOnTheScreen();
   errorSpy.mockRestore();
 });

@@ -18,7 +18,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function Navigator(): ReactNode {
   const { isDark, primary, background, text, border } = useColors();
-  const accountId = useAppSelector((state) => state.auth.account?.id);
+  const isSignedOut = useAppSelector((state) => state.auth.account === null);
   const theme = {
     ...DefaultTheme,
     dark: isDark,
@@ -28,15 +28,14 @@ export function Navigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {accountId === undefined ? (
+        {isSignedOut ? (
           <Stack.Group>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="PortalChoice" component={PortalChoiceScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
           </Stack.Group>
         ) : (
-          // The key closes one account's screens when another signs in.
-          <Stack.Group navigationKey={accountId}>
+          <Stack.Group>
             <Stack.Screen name="MySurveys" component={MySurveysScreen} />
             <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
             <Stack.Screen name="SurveyHome" component={SurveyHomeScreen} />

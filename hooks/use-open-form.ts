@@ -1,6 +1,6 @@
 import type { CompiledSurvey } from "@cairnfield/form-engine";
 import { useEffect, useState } from "react";
-import { openForm, type FormTarget } from "@/store/form-thunks";
+import { closeForm, openForm, type FormTarget } from "@/store/form-thunks";
 import { useAppDispatch } from "./use-store";
 
 type FormLoadState =
@@ -26,6 +26,7 @@ export function useOpenForm({ surveyId, responseId }: FormTarget): FormLoadState
     return () => {
       setLoadState({ status: "loading" });
       controller.abort();
+      void dispatch(closeForm({ surveyId, responseId }));
     };
   }, [dispatch, surveyId, responseId]);
 

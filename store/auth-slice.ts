@@ -22,6 +22,7 @@ export const authSlice = createSlice({
     },
   },
   selectors: {
+    selectIsSessionExpired: (state) => state.isSessionExpired,
     /** For screens that are mounted only while someone is signed in. */
     selectAccount: ({ account }) => {
       if (!account) throw new Error("selectAccount was called while auth.account is null");
@@ -31,4 +32,4 @@ export const authSlice = createSlice({
 });
 
 export const { signedIn, signedOut, sessionExpired } = authSlice.actions;
-export const { selectAccount } = authSlice.selectors;
+export const { selectAccount, selectIsSessionExpired } = authSlice.selectors;

@@ -5,6 +5,8 @@ import type { WorkingResponse } from "@/lib/services/response-service";
 /** Answers can change and be autosaved only in `editing`. */
 type FormPhase = "editing" | "finishing" | "finished";
 export type SaveStatus = "unchanged" | "pending" | "saved" | "failed";
+/** `needs_resubmit`: an edit has turned a failed response into a draft, which is no longer sent by itself. */
+export type LeaveBlocker = "finishing" | "unsaved" | "needs_resubmit";
 
 interface FormSliceState {
   response: WorkingResponse | null;
@@ -28,6 +30,13 @@ function updateResponse(state: FormSliceState, changes: Partial<WorkingResponse>
 /** A failure stays visible until a write succeeds. */
 function markUnsaved(state: FormSliceState): void {
   if (state.saveStatus !== "failed") state.saveStatus = "pending";
+}
+
+function getLeaveBlocker({ response, phase, saveStatus }: FormSliceState): LeaveBlocker | undefined {
+  if (phase === "finishing") return "finishing";
+  if (phase === "finished" || saveStatus === "unchanged") return undefined;
+  if (saveStatus !== "saved") return "unsaved";
+  return response?.submittedAt ? "needs_resubmit" : undefined;
 }
 
 export const formSlice = createSlice({
@@ -71,8 +80,8 @@ export const formSlice = createSlice({
       if (!response) throw new Error("selectWorkingResponse was called while form.response is null");
       return response;
     },
-    selectHasUnsavedChanges: ({ phase, saveStatus }) =>
-      phase === "editing" && (saveStatus === "pending" || saveStatus === "failed"),
+    selectLeaveBlocker: getLeaveBlocker,
+    selectHasUnsavedChanges: (state) => getLeaveBlocker(state) === "unsaved",
   },
 });
 
@@ -86,4 +95,4 @@ export const {
   phaseChanged,
   submitRefused,
 } = formSlice.actions;
-export const { selectWorkingResponse, selectHasUnsavedChanges } = formSlice.selectors;
+export const { selectWorkingResponse, selectHasUnsavedChanges, selectLeaveBlocker } = formSlice.selectors;

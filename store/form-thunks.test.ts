@@ -1,3 +1,4 @@
+import { addDays } from "date-fns";
 import { SERVER_ERROR } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
 import { silenceLogs } from "@/test/fake-device";
@@ -5,20 +6,28 @@ import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
 import { TWO_PAGE_SURVEY } from "@/test/surveys";
 import { connectServices } from "./connect-services";
 import { pageChanged } from "./form-slice";
-import { changeAnswer, discardForm, openForm, saveDraft, submitForm } from "./form-thunks";
+import {
+  changeAnswer,
+  closeForm,
+  discardForm,
+  openForm,
+  prepareToLeaveForm,
+  saveDraft,
+  submitForm,
+} from "./form-thunks";
 import { createAppStore } from "./store";
 
 async function openFormInStore(fixture, responseId?: string) {
   const store = await createAppStore(fixture.services);
   connectServices(fixture.services, store);
-  const controller = new AbortController();
-  const survey = await store.dispatch(openForm({ surveyId: SURVEY_ID, responseId }, controller.signal));
+  const target = { surveyId: SURVEY_ID, responseId };
+  const survey = await store.dispatch(openForm(target, new AbortController().signal));
   const { id } = store.getState().form.response.identity;
   await flushPromises();
   return {
     ...fixture,
     store,
-    closeForm: () => controller.abort(),
+    closeForm: () => void store.dispatch(closeForm(target)),
     typeSiteName: (text: string) => store.dispatch(changeAnswer(survey, { name: "site_name" }, text)),
     readResponse: () => flushPromises().then(() => fixture.getResponse(id)),
   };
@@ -105,6 +114,18 @@ describe("finishing", () => {
     expect(store.getState().form).toMatchObject({ phase: "editing", saveStatus: "failed" });
   });
 
+  test("blocks leaving while Submit is being stored", async () => {
+    const { store, typeSiteName } = await openNewForm();
+    typeSiteName("Mill pond");
+
+    const [, blocker] = await Promise.all([
+      store.dispatch(submitForm()),
+      store.dispatch(prepareToLeaveForm()),
+    ]);
+
+    expect(blocker).toBe("finishing");
+  });
+
   test("does not let a pending autosave restore a discarded draft", async () => {
     const { store, typeSiteName, readResponse, clock } = await openNewForm();
     typeSiteName("Mill pond");
@@ -133,6 +154,29 @@ describe("editing a failed response", () => {
     closeForm();
 
     expect((await readResponse()).status).toBe("sent");
+  });
+
+  test("keeps it failed when the same answer is entered again", async () => {
+    const { typeSiteName, closeForm, readResponse } = await openFailedResponse();
+
+    typeSiteName("Mill pond");
+    closeForm();
+
+    expect((await readResponse()).status).toBe("failed");
+  });
+
+  test("keeps its submittedAt when it is submitted again days later", async () => {
+    const { store, typeSiteName, readResponse, clock } = await openFailedResponse();
+    const { submittedAt } = (await readResponse()).submission;
+    clock.setCurrentTime(addDays(clock.getCurrentTime(), 4));
+
+    typeSiteName("Mill race");
+    await store.dispatch(submitForm());
+
+    expect((await readResponse()).submission).toMatchObject({
+      submittedAt,
+      answers: { site_name: "Mill race" },
+    });
   });
 
   test("makes it a draft with no retry once an answer changes", async () => {

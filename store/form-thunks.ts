@@ -5,7 +5,7 @@ import {
   type CompiledSurvey,
   type QuestionPath,
 } from "@cairnfield/form-engine";
-import type { SubmitResult } from "@/lib/services/response-service";
+import type { SubmitResult, WorkingResponse } from "@/lib/services/response-service";
 import { selectAccount } from "./auth-slice";
 import {
   answersChanged,
@@ -15,8 +15,10 @@ import {
   phaseChanged,
   saveStatusChanged,
   selectHasUnsavedChanges,
+  selectLeaveBlocker,
   selectWorkingResponse,
   submitRefused,
+  type LeaveBlocker,
 } from "./form-slice";
 import { localDataApi } from "./local-data-api";
 import type { AppThunk } from "./store";
@@ -28,8 +30,8 @@ export interface FormTarget {
 }
 
 /**
- * Opens a form until `signal` aborts. Resolves to the compiled survey, which holds functions and so stays
- * out of the state, or to undefined when the response is not editable.
+ * Resolves to the compiled survey, which holds functions and so stays out of the state, or to undefined
+ * when the response is not editable or `signal` has aborted. Pair every call with `closeForm`.
  */
 export function openForm(
   { surveyId, responseId }: FormTarget,
@@ -37,15 +39,6 @@ export function openForm(
 ): AppThunk<Promise<CompiledSurvey | undefined>> {
   return async (dispatch, getState, { responseService, syncService }) => {
     if (responseId) syncService.suspendResponse(responseId);
-    signal.addEventListener("abort", () => {
-      // Navigation saves before it leaves. This save covers a form that a render error unmounts.
-      void dispatch(saveDraft()).then(() => {
-        dispatch(localDataApi.util.invalidateTags(["Responses"]));
-        if (responseId) syncService.resumeResponse(responseId);
-      });
-      dispatch(formClosed());
-    });
-
     const account = selectAccount(getState());
     const opened = responseId
       ? await responseService.openResponse(account, responseId)
@@ -53,6 +46,19 @@ export function openForm(
     if (!opened || signal.aborted) return undefined;
     dispatch(formOpened({ response: opened.response, isStoredDraft: opened.isStoredDraft }));
     return opened.survey;
+  };
+}
+
+export function closeForm({ responseId }: FormTarget): AppThunk {
+  return async (dispatch, _getState, { syncService }) => {
+    // Navigation saves before it leaves, but a render error unmounts the form with no warning.
+    const finalSave = dispatch(saveDraft());
+    // Not delayed until the save ends, because another form may be open by then.
+    dispatch(formClosed());
+    await finalSave;
+    // Autosaves do not refresh the lists behind the form, so that typing renders nothing else.
+    dispatch(localDataApi.util.invalidateTags(["Responses"]));
+    if (responseId) syncService.resumeResponse(responseId);
   };
 }
 
@@ -65,10 +71,10 @@ export function changeAnswer(
     const { response, phase } = getState().form;
     if (!response || phase !== "editing") return;
     // A form can stay open for hours, and an expression may read the clock.
-    const context = responseService.createFormContext(selectAccount(getState()));
-    dispatch(
-      answersChanged(setAnswer(survey, setFormContext(survey, response.formState, context), path, value)),
-    );
+    const context = responseService.createFormContext(selectAccount(getState()), response.submittedAt);
+    const currentState = setFormContext(survey, response.formState, context);
+    const nextState = setAnswer(survey, currentState, path, value);
+    if (nextState !== currentState) dispatch(answersChanged(nextState));
   };
 }
 
@@ -98,17 +104,29 @@ export function saveDraft(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Resolves to undefined when the form is already being submitted, so a double tap submits once. */
-export function submitForm(): AppThunk<Promise<SubmitResult | undefined>> {
-  return async (dispatch, getState, { responseService }) => {
+/** Saves any change, then resolves to whatever still prevents leaving the form. */
+export function prepareToLeaveForm(): AppThunk<Promise<LeaveBlocker | undefined>> {
+  return async (dispatch, getState) => {
+    let isSaved = true;
+    while (isSaved && selectHasUnsavedChanges(getState())) isSaved = await dispatch(saveDraft());
+    return selectLeaveBlocker(getState());
+  };
+}
+
+/**
+ * Runs the write that ends the form, with editing and autosave stopped. Resolves to undefined when another
+ * such write has started, so that a double tap acts once.
+ */
+function finishForm<Result>(
+  writeResponse: (response: WorkingResponse) => Promise<Result>,
+): AppThunk<Promise<Result | undefined>> {
+  return async (dispatch, getState) => {
     const { response, phase } = getState().form;
     if (!response || phase !== "editing") return undefined;
-
     dispatch(phaseChanged("finishing"));
     try {
-      const result = await responseService.submitResponse(selectAccount(getState()), response);
-      if (result.status === "invalid") dispatch(submitRefused(result.formState));
-      dispatch(phaseChanged(result.status === "queued" ? "finished" : "editing"));
+      const result = await writeResponse(response);
+      dispatch(phaseChanged("finished"));
       return result;
     } catch (error) {
       dispatch(phaseChanged("editing"));
@@ -117,15 +135,32 @@ export function submitForm(): AppThunk<Promise<SubmitResult | undefined>> {
   };
 }
 
-export function discardForm(): AppThunk {
+export function submitForm(): AppThunk<Promise<SubmitResult | undefined>> {
   return async (dispatch, getState, { responseService }) => {
-    dispatch(phaseChanged("finishing"));
-    try {
-      await responseService.discardResponse(selectWorkingResponse(getState()).identity.id);
-      dispatch(phaseChanged("finished"));
-    } catch (error) {
+    const account = selectAccount(getState());
+    const result = await dispatch(
+      finishForm((response) => responseService.submitResponse(account, response)),
+    );
+    if (result?.status === "invalid") {
+      dispatch(submitRefused(result.formState));
       dispatch(phaseChanged("editing"));
-      throw error;
     }
+    return result;
   };
+}
+
+/** Unlike an autosave, this stores even an untouched response. */
+export function finishFormAsDraft(): AppThunk {
+  return (dispatch, _getState, { responseService }) =>
+    dispatch(finishForm((response) => responseService.saveDraft(response)));
+}
+
+export function discardForm(): AppThunk {
+  return (dispatch, _getState, { responseService }) =>
+    dispatch(finishForm((response) => responseService.discardResponse(response.identity.id)));
+}
+
+/** Ends the form with no further write, once the user has confirmed that. */
+export function finishFormWithoutSaving(): AppThunk {
+  return finishForm(() => Promise.resolve());
 }

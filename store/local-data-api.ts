@@ -9,6 +9,7 @@ import type {
   ResponseSummary,
 } from "@/lib/db/repositories/response-repository";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
+import type { SurveyVersionKey } from "@/lib/db/repositories/survey-version-repository";
 import type { AppServices } from "@/lib/services/app-services";
 import type { AppThunk } from "./store";
 
@@ -69,6 +70,12 @@ export const localDataApi = createApi({
       query: (responseId) => (services) => services.responseRepository.findSummaryById(responseId),
       providesTags: ["Responses"],
     }),
+    listQuestionLabels: build.query<string[], SurveyVersionKey & { questionNames: string[] }>({
+      query:
+        ({ questionNames, ...key }) =>
+        (services) =>
+          services.surveyService.listQuestionLabels(key, questionNames),
+    }),
     listUnsentWork: build.query<UnsentWork[], undefined>({
       query: () => (services) => services.accountRepository.listUnsentWork(),
       providesTags: ["Responses"],
@@ -83,5 +90,6 @@ export const {
   useListResponsesInfiniteQuery,
   useListRecentResponsesQuery,
   useFindResponseQuery,
+  useListQuestionLabelsQuery,
   useListUnsentWorkQuery,
 } = localDataApi;

@@ -1,6 +1,6 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, nanoid, type PayloadAction } from "@reduxjs/toolkit";
 import { hasUpdate } from "@/lib/services/survey-service";
-import { selectAccount, signedIn } from "./auth-slice";
+import { selectAccount, signedOut } from "./auth-slice";
 import type { AppThunk } from "./store";
 import { selectIsOffline } from "./sync-slice";
 
@@ -9,6 +9,8 @@ type RefreshStatus = "idle" | "refreshing" | "succeeded" | "failed";
 /** The state of survey requests. The surveys themselves are read from SQLite by `localDataApi`. */
 interface SurveysState {
   refreshStatus: RefreshStatus;
+  /** Only the latest refresh reports its result: an earlier one may time out long after it. */
+  latestRefreshId?: string;
   downloadingSurveyIds: string[];
 }
 
@@ -18,7 +20,11 @@ export const surveysSlice = createSlice({
   name: "surveys",
   initialState,
   reducers: {
-    refreshStatusChanged: (state, action: PayloadAction<RefreshStatus>) => {
+    refreshStarted: (state, action: PayloadAction<string>) => {
+      state.refreshStatus = "refreshing";
+      state.latestRefreshId = action.payload;
+    },
+    refreshEnded: (state, action: PayloadAction<RefreshStatus>) => {
       state.refreshStatus = action.payload;
     },
     downloadStarted: (state, action: PayloadAction<string>) => {
@@ -30,10 +36,10 @@ export const surveysSlice = createSlice({
       );
     },
   },
-  extraReducers: (builder) => builder.addCase(signedIn, () => initialState),
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-const { refreshStatusChanged, downloadStarted, downloadEnded } = surveysSlice.actions;
+const { refreshStarted, refreshEnded, downloadStarted, downloadEnded } = surveysSlice.actions;
 
 export function downloadSurvey(surveyId: string): AppThunk {
   return async (dispatch, getState, { surveyService }) => {
@@ -53,13 +59,14 @@ export function refreshSurveys(): AppThunk {
     const { account, isSessionExpired } = getState().auth;
     if (!account || isSessionExpired || selectIsOffline(getState())) return;
 
-    dispatch(refreshStatusChanged("refreshing"));
+    const refreshId = nanoid();
+    dispatch(refreshStarted(refreshId));
     const surveys = await surveyService.refreshSurveyList(account.id).catch((error: unknown) => {
       console.info(`survey list refresh failed for accountId ${account.id}`, error);
       return undefined;
     });
-    if (getState().auth.account !== account) return;
-    dispatch(refreshStatusChanged(surveys ? "succeeded" : "failed"));
+    if (getState().surveys.latestRefreshId !== refreshId) return;
+    dispatch(refreshEnded(surveys ? "succeeded" : "failed"));
 
     // A failed update leaves the survey usable and marked "Update available".
     const outdatedSurveys = surveys?.filter(hasUpdate) ?? [];

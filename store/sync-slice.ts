@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { hasHttpStatus, type RequestFailure } from "@/lib/api/request-failure";
 import type { RequeueFilter } from "@/lib/db/repositories/response-queue-repository";
 import type { NetworkStatus } from "@/lib/device/network-monitor";
-import type { AppThunk } from "./store";
+import type { AppThunk, RootState } from "./store";
 
 interface SyncState {
   /** Null until the system has reported it. */
@@ -26,8 +27,17 @@ export const syncSlice = createSlice({
 export const { networkStatusChanged } = syncSlice.actions;
 export const { selectIsOffline } = syncSlice.selectors;
 
-export function retryResponses(filter: RequeueFilter): AppThunk {
-  return (_dispatch, _getState, { syncService }) => syncService.retryResponses(filter);
+export type WaitReason = "signIn" | "connection" | "serverBusy" | "queue";
+
+/** What a response in the outbox is waiting for, given the failure of its last attempt. */
+export function selectWaitReason(state: RootState, failure: RequestFailure | null): WaitReason {
+  if (state.auth.isSessionExpired) return "signIn";
+  if (state.sync.networkStatus !== "online") return "connection";
+  return hasHttpStatus(failure, 429) ? "serverBusy" : "queue";
+}
+
+export function requeueResponses(filter: RequeueFilter): AppThunk {
+  return (_dispatch, _getState, { syncService }) => syncService.requeueResponses(filter);
 }
 
 export function resubmitAsNewResponse(responseId: string): AppThunk {

@@ -52,8 +52,11 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     getFontScale: () => 1,
     preferredLanguages: ["en-GB"],
     cloudPortalUrl: PORTAL.baseUrl,
-    DatePicker: ({ value, onChange }) => (
-      <TextInput aria-label="Date picker" value={value} onChangeText={onChange} />
+    DatePicker: ({ value, onChange, confirmButton }) => (
+      <>
+        <TextInput aria-label="Date picker" value={value} onChangeText={onChange} />
+        {confirmButton}
+      </>
     ),
     ...overrides,
   };

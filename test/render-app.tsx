@@ -19,7 +19,7 @@ export async function renderApp(device: DeviceServices) {
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
+  const control = await screen.findByRole(role, { name, disabled: false });
   await runAndSettle(() => fireEvent.press(control));
 }
 

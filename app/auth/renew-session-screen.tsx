@@ -9,6 +9,7 @@ import { getAccountPortal } from "@/lib/services/auth-service";
 import { selectAccount } from "@/store/auth-slice";
 import { signIn } from "@/store/auth-thunks";
 
+/** Renews the same account only. Changing account goes through sign-out, which warns of unsent work. */
 export function RenewSessionScreen({ navigation }: ScreenProps<"RenewSession">): ReactNode {
   const dispatch = useAppDispatch();
   const account = useAppSelector(selectAccount);
@@ -22,7 +23,7 @@ export function RenewSessionScreen({ navigation }: ScreenProps<"RenewSession">):
   return (
     <SignInLayout portal={portal} onBack={() => navigation.goBack()}>
       <SessionExpiredNotice />
-      <CredentialsForm initialEmail={account.email} onSubmit={renewSession} />
+      <CredentialsForm initialEmail={account.email} isEmailReadOnly onSubmit={renewSession} />
     </SignInLayout>
   );
 }

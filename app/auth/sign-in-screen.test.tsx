@@ -58,7 +58,8 @@ test("sends the waiting responses after an expired sign-in is renewed", async ()
   await pressButton("Sign in again");
   api.fault = undefined;
 
-  await submitCredentials(WORKER_LOGIN);
+  await fillField("Password", WORKER_LOGIN.password);
+  await pressButton("Sign in");
 
   expect(await screen.findByRole("button", { name: "Sent today, 1" })).toBeOnTheScreen();
 });

@@ -84,6 +84,15 @@ test("sends the date from the picker", async () => {
   expect(await submitAnswer()).toBe("2028-02-29");
 });
 
+test("takes the date that an inline picker opened on when Done is pressed", async () => {
+  const submitAnswer = await renderQuestion({ type: "date" });
+  await pressButton("Question: Choose a date");
+
+  await pressButton("Done");
+
+  expect(await submitAnswer()).toBe("2027-05-14");
+});
+
 test("fills in a date with Today", async () => {
   await renderQuestion({ type: "date" });
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { silenceLogs } from "@/test/fake-device";
 import { fillField, pressButton, pressControl, renderNewResponse, runAndSettle } from "@/test/render-app";
 import { AGE_SURVEY, BILINGUAL_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
@@ -45,6 +45,18 @@ describe("submitting", () => {
     await pressButton("New response");
 
     expect(await screen.findByLabelText("Site name")).toHaveDisplayValue("");
+  });
+
+  test("does not submit on a double tap of Next", async () => {
+    const { api } = await renderNewResponse(TWO_PAGE_SURVEY);
+    await fillField("Site name", "Mill pond");
+    const mainButton = screen.getByRole("button", { name: "Next" });
+
+    fireEvent.press(mainButton);
+    await runAndSettle(() => fireEvent.press(mainButton));
+
+    expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+    expect(api.submissions).toEqual([]);
   });
 
   test("returns to an unanswered required question", async () => {
@@ -137,15 +149,17 @@ describe("navigation and language", () => {
     expect(screen.getByText("2 of 2")).toBeOnTheScreen();
   });
 
-  test("translates labels and buttons, and falls back to the default language", async () => {
+  test.each([
+    ["a translated label", "Nombre del sitio"],
+    ["the English text of an untranslated label", "Remarks"],
+    ["the form's own buttons in Spanish", "Enviar"],
+  ])("after switching to Spanish, shows %s", async (_title, expectedText) => {
     await renderNewResponse(BILINGUAL_SURVEY);
     await pressButton("Language: English");
 
     await pressControl("radio", "Español");
 
-    expect(screen.getByText("Nombre del sitio")).toBeOnTheScreen();
-    expect(screen.getByText("Remarks")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Enviar" })).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test("starts the next response in the language last chosen", async () => {

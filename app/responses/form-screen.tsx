@@ -13,8 +13,8 @@ import { useOpenForm } from "@/hooks/use-open-form";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { createI18n } from "@/lib/i18n/create-i18n";
-import { selectHasUnsavedChanges } from "@/store/form-slice";
-import { saveDraft } from "@/store/form-thunks";
+import { selectLeaveBlocker } from "@/store/form-slice";
+import { prepareToLeaveForm } from "@/store/form-thunks";
 
 /** Where the user can choose the survey's language, the form's own buttons and messages follow that choice. */
 function FormLanguageProvider({ children }: { children: ReactNode }): ReactNode {
@@ -29,14 +29,17 @@ export function FormScreen({ navigation, route }: ScreenProps<"Form">): ReactNod
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useOpenForm(route.params);
-  const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
+  const isLeavingBlocked = useAppSelector((state) => selectLeaveBlocker(state) !== undefined);
   const [sheetName, setSheetName] = useState<FormSheetName | null>(null);
 
   // Covers the header's button, Android's back button and the iOS back swipe.
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void dispatch(saveDraft()).then((isSaved) =>
-      isSaved ? navigation.dispatch(data.action) : setSheetName("confirmLeave"),
-    );
+  usePreventRemove(isLeavingBlocked, ({ data }) => {
+    void dispatch(prepareToLeaveForm()).then((blocker) => {
+      if (blocker === "unsaved") setSheetName("confirmLeave");
+      if (blocker === "needs_resubmit") setSheetName("confirmKeepDraft");
+      // After a double tap the first action has already closed the form.
+      if (blocker === undefined && navigation.isFocused()) navigation.dispatch(data.action);
+    });
   });
 
   if (form.status !== "open") {

@@ -20,9 +20,9 @@ import { useSurvey } from "@/hooks/use-survey";
 import { useToast } from "@/hooks/use-toast";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { getStoredStatuses } from "@/lib/services/response-counts";
-import { selectAccount } from "@/store/auth-slice";
+import { selectAccount, selectIsSessionExpired } from "@/store/auth-slice";
 import { useListResponsesInfiniteQuery } from "@/store/local-data-api";
-import { resubmitAsNewResponse, retryResponses, selectIsOffline } from "@/store/sync-slice";
+import { resubmitAsNewResponse, requeueResponses, selectIsOffline } from "@/store/sync-slice";
 
 export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseList">): ReactNode {
   const { surveyId, status } = route.params;
@@ -31,7 +31,7 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
   const { showError } = useToast();
   const accountId = useAppSelector(selectAccount).id;
   const isOffline = useAppSelector(selectIsOffline);
-  const isSessionExpired = useAppSelector((state) => state.auth.isSessionExpired);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const survey = useSurvey(surveyId);
   const counts = useResponseCounts(surveyId);
   const listQuery = useListResponsesInfiniteQuery({
@@ -47,7 +47,9 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
         response={response}
         hasSurveyTitle={surveyId === undefined}
         onEdit={() => navigation.navigate("Form", { surveyId: response.surveyId, responseId: response.id })}
-        onRetry={() => void dispatch(retryResponses({ accountId, responseId: response.id })).catch(showError)}
+        onRetry={() =>
+          void dispatch(requeueResponses({ accountId, responseId: response.id })).catch(showError)
+        }
         onSendAsNew={() => void dispatch(resubmitAsNewResponse(response.id)).catch(showError)}
       />
     );
@@ -104,7 +106,7 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
             label={t("responses.sendAll")}
             icon={isOffline ? "cloud-offline-outline" : "cloud-upload-outline"}
             isDisabled={isOffline || isSessionExpired}
-            onPress={() => void dispatch(retryResponses({ accountId, surveyId })).catch(showError)}
+            onPress={() => void dispatch(requeueResponses({ accountId, surveyId })).catch(showError)}
           />
         </BottomBar>
       )}

@@ -17,18 +17,9 @@ import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppSelector } from "@/hooks/use-store";
 import { useSurvey } from "@/hooks/use-survey";
-import type { ResponseStatus } from "@/lib/db/repositories/response-repository";
 import { getListedStatus } from "@/lib/services/response-counts";
 import { useFindResponseQuery } from "@/store/local-data-api";
-import type { RootState } from "@/store/store";
-
-type SubmissionOutcome = "sent" | "failed" | "expired" | "offline" | "sending";
-
-function selectOutcome(state: RootState, status: ResponseStatus): SubmissionOutcome {
-  if (status === "sent" || status === "failed") return status;
-  if (state.auth.isSessionExpired) return "expired";
-  return state.sync.networkStatus === "online" ? "sending" : "offline";
-}
+import { selectWaitReason } from "@/store/sync-slice";
 
 /** Follows the submitted response live, from saved to sent. */
 export function SubmissionResultScreen({ navigation, route }: ScreenProps<"SubmissionResult">): ReactNode {
@@ -39,7 +30,8 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
   const survey = useSurvey(surveyId);
   const { data: response } = useFindResponseQuery(responseId);
   const status = getListedStatus(response?.status ?? "outbox");
-  const outcome = useAppSelector((state) => selectOutcome(state, status));
+  const waitReason = useAppSelector((state) => selectWaitReason(state, response?.failure ?? null));
+  const outcome = status === "sent" || status === "failed" ? status : waitReason;
   const title = t(`result.${outcome}.title`);
   useAnnouncement(title);
 
@@ -59,6 +51,14 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
               {t(`result.${outcome}.message`)}
             </Text>
           </View>
+          {outcome === "signIn" && (
+            <Button
+              label={t("account.expired.action")}
+              icon="key-outline"
+              variant="tonal"
+              onPress={() => navigation.navigate("RenewSession")}
+            />
+          )}
           {response && (
             <Panel onPress={() => navigation.popTo("ResponseList", { surveyId, status })} style={styles.card}>
               <ResponseHeading response={response} />

@@ -17,7 +17,12 @@ import { useColors } from "@/contexts/theme-context";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useToast } from "@/hooks/use-toast";
 import { normalizeSearchText } from "@/lib/i18n/search-text";
-import { countUnsentResponses, sumResponseCounts, type ListedStatus } from "@/lib/services/response-counts";
+import {
+  countQueuedResponses,
+  countUnsentResponses,
+  sumResponseCounts,
+  type ListedStatus,
+} from "@/lib/services/response-counts";
 import { selectAccount } from "@/store/auth-slice";
 import { signOut } from "@/store/auth-thunks";
 import { useCountResponsesQuery, useCountSentTodayQuery, useListSurveysQuery } from "@/store/local-data-api";
@@ -76,7 +81,7 @@ export function MySurveysScreen({ navigation }: ScreenProps<"MySurveys">): React
     <Screen>
       <AccountBar
         account={account}
-        queuedCount={counts.outbox + counts.failed}
+        queuedCount={countQueuedResponses(counts)}
         onOpenQueue={() => openResponseList(counts.outbox === 0 && counts.failed > 0 ? "failed" : "outbox")}
         onOpenAccount={() => setIsAccountSheetOpen(true)}
       />

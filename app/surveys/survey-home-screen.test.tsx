@@ -24,14 +24,21 @@ test("reopens a recent draft with its answers", async () => {
   expect(await screen.findByLabelText("Site name")).toHaveDisplayValue("Mill pond");
 });
 
-test("keeps the drafts of a survey that is no longer shared and offers no new response", async () => {
-  const { device, api, saveDraft } = await createServiceFixture();
-  await saveDraft("Mill pond");
-  api.surveys.delete(SURVEY_ID);
-  await renderApp(device);
+describe("a survey that is no longer shared", () => {
+  beforeEach(async () => {
+    const { device, api, saveDraft } = await createServiceFixture();
+    await saveDraft("Mill pond");
+    api.surveys.delete(SURVEY_ID);
+    await renderApp(device);
+    await pressButton(/No longer shared/);
+    await screen.findByText("This survey is no longer shared with you");
+  });
 
-  await pressButton(/No longer shared/);
+  test("keeps its drafts", async () => {
+    expect(await screen.findByText("Mill pond")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Mill pond")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "New response" })).toBeNull();
+  test("offers no new response", () => {
+    expect(screen.queryByRole("button", { name: "New response" })).toBeNull();
+  });
 });

@@ -15,6 +15,7 @@ const EMAIL_PATTERN = /^\S+@\S+\.\S+$/;
 
 interface CredentialsFormProps {
   initialEmail?: string;
+  isEmailReadOnly?: boolean;
   onSubmit: (credentials: Credentials) => Promise<void>;
 }
 
@@ -24,7 +25,11 @@ interface SignInErrors {
   request?: string;
 }
 
-export function CredentialsForm({ initialEmail = "", onSubmit }: CredentialsFormProps): ReactNode {
+export function CredentialsForm({
+  initialEmail = "",
+  isEmailReadOnly,
+  onSubmit,
+}: CredentialsFormProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const describeFailure = useFailureText();
@@ -73,6 +78,7 @@ export function CredentialsForm({ initialEmail = "", onSubmit }: CredentialsForm
         icon="mail-outline"
         value={email}
         onChangeText={setEmail}
+        readOnly={isEmailReadOnly}
         errorMessage={errors.email}
         inputMode="email"
         autoComplete="username"

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/notice";
 import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useAppSelector } from "@/hooks/use-store";
+import { countQueuedResponses } from "@/lib/services/response-counts";
+import { selectIsSessionExpired } from "@/store/auth-slice";
 
 interface SessionExpiredNoticeProps {
   onSignIn?: () => void;
@@ -11,7 +13,7 @@ interface SessionExpiredNoticeProps {
 /** Renders nothing while the session is valid. */
 export function SessionExpiredNotice({ onSignIn }: SessionExpiredNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const isSessionExpired = useAppSelector((state) => state.auth.isSessionExpired);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const counts = useResponseCounts();
   if (!isSessionExpired) return null;
 
@@ -20,7 +22,7 @@ export function SessionExpiredNotice({ onSignIn }: SessionExpiredNoticeProps): R
       tone="warning"
       icon="key-outline"
       title={t("account.expired.title")}
-      message={t("account.expired.message", { count: counts.outbox + counts.failed })}
+      message={t("account.expired.message", { count: countQueuedResponses(counts) })}
       action={onSignIn && { label: t("account.expired.action"), onPress: onSignIn }}
     />
   );

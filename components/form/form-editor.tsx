@@ -10,8 +10,8 @@ import { useDeviceServices } from "@/contexts/services-context";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useToast } from "@/hooks/use-toast";
-import { pageChanged, phaseChanged, saveStatusChanged } from "@/store/form-slice";
-import { discardForm, saveDraft, submitForm } from "@/store/form-thunks";
+import { pageChanged } from "@/store/form-slice";
+import { discardForm, finishFormAsDraft, finishFormWithoutSaving, submitForm } from "@/store/form-thunks";
 import { FormFooter } from "./form-footer";
 import { FormHeader } from "./form-header";
 import { FormPage } from "./form-page";
@@ -67,20 +67,14 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
     }
   }
 
-  async function saveAndClose(): Promise<void> {
-    // An explicit save stores even an untouched response.
-    dispatch(saveStatusChanged("pending"));
-    if (!(await dispatch(saveDraft()))) return;
+  async function saveDraftAndClose(): Promise<void> {
+    await dispatch(finishFormAsDraft());
     showToast("success", t("form.draftSaved"));
     onClose();
   }
 
-  function leaveUnsaved(): void {
-    dispatch(phaseChanged("finished"));
-    onClose();
-  }
-
   function handleSubmit(): void {
+    Keyboard.dismiss();
     submitResponse().catch(showError);
   }
 
@@ -116,10 +110,10 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
           name={sheetName}
           onChangeSheet={onChangeSheet}
           onGoToPage={goToPage}
-          onSaveDraft={() => void saveAndClose()}
+          onSaveDraft={() => void saveDraftAndClose().catch(showError)}
           onSubmit={handleSubmit}
           onDiscard={() => void dispatch(discardForm()).then(onClose, showError)}
-          onLeaveUnsaved={leaveUnsaved}
+          onConfirmLeave={() => void dispatch(finishFormWithoutSaving()).then(onClose)}
         />
       )}
     </Screen>

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useDebounce } from "use-debounce";
 import { BottomBar } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useAppSelector } from "@/hooks/use-store";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface FormFooterProps {
   onGoToPage: (pageIndex: number) => void;
@@ -16,6 +19,8 @@ export function FormFooter({ onGoToPage, onSubmit }: FormFooterProps): ReactNode
   const { t } = useTranslation();
   const { pages, pageIndex } = useFormPages();
   const isFinishing = useAppSelector((state) => state.form.phase !== "editing");
+  // Submit appears where Next was, so the second tap of a double tap on Next must not reach it.
+  const [settledPageIndex] = useDebounce(pageIndex, DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <BottomBar>
@@ -40,6 +45,7 @@ export function FormFooter({ onGoToPage, onSubmit }: FormFooterProps): ReactNode
             label={t("form.submit")}
             icon="checkmark-circle-outline"
             isBusy={isFinishing}
+            isInert={settledPageIndex !== pageIndex}
             onPress={onSubmit}
             style={styles.mainButton}
           />

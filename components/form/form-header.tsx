@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { getLanguageAbbreviation, getLanguageName } from "@/lib/i18n/languages";
@@ -30,6 +31,8 @@ export function FormHeader({ onClose, onOpenLanguages, onOpenMenu }: FormHeaderP
   const { pages, pageIndex } = useFormPages();
   const pageNumber = pageIndex + 1;
   const pageCount = Math.max(pages.length, 1);
+  const pageNumberText = t("form.pageNumber", { pageNumber, pageCount });
+  useAnnouncement(pageNumberText);
 
   const actions = (
     <>
@@ -59,8 +62,8 @@ export function FormHeader({ onClose, onOpenLanguages, onOpenMenu }: FormHeaderP
     >
       <Row style={styles.progress}>
         <ProgressBar label={t("form.progress")} value={pageNumber} maxValue={pageCount} />
-        <Text variant="captionStrong" isMuted aria-live="polite">
-          {t("form.pageNumber", { pageNumber, pageCount })}
+        <Text variant="captionStrong" isMuted>
+          {pageNumberText}
         </Text>
       </Row>
     </ScreenHeader>

@@ -11,9 +11,10 @@ import { useToast } from "@/hooks/use-toast";
 import { getLanguageName } from "@/lib/i18n/languages";
 import { changeFormLanguage } from "@/store/form-thunks";
 import { FormMenu } from "./form-menu";
-import { PageIndex } from "./page-index";
+import { PageList } from "./page-list";
 
-export type FormSheetName = "menu" | "languages" | "pageIndex" | "confirmDiscard" | "confirmLeave";
+export type FormSheetName =
+  "menu" | "languages" | "pageList" | "confirmDiscard" | "confirmLeave" | "confirmKeepDraft";
 
 interface FormSheetProps {
   name: FormSheetName;
@@ -22,7 +23,7 @@ interface FormSheetProps {
   onSaveDraft: () => void;
   onSubmit: () => void;
   onDiscard: () => void;
-  onLeaveUnsaved: () => void;
+  onConfirmLeave: () => void;
 }
 
 /** Every branch returns a `BottomSheet`, so that moving between them keeps one modal mounted. */
@@ -33,7 +34,7 @@ export function FormSheet({
   onSaveDraft,
   onSubmit,
   onDiscard,
-  onLeaveUnsaved,
+  onConfirmLeave,
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -45,7 +46,7 @@ export function FormSheet({
     onChangeSheet(null);
   }
 
-  function closeAndRun(action: () => void): void {
+  function closeSheetAndRun(action: () => void): void {
     closeSheet();
     action();
   }
@@ -61,8 +62,8 @@ export function FormSheet({
         <BottomSheet title={t("form.menuTitle")} onClose={closeSheet}>
           <FormMenu
             handlers={{
-              saveDraft: () => closeAndRun(onSaveDraft),
-              goToQuestion: () => onChangeSheet("pageIndex"),
+              saveDraft: () => closeSheetAndRun(onSaveDraft),
+              goToQuestion: () => onChangeSheet("pageList"),
               discard: () => onChangeSheet("confirmDiscard"),
             }}
           />
@@ -82,22 +83,25 @@ export function FormSheet({
           ))}
         </BottomSheet>
       );
-    case "pageIndex":
+    case "pageList":
       return (
         <BottomSheet title={t("form.actions.goToQuestion")} isFullHeight onClose={closeSheet}>
-          <PageIndex
-            onSelect={(pageIndex, questionName) => closeAndRun(() => onGoToPage(pageIndex, questionName))}
+          <PageList
+            onSelect={(pageIndex, questionName) =>
+              closeSheetAndRun(() => onGoToPage(pageIndex, questionName))
+            }
           />
           <Button
             label={t("form.submitNow")}
             icon="checkmark-circle-outline"
             variant="tonal"
-            onPress={() => closeAndRun(onSubmit)}
+            onPress={() => closeSheetAndRun(onSubmit)}
           />
         </BottomSheet>
       );
     case "confirmDiscard":
     case "confirmLeave":
+    case "confirmKeepDraft":
       return (
         <BottomSheet onClose={closeSheet}>
           <Confirmation
@@ -107,7 +111,7 @@ export function FormSheet({
             confirmLabel={t(`form.${name}.confirm`)}
             confirmIcon={name === "confirmDiscard" ? "trash-outline" : "exit-outline"}
             onCancel={closeSheet}
-            onConfirm={() => closeAndRun(name === "confirmDiscard" ? onDiscard : onLeaveUnsaved)}
+            onConfirm={() => closeSheetAndRun(name === "confirmDiscard" ? onDiscard : onConfirmLeave)}
           />
         </BottomSheet>
       );

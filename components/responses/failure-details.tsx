@@ -1,3 +1,4 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +8,8 @@ import { Text } from "@/components/ui/text";
 import { useColors } from "@/contexts/theme-context";
 import { useFailureText } from "@/hooks/use-failure-text";
 import { hasProblemCode, type RequestFailure } from "@/lib/api/request-failure";
+import type { SurveyVersionKey } from "@/lib/db/repositories/survey-version-repository";
+import { useListQuestionLabelsQuery } from "@/store/local-data-api";
 
 // The server holds something else under this response's id, so a retry cannot succeed.
 const CONFLICT_CODES = ["response_already_received", "revision_conflict", "response_id_taken"] as const;
@@ -19,13 +22,23 @@ export interface FailureActions {
 
 interface FailureDetailsProps extends FailureActions {
   failure: RequestFailure;
+  surveyVersionKey: SurveyVersionKey;
 }
 
-export function FailureDetails({ failure, onEdit, onRetry, onSendAsNew }: FailureDetailsProps): ReactNode {
+export function FailureDetails({
+  failure,
+  surveyVersionKey,
+  onEdit,
+  onRetry,
+  onSendAsNew,
+}: FailureDetailsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const describeFailure = useFailureText();
   const questionNames = failure.kind === "http" ? failure.questionNames : undefined;
+  const { currentData: questionLabels = [] } = useListQuestionLabelsQuery(
+    questionNames ? { ...surveyVersionKey, questionNames } : skipToken,
+  );
   const isConflict = CONFLICT_CODES.some((code) => hasProblemCode(failure, code));
 
   return (
@@ -34,9 +47,9 @@ export function FailureDetails({ failure, onEdit, onRetry, onSendAsNew }: Failur
         <Text variant="secondaryStrong" color={colors.tones.error.foreground}>
           {describeFailure(failure)}
         </Text>
-        {questionNames && (
+        {questionLabels.length > 0 && (
           <Text variant="secondary" numberOfLines={4}>
-            {t("responses.checkQuestions", { questionNames: questionNames.join(", ") })}
+            {t("responses.checkQuestions", { questionLabels: questionLabels.join(" · ") })}
           </Text>
         )}
         <Text variant="secondary" isMuted>

@@ -20,8 +20,8 @@ interface ResponseCardProps extends FailureActions {
 
 export function ResponseCard({ response, hasSurveyTitle, ...actions }: ResponseCardProps): ReactNode {
   const { t } = useTranslation();
-  const { status, failure, nextAttemptAt, attemptCount, surveyVersion } = response;
-  const survey = useSurvey(response.surveyId);
+  const { status, failure, nextAttemptAt, attemptCount, accountId, surveyId, surveyVersion } = response;
+  const survey = useSurvey(surveyId);
   const isDraft = status === "draft";
 
   return (
@@ -39,7 +39,13 @@ export function ResponseCard({ response, hasSurveyTitle, ...actions }: ResponseC
             : t("surveys.version", { version: surveyVersion })}
         </Text>
       </Row>
-      {status === "failed" && failure && <FailureDetails failure={failure} {...actions} />}
+      {status === "failed" && failure && (
+        <FailureDetails
+          failure={failure}
+          surveyVersionKey={{ accountId, surveyId, surveyVersion }}
+          {...actions}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,14 +1,21 @@
 import { differenceInSeconds } from "date-fns";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { IconName } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useAppSelector } from "@/hooks/use-store";
-import { hasHttpStatus } from "@/lib/api/request-failure";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+import { selectWaitReason, type WaitReason } from "@/store/sync-slice";
 import { STATUS_APPEARANCE } from "./status-appearance";
 
 const COUNTDOWN_INTERVAL_MS = 1000;
+const ICONS_BY_WAIT_REASON: Record<WaitReason, IconName> = {
+  signIn: "key-outline",
+  connection: "cloud-offline-outline",
+  serverBusy: "hourglass-outline",
+  queue: "cloud-upload-outline",
+};
 
 interface ResponseStatusPillProps {
   response: ResponseSummary;
@@ -34,19 +41,10 @@ function RetryCountdownPill({ nextAttemptAt }: { nextAttemptAt: string }): React
 
 function OutboxReasonPill({ response }: ResponseStatusPillProps): ReactNode {
   const { t } = useTranslation();
-  const isSessionExpired = useAppSelector((state) => state.auth.isSessionExpired);
-  const isOnline = useAppSelector((state) => state.sync.networkStatus === "online");
-
-  if (isSessionExpired)
-    return <Pill tone="warning" icon="key-outline" label={t("responses.status.waitingForSignIn")} />;
-  if (hasHttpStatus(response.failure, 429)) {
-    return <Pill tone="warning" icon="hourglass-outline" label={t("responses.status.serverBusy")} />;
-  }
-  if (!isOnline)
-    return (
-      <Pill tone="warning" icon="cloud-offline-outline" label={t("responses.status.waitingForConnection")} />
-    );
-  return <Pill {...STATUS_APPEARANCE.outbox} label={t("responses.status.outbox")} />;
+  const reason = useAppSelector((state) => selectWaitReason(state, response.failure));
+  return (
+    <Pill tone="warning" icon={ICONS_BY_WAIT_REASON[reason]} label={t(`responses.waitReason.${reason}`)} />
+  );
 }
 
 /** The status of a response and, when it waits, what for. */

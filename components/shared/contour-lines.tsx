@@ -2,14 +2,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-const VIEW_BOX_SIZE = 800;
-const RING_COUNT = 20;
-const RING_SPACING = 19;
+const INNER_RADIUS_DP = 50;
+const MAX_RADIUS_VARIATION = 0.19;
+const RING_COUNT = 16;
+const RING_SPACING_DP = 19;
 const POINTS_PER_RING = 120;
 
 /** A closed ring whose radius varies by a few sine waves, like a hill on a topographic map. */
 function createRingPath(ringIndex: number): string {
-  const baseRadius = 50 + ringIndex * RING_SPACING;
+  const baseRadius = INNER_RADIUS_DP + ringIndex * RING_SPACING_DP;
   const phase = ringIndex * 0.09;
   const points = Array.from({ length: POINTS_PER_RING }, (_, pointIndex) => {
     const angle = (2 * Math.PI * pointIndex) / POINTS_PER_RING;
@@ -34,12 +35,16 @@ interface ContourLinesProps {
 
 /** Decoration that spreads from the centre of its parent. An ancestor must clip it. */
 export function ContourLines({ color, opacity, ringCount = RING_COUNT }: ContourLinesProps): ReactNode {
+  // Android allocates a bitmap of the whole canvas, so it is no larger than the outer ring.
+  const outerRadiusDp = INNER_RADIUS_DP + (ringCount - 1) * RING_SPACING_DP;
+  const canvasSizeDp = Math.ceil(2 * outerRadiusDp * (1 + MAX_RADIUS_VARIATION));
   return (
     <View aria-hidden style={styles.frame}>
       <Svg
-        width={VIEW_BOX_SIZE}
-        height={VIEW_BOX_SIZE}
-        viewBox={`${-VIEW_BOX_SIZE / 2} ${-VIEW_BOX_SIZE / 2} ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
+        style={styles.canvas}
+        width={canvasSizeDp}
+        height={canvasSizeDp}
+        viewBox={`${-canvasSizeDp / 2} ${-canvasSizeDp / 2} ${canvasSizeDp} ${canvasSizeDp}`}
       >
         {RING_PATHS.slice(0, ringCount).map((path, ringIndex) => (
           <Path
@@ -57,13 +62,10 @@ export function ContourLines({ color, opacity, ringCount = RING_COUNT }: Contour
 
 const styles = StyleSheet.create({
   frame: {
-    position: "absolute",
-    top: "50%",
-    left: "50%",
-    width: VIEW_BOX_SIZE,
-    height: VIEW_BOX_SIZE,
-    marginTop: -VIEW_BOX_SIZE / 2,
-    marginLeft: -VIEW_BOX_SIZE / 2,
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    justifyContent: "center",
     pointerEvents: "none",
   },
+  canvas: { flexShrink: 0 },
 });

@@ -5,12 +5,16 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, spacing } from "@/constants/design-tokens";
+import { useDeviceServices } from "@/contexts/services-context";
 import { useColors } from "@/contexts/theme-context";
 
-// Keeps the bottom bar and an error row clear of the focused field.
-const KEYBOARD_CLEARANCE_DP = 150;
+// The room to keep between the caret and the keyboard, at the default text size.
+const ERROR_ROW_CLEARANCE_DP = 60;
+const BOTTOM_BAR_CLEARANCE_DP = 85;
+// A phone in landscape has no room for the bottom bar above the keyboard.
+const MIN_STICKY_BAR_WINDOW_HEIGHT_DP = 560;
 
 interface ScreenScrollViewProps {
   /** Set when a `BottomBar` follows, which then takes the bottom inset. */
@@ -24,6 +28,10 @@ interface BottomBarProps {
   isTransparent?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+function useIsBottomBarSticky(): boolean {
+  return useSafeAreaFrame().height >= MIN_STICKY_BAR_WINDOW_HEIGHT_DP;
 }
 
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -50,10 +58,14 @@ export function ScreenScrollView({
   children,
 }: ScreenScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const fontScale = useDeviceServices().getFontScale();
+  const barClearanceDp = useIsBottomBarSticky() && hasBottomBar ? BOTTOM_BAR_CLEARANCE_DP : 0;
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={KEYBOARD_CLEARANCE_DP}
+      // In the default mode, Android cannot drag a short page out from under the keyboard.
+      mode="layout"
+      bottomOffset={(ERROR_ROW_CLEARANCE_DP + barClearanceDp) * fontScale}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContainer, !hasBottomBar && { paddingBottom: insets.bottom }]}
     >
@@ -65,10 +77,11 @@ export function ScreenScrollView({
 /** Holds a screen's main actions and stays above the keyboard. */
 export function BottomBar({ isTransparent, contentStyle, children }: BottomBarProps): ReactNode {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const bottomInset = Math.max(insets.bottom - spacing.md, 0);
+  const bottomInset = useSafeAreaInsets().bottom;
+  const isSticky = useIsBottomBarSticky();
   return (
     <KeyboardStickyView
+      enabled={isSticky}
       offset={{ opened: bottomInset }}
       style={[
         { paddingBottom: bottomInset },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadingState, StateMessage } from "@/components/shared/state-message";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectAccount } from "@/store/auth-slice";
+import { selectAccount, selectIsSessionExpired } from "@/store/auth-slice";
 import { selectIsOffline } from "@/store/sync-slice";
 import { NoSurveysIllustration } from "./no-surveys-illustration";
 
@@ -16,6 +16,7 @@ export function SurveyListEmptyState({ isSearching, onRefresh }: SurveyListEmpty
   const { t } = useTranslation();
   const { orgName } = useAppSelector(selectAccount);
   const isOffline = useAppSelector(selectIsOffline);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const refreshStatus = useAppSelector((state) => state.surveys.refreshStatus);
   const action = { label: t("surveys.checkAgain"), icon: "refresh-outline", onPress: onRefresh } as const;
 
@@ -38,6 +39,8 @@ export function SurveyListEmptyState({ isSearching, onRefresh }: SurveyListEmpty
       />
     );
   }
+  // The notice above the list already says what to do.
+  if (isSessionExpired) return null;
   if (refreshStatus === "failed") {
     return (
       <StateMessage

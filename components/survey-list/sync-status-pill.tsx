@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
 import { Pill } from "@/components/ui/pill";
 import { useAppSelector } from "@/hooks/use-store";
+import { selectIsSessionExpired } from "@/store/auth-slice";
 import type { CountsByStatus } from "@/lib/services/response-counts";
 import { selectIsOffline } from "@/store/sync-slice";
 
@@ -14,7 +15,7 @@ interface SyncStatusPillProps {
 export function SyncStatusPill({ counts }: SyncStatusPillProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
-  const isSessionExpired = useAppSelector((state) => state.auth.isSessionExpired);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const refreshStatus = useAppSelector((state) => state.surveys.refreshStatus);
 
   if (isOffline) return <Pill tone="warning" icon="cloud-offline-outline" label={t("sync.offline")} />;

@@ -8,9 +8,14 @@ import { Row } from "@/components/ui/row";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
 import { useColors } from "@/contexts/theme-context";
+import type { Clock } from "@/lib/device/clock";
 import { formatCalendarDate, getScalarText } from "@/lib/i18n/form-text";
 import { ClearAnswerButton } from "./clear-answer-button";
 import type { QuestionInputProps } from "./question-input-props";
+
+function getCurrentDate(clock: Clock): string {
+  return formatISO(clock.getCurrentTime(), { representation: "date" });
+}
 
 export function DateQuestion(props: QuestionInputProps): ReactNode {
   const { label, value, hasError, isReadOnly, onChange } = props;
@@ -19,9 +24,11 @@ export function DateQuestion(props: QuestionInputProps): ReactNode {
   const { DatePicker, clock } = useDeviceServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const calendarDate = getScalarText(value);
+  const pickerDate = isValid(parseISO(calendarDate)) ? calendarDate : getCurrentDate(clock);
 
-  function getCurrentDate(): string {
-    return formatISO(clock.getCurrentTime(), { representation: "date" });
+  function confirmPickerDate(): void {
+    onChange(pickerDate);
+    setIsPickerOpen(false);
   }
 
   function togglePicker(): void {
@@ -49,14 +56,17 @@ export function DateQuestion(props: QuestionInputProps): ReactNode {
             label={t("form.today")}
             variant="tonal"
             isCompact
-            onPress={() => onChange(getCurrentDate())}
+            onPress={() => onChange(getCurrentDate(clock))}
             style={styles.todayChip}
           />
         )}
       </Row>
       {isPickerOpen && (
         <DatePicker
-          value={isValid(parseISO(calendarDate)) ? calendarDate : getCurrentDate()}
+          value={pickerDate}
+          confirmButton={
+            <Button label={t("common.done")} variant="tonal" isCompact onPress={confirmPickerDate} />
+          }
           language={i18n.language}
           accentColor={colors.primary}
           isDark={colors.isDark}

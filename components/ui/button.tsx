@@ -18,6 +18,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Ignores presses without looking disabled, for a moment too short to show. */
+  isInert?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -51,6 +53,7 @@ export function Button({
   isCompact,
   isDisabled = false,
   isBusy = false,
+  isInert = false,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -62,7 +65,7 @@ export function Button({
     <ScalePressable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isInert}
       onPress={onPress}
       style={[
         styles.button,

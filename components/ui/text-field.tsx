@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { size, spacing, typography } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { FieldError } from "./field-error";
@@ -52,6 +52,9 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          // On Android this would also be an opaque highlight.
+          selectionColor={Platform.select({ ios: colors.primary })}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}

@@ -80,7 +80,8 @@ test("Expired sign-in", async ({ app, page, openNewResponse, captureScreen }) =>
   await openNewResponse(ROAD_DEFECTS);
   await failRequests(page, "**/responses", 401, "unauthenticated");
   await submitRoadDefect(app, "12 Harbour Street");
-  await app.getText(app.t("result.expired.title")).waitFor();
+  await app.getText(app.t("result.signIn.title")).waitFor();
+  await captureScreen("result-expired");
   await app.getText("12 Harbour Street").click();
   await captureScreen("list-outbox-expired");
   await app.pressButton(app.t("account.expired.action"));

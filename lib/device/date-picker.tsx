@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 export interface DatePickerProps {
   /** `YYYY-MM-DD` */
@@ -9,8 +9,10 @@ export interface DatePickerProps {
   accentColor: string;
   isDark: boolean;
   onChange: (value: string) => void;
-  /** Called when a dialog closes. An inline picker stays until it is unmounted. */
+  /** Called when a dialog closes. */
   onClose: () => void;
+  /** Shown under an inline picker, which reports nothing for the date that it opens on. */
+  confirmButton: ReactNode;
 }
 
 // The pickers exchange instants. Fixing their zone keeps the calendar date independent of the device's.
@@ -42,19 +44,34 @@ function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): React
   return null;
 }
 
-function IosInlineCalendar({ value, language, accentColor, isDark, onChange }: DatePickerProps): ReactNode {
+function IosInlineCalendar({
+  value,
+  language,
+  accentColor,
+  isDark,
+  onChange,
+  confirmButton,
+}: DatePickerProps): ReactNode {
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={convertToInstant(value)}
-      timeZoneName={PICKER_TIME_ZONE}
-      locale={language}
-      accentColor={accentColor}
-      themeVariant={isDark ? "dark" : "light"}
-      onValueChange={(_event, instant) => onChange(convertToCalendarDate(instant))}
-    />
+    <>
+      <DateTimePicker
+        style={styles.calendar}
+        mode="date"
+        display="inline"
+        value={convertToInstant(value)}
+        timeZoneName={PICKER_TIME_ZONE}
+        locale={language}
+        accentColor={accentColor}
+        themeVariant={isDark ? "dark" : "light"}
+        onValueChange={(_event, instant) => onChange(convertToCalendarDate(instant))}
+      />
+      {confirmButton}
+    </>
   );
 }
 
 export const NativeDatePicker = Platform.OS === "android" ? AndroidDateDialog : IosInlineCalendar;
+
+const styles = StyleSheet.create({
+  calendar: { alignSelf: "center" },
+});

@@ -24,6 +24,11 @@ export function sumResponseCounts(counts: ResponseCount[], surveyId?: string): C
   return totals;
 }
 
+/** Submitted and not yet sent. */
+export function countQueuedResponses(counts: CountsByStatus): number {
+  return counts.outbox + counts.failed;
+}
+
 export function countUnsentResponses(counts: CountsByStatus): number {
-  return counts.draft + counts.outbox + counts.failed;
+  return counts.draft + countQueuedResponses(counts);
 }

@@ -3,6 +3,7 @@ import {
   getDraftAnswers,
   getResponseTitle,
   getSubmissionAnswers,
+  listPages,
   listValidationErrors,
   setFormContext,
   type CompiledSurvey,
@@ -19,6 +20,7 @@ import {
   type ResponseContent,
   type ResponseIdentity,
   type ResponseRepository,
+  type StoredResponse,
 } from "@/lib/db/repositories/response-repository";
 import type { Survey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type { Clock } from "@/lib/device/clock";
@@ -33,6 +35,8 @@ export interface WorkingResponse {
   formState: FormState;
   language: string;
   pageName: string | null;
+  /** Set once the response has been submitted. Later edits keep it and are evaluated at that time. */
+  submittedAt?: string;
 }
 
 export interface OpenedResponse {
@@ -66,8 +70,8 @@ export class ResponseService {
 
   /** Starts a response on the newest downloaded version. Nothing is stored until `saveDraft`. */
   async startResponse(account: Account, surveyId: string): Promise<OpenedResponse> {
-    const { surveyService, clock, createUuid } = this.dependencies;
-    const { downloadedVersion, language } = await this.getStoredSurvey(account.id, surveyId);
+    const { clock, createUuid } = this.dependencies;
+    const { downloadedVersion } = await this.getStoredSurvey(account.id, surveyId);
     if (downloadedVersion === null) throw new Error(`surveyId ${surveyId} has no downloaded version`);
 
     const identity = {
@@ -77,10 +81,7 @@ export class ResponseService {
       surveyVersion: downloadedVersion,
       createdAt: clock.getCurrentTime().toISOString(),
     };
-    const survey = await surveyService.loadCompiledSurvey(identity);
-    const formState = createFormState(survey, undefined, this.createFormContext(account));
-    const response = { identity, formState, language: this.chooseLanguage(survey, language), pageName: null };
-    return { survey, response, isStoredDraft: false };
+    return this.loadResponse(account, identity);
   }
 
   /** Opens a draft or a failed response on its own survey version. Returns undefined for any other status. */
@@ -88,13 +89,8 @@ export class ResponseService {
     const stored = await this.dependencies.responseRepository.findResponseById(responseId);
     if (stored?.accountId !== account.id || !EDITABLE_STATUSES.includes(stored.status)) return undefined;
 
-    const { id, accountId, surveyId, surveyVersion, createdAt, pageName } = stored;
-    const identity = { id, accountId, surveyId, surveyVersion, createdAt };
-    const { language } = await this.getStoredSurvey(accountId, surveyId);
-    const survey = await this.dependencies.surveyService.loadCompiledSurvey(identity);
-    const formState = createFormState(survey, stored.draftAnswers, this.createFormContext(account));
-    const response = { identity, formState, language: this.chooseLanguage(survey, language), pageName };
-    return { survey, response, isStoredDraft: stored.status === "draft" };
+    const { id, accountId, surveyId, surveyVersion, createdAt } = stored;
+    return this.loadResponse(account, { id, accountId, surveyId, surveyVersion, createdAt }, stored);
   }
 
   saveDraft(response: WorkingResponse): Promise<void> {
@@ -110,7 +106,7 @@ export class ResponseService {
     const { surveyService, responseRepository, syncService, events, createUuid, deviceId } =
       this.dependencies;
     const survey = await surveyService.loadCompiledSurvey(response.identity);
-    const context = this.createFormContext(account);
+    const context = this.createFormContext(account, response.submittedAt);
     const formState = setFormContext(survey, response.formState, context);
     const [firstError] = listValidationErrors(survey, formState);
     if (firstError) return { status: "invalid", formState, firstError };
@@ -165,13 +161,32 @@ export class ResponseService {
     void syncService.sendQueuedResponses();
   }
 
-  createFormContext(account: Account): FormContext {
+  createFormContext(account: Account, submittedAt?: string): FormContext {
     const { clock, deviceId } = this.dependencies;
     return {
-      now: formatRFC3339(clock.getCurrentTime(), { fractionDigits: 3 }),
+      now: submittedAt ?? formatRFC3339(clock.getCurrentTime(), { fractionDigits: 3 }),
       username: account.email,
       deviceId,
     };
+  }
+
+  private async loadResponse(
+    account: Account,
+    identity: ResponseIdentity,
+    stored?: StoredResponse,
+  ): Promise<OpenedResponse> {
+    const storedSurvey = await this.getStoredSurvey(account.id, identity.surveyId);
+    const survey = await this.dependencies.surveyService.loadCompiledSurvey(identity);
+    const language = this.chooseLanguage(survey, storedSurvey.language);
+    const submittedAt = stored?.submission?.submittedAt;
+    const formState = createFormState(
+      survey,
+      stored?.draftAnswers,
+      this.createFormContext(account, submittedAt),
+    );
+    const pageName = stored?.pageName ?? listPages(survey, formState)[0]?.name ?? null;
+    const response = { identity, formState, language, pageName, submittedAt };
+    return { survey, response, isStoredDraft: stored?.status === "draft" };
   }
 
   private async getStoredSurvey(accountId: string, surveyId: string): Promise<Survey> {

@@ -1,4 +1,4 @@
-import { compileSurvey, type CompiledSurvey } from "@cairnfield/form-engine";
+import { compileSurvey, getLocalizedText, type CompiledSurvey } from "@cairnfield/form-engine";
 import { fetchPublishedSurvey, fetchSurveys } from "@/lib/api/surveys";
 import type { Survey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type {
@@ -48,6 +48,15 @@ export class SurveyService {
     const downloadedAt = clock.getCurrentTime().toISOString();
     await surveyVersionRepository.insertVersion({ accountId, surveyId, version, definition, downloadedAt });
     events.emit("surveysChanged");
+  }
+
+  /** The default-language labels of the named questions, in definition order. */
+  async listQuestionLabels(key: SurveyVersionKey, questionNames: string[]): Promise<string[]> {
+    const survey = await this.loadCompiledSurvey(key);
+    const { questions, defaultLang } = survey.definition;
+    return questions
+      .filter(({ name }) => questionNames.includes(name))
+      .map(({ name, labels }) => getLocalizedText(survey, labels, defaultLang) || name);
   }
 
   async loadCompiledSurvey(key: SurveyVersionKey): Promise<CompiledSurvey> {

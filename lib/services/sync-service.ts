@@ -32,6 +32,7 @@ export class SyncService {
   private readonly suspendedResponseIds = new Set<string>();
   private networkStatus: NetworkStatus | undefined;
   private cancelRetryTimer: (() => void) | undefined;
+  private wakeActiveRun: (() => void) | undefined;
 
   constructor(private readonly dependencies: SyncDependencies) {}
 
@@ -56,6 +57,8 @@ export class SyncService {
 
   /** Sends every response that is due. Runs never overlap, and this never rejects. */
   sendQueuedResponses(): Promise<void> {
+    // A run that is waiting on a slow request picks up new responses meanwhile.
+    this.wakeActiveRun?.();
     return this.runMutex.runExclusive(async () => {
       this.cancelRetryTimer?.();
       try {
@@ -68,7 +71,7 @@ export class SyncService {
   }
 
   /** Makes waiting and failed responses due now, and starts a run. */
-  async retryResponses(filter: RequeueFilter): Promise<void> {
+  async requeueResponses(filter: RequeueFilter): Promise<void> {
     await this.dependencies.responseQueueRepository.requeueResponses(filter);
     this.dependencies.events.emit("responsesChanged");
     void this.sendQueuedResponses();
@@ -94,37 +97,57 @@ export class SyncService {
     if (requeuedCount > 0) events.emit("responsesChanged");
     // An attempt further away than the longest delay means that the clock was set back.
     const now = clock.getCurrentTime();
-    await responseQueueRepository.advanceAttemptsAfter(
+    await responseQueueRepository.rescheduleAttemptsAfter(
       accountId,
       addMilliseconds(now, MAX_RETRY_DELAY_MS),
       now,
     );
 
-    const workers = Array.from({ length: MAX_CONCURRENT_REQUESTS }, () => this.drainQueue(accountId));
-    // The mutex must stay locked until every worker has ended, also when one of them rejects.
-    await Promise.all(workers).finally(() => Promise.allSettled(workers));
+    await this.drainQueue(accountId);
 
     if (!this.canSend(accountId)) return;
     const nextAttemptAt = await responseQueueRepository.findEarliestAttemptAt(this.getQueueScope(accountId));
     if (nextAttemptAt) this.scheduleRun(differenceInMilliseconds(nextAttemptAt, clock.getCurrentTime()));
   }
 
+  /** Starts a request whenever a response is due and a slot is free, until neither remains. */
   private async drainQueue(accountId: string): Promise<void> {
-    const { responseQueueRepository, clock, events } = this.dependencies;
-    while (this.canSend(accountId)) {
-      const response = await responseQueueRepository.claimNextResponse(
-        this.getQueueScope(accountId),
-        clock.getCurrentTime(),
-      );
-      if (!response) return;
-      events.emit("responsesChanged");
-      await this.sendResponse(accountId, response);
-      events.emit("responsesChanged");
+    const activeRequests = new Set<Promise<void>>();
+    const localErrors: unknown[] = [];
+    const recordError = (error: unknown): undefined => void localErrors.push(error);
+
+    for (;;) {
+      const runRequested = new Promise<void>((resolve) => (this.wakeActiveRun = resolve));
+      const hasFreeSlot = activeRequests.size < MAX_CONCURRENT_REQUESTS && localErrors.length === 0;
+      const response = hasFreeSlot ? await this.claimResponse(accountId).catch(recordError) : undefined;
+      if (response) {
+        const request = this.sendResponse(accountId, response)
+          .catch(recordError)
+          .finally(() => activeRequests.delete(request));
+        activeRequests.add(request);
+      } else if (activeRequests.size > 0) {
+        await Promise.race([...activeRequests, runRequested]);
+      } else {
+        break;
+      }
     }
+    // Thrown only now, because the next run must not start while a request is in flight.
+    if (localErrors.length > 0) throw localErrors[0];
+  }
+
+  private async claimResponse(accountId: string): Promise<QueuedResponse | undefined> {
+    if (!this.canSend(accountId)) return undefined;
+    const { responseQueueRepository, clock, events } = this.dependencies;
+    const response = await responseQueueRepository.claimNextResponse(
+      this.getQueueScope(accountId),
+      clock.getCurrentTime(),
+    );
+    if (response) events.emit("responsesChanged");
+    return response;
   }
 
   private async sendResponse(accountId: string, response: QueuedResponse): Promise<void> {
-    const { authService, responseQueueRepository, clock } = this.dependencies;
+    const { authService, responseQueueRepository, clock, events } = this.dependencies;
     try {
       await authService.callAsAccount(accountId, (client, connection) =>
         postResponse(client, connection, response.surveyId, response.submission),
@@ -134,14 +157,16 @@ export class SyncService {
       throw error;
     }
     await responseQueueRepository.markSent(response.id, clock.getCurrentTime());
+    events.emit("responsesChanged");
   }
 
   private async recordFailure({ id, attemptCount }: QueuedResponse, failure: RequestFailure): Promise<void> {
-    const { responseQueueRepository, clock } = this.dependencies;
+    const { responseQueueRepository, clock, events } = this.dependencies;
     // A request can fail before the system has announced that the connection is gone.
     const networkStatus = await this.refreshNetworkStatus();
     const outcome = getAttemptOutcome({ failure, attemptCount, networkStatus, now: clock.getCurrentTime() });
     await responseQueueRepository.recordFailedAttempt(id, outcome);
+    events.emit("responsesChanged");
   }
 
   private canSend(accountId: string): boolean {

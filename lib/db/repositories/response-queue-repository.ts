@@ -121,7 +121,7 @@ export class ResponseQueueRepository {
   }
 
   /** Moves every attempt that is scheduled after `latestAttemptAt` to `now`. */
-  advanceAttemptsAfter(accountId: string, latestAttemptAt: Date, now: Date): Promise<void> {
+  rescheduleAttemptsAfter(accountId: string, latestAttemptAt: Date, now: Date): Promise<void> {
     const condition = and(
       matchWaitingResponses(accountId),
       gt(responses.nextAttemptAt, latestAttemptAt.toISOString()),

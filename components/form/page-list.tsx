@@ -24,7 +24,7 @@ const APPEARANCE_BY_STATUS: Record<PageStatus, { tone: Tone; icon: IconName }> =
   informational: { tone: "neutral", icon: "information-circle-outline" },
 };
 
-interface PageIndexProps {
+interface PageListProps {
   onSelect: (pageIndex: number, questionName: string) => void;
 }
 
@@ -41,7 +41,7 @@ function PageNumber({ pageNumber, hasError }: { pageNumber: number; hasError: bo
 }
 
 /** The content of "Go to question": one row for each visible page. */
-export function PageIndex({ onSelect }: PageIndexProps): ReactNode {
+export function PageList({ onSelect }: PageListProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const survey = useCompiledSurvey();
