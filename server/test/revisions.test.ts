@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 import { responseRevisions, responses } from "../src/db/schema/responses.ts";
-import { buildEdit } from "./support/factories.ts";
+import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
 import { test as baseTest } from "./support/fixtures.ts";
 import {
   countByStatus,
@@ -118,6 +118,23 @@ describe("POST /surveys/:id/responses with a stored id", () => {
 
     expect(await database.select().from(responses)).toMatchObject([
       { userId: member.user.id, revisedBy: admin.user.id },
+    ]);
+  });
+
+  test("evaluates property('username') as the author when an admin edits", async ({
+    admin,
+    member,
+    database,
+  }) => {
+    const author = buildQuestion("author", { type: "calculate", calculation: "property('username')" });
+    const definition = buildDefinition({ questions: [buildQuestion("species"), author] });
+    const surveyId = await createPublishedSurvey(admin, { definition });
+    const original = await createResponse(member, surveyId);
+
+    await sendSubmission(admin, surveyId, buildEdit(original)).expect(201);
+
+    expect(await database.select().from(responses)).toMatchObject([
+      { answers: { author: member.user.email } },
     ]);
   });
 

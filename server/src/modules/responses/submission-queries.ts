@@ -1,5 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { users } from "../../db/schema/accounts.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { formerGrants } from "../../db/schema/sharing.ts";
 import { surveys } from "../../db/schema/surveys.ts";
@@ -83,6 +84,15 @@ export function prepareInsertResponse(database: Database): InsertResponse {
     const { rowCount } = await statement.execute(response);
     return rowCount === 1;
   };
+}
+
+export async function findAuthorEmail(database: Database, responseId: string): Promise<string | undefined> {
+  const [author] = await database
+    .select({ email: users.email })
+    .from(responses)
+    .innerJoin(users, eq(users.id, responses.userId))
+    .where(eq(responses.id, responseId));
+  return author?.email;
 }
 
 /** Archives the current revision and stores the new one. Returns false unless `baseRevisionId` is current. */

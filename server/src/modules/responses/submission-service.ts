@@ -6,6 +6,7 @@ import { CompiledSurveyCache } from "../surveys/compiled-survey-cache.ts";
 import type { User } from "../users/schemas.ts";
 import type { ResponseSubmission, SubmissionReceipt } from "./schemas.ts";
 import {
+  findAuthorEmail,
   prepareFindSubmissionState,
   prepareInsertResponse,
   replaceRevision,
@@ -70,7 +71,9 @@ export class SubmissionService {
     const receipt = { remoteId: id, revisionId, missingAttachmentIds: [] };
     if (action.type === "replay") return { receipt, isReplay: true };
 
-    const revision = await this.buildValidRevision(user, surveyId, submission);
+    // Expressions read the author's name, also when an admin edits the response.
+    const username = action.type === "revise" ? await findAuthorEmail(this.database, id) : user.email;
+    const revision = await this.buildValidRevision(user, surveyId, submission, username);
     const isStored =
       action.type === "revise"
         ? await replaceRevision(this.database, id, action.baseRevisionId, revision)
@@ -92,13 +95,14 @@ export class SubmissionService {
     user: User,
     surveyId: string,
     submission: ResponseSubmission,
+    username: string | undefined,
   ): Promise<Revision> {
     const { revisionId, surveyVersion, submittedAt, deviceId } = submission;
     const survey = await this.surveyCache.findCompiledSurvey(surveyId, surveyVersion);
     if (!survey)
       throw new ProblemError("survey_version_unknown", `survey ${surveyId} has no version ${surveyVersion}`);
 
-    const context = { now: submittedAt, username: user.email, deviceId: deviceId ?? undefined };
+    const context = { now: submittedAt, username, deviceId: deviceId ?? undefined };
     const { answers, errors } = validateSubmission(survey, submission.answers, context);
     if (errors.length > 0) throw createInvalidAnswersError(errors);
 

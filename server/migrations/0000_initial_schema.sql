@@ -70,7 +70,8 @@ CREATE TABLE "responses" (
 	"device_id" text,
 	"submitted_at" text NOT NULL,
 	"revised_by" uuid,
-	"revised_at" timestamp (3) with time zone NOT NULL
+	"revised_at" timestamp (3) with time zone NOT NULL,
+	"answers_bytes" integer GENERATED ALWAYS AS (octet_length(answers::text)) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "former_grants" (

@@ -1,1 +1,0 @@
-ALTER TABLE "responses" ADD COLUMN "answers_bytes" integer GENERATED ALWAYS AS (octet_length(answers::text)) STORED NOT NULL;
