@@ -5,7 +5,7 @@ import { App } from "@/app/app";
 import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
 import { systemClock } from "@/lib/device/clock";
 import type { DeviceServices } from "@/lib/device/device-services";
-import { openExpoSqliteConnection } from "@/lib/device/sqlite-connection";
+import { openExpoSqliteConnection, type SqliteConnection } from "@/lib/device/sqlite-connection";
 import { FakeDatePicker } from "./fakes/fake-date-picker";
 import { FakeDisk } from "./fakes/fake-disk";
 import { FakeNetworkMonitor } from "./fakes/fake-network-monitor";
@@ -22,6 +22,13 @@ function updateNetworkStatus(): void {
   network.setStatus(isAirplaneModeOn || !navigator.onLine ? "offline" : "online");
 }
 
+async function openPreviewConnection(): Promise<SqliteConnection> {
+  const connection = await openExpoSqliteConnection();
+  // The browser's SQLite has no shared memory, so it can use the write-ahead log only with this lock.
+  await connection.executeStatement("PRAGMA locking_mode = EXCLUSIVE", []);
+  return disk.wrapConnection(connection);
+}
+
 window.addEventListener("online", updateNetworkStatus);
 window.addEventListener("offline", updateNetworkStatus);
 bindSwitch("airplane-mode", (isOn) => {
@@ -33,7 +40,7 @@ bindSwitch("storage-full", (isOn) => {
 });
 
 const services: DeviceServices = {
-  openSqliteConnection: async () => disk.wrapConnection(await openExpoSqliteConnection()),
+  openSqliteConnection: openPreviewConnection,
   secureStore: createFakeSecureStore(localStorage),
   httpAdapter: network.wrapHttpAdapter(getAdapter("xhr")),
   network,

@@ -1,3 +1,4 @@
+import { throttle } from "throttle-debounce";
 import type { AppServices } from "@/lib/services/app-services";
 import { sessionExpired } from "./auth-slice";
 import { saveDraft } from "./form-thunks";
@@ -6,10 +7,16 @@ import type { AppStore } from "./store";
 import { refreshSurveys } from "./surveys-slice";
 import { networkStatusChanged } from "./sync-slice";
 
+// Reading and rendering the lists after every status change would take longer than the sending itself.
+const LIST_REFRESH_INTERVAL_MS = 250;
+
 /** Forwards service and lifecycle events to the store and starts sending. Returns a function that stops it. */
 export function connectServices({ events, device, syncService }: AppServices, store: AppStore): () => void {
   const { invalidateTags } = localDataApi.util;
-  events.on("responsesChanged", () => store.dispatch(invalidateTags(["Responses"])));
+  const refreshResponses = throttle(LIST_REFRESH_INTERVAL_MS, () =>
+    store.dispatch(invalidateTags(["Responses"])),
+  );
+  events.on("responsesChanged", refreshResponses);
   events.on("surveysChanged", () => store.dispatch(invalidateTags(["Surveys"])));
   events.on("sessionExpired", () => store.dispatch(sessionExpired()));
   events.on("networkStatusChanged", (status) => {
@@ -21,7 +28,7 @@ export function connectServices({ events, device, syncService }: AppServices, st
   const removeForegroundListener = device.lifecycle.addForegroundListener((isInForeground) => {
     if (isInForeground) {
       // "Sent today" depends on the date, which may have changed in the background.
-      store.dispatch(invalidateTags(["Responses"]));
+      refreshResponses();
       void store.dispatch(refreshSurveys());
     } else {
       void store.dispatch(saveDraft());
@@ -32,6 +39,7 @@ export function connectServices({ events, device, syncService }: AppServices, st
   return () => {
     stopAutomaticSync();
     removeForegroundListener();
+    refreshResponses.cancel();
     events.all.clear();
   };
 }

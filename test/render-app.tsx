@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import Toast from "react-native-toast-message";
 import { App } from "@/app/app";
 import type { DeviceServices } from "@/lib/device/device-services";
 import { flushPromises } from "./fake-clock";
@@ -12,6 +13,9 @@ export function runAndSettle(action: () => unknown) {
     await new Promise(requestAnimationFrame);
   });
 }
+
+// A visible toast has a timer that would outlive the test.
+afterEach(() => act(() => Toast.hide()));
 
 export async function renderApp(device: DeviceServices) {
   render(<App services={device} />);
