@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { addMilliseconds } from "date-fns";
 import type { Clock } from "@/lib/device/clock";
 
@@ -31,5 +32,5 @@ export class FakeClock implements Clock {
 
 /** The fakes do no real I/O, so all pending work is complete by the next macrotask. */
 export function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve));
+  return setImmediate();
 }

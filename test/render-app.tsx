@@ -1,21 +1,22 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import Toast from "react-native-toast-message";
 import { App } from "@/app/app";
 import type { DeviceServices } from "@/lib/device/device-services";
 import { flushPromises } from "./fake-clock";
 import { createServiceFixture } from "./service-fixture";
 
+const FRAME_DURATION_MS = 20;
+
+// Debounces, animations and list batching then advance only while a test waits.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] }));
+
 /** Runs `action` and lets the work that it starts reach the screen. */
-export function runAndSettle(action: () => unknown) {
-  return act(async () => {
+export async function runAndSettle(action: () => unknown) {
+  await act(async () => {
     await action();
     await flushPromises();
-    await new Promise(requestAnimationFrame);
   });
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
 }
-
-// A visible toast has a timer that would outlive the test.
-afterEach(() => act(() => Toast.hide()));
 
 export async function renderApp(device: DeviceServices) {
   render(<App services={device} />);
