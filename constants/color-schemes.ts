@@ -8,7 +8,6 @@ interface ToneColors {
 export interface ColorScheme {
   isDark: boolean;
   background: string;
-  tintedBackground: string;
   surface: string;
   border: string;
   outline: string;
@@ -36,7 +35,6 @@ export const brandColors = {
 export const lightColorScheme: ColorScheme = {
   isDark: false,
   background: "#FFFFFF",
-  tintedBackground: "#FEF6FB",
   surface: "#FAFAFA",
   border: "#F1DCE9",
   outline: "#988590",
@@ -60,7 +58,6 @@ export const lightColorScheme: ColorScheme = {
 export const darkColorScheme: ColorScheme = {
   isDark: true,
   background: "#121212",
-  tintedBackground: "#1A1116",
   surface: "#1E171B",
   border: "#3B2833",
   outline: "#7F6D78",

@@ -3,9 +3,12 @@ import { groupOnOnePage, ONE_QUESTION_SURVEY, TWO_PAGE_SURVEY } from "@/test/sur
 import { listStoredAnswers } from "./support/database";
 import { test } from "./support/fixtures";
 
-/** The next submission reaches the server, and its reply is lost. */
-function dropNextReply(page) {
-  return page.route("**/responses", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+/** The submission reaches the server and its reply is dropped. Ends on the Failed list. */
+async function submitWithLostReply(app, siteName: string) {
+  await app.page.route("**/responses", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await app.fillField("Site name", siteName);
+  await app.pressButton("Submit");
+  await app.getText("View Failed").click();
 }
 
 test("a draft reopens on its page with its answers after a restart", async ({
@@ -33,10 +36,7 @@ test("a response whose reply was lost is stored once after Retry", async ({
   openNewResponse,
 }) => {
   await openNewResponse(ONE_QUESTION_SURVEY);
-  await dropNextReply(page);
-  await app.fillField("Site name", "Mill pond");
-  await app.pressButton("Submit");
-  await app.getText("View Failed").click();
+  await submitWithLostReply(app, "Mill pond");
 
   await app.pressButton("Retry");
 
@@ -51,10 +51,7 @@ test("an edit of a response that had already arrived can be sent as a new one", 
   openNewResponse,
 }) => {
   await openNewResponse(ONE_QUESTION_SURVEY);
-  await dropNextReply(page);
-  await app.fillField("Site name", "Mill pond");
-  await app.pressButton("Submit");
-  await app.getText("View Failed").click();
+  await submitWithLostReply(app, "Mill pond");
   await app.pressButton("Edit");
   await app.fillField("Site name", "Mill race");
   await app.pressButton("Submit");
