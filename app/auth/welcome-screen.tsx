@@ -13,8 +13,9 @@ import { BottomBar, ScreenScrollView } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { brandColors } from "@/constants/color-schemes";
+import { brandColors, lightColorScheme } from "@/constants/color-schemes";
 import { radius, size, spacing } from "@/constants/design-tokens";
+import { ThemeContext } from "@/contexts/theme-context";
 import { getAccountPortal } from "@/lib/services/auth-service";
 import { useListUnsentWorkQuery } from "@/store/local-data-api";
 
@@ -44,20 +45,23 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
           </Text>
         </View>
         {unsentWork.length === 0 && <WelcomeFeatures />}
-        {unsentWork.map(({ account, responseCount }) => (
-          <Notice
-            key={account.id}
-            tone="warning"
-            icon="cloud-upload-outline"
-            title={t("welcome.unsentWork.title", { count: responseCount })}
-            message={t("welcome.unsentWork.message", { email: account.email })}
-            action={{
-              label: t("welcome.unsentWork.action", { displayName: account.displayName }),
-              onPress: () =>
-                navigation.navigate("SignIn", { portal: getAccountPortal(account), email: account.email }),
-            }}
-          />
-        ))}
+        {/* The brand gradient is the same in dark mode, so the notices on it stay light. */}
+        <ThemeContext value={lightColorScheme}>
+          {unsentWork.map(({ account, responseCount }) => (
+            <Notice
+              key={account.id}
+              tone="warning"
+              icon="cloud-upload-outline"
+              title={t("welcome.unsentWork.title", { count: responseCount })}
+              message={t("welcome.unsentWork.message", { email: account.email })}
+              action={{
+                label: t("welcome.unsentWork.action", { displayName: account.displayName }),
+                onPress: () =>
+                  navigation.navigate("SignIn", { portal: getAccountPortal(account), email: account.email }),
+              }}
+            />
+          ))}
+        </ThemeContext>
       </ScreenScrollView>
       <BottomBar isTransparent contentStyle={styles.content}>
         <Button
