@@ -5,7 +5,8 @@ export type { QuestionPath, ValidationError, ValidationErrorCode } from "./answe
 export { DEFINITION_ISSUE_CODES } from "./definition/issue.ts";
 export type { DefinitionIssue } from "./definition/issue.ts";
 export { getLocalizedText } from "./definition/localized-text.ts";
-export { hasAppearance } from "./definition/question-types.ts";
+export { ATTACHMENT_KINDS, hasAppearance, isAttachmentType } from "./definition/question-types.ts";
+export type { AttachmentKind } from "./definition/question-types.ts";
 export { DEFAULT_RANGE, surveyDefinitionSchema } from "./definition/schema.ts";
 export type {
   Choice,
@@ -35,6 +36,8 @@ export {
   setFormContext,
 } from "./state/transitions.ts";
 export type { FormContext, FormState, QuestionState } from "./state/types.ts";
+export { listAttachmentAnswers } from "./submission/attachment-answers.ts";
+export type { AttachmentAnswer } from "./submission/attachment-answers.ts";
 export { getDraftAnswers, getSubmissionAnswers } from "./submission/response-answers.ts";
 export { listValidationErrors, validateSubmission } from "./submission/validation.ts";
 export { compileSurvey, validateDefinition } from "./survey/compile-survey.ts";
@@ -46,3 +49,5 @@ export { getResponseTitle, resolveText } from "./view/display-text.ts";
 export type { TextSegment } from "./view/display-text.ts";
 export { listPages, listRowQuestionPaths } from "./view/pages.ts";
 export { getQuestionState, listRepeatRowIds } from "./view/question-selectors.ts";
+export { hasRowCapacity, listRowAncestry } from "./view/repeat-selectors.ts";
+export type { RowPosition } from "./view/repeat-selectors.ts";

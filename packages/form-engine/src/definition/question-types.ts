@@ -4,7 +4,10 @@ export function isSelectType(type: QuestionType): boolean {
   return type === "select_one" || type === "select_multiple";
 }
 
-export function isAttachmentType(type: QuestionType): boolean {
+export const ATTACHMENT_KINDS = ["photo", "audio", "signature"] as const;
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
+
+export function isAttachmentType(type: QuestionType): type is AttachmentKind {
   return type === "photo" || type === "audio" || type === "signature";
 }
 
