@@ -4,33 +4,52 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
-import { createElement } from "react";
+import { createElement, Fragment } from "react";
 import { PixelRatio } from "react-native";
 import { z } from "zod";
 import { App } from "@/app/app";
 import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
+import { createExpoAudioPlayer } from "@/lib/device/audio-player";
+import { startExpoRecording } from "@/lib/device/audio-recorder";
+import { AudioRecorderHost } from "@/lib/device/audio-recorder-host";
+import { ExpoBarcodeScanner } from "@/lib/device/barcode-scanner";
 import { systemClock } from "@/lib/device/clock";
 import { NativeDatePicker } from "@/lib/device/date-picker";
 import type { DeviceServices } from "@/lib/device/device-services";
+import { createExpoFileStore, deleteFileIfExists } from "@/lib/device/file-store";
+import { uploadExpoFile } from "@/lib/device/file-uploader";
 import { expoHaptics } from "@/lib/device/haptics";
 import { createNetInfoNetworkMonitor } from "@/lib/device/network-monitor";
+import { expoPermissions } from "@/lib/device/permissions";
+import { createExpoPhotoPicker } from "@/lib/device/photo-picker";
 import { expoSecureStore } from "@/lib/device/secure-store";
+import { WebViewSignaturePad } from "@/lib/device/signature-pad";
 import { openExpoSqliteConnection } from "@/lib/device/sqlite-connection";
 
 const services: DeviceServices = {
   openSqliteConnection: openExpoSqliteConnection,
   secureStore: expoSecureStore,
+  files: createExpoFileStore(),
   httpAdapter: getAdapter("xhr"),
+  uploadFile: uploadExpoFile,
   network: createNetInfoNetworkMonitor(),
   lifecycle: nativeAppLifecycle,
   clock: systemClock,
   haptics: expoHaptics,
+  permissions: expoPermissions,
+  photoPicker: createExpoPhotoPicker(deleteFileIfExists),
+  startRecording: startExpoRecording,
+  createAudioPlayer: createExpoAudioPlayer,
   createUuid: randomUUID,
   getFontScale: () => PixelRatio.getFontScale(),
   preferredLanguages: getLocales().map((locale) => locale.languageTag),
   cloudPortalUrl: z.string().optional().parse(Constants.expoConfig?.extra?.cloudPortalUrl),
   DatePicker: NativeDatePicker,
+  BarcodeScanner: ExpoBarcodeScanner,
+  SignaturePad: WebViewSignaturePad,
 };
 
 void SplashScreen.preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(Fragment, null, createElement(App, { services }), createElement(AudioRecorderHost)),
+);

@@ -1,3 +1,6 @@
+import { createAudioPlayer } from "expo-audio";
+import { enterPlaybackMode } from "./audio-mode";
+
 export interface PlaybackStatus {
   isPlaying: boolean;
   positionMs: number;
@@ -13,3 +16,56 @@ export interface AudioPlayer {
 
 /** At the end of the file `onStatus` receives `{ isPlaying: false, positionMs: 0 }`. */
 export type CreateAudioPlayer = (fileUri: string, onStatus: (status: PlaybackStatus) => void) => AudioPlayer;
+
+const PLAYER_OPTIONS = {
+  updateInterval: 100,
+  // Otherwise iOS deactivates the audio session 100 ms after a pause, which ends a recording started meanwhile.
+  keepAudioSessionActive: true,
+};
+
+export const createExpoAudioPlayer: CreateAudioPlayer = (fileUri, onStatus) => {
+  const player = createAudioPlayer({ uri: fileUri }, PLAYER_OPTIONS);
+  let isAtEnd = false;
+  let isPlaybackRequested = false;
+
+  const subscription = player.addListener("playbackStatusUpdate", (status) => {
+    // The native player stays at the end and keeps reporting that position.
+    isAtEnd ||= status.didJustFinish;
+    onStatus(
+      isAtEnd
+        ? { isPlaying: false, positionMs: 0 }
+        : { isPlaying: status.playing, positionMs: Math.round(status.currentTime * 1000) },
+    );
+  });
+
+  async function rewindIfAtEnd(): Promise<void> {
+    if (!isAtEnd) return;
+    await player.seekTo(0);
+    isAtEnd = false;
+  }
+
+  function playIfRequested(): void {
+    if (isPlaybackRequested) player.play();
+  }
+
+  function pausePlayback(): void {
+    isPlaybackRequested = false;
+    player.pause();
+  }
+
+  return {
+    startPlayback: async () => {
+      isPlaybackRequested = true;
+      await Promise.all([rewindIfAtEnd(), enterPlaybackMode()]);
+      playIfRequested();
+    },
+    pausePlayback,
+    releasePlayer: () => {
+      subscription.remove();
+      pausePlayback();
+      // `remove` only unregisters the player from the module; `release` frees it.
+      player.remove();
+      player.release();
+    },
+  };
+};

@@ -9,15 +9,16 @@ for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "
 }
 const { NativeDatePicker } = jest.requireActual("./date-picker");
 
-function renderPicker() {
-  const pickedDates = [];
+function renderPicker({ mode = "date", value = "2027-06-18" } = {}) {
+  const pickedValues = [];
   let closeAndroidDialog;
   androidModule.open.mockReturnValue(new Promise((resolve) => (closeAndroidDialog = resolve)));
   render(
     <NativeDatePicker
-      value="2027-06-18"
+      mode={mode}
+      value={value}
       language="en"
-      onChange={(date) => pickedDates.push(date)}
+      onChange={(pickedValue) => pickedValues.push(pickedValue)}
       onClose={jest.fn()}
     />,
   );
@@ -25,14 +26,15 @@ function renderPicker() {
   const nativePicker = Platform.select({
     ios: {
       getOptions: () => ({ ...screen.root.props, value: screen.root.props.date }),
-      pickDate: (timestamp) => fireEvent(screen.root, "change", { nativeEvent: { timestamp, utcOffset: 0 } }),
+      pickInstant: (timestamp) =>
+        fireEvent(screen.root, "change", { nativeEvent: { timestamp, utcOffset: 0 } }),
     },
     android: {
       getOptions: () => androidModule.open.mock.lastCall[0],
-      pickDate: (timestamp) => closeAndroidDialog({ action: "dateSetAction", timestamp, utcOffset: 0 }),
+      pickInstant: (timestamp) => closeAndroidDialog({ action: "dateSetAction", timestamp, utcOffset: 0 }),
     },
   });
-  return { ...nativePicker, pickedDates };
+  return { ...nativePicker, pickedValues };
 }
 
 test("opens on the given day in UTC", () => {
@@ -42,10 +44,33 @@ test("opens on the given day in UTC", () => {
 });
 
 test.each([0, 12, 23])("reports the day that was picked at hour %i as YYYY-MM-DD", async (hour) => {
-  const { pickDate, pickedDates } = renderPicker();
+  const { pickInstant, pickedValues } = renderPicker();
 
-  pickDate(Date.UTC(2028, 1, 29, hour));
+  pickInstant(Date.UTC(2028, 1, 29, hour));
   await flushPromises();
 
-  expect(pickedDates).toEqual(["2028-02-29"]);
+  expect(pickedValues).toEqual(["2028-02-29"]);
+});
+
+test.each(["00:00", "23:59"])("opens on the time %s in UTC", (value) => {
+  const options = renderPicker({ mode: "time", value }).getOptions();
+
+  expect(new Date(options.value).toISOString()).toContain(`T${value}:00`);
+  expect(options.timeZoneName).toBe("UTC");
+});
+
+test.each(["00:05", "12:00", "23:59"])("reports the picked time %s as HH:mm", async (time) => {
+  const { pickInstant, pickedValues } = renderPicker({ mode: "time", value: "09:30" });
+
+  pickInstant(Date.parse(`2001-01-15T${time}:00Z`));
+  await flushPromises();
+
+  expect(pickedValues).toEqual([time]);
+});
+
+test("leaves the 12/24-hour format to the device", () => {
+  const options = renderPicker({ mode: "time", value: "09:30" }).getOptions();
+
+  expect(options.locale).toBeUndefined();
+  expect(options.is24Hour).toBeUndefined();
 });

@@ -2,8 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 
+type PickerMode = "date" | "time";
+
 export interface DatePickerProps {
-  /** `YYYY-MM-DD` */
+  mode: PickerMode;
+  /** `YYYY-MM-DD` in date mode, `HH:mm` in time mode. */
   value: string;
   language: string;
   accentColor: string;
@@ -11,29 +14,34 @@ export interface DatePickerProps {
   onChange: (value: string) => void;
   /** Called when a dialog closes. */
   onClose: () => void;
-  /** Shown under an inline picker, which reports nothing for the date that it opens on. */
+  /** Shown under an inline picker, which reports nothing for the value that it opens on. */
   confirmButton: ReactNode;
 }
 
-// The pickers exchange instants. Fixing their zone keeps the calendar date independent of the device's.
+// The pickers exchange instants. Fixing their zone keeps the value independent of the device's.
 const PICKER_TIME_ZONE = "UTC";
+// Any day would do, except 1970-01-01: a timestamp of 0 counts as no value.
+const TIME_MODE_DAY = "2001-01-15";
 
-function convertToInstant(calendarDate: string): Date {
-  return new Date(`${calendarDate}T12:00:00Z`);
+function convertToInstant(value: string, mode: PickerMode): Date {
+  return new Date(mode === "date" ? `${value}T12:00:00Z` : `${TIME_MODE_DAY}T${value}:00Z`);
 }
 
-function convertToCalendarDate(instant: Date): string {
-  return instant.toISOString().slice(0, "YYYY-MM-DD".length);
+function convertToValue(instant: Date, mode: PickerMode): string {
+  const timestamp = instant.toISOString();
+  return mode === "date"
+    ? timestamp.slice(0, "YYYY-MM-DD".length)
+    : timestamp.slice("YYYY-MM-DDT".length, "YYYY-MM-DDTHH:mm".length);
 }
 
-function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): ReactNode {
+function AndroidPickerDialog({ mode, value, onChange, onClose }: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
-      mode: "date",
-      value: convertToInstant(value),
+      mode,
+      value: convertToInstant(value, mode),
       timeZoneName: PICKER_TIME_ZONE,
       onValueChange: (_event, instant) => {
-        onChange(convertToCalendarDate(instant));
+        onChange(convertToValue(instant, mode));
         onClose();
       },
       onDismiss: onClose,
@@ -44,7 +52,8 @@ function AndroidDateDialog({ value, onChange, onClose }: DatePickerProps): React
   return null;
 }
 
-function IosInlineCalendar({
+function IosInlinePicker({
+  mode,
   value,
   language,
   accentColor,
@@ -55,23 +64,24 @@ function IosInlineCalendar({
   return (
     <>
       <DateTimePicker
-        style={styles.calendar}
-        mode="date"
-        display="inline"
-        value={convertToInstant(value)}
+        style={styles.picker}
+        mode={mode}
+        display={mode === "date" ? "inline" : "spinner"}
+        value={convertToInstant(value, mode)}
         timeZoneName={PICKER_TIME_ZONE}
-        locale={language}
+        // An explicit locale overrides the device's 12/24-hour setting.
+        locale={mode === "date" ? language : undefined}
         accentColor={accentColor}
         themeVariant={isDark ? "dark" : "light"}
-        onValueChange={(_event, instant) => onChange(convertToCalendarDate(instant))}
+        onValueChange={(_event, instant) => onChange(convertToValue(instant, mode))}
       />
       {confirmButton}
     </>
   );
 }
 
-export const NativeDatePicker = Platform.OS === "android" ? AndroidDateDialog : IosInlineCalendar;
+export const NativeDatePicker = Platform.OS === "android" ? AndroidPickerDialog : IosInlinePicker;
 
 const styles = StyleSheet.create({
-  calendar: { alignSelf: "center" },
+  picker: { alignSelf: "center" },
 });

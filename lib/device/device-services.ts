@@ -1,22 +1,36 @@
 import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 import type { AppLifecycle } from "./app-lifecycle";
+import type { CreateAudioPlayer } from "./audio-player";
+import type { StartRecording } from "./audio-recorder";
+import type { BarcodeScannerProps } from "./barcode-scanner";
 import type { Clock } from "./clock";
 import type { DatePickerProps } from "./date-picker";
+import type { FileStore } from "./file-store";
+import type { UploadFile } from "./file-uploader";
 import type { Haptics } from "./haptics";
 import type { NetworkMonitor } from "./network-monitor";
+import type { Permissions } from "./permissions";
+import type { PhotoPicker } from "./photo-picker";
 import type { SecureStore } from "./secure-store";
+import type { SignaturePadProps } from "./signature-pad";
 import type { SqliteConnection } from "./sqlite-connection";
 
 /** Everything that the app needs from the device. The entry point chooses the implementations. */
 export interface DeviceServices {
   openSqliteConnection: () => Promise<SqliteConnection>;
   secureStore: SecureStore;
+  files: FileStore;
   httpAdapter: AxiosAdapter;
+  uploadFile: UploadFile;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
   clock: Clock;
   haptics: Haptics;
+  permissions: Permissions;
+  photoPicker: PhotoPicker;
+  startRecording: StartRecording;
+  createAudioPlayer: CreateAudioPlayer;
   createUuid: () => string;
   /** The system's text size as a factor, 1 by default. */
   getFontScale: () => number;
@@ -25,4 +39,6 @@ export interface DeviceServices {
   /** Undefined in a build that is made for self-hosted servers only. */
   cloudPortalUrl: string | undefined;
   DatePicker: ComponentType<DatePickerProps>;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
+  SignaturePad: ComponentType<SignaturePadProps>;
 }

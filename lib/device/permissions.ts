@@ -1,3 +1,7 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import { Linking } from "react-native";
+
 export type PermissionName = "camera" | "microphone";
 export type PermissionStatus = "granted" | "denied" | "undetermined";
 
@@ -7,3 +11,20 @@ export interface Permissions {
   requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
   openSystemSettings: () => Promise<void>;
 }
+
+// The photo picker and the barcode scanner share the system's one camera permission.
+const PERMISSION_APIS = {
+  camera: { getResponse: getCameraPermissionsAsync, showPrompt: requestCameraPermissionsAsync },
+  microphone: { getResponse: getRecordingPermissionsAsync, showPrompt: requestRecordingPermissionsAsync },
+};
+
+export const expoPermissions: Permissions = {
+  getStatus: async (name) => (await PERMISSION_APIS[name].getResponse()).status,
+  requestPermission: async (name) => {
+    const { getResponse, showPrompt } = PERMISSION_APIS[name];
+    // On Android a request can take the app out of the foreground even when it shows no prompt.
+    if ((await getResponse()).granted) return "granted";
+    return (await showPrompt()).status;
+  },
+  openSystemSettings: () => Linking.openSettings(),
+};
