@@ -3,19 +3,29 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 import { App } from "@/app/app";
 import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
+import { createExpoAudioPlayer } from "@/lib/device/audio-player";
+import { startExpoRecording, type Recording } from "@/lib/device/audio-recorder";
+import { AudioRecorderHost } from "@/lib/device/audio-recorder-host";
 import { systemClock } from "@/lib/device/clock";
 import type { DeviceServices } from "@/lib/device/device-services";
+import { createExpoPhotoPicker } from "@/lib/device/photo-picker";
 import { openExpoSqliteConnection, type SqliteConnection } from "@/lib/device/sqlite-connection";
+import { FakeBarcodeScanner } from "./fakes/fake-barcode-scanner";
 import { FakeDatePicker } from "./fakes/fake-date-picker";
 import { FakeDisk } from "./fakes/fake-disk";
+import { openFakeFileStore } from "./fakes/fake-file-store";
+import { uploadFileWithXhr } from "./fakes/fake-file-uploader";
 import { FakeNetworkMonitor } from "./fakes/fake-network-monitor";
+import { FakePermissions } from "./fakes/fake-permissions";
 import { createFakeSecureStore } from "./fakes/fake-secure-store";
+import { FakeSignaturePad } from "./fakes/fake-signature-pad";
 import { bindSwitch } from "./preview-switches";
 
 const serverPort =
   new URLSearchParams(location.search).get("serverPort") ?? String(process.env.EXPO_PUBLIC_SERVER_PORT);
 const network = new FakeNetworkMonitor();
 const disk = new FakeDisk();
+const permissions = new FakePermissions();
 let isAirplaneModeOn = false;
 
 function updateNetworkStatus(): void {
@@ -29,6 +39,12 @@ async function openPreviewConnection(): Promise<SqliteConnection> {
   return disk.wrapConnection(connection);
 }
 
+/** In a browser, expo-audio records WebM. */
+async function startPreviewRecording(): Promise<Recording> {
+  const { getStatus, stopRecording } = await startExpoRecording();
+  return { getStatus, stopRecording: async () => ({ ...(await stopRecording()), mime: "audio/webm" }) };
+}
+
 window.addEventListener("online", updateNetworkStatus);
 window.addEventListener("offline", updateNetworkStatus);
 bindSwitch("airplane-mode", (isOn) => {
@@ -38,15 +54,22 @@ bindSwitch("airplane-mode", (isOn) => {
 bindSwitch("storage-full", (isOn) => {
   disk.isFull = isOn;
 });
+bindSwitch("camera-denied", (isOn) => permissions.setDenied("camera", isOn));
+bindSwitch("microphone-denied", (isOn) => permissions.setDenied("microphone", isOn));
 
-const services: DeviceServices = {
+const servicesWithoutFiles: Omit<DeviceServices, "files"> = {
   openSqliteConnection: openPreviewConnection,
   secureStore: createFakeSecureStore(localStorage),
   httpAdapter: network.wrapHttpAdapter(getAdapter("xhr")),
+  uploadFile: network.wrapUploadFile(uploadFileWithXhr),
   network,
-  lifecycle: nativeAppLifecycle,
+  lifecycle: permissions.wrapLifecycle(nativeAppLifecycle),
   clock: systemClock,
   haptics: { playFeedback: () => undefined },
+  permissions,
+  photoPicker: createExpoPhotoPicker((uri) => URL.revokeObjectURL(uri)),
+  startRecording: startPreviewRecording,
+  createAudioPlayer: createExpoAudioPlayer,
   createUuid: randomUUID,
   // The screenshot run enlarges the text with this CSS property.
   getFontScale: () =>
@@ -54,6 +77,16 @@ const services: DeviceServices = {
   preferredLanguages: [...navigator.languages],
   cloudPortalUrl: `http://${location.hostname}:${serverPort}`,
   DatePicker: FakeDatePicker,
+  BarcodeScanner: FakeBarcodeScanner,
+  SignaturePad: FakeSignaturePad,
 };
 
-registerRootComponent(() => <App services={services} />);
+void openFakeFileStore().then((files) => {
+  const services = { ...servicesWithoutFiles, files: disk.wrapFileStore(files) };
+  registerRootComponent(() => (
+    <>
+      <App services={services} />
+      <AudioRecorderHost />
+    </>
+  ));
+});

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import type { DatePickerProps } from "@/lib/device/date-picker";
 
-/** The browser's own date input. */
+/** The browser's own date or time input. */
 export function FakeDatePicker({
+  mode,
   value,
   accentColor,
   isDark,
@@ -12,11 +13,11 @@ export function FakeDatePicker({
   return (
     <>
       <input
-        type="date"
-        aria-label="Date picker"
+        type={mode}
+        aria-label={mode === "date" ? "Date picker" : "Time picker"}
         autoFocus
         defaultValue={value}
-        max="9999-12-31"
+        max={mode === "date" ? "9999-12-31" : undefined}
         onChange={(event) => {
           if (event.target.value) onChange(event.target.value);
         }}

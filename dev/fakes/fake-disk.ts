@@ -1,3 +1,4 @@
+import type { FileStore } from "@/lib/device/file-store";
 import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 
 const WRITE_STATEMENT_PATTERN = /^(insert|update|delete)\b/i;
@@ -12,6 +13,17 @@ export class FakeDisk {
         this.isFull && WRITE_STATEMENT_PATTERN.test(sql)
           ? Promise.reject(new Error("SQLITE_FULL: database or disk is full"))
           : connection.executeStatement(sql, parameters),
+    };
+  }
+
+  /** While `isFull` is set, every import fails. */
+  wrapFileStore(files: FileStore): FileStore {
+    return {
+      ...files,
+      importFile: (sourceUri, fileName) =>
+        this.isFull
+          ? Promise.reject(new Error("ENOSPC: no space left on device"))
+          : files.importFile(sourceUri, fileName),
     };
   }
 }

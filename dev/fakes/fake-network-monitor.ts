@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosAdapter } from "axios";
+import type { UploadFile } from "@/lib/device/file-uploader";
 import type { NetworkMonitor, NetworkStatus } from "@/lib/device/network-monitor";
 
 export class FakeNetworkMonitor implements NetworkMonitor {
@@ -24,6 +25,14 @@ export class FakeNetworkMonitor implements NetworkMonitor {
     return async (config) => {
       this.assertConnected();
       return adapter(config).finally(() => this.assertConnected());
+    };
+  }
+
+  /** While the status is `offline`, uploads are not sent and replies in flight are lost. */
+  wrapUploadFile(uploadFile: UploadFile): UploadFile {
+    return async (upload) => {
+      this.assertConnected();
+      return uploadFile(upload).finally(() => this.assertConnected());
     };
   }
 

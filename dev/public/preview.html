@@ -58,6 +58,8 @@
       <strong>Preview switches</strong>
       <label><input type="checkbox" id="airplane-mode" disabled /> Airplane mode</label>
       <label><input type="checkbox" id="storage-full" disabled /> Storage full</label>
+      <label><input type="checkbox" id="camera-denied" disabled /> Camera denied</label>
+      <label><input type="checkbox" id="microphone-denied" disabled /> Microphone denied</label>
       <small>Language and dark mode follow the browser. Keep the preview in one tab.</small>
     </aside>
     <script src="/dev/preview-entry.bundle?platform=web&dev=true&lazy=true&transform.reactCompiler=true"></script>

@@ -1,0 +1,40 @@
+import type { AppLifecycle } from "@/lib/device/app-lifecycle";
+import type { PermissionName, Permissions, PermissionStatus } from "@/lib/device/permissions";
+
+/** Grants every permission that `setDenied` has not denied. */
+export class FakePermissions implements Permissions {
+  private readonly statuses: Record<PermissionName, PermissionStatus> = {
+    camera: "granted",
+    microphone: "granted",
+  };
+  private readonly foregroundListeners = new Set<(isInForeground: boolean) => void>();
+
+  getStatus = (name: PermissionName): Promise<PermissionStatus> => Promise.resolve(this.statuses[name]);
+
+  requestPermission = this.getStatus;
+
+  openSystemSettings = (): Promise<void> => {
+    alert("A phone opens its settings here. In the preview, use the switches beside the app.");
+    return Promise.resolve();
+  };
+
+  setDenied(name: PermissionName, isDenied: boolean): void {
+    for (const listener of this.foregroundListeners) listener(false);
+    this.statuses[name] = isDenied ? "denied" : "granted";
+    for (const listener of this.foregroundListeners) listener(true);
+  }
+
+  /** Reports each `setDenied` as a visit to the system settings: the app leaves the foreground and returns. */
+  wrapLifecycle(lifecycle: AppLifecycle): AppLifecycle {
+    return {
+      addForegroundListener: (listener) => {
+        const removeListener = lifecycle.addForegroundListener(listener);
+        this.foregroundListeners.add(listener);
+        return () => {
+          removeListener();
+          this.foregroundListeners.delete(listener);
+        };
+      },
+    };
+  }
+}
