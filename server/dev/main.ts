@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import cors from "cors";
 import express, { type Express } from "express";
 import { createApp, type AppDependencies } from "../src/app.ts";
@@ -17,6 +18,7 @@ await runCommand(async () => {
     PUBLIC_URL: `http://localhost:${process.env.PORT ?? DEFAULT_PORT}`,
     // Every interface, so that a phone on the local network can connect.
     HOST: "0.0.0.0",
+    MEDIA_DIRECTORY: fileURLToPath(new URL("media", import.meta.url)),
     ...process.env,
   });
   await provisionDatabase(config.DATABASE_URL);

@@ -8,16 +8,18 @@ import { createErrorHandler, rejectUnknownRoute } from "./http/error-handler.ts"
 import { createRequestLogger } from "./http/request-logger.ts";
 import { routes } from "./routes.ts";
 import { createServices } from "./services.ts";
+import type { FileStorage } from "./storage/file-storage.ts";
 
 export interface AppDependencies {
   config: Pick<ServerConfig, "PUBLIC_URL" | "TRUSTED_PROXIES">;
   pool: Pool;
+  storage: FileStorage;
   clock: Clock;
   logger: Logger;
 }
 
-export function createApp({ config, pool, clock, logger }: AppDependencies): Express {
-  const services = createServices(pool, clock);
+export function createApp({ config, pool, storage, clock, logger }: AppDependencies): Express {
+  const services = createServices(pool, storage, clock);
   const app = express();
 
   app.set("trust proxy", config.TRUSTED_PROXIES);

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { CommandError } from "./cli/command.ts";
+import { DEFAULT_MEDIA_DIRECTORY } from "./paths.ts";
 
 export const DEFAULT_PORT = 4000;
 const MAX_PORT = 65_535;
@@ -28,6 +29,7 @@ const serverConfigSchema = databaseConfigSchema.extend({
     .min(0)
     .max(MAX_PORT)
     .default(DEFAULT_PORT),
+  MEDIA_DIRECTORY: z.string().default(DEFAULT_MEDIA_DIRECTORY),
   LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
   TRUSTED_PROXIES: z
     .string()

@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
 
-// Resolves from both src/ and the bundle in dist/, so this file stays at the top of src/.
+// These resolve from both src/ and the bundle in dist/, so this file stays at the top of src/.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.url));
+export const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL("../media", import.meta.url));

@@ -1,4 +1,5 @@
 import type { Route } from "./http/route.ts";
+import { attachmentRoutes } from "./modules/attachments/routes.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
 import { groupRoutes } from "./modules/groups/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
@@ -15,4 +16,5 @@ export const routes: Route[] = [
   ...groupRoutes,
   ...surveyRoutes,
   ...responseRoutes,
+  ...attachmentRoutes,
 ];

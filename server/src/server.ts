@@ -1,14 +1,15 @@
 import { once } from "node:events";
-import { createServer, type RequestListener, type Server } from "node:http";
+import type { RequestListener, Server } from "node:http";
 import type { AppDependencies } from "./app.ts";
 import { CommandError } from "./cli/command.ts";
 import { systemClock } from "./clock.ts";
 import type { ServerConfig } from "./config.ts";
 import { createPool } from "./db/database.ts";
+import { createHttpServer } from "./http/http-server.ts";
 import { createLogger, describeError } from "./logger.ts";
+import { openDirectoryStorage } from "./storage/directory-storage.ts";
 
-// Longer than the 60 s of common proxies, so that the proxy is the side that closes an idle connection.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const DRAIN_TIMEOUT_MS = 8_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -28,7 +29,10 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 async function drainConnections(server: Server): Promise<void> {
   // close() ends only the connections that are idle now, not those that become idle later.
   const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  // A slow upload cannot finish in time. Closing its connection deletes its partial file; the client retries.
+  const drainTimeout = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
   await once(server.close(), "close");
+  clearTimeout(drainTimeout);
   clearInterval(idleCheck);
 }
 
@@ -38,9 +42,10 @@ export async function runServer(
   createRequestListener: (dependencies: AppDependencies) => RequestListener,
 ): Promise<void> {
   const logger = createLogger(config.LOG_LEVEL);
+  const storage = await openDirectoryStorage(config.MEDIA_DIRECTORY);
   const pool = createPool(config.DATABASE_URL, logger);
-  const requestListener = createRequestListener({ config, pool, clock: systemClock, logger });
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestListener);
+  const requestListener = createRequestListener({ config, pool, storage, clock: systemClock, logger });
+  const server = createHttpServer(requestListener);
   const shutdownSignal = waitForShutdownSignal();
 
   await startListening(server, config);

@@ -1,6 +1,11 @@
-import type { ErrorRequestHandler, Request } from "express";
+import { finished } from "node:stream";
+import type { ErrorRequestHandler, Request, Response } from "express";
 import type { Logger } from "pino";
+import { BYTES_PER_MEGABYTE } from "./json-body.ts";
 import { ProblemError } from "./problem.ts";
+
+// Above the largest body that any route accepts.
+const MAX_DISCARDED_BODY_BYTES = 64 * BYTES_PER_MEGABYTE;
 
 export function rejectUnknownRoute(request: Request): never {
   throw new ProblemError("not_found", `no route matches ${request.method} ${request.path}`);
@@ -12,6 +17,20 @@ function toProblemError(error: unknown): ProblemError {
   if (error instanceof URIError)
     return new ProblemError("malformed_request", "path has invalid percent-encoding");
   return new ProblemError("internal_error", "unexpected error; the server log has the cause");
+}
+
+/**
+ * Sends `json` at once, but ends the reply only after discarding the rest of the request. Ending it can
+ * close the connection, and a client that is still sending would then read a reset instead of the reply.
+ */
+function sendEarlyReply(request: Request, response: Response, json: string): void {
+  response.set("Content-Length", String(Buffer.byteLength(json))).write(json);
+  let discardedBytes = 0;
+  request.on("data", (chunk: Buffer) => {
+    discardedBytes += chunk.length;
+    if (discardedBytes > MAX_DISCARDED_BODY_BYTES) request.destroy();
+  });
+  finished(request.resume(), () => response.end());
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
@@ -29,6 +48,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const { retryAfterSeconds } = problemError.options;
     if (retryAfterSeconds !== undefined) response.set("Retry-After", String(retryAfterSeconds));
     if (problem.status === 401) response.set("WWW-Authenticate", "Bearer");
-    response.status(problem.status).type("application/problem+json").json(problem);
+    // A failed download has already set its file's caching headers.
+    response.set("Cache-Control", "no-store").removeHeader("ETag");
+    response.status(problem.status).type("application/problem+json");
+    if (request.complete) response.json(problem);
+    else sendEarlyReply(request, response, JSON.stringify(problem));
   };
 }

@@ -14,7 +14,7 @@ function listProblemCodes(route: Route): ProblemCode[] {
   if (route.access !== "public") codes.push("unauthenticated");
   if (route.access === "admin") codes.push("forbidden");
   if (params ?? query ?? body) codes.push("malformed_request", "invalid_request");
-  if (body) codes.push("payload_too_large", "unsupported_media_type");
+  if (body ?? route.multipartBody) codes.push("payload_too_large", "unsupported_media_type");
   return [...codes, ...(route.problems ?? [])];
 }
 
@@ -32,21 +32,44 @@ function describeProblemResponses(route: Route): ZodOpenApiResponsesObject {
   );
 }
 
-function describeSuccessResponses({ response: { schema, statuses } }: Route): ZodOpenApiResponsesObject {
-  const content = schema && { "application/json": { schema } };
+function describeSuccessResponses({ response }: Route): ZodOpenApiResponsesObject {
+  const { schema, mediaType = "application/json", statuses } = response;
+  const content = schema && { [mediaType]: { schema } };
   return Object.fromEntries(
-    Object.entries(statuses).map(([status, description]) => [status, { description, content }]),
+    Object.entries(statuses).map(([status, description]) => [
+      status,
+      status === "304" ? { description } : { description, content },
+    ]),
   );
 }
 
+function describeSecurity({ access }: Route): ZodOpenApiOperationObject["security"] {
+  switch (access) {
+    case "public":
+      return [];
+    case "optional_token":
+      return [{ bearerToken: [] }, {}];
+    case "authenticated":
+      return [{ bearerToken: [] }];
+    case "admin":
+      return [{ bearerToken: ["admin"] }];
+  }
+}
+
+function describeRequestBody({ request, multipartBody }: Route): ZodOpenApiOperationObject["requestBody"] {
+  if (multipartBody) return { required: true, content: { "multipart/form-data": { schema: multipartBody } } };
+  const { body } = request.shape;
+  return body && { required: true, content: { "application/json": { schema: body } } };
+}
+
 function describeOperation(route: Route): ZodOpenApiOperationObject {
-  const { params, query, body } = route.request.shape;
+  const { params, query } = route.request.shape;
   return {
     operationId: route.operationId,
     summary: route.summary,
-    security: route.access === "public" ? [] : [{ bearerToken: route.access === "admin" ? ["admin"] : [] }],
+    security: describeSecurity(route),
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
-    requestBody: body && { required: true, content: { "application/json": { schema: body } } },
+    requestBody: describeRequestBody(route),
     responses: { ...describeSuccessResponses(route), ...describeProblemResponses(route) },
   };
 }

@@ -6,10 +6,11 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return ({ method, path, ip }, response, next) => {
     const startTimeMs = performance.now();
     response.once("close", () => {
-      const fields = { method, path, ip, durationMs: Math.round(performance.now() - startTimeMs) };
-      if (response.writableFinished)
-        logger.info({ ...fields, status: response.statusCode }, "request completed");
-      else logger.info(fields, "request aborted");
+      const durationMs = Math.round(performance.now() - startTimeMs);
+      // An aborted request has a status too when the client stopped sending after an early refusal.
+      const status = response.headersSent ? response.statusCode : undefined;
+      const message = response.writableFinished ? "request completed" : "request aborted";
+      logger.info({ method, path, ip, durationMs, status }, message);
     });
     next();
   };

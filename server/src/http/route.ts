@@ -15,7 +15,7 @@ interface RequestShape {
 }
 
 /** A route's contract: the one source of its validation, its handler's types and its OpenAPI entry. */
-interface RouteContract<Input = unknown, Status extends number = number, Body = unknown> {
+export interface RouteContract<Input = unknown, Status extends number = number, Body = unknown> {
   method: "get" | "post" | "put" | "patch" | "delete";
   path: string;
   operationId: string;
@@ -23,24 +23,26 @@ interface RouteContract<Input = unknown, Status extends number = number, Body = 
   /** A `z.object` with any of `params`, `query` and `body`. */
   request: z.ZodType<Input> & { shape: RequestShape };
   maxBodyBytes?: number;
-  /** The body's schema, and a description of each success status. */
-  response: { schema?: z.ZodType<Body>; statuses: Record<Status, string> };
+  /** The body's schema and media type (JSON by default), and a description of each success status. */
+  response: { schema?: z.ZodType<Body>; mediaType?: string; statuses: Record<Status, string> };
   /** The codes that the handler throws; those of authentication and validation are implied. */
   problems?: ProblemCode[];
 }
 
-type RouteHandler<Input, Status, Body> = (
+export type RouteHandler<Input, Status, Body> = (
   input: Input,
   services: Services,
 ) => Promise<{ status: NoInfer<Status>; body: NoInfer<Body> }>;
 
 export interface Route extends RouteContract {
-  access: "public" | "authenticated" | "admin";
+  access: "public" | "optional_token" | "authenticated" | "admin";
+  /** The parts of a multipart/form-data request, which has no `request.body`. */
+  multipartBody?: z.ZodObject;
   handleRequest(request: Request, response: Response, services: Services): Promise<void>;
 }
 
-async function parseRequest<Input>(
-  contract: RouteContract<Input>,
+export async function parseRequest<Input>(
+  contract: Pick<RouteContract<Input>, "request" | "maxBodyBytes">,
   request: Request,
   response: Response,
 ): Promise<Input> {
@@ -50,7 +52,7 @@ async function parseRequest<Input>(
   return parseRequestInput(contract.request, { params: request.params, query: request.query, body });
 }
 
-function getBearerToken(request: Request): string {
+export function getBearerToken(request: Request): string {
   const token = /^Bearer +(\S+)$/i.exec(request.get("Authorization") ?? "")?.[1];
   if (!token) throw new ProblemError("unauthenticated", "Authorization header has no Bearer token");
   return token;

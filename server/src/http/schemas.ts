@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 const MAX_NAME_LENGTH = 200;
+const MAX_IDENTIFIER_LENGTH = 255;
 const MAX_ID_LIST_LENGTH = 10_000;
 
 /** Lowercased, as PostgreSQL returns it, so that ids compare as strings. */
@@ -12,6 +13,8 @@ export const idListSchema = z
   .overwrite((ids) => [...new Set(ids)]);
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+export const identifierSchema = z.string().max(MAX_IDENTIFIER_LENGTH);
 
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 

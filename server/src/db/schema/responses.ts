@@ -11,6 +11,7 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { AttachmentDeclaration } from "../../modules/attachments/schemas.ts";
 import { users } from "./accounts.ts";
 import { TIMESTAMP_OPTIONS } from "./columns.ts";
 import { surveyVersions } from "./surveys.ts";
@@ -20,6 +21,8 @@ const revisionColumns = {
   revisionId: uuid().notNull(),
   surveyVersion: integer().notNull(),
   answers: jsonb().$type<Answers>().notNull(),
+  /** The files that `answers` name, in form order. `attachmentFiles` holds those that have arrived. */
+  attachments: jsonb().$type<AttachmentDeclaration[]>().notNull().default([]),
   geometry: jsonb().$type<Geopoint>(),
   deviceId: text(),
   /** ISO 8601 as sent: expressions are evaluated in its offset, which timestamptz would discard. */
@@ -37,6 +40,8 @@ export const responses = pgTable(
     userId: uuid().references(() => users.id),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     receivedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    /** When the response first had every file that it declared; null until then. No edit resets it. */
+    completedAt: timestamp(TIMESTAMP_OPTIONS),
     ...revisionColumns,
     /** Lets a list limit its size before it reads any answers. */
     answersBytes: integer()

@@ -1,8 +1,10 @@
 import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
+import { attachmentFiles } from "../../db/schema/attachments.ts";
 import { responses } from "../../db/schema/responses.ts";
 import { surveys } from "../../db/schema/surveys.ts";
+import type { AttachmentDeclaration } from "../attachments/schemas.ts";
 import type { User } from "../users/schemas.ts";
 import type { PageQuery, SurveyResponse } from "./schemas.ts";
 
@@ -10,7 +12,7 @@ import type { PageQuery, SurveyResponse } from "./schemas.ts";
 const NEWEST_FIRST = [desc(responses.receivedAt), desc(responses.id)];
 
 /** An admin reads the organization's responses; a member, their own. */
-function isResponseVisibleTo(user: User): SQL | undefined {
+export function isResponseVisibleTo(user: User): SQL | undefined {
   const isInOrganization = eq(surveys.orgId, user.orgId);
   return user.role === "admin" ? isInOrganization : and(isInOrganization, eq(responses.userId, user.id));
 }
@@ -21,12 +23,23 @@ function buildPageFilter(surveyId: string, cursor: PageQuery["cursor"]): SQL | u
   return and(eq(responses.surveyId, surveyId), isAfterCursor);
 }
 
+function markReceivedAttachments(
+  declarations: AttachmentDeclaration[],
+  receivedIds: Set<string>,
+): SurveyResponse["attachments"] {
+  return declarations.map((declaration) => ({ ...declaration, isReceived: receivedIds.has(declaration.id) }));
+}
+
 async function selectVisibleResponses(
   database: Database,
   user: User,
   filter: SQL | undefined,
   limit: number,
 ): Promise<SurveyResponse[]> {
+  const receivedIdsQuery = database
+    .select({ attachmentId: attachmentFiles.attachmentId })
+    .from(attachmentFiles)
+    .where(eq(attachmentFiles.responseId, responses.id));
   const rows = await database
     .select({
       id: responses.id,
@@ -36,6 +49,8 @@ async function selectVisibleResponses(
       userId: responses.userId,
       userDisplayName: users.displayName,
       answers: responses.answers,
+      attachments: responses.attachments,
+      receivedIds: sql<string[]>`array${receivedIdsQuery}`,
       geometry: responses.geometry,
       deviceId: responses.deviceId,
       createdAt: responses.createdAt,
@@ -49,8 +64,9 @@ async function selectVisibleResponses(
     .where(and(isResponseVisibleTo(user), filter))
     .orderBy(...NEWEST_FIRST)
     .limit(limit);
-  return rows.map((row) => ({
+  return rows.map(({ receivedIds, ...row }) => ({
     ...row,
+    attachments: markReceivedAttachments(row.attachments, new Set(receivedIds)),
     createdAt: row.createdAt.toISOString(),
     receivedAt: row.receivedAt.toISOString(),
     revisedAt: row.revisedAt.toISOString(),
@@ -64,6 +80,19 @@ export async function findVisibleResponse(
 ): Promise<SurveyResponse | undefined> {
   const [response] = await selectVisibleResponses(database, user, eq(responses.id, responseId), 1);
   return response;
+}
+
+export async function findSurveyIdOfResponse(
+  database: Database,
+  user: User,
+  responseId: string,
+): Promise<string | undefined> {
+  const [response] = await database
+    .select({ surveyId: responses.surveyId })
+    .from(responses)
+    .innerJoin(surveys, eq(surveys.id, responses.surveyId))
+    .where(and(isResponseVisibleTo(user), eq(responses.id, responseId)));
+  return response?.surveyId;
 }
 
 export function selectSurveyResponses(

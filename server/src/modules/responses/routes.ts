@@ -1,5 +1,6 @@
 import { MAX_RESPONSE_BYTES } from "@cairnfield/form-engine";
 import { z } from "zod";
+import type { ProblemCode } from "../../http/problem.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import {
@@ -10,31 +11,48 @@ import {
   surveyResponseSchema,
 } from "./schemas.ts";
 
+const SUBMISSION_CONTRACT = {
+  access: "authenticated",
+  request: z.object({ params: idParamsSchema, body: responseSubmissionSchema }),
+  maxBodyBytes: MAX_RESPONSE_BYTES,
+  response: {
+    schema: submissionReceiptSchema,
+    statuses: { 200: "A replay: the revision was already stored", 201: "The revision is stored" },
+  },
+} as const;
+
+const REVISION_PROBLEMS: ProblemCode[] = [
+  "not_found",
+  "response_already_received",
+  "revision_conflict",
+  "survey_version_unknown",
+  "invalid_answers",
+  "invalid_attachments",
+];
+
 export const responseRoutes = [
   defineRoute({
     method: "post",
     path: "/surveys/:id/responses",
     operationId: "submitResponse",
     summary: "Store a response, or a new revision of it, exactly once",
-    access: "authenticated",
-    request: z.object({ params: idParamsSchema, body: responseSubmissionSchema }),
-    maxBodyBytes: MAX_RESPONSE_BYTES,
-    response: {
-      schema: submissionReceiptSchema,
-      statuses: { 200: "A replay: the revision was already stored", 201: "The revision is stored" },
-    },
-    problems: [
-      "not_found",
-      "survey_not_shared",
-      "response_id_taken",
-      "response_already_received",
-      "revision_conflict",
-      "survey_version_unknown",
-      "invalid_answers",
-      "attachments_not_supported",
-    ],
+    ...SUBMISSION_CONTRACT,
+    problems: [...REVISION_PROBLEMS, "survey_not_shared", "response_id_taken"],
     handle: async ({ user, params, body }, { submissionService }) => {
       const { receipt, isReplay } = await submissionService.submitResponse(user, params.id, body);
+      return { status: isReplay ? 200 : 201, body: receipt };
+    },
+  }),
+
+  defineRoute({
+    method: "put",
+    path: "/responses/:id",
+    operationId: "editResponse",
+    summary: "Store a new revision of a response exactly once, as its author or an admin",
+    ...SUBMISSION_CONTRACT,
+    problems: REVISION_PROBLEMS,
+    handle: async ({ user, params, body }, { submissionService }) => {
+      const { receipt, isReplay } = await submissionService.editResponse(user, params.id, body);
       return { status: isReplay ? 200 : 201, body: receipt };
     },
   }),

@@ -1,17 +1,16 @@
-import {
-  answersSchema,
-  geopointSchema,
-  MAX_ATTACHMENT_BYTES,
-  MAX_ATTACHMENT_COUNT,
-} from "@cairnfield/form-engine";
+import { answersSchema, geopointSchema, MAX_ATTACHMENT_COUNT } from "@cairnfield/form-engine";
 import { z } from "zod";
-import { idListSchema, idSchema, timestampSchema } from "../../http/schemas.ts";
+import { identifierSchema, idListSchema, idSchema, timestampSchema } from "../../http/schemas.ts";
+import {
+  attachmentDeclarationSchema,
+  missingAttachmentIdsSchema,
+  responseAttachmentSchema,
+} from "../attachments/schemas.ts";
 import { versionNumberSchema } from "../surveys/schemas.ts";
 import { cursorSchema } from "./cursor.ts";
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
-const MAX_IDENTIFIER_LENGTH = 255;
 const MIN_DEVICE_YEAR = 1900;
 const MAX_DEVICE_YEAR = 2999;
 
@@ -20,19 +19,6 @@ const deviceTimestampSchema = timestampSchema.refine((timestamp) => {
   const year = new Date(timestamp).getUTCFullYear();
   return year >= MIN_DEVICE_YEAR && year <= MAX_DEVICE_YEAR;
 }, `expected a year from ${MIN_DEVICE_YEAR} to ${MAX_DEVICE_YEAR}`);
-
-const identifierSchema = z.string().max(MAX_IDENTIFIER_LENGTH);
-
-const attachmentDeclarationSchema = z
-  .object({
-    id: idSchema,
-    questionName: identifierSchema,
-    kind: z.enum(["photo", "audio", "signature"]),
-    mime: identifierSchema,
-    sizeBytes: z.int().positive().max(MAX_ATTACHMENT_BYTES),
-    sha256: z.hash("sha256"),
-  })
-  .meta({ id: "AttachmentDeclaration" });
 
 export const responseSubmissionSchema = z
   .object({
@@ -49,13 +35,16 @@ export const responseSubmissionSchema = z
     createdAt: deviceTimestampSchema.describe("When the response was started."),
     submittedAt: deviceTimestampSchema.describe("Expressions are evaluated at this time, in its offset."),
     deviceId: identifierSchema.nullish(),
-    attachments: z.array(attachmentDeclarationSchema).max(MAX_ATTACHMENT_COUNT),
+    attachments: z
+      .array(attachmentDeclarationSchema)
+      .max(MAX_ATTACHMENT_COUNT)
+      .describe("One for each file that `answers` name."),
     publicCode: identifierSchema.nullish().describe("Ignored when the request has a token."),
   })
   .meta({ id: "ResponseSubmission" });
 
 export const submissionReceiptSchema = z
-  .object({ remoteId: idSchema, revisionId: idSchema, missingAttachmentIds: z.array(idSchema) })
+  .object({ remoteId: idSchema, revisionId: idSchema, missingAttachmentIds: missingAttachmentIdsSchema })
   .meta({ id: "SubmissionReceipt", description: "Echoes the request's `id` and `revisionId`." });
 
 export const surveyResponseSchema = z
@@ -67,6 +56,7 @@ export const surveyResponseSchema = z
     userId: idSchema.nullable(),
     userDisplayName: z.string().nullable(),
     answers: answersSchema,
+    attachments: z.array(responseAttachmentSchema),
     geometry: geopointSchema.nullable(),
     deviceId: z.string().nullable(),
     createdAt: timestampSchema,

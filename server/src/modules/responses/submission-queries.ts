@@ -4,10 +4,15 @@ import { users } from "../../db/schema/accounts.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { formerGrants } from "../../db/schema/sharing.ts";
 import { surveys } from "../../db/schema/surveys.ts";
+import { markResponseComplete, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 
 type ResponseRow = Omit<typeof responses.$inferSelect, "answersBytes">;
 export type Revision = Omit<typeof responseRevisions.$inferSelect, "responseId">;
+export type StoredResponse = Pick<
+  ResponseRow,
+  "surveyId" | "userId" | "revisionId" | "attachments" | "completedAt"
+>;
 
 /** Everything that decides a submission's outcome, read in one snapshot. */
 export interface SubmissionState {
@@ -15,7 +20,7 @@ export interface SubmissionState {
   isShared: boolean;
   formerGrant: { latestVersion: number; heldUntil: Date } | null;
   /** The response with the submitted id, in any organization: ids are unique across the server. */
-  storedResponse: Pick<ResponseRow, "surveyId" | "userId" | "revisionId"> | null;
+  storedResponse: StoredResponse | null;
   /** Whether the submitted revision was stored earlier and then replaced by an edit. */
   isReplacedRevision: boolean;
 }
@@ -35,6 +40,8 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
         surveyId: responses.surveyId,
         userId: responses.userId,
         revisionId: responses.revisionId,
+        attachments: responses.attachments,
+        completedAt: responses.completedAt,
       },
       isReplacedRevision: sql<boolean>`${responseRevisions.revisionId} is not null`,
     })
@@ -68,9 +75,12 @@ export function prepareInsertResponse(database: Database): InsertResponse {
       userId: sql.placeholder("userId"),
       createdAt: sql.placeholder("createdAt"),
       receivedAt: sql.placeholder("receivedAt"),
+      // Wrapped so that pg encodes it: Drizzle's timestamp encoder throws on a null placeholder.
+      completedAt: sql`${sql.placeholder("completedAt")}`,
       revisionId: sql.placeholder("revisionId"),
       surveyVersion: sql.placeholder("surveyVersion"),
       answers: sql.placeholder("answers"),
+      attachments: sql.placeholder("attachments"),
       // Wrapped so that pg encodes it: Drizzle would turn a null placeholder into JSON null, not SQL NULL.
       geometry: sql`${sql.placeholder("geometry")}`,
       deviceId: sql.placeholder("deviceId"),
@@ -95,23 +105,31 @@ export async function findAuthorEmail(database: Database, responseId: string): P
   return author?.email;
 }
 
-/** Archives the current revision and stores the new one. Returns false unless `baseRevisionId` is current. */
+/**
+ * Archives the current revision, stores the new one and returns the ids of its missing files. Returns
+ * undefined if the response was edited or completed after `base` was read.
+ */
 export function replaceRevision(
   database: Database,
   responseId: string,
-  baseRevisionId: string,
+  base: StoredResponse,
   revision: Revision,
-): Promise<boolean> {
+): Promise<string[] | undefined> {
   return database.transaction(async (transaction) => {
     const [current] = await transaction
       .select()
       .from(responses)
       .where(eq(responses.id, responseId))
       .for("no key update");
-    if (current?.revisionId !== baseRevisionId) return false;
+    if (current?.revisionId !== base.revisionId) return undefined;
+    if (current.completedAt && !base.completedAt) return undefined;
 
     await transaction.insert(responseRevisions).values({ ...current, responseId });
     await transaction.update(responses).set(revision).where(eq(responses.id, responseId));
-    return true;
+    const missingIds = await selectMissingAttachmentIds(transaction, responseId, revision.attachments);
+    if (!current.completedAt && missingIds.length === 0) {
+      await markResponseComplete(transaction, responseId, revision.revisedAt);
+    }
+    return missingIds;
   });
 }

@@ -1,9 +1,10 @@
 import { ProblemError } from "../../http/problem.ts";
 import type { User } from "../users/schemas.ts";
 import type { ResponseSubmission } from "./schemas.ts";
-import type { SubmissionState } from "./submission-queries.ts";
+import type { StoredResponse, SubmissionState } from "./submission-queries.ts";
 
-type SubmissionAction = { type: "insert" } | { type: "replay" } | { type: "revise"; baseRevisionId: string };
+export type SubmissionAction =
+  { type: "insert" } | { type: "replay" | "revise"; storedResponse: StoredResponse };
 
 function canAddResponse(
   user: User,
@@ -38,11 +39,12 @@ export function resolveSubmissionAction(
     throw new ProblemError("response_id_taken", `id ${submission.id} belongs to another user or survey`);
   }
   if (storedResponse.revisionId === submission.revisionId || state.isReplacedRevision)
-    return { type: "replay" };
-  if (!state.allowEdit && !isAdmin) {
+    return { type: "replay", storedResponse };
+  // Until its last file arrives a response is not received, so its author can still replace a lost file.
+  if (storedResponse.completedAt && !state.allowEdit && !isAdmin) {
     throw new ProblemError(
       "response_already_received",
-      `response ${submission.id} is stored and allowEdit is false`,
+      `response ${submission.id} is complete and allowEdit is false`,
     );
   }
   if (!submission.baseRevisionIds?.includes(storedResponse.revisionId)) {
@@ -51,5 +53,5 @@ export function resolveSubmissionAction(
       `baseRevisionIds lacks the current revision of response ${submission.id}`,
     );
   }
-  return { type: "revise", baseRevisionId: storedResponse.revisionId };
+  return { type: "revise", storedResponse };
 }

@@ -1,0 +1,63 @@
+import type { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import type { Request, Response } from "express";
+import type { ByteRange } from "../storage/file-storage.ts";
+import { ProblemError } from "./problem.ts";
+
+export interface DownloadableFile {
+  mime: string;
+  sizeBytes: number;
+  sha256: string;
+  openContent(range?: ByteRange): Promise<Readable>;
+}
+
+/** Returns undefined for the whole file, which also answers a malformed Range or one with several parts. */
+function parseRange(
+  request: Request,
+  sizeBytes: number,
+  etag: string,
+): ByteRange | "unsatisfiable" | undefined {
+  const ifRange = request.get("If-Range") ?? etag;
+  if (ifRange !== etag || !request.get("Range")?.startsWith("bytes=")) return undefined;
+  const ranges = request.range(sizeBytes, { combine: true });
+  if (ranges === -1) return "unsatisfiable";
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+async function streamContent(content: Readable, response: Response): Promise<void> {
+  try {
+    await pipeline(content, response);
+  } catch (error) {
+    // An audio player closes its connection on every seek; the request log records it.
+    const isClosedByClient =
+      error instanceof Error && "code" in error && error.code === "ERR_STREAM_PREMATURE_CLOSE";
+    if (!isClosedByClient) throw error;
+  }
+}
+
+/** Sends a file that a client uploaded, honouring If-None-Match, Range and If-Range. */
+export async function sendFile(request: Request, response: Response, file: DownloadableFile): Promise<void> {
+  const etag = `"${file.sha256}"`;
+  // With no-cache a client revalidates its copy, so access is checked on every use.
+  response.set({ ETag: etag, "Cache-Control": "private, no-cache" });
+  response.set("Content-Security-Policy", "default-src 'none'; sandbox");
+  if (request.fresh) {
+    response.status(304).end();
+    return;
+  }
+
+  const range = parseRange(request, file.sizeBytes, etag);
+  if (range === "unsatisfiable") {
+    response.set("Content-Range", `bytes */${file.sizeBytes}`);
+    throw new ProblemError("range_not_satisfiable", `Range is outside the file's ${file.sizeBytes} bytes`);
+  }
+
+  const content = await file.openContent(range);
+  if (range) response.status(206).set("Content-Range", `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
+  response.set({
+    "Accept-Ranges": "bytes",
+    "Content-Type": file.mime,
+    "Content-Length": String(range ? range.end - range.start + 1 : file.sizeBytes),
+  });
+  await streamContent(content, response);
+}
