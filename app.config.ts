@@ -1,8 +1,22 @@
 import type { ExpoConfig } from "expo/config";
+import { withAndroidManifest, type ConfigPlugin } from "expo/config-plugins";
+import { ios as purposeStrings } from "./locales/native/en.json";
 import { version } from "./package.json";
 
 const APPLICATION_ID = "app.cairnfield.field";
 const BRAND_COLOR = "#B8147C";
+const PICKER_COLOR = { light: BRAND_COLOR, dark: BRAND_COLOR };
+const WRITE_STORAGE_PERMISSION = "android.permission.WRITE_EXTERNAL_STORAGE";
+
+/** expo-image-picker opens the camera on Android 9 (API 28) and lower only with this permission. */
+const withLegacyCameraStorage: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    for (const { $: attributes } of manifestConfig.modResults.manifest["uses-permission"] ?? []) {
+      if (attributes["android:name"] !== WRITE_STORAGE_PERMISSION) continue;
+      Object.assign(attributes, { "android:maxSdkVersion": "28", "tools:replace": "android:maxSdkVersion" });
+    }
+    return manifestConfig;
+  });
 
 const config: ExpoConfig = {
   name: "Cairnfield",
@@ -12,13 +26,12 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   primaryColor: BRAND_COLOR,
   userInterfaceStyle: "automatic",
+  locales: { en: "./locales/native/en.json", es: "./locales/native/es.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    infoPlist: {
-      NSLocalNetworkUsageDescription:
-        "Cairnfield uses the local network to reach your organization's own server.",
-    },
+    // The app never asks for the photo library, but the App Store requires that string too.
+    infoPlist: purposeStrings,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -28,11 +41,10 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/adaptive-icon-foreground.png",
       backgroundImage: "./assets/images/adaptive-icon-background.png",
     },
-    // Expo's template requests these by default, and the app uses none of them.
+    // Expo's template requests these by default, and the app uses neither.
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
   plugins: [
@@ -43,14 +55,23 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "es"], supportsRTL: false }],
     "expo-sqlite",
+    ["expo-audio", { enableBackgroundPlayback: false }],
+    // `microphonePermission: false` on either of these would remove the permission that expo-audio needs.
+    "expo-camera",
+    "expo-image-picker",
     [
       "@react-native-community/datetimepicker",
-      // The plugin's dialog theme is light in dark mode too.
-      { android: { datePicker: { colorAccent: { light: BRAND_COLOR, dark: BRAND_COLOR } } } },
+      {
+        android: {
+          // The plugin's dialog theme is light in dark mode too.
+          datePicker: { colorAccent: PICKER_COLOR },
+          timePicker: { headerBackground: PICKER_COLOR, numbersSelectorColor: PICKER_COLOR },
+        },
+      },
     ],
   ],
   experiments: { reactCompiler: true },
   extra: { cloudPortalUrl: process.env.CLOUD_PORTAL_URL },
 };
 
-export default config;
+export default withLegacyCameraStorage(config);
