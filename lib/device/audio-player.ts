@@ -29,6 +29,7 @@ export const createExpoAudioPlayer: CreateAudioPlayer = (fileUri, onStatus) => {
   let isPlaybackRequested = false;
 
   const subscription = player.addListener("playbackStatusUpdate", (status) => {
+    if (status.error) console.warn(`playback of fileUri ${fileUri} failed`, status.error);
     // The native player stays at the end and keeps reporting that position.
     isAtEnd ||= status.didJustFinish;
     onStatus(

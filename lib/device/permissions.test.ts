@@ -1,0 +1,53 @@
+/** A native permission. A prompt is shown only while `status` is undetermined, and sets it to `userChoice`. */
+function createNativePermission() {
+  const permission = {
+    getResponse: async () => ({ status: permission.status, granted: permission.status === "granted" }),
+    requestPermission: () => {
+      permission.requestCount += 1;
+      if (permission.status === "undetermined") permission.status = permission.userChoice;
+      return permission.getResponse();
+    },
+  };
+  return permission;
+}
+
+// The real libraries need these native modules before they load.
+const nativePermissions = { camera: createNativePermission(), microphone: createNativePermission() };
+globalThis.expo.modules.ExponentImagePicker = {
+  getCameraPermissionsAsync: nativePermissions.camera.getResponse,
+  requestCameraPermissionsAsync: nativePermissions.camera.requestPermission,
+};
+globalThis.expo.modules.ExpoAudio = {
+  AudioPlayer: jest.fn(),
+  AudioRecorder: jest.fn(),
+  getRecordingPermissionsAsync: nativePermissions.microphone.getResponse,
+  requestRecordingPermissionsAsync: nativePermissions.microphone.requestPermission,
+};
+const { expoPermissions } = jest.requireActual("./permissions");
+
+beforeEach(() => {
+  for (const permission of Object.values(nativePermissions)) {
+    Object.assign(permission, { status: "undetermined", userChoice: undefined, requestCount: 0 });
+  }
+});
+
+describe.each(["camera", "microphone"])("%s", (name) => {
+  test.each(["granted", "denied", "undetermined"])("reads the status %s", async (status) => {
+    nativePermissions[name].status = status;
+
+    expect(await expoPermissions.getStatus(name)).toBe(status);
+  });
+
+  test.each(["granted", "denied"])("returns the user's choice %s", async (userChoice) => {
+    nativePermissions[name].userChoice = userChoice;
+
+    expect(await expoPermissions.requestPermission(name)).toBe(userChoice);
+  });
+
+  test("makes no native request once granted", async () => {
+    nativePermissions[name].status = "granted";
+
+    expect(await expoPermissions.requestPermission(name)).toBe("granted");
+    expect(nativePermissions[name].requestCount).toBe(0);
+  });
+});
