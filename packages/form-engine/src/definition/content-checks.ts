@@ -1,7 +1,7 @@
 import { listDuplicates } from "../utils/collections.ts";
 import { listChoiceIssues } from "./choice-checks.ts";
 import type { DefinitionIssue } from "./issue.ts";
-import { listFieldIssues } from "./question-checks.ts";
+import { findNameIssue, listFieldIssues } from "./question-checks.ts";
 import type { LocalizedText, SurveyDefinition } from "./schema.ts";
 import { parseTextTemplate } from "./text-template.ts";
 
@@ -15,6 +15,7 @@ export function listContentIssues(definition: SurveyDefinition): DefinitionIssue
     ...listDuplicateIdIssues("languages", languages),
     ...listDuplicateIdIssues("choiceLists", choiceLists.map(getId)),
     ...listDuplicateIdIssues("dataTables", dataTables.map(getId)),
+    ...questions.flatMap((question) => findNameIssue(question) ?? []),
     ...questions.flatMap(listFieldIssues),
     ...listChoiceIssues(definition),
     ...listTextIssues(definition),

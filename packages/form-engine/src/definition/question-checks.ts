@@ -1,6 +1,10 @@
+import { NAME_PATTERN_SOURCE } from "../expressions/parser.ts";
+import { MAX_QUESTION_NAME_LENGTH } from "../limits.ts";
 import { createQuestionIssue, type DefinitionIssue } from "./issue.ts";
 import { isAttachmentType, isSelectType, isValueType } from "./question-types.ts";
 import type { Question, QuestionType } from "./schema.ts";
+
+const NAME_PATTERN = new RegExp(`^${NAME_PATTERN_SOURCE}$`, "u");
 
 function isComputableType(type: QuestionType): boolean {
   return isValueType(type) && !isAttachmentType(type);
@@ -47,4 +51,18 @@ export function listFieldIssues(question: Question): DefinitionIssue[] {
     issues.push(createQuestionIssue(question, "range", "invalid_value", message));
   }
   return issues;
+}
+
+export function findNameIssue(question: Question): DefinitionIssue | undefined {
+  const { name } = question;
+  if (name.length > MAX_QUESTION_NAME_LENGTH) {
+    const message = `name length ${name.length} exceeds MAX_QUESTION_NAME_LENGTH ${MAX_QUESTION_NAME_LENGTH}`;
+    return createQuestionIssue(question, "name", "limit_exceeded", message);
+  }
+  // JSON validators drop this key, so its answer would never reach the server.
+  if (name === "__proto__")
+    return createQuestionIssue(question, "name", "invalid_value", 'name "__proto__" is reserved');
+  if (NAME_PATTERN.test(name)) return undefined;
+  const message = `name "${name}" must start with a letter or "_" and contain only letters, digits, "_", "-" and "."`;
+  return createQuestionIssue(question, "name", "invalid_value", message);
 }

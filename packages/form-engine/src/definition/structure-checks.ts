@@ -1,10 +1,7 @@
-import { NAME_PATTERN_SOURCE } from "../expressions/parser.ts";
-import { MAX_CHOICE_COUNT, MAX_QUESTION_COUNT, MAX_QUESTION_NAME_LENGTH } from "../limits.ts";
+import { MAX_CHOICE_COUNT, MAX_QUESTION_COUNT } from "../limits.ts";
 import { listDuplicates } from "../utils/collections.ts";
 import { createQuestionIssue, type DefinitionIssue } from "./issue.ts";
 import type { Question, SurveyDefinition } from "./schema.ts";
-
-const NAME_PATTERN = new RegExp(`^${NAME_PATTERN_SOURCE}$`, "u");
 
 /** Runs before every other check, so that an oversized definition is refused without being parsed. */
 export function listLimitIssues({ questions, choiceLists }: SurveyDefinition): DefinitionIssue[] {
@@ -21,29 +18,18 @@ export function listLimitIssues({ questions, choiceLists }: SurveyDefinition): D
   return issues;
 }
 
-/** Checks the names, ids and parents that the question tree is built from. */
-export function listStructureIssues({ questions }: SurveyDefinition): DefinitionIssue[] {
-  const questionsById = new Map(questions.map((question) => [question.id, question]));
+/** Checks the unique ids and names, and the parents, that the question tree is built from. */
+export function listStructureIssues(
+  questions: readonly Question[],
+  questionsById: ReadonlyMap<string, Question>,
+): DefinitionIssue[] {
   return [
-    ...questions.map(findNameIssue),
     ...listDuplicateIssues(questions, "id"),
     ...listDuplicateIssues(questions, "name"),
-    ...questions.map((question) => findParentIssue(question, questionsById)),
-  ].filter((issue) => issue !== undefined);
-}
-
-function findNameIssue(question: Question): DefinitionIssue | undefined {
-  const { name } = question;
-  if (name.length > MAX_QUESTION_NAME_LENGTH) {
-    const message = `name length ${name.length} exceeds MAX_QUESTION_NAME_LENGTH ${MAX_QUESTION_NAME_LENGTH}`;
-    return createQuestionIssue(question, "name", "limit_exceeded", message);
-  }
-  // JSON validators drop this key, so its answer would never reach the server.
-  if (name === "__proto__")
-    return createQuestionIssue(question, "name", "invalid_value", 'name "__proto__" is reserved');
-  if (NAME_PATTERN.test(name)) return undefined;
-  const message = `name "${name}" must start with a letter or "_" and contain only letters, digits, "_", "-" and "."`;
-  return createQuestionIssue(question, "name", "invalid_value", message);
+    ...questions
+      .map((question) => findParentIssue(question, questionsById))
+      .filter((issue) => issue !== undefined),
+  ];
 }
 
 function listDuplicateIssues(questions: readonly Question[], field: "id" | "name"): DefinitionIssue[] {
@@ -54,10 +40,10 @@ function listDuplicateIssues(questions: readonly Question[], field: "id" | "name
 
 function findParentIssue(
   question: Question,
-  questionsById: ReadonlyMap<string | undefined, Question>,
+  questionsById: ReadonlyMap<string, Question>,
 ): DefinitionIssue | undefined {
   const { parentGroupId, parentRepeatId } = question;
-  const repeat = questionsById.get(parentRepeatId);
+  const repeat = parentRepeatId === undefined ? undefined : questionsById.get(parentRepeatId);
   if (parentRepeatId !== undefined && repeat?.type !== "repeat") {
     const message = `parentRepeatId "${parentRepeatId}" is not the id of a repeat`;
     return createQuestionIssue(question, "parentRepeatId", "invalid_parent", message);

@@ -17,23 +17,23 @@ const IMPLICIT_ARGUMENT_FUNCTIONS = ["string", "string-length", "normalize-space
 const LOWEST_PRECEDENCE = 1;
 const EQUALITY_PRECEDENCE = 3;
 
-const OPERATORS_BY_TOKEN: Record<string, { operator: BinaryOperator; precedence: number }> = {
-  or: { operator: "or", precedence: LOWEST_PRECEDENCE },
-  and: { operator: "and", precedence: 2 },
-  "=": { operator: "=", precedence: EQUALITY_PRECEDENCE },
-  "==": { operator: "=", precedence: EQUALITY_PRECEDENCE },
-  "!=": { operator: "!=", precedence: EQUALITY_PRECEDENCE },
-  "<": { operator: "<", precedence: 4 },
-  "<=": { operator: "<=", precedence: 4 },
-  ">": { operator: ">", precedence: 4 },
-  ">=": { operator: ">=", precedence: 4 },
-  "+": { operator: "+", precedence: 5 },
-  "-": { operator: "-", precedence: 5 },
-  "*": { operator: "*", precedence: 6 },
-  "/": { operator: "div", precedence: 6 },
-  div: { operator: "div", precedence: 6 },
-  mod: { operator: "mod", precedence: 6 },
-};
+const OPERATORS_BY_TOKEN = new Map<string, { operator: BinaryOperator; precedence: number }>([
+  ["or", { operator: "or", precedence: LOWEST_PRECEDENCE }],
+  ["and", { operator: "and", precedence: 2 }],
+  ["=", { operator: "=", precedence: EQUALITY_PRECEDENCE }],
+  ["==", { operator: "=", precedence: EQUALITY_PRECEDENCE }],
+  ["!=", { operator: "!=", precedence: EQUALITY_PRECEDENCE }],
+  ["<", { operator: "<", precedence: 4 }],
+  ["<=", { operator: "<=", precedence: 4 }],
+  [">", { operator: ">", precedence: 4 }],
+  [">=", { operator: ">=", precedence: 4 }],
+  ["+", { operator: "+", precedence: 5 }],
+  ["-", { operator: "-", precedence: 5 }],
+  ["*", { operator: "*", precedence: 6 }],
+  ["/", { operator: "div", precedence: 6 }],
+  ["div", { operator: "div", precedence: 6 }],
+  ["mod", { operator: "mod", precedence: 6 }],
+]);
 
 type ParseResult =
   { status: "parsed"; root: ExpressionNode } | { status: "invalid"; error: ExpressionSyntaxError };
@@ -64,7 +64,7 @@ function parseChain(scanner: Scanner, minPrecedence: number, depth: number): Exp
   const steps: ChainNode["steps"] = [];
   while (!scanner.isAtEnd()) {
     const token = scanner.peekToken(OPERATOR_PATTERN) ?? "";
-    const binding = OPERATORS_BY_TOKEN[token];
+    const binding = OPERATORS_BY_TOKEN.get(token);
     if (!binding || binding.precedence < minPrecedence) break;
     scanner.advanceBy(token.length);
     steps.push({ operator: binding.operator, operand: parseChain(scanner, binding.precedence + 1, depth) });
@@ -79,22 +79,36 @@ function parseOperand(scanner: Scanner, depth: number): ExpressionNode {
     throw new ExpressionSyntaxError("limit_exceeded", message, position);
   }
 
-  const reference = scanner.readToken(REFERENCE_PATTERN);
-  if (reference) return { kind: "reference", name: reference.slice(2, -1).trim(), position };
+  switch (scanner.character) {
+    case "$":
+      return {
+        kind: "reference",
+        name: readValueToken(scanner, REFERENCE_PATTERN).slice(2, -1).trim(),
+        position,
+      };
+    case "-":
+      scanner.advanceBy(1);
+      return { kind: "negation", operand: parseOperand(scanner, depth + 1) };
+    case "(": {
+      scanner.advanceBy(1);
+      const node = parseChain(scanner, LOWEST_PRECEDENCE, depth + 1);
+      scanner.expectSymbol(")");
+      return node;
+    }
+  }
   const numeral = scanner.readToken(NUMBER_PATTERN);
   if (numeral) return { kind: "literal", value: Number(numeral) };
   const quotedText = scanner.readToken(STRING_PATTERN);
   if (quotedText) return { kind: "literal", value: quotedText.slice(1, -1) };
   const path = scanner.readToken(PATH_PATTERN);
   if (path) return createPathNode(path, position);
-  const identifier = scanner.readToken(IDENTIFIER_PATTERN);
-  if (identifier) return parseNamedOperand(scanner, identifier, position, depth);
+  return parseNamedOperand(scanner, readValueToken(scanner, IDENTIFIER_PATTERN), position, depth);
+}
 
-  if (scanner.skipSymbol("-")) return { kind: "negation", operand: parseOperand(scanner, depth + 1) };
-  if (!scanner.skipSymbol("(")) throw scanner.createError("a value");
-  const node = parseChain(scanner, LOWEST_PRECEDENCE, depth + 1);
-  scanner.expectSymbol(")");
-  return node;
+function readValueToken(scanner: Scanner, pattern: RegExp): string {
+  const token = scanner.readToken(pattern);
+  if (token === undefined) throw scanner.createError("a value");
+  return token;
 }
 
 /** Question names are unique in a survey, so a path's last segment identifies its target. */

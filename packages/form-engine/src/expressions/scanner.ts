@@ -1,4 +1,4 @@
-const WHITESPACE_PATTERN = /\s*/y;
+type Punctuation = "(" | ")" | ",";
 
 export class ExpressionSyntaxError extends Error {
   readonly code: "syntax_error" | "limit_exceeded";
@@ -14,6 +14,8 @@ export class ExpressionSyntaxError extends Error {
 /** A cursor over an expression's source. `position` always rests on the next token. */
 export class Scanner {
   position = 0;
+  /** The character at `position`, or "" at the end. */
+  character = "";
   private readonly source: string;
 
   constructor(source: string) {
@@ -22,18 +24,21 @@ export class Scanner {
   }
 
   isAtEnd(): boolean {
-    return this.position >= this.source.length;
+    return this.character === "";
   }
 
   advanceBy(length: number): void {
-    WHITESPACE_PATTERN.lastIndex = this.position + length;
-    WHITESPACE_PATTERN.test(this.source);
-    this.position = WHITESPACE_PATTERN.lastIndex;
+    const { source } = this;
+    let position = this.position + length;
+    while (source[position]?.trim() === "") position += 1;
+    this.position = position;
+    this.character = source.charAt(position);
   }
 
   peekToken(stickyPattern: RegExp): string | undefined {
-    stickyPattern.lastIndex = this.position;
-    return stickyPattern.exec(this.source)?.[0];
+    const { source, position } = this;
+    stickyPattern.lastIndex = position;
+    return stickyPattern.test(source) ? source.slice(position, stickyPattern.lastIndex) : undefined;
   }
 
   readToken(stickyPattern: RegExp): string | undefined {
@@ -42,13 +47,13 @@ export class Scanner {
     return token;
   }
 
-  skipSymbol(symbol: string): boolean {
-    const isPresent = this.source.startsWith(symbol, this.position);
-    if (isPresent) this.advanceBy(symbol.length);
+  skipSymbol(symbol: Punctuation): boolean {
+    const isPresent = this.character === symbol;
+    if (isPresent) this.advanceBy(1);
     return isPresent;
   }
 
-  expectSymbol(symbol: string): void {
+  expectSymbol(symbol: Punctuation): void {
     if (!this.skipSymbol(symbol)) throw this.createError(`"${symbol}"`);
   }
 

@@ -42,6 +42,20 @@ export function walkTree(node: ExpressionNode, visitNode: (node: ExpressionNode)
   }
 }
 
+/** A node that names a question, a choice property or a function. */
+export type NamedNode = Extract<ExpressionNode, { position: number }>;
+
+/** In source order. */
+export function listNamedNodes(root: ExpressionNode): NamedNode[] {
+  const namedNodes: NamedNode[] = [];
+  walkTree(root, (node) => {
+    if ("position" in node) namedNodes.push(node);
+    // The ".." in position(..) is part of the call, and is valid nowhere else.
+    return node.kind !== "call" || node.name !== "position";
+  });
+  return namedNodes;
+}
+
 const QUOTED_REFERENCE_PATTERN = /^\s*\$\{([^{}]+)\}\s*$/;
 
 /** Reads an argument that names a question. XLSForm authors quote it in jr:choice-name. */

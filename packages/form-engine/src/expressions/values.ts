@@ -7,6 +7,7 @@ export type Scalar = string | number | boolean;
 export type Value = Scalar | readonly Scalar[];
 
 const SIGNIFICANT_DIGIT_COUNT = 15;
+const MIN_ROUNDED_INTEGER = 10 ** SIGNIFICANT_DIGIT_COUNT;
 const NUMERIC_TEXT_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)$/;
 
 export function toScalar(value: Value): Scalar {
@@ -43,6 +44,8 @@ export function isEmptyValue(value: Value): boolean {
 
 /** Removes binary floating-point noise, so that 0.1 + 0.2 is 0.3. Also turns -0 into 0. */
 export function roundToSignificantDigits(value: number): number {
+  if (value === 0) return 0;
+  if (Number.isInteger(value) && Math.abs(value) < MIN_ROUNDED_INTEGER) return value;
   return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 

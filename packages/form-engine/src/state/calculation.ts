@@ -34,6 +34,7 @@ export function computeValue(
 ): ComputedValue {
   const { question } = site;
   const { calculation, defaultValue, trigger } = question.expressions;
+  if (!calculation && !defaultValue) return { value: previous.questionState.value };
   const isNewScope = update.newScopeIds.has(site.scopeId);
   const value =
     isNewScope && defaultValue ? evaluateAnswer(defaultValue, site) : previous.questionState.value;

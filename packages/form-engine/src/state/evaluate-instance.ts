@@ -16,7 +16,7 @@ export function evaluateInstance(
   previous: QuestionInstance,
 ): QuestionInstance {
   const { definition, expressions } = site.question;
-  const isRelevant = isParentRelevant(site) && evaluateCondition(site, "relevant");
+  const isRelevant = isParentRelevant(site) && evaluateCondition(expressions.relevant, site);
   if (definition.type === "repeat") {
     const questionState = updateQuestionState(previous.questionState, undefined, isRelevant);
     return { questionState, ...evaluateRows(update, site, previous, isRelevant) };
@@ -26,11 +26,11 @@ export function evaluateInstance(
   // A hidden selection is left alone, since the filter's own inputs may be hidden with it.
   const shouldFilter = expressions.choiceFilter !== undefined && isRelevant && update.kind === "edit";
   const value = shouldFilter ? removeFilteredChoices(site, computedValue) : computedValue;
-  const { answer, errorCode }: ParsedAnswer = isRelevant ? parseInput(site, value) : {};
+  const parsedAnswer = isRelevant && value !== undefined ? parseInput(site, value) : undefined;
   return {
     questionState: updateQuestionState(previous.questionState, value, isRelevant),
-    answer,
-    inputErrorCode: errorCode,
+    answer: parsedAnswer?.answer,
+    inputErrorCode: parsedAnswer?.errorCode,
     calculationInputs,
     choicesCacheKey: expressions.choiceFilter && (previous.choicesCacheKey ?? {}),
   };

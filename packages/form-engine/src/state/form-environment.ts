@@ -5,6 +5,7 @@ import { evaluateNode } from "../expressions/evaluator.ts";
 import { toBoolean, type Value } from "../expressions/values.ts";
 import {
   getCompiledQuestion,
+  type CompiledExpression,
   type CompiledQuestion,
   type CompiledSurvey,
 } from "../survey/compiled-survey.ts";
@@ -96,12 +97,8 @@ export class FormEnvironment implements Environment {
   }
 }
 
-/** A question that has no such expression satisfies it. */
-export function evaluateCondition(
-  site: QuestionSite,
-  field: "relevant" | "constraint" | "choiceFilter",
-): boolean {
-  const expression = site.question.expressions[field];
+/** An absent condition is satisfied. */
+export function evaluateCondition(expression: CompiledExpression | undefined, site: QuestionSite): boolean {
   return !expression || toBoolean(evaluateNode(expression.root, new FormEnvironment(site)));
 }
 
@@ -109,7 +106,7 @@ export function isChoiceAvailable(
   { survey, state, scopeId, question }: QuestionSite,
   choice: Choice,
 ): boolean {
-  return evaluateCondition({ survey, state, scopeId, question, choice }, "choiceFilter");
+  return evaluateCondition(question.expressions.choiceFilter, { survey, state, scopeId, question, choice });
 }
 
 /** The first choice that has `choiceValue` and passes the question's filter. */

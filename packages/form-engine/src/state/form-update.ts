@@ -16,7 +16,11 @@ type UpdateKind = "load" | "edit" | "context" | "verification";
 export class FormUpdate {
   readonly survey: CompiledSurvey;
   readonly kind: UpdateKind;
+  /** A load evaluates every instance, and so schedules none. */
+  readonly isLoading: boolean;
   readonly builder: StateBuilder;
+  /** The rows that this update restored or created, by repeat. */
+  readonly addedRowIds = new Map<CompiledQuestion, string[]>();
   /** Scopes that this update created, as opposed to restored. Only these receive defaults. */
   readonly newScopeIds = new Set<string>();
   readonly pendingEvaluations = new Map<CompiledQuestion, Set<string>>();
@@ -25,6 +29,7 @@ export class FormUpdate {
   constructor(survey: CompiledSurvey, baseState: FormState, kind: UpdateKind) {
     this.survey = survey;
     this.kind = kind;
+    this.isLoading = kind === "load" || kind === "verification";
     this.builder = new StateBuilder(baseState, kind === "verification" ? new ReadBudget() : undefined);
   }
 
@@ -33,7 +38,7 @@ export class FormUpdate {
   }
 
   scheduleEvaluation(question: CompiledQuestion, scopeId: string): void {
-    getOrCreateValue(this.pendingEvaluations, question, createScopeIdSet).add(scopeId);
+    if (!this.isLoading) getOrCreateValue(this.pendingEvaluations, question, createScopeIdSet).add(scopeId);
   }
 
   scheduleValidation(question: CompiledQuestion, scopeId: string): void {

@@ -3,7 +3,7 @@ import { isRepeatRowArray } from "../answers/repeat-row.ts";
 import type { Answers, AnswerValue } from "../answers/schema.ts";
 import { isValueType } from "../definition/question-types.ts";
 import type { CompiledQuestion } from "../survey/compiled-survey.ts";
-import { getOwnValue } from "../utils/collections.ts";
+import { getOrCreateValue, getOwnValue } from "../utils/collections.ts";
 import { isUuid } from "../utils/uuid.ts";
 import type { FormUpdate } from "./form-update.ts";
 import { ROOT_SCOPE_ID } from "./scopes.ts";
@@ -27,6 +27,8 @@ export function loadRow(
   if (!isUuid(id)) throw new Error(`rowId ${JSON.stringify(id)} is not a UUID`);
   if (update.builder.scopes[id]) throw new Error(`rowId "${id}" is already in the response`);
   update.builder.addScope(id, { repeatName: repeat.name, parentScopeId, index }, repeat.rowQuestions.length);
+  getOrCreateValue(update.addedRowIds, repeat, () => []).push(id);
+  repeat.rowQuestions.forEach((question) => update.scheduleEvaluation(question, id));
   loadAnswers(update, repeat.rowQuestions, id, answers);
 }
 
@@ -36,9 +38,11 @@ function loadAnswers(
   scopeId: string,
   answers: Answers | undefined,
 ): void {
-  if (answers === undefined && update.kind !== "verification") update.newScopeIds.add(scopeId);
+  if (answers === undefined) {
+    if (update.kind !== "verification") update.newScopeIds.add(scopeId);
+    return;
+  }
   for (const question of questions) {
-    update.scheduleEvaluation(question, scopeId);
     const value = getOwnValue(answers, question.name);
     if (value === undefined) continue;
     if (question.definition.type === "repeat") {

@@ -19,6 +19,8 @@ export function findSharedScope(
 
 /** `${name}` is one answer from the same or an enclosing row, and every visible row's from outside. */
 export function readReference(state: StateView, scopeId: string, target: CompiledQuestion): Value {
+  if (target.repeats.length === 0)
+    return readInstance(state, getInstance(state.scopes[ROOT_SCOPE_ID], target));
   const { scope, depth } = findSharedScope(state, scopeId, target);
   if (depth === target.repeats.length) return readInstance(state, getInstance(scope, target));
   const rowIds = listDescendantScopeIds(

@@ -29,7 +29,7 @@ export class StateBuilder implements StateView {
   }
 
   getInstance(question: CompiledQuestion, scopeId: string): QuestionInstance {
-    return getInstance(getScope(this, scopeId), question);
+    return getInstance(this.scopes[scopeId], question);
   }
 
   setInstance(question: CompiledQuestion, scopeId: string, instance: QuestionInstance): void {

@@ -14,7 +14,7 @@ import { parseDatetime } from "../utils/calendar.ts";
 import { getOwnValue } from "../utils/collections.ts";
 import { FormUpdate } from "./form-update.ts";
 import { loadRootScope, loadRow } from "./load-scope.ts";
-import { completeUpdate } from "./propagation.ts";
+import { completeLoad, completeUpdate } from "./propagation.ts";
 import { resolvePath, ROOT_SCOPE_ID } from "./scopes.ts";
 import type { FormContext, FormState } from "./types.ts";
 
@@ -45,7 +45,7 @@ export function loadFormState(
   };
   const update = new FormUpdate(survey, emptyState, kind);
   loadRootScope(update, answers);
-  return completeUpdate(update);
+  return completeLoad(update);
 }
 
 /** Stores an input as it was entered. A number may be given as the typed text; undefined clears the answer. */
@@ -110,12 +110,14 @@ export function removeRepeatRow(survey: CompiledSurvey, state: FormState, rowId:
 /** Evaluates again whatever reads the context. It never overwrites or clears the user's input. */
 export function setFormContext(survey: CompiledSurvey, state: FormState, context: FormContext): FormState {
   const utcOffsetMinutes = getUtcOffsetMinutes(context);
-  const update = new FormUpdate(survey, { ...state, context, utcOffsetMinutes }, "context");
+  const baseState = { ...state, context, utcOffsetMinutes };
   // Any expression may convert a datetime to local days, so a new offset affects them all.
   const dependents =
     utcOffsetMinutes === state.utcOffsetMinutes
       ? survey.contextDependents
       : survey.evaluationOrder.flatMap(listExpressionDependents);
+  if (dependents.length === 0) return baseState;
+  const update = new FormUpdate(survey, baseState, "context");
   for (const dependent of dependents) update.scheduleDependent(dependent, ROOT_SCOPE_ID);
   return completeUpdate(update);
 }

@@ -2,8 +2,8 @@ import type { ValidationError, ValidationErrorCode } from "../answers/validation
 import type { LocalizedText, Question } from "../definition/schema.ts";
 import type { CompiledQuestion } from "../survey/compiled-survey.ts";
 import { evaluateCondition, type QuestionSite } from "./form-environment.ts";
-import type { FormUpdate } from "./form-update.ts";
 import { getPath } from "./scopes.ts";
+import type { StateBuilder } from "./state-builder.ts";
 import type { QuestionInstance } from "./types.ts";
 
 /** False for an instance that has no error and no rule that could give it one. */
@@ -11,28 +11,32 @@ export function needsValidation(
   { definition, expressions }: CompiledQuestion,
   instance: QuestionInstance,
 ): boolean {
-  const hasRule = definition.required === true || expressions.constraint !== undefined;
-  return hasRule || instance.inputErrorCode !== undefined || instance.questionState.error !== undefined;
+  if (instance.inputErrorCode !== undefined || instance.questionState.error !== undefined) return true;
+  return definition.required === true || (expressions.constraint !== undefined && !isEmptyInstance(instance));
+}
+
+function isEmptyInstance({ answer, visibleRowIds }: QuestionInstance): boolean {
+  return answer === undefined && !visibleRowIds?.length;
 }
 
 /** Stores an instance's error, leaving its state untouched when the error is the same. */
-export function validateInstance(update: FormUpdate, question: CompiledQuestion, scopeId: string): void {
-  const instance = update.builder.getInstance(question, scopeId);
-  const code = findErrorCode(update.getSite(question, scopeId), instance);
+export function validateInstance(builder: StateBuilder, site: QuestionSite): void {
+  const { question, scopeId } = site;
+  const instance = builder.getInstance(question, scopeId);
+  const code = findErrorCode(site, instance);
   if (code === instance.questionState.error?.code) return;
   const error = code === undefined ? undefined : createError(question, scopeId, code);
-  update.builder.patchInstance(question, scopeId, { questionState: { ...instance.questionState, error } });
+  builder.patchInstance(question, scopeId, { questionState: { ...instance.questionState, error } });
 }
 
 function findErrorCode(site: QuestionSite, instance: QuestionInstance): ValidationErrorCode | undefined {
-  const { definition, isDisplayed } = site.question;
+  const { definition, expressions, isDisplayed } = site.question;
   if (!instance.questionState.isRelevant) return undefined;
   if (instance.inputErrorCode) return instance.inputErrorCode;
   // The user could neither see nor correct an error on these.
   if (!isDisplayed || definition.type === "note") return undefined;
-  const isEmpty = instance.answer === undefined && !instance.visibleRowIds?.length;
-  if (isEmpty) return definition.required ? "required" : undefined;
-  return evaluateCondition(site, "constraint") ? undefined : "constraint";
+  if (isEmptyInstance(instance)) return definition.required ? "required" : undefined;
+  return evaluateCondition(expressions.constraint, site) ? undefined : "constraint";
 }
 
 function createError(

@@ -3,6 +3,7 @@ import type { DefinitionIssue } from "../definition/issue.ts";
 import type { SurveyDefinition } from "../definition/schema.ts";
 import { listLimitIssues, listStructureIssues } from "../definition/structure-checks.ts";
 import { MAX_REPORTED_ERROR_COUNT } from "../limits.ts";
+import { indexItems } from "../utils/collections.ts";
 import { compileExpression } from "./compile-expression.ts";
 import type { CompiledQuestion, CompiledSurvey, QuestionLocation, SurveySymbols } from "./compiled-survey.ts";
 import { listCycleIssues, sortByDependencies } from "./dependency-graph.ts";
@@ -31,36 +32,39 @@ export function compileSurvey(definition: SurveyDefinition): CompiledSurvey {
 }
 
 function buildSurvey(definition: SurveyDefinition): SurveyCompilation {
-  const structureIssues = listStructureIssues(definition);
+  const questionsById = indexItems(definition.questions, ({ id }) => id);
+  const structureIssues = listStructureIssues(definition.questions, questionsById);
   if (structureIssues.length > 0) return { status: "invalid", issues: structureIssues };
-  const { questions, rootQuestions, issues: treeIssues } = buildQuestionTree(definition.questions);
+  const {
+    questions,
+    rootQuestions,
+    issues: treeIssues,
+  } = buildQuestionTree(definition.questions, questionsById);
   if (treeIssues.length > 0) return { status: "invalid", issues: treeIssues };
 
   const symbols: SurveySymbols = {
-    questionsByName: new Map(questions.map((question) => [question.name, question])),
+    questionsByName: indexItems(questions, ({ name }) => name),
     choiceListsById: new Map(definition.choiceLists.map((list) => [list.id, indexChoiceList(list)])),
     dataTablesById: new Map(definition.dataTables?.map((table) => [table.id, indexDataTable(table)])),
   };
-  const { contextDependents, issues: expressionIssues } = linkQuestions(questions, symbols);
-  const title = compileExpression(definition.responseTitle ?? "", {
-    symbols,
-    question: undefined,
-    field: "responseTitle",
-  });
-
-  const sortedQuestions = sortByDependencies(questions);
-  const unsortedQuestions = new Set(questions.filter((question) => !sortedQuestions.has(question)));
-  const issues = [...expressionIssues, ...title.issues, ...listCycleIssues(unsortedQuestions)];
+  const { contextDependents, isInDependencyOrder, issues } = linkQuestions(questions, symbols);
+  const responseTitle = compileExpression(
+    definition.responseTitle ?? "",
+    { symbols, question: undefined, field: "responseTitle" },
+    issues,
+  );
+  const evaluationOrder = isInDependencyOrder ? questions : sortByDependencies(questions);
+  if (evaluationOrder.length < questions.length) issues.push(...listCycleIssues(questions, evaluationOrder));
   if (issues.length > 0) return { status: "invalid", issues };
 
   const survey: CompiledSurvey = {
     ...symbols,
     definition,
     rootQuestions,
-    evaluationOrder: [...sortedQuestions],
+    evaluationOrder,
     questionLocations: indexLocations(questions),
     contextDependents,
-    responseTitle: title.expression,
+    responseTitle,
   };
   return { status: "compiled", survey };
 }

@@ -3,7 +3,6 @@ import type { Choice, Question, SurveyDefinition } from "../definition/schema.ts
 import type { ExpressionNode } from "../expressions/syntax-tree.ts";
 import type { ColumnIndex } from "../utils/column-index.ts";
 
-/** In compilation order: jr:choice-name() in a later field needs the compiled choice filters. */
 export const EXPRESSION_FIELDS = [
   "choiceFilter",
   "relevant",
@@ -57,6 +56,8 @@ export interface CompiledQuestion {
   readonly repeats: readonly CompiledQuestion[];
   /** For a repeat, the questions of one row in form order, those inside groups included. */
   readonly rowQuestions: CompiledQuestion[];
+  /** The index among all of the survey's questions, in form order. */
+  readonly formIndex: number;
   /** The index among its repeat's `rowQuestions`, or among the survey's `rootQuestions`. */
   readonly instanceIndex: number;
   /** False for a group and for a calculate with no label. */

@@ -3,13 +3,20 @@ import {
   EXPRESSION_FIELDS,
   type CompiledQuestion,
   type Dependency,
+  type Dependent,
   type ExpressionField,
 } from "./compiled-survey.ts";
 
 /** Whether a field's sources must, should, or need not be evaluated before its question. */
 type Ordering = "required" | "preferred" | "none";
 
-type SourceCounts = Record<Ordering, number>;
+interface SortNode {
+  question: CompiledQuestion;
+  /** The sources of each kind that are still unsorted. */
+  requiredCount: number;
+  preferredCount: number;
+  isSorted: boolean;
+}
 
 function getOrdering(question: CompiledQuestion, field: ExpressionField): Ordering {
   // Constraints are checked after every value has settled.
@@ -22,46 +29,57 @@ export function isEventDriven(question: CompiledQuestion, field: ExpressionField
   return field === "defaultValue" || (field === "calculation" && question.expressions.trigger !== undefined);
 }
 
-/** Sorts topologically (Kahn's algorithm). Questions on or after a cycle are left out of the result. */
-export function sortByDependencies(questions: readonly CompiledQuestion[]): Set<CompiledQuestion> {
-  const pendingCounts = countSources(questions);
-  const sortedQuestions = new Set<CompiledQuestion>();
-  const readyQuestions: CompiledQuestion[] = [];
+/**
+ * Sorts topologically (Kahn's algorithm). `questions` must be in form order. Questions on or after a cycle
+ * are left out of the result.
+ */
+export function sortByDependencies(questions: readonly CompiledQuestion[]): CompiledQuestion[] {
+  const nodes = createSortNodes(questions);
+  const sortedQuestions: CompiledQuestion[] = [];
+  const readyNodes: SortNode[] = [];
   // These wait only for preferred sources, and are taken when nothing else is ready.
-  const fallbackQuestions: CompiledQuestion[] = [];
+  const fallbackNodes: SortNode[] = [];
 
-  function enqueueQuestion(counts: SourceCounts, question: CompiledQuestion): void {
-    if (counts.required === 0) (counts.preferred === 0 ? readyQuestions : fallbackQuestions).push(question);
+  function enqueueNode(node: SortNode): void {
+    if (node.requiredCount === 0) (node.preferredCount === 0 ? readyNodes : fallbackNodes).push(node);
   }
 
-  pendingCounts.forEach(enqueueQuestion);
+  function removeEdge({ question, field }: Dependent): void {
+    const node = nodes[question.formIndex];
+    const ordering = getOrdering(question, field);
+    if (!node || node.isSorted || ordering === "none") return;
+    if (ordering === "required") node.requiredCount -= 1;
+    else node.preferredCount -= 1;
+    if (ordering === "required" || node.preferredCount === 0) enqueueNode(node);
+  }
+
+  nodes.forEach(enqueueNode);
   for (;;) {
-    const source = readyQuestions.pop() ?? fallbackQuestions.shift();
-    if (!source) return sortedQuestions;
-    if (sortedQuestions.has(source)) continue;
-    sortedQuestions.add(source);
-    for (const { question, field } of source.dependents) {
-      const counts = pendingCounts.get(question);
-      if (!counts || question === source) continue;
-      const ordering = getOrdering(question, field);
-      counts[ordering] -= 1;
-      if (ordering !== "none" && counts[ordering] === 0) enqueueQuestion(counts, question);
-    }
+    const node = readyNodes.pop() ?? fallbackNodes.shift();
+    if (!node) return sortedQuestions;
+    if (node.isSorted) continue;
+    node.isSorted = true;
+    sortedQuestions.push(node.question);
+    node.question.dependents.forEach(removeEdge);
   }
 }
 
-function countSources(questions: readonly CompiledQuestion[]): Map<CompiledQuestion, SourceCounts> {
-  const countsByQuestion = new Map(
-    questions.map((question) => [question, { required: 0, preferred: 0, none: 0 }]),
-  );
-  for (const source of questions) {
-    for (const { question, field } of source.dependents) {
-      const counts = countsByQuestion.get(question);
+function createSortNodes(questions: readonly CompiledQuestion[]): SortNode[] {
+  const nodes = questions.map((question) => ({
+    question,
+    requiredCount: 0,
+    preferredCount: 0,
+    isSorted: false,
+  }));
+  questions.forEach((source) => {
+    source.dependents.forEach(({ question, field }) => {
+      const node = nodes[question.formIndex];
       const ordering = getOrdering(question, field);
-      if (counts && (question !== source || ordering === "required")) counts[ordering] += 1;
-    }
-  }
-  return countsByQuestion;
+      if (node && ordering === "required") node.requiredCount += 1;
+      if (node && ordering === "preferred" && question !== source) node.preferredCount += 1;
+    });
+  });
+  return nodes;
 }
 
 interface CycleEdge extends Pick<Dependency, "source"> {
@@ -72,7 +90,12 @@ interface CycleEdge extends Pick<Dependency, "source"> {
 }
 
 /** Reports each cycle among the questions that `sortByDependencies` left out. */
-export function listCycleIssues(unsortedQuestions: ReadonlySet<CompiledQuestion>): DefinitionIssue[] {
+export function listCycleIssues(
+  questions: readonly CompiledQuestion[],
+  sortedQuestions: readonly CompiledQuestion[],
+): DefinitionIssue[] {
+  const unsortedQuestions = new Set(questions);
+  for (const question of sortedQuestions) unsortedQuestions.delete(question);
   const issues: DefinitionIssue[] = [];
   const visitedQuestions = new Set<CompiledQuestion>();
   for (const startQuestion of unsortedQuestions) {

@@ -2,9 +2,9 @@ import type { DefinitionIssue } from "../definition/issue.ts";
 import { findFunction } from "../expressions/functions/registry.ts";
 import {
   getReferencedName,
-  walkTree,
   type CallNode,
   type ExpressionNode,
+  type NamedNode,
 } from "../expressions/syntax-tree.ts";
 import type { CompiledQuestion, ExpressionField, SurveySymbols } from "./compiled-survey.ts";
 import { findChoiceList } from "./lookup-tables.ts";
@@ -18,29 +18,14 @@ export interface ExpressionSite {
 
 export type ExpressionIssue = Required<Pick<DefinitionIssue, "code" | "message" | "position">>;
 
-/** Finds the unknown names and invalid calls in a syntax tree. */
-export function listExpressionIssues(root: ExpressionNode, site: ExpressionSite): ExpressionIssue[] {
-  const issues: ExpressionIssue[] = [];
-  walkTree(root, (node) => {
-    const issue = findNodeIssue(node, site);
-    if (issue) issues.push(issue);
-    // position() checks its own argument, which is the only valid use of "..".
-    return node.kind !== "call" || node.name !== "position";
-  });
-  return issues;
-}
-
-function findNodeIssue(node: ExpressionNode, site: ExpressionSite): ExpressionIssue | undefined {
+/** Finds an unknown name or an invalid call. */
+export function findNodeIssue(node: NamedNode, site: ExpressionSite): ExpressionIssue | undefined {
   if (node.kind === "call") return findCallIssue(node, site);
-  if (!("position" in node)) return undefined;
   const message = findNameError(node, site);
   return message === undefined ? undefined : { code: "unknown_name", message, position: node.position };
 }
 
-function findNameError(
-  node: ExpressionNode,
-  { symbols, question, field }: ExpressionSite,
-): string | undefined {
+function findNameError(node: NamedNode, { symbols, question, field }: ExpressionSite): string | undefined {
   if (node.kind === "ancestor") return '".." is valid only in position(..) or before a question name';
   if (node.kind === "current" && !question) return `"." has no meaning in ${field}`;
   if (node.kind === "reference" && !symbols.questionsByName.has(node.name)) {

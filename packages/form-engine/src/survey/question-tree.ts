@@ -1,9 +1,10 @@
+import { createQuestionPath } from "../answers/validation-error.ts";
 import { createQuestionIssue, type DefinitionIssue } from "../definition/issue.ts";
 import { hasAppearance } from "../definition/question-types.ts";
 import type { Question } from "../definition/schema.ts";
 import { MAX_NESTING_DEPTH } from "../limits.ts";
 import { groupItems } from "../utils/collections.ts";
-import type { CompiledQuestion } from "./compiled-survey.ts";
+import type { CompiledQuestion, FormPage } from "./compiled-survey.ts";
 
 interface QuestionTree {
   /** Every question, depth first. */
@@ -13,8 +14,10 @@ interface QuestionTree {
 }
 
 /** Requires unique ids and parents of the right type, which `listStructureIssues` checks. */
-export function buildQuestionTree(definitions: readonly Question[]): QuestionTree {
-  const definitionsById = new Map(definitions.map((definition) => [definition.id, definition]));
+export function buildQuestionTree(
+  definitions: readonly Question[],
+  definitionsById: ReadonlyMap<string, Question>,
+): QuestionTree {
   const sortedDefinitions = [...definitions].sort((left, right) => left.order - right.order);
   const childrenByParentId = groupItems(sortedDefinitions, (definition) =>
     getParentId(definition, definitionsById),
@@ -29,7 +32,13 @@ export function buildQuestionTree(definitions: readonly Question[]): QuestionTre
   ): void {
     const scopeQuestions = repeats.at(-1)?.rowQuestions ?? rootQuestions;
     for (const definition of childrenByParentId.get(parent?.definition.id) ?? []) {
-      const question = createCompiledQuestion(definition, parent, repeats, scopeQuestions.length);
+      const question = createCompiledQuestion(
+        definition,
+        parent,
+        repeats,
+        questions.length,
+        scopeQuestions.length,
+      );
       questions.push(question);
       scopeQuestions.push(question);
       if (depth === MAX_NESTING_DEPTH) continue;
@@ -38,6 +47,7 @@ export function buildQuestionTree(definitions: readonly Question[]): QuestionTre
     }
   }
   addChildren(undefined, [], 0);
+  if (questions.length === definitions.length) return { questions, rootQuestions, issues: [] };
 
   const reachedIds = new Set(questions.map((question) => question.definition.id));
   const issues = definitions.filter(({ id }) => !reachedIds.has(id)).map(createUnreachableIssue);
@@ -59,6 +69,7 @@ function createCompiledQuestion(
   definition: Question,
   parent: CompiledQuestion | undefined,
   repeats: readonly CompiledQuestion[],
+  formIndex: number,
   instanceIndex: number,
 ): CompiledQuestion {
   const { name } = definition;
@@ -68,13 +79,19 @@ function createCompiledQuestion(
     parent,
     repeats,
     rowQuestions: [],
+    formIndex,
     instanceIndex,
     isDisplayed: isQuestionDisplayed(definition),
     pageGroup: parent?.pageGroup ?? (parent && isFieldList(parent.definition) ? parent : undefined),
-    ownPage: { name, questionPaths: [{ name }] },
+    ownPage: createPage(name),
     expressions: {},
     dependents: [],
   };
+}
+
+function createPage(name: string): FormPage {
+  const questionPaths = [createQuestionPath(name, undefined)];
+  return { name, questionPaths };
 }
 
 function isFieldList(definition: Question): boolean {

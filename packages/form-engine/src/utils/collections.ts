@@ -23,6 +23,13 @@ export function getOrCreateValue<Key, Value>(
   return value;
 }
 
+/** The last item wins when several share a key. */
+export function indexItems<Item>(items: readonly Item[], getKey: (item: Item) => string): Map<string, Item> {
+  const itemsByKey = new Map<string, Item>();
+  items.forEach((item) => itemsByKey.set(getKey(item), item));
+  return itemsByKey;
+}
+
 export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const itemsByKey = new Map<Key, Item[]>();
   for (const item of items) {
@@ -36,6 +43,7 @@ export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Ite
 
 /** Returns each item whose key an earlier item already has. */
 export function listDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  if (new Set(items.map(getKey)).size === items.length) return [];
   const seenKeys = new Set<string>();
   return items.filter((item) => {
     const key = getKey(item);
