@@ -33,6 +33,18 @@ test("clears a selection that the filter removes", () => {
   expect(form.getDraft()).toEqual({ district: "south" });
 });
 
+test("clears a default that the filter removes", () => {
+  const form = new FormScenario([
+    buildQuestion("main", "select_one", {
+      choiceListId: "species",
+      choiceFilter: "name != 'oak'",
+      defaultValue: "'oak'",
+    }),
+  ]);
+
+  expect(form.getDraft()).toEqual({});
+});
+
 test("keeps the part of a multiple selection that still passes the filter", () => {
   const form = new FormScenario([
     buildQuestion("main", "select_one", { choiceListId: "species" }),

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { MAX_EXPRESSION_DEPTH, MAX_EXPRESSION_LENGTH, type AnswerValue } from "../src/index.ts";
-import { buildCalculate } from "./builders.ts";
+import { buildCalculate, buildList, buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
 const PRICE_TABLE = {
@@ -36,6 +36,9 @@ test.each([
   ["not(1) = 2", false],
   ["false() = 'false'", true],
   ["false() = ''", false],
+  ["‘oak’ = 'oak'", true],
+  ["’oak' = “oak”", true],
+  ["'it’s'", "it’s"],
   ["'09:15' < '10:00'", true],
   ["'2026-03-01T23:30:00Z' >= today()", true],
 ])("the operators in %s give %s", (expression, expected) => {
@@ -68,6 +71,8 @@ test.each([
   ["selected-at('oak ash', 2)", undefined],
   ["checklist(2, -1, 1, 0, 1)", true],
   ["checklist(-1, 1, 1, 0, 1)", false],
+  ["checklist(2, 2, 'yes', 'no', 'yes')", true],
+  ["weighted-checklist(2, 2, 'yes', 2, 'no', 9)", true],
   ["weighted-checklist(5, 5, 1, 2, 0, 9, 1, 3)", true],
   ["format-date('2024-03-05', '%a %e %b, month %n')", "Tue 5 Mar, month 3"],
   ["format-date-time('2024-03-05T07:08:09.012Z', '%h:%M:%S.%3')", "8:08:09.012"],
@@ -75,7 +80,10 @@ test.each([
   ["date('2023-02-29')", undefined],
   ["date(1e12)", undefined],
   ["decimal-time('18:00')", 0.75],
+  ["decimal-time('00:00:00.000+07:00')", 0.75],
+  ["date-time('2024-03-05T10:00:00')", "2024-03-05T10:00:00.000+01:00"],
   ["pulldata('prices', 'price', 'species', 'ash')", "25"],
+  ["pulldata('prices.csv', 'price', 'species', 'ash')", "25"],
   ["pulldata('prices', 'price', 'species', 'elm')", undefined],
   ["concat(property('username'), '@', property('deviceid'))", "maya@phone-1"],
 ])("the functions in %s give %s", (expression, expected) => {
@@ -105,3 +113,34 @@ test.each([
 ])("%s ignores binary rounding error and gives %i", (expression, expected) => {
   expect(evaluateExpression(expression)).toBe(expected);
 });
+
+test("format-date names every month", () => {
+  const names = buildList(12, (index) => evaluateExpression(`format-date(${index * 31}, '%b')`));
+
+  expect(names.join(" ")).toBe("Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec");
+});
+
+test("format-date names every weekday", () => {
+  const names = buildList(7, (index) => evaluateExpression(`format-date('2026-03-02' + ${index}, '%a')`));
+
+  expect(names.join(" ")).toBe("Mon Tue Wed Thu Fri Sat Sun");
+});
+
+test("format-date gives English names whatever the survey's language", () => {
+  const form = new FormScenario([buildCalculate("day", "format-date('2026-01-04', '%a %b')")], {
+    defaultLang: "es",
+  });
+
+  expect(form.getValue("day")).toBe("Sun Jan");
+});
+
+test.each(["current()/. = 4", "current() = 4", "./.5 = 8"])(
+  "the answer 4 meets the constraint %s",
+  (constraint) => {
+    const form = new FormScenario([buildQuestion("count", "integer", { constraint })]);
+
+    form.setAnswer("count", 4);
+
+    expect(form.listErrors()).toEqual([]);
+  },
+);

@@ -3,6 +3,7 @@ import { MAX_TEXT_ANSWER_LENGTH } from "../limits.ts";
 import { parseDate, parseDatetime, parseTime } from "../utils/calendar.ts";
 import { convertDigitsToAscii, sanitizeText } from "../utils/unicode.ts";
 import { isUuid } from "../utils/uuid.ts";
+import { findRangeStep } from "./range-steps.ts";
 import { geopointSchema, type AnswerValue } from "./schema.ts";
 import type { ValidationErrorCode } from "./validation-error.ts";
 
@@ -100,12 +101,17 @@ function parseNumber(value: unknown, type: "integer" | "decimal"): ParsedAnswer 
 }
 
 function parseRange(value: unknown, question: Question): ParsedAnswer {
-  const { start, end } = question.range ?? DEFAULT_RANGE;
+  const { range = DEFAULT_RANGE, calculation, defaultValue } = question;
   const parsedAnswer = parseNumber(value, "decimal");
-  const { answer } = parsedAnswer;
-  if (typeof answer !== "number") return parsedAnswer;
-  return answer >= Math.min(start, end) && answer <= Math.max(start, end)
-    ? parsedAnswer
+  if (typeof parsedAnswer.answer !== "number") return parsedAnswer;
+  const stepValue = findRangeStep(range, parsedAnswer.answer);
+  // A computed answer, such as an average rating, may fall between steps.
+  const isComputed = Boolean(calculation?.trim() || defaultValue?.trim());
+  const answer = stepValue ?? parsedAnswer.answer;
+  const isWithinBounds =
+    answer >= Math.min(range.start, range.end) && answer <= Math.max(range.start, range.end);
+  return isWithinBounds && (stepValue !== undefined || isComputed)
+    ? { answer }
     : { errorCode: "out_of_range" };
 }
 

@@ -1,14 +1,11 @@
 import { NAME_PATTERN_SOURCE } from "../expressions/parser.ts";
+import { removeRoundingError } from "../expressions/values.ts";
 import { MAX_QUESTION_NAME_LENGTH } from "../limits.ts";
 import { createQuestionIssue, type DefinitionIssue } from "./issue.ts";
-import { isAttachmentType, isSelectType, isValueType } from "./question-types.ts";
+import { isComputableType, isSelectType } from "./question-types.ts";
 import type { Question, QuestionType } from "./schema.ts";
 
 const NAME_PATTERN = new RegExp(`^${NAME_PATTERN_SOURCE}$`, "u");
-
-function isComputableType(type: QuestionType): boolean {
-  return isValueType(type) && !isAttachmentType(type);
-}
 
 const TYPE_SPECIFIC_FIELDS: readonly {
   field: keyof Question;
@@ -46,7 +43,7 @@ export function listFieldIssues(question: Question): DefinitionIssue[] {
   if (needsCalculation && !hasField(question, "calculation")) {
     issues.push(createQuestionIssue(question, "calculation", "missing_value", "calculation is empty"));
   }
-  if (range && (range.step <= 0 || range.step > Math.abs(range.end - range.start))) {
+  if (range && (range.step <= 0 || range.step > removeRoundingError(Math.abs(range.end - range.start)))) {
     const message = `range step ${range.step} must be positive and fit between start ${range.start} and end ${range.end}`;
     issues.push(createQuestionIssue(question, "range", "invalid_value", message));
   }

@@ -16,6 +16,11 @@ export function isValueType(type: QuestionType): boolean {
   return type !== "note" && type !== "group" && type !== "repeat";
 }
 
+/** Whether an expression can give the answer. An attachment's id is useless without its file. */
+export function isComputableType(type: QuestionType): boolean {
+  return isValueType(type) && !isAttachmentType(type);
+}
+
 /** `appearance` is a space-separated list, such as "quick minimal". */
 export function hasAppearance(question: Question, appearance: string): boolean {
   return question.appearance?.split(/\s+/).includes(appearance) ?? false;

@@ -5,9 +5,13 @@ import type { BinaryOperator, ChainNode, ExpressionNode } from "./syntax-tree.ts
 export const NAME_PATTERN_SOURCE = String.raw`[\p{L}_][\p{L}\p{M}\p{N}_.\-]*`;
 
 const NUMBER_PATTERN = /(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?/y;
-const STRING_PATTERN = /'[^']*'|"[^"]*"/y;
+// A spreadsheet's autocorrect turns typed quotes into typographic ones.
+const STRING_PATTERN = /'[^']*'|"[^"]*"|[‘’][^‘’']*[‘’']|[“”][^“”"]*[“”"]/y;
 const REFERENCE_PATTERN = /\$\{[^{}]+\}/y;
-const PATH_PATTERN = new RegExp(String.raw`(?:current\(\)|\.\.?)(?:/(?:\.\.|${NAME_PATTERN_SOURCE}))*`, "uy");
+const PATH_PATTERN = new RegExp(
+  String.raw`(?:current\(\)|\.\.?)(?:/(?:\.\.?(?!\d)|${NAME_PATTERN_SOURCE}))*`,
+  "uy",
+);
 const IDENTIFIER_PATTERN = new RegExp(`(?:[a-z]+:)?${NAME_PATTERN_SOURCE}`, "uy");
 const OPERATOR_PATTERN = /[<>=]=?|!=|[-+*/]|(?:or|and|div|mod)(?![A-Za-z_])/y;
 
@@ -113,7 +117,7 @@ function readValueToken(scanner: Scanner, pattern: RegExp): string {
 
 /** Question names are unique in a survey, so a path's last segment identifies its target. */
 function createPathNode(path: string, position: number): ExpressionNode {
-  const segments = path.replace("current()", ".").split("/");
+  const segments = path.split("/").filter((segment) => segment !== "." && segment !== "current()");
   const name = segments.at(-1) ?? ".";
   if (name === ".") return { kind: "current", position };
   if (name !== "..") return { kind: "reference", name, position };

@@ -1,6 +1,7 @@
 import { convertAnswerToScalar, convertValueToAnswer } from "../answers/conversion.ts";
 import { parseAnswer } from "../answers/parse-answer.ts";
 import type { AnswerValue } from "../answers/schema.ts";
+import { isComputableType } from "../definition/question-types.ts";
 import { evaluateNode } from "../expressions/evaluator.ts";
 import { walkTree, type ExpressionNode } from "../expressions/syntax-tree.ts";
 import type { CompiledExpression, CompiledQuestion } from "../survey/compiled-survey.ts";
@@ -34,7 +35,9 @@ export function computeValue(
 ): ComputedValue {
   const { question } = site;
   const { calculation, defaultValue, trigger } = question.expressions;
-  if (!calculation && !defaultValue) return { value: previous.questionState.value };
+  const isComputed =
+    (calculation ?? defaultValue) !== undefined && isComputableType(question.definition.type);
+  if (!isComputed) return { value: previous.questionState.value };
   const isNewScope = update.newScopeIds.has(site.scopeId);
   const value =
     isNewScope && defaultValue ? evaluateAnswer(defaultValue, site) : previous.questionState.value;

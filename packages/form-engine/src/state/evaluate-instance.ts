@@ -24,7 +24,10 @@ export function evaluateInstance(
 
   const { value: computedValue, calculationInputs } = computeValue(update, site, previous, isRelevant);
   // A hidden selection is left alone, since the filter's own inputs may be hidden with it.
-  const shouldFilter = expressions.choiceFilter !== undefined && isRelevant && update.kind === "edit";
+  const shouldFilter =
+    expressions.choiceFilter !== undefined &&
+    isRelevant &&
+    (update.kind === "edit" || update.newScopeIds.has(site.scopeId));
   const value = shouldFilter ? removeFilteredChoices(site, computedValue) : computedValue;
   const parsedAnswer = isRelevant && value !== undefined ? parseInput(site, value) : undefined;
   return {

@@ -9,7 +9,13 @@ import {
   type CompiledQuestion,
   type CompiledSurvey,
 } from "../survey/compiled-survey.ts";
-import { findChoice, findChoiceList, findChoicesByValue, getChoiceCell } from "../survey/lookup-tables.ts";
+import {
+  findChoice,
+  findChoiceList,
+  findChoicesByValue,
+  findDataTable,
+  getChoiceCell,
+} from "../survey/lookup-tables.ts";
 import { listChoiceCandidates } from "./choice-candidates.ts";
 import { findSharedScope, readIndexedReference, readReference } from "./references.ts";
 import { getAncestorScope, type StateView } from "./scopes.ts";
@@ -90,7 +96,7 @@ export class FormEnvironment implements Environment {
   }
 
   readTableCell(tableId: string, column: string, keyColumn: string, key: string): string {
-    const table = this.site.survey.dataTablesById.get(tableId);
+    const table = findDataTable(this.site.survey, tableId);
     if (!table?.hasColumn(keyColumn)) return "";
     const [row] = table.findRows(keyColumn, key);
     return row ? table.getCell(row, column) : "";

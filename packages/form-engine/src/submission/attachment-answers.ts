@@ -3,6 +3,7 @@ import type { Answers } from "../answers/schema.ts";
 import { isAttachmentType, type AttachmentKind } from "../definition/question-types.ts";
 import type { CompiledQuestion, CompiledSurvey } from "../survey/compiled-survey.ts";
 import { getOwnValue } from "../utils/collections.ts";
+import { isUuid } from "../utils/uuid.ts";
 
 export interface AttachmentAnswer {
   id: string;
@@ -21,8 +22,7 @@ function collectAttachmentAnswers(
 ): AttachmentAnswer[] {
   return questions.flatMap(({ name, definition: { type }, rowQuestions }) => {
     const value = getOwnValue(answers, name);
-    if (isAttachmentType(type) && typeof value === "string")
-      return [{ id: value, questionName: name, kind: type }];
+    if (isAttachmentType(type) && isUuid(value)) return [{ id: value, questionName: name, kind: type }];
     if (type !== "repeat" || !isRepeatRowArray(value)) return [];
     return value.flatMap((row) => collectAttachmentAnswers(rowQuestions, row.answers));
   });

@@ -7,7 +7,7 @@ import {
   type NamedNode,
 } from "../expressions/syntax-tree.ts";
 import type { CompiledQuestion, ExpressionField, SurveySymbols } from "./compiled-survey.ts";
-import { findChoiceList } from "./lookup-tables.ts";
+import { findChoiceList, findDataTable } from "./lookup-tables.ts";
 
 /** Where an expression is written. `responseTitle` belongs to no question. */
 export interface ExpressionSite {
@@ -91,7 +91,7 @@ function findPulldataError(args: readonly ExpressionNode[], symbols: SurveySymbo
     node.kind === "literal" ? String(node.value) : undefined,
   );
   if (tableId === undefined) return undefined;
-  const table = symbols.dataTablesById.get(tableId);
+  const table = findDataTable(symbols, tableId);
   if (!table) return `data table "${tableId}" is not in the survey`;
   const unknownColumn = [column, keyColumn].find((name) => name !== undefined && !table.hasColumn(name));
   return unknownColumn === undefined ? undefined : `data table "${tableId}" has no column "${unknownColumn}"`;

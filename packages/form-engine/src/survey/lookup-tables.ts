@@ -35,6 +35,14 @@ export function indexDataTable({ columns, rows }: DataTable): ColumnIndex<string
   });
 }
 
+/** ODK accepts an attached file's name with or without its ".csv". */
+export function findDataTable(
+  { dataTablesById }: SurveySymbols,
+  name: string,
+): ColumnIndex<string[]> | undefined {
+  return dataTablesById.get(name) ?? dataTablesById.get(name.replace(/\.csv$/, ""));
+}
+
 export function findChoiceList(
   survey: SurveySymbols,
   question: CompiledQuestion,

@@ -41,11 +41,26 @@ export function parseDatetime(text: string): Datetime | undefined {
   return { epochMs: dateMs + timeMs - utcOffsetMinutes * MS_PER_MINUTE, utcOffsetMinutes };
 }
 
-/** Parses a date, time or datetime into local days since 1970-01-01. Only a datetime is shifted. */
+/** Parses a date, time or datetime into local days since 1970-01-01. Only text with an offset is shifted. */
 export function parseDayCount(text: string, utcOffsetMinutes: number): number {
+  const localMs =
+    parseDate(text) ??
+    parseTime(text) ??
+    parseLocalDatetime(text, utcOffsetMinutes) ??
+    parseTimeWithOffset(text, utcOffsetMinutes);
+  return (localMs ?? NaN) / MS_PER_DAY;
+}
+
+/** A datetime with no offset is already local. */
+function parseLocalDatetime(text: string, utcOffsetMinutes: number): number | undefined {
   const datetime = parseDatetime(text);
-  if (datetime) return (datetime.epochMs + utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY;
-  return (parseDate(text) ?? parseTime(text) ?? NaN) / MS_PER_DAY;
+  return datetime ? datetime.epochMs + utcOffsetMinutes * MS_PER_MINUTE : parseDatetime(`${text}Z`)?.epochMs;
+}
+
+/** XForms writes a time as `18:00:00.000+02:00`. */
+function parseTimeWithOffset(text: string, utcOffsetMinutes: number): number | undefined {
+  const localMs = parseLocalDatetime(`2000-01-01T${text}`, utcOffsetMinutes);
+  return localMs === undefined ? undefined : localMs % MS_PER_DAY;
 }
 
 function isYearSupported(date: Date): boolean {

@@ -1,6 +1,11 @@
-import { isEmptyValue, toList, toNumber } from "../values.ts";
+import { isEmptyValue, toList, toNumber, type Scalar } from "../values.ts";
 import type { CallArguments } from "./call-arguments.ts";
 import type { FunctionTable } from "./function-definition.ts";
+
+/** ODK's documentation counts "yes", and the XForms specification counts a positive number. */
+function isItemChecked(item: Scalar, utcOffsetMinutes: number): boolean {
+  return item === "yes" || toNumber(item, utcOffsetMinutes) > 0;
+}
 
 /** The first two arguments are the bounds, and a negative bound does not apply. */
 function isWithinChecklistBounds(args: CallArguments, total: number): boolean {
@@ -31,7 +36,7 @@ export const LOGIC_FUNCTIONS: FunctionTable = {
   checklist: {
     arity: [3, Infinity],
     evaluate: (args, { utcOffsetMinutes }) => {
-      const checkedItems = args.listScalars(2).filter((item) => toNumber(item, utcOffsetMinutes) > 0);
+      const checkedItems = args.listScalars(2).filter((item) => isItemChecked(item, utcOffsetMinutes));
       return isWithinChecklistBounds(args, checkedItems.length);
     },
   },
@@ -43,7 +48,8 @@ export const LOGIC_FUNCTIONS: FunctionTable = {
       for (let argumentIndex = 2; argumentIndex < args.count; argumentIndex += 2) {
         const weights = toList(args.getValue(argumentIndex + 1));
         toList(args.getValue(argumentIndex)).forEach((item, index) => {
-          if (toNumber(item, utcOffsetMinutes) > 0) total += toNumber(weights[index] ?? "", utcOffsetMinutes);
+          if (isItemChecked(item, utcOffsetMinutes))
+            total += toNumber(weights[index] ?? "", utcOffsetMinutes);
         });
       }
       return isWithinChecklistBounds(args, total);

@@ -1,5 +1,6 @@
 import { DATE_FUNCTIONS } from "./date-functions.ts";
 import type { FunctionDefinition } from "./function-definition.ts";
+import { GEO_FUNCTIONS } from "./geo-functions.ts";
 import { LOGIC_FUNCTIONS } from "./logic-functions.ts";
 import { LOOKUP_FUNCTIONS } from "./lookup-functions.ts";
 import { NUMBER_FUNCTIONS } from "./number-functions.ts";
@@ -11,6 +12,7 @@ import { STRING_FUNCTIONS } from "./string-functions.ts";
 const FUNCTIONS_BY_NAME = new Map(
   Object.entries({
     ...DATE_FUNCTIONS,
+    ...GEO_FUNCTIONS,
     ...LOGIC_FUNCTIONS,
     ...LOOKUP_FUNCTIONS,
     ...NUMBER_FUNCTIONS,
