@@ -9,6 +9,9 @@ const PUBLIC_ROUTES = [
   ["post", "/auth/login"],
 ] as const;
 
+/** Whether these need a token depends on the record, so their own tests cover access. */
+const OPTIONAL_TOKEN_ROUTES = [["post", "/responses/:id/attachments"]] as const;
+
 const MEMBER_ROUTES = [
   ["post", "/auth/logout"],
   ["get", "/surveys"],
@@ -16,6 +19,8 @@ const MEMBER_ROUTES = [
   ["post", "/surveys/:id/responses"],
   ["get", "/surveys/:id/responses"],
   ["get", "/responses/:id"],
+  ["put", "/responses/:id"],
+  ["get", "/responses/:id/attachments/:attachmentId"],
 ] as const;
 
 const ADMIN_ROUTES = [
@@ -34,7 +39,7 @@ const ADMIN_ROUTES = [
 ] as const;
 
 test("the tables above list every route", () => {
-  const listedRoutes = [...PUBLIC_ROUTES, ...MEMBER_ROUTES, ...ADMIN_ROUTES];
+  const listedRoutes = [...PUBLIC_ROUTES, ...OPTIONAL_TOKEN_ROUTES, ...MEMBER_ROUTES, ...ADMIN_ROUTES];
 
   expect(listedRoutes.toSorted()).toEqual(routes.map(({ method, path }) => [method, path]).toSorted());
 });

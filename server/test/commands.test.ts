@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { stat, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { createServer } from "node:net";
 import { describe, expect, onTestFinished } from "vitest";
@@ -20,10 +21,11 @@ function reserveDatabaseUrl(): string {
   return databaseUrl;
 }
 
-function startServer(entryPoint: string, databaseUrl: string) {
+function startServer(entryPoint: string, databaseUrl: string, mediaDirectory: string) {
   const abortController = new AbortController();
   onTestFinished(() => abortController.abort());
-  return startServerProcess(entryPoint, { DATABASE_URL: databaseUrl, PUBLIC_URL }, abortController.signal);
+  const environment = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PUBLIC_URL };
+  return startServerProcess(entryPoint, environment, abortController.signal);
 }
 
 function runCreateOrganization(databaseUrl: string, email: string, password: string) {
@@ -85,8 +87,24 @@ describe("start", () => {
     expect(result).toEqual({ exitCode: 1, stderr: expect.stringContaining("npm run migrate") });
   });
 
-  test("finishes a request in progress after SIGTERM, then exits with 0", async ({ databaseUrl, admin }) => {
-    const server = await startServer("src/main.ts", databaseUrl);
+  test("prints one line when MEDIA_DIRECTORY is not a directory", async ({ databaseUrl, mediaDirectory }) => {
+    await writeFile(mediaDirectory, "");
+    const environment = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PUBLIC_URL };
+
+    const result = await runEntryPoint(["src/main.ts"], environment);
+
+    expect(result).toEqual({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Cannot write .*MEDIA_DIRECTORY.*\n$/),
+    });
+  });
+
+  test("finishes a request in progress after SIGTERM, then exits with 0", async ({
+    databaseUrl,
+    mediaDirectory,
+    admin,
+  }) => {
+    const server = await startServer("src/main.ts", databaseUrl, mediaDirectory);
     const headers = { "Content-Type": "application/json", Expect: "100-continue" };
     const loginRequest = request(`${server.baseUrl}/auth/login`, { method: "POST", headers });
     await once(loginRequest, "continue");
@@ -126,16 +144,25 @@ describe("dev", () => {
     });
   });
 
-  test("creates and migrates a missing database", async () => {
-    const { baseUrl } = await startServer("dev/main.ts", reserveDatabaseUrl());
+  test("creates and migrates a missing database", async ({ mediaDirectory }) => {
+    const { baseUrl } = await startServer("dev/main.ts", reserveDatabaseUrl(), mediaDirectory);
 
     const reply = await fetch(`${baseUrl}/portal`);
 
     expect(reply.status).toBe(200);
   });
 
-  test("lets another origin read replies and their Retry-After header", async ({ databaseUrl }) => {
-    const { baseUrl } = await startServer("dev/main.ts", databaseUrl);
+  test("creates the directory that MEDIA_DIRECTORY names", async ({ databaseUrl, mediaDirectory }) => {
+    await startServer("dev/main.ts", databaseUrl, mediaDirectory);
+
+    expect((await stat(mediaDirectory)).isDirectory()).toBe(true);
+  });
+
+  test("lets another origin read replies and their Retry-After header", async ({
+    databaseUrl,
+    mediaDirectory,
+  }) => {
+    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory);
 
     const reply = await fetch(`${baseUrl}/portal`, { headers: { Origin: "https://preview.example" } });
 

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { parseServerConfig } from "../src/config.ts";
+import { DEFAULT_MEDIA_DIRECTORY } from "../src/paths.ts";
 
 const REQUIRED_SETTINGS = {
   DATABASE_URL: "postgres://user:secret@localhost/cairnfield",
@@ -36,6 +37,7 @@ test("applies defaults to unset and empty settings", () => {
     ...REQUIRED_SETTINGS,
     HOST: "127.0.0.1",
     PORT: 4000,
+    MEDIA_DIRECTORY: DEFAULT_MEDIA_DIRECTORY,
     LOG_LEVEL: "info",
     TRUSTED_PROXIES: [],
   });

@@ -165,6 +165,7 @@ describe("GET /responses/:id", () => {
     expect(reply.body).toEqual({
       ...content,
       id,
+      attachments: [],
       revisionId,
       surveyId,
       surveyVersion: 1,

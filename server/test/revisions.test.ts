@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 import { responseRevisions, responses } from "../src/db/schema/responses.ts";
-import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
+import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { test as baseTest } from "./support/fixtures.ts";
 import {
   countByStatus,
@@ -170,5 +170,41 @@ describe("POST /surveys/:id/responses with a stored id", () => {
     );
 
     expect(countByStatus(replies)).toEqual({ 201: 1, 409: 9 });
+  });
+});
+
+describe("PUT /responses/:id", () => {
+  test("does not find a response that was never submitted", async ({ member }) => {
+    const submission = buildSubmission();
+
+    const reply = await member.put(`/responses/${submission.id}`).send(submission);
+
+    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+  });
+
+  test("does not find another member's response", async ({ member, otherMember, editableSurveyId }) => {
+    const edit = buildEdit(await createResponse(member, editableSurveyId));
+
+    const reply = await otherMember.put(`/responses/${edit.id}`).send(edit);
+
+    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+  });
+
+  test("refuses a body whose id is not the path's", async ({ member, editableSurveyId }) => {
+    const original = await createResponse(member, editableSurveyId);
+
+    const reply = await member
+      .put(`/responses/${original.id}`)
+      .send(buildEdit(original, { id: randomUUID() }));
+
+    expect(reply).toMatchObject({ status: 422, body: { code: "invalid_request" } });
+  });
+
+  test("stores the author's edit", async ({ member, editableSurveyId, database }) => {
+    const edit = buildEdit(await createResponse(member, editableSurveyId));
+
+    await member.put(`/responses/${edit.id}`).send(edit).expect(201);
+
+    expect(await database.select().from(responses)).toMatchObject([{ answers: edit.answers }]);
   });
 });

@@ -1,22 +1,28 @@
 import { once } from "node:events";
+import { rm } from "node:fs/promises";
 import type { Server } from "node:http";
 import type { Pool } from "pg";
 import supertest from "supertest";
 import { test as baseTest } from "vitest";
+import { z } from "zod";
 import { dropDatabase, generateTemporaryDatabaseUrl, provisionDatabase } from "../../dev/databases.ts";
+import { generateTemporaryMediaDirectory } from "../../dev/media-directory.ts";
 import { createApp } from "../../src/app.ts";
 import { createDatabase, createPool, type Database } from "../../src/db/database.ts";
+import { createHttpServer } from "../../src/http/http-server.ts";
 import { createLogger } from "../../src/logger.ts";
 import { OrganizationService } from "../../src/modules/organizations/service.ts";
 import type { User } from "../../src/modules/users/schemas.ts";
+import { openDirectoryStorage } from "../../src/storage/directory-storage.ts";
 import { buildNewUser, PASSWORD } from "./factories.ts";
 import { FakeClock } from "./fake-clock.ts";
 
 /** An HTTP client that sends its user's token. */
-export type Client = supertest.Agent & { user: User; token: string };
+export type Client = supertest.Agent & { user: User; token: string; baseUrl: string };
 
 interface Fixtures {
   databaseUrl: string;
+  mediaDirectory: string;
   trustedProxies: string[];
   pool: Pool;
   database: Database;
@@ -35,7 +41,9 @@ async function createClient(server: Server, email: string): Promise<Client> {
     .post("/auth/login")
     .send({ email, password: PASSWORD })
     .expect(200);
-  return Object.assign(supertest.agent(server).auth(session.token, { type: "bearer" }), session);
+  const { port } = z.object({ port: z.int() }).parse(server.address());
+  const agent = supertest.agent(server).auth(session.token, { type: "bearer" });
+  return Object.assign(agent, session, { baseUrl: `http://127.0.0.1:${port}` });
 }
 
 async function createAdminClient(
@@ -72,6 +80,11 @@ export const test = baseTest.extend<Fixtures>({
     },
     { scope: "file" },
   ],
+  mediaDirectory: async ({}, provide) => {
+    const mediaDirectory = generateTemporaryMediaDirectory();
+    await provide(mediaDirectory);
+    await rm(mediaDirectory, { recursive: true, force: true });
+  },
   clock: ({}, provide) => provide(new FakeClock()),
   logLines: ({}, provide) => provide([]),
   /* eslint-enable no-empty-pattern */
@@ -82,10 +95,14 @@ export const test = baseTest.extend<Fixtures>({
     if (!pool.ended) await pool.end();
   },
   database: ({ pool }, provide) => provide(createDatabase(pool)),
-  server: async ({ pool, clock, logLines, trustedProxies }, provide) => {
+  server: async ({ pool, mediaDirectory, clock, logLines, trustedProxies }, provide) => {
     const config = { PUBLIC_URL: "https://surveys.example.org", TRUSTED_PROXIES: trustedProxies };
     const logger = createLogger("trace", { write: (line) => logLines.push(line) });
-    const server = createApp({ config, pool, clock, logger }).listen(0, "127.0.0.1");
+    const storage = await openDirectoryStorage(mediaDirectory);
+    const server = createHttpServer(createApp({ config, pool, storage, clock, logger })).listen(
+      0,
+      "127.0.0.1",
+    );
     await once(server, "listening");
     await provide(server);
     server.close().closeAllConnections();

@@ -1,0 +1,129 @@
+import { hash, randomUUID } from "node:crypto";
+import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { sql } from "drizzle-orm";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import type { Pool } from "pg";
+import type { Agent } from "supertest";
+import { describe, expect } from "vitest";
+import { createEmptyDatabase, dropDatabase, generateTemporaryDatabaseUrl } from "../dev/databases.ts";
+import { createDatabase, createPool } from "../src/db/database.ts";
+import { applyMigrations } from "../src/db/migrator.ts";
+import { responseRevisions } from "../src/db/schema/responses.ts";
+import { createLogger } from "../src/logger.ts";
+import { MIGRATIONS_DIRECTORY } from "../src/paths.ts";
+import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
+import { START_TIME } from "./support/fake-clock.ts";
+import { test as baseTest } from "./support/fixtures.ts";
+
+const [ORG_ID, USER_ID, SURVEY_ID, TOKEN] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
+const DEFINITION = buildDefinition({
+  questions: [buildQuestion("species"), buildQuestion("photo", { type: "photo" })],
+});
+const FIRST_REVISION = buildSubmission();
+// Schema 0000 accepted a photo answer with no declaration.
+const CURRENT_REVISION = buildEdit(FIRST_REVISION, {
+  answers: { species: "elm", photo: randomUUID() },
+  geometry: { lat: 48.42, lon: -123.37, accuracyM: 4, source: "gps" },
+});
+
+async function applyInitialMigration(pool: Pool): Promise<void> {
+  const migrationsDirectory = await mkdtemp(join(tmpdir(), "cairnfield-migrations-"));
+  try {
+    await cp(MIGRATIONS_DIRECTORY, migrationsDirectory, { recursive: true });
+    const journalPath = join(migrationsDirectory, "meta", "_journal.json");
+    const journal = JSON.parse(await readFile(journalPath, "utf8"));
+    await writeFile(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
+    await migrate(createDatabase(pool), { migrationsFolder: migrationsDirectory });
+  } finally {
+    await rm(migrationsDirectory, { recursive: true });
+  }
+}
+
+/** Plain SQL, because the Drizzle tables describe the current schema. */
+async function insertInitialSchemaRows(pool: Pool): Promise<void> {
+  const { id, revisionId, answers, geometry } = CURRENT_REVISION;
+  const statements = [
+    sql`insert into organizations (id, name) values (${ORG_ID}, 'North Council')`,
+    sql`insert into users (id, org_id, email, display_name, role, password_hash)
+        values (${USER_ID}, ${ORG_ID}, 'member@north.example', 'Field Worker', 'member', '')`,
+    sql`insert into auth_tokens (token_hash, user_id, last_used_at)
+        values (${hash("sha256", TOKEN)}, ${USER_ID}, ${START_TIME})`,
+    sql`insert into surveys (id, org_id, title, default_lang, languages, latest_version, is_organization_wide)
+        values (${SURVEY_ID}, ${ORG_ID}, 'Street trees', 'en', '{en}', 1, true)`,
+    sql`insert into survey_versions (survey_id, version, definition, published_by, published_at)
+        values (${SURVEY_ID}, 1, ${DEFINITION}, ${USER_ID}, ${START_TIME})`,
+    sql`insert into responses (id, survey_id, survey_version, user_id, revision_id, answers, geometry,
+          device_id, created_at, submitted_at, received_at, revised_at)
+        values (${id}, ${SURVEY_ID}, 1, ${USER_ID}, ${revisionId}, ${answers}, ${geometry},
+          'phone', ${START_TIME}, ${START_TIME}, ${START_TIME}, ${START_TIME})`,
+    sql`insert into response_revisions (response_id, revision_id, survey_version, answers, submitted_at, revised_at)
+        values (${id}, ${FIRST_REVISION.revisionId}, 1, ${FIRST_REVISION.answers}, ${START_TIME}, ${START_TIME})`,
+  ];
+  for (const statement of statements) await createDatabase(pool).execute(statement);
+}
+
+const test = baseTest.extend<{ pool: Pool; author: Agent }>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  pool: async ({}, provide) => {
+    const databaseUrl = generateTemporaryDatabaseUrl();
+    const pool = createPool(databaseUrl, createLogger("silent"));
+    try {
+      await createEmptyDatabase(databaseUrl);
+      await applyInitialMigration(pool);
+      await insertInitialSchemaRows(pool);
+      await applyMigrations(databaseUrl);
+      await provide(pool);
+    } finally {
+      await pool.end();
+      await dropDatabase(databaseUrl);
+    }
+  },
+  author: ({ anonymous }, provide) => provide(anonymous.auth(TOKEN, { type: "bearer" })),
+});
+
+describe("a response stored under migration 0000", () => {
+  test("is returned whole, with no attachments", async ({ author }) => {
+    const { id, revisionId, answers, geometry } = CURRENT_REVISION;
+
+    const reply = await author.get(`/responses/${id}`);
+
+    expect(reply.body).toEqual({
+      id,
+      revisionId,
+      answers,
+      geometry,
+      attachments: [],
+      surveyId: SURVEY_ID,
+      surveyVersion: 1,
+      userId: USER_ID,
+      userDisplayName: "Field Worker",
+      deviceId: "phone",
+      createdAt: START_TIME,
+      submittedAt: START_TIME,
+      receivedAt: START_TIME,
+      revisedAt: START_TIME,
+    });
+  });
+
+  test("keeps its replaced revision", async ({ database }) => {
+    const { revisionId, answers } = FIRST_REVISION;
+
+    expect(await database.select().from(responseRevisions)).toMatchObject([
+      { revisionId, answers, attachments: [] },
+    ]);
+  });
+
+  test("is acknowledged on a replay, with no file missing", async ({ author }) => {
+    const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(CURRENT_REVISION);
+
+    expect(reply).toMatchObject({ status: 200, body: { missingAttachmentIds: [] } });
+  });
+
+  test("is complete, so its author cannot edit it when allowEdit is false", async ({ author }) => {
+    const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(buildEdit(CURRENT_REVISION));
+
+    expect(reply).toMatchObject({ status: 409, body: { code: "response_already_received" } });
+  });
+});
