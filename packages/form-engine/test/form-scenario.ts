@@ -12,9 +12,12 @@ import type {
 } from "../src/index.ts";
 import { buildDefinition, buildUuid, TEST_CONTEXT } from "./builders.ts";
 
-/** Freezes as Redux Toolkit does, so that any mutation of an earlier state throws. */
+const deeplyFrozenObjects = new WeakSet<object>();
+
+/** Makes any mutation of an earlier state throw. */
 function freezeDeeply<Value>(value: Value): Value {
-  if (typeof value === "object" && value !== null && !Object.isFrozen(value)) {
+  if (typeof value === "object" && value !== null && !deeplyFrozenObjects.has(value)) {
+    deeplyFrozenObjects.add(value);
     Object.values(Object.freeze(value)).forEach(freezeDeeply);
   }
   return value;

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createFormState, getDraftAnswers } from "../src/index.ts";
+import { createFormState, getDraftAnswers, setAnswer } from "../src/index.ts";
 import { buildCalculate, buildQuestion, TEST_CONTEXT } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
@@ -40,6 +40,12 @@ test("returns the same state when an answer is set to its current value", () => 
   form.setAnswer("width", 20);
 
   expect(form.state).toBe(expected);
+});
+
+test("is frozen, so that Immer does not walk it", () => {
+  const { survey, state } = createSiteForm();
+
+  expect(Object.isFrozen(setAnswer(survey, state, { name: "width" }, 30))).toBe(true);
 });
 
 test("is plain data that survives JSON", () => {

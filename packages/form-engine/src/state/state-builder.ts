@@ -64,8 +64,9 @@ export class StateBuilder implements StateView {
     this.scopes = Object.fromEntries(Object.entries(this.scopes).filter(([id]) => !removedIds.has(id)));
   }
 
+  /** Frozen, because Immer stops at a frozen object and would otherwise visit every question on each edit. */
   buildState(): FormState {
-    return { ...this.baseState, scopes: this.scopes, instanceCount: this.instanceCount };
+    return Object.freeze({ ...this.baseState, scopes: this.scopes, instanceCount: this.instanceCount });
   }
 
   private getWritableScope(scopeId: string): WritableScope {

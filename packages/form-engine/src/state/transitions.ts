@@ -110,7 +110,7 @@ export function removeRepeatRow(survey: CompiledSurvey, state: FormState, rowId:
 /** Evaluates again whatever reads the context. It never overwrites or clears the user's input. */
 export function setFormContext(survey: CompiledSurvey, state: FormState, context: FormContext): FormState {
   const utcOffsetMinutes = getUtcOffsetMinutes(context);
-  const baseState = { ...state, context, utcOffsetMinutes };
+  const baseState = Object.freeze({ ...state, context, utcOffsetMinutes });
   // Any expression may convert a datetime to local days, so a new offset affects them all.
   const dependents =
     utcOffsetMinutes === state.utcOffsetMinutes
