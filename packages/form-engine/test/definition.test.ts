@@ -71,6 +71,8 @@ describe("an expression", () => {
     ["today(1)", "wrong_arity", 0],
     [". > random()", "invalid_call", 4],
     ["regex(., '(?=a)b')", "invalid_call", 0],
+    ["digest(., 'CRC-32')", "invalid_call", 0],
+    ["digest(., 'MD5', 'base32')", "invalid_call", 0],
     ["position(1)", "invalid_call", 0],
     ["property('email')", "invalid_call", 0],
     ["pulldata('prices', 'price', 'species', .)", "invalid_call", 0],

@@ -38,6 +38,11 @@ const FUNCTION_NAMES = [
   "indexed-repeat",
   "jr:choice-name",
   "pulldata",
+  "digest",
+  "base64-decode",
+  "extract-signed",
+  "randomize",
+  "distance",
 ];
 const FRAGMENTS = [...OPERANDS, ...OPERATORS, ...FUNCTION_NAMES, "(", ")", ",", " ", ".", "'", "${", "}"];
 

@@ -13,4 +13,6 @@ export interface Environment {
   readChoiceColumn(column: string): string;
   readChoiceLabel(questionName: string, choiceValue: string): string;
   readTableCell(tableId: string, column: string, keyColumn: string, key: string): string;
+  /** Counts towards the limit on the work that a submission may cause. */
+  recordSignatureCheck(): void;
 }

@@ -101,6 +101,10 @@ export class FormEnvironment implements Environment {
     const [row] = table.findRows(keyColumn, key);
     return row ? table.getCell(row, column) : "";
   }
+
+  recordSignatureCheck(): void {
+    this.site.state.readBudget?.recordSignatureCheck();
+  }
 }
 
 /** An absent condition is satisfied. */

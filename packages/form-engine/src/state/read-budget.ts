@@ -3,6 +3,7 @@ import { MAX_VERIFICATION_READ_COST } from "../limits.ts";
 
 const BASE_READ_COST = 20;
 const CREATED_ROW_COST = 10_000;
+const SIGNATURE_CHECK_COST = 400_000;
 
 export class ReadBudgetExceededError extends Error {}
 
@@ -22,6 +23,11 @@ export class ReadBudget {
   /** Rows that a `repeatCount` calls for and the submission lacks. A phone sends them all. */
   recordCreatedRows(rowCount: number): void {
     this.addCost(rowCount * CREATED_ROW_COST);
+  }
+
+  /** One Ed25519 verification takes milliseconds. */
+  recordSignatureCheck(): void {
+    this.addCost(SIGNATURE_CHECK_COST);
   }
 
   private addCost(cost: number): void {

@@ -55,8 +55,8 @@ function recordCall(
 ): void {
   const definition = findFunction(name);
   if (definition?.readsContext) expression.readsContext = true;
-  if (definition?.isVolatile) expression.isVolatile = true;
-  if (definition?.isRandom) expression.isRandom = true;
+  if (definition?.isRandom?.(args.length)) expression.isRandom = true;
+  if (definition?.isVolatile || expression.isRandom) expression.isVolatile = true;
 
   if (name === "position") {
     question?.repeats.forEach((source, scopeDepth) =>

@@ -53,7 +53,7 @@ function findCallIssue(node: CallNode, site: ExpressionSite): ExpressionIssue | 
   }
   // Elsewhere the result is not stored, so the server could not reach the same result as the phone.
   const isResultStored = site.field === "calculation" || site.field === "defaultValue";
-  if (!isResultStored && (definition.isRandom || name === "once")) {
+  if (!isResultStored && (definition.isRandom?.(args.length) || name === "once")) {
     return {
       code: "invalid_call",
       message: `${name}() is valid only in calculation and defaultValue`,

@@ -9,8 +9,8 @@ export interface FunctionDefinition {
   readsContext?: boolean;
   /** The server keeps a calculation that calls this function as it was sent. */
   isVolatile?: boolean;
-  /** The result differs on every call. */
-  isRandom?: boolean;
+  /** Whether the result differs on every call, which also makes the call volatile. */
+  isRandom?: (argumentCount: number) => boolean;
   /** Runs before publishing. Returns a message when the arguments can never be valid. */
   findArgumentError?: (nodes: readonly ExpressionNode[]) => string | undefined;
   evaluate: (args: CallArguments, environment: Environment) => Value;

@@ -35,5 +35,5 @@ export const NUMBER_FUNCTIONS: FunctionTable = {
   atan: defineUnaryFunction(Math.atan),
   atan2: { arity: [2, 2], evaluate: (args) => Math.atan2(args.getNumber(0), args.getNumber(1)) },
   pi: { arity: [0, 0], evaluate: () => Math.PI },
-  random: { arity: [0, 0], isVolatile: true, isRandom: true, evaluate: () => Math.random() },
+  random: { arity: [0, 0], isRandom: () => true, evaluate: () => Math.random() },
 };

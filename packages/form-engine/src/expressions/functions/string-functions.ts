@@ -1,5 +1,4 @@
 import { MAX_TEXT_ANSWER_LENGTH } from "../../limits.ts";
-import { decodeBase64Text } from "../../utils/base64.ts";
 import { createRandomText, createUuid } from "../../utils/uuid.ts";
 import { splitWords, toText, type Scalar } from "../values.ts";
 import type { FunctionDefinition, FunctionTable } from "./function-definition.ts";
@@ -67,11 +66,9 @@ export const STRING_FUNCTIONS: FunctionTable = {
     arity: [3, 3],
     evaluate: (args) => translateText(args.getText(0), args.getText(1), args.getText(2)),
   },
-  "base64-decode": { arity: [1, 1], evaluate: (args) => decodeBase64Text(args.getText(0)) ?? "" },
   uuid: {
     arity: [0, 1],
-    isVolatile: true,
-    isRandom: true,
+    isRandom: () => true,
     evaluate: (args) =>
       args.count === 0
         ? createUuid()
