@@ -2,6 +2,8 @@ import { describe, expect, test } from "vitest";
 
 import {
   getLocalizedText,
+  getAnswerText,
+  getGenericLabel,
   getResponseTitle,
   resolveText,
   type Answers,
@@ -109,4 +111,24 @@ describe("a response's title", () => {
 
     expect(getResponseTitle(survey, state, "en")).toBeUndefined();
   });
+});
+
+test("a generic label has no markup and an ellipsis for each reference", () => {
+  const { survey } = new FormScenario([
+    buildQuestion("person", "text"),
+    buildQuestion("age", "integer", { labels: { en: "**Age** of ${person}" } }),
+  ]);
+
+  expect(getGenericLabel(survey, "age", "en")).toBe("Age of …");
+});
+
+test("an answer's text is the label under its own parent when a cascade repeats the value", () => {
+  const form = new FormScenario([
+    buildQuestion("district", "select_one", { choiceListId: "districts" }),
+    buildQuestion("ward", "select_one", { choiceListId: "wards", choiceFilter: "district = ${district}" }),
+  ]);
+
+  form.setAnswers({ district: "south", ward: "central" });
+
+  expect(getAnswerText(form.survey, form.state, { name: "ward" }, "en")).toBe("South Central");
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { listPages, listRowQuestionPaths } from "../src/index.ts";
+import { listEnclosingGroups, listPages, listRowQuestionPaths } from "../src/index.ts";
 import { buildCalculate, buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
@@ -80,4 +80,16 @@ test("lists the displayed questions of a row", () => {
   const rowId = form.addRow("trees", { height: 5 });
 
   expect(listRowQuestionPaths(form.survey, form.state, rowId)).toEqual([{ name: "height", rowId }]);
+});
+
+test("lists the groups around a question up to its repeat, outermost first", () => {
+  const { survey } = new FormScenario([
+    buildQuestion("site", "group"),
+    buildQuestion("trees", "repeat", { parentGroupId: "site" }),
+    buildQuestion("health", "group", { parentRepeatId: "trees" }),
+    buildQuestion("crown", "group", { parentRepeatId: "trees", parentGroupId: "health" }),
+    buildQuestion("dieback", "text", { parentRepeatId: "trees", parentGroupId: "crown" }),
+  ]);
+
+  expect(listEnclosingGroups(survey, "dieback").map(({ name }) => name)).toEqual(["health", "crown"]);
 });

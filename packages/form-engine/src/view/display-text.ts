@@ -39,6 +39,24 @@ export function resolveText(
   return segments;
 }
 
+/** The answer as a `${name}` reference shows it. In a cascade, the filter decides which label a value has. */
+export function getAnswerText(
+  survey: CompiledSurvey,
+  state: FormState,
+  path: QuestionPath,
+  language: string,
+): string {
+  const { scope } = resolvePath(state, path);
+  return scope ? formatAnswer({ survey, state, scopeId: scope.id, language }, path.name) : "";
+}
+
+/** A label for many rows at once, such as a column heading: each reference becomes an ellipsis. */
+export function getGenericLabel(survey: CompiledSurvey, questionName: string, language: string): string {
+  return parseTextTemplate(getLocalizedText(survey, getQuestion(survey, questionName).labels, language))
+    .map((part) => (part.kind === "reference" ? "…" : part.text))
+    .join("");
+}
+
 /** The survey's `responseTitle`, or else the first text or choice answer outside every repeat. */
 export function getResponseTitle(
   survey: CompiledSurvey,

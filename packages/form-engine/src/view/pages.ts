@@ -1,4 +1,5 @@
 import type { QuestionPath } from "../answers/validation-error.ts";
+import type { Question } from "../definition/schema.ts";
 import { getInstance, getPath, getScope, ROOT_SCOPE_ID } from "../state/scopes.ts";
 import type { CacheKey, FormState, Scope } from "../state/types.ts";
 import {
@@ -33,6 +34,20 @@ export function listRowQuestionPaths(
   return getOrCreateValue(rowPathsCache, scope.relevanceCacheKey, () =>
     listVisibleQuestions(rowQuestions, scope).map((question) => getPath(question, rowId)),
   );
+}
+
+/** The questions that a row of the repeat can display, whatever their relevance. */
+export function listRowQuestions(survey: CompiledSurvey, repeatName: string): Question[] {
+  const { rowQuestions } = getCompiledQuestion(survey, repeatName);
+  return rowQuestions.filter((question) => question.isDisplayed).map((question) => question.definition);
+}
+
+/** The groups between a question and its nearest repeat or the top level, outermost first. */
+export function listEnclosingGroups(survey: CompiledSurvey, questionName: string): Question[] {
+  const { parent } = getCompiledQuestion(survey, questionName);
+  return parent?.definition.type === "group"
+    ? [...listEnclosingGroups(survey, parent.name), parent.definition]
+    : [];
 }
 
 function listVisibleQuestions(questions: readonly CompiledQuestion[], scope: Scope): CompiledQuestion[] {
