@@ -1,8 +1,9 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useColors } from "@/contexts/theme-context";
-import { useAppSelector } from "@/hooks/use-store";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { takeInterruptedForm } from "@/store/capture-thunks";
 import { PortalChoiceScreen } from "./auth/portal-choice-screen";
 import { RenewSessionScreen } from "./auth/renew-session-screen";
 import { SignInScreen } from "./auth/sign-in-screen";
@@ -18,6 +19,8 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function Navigator(): ReactNode {
   const { isDark, primary, background, text, border } = useColors();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef<RouteParams>();
   const isSignedOut = useAppSelector((state) => state.auth.account === null);
   const theme = {
     ...DefaultTheme,
@@ -25,8 +28,26 @@ export function Navigator(): ReactNode {
     colors: { primary, background, text, border, card: background, notification: primary },
   };
 
+  async function reopenInterruptedForm(): Promise<void> {
+    const target = await dispatch(takeInterruptedForm());
+    if (!target) return;
+    navigation.navigate("SurveyHome", { surveyId: target.surveyId });
+    navigation.navigate("Form", target);
+  }
+
+  function handleReady(): void {
+    reopenInterruptedForm().catch((error: unknown) =>
+      console.warn("reopening the interrupted form failed", error),
+    );
+  }
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={handleReady}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedOut ? (
           <Stack.Group>

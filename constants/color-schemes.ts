@@ -8,6 +8,7 @@ interface ToneColors {
 export interface ColorScheme {
   isDark: boolean;
   background: string;
+  tintedBackground: string;
   surface: string;
   border: string;
   outline: string;
@@ -35,6 +36,7 @@ export const brandColors = {
 export const lightColorScheme: ColorScheme = {
   isDark: false,
   background: "#FFFFFF",
+  tintedBackground: "#FEF6FB",
   surface: "#FAFAFA",
   border: "#F1DCE9",
   outline: "#988590",
@@ -58,6 +60,7 @@ export const lightColorScheme: ColorScheme = {
 export const darkColorScheme: ColorScheme = {
   isDark: true,
   background: "#121212",
+  tintedBackground: "#1A1116",
   surface: "#1E171B",
   border: "#3B2833",
   outline: "#7F6D78",

@@ -2,6 +2,8 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
 /** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

@@ -1,5 +1,6 @@
 import type { CompiledSurvey } from "@cairnfield/form-engine";
 import { useEffect, useState } from "react";
+import { recoverPhoto } from "@/store/capture-thunks";
 import { closeForm, openForm, type FormTarget } from "@/store/form-thunks";
 import { useAppDispatch } from "./use-store";
 
@@ -7,16 +8,21 @@ type FormLoadState =
   { status: "loading" | "failed" | "not_editable" } | { status: "open"; survey: CompiledSurvey };
 
 /** Keeps the response open in the store while the calling component is mounted. */
-export function useOpenForm({ surveyId, responseId }: FormTarget): FormLoadState {
+export function useOpenForm({ surveyId, responseId, pendingPhotoPath }: FormTarget): FormLoadState {
   const dispatch = useAppDispatch();
   const [loadState, setLoadState] = useState<FormLoadState>({ status: "loading" });
 
   useEffect(() => {
     const controller = new AbortController();
-    dispatch(openForm({ surveyId, responseId }, controller.signal)).then(
+    dispatch(openForm({ surveyId, responseId, pendingPhotoPath }, controller.signal)).then(
       (survey) => {
-        if (!controller.signal.aborted)
-          setLoadState(survey ? { status: "open", survey } : { status: "not_editable" });
+        if (controller.signal.aborted) return;
+        setLoadState(survey ? { status: "open", survey } : { status: "not_editable" });
+        if (survey && pendingPhotoPath) {
+          dispatch(recoverPhoto(survey, pendingPhotoPath)).catch((error: unknown) =>
+            console.warn(`recovering the photo of question "${pendingPhotoPath.name}" failed`, error),
+          );
+        }
       },
       (error: unknown) => {
         console.warn(`opening the form failed for surveyId ${surveyId}`, error);
@@ -28,7 +34,7 @@ export function useOpenForm({ surveyId, responseId }: FormTarget): FormLoadState
       controller.abort();
       void dispatch(closeForm({ surveyId, responseId }));
     };
-  }, [dispatch, surveyId, responseId]);
+  }, [dispatch, surveyId, responseId, pendingPhotoPath]);
 
   return loadState;
 }

@@ -1,6 +1,6 @@
 import type { Middleware } from "@reduxjs/toolkit";
 import type { Clock } from "@/lib/device/clock";
-import { answersChanged, languageChanged, pageChanged, phaseChanged } from "./form-slice";
+import { answersChanged, languageChanged, phaseChanged, positionChanged } from "./form-slice";
 import { saveDraft } from "./form-thunks";
 import type { AppDispatch, RootState } from "./store";
 
@@ -12,7 +12,7 @@ export function createAutosaveMiddleware(clock: Clock): Middleware<object, RootS
 
   return (store) => (next) => (action) => {
     const result = next(action);
-    if (pageChanged.match(action) || languageChanged.match(action) || phaseChanged.match(action)) {
+    if (positionChanged.match(action) || languageChanged.match(action) || phaseChanged.match(action)) {
       void store.dispatch(saveDraft());
     }
     // A later change does not restart the timer, so continuous typing is saved too.

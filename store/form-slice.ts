@@ -1,12 +1,13 @@
-import type { FormState } from "@cairnfield/form-engine";
+import type { FormState, QuestionPath } from "@cairnfield/form-engine";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { WorkingResponse } from "@/lib/services/response-service";
+import type { Attachment } from "@/lib/db/repositories/attachment-repository";
+import type { FormPosition, WorkingResponse } from "@/lib/services/working-response";
 
 /** Answers can change and be autosaved only in `editing`. */
 type FormPhase = "editing" | "finishing" | "finished";
 export type SaveStatus = "unchanged" | "pending" | "saved" | "failed";
 /** `needs_resubmit`: an edit has turned a failed response into a draft, which is no longer sent by itself. */
-export type LeaveBlocker = "finishing" | "unsaved" | "needs_resubmit";
+export type LeaveBlocker = "finishing" | "unsaved" | "capturing" | "needs_resubmit";
 
 interface FormSliceState {
   response: WorkingResponse | null;
@@ -14,6 +15,8 @@ interface FormSliceState {
   saveStatus: SaveStatus;
   /** Set by a refused Submit. Until then an unanswered required question shows no error. */
   isSubmitAttempted: boolean;
+  /** The question whose photo, recording or signature is being captured or stored. */
+  capturePath: QuestionPath | null;
 }
 
 const initialState: FormSliceState = {
@@ -21,6 +24,7 @@ const initialState: FormSliceState = {
   phase: "editing",
   saveStatus: "unchanged",
   isSubmitAttempted: false,
+  capturePath: null,
 };
 
 function updateResponse(state: FormSliceState, changes: Partial<WorkingResponse>): void {
@@ -32,11 +36,17 @@ function markUnsaved(state: FormSliceState): void {
   if (state.saveStatus !== "failed") state.saveStatus = "pending";
 }
 
-function getLeaveBlocker({ response, phase, saveStatus }: FormSliceState): LeaveBlocker | undefined {
+function getLeaveBlocker({
+  response,
+  phase,
+  saveStatus,
+  capturePath,
+}: FormSliceState): LeaveBlocker | undefined {
   if (phase === "finishing") return "finishing";
-  if (phase === "finished" || saveStatus === "unchanged") return undefined;
-  if (saveStatus !== "saved") return "unsaved";
-  return response?.submittedAt ? "needs_resubmit" : undefined;
+  if (phase === "finished") return undefined;
+  if (saveStatus === "pending" || saveStatus === "failed") return "unsaved";
+  if (capturePath) return "capturing";
+  return saveStatus === "saved" && response?.submittedAt ? "needs_resubmit" : undefined;
 }
 
 export const formSlice = createSlice({
@@ -56,8 +66,14 @@ export const formSlice = createSlice({
       updateResponse(state, { formState: action.payload });
       markUnsaved(state);
     },
-    pageChanged: (state, action: PayloadAction<string>) => {
-      updateResponse(state, { pageName: action.payload });
+    attachmentAdded: (state, action: PayloadAction<Attachment>) => {
+      if (state.response) state.response.attachments[action.payload.id] = action.payload;
+    },
+    capturePathChanged: (state, action: PayloadAction<QuestionPath | null>) => {
+      state.capturePath = action.payload;
+    },
+    positionChanged: (state, action: PayloadAction<Partial<FormPosition>>) => {
+      updateResponse(state, action.payload);
       // Paging through an untouched response must not create a draft.
       if (state.saveStatus !== "unchanged") markUnsaved(state);
     },
@@ -81,6 +97,8 @@ export const formSlice = createSlice({
       return response;
     },
     selectLeaveBlocker: getLeaveBlocker,
+    selectIsCapturing: ({ capturePath }, path: QuestionPath) =>
+      capturePath?.name === path.name && capturePath.rowId === path.rowId,
     selectHasUnsavedChanges: (state) => getLeaveBlocker(state) === "unsaved",
   },
 });
@@ -89,10 +107,13 @@ export const {
   formOpened,
   formClosed,
   answersChanged,
-  pageChanged,
+  attachmentAdded,
+  capturePathChanged,
+  positionChanged,
   languageChanged,
   saveStatusChanged,
   phaseChanged,
   submitRefused,
 } = formSlice.actions;
-export const { selectWorkingResponse, selectHasUnsavedChanges, selectLeaveBlocker } = formSlice.selectors;
+export const { selectWorkingResponse, selectHasUnsavedChanges, selectIsCapturing, selectLeaveBlocker } =
+  formSlice.selectors;

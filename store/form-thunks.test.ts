@@ -2,36 +2,11 @@ import { addDays } from "date-fns";
 import { SERVER_ERROR } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
 import { silenceLogs } from "@/test/fake-device";
-import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
+import { openFormInStore } from "@/test/form-fixture";
+import { createServiceFixture } from "@/test/service-fixture";
 import { TWO_PAGE_SURVEY } from "@/test/surveys";
-import { connectServices } from "./connect-services";
-import { pageChanged } from "./form-slice";
-import {
-  changeAnswer,
-  closeForm,
-  discardForm,
-  openForm,
-  prepareToLeaveForm,
-  saveDraft,
-  submitForm,
-} from "./form-thunks";
-import { createAppStore } from "./store";
-
-async function openFormInStore(fixture, responseId?: string) {
-  const store = await createAppStore(fixture.services);
-  connectServices(fixture.services, store);
-  const target = { surveyId: SURVEY_ID, responseId };
-  const survey = await store.dispatch(openForm(target, new AbortController().signal));
-  const { id } = store.getState().form.response.identity;
-  await flushPromises();
-  return {
-    ...fixture,
-    store,
-    closeForm: () => void store.dispatch(closeForm(target)),
-    typeSiteName: (text: string) => store.dispatch(changeAnswer(survey, { name: "site_name" }, text)),
-    readResponse: () => flushPromises().then(() => fixture.getResponse(id)),
-  };
-}
+import { positionChanged } from "./form-slice";
+import { discardForm, prepareToLeaveForm, saveDraft, submitForm } from "./form-thunks";
 
 async function openNewForm() {
   return openFormInStore(await createServiceFixture(TWO_PAGE_SURVEY));
@@ -58,7 +33,7 @@ describe("autosave", () => {
   });
 
   test.each([
-    ["the page changes", ({ store }) => store.dispatch(pageChanged("remarks"))],
+    ["the page changes", ({ store }) => store.dispatch(positionChanged({ pageName: "remarks" }))],
     ["the app leaves the foreground", ({ setForeground }) => setForeground(false)],
     ["the form is unmounted", ({ closeForm }) => closeForm()],
   ])("stores an answer immediately when %s", async (_title, triggerSave) => {
@@ -73,7 +48,7 @@ describe("autosave", () => {
   test("leaves no draft for a response that was only paged through", async () => {
     const { store, closeForm, readResponse } = await openNewForm();
 
-    store.dispatch(pageChanged("remarks"));
+    store.dispatch(positionChanged({ pageName: "remarks" }));
     closeForm();
 
     expect(await readResponse()).toBeUndefined();

@@ -1,14 +1,9 @@
-import {
-  setAnswer,
-  setFormContext,
-  type AnswerValue,
-  type CompiledSurvey,
-  type QuestionPath,
-} from "@cairnfield/form-engine";
-import type { SubmitResult, WorkingResponse } from "@/lib/services/response-service";
+import type { CompiledSurvey, QuestionPath } from "@cairnfield/form-engine";
+import type { SubmitResult } from "@/lib/services/response-service";
+import type { WorkingResponse } from "@/lib/services/working-response";
+import { goToQuestion } from "./answer-thunks";
 import { selectAccount } from "./auth-slice";
 import {
-  answersChanged,
   formClosed,
   formOpened,
   languageChanged,
@@ -27,6 +22,8 @@ export interface FormTarget {
   surveyId: string;
   /** Undefined for a new response. */
   responseId?: string;
+  /** The question whose photo was being taken when the app was killed. */
+  pendingPhotoPath?: QuestionPath;
 }
 
 /**
@@ -34,7 +31,7 @@ export interface FormTarget {
  * when the response is not editable or `signal` has aborted. Pair every call with `closeForm`.
  */
 export function openForm(
-  { surveyId, responseId }: FormTarget,
+  { surveyId, responseId, pendingPhotoPath }: FormTarget,
   signal: AbortSignal,
 ): AppThunk<Promise<CompiledSurvey | undefined>> {
   return async (dispatch, getState, { responseService, syncService }) => {
@@ -45,12 +42,15 @@ export function openForm(
       : await responseService.startResponse(account, surveyId);
     if (!opened || signal.aborted) return undefined;
     dispatch(formOpened({ response: opened.response, isStoredDraft: opened.isStoredDraft }));
+    if (pendingPhotoPath) dispatch(goToQuestion(opened.survey, pendingPhotoPath));
     return opened.survey;
   };
 }
 
 export function closeForm({ responseId }: FormTarget): AppThunk {
-  return async (dispatch, _getState, { syncService }) => {
+  return async (dispatch, getState, { syncService, attachmentService, captureService }) => {
+    captureService.stopRecording();
+    const attachments = Object.values(getState().form.response?.attachments ?? {});
     // Navigation saves before it leaves, but a render error unmounts the form with no warning.
     const finalSave = dispatch(saveDraft());
     // Not delayed until the save ends, because another form may be open by then.
@@ -59,22 +59,8 @@ export function closeForm({ responseId }: FormTarget): AppThunk {
     // Autosaves do not refresh the lists behind the form, so that typing renders nothing else.
     dispatch(localDataApi.util.invalidateTags(["Responses"]));
     if (responseId) syncService.resumeResponse(responseId);
-  };
-}
-
-export function changeAnswer(
-  survey: CompiledSurvey,
-  path: QuestionPath,
-  value: AnswerValue | undefined,
-): AppThunk<void> {
-  return (dispatch, getState, { responseService }) => {
-    const { response, phase } = getState().form;
-    if (!response || phase !== "editing") return;
-    // A form can stay open for hours, and an expression may read the clock.
-    const context = responseService.createFormContext(selectAccount(getState()), response.submittedAt);
-    const currentState = setFormContext(survey, response.formState, context);
-    const nextState = setAnswer(survey, currentState, path, value);
-    if (nextState !== currentState) dispatch(answersChanged(nextState));
+    // Covers files whose answers were never written.
+    await attachmentService.deleteUnusedFiles(attachments);
   };
 }
 
@@ -104,9 +90,10 @@ export function saveDraft(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Saves any change, then resolves to whatever still prevents leaving the form. */
+/** Saves any recording or change, then resolves to whatever still prevents leaving the form. */
 export function prepareToLeaveForm(): AppThunk<Promise<LeaveBlocker | undefined>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { captureService }) => {
+    await captureService.finishCapture();
     let isSaved = true;
     while (isSaved && selectHasUnsavedChanges(getState())) isSaved = await dispatch(saveDraft());
     return selectLeaveBlocker(getState());
@@ -114,13 +101,14 @@ export function prepareToLeaveForm(): AppThunk<Promise<LeaveBlocker | undefined>
 }
 
 /**
- * Runs the write that ends the form, with editing and autosave stopped. Resolves to undefined when another
- * such write has started, so that a double tap acts once.
+ * Runs the write that ends the form, after any capture and with editing and autosave stopped. Resolves to
+ * undefined when another such write has started, so that a double tap acts once.
  */
 function finishForm<Result>(
   writeResponse: (response: WorkingResponse) => Promise<Result>,
 ): AppThunk<Promise<Result | undefined>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { captureService }) => {
+    await captureService.finishCapture();
     const { response, phase } = getState().form;
     if (!response || phase !== "editing") return undefined;
     dispatch(phaseChanged("finishing"));

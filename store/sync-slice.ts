@@ -7,9 +7,11 @@ import type { AppThunk, RootState } from "./store";
 interface SyncState {
   /** Null until the system has reported it. */
   networkStatus: NetworkStatus | null;
+  /** For the responses whose files are being uploaded. */
+  sentBytesByResponseId: Record<string, number>;
 }
 
-const initialState: SyncState = { networkStatus: null };
+const initialState: SyncState = { networkStatus: null, sentBytesByResponseId: {} };
 
 export const syncSlice = createSlice({
   name: "sync",
@@ -18,13 +20,16 @@ export const syncSlice = createSlice({
     networkStatusChanged: (state, action: PayloadAction<NetworkStatus>) => {
       state.networkStatus = action.payload;
     },
+    uploadsProgressed: (state, action: PayloadAction<SyncState["sentBytesByResponseId"]>) => {
+      state.sentBytesByResponseId = action.payload;
+    },
   },
   selectors: {
     selectIsOffline: (state) => state.networkStatus === "offline",
   },
 });
 
-export const { networkStatusChanged } = syncSlice.actions;
+export const { networkStatusChanged, uploadsProgressed } = syncSlice.actions;
 export const { selectIsOffline } = syncSlice.selectors;
 
 export type WaitReason = "signIn" | "connection" | "serverBusy" | "queue";

@@ -1,6 +1,7 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 import { buildDefinition, type SurveyOutline } from "@/dev/demo/survey-builder";
+import type { FileUpload, UploadFile, UploadReply } from "@/lib/device/file-uploader";
 
 export const PORTAL = { kind: "cloud", baseUrl: "https://cloud.example", name: "Alder Bay Council" } as const;
 export const WORKER_LOGIN = { email: "worker@alderbay.example", password: "correct-password" };
@@ -25,6 +26,11 @@ export class FakeApi {
   readonly surveys = new Map<string, { version: number; definition: SurveyDefinition }>();
   readonly submissions = [];
   readonly revokedTokens = [];
+  readonly uploads = [];
+  /** Runs before an upload is stored. It can reject, wait, or resolve to a reply of its own. */
+  interceptUpload: (upload: FileUpload) => Promise<UploadReply | undefined> = async () => undefined;
+
+  constructor(private readonly readFile: (uri: string) => string) {}
 
   publishSurvey(surveyId: string, outline: SurveyOutline) {
     const version = (this.surveys.get(surveyId)?.version ?? 0) + 1;
@@ -46,6 +52,28 @@ export class FakeApi {
     if (response.status >= 400) throw new AxiosError("error status", undefined, config, undefined, response);
     return response;
   };
+
+  uploadFile: UploadFile = async (upload) => {
+    const interceptedReply = await this.interceptUpload(upload);
+    if (interceptedReply) return interceptedReply;
+    const responseId = upload.url.split("/").at(-2);
+    const { attachmentId } = upload.fields;
+    this.uploads.push({ responseId, attachmentId, content: this.readFile(upload.fileUri) });
+    const missingAttachmentIds = this.listMissingAttachmentIds(responseId);
+    return {
+      status: 201,
+      headers: {},
+      body: JSON.stringify({ attachmentId, remoteKey: attachmentId, missingAttachmentIds }),
+    };
+  };
+
+  private listMissingAttachmentIds(responseId: string) {
+    const uploadedIds = this.uploads
+      .filter((upload) => upload.responseId === responseId)
+      .map(({ attachmentId }) => attachmentId);
+    const { attachments } = this.submissions.findLast(({ id }) => id === responseId);
+    return attachments.map(({ id }) => id).filter((id) => !uploadedIds.includes(id));
+  }
 
   private routeRequest({ url, data, headers }: InternalAxiosRequestConfig): Reply {
     const token = String(headers.Authorization).replace("Bearer ", "");
@@ -70,7 +98,11 @@ export class FakeApi {
     this.submissions.push({ ...submission, token });
     return {
       status: 201,
-      data: { remoteId: submission.id, revisionId: submission.revisionId, missingAttachmentIds: [] },
+      data: {
+        remoteId: submission.id,
+        revisionId: submission.revisionId,
+        missingAttachmentIds: this.listMissingAttachmentIds(submission.id),
+      },
     };
   }
 

@@ -3,11 +3,14 @@ import LibsqlDatabase from "libsql";
 import { TextInput } from "react-native";
 import { FakeDisk } from "@/dev/fakes/fake-disk";
 import { FakeNetworkMonitor } from "@/dev/fakes/fake-network-monitor";
+import { FakePermissions } from "@/dev/fakes/fake-permissions";
 import { createFakeSecureStore } from "@/dev/fakes/fake-secure-store";
+import { ExpoBarcodeScanner } from "@/lib/device/barcode-scanner";
 import type { DeviceServices } from "@/lib/device/device-services";
 import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 import { FakeApi, PORTAL } from "./fake-api";
 import { FakeClock } from "./fake-clock";
+import { createFakeSignaturePad, FakeMedia } from "./fake-media";
 
 export function createMemoryConnection(): SqliteConnection {
   const database = new LibsqlDatabase(":memory:");
@@ -23,8 +26,10 @@ export function createMemoryConnection(): SqliteConnection {
 
 /** A device with real SQLite. Its storage outlives the services, so creating them again is an app restart. */
 export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
-  const api = new FakeApi();
   const clock = new FakeClock();
+  const media = new FakeMedia(clock);
+  const api = new FakeApi(media.readFile);
+  const permissions = new FakePermissions();
   const disk = new FakeDisk();
   const network = new FakeNetworkMonitor();
   const connection = disk.wrapConnection(createMemoryConnection());
@@ -39,13 +44,21 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
       removeItem: (key) => secureItems.delete(key),
     }),
     httpAdapter: network.wrapHttpAdapter(api.adapter),
+    uploadFile: network.wrapUploadFile(api.uploadFile),
     network,
-    lifecycle: {
+    files: disk.wrapFileStore(media.files),
+    permissions,
+    photoPicker: media.photoPicker,
+    startRecording: media.startRecording,
+    createAudioPlayer: media.createAudioPlayer,
+    BarcodeScanner: ExpoBarcodeScanner,
+    SignaturePad: createFakeSignaturePad(media),
+    lifecycle: permissions.wrapLifecycle({
       addForegroundListener: (listener) => {
         foregroundListeners.add(listener);
         return () => foregroundListeners.delete(listener);
       },
-    },
+    }),
     clock,
     haptics: { playFeedback: () => undefined },
     createUuid: randomUUID,
@@ -65,7 +78,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     for (const listener of foregroundListeners) listener(isInForeground);
   }
 
-  return { device, api, clock, disk, network, setForeground };
+  return { device, api, clock, disk, media, network, permissions, setForeground };
 }
 
 /** For a test that provokes a failure that the app logs. */

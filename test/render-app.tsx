@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/app/app";
 import type { DeviceServices } from "@/lib/device/device-services";
+import type { FakeApi } from "./fake-api";
 import { flushPromises } from "./fake-clock";
 import { createServiceFixture } from "./service-fixture";
 
@@ -44,4 +45,11 @@ export async function renderNewResponse(...fixtureArguments: Parameters<typeof c
   await pressButton("New response");
   await screen.findByRole("progressbar");
   return fixture;
+}
+
+/** Submits the open form and resolves to what the server received. */
+export async function submitAndSend(api: FakeApi) {
+  await pressButton("Submit");
+  await screen.findByText("Response sent");
+  return api.submissions.at(-1);
 }

@@ -1,4 +1,4 @@
-import { setAnswer } from "@cairnfield/form-engine";
+import { isAttachmentType, setAnswer } from "@cairnfield/form-engine";
 import { createAppServices } from "@/lib/services/app-services";
 import { PORTAL, WORKER_LOGIN } from "./fake-api";
 import { flushPromises } from "./fake-clock";
@@ -36,6 +36,21 @@ export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, device
     return response.identity.id;
   }
 
+  /** Submits MEDIA_SURVEY with a file for each question and waits for the sync run that follows. */
+  async function submitMediaResponse() {
+    const { survey, response } = await responseService.startResponse(account, SURVEY_ID);
+    for (const { name, type } of survey.definition.questions.filter(({ type }) => isAttachmentType(type))) {
+      const file = fakes.media.createTemporaryFile(type, type === "audio" ? "audio/mp4" : "image/png");
+      const attachment = await services.attachmentService.importAttachment(type, file);
+      response.attachments[attachment.id] = attachment;
+      response.formState = setAnswer(survey, response.formState, { name }, attachment.id);
+      await fakes.clock.advanceTime(1);
+    }
+    await responseService.submitResponse(account, response);
+    await flushPromises();
+    return response.identity.id;
+  }
+
   async function restartApp() {
     const restartedServices = await createAppServices(fakes.device);
     await restartedServices.authService.restoreSession();
@@ -50,6 +65,7 @@ export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, device
     account,
     saveDraft,
     submitResponse,
+    submitMediaResponse,
     restartApp,
     getResponse: (responseId: string) => responseRepository.findResponseById(responseId),
     listResponses: () => responseRepository.listSummaries({ accountId: account.id }, 1000),

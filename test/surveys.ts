@@ -1,4 +1,9 @@
-import { YES_NO_CHOICES, type QuestionOutline, type SurveyOutline } from "@/dev/demo/survey-builder";
+import {
+  buildChoiceList,
+  YES_NO_CHOICES,
+  type QuestionOutline,
+  type SurveyOutline,
+} from "@/dev/demo/survey-builder";
 
 const SITE_NAME: QuestionOutline = {
   name: "site_name",
@@ -56,4 +61,39 @@ export const AGE_SURVEY: SurveyOutline = {
 export const BILINGUAL_SURVEY: SurveyOutline = {
   languages: ["en", "es"],
   questions: groupOnOnePage([{ ...SITE_NAME, labels: { en: "Site name", es: "Nombre del sitio" } }, REMARKS]),
+};
+
+export const ARABIC_SURVEY: SurveyOutline = {
+  languages: ["ar"],
+  defaultLang: "ar",
+  choiceLists: [buildChoiceList("yes_no", { yes: { ar: "نعم" }, no: { ar: "لا" } })],
+  questions: groupOnOnePage([
+    { name: "site_name", type: "text", required: true, labels: { ar: "ما اسم الموقع؟" } },
+    { name: "has_gps", type: "select_one", choiceListId: "yes_no", labels: { ar: "GPS متوفر في الموقع؟" } },
+  ]),
+};
+
+export const MEDIA_SURVEY: SurveyOutline = {
+  questions: groupOnOnePage([
+    { name: "site_photo", type: "photo", labels: { en: "Site photo" } },
+    { name: "voice_note", type: "audio", labels: { en: "Voice note" } },
+    { name: "signature", type: "signature", labels: { en: "Signature" } },
+  ]),
+};
+
+export const BARCODE_SURVEY: SurveyOutline = {
+  questions: [{ name: "tag", type: "barcode", labels: { en: "Tag" } }],
+};
+
+export const REPEAT_TABLE_SURVEY: SurveyOutline = {
+  questions: [
+    { name: "stems", type: "repeat", appearance: "table", labels: { en: "Stems" } },
+    {
+      name: "diameter",
+      type: "integer",
+      parentRepeatId: "stems",
+      required: true,
+      labels: { en: "Diameter" },
+    },
+  ],
 };

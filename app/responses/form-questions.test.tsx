@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { formatISO } from "date-fns";
 import { buildChoiceList } from "@/dev/demo/survey-builder";
-import { fillField, pressButton, pressControl, renderNewResponse } from "@/test/render-app";
+import { fillField, pressButton, pressControl, renderNewResponse, submitAndSend } from "@/test/render-app";
 import { AREA_SURVEY, groupOnOnePage, ONE_QUESTION_SURVEY, SKIP_LOGIC_SURVEY } from "@/test/surveys";
 
 const SPECIES_CHOICES = buildChoiceList("species", {
@@ -13,11 +14,7 @@ const SPECIES_CHOICES = buildChoiceList("species", {
 async function renderQuestion(fields) {
   const questions = [{ name: "answer", labels: { en: "Question" }, ...fields }];
   const { api } = await renderNewResponse({ questions, choiceLists: [SPECIES_CHOICES] });
-  return async () => {
-    await pressButton("Submit");
-    await screen.findByText("Response sent");
-    return api.submissions[0].answers.answer;
-  };
+  return async () => (await submitAndSend(api)).answers.answer;
 }
 
 test.each([
@@ -101,6 +98,76 @@ test("fills in a date with Today", async () => {
   expect(screen.getByText("14 May 2027")).toBeOnTheScreen();
 });
 
+test("sends the time from the picker", async () => {
+  const submitAnswer = await renderQuestion({ type: "time" });
+
+  await pressButton("Question: Choose a time");
+  await fillField("Date picker", "07:05");
+
+  expect(await submitAnswer()).toBe("07:05");
+});
+
+test("sends a picked date and time with the device's offset", async () => {
+  const submitAnswer = await renderQuestion({ type: "datetime" });
+
+  await pressButton("Question: Choose a date");
+  await fillField("Date picker", "2027-02-03");
+  await pressButton("Done");
+  await pressButton("Question: 9:41");
+  await fillField("Date picker", "16:20");
+
+  expect(await submitAnswer()).toBe(formatISO(new Date(2027, 1, 3, 16, 20)));
+});
+
+test.each([
+  ["Plus or minus", "4", "-4"],
+  ["Plus or minus", "-4", "4"],
+  ["Decimal point", "4", "4."],
+  ["Decimal point", "4,5", "4,5"],
+])("the key %j turns %j into %j", async (keyName, text, expectedText) => {
+  await renderQuestion({ type: "decimal" });
+  await fillField("Question", text);
+  fireEvent(screen.getByLabelText("Question"), "focus");
+
+  await pressButton(keyName);
+
+  expect(screen.getByLabelText("Question")).toHaveDisplayValue(expectedText);
+});
+
+test("sends the step that a slider is moved to, without rounding error", async () => {
+  const submitAnswer = await renderQuestion({ type: "range", range: { start: 0, end: 2, step: 0.1 } });
+
+  fireEvent(screen.getByLabelText("Question"), "valueChange", 4);
+
+  expect(await submitAnswer()).toBe(0.3);
+});
+
+test("sends no answer for an untouched slider", async () => {
+  const submitAnswer = await renderQuestion({ type: "range" });
+
+  expect(await submitAnswer()).toBeUndefined();
+});
+
+test("moves a slider by one step with its buttons", async () => {
+  const submitAnswer = await renderQuestion({ type: "range", defaultValue: "5" });
+
+  await pressButton("Decrease: Question");
+
+  expect(await submitAnswer()).toBe(4);
+});
+
+test("sends the rating of the star that is pressed", async () => {
+  const submitAnswer = await renderQuestion({
+    type: "range",
+    appearance: "rating",
+    range: { start: 1, end: 5, step: 1 },
+  });
+
+  await pressControl("radio", "4 out of 5");
+
+  expect(await submitAnswer()).toBe(4);
+});
+
 test("shows a calculation as its inputs are typed", async () => {
   await renderNewResponse(AREA_SURVEY);
 
@@ -131,7 +198,7 @@ test("inserts an answer into a note as text, not markup", async () => {
 });
 
 test("says so when it cannot show a question's type", async () => {
-  await renderQuestion({ type: "photo" });
+  await renderQuestion({ type: "geopoint" });
 
   expect(screen.getByText("This version of the app cannot show this question")).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import type { ScreenProps } from "@/app/routes";
 import { ResponseHeading } from "@/components/responses/response-heading";
 import { ResponseStatusPill } from "@/components/responses/response-status-pill";
 import { SubmissionBadge } from "@/components/responses/submission-badge";
+import { UploadProgress } from "@/components/responses/upload-progress";
 import { BottomBar, Screen, ScreenScrollView } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -62,6 +63,7 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
           {response && (
             <Panel onPress={() => navigation.popTo("ResponseList", { surveyId, status })} style={styles.card}>
               <ResponseHeading response={response} />
+              <UploadProgress response={response} />
               <Row
                 gap="sm"
                 justify="space-between"

@@ -10,7 +10,7 @@ import { radius, spacing } from "@/constants/design-tokens";
 const FEATURES = [
   { name: "offline", icon: "cloud-offline-outline" },
   { name: "autosave", icon: "shield-checkmark-outline" },
-  { name: "smartForms", icon: "git-branch-outline" },
+  { name: "media", icon: "camera-outline" },
 ] as const;
 
 export function WelcomeFeatures(): ReactNode {

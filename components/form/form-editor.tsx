@@ -1,16 +1,15 @@
-import type { ValidationError } from "@cairnfield/form-engine";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
-import Animated, { FadeInLeft, FadeInRight } from "react-native-reanimated";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import { Screen } from "@/components/shared/screen";
-import { StateMessage } from "@/components/shared/state-message";
-import { motion } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
-import { useFormPages } from "@/hooks/use-form-pages";
+import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useFormBackAction } from "@/hooks/use-form-back-action";
+import { useFormNavigation } from "@/hooks/use-form-navigation";
 import { useAppDispatch } from "@/hooks/use-store";
+import { useFormLanguage } from "@/hooks/use-survey-text";
 import { useToast } from "@/hooks/use-toast";
-import { pageChanged } from "@/store/form-slice";
+import { describeErrorWithLabel } from "@/lib/i18n/form-text";
 import { discardForm, finishFormAsDraft, finishFormWithoutSaving, submitForm } from "@/store/form-thunks";
 import { FormFooter } from "./form-footer";
 import { FormHeader } from "./form-header";
@@ -18,42 +17,34 @@ import { FormPage } from "./form-page";
 import { FormSheet, type FormSheetName } from "./form-sheet";
 
 interface FormEditorProps {
-  sheetName: FormSheetName | null;
-  onChangeSheet: (name: FormSheetName | null) => void;
   onClose: () => void;
   onSubmitted: (responseId: string) => void;
 }
 
-export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: FormEditorProps): ReactNode {
+export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const survey = useCompiledSurvey();
+  const language = useFormLanguage();
   const { haptics } = useDeviceServices();
   const { showToast, showError } = useToast();
-  const { pages, pageIndex } = useFormPages();
-  const [isMovingForward, setIsMovingForward] = useState(true);
-  const [scrollTargetName, setScrollTargetName] = useState<string>();
-  const page = pages[pageIndex];
-  const pageTransition = isMovingForward ? FadeInRight : FadeInLeft;
+  const navigation = useFormNavigation();
+  const [sheetName, setSheetName] = useState<FormSheetName | null>(null);
+  const [refusal, setRefusal] = useState<{ message: string }>();
 
-  function goToPage(targetIndex: number, questionName?: string): void {
-    const targetPage = pages[targetIndex];
-    if (!targetPage) return;
-    Keyboard.dismiss();
-    setIsMovingForward(targetIndex > pageIndex);
-    setScrollTargetName(questionName);
-    dispatch(pageChanged(targetPage.name));
-  }
+  useFormBackAction(navigation, (blocker) => {
+    if (blocker === "unsaved") setSheetName("confirmLeave");
+    if (blocker === "needs_resubmit") setSheetName("confirmKeepDraft");
+  });
 
-  function goToError({ path, code }: ValidationError): void {
-    const targetIndex = pages.findIndex((page) => page.questionPaths.some(({ name }) => name === path.name));
-    // An error of the whole response, such as its size, belongs to no page.
-    if (targetIndex === -1) showToast("error", t(`form.errors.${code}`));
-    else goToPage(targetIndex, path.name);
-  }
+  // A parent's effect runs last, so the announcement of the new page does not cut this one off.
+  useEffect(() => {
+    if (refusal) AccessibilityInfo.announceForAccessibility(refusal.message);
+  }, [refusal]);
 
   function openSheet(name: FormSheetName): void {
     Keyboard.dismiss();
-    onChangeSheet(name);
+    setSheetName(name);
   }
 
   async function submitResponse(): Promise<void> {
@@ -63,7 +54,13 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
       onSubmitted(result.responseId);
     } else if (result?.status === "invalid") {
       haptics.playFeedback("error");
-      goToError(result.firstError);
+      const { formState, firstError } = result;
+      const message = t("form.notSubmitted", {
+        reason: describeErrorWithLabel({ t, survey, formState, language }, firstError),
+      });
+      // An error of the whole response or of an unlabelled calculation is on no page.
+      if (navigation.showQuestion(firstError.path)) setRefusal({ message });
+      else showToast("error", message);
     }
   }
 
@@ -81,45 +78,24 @@ export function FormEditor({ sheetName, onChangeSheet, onClose, onSubmitted }: F
   return (
     <Screen>
       <FormHeader
-        onClose={onClose}
+        backLabel={t(navigation.openRow ? "repeat.closeRow" : "form.close")}
+        onBack={onClose}
         onOpenLanguages={() => openSheet("languages")}
         onOpenMenu={() => openSheet("menu")}
       />
-      {page ? (
-        <Animated.View
-          key={page.name}
-          entering={pageTransition.duration(motion.slideDurationMs)}
-          style={styles.page}
-        >
-          <FormPage
-            page={page}
-            scrollTargetName={scrollTargetName}
-            onScrolled={() => setScrollTargetName(undefined)}
-          />
-        </Animated.View>
-      ) : (
-        <StateMessage
-          icon="document-outline"
-          title={t("form.empty.title")}
-          message={t("form.empty.message")}
-        />
-      )}
-      <FormFooter onGoToPage={goToPage} onSubmit={handleSubmit} />
+      <FormPage navigation={navigation} />
+      <FormFooter navigation={navigation} onSubmit={handleSubmit} />
       {sheetName && (
         <FormSheet
           name={sheetName}
-          onChangeSheet={onChangeSheet}
-          onGoToPage={goToPage}
+          onChangeSheet={setSheetName}
+          onGoToQuestion={navigation.showQuestion}
           onSaveDraft={() => void saveDraftAndClose().catch(showError)}
           onSubmit={handleSubmit}
           onDiscard={() => void dispatch(discardForm()).then(onClose, showError)}
-          onConfirmLeave={() => void dispatch(finishFormWithoutSaving()).then(onClose)}
+          onConfirmLeave={() => void dispatch(finishFormWithoutSaving()).then(onClose, showError)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-});

@@ -18,12 +18,13 @@ import { getLanguageAbbreviation, getLanguageName } from "@/lib/i18n/languages";
 import { SaveStatusMark } from "./save-status-mark";
 
 interface FormHeaderProps {
-  onClose: () => void;
+  backLabel: string;
+  onBack: () => void;
   onOpenLanguages: () => void;
   onOpenMenu: () => void;
 }
 
-export function FormHeader({ onClose, onOpenLanguages, onOpenMenu }: FormHeaderProps): ReactNode {
+export function FormHeader({ backLabel, onBack, onOpenLanguages, onOpenMenu }: FormHeaderProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { definition } = useCompiledSurvey();
@@ -57,8 +58,8 @@ export function FormHeader({ onClose, onOpenLanguages, onOpenMenu }: FormHeaderP
       title={definition.title}
       subtitle={<SaveStatusMark />}
       actions={actions}
-      backLabel={t("form.close")}
-      onBack={onClose}
+      backLabel={backLabel}
+      onBack={onBack}
     >
       <Row style={styles.progress}>
         <ProgressBar label={t("form.progress")} value={pageNumber} maxValue={pageCount} />

@@ -1,71 +1,75 @@
-import { getQuestion, type FormPage as FormPageData, type QuestionPath } from "@cairnfield/form-engine";
-import { Fragment, useRef, type ReactNode } from "react";
-import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { ScreenScrollView } from "@/components/shared/screen";
-import { CalculationCard } from "@/components/survey/calculation-card";
-import { InputQuestion } from "@/components/survey/input-question";
-import { NoteCard } from "@/components/survey/note-card";
-import { RichText } from "@/components/survey/rich-text";
-import { spacing } from "@/constants/design-tokens";
+import { listRowQuestionPaths, type RowPosition } from "@cairnfield/form-engine";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Animated, { FadeInLeft, FadeInRight } from "react-native-reanimated";
+import { RowHeading } from "@/components/repeat/row-heading";
+import { StateMessage } from "@/components/shared/state-message";
+import { motion } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
-import { useAppSelector } from "@/hooks/use-store";
-import { useSurveyText } from "@/hooks/use-survey-text";
-import { SaveFailureNotice } from "./save-failure-notice";
+import type { FormNavigation } from "@/hooks/use-form-navigation";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { deleteRow } from "@/store/answer-thunks";
+import { selectWorkingResponse } from "@/store/form-slice";
+import { QuestionList, type ScrollRequest } from "./question-list";
 
-interface FormPageProps {
-  page: FormPageData;
-  /** The question to bring into view. `onScrolled` is called once that is done. */
-  scrollTargetName: string | undefined;
-  onScrolled: () => void;
+interface RowPageProps extends ScrollRequest {
+  row: RowPosition;
+  onClose: () => void;
 }
 
-function GroupHeading({ path }: { path: QuestionPath }): ReactNode {
-  const group = getQuestion(useCompiledSurvey(), path.name);
-  const label = useSurveyText(path, group.labels);
-  const hint = useSurveyText(path, group.hints);
-  return (
-    <>
-      <RichText segments={label} role="heading" variant="heading" style={styles.groupLabel} />
-      <RichText segments={hint} isMuted />
-    </>
+function RowPage({ row, onClose, ...scrollRequest }: RowPageProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const survey = useCompiledSurvey();
+  const paths = useAppSelector((state) =>
+    listRowQuestionPaths(survey, selectWorkingResponse(state).formState, row.rowId),
   );
-}
 
-function QuestionView({ path, isAloneOnPage }: { path: QuestionPath; isAloneOnPage: boolean }): ReactNode {
-  const { type } = getQuestion(useCompiledSurvey(), path.name);
-  if (type === "note") return <NoteCard path={path} />;
-  if (type === "calculate") return <CalculationCard path={path} />;
-  return <InputQuestion path={path} isAloneOnPage={isAloneOnPage} />;
-}
-
-export function FormPage({ page, scrollTargetName, onScrolled }: FormPageProps): ReactNode {
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
-  const hasSaveFailed = useAppSelector((state) => state.form.saveStatus === "failed");
-
-  function scrollToAnchor(event: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({ y: event.nativeEvent.layout.y });
-    onScrolled();
+  function closeAndDeleteRow(): void {
+    onClose();
+    dispatch(deleteRow(survey, row.rowId));
   }
 
   return (
-    <ScreenScrollView ref={scrollView} hasBottomBar contentStyle={styles.page}>
-      {hasSaveFailed && <SaveFailureNotice />}
-      {page.groupPath && <GroupHeading path={page.groupPath} />}
-      {page.questionPaths.map((path) => (
-        <Fragment key={path.name}>
-          {path.name === scrollTargetName && <View onLayout={scrollToAnchor} />}
-          <View style={styles.question}>
-            <QuestionView path={path} isAloneOnPage={!page.groupPath} />
-          </View>
-        </Fragment>
-      ))}
-    </ScreenScrollView>
+    <QuestionList
+      {...scrollRequest}
+      paths={paths}
+      header={<RowHeading row={row} onDelete={closeAndDeleteRow} />}
+    />
+  );
+}
+
+/** The current page, or the repeat row that is open in its place. */
+export function FormPage({ navigation }: { navigation: FormNavigation }): ReactNode {
+  const { t } = useTranslation();
+  const { page, openRow, isMovingForward, scrollTargetName } = navigation;
+  const scrollRequest = { scrollTargetName, onScrolled: navigation.clearScrollTarget };
+  const transition = isMovingForward ? FadeInRight : FadeInLeft;
+  if (!page) {
+    return (
+      <StateMessage icon="document-outline" title={t("form.empty.title")} message={t("form.empty.message")} />
+    );
+  }
+
+  return (
+    <Animated.View
+      key={openRow?.rowId ?? page.name}
+      entering={transition.duration(motion.slideDurationMs)}
+      style={styles.page}
+    >
+      {openRow ? (
+        <RowPage {...scrollRequest} row={openRow} onClose={navigation.closeRow} />
+      ) : (
+        <QuestionList
+          {...scrollRequest}
+          paths={page.questionPaths}
+          onAdvance={page.groupPath ? undefined : navigation.goToNextPage}
+        />
+      )}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { gap: 0, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-  groupLabel: { paddingTop: spacing.md },
-  question: { paddingVertical: spacing.md },
+  page: { flex: 1 },
 });

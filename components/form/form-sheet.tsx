@@ -1,3 +1,4 @@
+import type { QuestionPath } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "@/components/shared/confirmation";
@@ -19,7 +20,7 @@ export type FormSheetName =
 interface FormSheetProps {
   name: FormSheetName;
   onChangeSheet: (name: FormSheetName | null) => void;
-  onGoToPage: (pageIndex: number, questionName: string) => void;
+  onGoToQuestion: (path: QuestionPath) => void;
   onSaveDraft: () => void;
   onSubmit: () => void;
   onDiscard: () => void;
@@ -30,7 +31,7 @@ interface FormSheetProps {
 export function FormSheet({
   name,
   onChangeSheet,
-  onGoToPage,
+  onGoToQuestion,
   onSaveDraft,
   onSubmit,
   onDiscard,
@@ -86,11 +87,7 @@ export function FormSheet({
     case "pageList":
       return (
         <BottomSheet title={t("form.actions.goToQuestion")} isFullHeight onClose={closeSheet}>
-          <PageList
-            onSelect={(pageIndex, questionName) =>
-              closeSheetAndRun(() => onGoToPage(pageIndex, questionName))
-            }
-          />
+          <PageList onSelect={(path) => closeSheetAndRun(() => onGoToQuestion(path))} />
           <Button
             label={t("form.submitNow")}
             icon="checkmark-circle-outline"

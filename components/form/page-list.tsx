@@ -1,18 +1,18 @@
+import type { QuestionPath } from "@cairnfield/form-engine";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { NumberBadge } from "@/components/ui/number-badge";
 import { Pill } from "@/components/ui/pill";
 import { Row } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/color-schemes";
-import { radius, spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useAppSelector } from "@/hooks/use-store";
+import { getQuestionLabel } from "@/lib/i18n/form-text";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { summarizePage, type PageStatus } from "./page-summary";
 
@@ -25,19 +25,7 @@ const APPEARANCE_BY_STATUS: Record<PageStatus, { tone: Tone; icon: IconName }> =
 };
 
 interface PageListProps {
-  onSelect: (pageIndex: number, questionName: string) => void;
-}
-
-function PageNumber({ pageNumber, hasError }: { pageNumber: number; hasError: boolean }): ReactNode {
-  const colors = useColors();
-  const backgroundColor = hasError ? colors.tones.error.foreground : colors.background;
-  return (
-    <View style={[styles.pageNumber, { backgroundColor, borderColor: colors.border }]}>
-      <Text variant="secondaryStrong" color={hasError ? colors.background : colors.secondaryText}>
-        {pageNumber}
-      </Text>
-    </View>
-  );
+  onSelect: (path: QuestionPath) => void;
 }
 
 /** The content of "Go to question": one row for each visible page. */
@@ -48,9 +36,8 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
   const { pages } = useFormPages();
   const { formState, language } = useAppSelector(selectWorkingResponse);
   const isSubmitAttempted = useAppSelector((state) => state.form.isSubmitAttempted);
-  const summaries = pages.map((page) =>
-    summarizePage({ t, survey, language }, formState, page, isSubmitAttempted),
-  );
+  const form = { t, survey, formState, language, isSubmitAttempted };
+  const summaries = pages.map((page) => summarizePage(form, page));
 
   return (
     <>
@@ -70,19 +57,19 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
       </Row>
       <FlashList
         data={summaries}
-        keyExtractor={(summary) => summary.questionName}
-        renderItem={({ item: { status, title, detail, questionName }, index }) => {
+        keyExtractor={(summary) => summary.path.name}
+        renderItem={({ item: { status, path, detail }, index }) => {
           const { tone, icon } = APPEARANCE_BY_STATUS[status];
           return (
             <ListRow
-              title={title}
+              title={getQuestionLabel(form, path)}
               subtitle={detail}
-              leading={<PageNumber pageNumber={index + 1} hasError={status === "invalid"} />}
+              leading={<NumberBadge value={index + 1} hasError={status === "invalid"} />}
               trailing={<Icon name={icon} size={24} color={colors.tones[tone].foreground} />}
               hasError={status === "invalid"}
               isFirst={index === 0}
               isLast={index === summaries.length - 1}
-              onPress={() => onSelect(index, questionName)}
+              onPress={() => onSelect(path)}
             />
           );
         }}
@@ -90,15 +77,3 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pageNumber: {
-    minWidth: 32,
-    minHeight: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.full,
-    borderWidth: 1,
-  },
-});

@@ -35,7 +35,7 @@ export function FailureDetails({
   const { t } = useTranslation();
   const colors = useColors();
   const describeFailure = useFailureText();
-  const questionNames = failure.kind === "http" ? failure.questionNames : undefined;
+  const questionNames = "questionNames" in failure ? failure.questionNames : undefined;
   const { currentData: questionLabels = [] } = useListQuestionLabelsQuery(
     questionNames ? { ...surveyVersionKey, questionNames } : skipToken,
   );

@@ -9,7 +9,7 @@ import { Panel } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { useTimestampText } from "@/hooks/use-timestamp-text";
+import { useTimestampFormatter } from "@/hooks/use-timestamp-formatter";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { getListedStatus } from "@/lib/services/response-counts";
 import { STATUS_APPEARANCE } from "./status-appearance";
@@ -29,12 +29,12 @@ interface RecentResponsesProps {
 function RecentResponseRow({ response, ...rowProps }: RecentResponseRowProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const timestampText = useTimestampText(response.updatedAt);
+  const formatTimestamp = useTimestampFormatter();
   return (
     <ListRow
       {...rowProps}
       title={response.title ?? t("responses.untitled")}
-      subtitle={`${t(`responses.status.${response.status}`)} · ${timestampText}`}
+      subtitle={`${t(`responses.status.${response.status}`)} · ${formatTimestamp(response.updatedAt)}`}
       leading={<IconTile {...STATUS_APPEARANCE[getListedStatus(response.status)]} size={36} isRound />}
       trailing={<Icon name="chevron-forward" size={18} color={colors.secondaryText} />}
     />

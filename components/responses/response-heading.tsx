@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/icon";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { size } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { useTimestampText } from "@/hooks/use-timestamp-text";
+import { useTimestampFormatter } from "@/hooks/use-timestamp-formatter";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+import { ResponseThumbnail } from "./response-thumbnail";
 
 interface ResponseHeadingProps {
   response: ResponseSummary;
@@ -18,17 +17,23 @@ interface ResponseHeadingProps {
 export function ResponseHeading({ response, surveyTitle, hasChevron }: ResponseHeadingProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const timestampText = useTimestampText(response.updatedAt);
+  const formatTimestamp = useTimestampFormatter();
+  const { updatedAt, attachmentCount, thumbnailFileName } = response;
+  const details = [
+    formatTimestamp(updatedAt),
+    attachmentCount > 0 && t("responses.attachmentCount", { count: attachmentCount }),
+    surveyTitle,
+  ];
 
   return (
     <Row>
-      <IconTile icon="document-text-outline" size={size.minTarget} />
+      <ResponseThumbnail fileName={thumbnailFileName} />
       <RowContent>
         <Text variant="label" numberOfLines={2}>
           {response.title ?? t("responses.untitled")}
         </Text>
         <Text variant="secondary" isMuted>
-          {surveyTitle ? `${timestampText} · ${surveyTitle}` : timestampText}
+          {details.filter(Boolean).join(" · ")}
         </Text>
       </RowContent>
       {hasChevron && <Icon name="chevron-forward" color={colors.secondaryText} />}

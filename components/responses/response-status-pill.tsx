@@ -42,6 +42,9 @@ function RetryCountdownPill({ nextAttemptAt }: { nextAttemptAt: string }): React
 function OutboxReasonPill({ response }: ResponseStatusPillProps): ReactNode {
   const { t } = useTranslation();
   const reason = useAppSelector((state) => selectWaitReason(state, response.failure));
+  if (reason === "connection" && response.uploadedCount > 0) {
+    return <Pill tone="info" icon="pause-circle-outline" label={t("responses.status.uploadPaused")} />;
+  }
   return (
     <Pill tone="warning" icon={ICONS_BY_WAIT_REASON[reason]} label={t(`responses.waitReason.${reason}`)} />
   );

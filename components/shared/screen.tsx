@@ -1,5 +1,12 @@
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -20,6 +27,7 @@ interface ScreenScrollViewProps {
   /** Set when a `BottomBar` follows, which then takes the bottom inset. */
   hasBottomBar?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  onScroll?: ScrollViewProps["onScroll"];
   ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
@@ -54,6 +62,7 @@ export function ContentColumn({ style, ...viewProps }: ViewProps): ReactNode {
 export function ScreenScrollView({
   hasBottomBar,
   contentStyle,
+  onScroll,
   ref,
   children,
 }: ScreenScrollViewProps): ReactNode {
@@ -63,6 +72,7 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      onScroll={onScroll}
       // In the default mode, Android cannot drag a short page out from under the keyboard.
       mode="layout"
       bottomOffset={(ERROR_ROW_CLEARANCE_DP + barClearanceDp) * fontScale}

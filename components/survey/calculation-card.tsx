@@ -1,4 +1,4 @@
-import { getQuestion, getQuestionState, type QuestionPath } from "@cairnfield/form-engine";
+import { getQuestion, type QuestionPath } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,10 +10,9 @@ import { Text } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
+import { useFormSelector } from "@/hooks/use-form-selector";
 import { useQuestionError } from "@/hooks/use-question-error";
-import { useAppSelector } from "@/hooks/use-store";
-import { useFormLanguage, useSurveyText } from "@/hooks/use-survey-text";
-import { selectWorkingResponse } from "@/store/form-slice";
+import { useSurveyText } from "@/hooks/use-survey-text";
 import { formatAnswer, getPlainText } from "@/lib/i18n/form-text";
 import { RichText } from "./rich-text";
 
@@ -28,15 +27,11 @@ export function CalculationCard({ path }: CalculationCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const survey = useCompiledSurvey();
-  const language = useFormLanguage();
   const question = getQuestion(survey, path.name);
   const label = useSurveyText(path, question.labels);
   const hint = getPlainText(useSurveyText(path, question.hints));
-  const value = useAppSelector(
-    (state) => getQuestionState(selectWorkingResponse(state).formState, path).value,
-  );
-  const result = formatAnswer({ t, survey, language }, question, value);
-  const errorMessage = useQuestionError(path);
+  const result = useFormSelector((form) => formatAnswer(form, path));
+  const error = useQuestionError(path);
 
   return (
     <View style={styles.question}>
@@ -62,7 +57,7 @@ export function CalculationCard({ path }: CalculationCardProps): ReactNode {
           </Text>
         </Row>
       </GradientPanel>
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      {error && <FieldError {...error} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Choice } from "@cairnfield/form-engine";
-import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { StateMessage } from "@/components/shared/state-message";
@@ -8,7 +8,16 @@ import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { SearchField } from "@/components/ui/search-field";
 import { spacing } from "@/constants/design-tokens";
-import { normalizeSearchText } from "@/lib/i18n/search-text";
+import { createSearchIndex, type FindMatches } from "@/lib/i18n/search-index";
+
+// FlashList lays out every item that it is given, so the matches reach it a page at a time.
+const PAGE_SIZE = 200;
+
+interface MatchListProps {
+  query: string;
+  findMatches: FindMatches<Choice>;
+  renderChoice: (choice: Choice) => ReactNode;
+}
 
 interface ChoiceSheetProps {
   title: string;
@@ -17,6 +26,36 @@ interface ChoiceSheetProps {
   renderChoice: (choice: Choice) => ReactNode;
   hasDoneButton: boolean;
   onClose: () => void;
+}
+
+function MatchList({ query, findMatches, renderChoice }: MatchListProps): ReactNode {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Choice>>(null);
+  const [loadedPages, setLoadedPages] = useState({ query, limit: PAGE_SIZE });
+  const limit = loadedPages.query === query ? loadedPages.limit : PAGE_SIZE;
+  const matches = useMemo(() => findMatches(query, limit), [findMatches, query, limit]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={matches}
+      renderItem={({ item }) => <View style={styles.cell}>{renderChoice(item)}</View>}
+      onEndReached={
+        matches.length === limit ? () => setLoadedPages({ query, limit: limit + PAGE_SIZE }) : undefined
+      }
+      onEndReachedThreshold={4}
+      ListEmptyComponent={
+        <StateMessage
+          icon="search-outline"
+          title={t("common.noMatches.title")}
+          message={t("common.noMatches.message")}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
 }
 
 export function ChoiceSheet({
@@ -29,34 +68,13 @@ export function ChoiceSheet({
 }: ChoiceSheetProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const searchText = normalizeSearchText(useDeferredValue(query));
-  const isSearching = searchText !== "";
-  // Built on the first keystroke, so that opening a long list costs nothing.
-  const searchIndex = useMemo(
-    () => (isSearching ? choices.map((choice) => normalizeSearchText(getChoiceLabel(choice))) : []),
-    [isSearching, choices, getChoiceLabel],
-  );
-  const matchingChoices = isSearching
-    ? choices.filter((_choice, index) => searchIndex[index]?.includes(searchText))
-    : choices;
+  const deferredQuery = useDeferredValue(query);
+  const findMatches = useMemo(() => createSearchIndex(choices, getChoiceLabel), [choices, getChoiceLabel]);
 
   return (
     <BottomSheet title={title} isFullHeight onClose={onClose}>
       <SearchField label={t("form.searchChoices")} query={query} onChangeQuery={setQuery} />
-      <FlashList
-        data={matchingChoices}
-        keyExtractor={(choice) => choice.value}
-        renderItem={({ item }) => <View style={styles.cell}>{renderChoice(item)}</View>}
-        ListEmptyComponent={
-          <StateMessage
-            icon="search-outline"
-            title={t("common.noMatches.title")}
-            message={t("common.noMatches.message")}
-          />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-      />
+      <MatchList query={deferredQuery} findMatches={findMatches} renderChoice={renderChoice} />
       {hasDoneButton && <Button label={t("common.done")} onPress={onClose} />}
     </BottomSheet>
   );

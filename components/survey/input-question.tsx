@@ -6,17 +6,24 @@ import { FieldError } from "@/components/ui/field-error";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useFormSelector } from "@/hooks/use-form-selector";
 import { useQuestionError } from "@/hooks/use-question-error";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useAppDispatch } from "@/hooks/use-store";
 import { useSurveyText } from "@/hooks/use-survey-text";
 import { getPlainText } from "@/lib/i18n/form-text";
-import { selectWorkingResponse } from "@/store/form-slice";
-import { changeAnswer } from "@/store/form-thunks";
+import { changeAnswer } from "@/store/answer-thunks";
+import { AudioQuestion } from "./audio-question";
+import { BarcodeQuestion } from "./barcode-question";
 import { DateQuestion } from "./date-question";
+import { DatetimeQuestion } from "./datetime-question";
 import { NumberQuestion } from "./number-question";
+import { PhotoQuestion } from "./photo-question";
 import type { QuestionInputProps } from "./question-input-props";
+import { RangeQuestion } from "./range-question";
+import { RepeatQuestion } from "./repeat-question";
 import { RichText } from "./rich-text";
 import { SelectQuestion } from "./select-question";
+import { SignatureQuestion } from "./signature-question";
 import { TextQuestion } from "./text-question";
 import { UnsupportedQuestion } from "./unsupported-question";
 
@@ -26,26 +33,34 @@ const INPUTS_BY_TYPE: Partial<Record<QuestionType, ComponentType<QuestionInputPr
   decimal: NumberQuestion,
   select_one: SelectQuestion,
   select_multiple: SelectQuestion,
+  range: RangeQuestion,
   date: DateQuestion,
+  time: DateQuestion,
+  datetime: DatetimeQuestion,
+  photo: PhotoQuestion,
+  audio: AudioQuestion,
+  signature: SignatureQuestion,
+  barcode: BarcodeQuestion,
+  repeat: RepeatQuestion,
 };
 
 interface InputQuestionProps {
   path: QuestionPath;
-  isAloneOnPage: boolean;
+  /** Given only for a question that has a page of its own. */
+  onAdvance?: () => void;
 }
 
 /** Connects one question to the store and draws its label, hint, input and error. */
-export function InputQuestion({ path, isAloneOnPage }: InputQuestionProps): ReactNode {
+export function InputQuestion({ path, onAdvance }: InputQuestionProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const survey = useCompiledSurvey();
   const question = getQuestion(survey, path.name);
   const label = useSurveyText(path, question.labels);
   const hint = useSurveyText(path, question.hints);
-  const value = useAppSelector(
-    (state) => getQuestionState(selectWorkingResponse(state).formState, path).value,
-  );
-  const errorMessage = useQuestionError(path);
+  const value = useFormSelector(({ formState }) => getQuestionState(formState, path).value);
+  const error = useQuestionError(path);
+  const isAloneOnPage = onAdvance !== undefined;
   const Input = INPUTS_BY_TYPE[question.type] ?? UnsupportedQuestion;
 
   return (
@@ -60,18 +75,19 @@ export function InputQuestion({ path, isAloneOnPage }: InputQuestionProps): Reac
         {question.required && <Pill tone="primary" label={t("form.required")} />}
       </View>
       <RichText segments={hint} variant={isAloneOnPage ? "body" : "secondary"} isMuted style={styles.hint} />
-      <View style={isAloneOnPage && styles.spacedInput}>
+      <View style={[styles.question, isAloneOnPage && styles.spacedInput]}>
         <Input
           question={question}
           path={path}
           label={getPlainText(label)}
           value={value}
-          hasError={errorMessage !== undefined}
+          hasError={error !== undefined}
           isReadOnly={question.readOnly ?? false}
           onChange={(newValue) => dispatch(changeAnswer(survey, path, newValue))}
+          onAdvance={onAdvance}
         />
       </View>
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      {error && <FieldError {...error} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { AnswerValue, Question, QuestionPath } from "@cairnfield/form-engine";
+import type { AnswerValue, Question, QuestionPath, RangeScale } from "@cairnfield/form-engine";
 
 /** Every question type's input is a controlled component with these props. */
 export interface QuestionInputProps {
@@ -10,4 +10,13 @@ export interface QuestionInputProps {
   hasError: boolean;
   isReadOnly: boolean;
   onChange: (value: AnswerValue | undefined) => void;
+  /** Goes to the next page. Given only for a question that has a page of its own. */
+  onAdvance?: () => void;
+}
+
+/** The props of the controls that a `range` question chooses between. */
+export interface RangeControlProps extends Pick<QuestionInputProps, "label" | "hasError" | "isReadOnly"> {
+  scale: RangeScale;
+  value: number | undefined;
+  onSelectIndex: (index: number) => void;
 }

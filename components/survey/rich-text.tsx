@@ -2,7 +2,9 @@ import type { TextSegment } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 import { Text, type TextProps } from "@/components/ui/text";
+import { useTextDirection } from "@/contexts/text-direction-context";
 import { getPlainText } from "@/lib/i18n/form-text";
+import { getDirectionMark } from "@/lib/i18n/text-direction";
 
 interface RichTextProps extends TextProps {
   segments: TextSegment[];
@@ -10,9 +12,12 @@ interface RichTextProps extends TextProps {
 
 /** An author's text with its bold and italic spans. Renders nothing when it is empty. */
 export function RichText({ segments, ...textProps }: RichTextProps): ReactNode {
-  if (getPlainText(segments) === "") return null;
+  const direction = useTextDirection();
+  const plainText = getPlainText(segments);
+  if (plainText === "") return null;
   return (
     <Text {...textProps}>
+      {getDirectionMark(plainText, direction)}
       {segments.map(({ text, isBold, isItalic }, index) => (
         <NativeText key={index} style={[isBold && styles.bold, isItalic && styles.italic]}>
           {text}

@@ -2,33 +2,46 @@ import { getLocalizedText, hasAppearance, listChoices, type Choice } from "@cair
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 import { ChoiceCard } from "@/components/ui/choice-card";
 import { PickerField } from "@/components/ui/picker-field";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useTextDirection } from "@/contexts/text-direction-context";
+import { useFormSelector } from "@/hooks/use-form-selector";
 import { useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
-import { selectWorkingResponse } from "@/store/form-slice";
 import { formatAnswer, getSelectedValues } from "@/lib/i18n/form-text";
+import { getDirectionMark } from "@/lib/i18n/text-direction";
+import { selectWorkingResponse } from "@/store/form-slice";
 import { ChoiceSheet } from "./choice-sheet";
 import { ClearAnswerButton } from "./clear-answer-button";
 import type { QuestionInputProps } from "./question-input-props";
 
 const MAX_INLINE_CHOICE_COUNT = 10;
+const SHEET_APPEARANCES = ["minimal", "autocomplete", "search"];
+// Long enough to see the selection, and for the second tap of a double tap to stay on this page.
+const QUICK_ADVANCE_DELAY_MS = 300;
 
 /** `select_one` and `select_multiple`: cards for a short list, a searchable sheet for a long one. */
 export function SelectQuestion(props: QuestionInputProps): ReactNode {
-  const { question, path, label, value, hasError, isReadOnly, onChange } = props;
+  const { question, path, label, value, hasError, isReadOnly, onChange, onAdvance } = props;
   const { t } = useTranslation();
   const survey = useCompiledSurvey();
   const language = useFormLanguage();
   const choices = useAppSelector((state) =>
     listChoices(survey, selectWorkingResponse(state).formState, path),
   );
+  const direction = useTextDirection();
+  const answerText = useFormSelector((form) => formatAnswer(form, path));
+  const scheduleAdvance = useDebouncedCallback(() => onAdvance?.(), QUICK_ADVANCE_DELAY_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isMultiple = question.type === "select_multiple";
   const selectedValues = getSelectedValues(value);
+  const usesSheet =
+    choices.length > MAX_INLINE_CHOICE_COUNT ||
+    SHEET_APPEARANCES.some((appearance) => hasAppearance(question, appearance));
 
   function getChoiceLabel(choice: Choice): string {
     return getLocalizedText(survey, choice.labels, language) || choice.value;
@@ -38,6 +51,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
     if (!isMultiple) {
       onChange(choice.value);
       setIsSheetOpen(false);
+      if (hasAppearance(question, "quick")) scheduleAdvance();
     } else if (selectedValues.includes(choice.value)) {
       onChange(selectedValues.filter((selectedValue) => selectedValue !== choice.value));
     } else {
@@ -46,10 +60,11 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
   }
 
   function renderChoice(choice: Choice): ReactNode {
+    const choiceLabel = getChoiceLabel(choice);
     return (
       <ChoiceCard
         role={isMultiple ? "checkbox" : "radio"}
-        label={getChoiceLabel(choice)}
+        label={getDirectionMark(choiceLabel, direction) + choiceLabel}
         isSelected={selectedValues.includes(choice.value)}
         isDisabled={isReadOnly}
         onPress={() => selectChoice(choice)}
@@ -66,10 +81,10 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
 
   return (
     <View>
-      {hasAppearance(question, "minimal") || choices.length > MAX_INLINE_CHOICE_COUNT ? (
+      {usesSheet ? (
         <PickerField
           label={label}
-          value={formatAnswer({ t, survey, language }, question, value)}
+          value={answerText}
           placeholder={t(isMultiple ? "form.selectMultiplePlaceholder" : "form.selectOnePlaceholder")}
           trailingIcon="chevron-down"
           isOpen={isSheetOpen}
@@ -84,7 +99,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
           ))}
         </View>
       )}
-      {!isMultiple && <ClearAnswerButton {...props} />}
+      {(!isMultiple || usesSheet) && <ClearAnswerButton {...props} />}
       {isSheetOpen && (
         <ChoiceSheet
           title={label}

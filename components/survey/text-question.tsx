@@ -23,6 +23,7 @@ export function TextQuestion({
       onChangeText={onChange}
       hasError={hasError}
       readOnly={isReadOnly}
+      inputMode={hasAppearance(question, "numbers") ? "tel" : "text"}
       multiline={hasAppearance(question, "multiline")}
     />
   );

@@ -7,12 +7,14 @@ import { Icon, type IconName } from "./icon";
 import { ScalePressable } from "./scale-pressable";
 import { Text } from "./text";
 
-type ButtonVariant = "primary" | "outline" | "tonal" | "danger" | "onBrand";
+type ButtonVariant = "primary" | "outline" | "plain" | "tonal" | "danger" | "onBrand";
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** For the `outline` and `plain` variants. */
+  color?: string;
   icon?: IconName;
   trailingIcon?: IconName;
   isCompact?: boolean;
@@ -29,12 +31,18 @@ interface ButtonColors {
   border?: string;
 }
 
-function getButtonColors(colors: ColorScheme, variant: ButtonVariant): ButtonColors {
+function getButtonColors(colors: ColorScheme, variant: ButtonVariant, color?: string): ButtonColors {
   switch (variant) {
     case "primary":
       return { foreground: colors.onPrimary, container: colors.primary };
     case "outline":
-      return { foreground: colors.text, container: colors.background, border: colors.outline };
+      return {
+        foreground: color ?? colors.text,
+        container: colors.background,
+        border: color ?? colors.outline,
+      };
+    case "plain":
+      return { foreground: color ?? colors.primary, container: "transparent" };
     case "tonal":
       return colors.tones.primary;
     case "danger":
@@ -48,6 +56,7 @@ export function Button({
   label,
   onPress,
   variant = "primary",
+  color,
   icon,
   trailingIcon,
   isCompact,
@@ -59,7 +68,7 @@ export function Button({
   const colors = useColors();
   const { foreground, container, border }: ButtonColors = isDisabled
     ? colors.tones.neutral
-    : getButtonColors(colors, variant);
+    : getButtonColors(colors, variant, color);
 
   return (
     <ScalePressable

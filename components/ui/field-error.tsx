@@ -8,11 +8,13 @@ import { Text } from "./text";
 
 interface FieldErrorProps {
   message: string;
+  /** Leaves the announcement to the caller. */
+  isSilent?: boolean;
 }
 
-export function FieldError({ message }: FieldErrorProps): ReactNode {
+export function FieldError({ message, isSilent }: FieldErrorProps): ReactNode {
   const color = useColors().tones.error.foreground;
-  useAnnouncement(message);
+  useAnnouncement(isSilent ? undefined : message);
   return (
     <Row role="alert" accessible gap="sm" style={styles.row}>
       <Icon name="alert-circle" color={color} />

@@ -1,20 +1,42 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import type { ColorScheme } from "@/constants/color-schemes";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { Icon, type IconName } from "./icon";
 import { ScalePressable } from "./scale-pressable";
 import { Text } from "./text";
 
+type IconButtonVariant = "plain" | "outline" | "tonal" | "primary" | "danger";
+
 interface IconButtonProps {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  variant?: "plain" | "outline" | "tonal";
+  variant?: IconButtonVariant;
   color?: string;
   badgeCount?: number;
   isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+function getVariantColors(
+  colors: ColorScheme,
+  variant: IconButtonVariant,
+): { foreground: string; container?: string } {
+  switch (variant) {
+    case "plain":
+      return { foreground: colors.text };
+    case "outline":
+      return { foreground: colors.text, container: colors.surface };
+    case "tonal":
+      return colors.tones.primary;
+    case "primary":
+      return { foreground: colors.onPrimary, container: colors.primary };
+    case "danger":
+      return colors.tones.error;
+  }
 }
 
 export function IconButton({
@@ -25,24 +47,23 @@ export function IconButton({
   color,
   badgeCount = 0,
   isBusy = false,
+  isDisabled = false,
 }: IconButtonProps): ReactNode {
   const colors = useColors();
-  const foreground = color ?? (variant === "tonal" ? colors.tones.primary.foreground : colors.text);
+  const variantColors = isDisabled ? colors.tones.neutral : getVariantColors(colors, variant);
+  const foreground = color ?? variantColors.foreground;
 
   return (
     <ScalePressable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={onPress}
       style={[
         styles.button,
-        variant === "outline" && {
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          borderWidth: 1,
-        },
-        variant === "tonal" && { backgroundColor: colors.tones.primary.container },
+        { backgroundColor: variantColors.container },
+        variant === "outline" && { borderColor: colors.border, borderWidth: 1 },
+        variant === "danger" && { borderRadius: radius.control },
       ]}
     >
       {isBusy ? <ActivityIndicator color={foreground} /> : <Icon name={icon} color={foreground} size={24} />}

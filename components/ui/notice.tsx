@@ -8,15 +8,23 @@ import { Icon, type IconName } from "./icon";
 import { Row, RowContent } from "./row";
 import { Text } from "./text";
 
+export interface NoticeAction {
+  label: string;
+  icon?: IconName;
+  isBusy?: boolean;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   tone: Tone;
   icon: IconName;
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void; isBusy?: boolean };
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
-export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactNode {
+export function Notice({ tone, icon, title, message, action, secondaryAction }: NoticeProps): ReactNode {
   const { foreground, container } = useColors().tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: container }]}>
@@ -29,12 +37,20 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
           <Text variant="secondary">{message}</Text>
         </RowContent>
       </Row>
-      {action && <Button {...action} variant="outline" isCompact />}
+      {action && (
+        <Row gap="xs" isWrapping>
+          <Button {...action} variant="outline" color={foreground} isCompact style={styles.action} />
+          {secondaryAction && (
+            <Button {...secondaryAction} variant="plain" color={foreground} isCompact style={styles.action} />
+          )}
+        </Row>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, padding: spacing.md, borderRadius: radius.control },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
   summary: { alignItems: "flex-start" },
 });

@@ -8,11 +8,12 @@ interface ProgressBarProps {
   label: string;
   value: number;
   maxValue: number;
+  color?: string;
 }
 
-export function ProgressBar({ label, value, maxValue }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, value, maxValue, color }: ProgressBarProps): ReactNode {
   const colors = useColors();
-  const width = `${(100 * value) / maxValue}%` as const;
+  const width = `${maxValue > 0 ? 100 * Math.min(value / maxValue, 1) : 0}%` as const;
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(width, { duration: motion.slideDurationMs }),
   }));
@@ -23,11 +24,11 @@ export function ProgressBar({ label, value, maxValue }: ProgressBarProps): React
       accessible
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={maxValue}
-      aria-valuenow={value}
+      aria-valuemax={Math.round(maxValue)}
+      aria-valuenow={Math.round(value)}
       style={[styles.track, { backgroundColor: colors.border }]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors.primary }, fillStyle]} />
+      <Animated.View style={[styles.fill, { backgroundColor: color ?? colors.primary }, fillStyle]} />
     </View>
   );
 }

@@ -17,6 +17,7 @@ interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onB
   errorMessage?: string;
   /** Marks the field when the caller shows the message itself. */
   hasError?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
   ref?: Ref<TextInput>;
 }
 
@@ -28,6 +29,7 @@ export function TextField({
   hint,
   errorMessage,
   hasError = false,
+  onFocusChange,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
@@ -37,6 +39,11 @@ export function TextField({
     hasError: hasError || errorMessage !== undefined,
     isReadOnly: inputProps.readOnly,
   });
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <View style={styles.field}>
@@ -55,8 +62,8 @@ export function TextField({
           selectionHandleColor={colors.primary}
           // On Android this would also be an opaque highlight.
           selectionColor={Platform.select({ ios: colors.primary })}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
@@ -85,5 +92,5 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
   },
   multiline: { minHeight: 132, textAlignVertical: "top" },
-  trailing: { marginRight: -spacing.md },
+  trailing: { marginEnd: -spacing.md },
 });

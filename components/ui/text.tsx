@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { typography } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 
@@ -35,6 +35,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: "100%" },
+  // On iOS `left` follows the layout direction, as the default does on Android.
+  text: { flexShrink: 1, maxWidth: "100%", textAlign: Platform.select({ ios: "left" }) },
   centered: { textAlign: "center" },
 });

@@ -8,7 +8,8 @@ export function FakeBarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps): 
       style={{
         position: "absolute",
         inset: 0,
-        textAlign: "center",
+        display: "grid",
+        placeItems: "center",
         background: `radial-gradient(circle, ${isTorchOn ? "#8a8478" : "#3a3d42"}, #101114)`,
       }}
     >
@@ -20,7 +21,6 @@ export function FakeBarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps): 
         }}
         style={{
           width: 240,
-          marginTop: 90,
           padding: 12,
           border: "1px dashed #ffffff99",
           borderRadius: 14,

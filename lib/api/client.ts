@@ -1,6 +1,8 @@
-import axios, { AxiosError, isAxiosError, type AxiosAdapter } from "axios";
+import axios, { AxiosError, isAxiosError } from "axios";
 import { z } from "zod";
+import type { DeviceServices } from "@/lib/device/device-services";
 import { RequestError, type RequestFailure } from "./request-failure";
+import { createUploadAdapter, type MultipartBody } from "./upload-adapter";
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -14,7 +16,9 @@ interface ApiRequest<Reply> {
   method: "GET" | "POST";
   path: string;
   body?: unknown;
+  multipartBody?: MultipartBody;
   replySchema: z.ZodType<Reply>;
+  /** With `multipartBody` this limits the time without progress, and otherwise the whole request. */
   timeoutMs?: number;
 }
 
@@ -43,8 +47,10 @@ function getRequestFailure({ code, response }: AxiosError): RequestFailure {
   };
 }
 
-export function createApiClient(adapter: AxiosAdapter): ApiClient {
-  const httpClient = axios.create({ adapter, transitional: { clarifyTimeoutError: true } });
+export function createApiClient(
+  device: Pick<DeviceServices, "httpAdapter" | "uploadFile" | "clock">,
+): ApiClient {
+  const httpClient = axios.create({ transitional: { clarifyTimeoutError: true } });
   httpClient.interceptors.response.use(null, (error: unknown) => {
     throw isAxiosError(error) ? new RequestError(getRequestFailure(error)) : error;
   });
@@ -52,6 +58,9 @@ export function createApiClient(adapter: AxiosAdapter): ApiClient {
   return {
     sendRequest: async ({ baseUrl, token }, request) => {
       const response = await httpClient.request<unknown>({
+        adapter: request.multipartBody
+          ? createUploadAdapter(device, request.multipartBody)
+          : device.httpAdapter,
         baseURL: baseUrl,
         url: request.path,
         method: request.method,

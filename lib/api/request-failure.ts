@@ -8,6 +8,8 @@ export type RequestFailure =
   | { kind: "timeout" }
   /** A 2xx reply that is not what the API returns, such as a captive portal's page. */
   | { kind: "unexpected_reply" }
+  /** The file to upload is no longer on the device. */
+  | { kind: "missing_file"; questionNames: string[] }
   | { kind: "http"; status: number; code?: string; retryAfterSeconds?: number; questionNames?: string[] };
 
 export class RequestError extends Error {

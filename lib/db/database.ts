@@ -4,7 +4,7 @@ import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
 import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
 import type { SqliteConnection, SqliteValue } from "@/lib/device/sqlite-connection";
 
-type QueryBuilder = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
+export type QueryBuilder = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
 type Operation<Result> = (db: QueryBuilder) => Promise<Result>;
 
 /**

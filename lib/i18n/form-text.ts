@@ -1,16 +1,27 @@
 import {
-  findChoice,
-  getLocalizedText,
+  getAnswerText,
+  getQuestion,
+  getQuestionState,
+  isAttachmentType,
+  listRepeatRowIds,
+  MAX_TEXT_ANSWER_LENGTH,
+  resolveText,
   type AnswerValue,
   type CompiledSurvey,
-  type Question,
-  resolveText,
   type FormState,
+  type QuestionPath,
   type TextSegment,
   type ValidationError,
-  MAX_TEXT_ANSWER_LENGTH,
 } from "@cairnfield/form-engine";
 import type { TFunction } from "i18next";
+import { formatCalendarDate, formatClockTime, splitDatetime } from "./date-text";
+
+export interface FormTextContext {
+  t: TFunction;
+  survey: CompiledSurvey;
+  formState: FormState;
+  language: string;
+}
 
 /** The text of a scalar answer, and "" for any other. */
 export function getScalarText(value: AnswerValue | undefined): string {
@@ -21,47 +32,61 @@ export function getSelectedValues(value: AnswerValue | undefined): string[] {
   return [value].flat().filter((item) => typeof item === "string");
 }
 
-/** Formats `YYYY-MM-DD` in UTC, so that the device's time zone cannot move the day. */
-export function formatCalendarDate(t: TFunction, calendarDate: string): string {
-  const date = new Date(`${calendarDate}T12:00:00Z`);
-  return Number.isNaN(date.getTime()) ? calendarDate : t("dates.calendarDate", { date });
-}
-
-export interface FormTextContext {
-  t: TFunction;
-  survey: CompiledSurvey;
-  language: string;
-}
-
-/** An answer as the user reads it: choices by their labels and dates in words. */
-export function formatAnswer(
-  { t, survey, language }: FormTextContext,
-  question: Question,
-  value: AnswerValue | undefined,
-): string {
-  if (question.type === "select_one" || question.type === "select_multiple") {
-    return getSelectedValues(value)
-      .map(
-        (choiceValue) =>
-          getLocalizedText(survey, findChoice(survey, question.name, choiceValue)?.labels, language) ||
-          choiceValue,
-      )
-      .join(", ");
-  }
-  if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
-  return question.type === "date" ? formatCalendarDate(t, getScalarText(value)) : getScalarText(value).trim();
-}
-
 export function getPlainText(segments: TextSegment[]): string {
   return segments.map((segment) => segment.text).join("");
 }
 
+export function getQuestionLabel(
+  { survey, formState, language }: FormTextContext,
+  path: QuestionPath,
+): string {
+  const { labels } = getQuestion(survey, path.name);
+  return getPlainText(resolveText(survey, formState, path, labels, language)) || path.name;
+}
+
+/** An answer as the user reads it, such as choices by their labels. "" when there is none. */
+export function formatAnswer(
+  { t, survey, formState, language }: FormTextContext,
+  path: QuestionPath,
+): string {
+  const { type } = getQuestion(survey, path.name);
+  const { value } = getQuestionState(formState, path);
+  const text = getScalarText(value).trim();
+  if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
+  if (isAttachmentType(type)) return text && t(`media.${type}.added`);
+
+  switch (type) {
+    case "select_one":
+    case "select_multiple":
+      return getAnswerText(survey, formState, path, language);
+    case "repeat": {
+      const rowCount = listRepeatRowIds(formState, path).length;
+      return rowCount > 0 ? t("repeat.rowCount", { count: rowCount }) : "";
+    }
+    case "date":
+      return formatCalendarDate(t, text);
+    case "time":
+      return formatClockTime(t, text);
+    case "datetime": {
+      const { date, time } = splitDatetime(text);
+      return text && `${formatCalendarDate(t, date)}, ${formatClockTime(t, time)}`;
+    }
+    default:
+      return text;
+  }
+}
+
 /** The author's message in the form's language, or the app's own for the error's code. */
 export function describeValidationError(
-  { t, survey, language }: FormTextContext,
-  formState: FormState,
-  error: ValidationError,
+  { t, survey, formState, language }: FormTextContext,
+  { path, code, messages }: ValidationError,
 ): string {
-  const authorMessage = getPlainText(resolveText(survey, formState, error.path, error.messages, language));
-  return authorMessage || t(`form.errors.${error.code}`, { maxLength: MAX_TEXT_ANSWER_LENGTH });
+  const authorMessage = messages && getPlainText(resolveText(survey, formState, path, messages, language));
+  return authorMessage || t(`form.errors.${code}`, { maxLength: MAX_TEXT_ANSWER_LENGTH });
+}
+
+/** For a message that is shown away from its question. */
+export function describeErrorWithLabel(context: FormTextContext, error: ValidationError): string {
+  const message = describeValidationError(context, error);
+  return error.path.name === "" ? message : `${getQuestionLabel(context, error.path)}: ${message}`;
 }

@@ -1,7 +1,6 @@
 import {
   createFormState,
   getDraftAnswers,
-  getResponseTitle,
   getSubmissionAnswers,
   listPages,
   listValidationErrors,
@@ -13,7 +12,9 @@ import {
 } from "@cairnfield/form-engine";
 import { Mutex } from "async-mutex";
 import { formatRFC3339 } from "date-fns";
+import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Account } from "@/lib/db/repositories/account-repository";
+import type { AttachmentRepository } from "@/lib/db/repositories/attachment-repository";
 import type { ResponseQueueRepository } from "@/lib/db/repositories/response-queue-repository";
 import {
   EDITABLE_STATUSES,
@@ -25,19 +26,11 @@ import {
 import type { Survey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type { Clock } from "@/lib/device/clock";
 import { findBestLanguage } from "@/lib/i18n/languages";
+import type { AttachmentService } from "./attachment-service";
 import type { ServiceEvents } from "./service-events";
 import type { SurveyService } from "./survey-service";
 import type { SyncService } from "./sync-service";
-
-/** A response that is open in the form. Plain data, held in the store. */
-export interface WorkingResponse {
-  identity: ResponseIdentity;
-  formState: FormState;
-  language: string;
-  pageName: string | null;
-  /** Set once the response has been submitted. Later edits keep it and are evaluated at that time. */
-  submittedAt?: string;
-}
+import { buildResponseContent, declareAttachments, type WorkingResponse } from "./working-response";
 
 export interface OpenedResponse {
   survey: CompiledSurvey;
@@ -52,6 +45,8 @@ export type SubmitResult =
 interface ResponseDependencies {
   surveyService: SurveyService;
   syncService: SyncService;
+  attachmentService: AttachmentService;
+  attachmentRepository: AttachmentRepository;
   surveyRepository: SurveyRepository;
   responseRepository: ResponseRepository;
   responseQueueRepository: ResponseQueueRepository;
@@ -94,16 +89,21 @@ export class ResponseService {
   }
 
   saveDraft(response: WorkingResponse): Promise<void> {
-    const { surveyService, responseRepository } = this.dependencies;
+    const { surveyService, responseRepository, attachmentService, clock } = this.dependencies;
     return this.draftMutex.runExclusive(async () => {
       const survey = await surveyService.loadCompiledSurvey(response.identity);
-      await responseRepository.saveDraft(this.buildContent(survey, response));
+      const answers = getDraftAnswers(survey, response.formState);
+      const content = buildResponseContent(survey, response, answers, clock.getCurrentTime());
+      await attachmentService.deleteUnusedFiles(await responseRepository.saveDraft(content));
     });
   }
 
-  /** Validates at the current time and, when there is no error, moves the response to the outbox. */
+  /**
+   * Validates at the current time and, when there is no error, moves the response to the outbox without its
+   * hidden answers and their files.
+   */
   async submitResponse(account: Account, response: WorkingResponse): Promise<SubmitResult> {
-    const { surveyService, responseRepository, syncService, events, createUuid, deviceId } =
+    const { surveyService, responseRepository, attachmentService, syncService, clock, events } =
       this.dependencies;
     const survey = await surveyService.loadCompiledSurvey(response.identity);
     const context = this.createFormContext(account, response.submittedAt);
@@ -112,36 +112,21 @@ export class ResponseService {
     if (firstError) return { status: "invalid", formState, firstError };
 
     await this.draftMutex.waitForUnlock();
-    const { id, surveyVersion, createdAt } = response.identity;
-    // An earlier revision may have arrived although its reply did not, so the new one names them all.
-    const earlierSubmission = (await responseRepository.findResponseById(id))?.submission;
-    const baseRevisionIds = earlierSubmission
-      ? [...(earlierSubmission.baseRevisionIds ?? []), earlierSubmission.revisionId]
-      : undefined;
-
-    await responseRepository.saveSubmission(
-      this.buildContent(survey, { ...response, formState, pageName: null }),
-      {
-        id,
-        revisionId: createUuid(),
-        baseRevisionIds,
-        surveyVersion,
-        answers: getSubmissionAnswers(survey, formState),
-        createdAt,
-        submittedAt: context.now,
-        deviceId,
-        attachments: [],
-      },
-    );
+    const submittedResponse = { ...response, formState, pageName: null, rowId: null };
+    const answers = getSubmissionAnswers(survey, formState);
+    const content = buildResponseContent(survey, submittedResponse, answers, clock.getCurrentTime());
+    const submission = await this.buildSubmission(survey, content, context.now);
+    await attachmentService.deleteUnusedFiles(await responseRepository.saveSubmission(content, submission));
     events.emit("responsesChanged");
     void syncService.sendQueuedResponses();
-    return { status: "queued", responseId: id };
+    return { status: "queued", responseId: submission.id };
   }
 
   async discardResponse(responseId: string): Promise<void> {
     await this.draftMutex.waitForUnlock();
-    await this.dependencies.responseRepository.deleteEditableResponse(responseId);
-    this.dependencies.events.emit("responsesChanged");
+    const { responseRepository, attachmentService, events } = this.dependencies;
+    await attachmentService.deleteUnusedFiles(await responseRepository.deleteEditableResponse(responseId));
+    events.emit("responsesChanged");
   }
 
   /** Queues a refused edit as a separate response, leaving the server's earlier revision as it is. */
@@ -185,7 +170,21 @@ export class ResponseService {
       this.createFormContext(account, submittedAt),
     );
     const pageName = stored?.pageName ?? listPages(survey, formState)[0]?.name ?? null;
-    const response = { identity, formState, language, pageName, submittedAt };
+    const storedAttachments = stored
+      ? await this.dependencies.attachmentRepository.listAttachments(stored.id)
+      : [];
+    const attachments = Object.fromEntries(
+      storedAttachments.map((attachment) => [attachment.id, attachment]),
+    );
+    const response = {
+      identity,
+      formState,
+      language,
+      pageName,
+      rowId: stored?.rowId ?? null,
+      attachments,
+      submittedAt,
+    };
     return { survey, response, isStoredDraft: stored?.status === "draft" };
   }
 
@@ -204,13 +203,26 @@ export class ResponseService {
     );
   }
 
-  private buildContent(survey: CompiledSurvey, response: WorkingResponse): ResponseContent {
+  private async buildSubmission(
+    survey: CompiledSurvey,
+    content: ResponseContent,
+    submittedAt: string,
+  ): Promise<ResponseSubmission> {
+    const { responseRepository, createUuid, deviceId } = this.dependencies;
+    // An earlier revision may have arrived although its reply did not, so the new one names them all.
+    const earlierSubmission = (await responseRepository.findResponseById(content.id))?.submission;
     return {
-      ...response.identity,
-      title: getResponseTitle(survey, response.formState, response.language) ?? null,
-      pageName: response.pageName,
-      updatedAt: this.dependencies.clock.getCurrentTime().toISOString(),
-      draftAnswers: getDraftAnswers(survey, response.formState),
+      id: content.id,
+      revisionId: createUuid(),
+      baseRevisionIds: earlierSubmission
+        ? [...(earlierSubmission.baseRevisionIds ?? []), earlierSubmission.revisionId]
+        : undefined,
+      surveyVersion: content.surveyVersion,
+      answers: content.draftAnswers,
+      createdAt: content.createdAt,
+      submittedAt,
+      deviceId,
+      attachments: declareAttachments(survey, content),
     };
   }
 }

@@ -16,7 +16,8 @@ interface FailedAttempt {
 }
 
 /** A 4xx with no problem code came from a proxy or a captive portal, so it is no verdict on the response. */
-function isRefusal(failure: RequestFailure): boolean {
+function isPermanent(failure: RequestFailure): boolean {
+  if (failure.kind === "missing_file") return true;
   return failure.kind === "http" && failure.status < 500 && failure.code !== undefined;
 }
 
@@ -43,13 +44,14 @@ export function getAttemptOutcome({
       : MIN_RETRY_DELAY_MS;
     return returnToOutbox(Math.min(delayMs, MAX_RETRY_DELAY_MS));
   }
-  if (failure.kind !== "http" && networkStatus === "offline") return returnToOutbox();
-  if (failure.kind !== "http" && networkStatus === "no_internet") return returnToOutbox(MIN_RETRY_DELAY_MS);
+  const isConnectionFailure = failure.kind !== "http" && failure.kind !== "missing_file";
+  if (isConnectionFailure && networkStatus === "offline") return returnToOutbox();
+  if (isConnectionFailure && networkStatus === "no_internet") return returnToOutbox(MIN_RETRY_DELAY_MS);
 
   return {
     status: "failed",
     attemptCount: attemptCount + 1,
-    nextAttemptAt: isRefusal(failure) ? null : getNextAttemptAt(RETRY_DELAYS_MS[attemptCount]),
+    nextAttemptAt: isPermanent(failure) ? null : getNextAttemptAt(RETRY_DELAYS_MS[attemptCount]),
     failure,
   };
 }

@@ -1,10 +1,17 @@
 import type { Emitter } from "mitt";
 import type { NetworkStatus } from "@/lib/device/network-monitor";
 
+interface UploadProgress {
+  responseId: string;
+  /** Over all of the response's files. Undefined once its upload has ended. */
+  sentBytes: number | undefined;
+}
+
 /** What the services report to the store. */
 export type ServiceEvents = Emitter<{
   responsesChanged: undefined;
   surveysChanged: undefined;
   sessionExpired: undefined;
   networkStatusChanged: NetworkStatus;
+  uploadProgressed: UploadProgress;
 }>;

@@ -1,7 +1,6 @@
 import { Mutex } from "async-mutex";
 import { addMilliseconds, differenceInMilliseconds } from "date-fns";
 import { RequestError, type RequestFailure } from "@/lib/api/request-failure";
-import { postResponse } from "@/lib/api/responses";
 import type {
   QueuedResponse,
   QueueScope,
@@ -12,6 +11,7 @@ import type { AppLifecycle } from "@/lib/device/app-lifecycle";
 import type { Clock } from "@/lib/device/clock";
 import type { NetworkMonitor, NetworkStatus } from "@/lib/device/network-monitor";
 import type { AuthService } from "./auth-service";
+import type { ResponseSender } from "./response-sender";
 import { getAttemptOutcome, MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from "./retry-policy";
 import type { ServiceEvents } from "./service-events";
 
@@ -19,6 +19,7 @@ const MAX_CONCURRENT_REQUESTS = 4;
 
 interface SyncDependencies {
   authService: AuthService;
+  responseSender: ResponseSender;
   responseQueueRepository: ResponseQueueRepository;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
@@ -121,7 +122,7 @@ export class SyncService {
       const hasFreeSlot = activeRequests.size < MAX_CONCURRENT_REQUESTS && localErrors.length === 0;
       const response = hasFreeSlot ? await this.claimResponse(accountId).catch(recordError) : undefined;
       if (response) {
-        const request = this.sendResponse(accountId, response)
+        const request = this.sendResponse(response)
           .catch(recordError)
           .finally(() => activeRequests.delete(request));
         activeRequests.add(request);
@@ -146,26 +147,22 @@ export class SyncService {
     return response;
   }
 
-  private async sendResponse(accountId: string, response: QueuedResponse): Promise<void> {
-    const { authService, responseQueueRepository, clock, events } = this.dependencies;
+  private async sendResponse(response: QueuedResponse): Promise<void> {
     try {
-      await authService.callAsAccount(accountId, (client, connection) =>
-        postResponse(client, connection, response.surveyId, response.submission),
-      );
+      await this.dependencies.responseSender.sendNextStage(response);
     } catch (error) {
-      if (error instanceof RequestError) return this.recordFailure(response, error.failure);
-      throw error;
+      if (!(error instanceof RequestError)) throw error;
+      await this.recordFailure(response.id, error.failure);
     }
-    await responseQueueRepository.markSent(response.id, clock.getCurrentTime());
-    events.emit("responsesChanged");
   }
 
-  private async recordFailure({ id, attemptCount }: QueuedResponse, failure: RequestFailure): Promise<void> {
+  private async recordFailure(responseId: string, failure: RequestFailure): Promise<void> {
     const { responseQueueRepository, clock, events } = this.dependencies;
     // A request can fail before the system has announced that the connection is gone.
     const networkStatus = await this.refreshNetworkStatus();
+    const attemptCount = await responseQueueRepository.getAttemptCount(responseId);
     const outcome = getAttemptOutcome({ failure, attemptCount, networkStatus, now: clock.getCurrentTime() });
-    await responseQueueRepository.recordFailedAttempt(id, outcome);
+    await responseQueueRepository.recordFailedAttempt(responseId, outcome);
     events.emit("responsesChanged");
   }
 

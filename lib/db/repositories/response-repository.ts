@@ -2,16 +2,25 @@ import { and, count, desc, eq, getTableColumns, gte, inArray, sql } from "drizzl
 import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Database } from "../database";
 import { responses } from "../schema";
+import {
+  ATTACHMENT_TOTAL_COLUMNS,
+  replaceAttachments,
+  type Attachment,
+  type AttachmentTotals,
+} from "./attachment-repository";
 
 export type StoredResponse = typeof responses.$inferSelect;
 export type ResponseStatus = StoredResponse["status"];
-export type ResponseSummary = Omit<StoredResponse, "draftAnswers" | "submission">;
+export type ResponseSummary = Omit<StoredResponse, "draftAnswers" | "submission" | "rowId"> &
+  AttachmentTotals;
 export type ResponseIdentity = Pick<
   StoredResponse,
   "id" | "accountId" | "surveyId" | "surveyVersion" | "createdAt"
 >;
 export type ResponseContent = ResponseIdentity &
-  Pick<StoredResponse, "title" | "pageName" | "updatedAt" | "draftAnswers">;
+  Pick<StoredResponse, "title" | "pageName" | "rowId" | "updatedAt" | "draftAnswers"> & {
+    attachments: Attachment[];
+  };
 export type ResponseCursor = Pick<StoredResponse, "updatedAt" | "id">;
 
 export interface ResponseFilter {
@@ -29,10 +38,14 @@ export interface ResponseCount {
 export const UNSENT_STATUSES: ResponseStatus[] = ["draft", "outbox", "sending", "failed"];
 export const EDITABLE_STATUSES: ResponseStatus[] = ["draft", "failed"];
 
-const { draftAnswers, submission, ...summaryColumns } = getTableColumns(responses);
+const { draftAnswers, submission, rowId, ...listedColumns } = getTableColumns(responses);
+const summaryColumns = { ...listedColumns, ...ATTACHMENT_TOTAL_COLUMNS };
 const isEditable = inArray(responses.status, EDITABLE_STATUSES);
 
-/** Reads responses and writes the user's changes. `ResponseQueueRepository` holds the sync transitions. */
+/**
+ * Reads responses and writes the user's changes. Each write resolves to the attachments that it removed.
+ * `ResponseQueueRepository` holds the sync transitions.
+ */
 export class ResponseRepository {
   constructor(private readonly database: Database) {}
 
@@ -88,30 +101,38 @@ export class ResponseRepository {
     );
   }
 
-  saveDraft(content: ResponseContent): Promise<void> {
-    return this.upsertEditableResponse({ ...content, status: "draft" });
+  saveDraft(content: ResponseContent): Promise<Attachment[]> {
+    return this.upsertEditableResponse(content, { status: "draft" });
   }
 
-  saveSubmission(content: ResponseContent, submission: ResponseSubmission): Promise<void> {
-    return this.upsertEditableResponse({ ...content, submission, status: "outbox" });
+  saveSubmission(content: ResponseContent, submission: ResponseSubmission): Promise<Attachment[]> {
+    return this.upsertEditableResponse(content, { status: "outbox", submission });
   }
 
-  async deleteEditableResponse(responseId: string): Promise<void> {
-    await this.database.runQuery((db) =>
-      db.delete(responses).where(and(eq(responses.id, responseId), isEditable)),
-    );
+  deleteEditableResponse(responseId: string): Promise<Attachment[]> {
+    const isDeletable = and(eq(responses.id, responseId), isEditable);
+    return this.database.runTransaction(async (db) => {
+      if ((await db.$count(responses, isDeletable)) === 0) return [];
+      const removedAttachments = await replaceAttachments(db, responseId, []);
+      await db.delete(responses).where(isDeletable);
+      return removedAttachments;
+    });
   }
 
   /** Rejects when the stored response is queued or sent, so that a late write cannot alter it. */
-  private async upsertEditableResponse(response: typeof responses.$inferInsert): Promise<void> {
-    const values = { ...response, attemptCount: 0, nextAttemptAt: null, failure: null };
-    const writtenRows = await this.database.runQuery((db) =>
-      db
+  private upsertEditableResponse(
+    { attachments, ...content }: ResponseContent,
+    statusValues: Pick<typeof responses.$inferInsert, "status" | "submission">,
+  ): Promise<Attachment[]> {
+    const values = { ...content, ...statusValues, attemptCount: 0, nextAttemptAt: null, failure: null };
+    return this.database.runTransaction(async (db) => {
+      const writtenRows = await db
         .insert(responses)
         .values(values)
         .onConflictDoUpdate({ target: responses.id, set: values, setWhere: isEditable })
-        .returning({ id: responses.id }),
-    );
-    if (writtenRows.length === 0) throw new Error(`response ${response.id} is not in an editable status`);
+        .returning({ id: responses.id });
+      if (writtenRows.length === 0) throw new Error(`response ${content.id} is not in an editable status`);
+      return replaceAttachments(db, content.id, attachments);
+    });
   }
 }

@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import type { Database } from "../database";
 import { settings } from "../schema";
 
-type SettingKey = "deviceId";
+type SettingKey = "deviceId" | "photoRequest";
 
 export class SettingRepository {
   constructor(private readonly database: Database) {}
@@ -15,5 +15,19 @@ export class SettingRepository {
       await db.insert(settings).values({ key, value: initialValue });
       return initialValue;
     });
+  }
+
+  async setSetting(key: SettingKey, value: string): Promise<void> {
+    await this.database.runQuery((db) =>
+      db.insert(settings).values({ key, value }).onConflictDoUpdate({ target: settings.key, set: { value } }),
+    );
+  }
+
+  /** Resolves to the deleted value, if there was one. */
+  async deleteSetting(key: SettingKey): Promise<string | undefined> {
+    const [setting] = await this.database.runQuery((db) =>
+      db.delete(settings).where(eq(settings.key, key)).returning(),
+    );
+    return setting?.value;
   }
 }

@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { spacing } from "@/constants/design-tokens";
+import { useDeviceServices } from "@/contexts/services-context";
+import { useColors } from "@/contexts/theme-context";
+import { useAppSelector } from "@/hooks/use-store";
+import { useToast } from "@/hooks/use-toast";
+import type { AudioPlayer, PlaybackStatus } from "@/lib/device/audio-player";
+import { formatDuration } from "@/lib/i18n/quantity-text";
+
+interface PlaybackBarProps {
+  /** Fixed while mounted. */
+  uri: string;
+  durationMs: number;
+}
+
+export function PlaybackBar({ uri, durationMs }: PlaybackBarProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { createAudioPlayer } = useDeviceServices();
+  const { showToast } = useToast();
+  const player = useRef<AudioPlayer>(null);
+  const [{ isPlaying, positionMs }, setStatus] = useState<PlaybackStatus>({
+    isPlaying: false,
+    positionMs: 0,
+  });
+  // On iOS, playback ends a recording in progress.
+  const isCaptureActive = useAppSelector((state) => state.form.capturePath !== null);
+  useEffect(() => {
+    if (isCaptureActive) player.current?.pausePlayback();
+  }, [isCaptureActive]);
+  useEffect(() => () => player.current?.releasePlayer(), []);
+
+  function startPlayback(): void {
+    // Created on first use, because the system has few decoders and a page can hold many recordings.
+    player.current = player.current ?? createAudioPlayer(uri, setStatus);
+    player.current.startPlayback().catch((error: unknown) => {
+      console.warn(`playback of ${uri} failed`, error);
+      showToast("error", t("media.audio.playbackFailed"));
+    });
+  }
+
+  return (
+    <Row style={[styles.bar, { backgroundColor: colors.background }]}>
+      <IconButton
+        icon={isPlaying ? "pause" : "play"}
+        variant="primary"
+        isDisabled={isCaptureActive}
+        label={t(isPlaying ? "media.audio.pause" : "media.audio.play")}
+        onPress={isPlaying ? () => player.current?.pausePlayback() : startPlayback}
+      />
+      <ProgressBar label={t("media.audio.position")} value={positionMs} maxValue={durationMs} />
+      <Text variant="secondaryStrong" isMuted style={styles.duration}>
+        {`${formatDuration(positionMs)} / ${formatDuration(durationMs)}`}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: spacing.lg },
+  duration: { fontVariant: ["tabular-nums"] },
+});

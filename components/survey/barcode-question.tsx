@@ -1,0 +1,140 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { CaptureTarget } from "@/components/media/capture-target";
+import { CapturedCard } from "@/components/media/captured-card";
+import { PermissionNotice } from "@/components/media/permission-notice";
+import { ScannerModal } from "@/components/media/scanner-modal";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { IconTile } from "@/components/ui/icon-tile";
+import type { NoticeAction } from "@/components/ui/notice";
+import { Row, RowContent } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+import { usePermission } from "@/hooks/use-permission";
+import { getScalarText } from "@/lib/i18n/form-text";
+import type { QuestionInputProps } from "./question-input-props";
+
+function CodePreview({ code, onEdit }: { code: string; onEdit?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Row style={[styles.preview, { backgroundColor: colors.background }]}>
+      <IconTile icon="barcode-outline" />
+      <RowContent>
+        <Text variant="title" numberOfLines={6} style={styles.code}>
+          {code}
+        </Text>
+      </RowContent>
+      {onEdit && (
+        <IconButton
+          icon="pencil-outline"
+          label={t("media.barcode.edit")}
+          color={colors.secondaryText}
+          onPress={onEdit}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function BarcodeQuestion({
+  label,
+  value,
+  hasError,
+  isReadOnly,
+  onChange,
+}: QuestionInputProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const camera = usePermission("camera");
+  const [entryMode, setEntryMode] = useState<"idle" | "scanning" | "typing">("idle");
+  const code = getScalarText(value);
+  const typeAction: NoticeAction = {
+    label: t("media.barcode.type"),
+    icon: "keypad",
+    onPress: () => setEntryMode("typing"),
+  };
+  const isTyping = entryMode === "typing";
+
+  function openScanner(): void {
+    Keyboard.dismiss();
+    camera.runWithPermission(() => setEntryMode("scanning"));
+  }
+
+  function handleScan(scannedCode: string): void {
+    onChange(scannedCode);
+    setEntryMode("idle");
+  }
+
+  return (
+    <View style={styles.question}>
+      {isTyping && (
+        <TextField
+          label={label}
+          isLabelHidden
+          placeholder={t("media.barcode.placeholder")}
+          icon="barcode-outline"
+          trailing={
+            <IconButton
+              icon="scan-outline"
+              label={t("media.barcode.capture")}
+              color={colors.primary}
+              onPress={openScanner}
+            />
+          }
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={code}
+          onChangeText={onChange}
+          hasError={hasError}
+        />
+      )}
+      {!isTyping && code !== "" && (
+        <CapturedCard
+          kind="barcode"
+          questionLabel={label}
+          isReadOnly={isReadOnly}
+          onReplace={openScanner}
+          onDelete={() => onChange(undefined)}
+        >
+          <CodePreview code={code} onEdit={isReadOnly ? undefined : typeAction.onPress} />
+        </CapturedCard>
+      )}
+      {!isTyping && code === "" && (
+        <>
+          <CaptureTarget
+            icon="barcode-outline"
+            actionLabel={t("media.barcode.capture")}
+            questionLabel={label}
+            hasError={hasError}
+            isReadOnly={isReadOnly}
+            onPress={openScanner}
+          />
+          {!camera.isDenied && !isReadOnly && <Button {...typeAction} variant="tonal" isCompact />}
+        </>
+      )}
+      {camera.isDenied && !isReadOnly && (
+        <PermissionNotice questionType="barcode" alternative={isTyping ? undefined : typeAction} />
+      )}
+      {entryMode === "scanning" && (
+        <ScannerModal
+          title={label}
+          onScan={handleScan}
+          onTypeCode={typeAction.onPress}
+          onClose={() => setEntryMode("idle")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: spacing.md },
+  preview: { padding: spacing.lg, paddingEnd: spacing.sm },
+  code: { fontVariant: ["tabular-nums"], letterSpacing: 0.5 },
+});

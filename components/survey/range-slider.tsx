@@ -1,0 +1,98 @@
+import Slider from "@react-native-community/slider";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { Panel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { size, spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+import type { RangeControlProps } from "./question-input-props";
+
+// The library builds an array of every step on each render, so a finer scale slides freely and is rounded here.
+const MAX_SNAPPING_VALUE_COUNT = 101;
+
+export function RangeSlider({
+  label,
+  scale,
+  value,
+  hasError,
+  isReadOnly,
+  onSelectIndex,
+}: RangeControlProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const index = value === undefined ? undefined : scale.findNearestIndex(value);
+  const lastIndex = scale.valueCount - 1;
+  const isAscending = scale.getValue(lastIndex) >= scale.getValue(0);
+  const valueText = value === undefined ? t("form.notAnswered") : t("units.number", { value });
+  const activeColor = value === undefined ? colors.outline : colors.primary;
+
+  // Positions start at 1, because the library treats a value of 0 as no value.
+  function selectPosition(position: number): void {
+    onSelectIndex(Math.round(position) - 1);
+  }
+
+  function renderStepButton(indexOffset: -1 | 1): ReactNode {
+    const isIncrease = indexOffset > 0 === isAscending;
+    const nextIndex = index === undefined ? 0 : Math.min(Math.max(index + indexOffset, 0), lastIndex);
+    return (
+      <IconButton
+        icon={isIncrease ? "add" : "remove"}
+        variant="tonal"
+        label={`${t(isIncrease ? "form.increase" : "form.decrease")}: ${label}`}
+        onPress={() => onSelectIndex(nextIndex)}
+      />
+    );
+  }
+
+  return (
+    <Panel
+      style={[styles.panel, { direction: "ltr" }, hasError && { borderColor: colors.tones.error.foreground }]}
+    >
+      <Row justify={isReadOnly ? "center" : "space-between"}>
+        {!isReadOnly && renderStepButton(-1)}
+        <Text
+          aria-live="polite"
+          variant={value === undefined ? "body" : "figure"}
+          color={value === undefined ? colors.secondaryText : colors.tones.primary.foreground}
+          isCentered
+        >
+          {valueText}
+        </Text>
+        {!isReadOnly && renderStepButton(1)}
+      </Row>
+      <Slider
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        minimumValue={1}
+        maximumValue={scale.valueCount}
+        step={scale.valueCount <= MAX_SNAPPING_VALUE_COUNT ? 1 : 0}
+        value={(index ?? 0) + 1}
+        onValueChange={selectPosition}
+        onSlidingComplete={selectPosition}
+        tapToSeek
+        disabled={isReadOnly}
+        thumbTintColor={activeColor}
+        minimumTrackTintColor={activeColor}
+        maximumTrackTintColor={colors.outline}
+        style={styles.slider}
+      />
+      <Row aria-hidden justify="space-between" style={styles.limits}>
+        <Text variant="caption" isMuted>
+          {t("units.number", { value: scale.getValue(0) })}
+        </Text>
+        <Text variant="caption" isMuted>
+          {t("units.number", { value: scale.getValue(lastIndex) })}
+        </Text>
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, padding: spacing.lg },
+  slider: { height: size.minTarget },
+  limits: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,50 @@
+import type { AnswerValue, AttachmentKind, QuestionPath } from "@cairnfield/form-engine";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useDeviceServices } from "@/contexts/services-context";
+import type { Attachment } from "@/lib/db/repositories/attachment-repository";
+import { getScalarText } from "@/lib/i18n/form-text";
+import { AttachmentTooLargeError } from "@/lib/services/attachment-service";
+import { selectIsCapturing, selectWorkingResponse } from "@/store/form-slice";
+import type { AppThunk } from "@/store/store";
+import { useAppDispatch, useAppSelector } from "./use-store";
+import { useToast } from "./use-toast";
+
+export type AttachmentFile = Attachment & { uri: string };
+
+interface AttachmentControls {
+  /** Undefined when the question is unanswered or its file is no longer on the device. */
+  file: AttachmentFile | undefined;
+  isCapturing: boolean;
+  /** Dispatches a thunk of `capture-thunks` and reports its failure. */
+  startCapture: (capture: AppThunk) => void;
+}
+
+export function useAttachment(
+  kind: AttachmentKind,
+  path: QuestionPath,
+  value: AnswerValue | undefined,
+): AttachmentControls {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { files } = useDeviceServices();
+  const { showToast } = useToast();
+  const attachment = useAppSelector(
+    (state) => selectWorkingResponse(state).attachments[getScalarText(value)],
+  );
+  const isCapturing = useAppSelector((state) => selectIsCapturing(state, path));
+  const uri = attachment && files.findFileUri(attachment.fileName);
+
+  function startCapture(capture: AppThunk): void {
+    Keyboard.dismiss();
+    dispatch(capture).catch((error: unknown) => {
+      console.warn(`capture failed for question "${path.name}"`, error);
+      showToast(
+        "error",
+        t(error instanceof AttachmentTooLargeError ? "media.tooLarge" : `media.${kind}.failed`),
+      );
+    });
+  }
+
+  return { file: attachment && uri ? { ...attachment, uri } : undefined, isCapturing, startCapture };
+}

@@ -1,0 +1,17 @@
+import { getQuestion, hasRowCapacity, listRepeatRowIds, type QuestionPath } from "@cairnfield/form-engine";
+import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useFormSelector } from "./use-form-selector";
+
+interface RepeatState {
+  rowIds: readonly string[];
+  canAddRow: boolean;
+  canDeleteRow: boolean;
+}
+
+export function useRepeat(path: QuestionPath): RepeatState {
+  const { readOnly, repeatCount } = getQuestion(useCompiledSurvey(), path.name);
+  const rowIds = useFormSelector(({ formState }) => listRepeatRowIds(formState, path));
+  const hasCapacity = useFormSelector(({ survey, formState }) => hasRowCapacity(survey, formState, path));
+  const hasFixedRows = readOnly === true || Boolean(repeatCount?.trim());
+  return { rowIds, canAddRow: !hasFixedRows && hasCapacity, canDeleteRow: !hasFixedRows };
+}

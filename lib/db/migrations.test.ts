@@ -1,0 +1,47 @@
+import { sql } from "drizzle-orm";
+import { createMemoryConnection } from "@/test/fake-device";
+import { createDatabase } from "./database";
+import { migrateDatabase } from "./migrate";
+import migrationBundle from "./migrations/migrations";
+import { ResponseQueueRepository } from "./repositories/response-queue-repository";
+import { ResponseRepository } from "./repositories/response-repository";
+
+const FORMAT_1_ROWS = [
+  `insert into accounts values ('account', 'cloud', 'https://cloud.example', 'user', 'a@b.example', 'A', 'member', 'org', 'Org')`,
+  `insert into surveys values ('account', 'survey', 'Site visit', 'org', 1, 1, null)`,
+  `insert into survey_versions values ('account', 'survey', 1, '2027-01-04T09:00:00.000Z', '{}')`,
+  `insert into responses (id, account_id, survey_id, survey_version, status, page_name, created_at, updated_at, draft_answers, submission)
+    values ('draft', 'account', 'survey', 1, 'draft', 'remarks', '2027-01-05T09:00:00.000Z', '2027-01-05T09:00:00.000Z', '{"site_name":"Mill pond"}', null),
+      ('queued', 'account', 'survey', 1, 'outbox', null, '2027-01-05T10:00:00.000Z', '2027-01-05T10:00:00.000Z', '{"site_name":"Weir"}',
+        '{"id":"queued","answers":{"site_name":"Weir"},"attachments":[]}')`,
+];
+
+async function upgradeFormat1Database() {
+  const database = await createDatabase(createMemoryConnection());
+  await migrateDatabase(database, [migrationBundle.migrations.m0000]);
+  for (const statement of FORMAT_1_ROWS) await database.runQuery((db) => db.run(sql.raw(statement)));
+  await migrateDatabase(database);
+  return database;
+}
+
+test("a draft of format 1 opens whole", async () => {
+  const repository = new ResponseRepository(await upgradeFormat1Database());
+
+  expect(await repository.findResponseById("draft")).toMatchObject({
+    status: "draft",
+    pageName: "remarks",
+    rowId: null,
+    draftAnswers: { site_name: "Mill pond" },
+  });
+});
+
+test("a queued response of format 1 is still due", async () => {
+  const repository = new ResponseQueueRepository(await upgradeFormat1Database());
+
+  const response = await repository.claimNextResponse(
+    { accountId: "account", excludedResponseIds: [] },
+    new Date(),
+  );
+
+  expect(response.submission).toEqual({ id: "queued", answers: { site_name: "Weir" }, attachments: [] });
+});

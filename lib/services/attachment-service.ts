@@ -1,0 +1,65 @@
+import { MAX_ATTACHMENT_BYTES, type AttachmentKind } from "@cairnfield/form-engine";
+import type { Attachment, AttachmentRepository } from "@/lib/db/repositories/attachment-repository";
+import type { Clock } from "@/lib/device/clock";
+import type { CapturedFile, FileStore } from "@/lib/device/file-store";
+
+// The iOS audio player chooses its decoder by the extension.
+const EXTENSIONS_BY_MIME: Record<string, string> = {
+  "image/jpeg": ".jpg",
+  "image/png": ".png",
+  "audio/mp4": ".m4a",
+};
+
+interface AttachmentDependencies {
+  attachmentRepository: AttachmentRepository;
+  files: FileStore;
+  clock: Clock;
+  createUuid: () => string;
+}
+
+export class AttachmentTooLargeError extends Error {
+  constructor(sizeBytes: number) {
+    super(`attachment sizeBytes ${sizeBytes} exceeds MAX_ATTACHMENT_BYTES ${MAX_ATTACHMENT_BYTES}`);
+  }
+}
+
+/** A file is written before the row that names it and deleted after that row, so no row lacks its file. */
+export class AttachmentService {
+  constructor(private readonly dependencies: AttachmentDependencies) {}
+
+  /** Moves a captured file to permanent storage. Saving the response then stores the returned record. */
+  async importAttachment(kind: AttachmentKind, { uri, mime, durationMs }: CapturedFile): Promise<Attachment> {
+    const { files, clock, createUuid } = this.dependencies;
+    const id = createUuid();
+    const fileName = id + (EXTENSIONS_BY_MIME[mime] ?? "");
+    const { sizeBytes, sha256 } = await files.importFile(uri, fileName);
+    if (sizeBytes === 0 || sizeBytes > MAX_ATTACHMENT_BYTES) {
+      await files.deleteFile(fileName);
+      throw sizeBytes === 0
+        ? new Error(`captured file ${uri} is empty`)
+        : new AttachmentTooLargeError(sizeBytes);
+    }
+    const createdAt = clock.getCurrentTime().toISOString();
+    return { id, kind, fileName, mime, sizeBytes, sha256, durationMs: durationMs ?? null, createdAt };
+  }
+
+  /** Deletes those of the files that no stored response names. A failure is left to `deleteOrphanedFiles`. */
+  async deleteUnusedFiles(attachments: Pick<Attachment, "fileName">[]): Promise<void> {
+    if (attachments.length === 0) return;
+    await this.deleteFilesWithoutRows(attachments.map(({ fileName }) => fileName)).catch((error: unknown) =>
+      console.warn("deleting unused attachment files failed", error),
+    );
+  }
+
+  /** Deletes the files that an interrupted write left behind. Call it only while no form is open. */
+  async deleteOrphanedFiles(): Promise<void> {
+    await this.deleteFilesWithoutRows(this.dependencies.files.listFileNames());
+  }
+
+  private async deleteFilesWithoutRows(fileNames: string[]): Promise<void> {
+    const { attachmentRepository, files } = this.dependencies;
+    for (const fileName of await attachmentRepository.filterUnusedFileNames(fileNames)) {
+      await files.deleteFile(fileName);
+    }
+  }
+}

@@ -1,0 +1,113 @@
+import { postAttachment, type AttachmentReceipt } from "@/lib/api/attachments";
+import { RequestError } from "@/lib/api/request-failure";
+import { postResponse } from "@/lib/api/responses";
+import type { AttachmentRepository, StoredAttachment } from "@/lib/db/repositories/attachment-repository";
+import type {
+  Acknowledgement,
+  QueuedResponse,
+  ResponseQueueRepository,
+} from "@/lib/db/repositories/response-queue-repository";
+import type { Clock } from "@/lib/device/clock";
+import type { FileStore } from "@/lib/device/file-store";
+import type { AuthService } from "./auth-service";
+import type { ServiceEvents } from "./service-events";
+
+interface SenderDependencies {
+  authService: AuthService;
+  responseQueueRepository: ResponseQueueRepository;
+  attachmentRepository: AttachmentRepository;
+  files: FileStore;
+  clock: Clock;
+  events: ServiceEvents;
+}
+
+/** The server may also lack files of someone else's later revision, which this device cannot supply. */
+function isComplete({ submission }: QueuedResponse, missingAttachmentIds: string[]): boolean {
+  return !submission.attachments.some(({ id }) => missingAttachmentIds.includes(id));
+}
+
+/** Sends a response in two stages, answers and then files, and stores each acknowledgement at once. */
+export class ResponseSender {
+  constructor(private readonly dependencies: SenderDependencies) {}
+
+  /** Ends with the response `sent`, or back in `outbox` for its next stage, or rejects. */
+  async sendNextStage(response: QueuedResponse): Promise<void> {
+    const hasAttachments = response.submission.attachments.length > 0;
+    const attachments = hasAttachments
+      ? await this.dependencies.attachmentRepository.listAttachments(response.id)
+      : [];
+    const hasRequestedFiles = attachments.some(({ uploadStatus }) => uploadStatus === "requested");
+    if (!hasRequestedFiles) return this.sendAnswers(response);
+    try {
+      await this.uploadRequestedFiles(response, attachments);
+    } finally {
+      this.dependencies.events.emit("uploadProgressed", { responseId: response.id, sentBytes: undefined });
+    }
+  }
+
+  private async sendAnswers(response: QueuedResponse): Promise<void> {
+    const { missingAttachmentIds } = await this.dependencies.authService.callAsAccount(
+      response.accountId,
+      (client, connection) => postResponse(client, connection, response.surveyId, response.submission),
+    );
+    const status = isComplete(response, missingAttachmentIds) ? "sent" : "outbox";
+    await this.recordAcknowledgement(response, { status, missingAttachmentIds });
+  }
+
+  private async uploadRequestedFiles(
+    response: QueuedResponse,
+    attachments: StoredAttachment[],
+  ): Promise<void> {
+    const requestedAttachments = attachments.filter(({ uploadStatus }) => uploadStatus === "requested");
+    let uploadedBytes = attachments
+      .filter(({ uploadStatus }) => uploadStatus === "uploaded")
+      .reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+
+    for (const attachment of requestedAttachments) {
+      const { missingAttachmentIds, ...uploadedFile } = await this.uploadFile(
+        response,
+        attachment,
+        uploadedBytes,
+      );
+      const unfinishedStatus = attachment === requestedAttachments.at(-1) ? "outbox" : "sending";
+      const status = isComplete(response, missingAttachmentIds) ? "sent" : unfinishedStatus;
+      await this.recordAcknowledgement(response, { status, missingAttachmentIds, uploadedFile });
+      if (status === "sent") return;
+      uploadedBytes += attachment.sizeBytes;
+    }
+  }
+
+  private uploadFile(
+    { id: responseId, accountId, submission }: QueuedResponse,
+    { id: attachmentId, fileName, mime, sizeBytes }: StoredAttachment,
+    uploadedBytes: number,
+  ): Promise<AttachmentReceipt> {
+    const { authService, files, events } = this.dependencies;
+    const fileUri = files.findFileUri(fileName);
+    if (fileUri === undefined) {
+      const declarations = submission.attachments.filter(({ id }) => id === attachmentId);
+      throw new RequestError({
+        kind: "missing_file",
+        questionNames: declarations.map(({ questionName }) => questionName),
+      });
+    }
+    // `bodyBytes` includes the multipart framing.
+    const onProgress = (bodyBytes: number): void =>
+      events.emit("uploadProgressed", {
+        responseId,
+        sentBytes: uploadedBytes + Math.min(bodyBytes, sizeBytes),
+      });
+    return authService.callAsAccount(accountId, (client, connection) =>
+      postAttachment(client, connection, { responseId, attachmentId, fileUri, mime, onProgress }),
+    );
+  }
+
+  private async recordAcknowledgement(
+    response: QueuedResponse,
+    acknowledgement: Acknowledgement,
+  ): Promise<void> {
+    const { responseQueueRepository, clock, events } = this.dependencies;
+    await responseQueueRepository.recordAcknowledgement(response, acknowledgement, clock.getCurrentTime());
+    events.emit("responsesChanged");
+  }
+}
