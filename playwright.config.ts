@@ -18,6 +18,9 @@ export default defineConfig({
     locale: "en-GB",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      args: ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"],
+    },
   },
 });

@@ -56,6 +56,18 @@ export class AdminClient {
     return id;
   }
 
+  async listResponses(id: string): Promise<Schemas["SurveyResponse"][]> {
+    return (await readReply(this.client.GET("/surveys/{id}/responses", { params: { path: { id } } }))).items;
+  }
+
+  async downloadAttachment(id: string, attachmentId: string): Promise<Buffer> {
+    const request = this.client.GET("/responses/{id}/attachments/{attachmentId}", {
+      params: { path: { id, attachmentId } },
+      parseAs: "arrayBuffer",
+    });
+    return Buffer.from(await readReply(request));
+  }
+
   async shareSurvey(id: string, sharing: Partial<Schemas["Sharing"]>): Promise<void> {
     const body = { sharing: { isOrganizationWide: false, userIds: [], groupIds: [], ...sharing } };
     await readReply(this.client.PATCH("/surveys/{id}", { params: { path: { id } }, body }));

@@ -1,11 +1,12 @@
 import { execSync } from "node:child_process";
 import { AdminClient } from "./admin-client";
 import { DEMO_ADMIN, DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_ORGANIZATION_NAME } from "./demo/logins";
+import { PARK_FEEDBACK } from "./demo/park-feedback";
 import { ROAD_DEFECTS } from "./demo/road-defects";
 import { STREET_TREE_INVENTORY } from "./demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "./demo/water-point-inspection";
 
-const DEMO_SURVEYS = [STREET_TREE_INVENTORY, WATER_POINT_INSPECTION, ROAD_DEFECTS];
+const DEMO_SURVEYS = [STREET_TREE_INVENTORY, WATER_POINT_INSPECTION, ROAD_DEFECTS, PARK_FEEDBACK];
 const CREW_GROUP_NAME = "Field crew";
 
 async function createDemoOrganization(serverUrl: string): Promise<AdminClient> {

@@ -1,6 +1,13 @@
 import { expect } from "@playwright/test";
 import { DEMO_FIELD_WORKER, DEMO_NEW_MEMBER } from "@/dev/demo/logins";
-import { AGE_SURVEY, AREA_SURVEY, BILINGUAL_SURVEY, SKIP_LOGIC_SURVEY } from "@/test/surveys";
+import {
+  AGE_SURVEY,
+  AREA_SURVEY,
+  BARCODE_SURVEY,
+  BILINGUAL_SURVEY,
+  REPEAT_TABLE_SURVEY,
+  SKIP_LOGIC_SURVEY,
+} from "@/test/surveys";
 import { listStoredAnswers } from "./support/database";
 import { test } from "./support/fixtures";
 
@@ -91,6 +98,22 @@ test("acceptance 5: a failing constraint blocks Submit and shows its message", a
   expect(await listStoredAnswers(member.email)).toEqual([]);
 });
 
+test("acceptance 7: a scanned EAN-13 code is the 13-digit answer", async ({
+  app,
+  member,
+  openNewResponse,
+}) => {
+  await openNewResponse(BARCODE_SURVEY);
+  await app.pressCaptureButton("barcode");
+
+  await app.showBarcodeToCamera("0012345678905");
+
+  await expect(app.getText("0012345678905")).toBeVisible();
+  await app.pressButton("Submit");
+  await app.getText("Response sent").waitFor();
+  expect(await listStoredAnswers(member.email)).toEqual([{ tag: "0012345678905" }]);
+});
+
 test("acceptance 9: switching to Spanish translates labels and falls back to English", async ({
   app,
   openNewResponse,
@@ -103,4 +126,27 @@ test("acceptance 9: switching to Spanish translates labels and falls back to Eng
   await expect(app.getText("Nombre del sitio")).toBeVisible();
   await expect(app.getText("Site name")).toBeHidden();
   await expect(app.getText("Remarks")).toBeVisible();
+});
+
+test("acceptance 12: three rows of a table repeat are shown and saved as three entries", async ({
+  app,
+  page,
+  member,
+  openNewResponse,
+}) => {
+  await openNewResponse(REPEAT_TABLE_SURVEY);
+
+  for (const diameter of ["42", "31", "18"]) {
+    await app.pressButton("Add");
+    await app.fillField("Diameter", diameter);
+    await app.pressButton("Done");
+  }
+
+  await expect(app.getText("Diameter")).toHaveCount(1);
+  await expect(page.getByRole("button", { name: /^Row/ })).toContainText(["42", "31", "18"]);
+  await app.pressButton("Submit");
+  await app.getText("Response sent").waitFor();
+  expect(await listStoredAnswers(member.email)).toEqual([
+    { stems: [42, 31, 18].map((diameter) => ({ id: expect.any(String), answers: { diameter } })) },
+  ]);
 });

@@ -41,7 +41,15 @@ export const ROAD_DEFECTS = buildDefinition({
       calculation: "if(${depth} >= 40, 2, 28)",
       labels: { en: "Days allowed for repair" },
     },
-    { name: "remarks", type: "text", appearance: "multiline", labels: { en: "Notes for the repair team" } },
+    { name: "report", type: "group", appearance: "field-list", labels: {} },
+    { name: "defect_photo", type: "photo", parentGroupId: "report", labels: { en: "Photo of the defect" } },
+    {
+      name: "remarks",
+      type: "text",
+      parentGroupId: "report",
+      appearance: "multiline",
+      labels: { en: "Notes for the repair team" },
+    },
   ],
   choiceLists: [
     buildChoiceList("defect_type", {

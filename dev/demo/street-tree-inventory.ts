@@ -1,4 +1,5 @@
-import { buildChoiceList, buildDefinition, YES_NO_CHOICES } from "./survey-builder";
+import { STREET_TREE_CHOICE_LISTS } from "./street-tree-choices";
+import { buildDefinition } from "./survey-builder";
 
 export const STREET_TREE_INVENTORY = buildDefinition({
   title: "Street tree inventory",
@@ -79,8 +80,61 @@ export const STREET_TREE_INVENTORY = buildDefinition({
       labels: { en: "Pit surface", es: "Superficie del alcorque" },
     },
     {
+      name: "stems",
+      type: "repeat",
+      appearance: "table",
+      required: true,
+      labels: { en: "Measure each stem", es: "Mida cada tronco" },
+      hints: {
+        en: "Add a row for every stem. Take the diameter at chest height.",
+        es: "Añada una fila por tronco. Mida el diámetro a la altura del pecho.",
+      },
+      requiredMsg: { en: "Add at least one stem.", es: "Añada al menos un tronco." },
+    },
+    {
+      name: "diameter",
+      type: "integer",
+      parentRepeatId: "stems",
+      required: true,
+      constraint: ". > 0 and . <= 400",
+      labels: { en: "Diameter (cm)", es: "Diámetro (cm)" },
+      constraintMsg: {
+        en: "Diameter must be from 1 to 400 cm.",
+        es: "El diámetro debe estar entre 1 y 400 cm.",
+      },
+    },
+    {
+      name: "height",
+      type: "decimal",
+      parentRepeatId: "stems",
+      labels: { en: "Height (m)", es: "Altura (m)" },
+    },
+    {
+      name: "decay",
+      type: "select_one",
+      parentRepeatId: "stems",
+      choiceListId: "decay",
+      defaultValue: "'none'",
+      labels: { en: "Decay", es: "Pudrición" },
+    },
+    { name: "evidence", type: "group", appearance: "field-list", labels: {} },
+    {
+      name: "tree_photo",
+      type: "photo",
+      parentGroupId: "evidence",
+      required: true,
+      labels: { en: "Photo of the whole tree", es: "Foto del árbol entero" },
+    },
+    {
+      name: "voice_note",
+      type: "audio",
+      parentGroupId: "evidence",
+      labels: { en: "Voice note", es: "Nota de voz" },
+    },
+    {
       name: "needs_work",
       type: "select_one",
+      appearance: "quick",
       choiceListId: "yes_no",
       required: true,
       labels: { en: "Does the tree need any work?", es: "¿Necesita el árbol algún trabajo?" },
@@ -126,43 +180,20 @@ export const STREET_TREE_INVENTORY = buildDefinition({
         es: "Por ejemplo, nidos, cables o daños en la acera.",
       },
     },
+    { name: "sign_off", type: "group", appearance: "field-list", labels: {} },
+    {
+      name: "signature",
+      type: "signature",
+      parentGroupId: "sign_off",
+      required: true,
+      labels: { en: "Inspector's signature", es: "Firma de quien inspecciona" },
+    },
+    {
+      name: "tag_code",
+      type: "barcode",
+      parentGroupId: "sign_off",
+      labels: { en: "Tree tag barcode", es: "Código de la etiqueta" },
+    },
   ],
-  choiceLists: [
-    YES_NO_CHOICES,
-    buildChoiceList("species", {
-      alder: { en: "Common alder", es: "Aliso común" },
-      ash: { en: "Common ash", es: "Fresno común" },
-      beech: { en: "Copper beech", es: "Haya roja" },
-      oak: { en: "English oak", es: "Roble común" },
-      maple: { en: "Field maple", es: "Arce menor" },
-      hawthorn: { en: "Hawthorn", es: "Espino albar" },
-      chestnut: { en: "Horse chestnut", es: "Castaño de Indias" },
-      plane: { en: "London plane", es: "Plátano de sombra" },
-      rowan: { en: "Rowan", es: "Serbal" },
-      birch: { en: "Silver birch", es: "Abedul común" },
-      lime: { en: "Small-leaved lime", es: "Tilo norteño" },
-      other: { en: "Other or not sure", es: "Otra o no lo sé" },
-    }),
-    buildChoiceList("condition", {
-      excellent: { en: "Excellent, no defects", es: "Excelente, sin defectos" },
-      good: { en: "Good, minor defects", es: "Bueno, defectos leves" },
-      fair: { en: "Fair, some dieback", es: "Regular, algunas ramas secas" },
-      poor: { en: "Poor, in decline", es: "Malo, en declive" },
-      dangerous: { en: "Dangerous, act now", es: "Peligroso, actuar ya" },
-      dead: { en: "Dead", es: "Muerto" },
-    }),
-    buildChoiceList("surface", {
-      soil: { en: "Bare soil", es: "Tierra" },
-      grass: { en: "Grass", es: "Césped" },
-      grille: { en: "Metal grille", es: "Rejilla metálica" },
-      resin: { en: "Resin-bound gravel", es: "Grava con resina" },
-    }),
-    buildChoiceList("work_type", {
-      prune: { en: "Prune the crown", es: "Podar la copa" },
-      deadwood: { en: "Remove dead branches", es: "Retirar ramas secas" },
-      widen_pit: { en: "Widen the pit", es: "Ampliar el alcorque" },
-      pests: { en: "Treat pests", es: "Tratar plagas" },
-      fell: { en: "Fell and replace", es: "Talar y reponer" },
-    }),
-  ],
+  choiceLists: STREET_TREE_CHOICE_LISTS,
 });

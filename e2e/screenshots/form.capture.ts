@@ -1,5 +1,7 @@
+import { PARK_FEEDBACK } from "@/dev/demo/park-feedback";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
+import { ARABIC_SURVEY } from "@/test/surveys";
 import { test } from "./fixtures";
 
 test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => {
@@ -22,8 +24,29 @@ test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => 
   await captureScreen("form-page");
 
   await goToNextPage();
-  await page.getByRole("radio").first().click();
+  await captureScreen("form-repeat-empty");
+  await app.pressButton(t("repeat.add"));
+  for (const [rowIndex, cells] of [
+    ["42", "11.5"],
+    ["31", "9.0"],
+    ["18", "6.5"],
+  ].entries()) {
+    for (const [index, text] of cells.entries()) await page.getByRole("textbox").nth(index).fill(text);
+    await page
+      .getByRole("radio")
+      .nth(rowIndex % 2)
+      .click();
+    await captureScreen("form-repeat-row");
+    await app.pressButton(t("repeat.addAnother"));
+  }
+  await app.pressButton(t("repeat.deleteRow"));
+  await captureScreen("form-repeat-delete");
+  await app.pressButton(t("common.delete"));
+  await captureScreen("form-repeat-table");
+
   await goToNextPage();
+  await goToNextPage();
+  await page.getByRole("radio").first().click();
   await page.getByRole("checkbox").nth(0).click();
   await page.getByRole("checkbox").nth(1).click();
   await app.pressButton(t("form.today"));
@@ -66,7 +89,39 @@ test("Form states", async ({ app, page, openNewResponse, captureScreen }) => {
   await page.getByRole("radio").first().click();
   await app.pressButton(t("form.next"));
   await captureScreen("form-note");
+  await app.pressButton(t("form.next"));
+  await captureScreen("form-range-empty");
+  await page.getByRole("slider").click();
+  await captureScreen("form-range");
+
+  await app.pressButton(t("form.next"));
+  await app.pressButton(t("repeat.add"));
+  await app.pressCaptureButton("barcode");
+  await app.showBarcodeToCamera("AB-2027-0412");
+  await captureScreen("form-datetime");
+  await app.pressButton(t("repeat.add"));
+  await page.getByRole("radio").first().click();
+  await page.getByRole("textbox").fill("7.2");
+  await app.pressButton(t("common.done"));
+  await captureScreen("form-repeat-nested");
+  await app.pressButton(t("repeat.addAnother"));
+  await app.pressButton(t("common.done"));
+  await captureScreen("form-repeat-cards");
   await app.pressButton(t("form.menu"));
   await app.pressButton(t("form.actions.saveDraft"));
   await captureScreen("survey-home-draft-saved");
+});
+
+test("Time and rating", async ({ app, page, openNewResponse, captureScreen }) => {
+  await openNewResponse(PARK_FEEDBACK);
+  await app.selectChoice("Millmead Park");
+  await app.pressButton(app.t("form.now"));
+  await page.getByRole("radio").nth(3).click();
+  await captureScreen("form-time-and-rating");
+});
+
+test("Right-to-left labels", async ({ page, openNewResponse, captureScreen }) => {
+  await openNewResponse(ARABIC_SURVEY);
+  await page.getByRole("radio").first().click();
+  await captureScreen("form-right-to-left");
 });

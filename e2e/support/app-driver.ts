@@ -30,7 +30,10 @@ export class AppDriver {
   }
 
   /** Also works in a narrow window, where the switches are hidden. */
-  async setSwitch(label: "Airplane mode" | "Storage full", isOn: boolean) {
+  async setSwitch(
+    label: "Airplane mode" | "Storage full" | "Camera denied" | "Microphone denied",
+    isOn: boolean,
+  ) {
     const checkbox = this.page.getByLabel(label);
     if ((await checkbox.isChecked()) !== isOn) await checkbox.dispatchEvent("click");
   }
@@ -61,6 +64,44 @@ export class AppDriver {
   async startResponse() {
     await this.pressButton(this.t("surveyHome.newResponse.title"));
     await this.page.getByRole("progressbar", { name: this.t("form.progress") }).waitFor();
+  }
+
+  /** A capture button's name is its action followed by its question's label. */
+  pressCaptureButton(questionType: "photo" | "audio" | "signature" | "barcode") {
+    return this.pressButton(new RegExp(`^${this.t(`media.${questionType}.capture`)}:`));
+  }
+
+  async takePhoto(buffer: Buffer) {
+    const fileChooser = this.page.waitForEvent("filechooser");
+    await this.pressCaptureButton("photo");
+    await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+    await this.getText(this.t("media.photo.added")).waitFor();
+  }
+
+  async startRecording() {
+    await this.pressCaptureButton("audio");
+    await this.getText(/^0:0[2-9]$/).waitFor();
+  }
+
+  async drawSignature() {
+    const canvas = this.page.getByLabel("Signature canvas");
+    await canvas.hover({ position: { x: 40, y: 150 } });
+    const { x, y, width } = await canvas.boundingBox();
+    await this.page.mouse.down();
+    for (let step = 0; step <= 60; step++) {
+      const amplitude = 50 - step / 2;
+      const progress = ((width - 100) * step) / 60;
+      await this.page.mouse.move(
+        x + 40 + progress + 22 * Math.sin(step / 2),
+        y + 130 + amplitude * Math.cos(step / 2),
+      );
+    }
+    await this.page.mouse.up();
+  }
+
+  async showBarcodeToCamera(code: string) {
+    await this.fillField("Barcode in view", code);
+    await this.page.keyboard.press("Enter");
   }
 
   goBack() {

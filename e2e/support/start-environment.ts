@@ -1,6 +1,9 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { chromium, type FullConfig } from "@playwright/test";
 import getPort from "get-port";
 import { DEFAULT_DATABASE_URL, READY_MESSAGE } from "@/dev/environment";
@@ -34,6 +37,7 @@ export default async function startEnvironment(config: FullConfig) {
   databaseUrl.pathname = databaseName;
   const serverPort = String(await getPort());
   const metroPort = String(await getPort());
+  const mediaDirectory = await mkdtemp(join(tmpdir(), "cairnfield-e2e-"));
   process.env.DATABASE_URL = databaseUrl.href;
   process.env.SERVER_URL = `http://localhost:${serverPort}`;
   process.env.PREVIEW_URL = `http://localhost:${metroPort}`;
@@ -47,6 +51,7 @@ export default async function startEnvironment(config: FullConfig) {
       LAN_ADDRESS: "localhost",
       PORT: serverPort,
       METRO_PORT: metroPort,
+      MEDIA_DIRECTORY: mediaDirectory,
     },
     stdio: ["ignore", "pipe", "inherit"],
   });
@@ -57,6 +62,7 @@ export default async function startEnvironment(config: FullConfig) {
     await exited;
     databaseUrl.pathname = "postgres";
     await queryDatabase(databaseUrl.href, `drop database if exists ${databaseName} with (force)`);
+    await rm(mediaDirectory, { recursive: true });
   }
 
   try {
