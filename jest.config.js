@@ -10,6 +10,8 @@ const ES_MODULE_PACKAGES = [
   "react-redux",
   "react-error-boundary",
   "@shopify/flash-list",
+  "@noble",
+  "@scure",
 ];
 
 function createProject(platform, testDirectories) {
