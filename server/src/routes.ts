@@ -4,17 +4,23 @@ import { authRoutes } from "./modules/auth/routes.ts";
 import { groupRoutes } from "./modules/groups/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
 import { organizationRoutes } from "./modules/organizations/routes.ts";
+import { publicSurveyRoutes } from "./modules/public-surveys/routes.ts";
 import { responseRoutes } from "./modules/responses/routes.ts";
+import { ssoRoutes } from "./modules/sso/routes.ts";
 import { surveyRoutes } from "./modules/surveys/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
+import { versionRoutes } from "./modules/versions/routes.ts";
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...organizationRoutes,
   ...authRoutes,
+  ...ssoRoutes,
   ...userRoutes,
   ...groupRoutes,
   ...surveyRoutes,
+  ...versionRoutes,
+  ...publicSurveyRoutes,
   ...responseRoutes,
   ...attachmentRoutes,
 ];

@@ -1,8 +1,6 @@
 import { z } from "zod";
 import { definePublicRoute, defineRoute } from "../../http/route.ts";
-import { credentialsSchema, sessionSchema } from "./schemas.ts";
-
-const MAX_CREDENTIALS_BYTES = 4096;
+import { credentialsSchema, MAX_CREDENTIALS_BYTES, sessionSchema } from "./schemas.ts";
 
 export const authRoutes = [
   definePublicRoute({

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, userSchema } from "../users/schemas.ts";
 
+export const MAX_CREDENTIALS_BYTES = 4096;
+
 export const credentialsSchema = z
   .object({
     email: z.string().trim().min(1).max(MAX_EMAIL_LENGTH).toLowerCase(),

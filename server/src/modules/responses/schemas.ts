@@ -32,14 +32,18 @@ export const responseSubmissionSchema = z
     surveyVersion: versionNumberSchema,
     answers: answersSchema,
     geometry: geopointSchema.nullish(),
-    createdAt: deviceTimestampSchema.describe("When the response was started."),
-    submittedAt: deviceTimestampSchema.describe("Expressions are evaluated at this time, in its offset."),
+    createdAt: deviceTimestampSchema.describe(
+      "When the response was started. A change keeps the stored one.",
+    ),
+    submittedAt: deviceTimestampSchema.describe(
+      "Expressions are evaluated at this time, in its offset. A change keeps the stored one.",
+    ),
     deviceId: identifierSchema.nullish(),
     attachments: z
       .array(attachmentDeclarationSchema)
       .max(MAX_ATTACHMENT_COUNT)
       .describe("One for each file that `answers` name."),
-    publicCode: identifierSchema.nullish().describe("Ignored when the request has a token."),
+    publicCode: identifierSchema.nullish().describe("Required without a token; ignored with one."),
   })
   .meta({ id: "ResponseSubmission" });
 
@@ -55,6 +59,7 @@ export const surveyResponseSchema = z
     revisionId: idSchema,
     userId: idSchema.nullable(),
     userDisplayName: z.string().nullable(),
+    userEmail: z.string().nullable().describe("The user name that expressions read; null when anonymous."),
     answers: answersSchema,
     attachments: z.array(responseAttachmentSchema),
     geometry: geopointSchema.nullable(),

@@ -63,7 +63,7 @@ export const surveyRoutes = [
     method: "patch",
     path: "/surveys/:id",
     operationId: "updateSurvey",
-    summary: "Change a survey's access, edit permission or sharing",
+    summary: "Change a survey's access, edit permission or sharing, or close or reopen it",
     access: "admin",
     request: z.object({ params: idParamsSchema, body: surveyUpdateSchema }),
     response: { schema: surveySchema, statuses: { 200: "The updated survey" } },

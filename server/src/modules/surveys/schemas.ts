@@ -17,6 +17,7 @@ const surveySummarySchema = z
     access: accessSchema,
     publicCode: z.string().nullable().describe("Null unless `access` is `public`."),
     allowEdit: z.boolean(),
+    isClosed: z.boolean().describe("A closed survey accepts no response that was started after it closed."),
     defaultLang: z.string(),
     languages: z.array(z.string()),
   })
@@ -34,7 +35,12 @@ export const surveySchema = surveySummarySchema
 
 // Strict, because a misspelled optional field would otherwise succeed and change nothing.
 export const surveyUpdateSchema = z
-  .strictObject({ access: accessSchema, allowEdit: z.boolean(), sharing: sharingSchema })
+  .strictObject({
+    access: accessSchema,
+    allowEdit: z.boolean(),
+    isClosed: z.boolean(),
+    sharing: sharingSchema,
+  })
   .partial()
   .meta({ id: "SurveyUpdate" });
 

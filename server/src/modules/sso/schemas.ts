@@ -1,0 +1,49 @@
+import { z } from "zod";
+import { identifierSchema } from "../../http/schemas.ts";
+import { credentialsSchema } from "../auth/schemas.ts";
+
+const MAX_URL_LENGTH = 2000;
+const MAX_CLIENT_SECRET_LENGTH = 2000;
+
+export const ssoRequestSchema = z
+  .object({
+    email: credentialsSchema.shape.email,
+    codeChallenge: z
+      .string()
+      .regex(/^[\w-]{43}$/, "expected a SHA-256 hash in base64url, without padding")
+      .describe("The S256 challenge of RFC 7636."),
+    redirectUri: z.string().max(MAX_URL_LENGTH).describe("`cairnfield://sso`."),
+  })
+  .meta({ id: "SingleSignOnRequest" });
+
+export const ssoStartSchema = z.object({ authorizationUrl: z.string() }).meta({ id: "SingleSignOnStart" });
+
+export const callbackQuerySchema = z
+  .object({ state: z.string(), code: z.string(), iss: z.string(), error: z.string() })
+  .partial();
+
+export const ssoCodeExchangeSchema = z
+  .object({ code: identifierSchema, codeVerifier: identifierSchema })
+  .meta({ id: "SingleSignOnCodeExchange" });
+
+export const identityProviderSchema = z
+  .object({
+    issuerUrl: z.url({ protocol: /^https?$/ }).max(MAX_URL_LENGTH),
+    clientId: identifierSchema.min(1),
+    clientSecret: z.string().min(1).max(MAX_CLIENT_SECRET_LENGTH),
+  })
+  .meta({ id: "IdentityProvider" });
+
+export const ssoSettingsSchema = z
+  .object({
+    issuerUrl: z.string().nullable().describe("Null when the organization has no identity provider."),
+    clientId: z.string().nullable(),
+    callbackUrl: z.string().describe("The redirect URI to register with the identity provider."),
+  })
+  .meta({ id: "SingleSignOnSettings" });
+
+export type SsoRequest = z.output<typeof ssoRequestSchema>;
+export type CallbackQuery = z.output<typeof callbackQuerySchema>;
+export type SsoCodeExchange = z.output<typeof ssoCodeExchangeSchema>;
+export type IdentityProvider = z.output<typeof identityProviderSchema>;
+export type SsoSettings = z.output<typeof ssoSettingsSchema>;
