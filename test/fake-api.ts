@@ -1,54 +1,124 @@
-import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
+import type { Answers } from "@cairnfield/form-engine";
+import axios, { AxiosError, type AxiosAdapter } from "axios";
 import { buildDefinition, type SurveyOutline } from "@/dev/demo/survey-builder";
+import { ORGANIZATION } from "@/dev/fake-server/accounts";
+import { FakeServer } from "@/dev/fake-server/fake-server";
+import type { FakeReply } from "@/dev/fake-server/messages";
+import type { SurveySettings } from "@/dev/fake-server/survey";
+import { buildResponseEdit } from "@/dev/response-edit";
+import type { Clock } from "@/lib/device/clock";
 import type { FileUpload, UploadFile, UploadReply } from "@/lib/device/file-uploader";
+import { FakeClock } from "./fake-clock";
 
-export const PORTAL = { kind: "cloud", baseUrl: "https://cloud.example", name: "Alder Bay Council" } as const;
+export const PORTAL = {
+  kind: "cloud",
+  baseUrl: "https://cloud.example",
+  name: ORGANIZATION.orgName,
+} as const;
 export const WORKER_LOGIN = { email: "worker@alderbay.example", password: "correct-password" };
 export const COLLEAGUE_LOGIN = { ...WORKER_LOGIN, email: "colleague@alderbay.example" };
-
-interface Reply {
-  status: number;
-  data?: unknown;
-  headers?: Record<string, string>;
-}
+export const ADMIN_LOGIN = { ...WORKER_LOGIN, email: "admin@alderbay.example" };
 
 /** A reply to give to every request, or a way for every request to fail. */
-type Fault = Reply | "unreachable" | "timeout" | "no_reply";
+type Fault =
+  | { status: number; data?: unknown; headers?: Record<string, string> }
+  | "unreachable"
+  | "timeout"
+  | "no_reply";
 
 export const SERVER_ERROR = { status: 500, data: { code: "internal_error" } };
 export const EXPIRED_TOKEN = { status: 401, data: { code: "unauthenticated" } };
 export const CAPTIVE_PORTAL_PAGE = { status: 200, data: "<html>Sign in to Hotel Wi-Fi</html>" };
 
-/** The phone's routes, in memory. The end-to-end tests cover the real server. A token is its user's e-mail. */
+/** A server with the three logins. Pass the phone's clock when a test closes or unshares a survey. */
+export function createFakeServer(clock: Clock = new FakeClock()) {
+  const server = new FakeServer(clock);
+  server.accounts.addUser({ ...WORKER_LOGIN, displayName: "Field Worker", role: "member" });
+  server.accounts.addUser({ ...COLLEAGUE_LOGIN, displayName: "Sam Okafor", role: "member" });
+  server.accounts.addUser({ ...ADMIN_LOGIN, displayName: "Alex Morgan", role: "admin" });
+  return server;
+}
+
+/** One phone's connection to a fake server. The logs show a token as the e-mail address of its user. */
 export class FakeApi {
   fault: Fault | undefined;
-  readonly surveys = new Map<string, { version: number; definition: SurveyDefinition }>();
+  /** Every request, as `{ method, url, baseURL, token }`. The other logs omit those that `fault` stops. */
+  readonly requests = [];
   readonly submissions = [];
   readonly revokedTokens = [];
+  /** The files that the server accepted. */
   readonly uploads = [];
   /** Runs before an upload is stored. It can reject, wait, or resolve to a reply of its own. */
   interceptUpload: (upload: FileUpload) => Promise<UploadReply | undefined> = async () => undefined;
 
-  constructor(private readonly readFile: (uri: string) => string) {}
+  constructor(
+    private readonly readFile: (uri: string) => string,
+    readonly server = createFakeServer(),
+  ) {}
 
-  publishSurvey(surveyId: string, outline: SurveyOutline) {
-    const version = (this.surveys.get(surveyId)?.version ?? 0) + 1;
-    this.surveys.set(surveyId, { version, definition: buildDefinition(outline) });
+  get isSingleSignOnEnabled() {
+    return this.server.singleSignOn.isEnabled;
   }
 
-  adapter: AxiosAdapter = async (config) => {
-    if (this.fault === "unreachable") throw new AxiosError("unreachable", AxiosError.ERR_NETWORK);
-    if (this.fault === "timeout") throw new AxiosError("timeout", AxiosError.ETIMEDOUT);
-    if (this.fault === "no_reply") return new Promise(() => undefined);
+  set isSingleSignOnEnabled(isEnabled: boolean) {
+    this.server.singleSignOn.isEnabled = isEnabled;
+  }
 
-    const response = {
-      data: "",
-      headers: {},
-      statusText: "",
-      config,
-      ...(this.fault ?? this.routeRequest(config)),
-    };
+  /** Publishes the next version. A new survey is shared with the worker and the colleague. */
+  publishSurvey(surveyId: string, outline: SurveyOutline) {
+    const definition = buildDefinition(outline);
+    const survey = this.server.surveys.findSurvey(surveyId);
+    if (survey) survey.publishVersion(definition);
+    else this.server.surveys.addSurvey(surveyId, definition, [WORKER_LOGIN.email, COLLEAGUE_LOGIN.email]);
+  }
+
+  updateSurvey(surveyId: string, settings: SurveySettings) {
+    return this.server.surveys.getSurvey(surveyId).updateSettings(settings);
+  }
+
+  unshareSurvey(surveyId: string) {
+    this.server.surveys.getSurvey(surveyId).setMemberIds([]);
+  }
+
+  retireVersion(surveyId: string, version: number) {
+    this.server.surveys.getSurvey(surveyId).retireVersion(version);
+  }
+
+  /** Answers that `changedAnswers` does not name are kept. */
+  editResponseAsAdmin(responseId: string, changedAnswers: Answers) {
+    const { accounts, responses } = this.server;
+    const edit = buildResponseEdit(responses.getResponse(responseId).getDetail(), changedAnswers);
+    responses.editResponse(accounts.findUser(ADMIN_LOGIN.email), responseId, edit);
+  }
+
+  /** In the order of arrival. */
+  listStoredResponses() {
+    return this.server.responses.listResponses().map((response) => response.getDetail());
+  }
+
+  /** Makes the server lose every file, and empties `uploads`. */
+  deleteStoredFiles() {
+    for (const response of this.server.responses.listResponses()) response.filesById.clear();
+    this.uploads.length = 0;
+  }
+
+  expireTokens() {
+    this.server.accounts.expireTokens();
+  }
+
+  /** Returns the deep link at which a browser that opens `authorizationUrl` ends. */
+  followAuthorizationUrl = (authorizationUrl: string) =>
+    this.server.singleSignOn.getReturnUrl(authorizationUrl.split("/").at(-1));
+
+  adapter: AxiosAdapter = async (config) => {
+    const { method, data, headers } = config;
+    const reply = await this.sendRequest(
+      method.toUpperCase(),
+      axios.getUri(config),
+      headers,
+      data && JSON.parse(data),
+    );
+    const response = { statusText: "", headers: {}, ...reply, data: JSON.stringify(reply.body), config };
     if (response.status >= 400) throw new AxiosError("error status", undefined, config, undefined, response);
     return response;
   };
@@ -56,66 +126,35 @@ export class FakeApi {
   uploadFile: UploadFile = async (upload) => {
     const interceptedReply = await this.interceptUpload(upload);
     if (interceptedReply) return interceptedReply;
-    const responseId = upload.url.split("/").at(-2);
-    const { attachmentId } = upload.fields;
-    this.uploads.push({ responseId, attachmentId, content: this.readFile(upload.fileUri) });
-    const missingAttachmentIds = this.listMissingAttachmentIds(responseId);
-    return {
-      status: 201,
-      headers: {},
-      body: JSON.stringify({ attachmentId, remoteKey: attachmentId, missingAttachmentIds }),
-    };
+
+    const content = this.readFile(upload.fileUri);
+    const parts = { ...upload.fields, file: Buffer.from(content) };
+    const { status, headers = {}, body } = await this.sendRequest("POST", upload.url, upload.headers, parts);
+    const attachmentId = body?.attachmentId;
+    if (attachmentId) this.uploads.push({ responseId: upload.url.split("/").at(-2), attachmentId, content });
+    return { status, headers, body: JSON.stringify(body) };
   };
 
-  private listMissingAttachmentIds(responseId: string) {
-    const uploadedIds = this.uploads
-      .filter((upload) => upload.responseId === responseId)
-      .map(({ attachmentId }) => attachmentId);
-    const { attachments } = this.submissions.findLast(({ id }) => id === responseId);
-    return attachments.map(({ id }) => id).filter((id) => !uploadedIds.includes(id));
-  }
+  downloadFile = async ({ url, headers }: { url: string; headers: Record<string, string> }) => {
+    const { status, body } = await this.sendRequest("GET", url, headers);
+    return { status, content: Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body) };
+  };
 
-  private routeRequest({ url, data, headers }: InternalAxiosRequestConfig): Reply {
-    const token = String(headers.Authorization).replace("Bearer ", "");
-    if (url === "/portal") return { status: 200, data: { product: "cairnfield", name: PORTAL.name } };
-    if (url === "/auth/login") return this.createSession(JSON.parse(data));
-    if (url === "/auth/logout") {
-      this.revokedTokens.push(token);
-      return { status: 204 };
-    }
-    if (url === "/surveys") {
-      const items = [...this.surveys].map(([id, { version, definition }]) => ({
-        id,
-        version,
-        title: definition.title,
-        access: "org",
-      }));
-      return { status: 200, data: { items } };
-    }
-    if (!url.endsWith("/responses")) return { status: 200, data: this.surveys.get(url.split("/")[2]) };
+  private async sendRequest(method: string, url: string, headers, body?): Promise<FakeReply> {
+    const token = headers.Authorization?.replace("Bearer ", "");
+    const email = token && this.server.accounts.findTokenOwner(token)?.email;
+    const { origin, pathname, search } = new URL(url);
+    this.requests.push({ method, url: pathname + search, baseURL: origin, token: email ?? token });
 
-    const submission = JSON.parse(data);
-    this.submissions.push({ ...submission, token });
-    return {
-      status: 201,
-      data: {
-        remoteId: submission.id,
-        revisionId: submission.revisionId,
-        missingAttachmentIds: this.listMissingAttachmentIds(submission.id),
-      },
-    };
-  }
+    if (this.fault === "unreachable") throw new AxiosError("unreachable", AxiosError.ERR_NETWORK);
+    if (this.fault === "timeout") throw new AxiosError("timeout", AxiosError.ETIMEDOUT);
+    if (this.fault === "no_reply") return new Promise(() => undefined);
+    if (this.fault) return { ...this.fault, body: this.fault.data };
 
-  private createSession({ email, password }): Reply {
-    if (password !== WORKER_LOGIN.password) return { status: 401, data: { code: "invalid_credentials" } };
-    const user = {
-      id: email,
-      email,
-      displayName: "Field Worker",
-      role: "member",
-      orgId: "org",
-      orgName: PORTAL.name,
-    };
-    return { status: 200, data: { token: email, user } };
+    const reply = await this.server.handleRequest({ method, url, token, body });
+    if (!reply) throw new AxiosError("unreachable", AxiosError.ERR_NETWORK);
+    if (body?.revisionId) this.submissions.push({ ...body, token: email });
+    if (pathname === "/auth/logout") this.revokedTokens.push(email);
+    return reply;
   }
 }

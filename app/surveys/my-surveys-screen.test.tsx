@@ -77,7 +77,7 @@ test("updates a downloaded survey on refresh", async () => {
 
 test("removes a survey that is no longer shared and has no unsent work", async () => {
   const { api } = await renderTwoSurveys();
-  api.surveys.delete(SURVEY_ID);
+  api.unshareSurvey(SURVEY_ID);
 
   await pullToRefresh();
 

@@ -28,7 +28,7 @@ describe("a survey that is no longer shared", () => {
   beforeEach(async () => {
     const { device, api, saveDraft } = await createServiceFixture();
     await saveDraft("Mill pond");
-    api.surveys.delete(SURVEY_ID);
+    api.unshareSurvey(SURVEY_ID);
     await renderApp(device);
     await pressButton(/No longer shared/);
     await screen.findByText("This survey is no longer shared with you");

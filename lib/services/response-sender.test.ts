@@ -83,7 +83,7 @@ test("Retry uploads again the files that the server has lost", async () => {
   const fixture = await createServiceFixture(MEDIA_SURVEY);
   failUploadOnce(fixture, "signature");
   await fixture.submitMediaResponse();
-  fixture.api.uploads.length = 0;
+  fixture.api.deleteStoredFiles();
 
   await fixture.syncService.requeueResponses({ accountId: fixture.account.id });
   await flushPromises();
