@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 export type SqliteValue = string | number | null;
 
@@ -9,8 +9,19 @@ export interface SqliteConnection {
 
 const DATABASE_FILE_NAME = "cairnfield.db";
 
+let databasePromise: Promise<SQLiteDatabase> | undefined;
+
+/** On Android, all objects for one file share a native handle, and garbage-collecting any of them frees it. */
+function openDatabaseOnce(): Promise<SQLiteDatabase> {
+  databasePromise ??= openDatabaseAsync(DATABASE_FILE_NAME).catch((error: unknown) => {
+    databasePromise = undefined;
+    throw error;
+  });
+  return databasePromise;
+}
+
 export async function openExpoSqliteConnection(): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  const database = await openDatabaseOnce();
   return {
     executeStatement: async (sql, parameters) => {
       const statement = await database.prepareAsync(sql);
