@@ -1,5 +1,11 @@
 import type { ExpoConfig } from "expo/config";
-import { withAndroidManifest, type ConfigPlugin } from "expo/config-plugins";
+import {
+  CodeGenerator,
+  withAndroidManifest,
+  withInfoPlist,
+  withMainActivity,
+  type ConfigPlugin,
+} from "expo/config-plugins";
 import { ios as purposeStrings } from "./locales/native/en.json";
 import { version } from "./package.json";
 
@@ -16,6 +22,35 @@ const withLegacyCameraStorage: ConfigPlugin = (baseConfig) =>
       Object.assign(attributes, { "android:maxSdkVersion": "28", "tools:replace": "android:maxSdkVersion" });
     }
     return manifestConfig;
+  });
+
+/**
+ * Android passes an activity its original link again when it recreates it or relaunches it from Recents,
+ * and JavaScript cannot tell that from a new link. A new link for a recreated activity comes by `onNewIntent`.
+ */
+const withoutStaleLaunchLink: ConfigPlugin = (baseConfig) =>
+  withMainActivity(baseConfig, (activityConfig) => {
+    activityConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: "stale-launch-link",
+      src: activityConfig.modResults.contents,
+      newSrc: [
+        "    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0",
+        "    if (savedInstanceState != null || isFromRecents) intent.data = null",
+      ].join("\n"),
+      anchor: /super\.onCreate\(/,
+      offset: 0,
+      comment: "    //",
+    }).contents;
+    return activityConfig;
+  });
+
+/** Expo applies expo-task-manager's plugin, which adds `fetch`. expo-background-task uses only `processing`. */
+const withoutBackgroundFetch: ConfigPlugin = (baseConfig) =>
+  withInfoPlist(baseConfig, (plistConfig) => {
+    const modes = plistConfig.modResults.UIBackgroundModes;
+    if (Array.isArray(modes))
+      plistConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== "fetch");
+    return plistConfig;
   });
 
 const config: ExpoConfig = {
@@ -55,6 +90,7 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "es"], supportsRTL: false }],
     "expo-sqlite",
+    "expo-background-task",
     ["expo-audio", { enableBackgroundPlayback: false }],
     // `microphonePermission: false` on either of these would remove the permission that expo-audio needs.
     "expo-camera",
@@ -74,4 +110,4 @@ const config: ExpoConfig = {
   extra: { cloudPortalUrl: process.env.CLOUD_PORTAL_URL },
 };
 
-export default withLegacyCameraStorage(config);
+export default withLegacyCameraStorage(withoutStaleLaunchLink(withoutBackgroundFetch(config)));

@@ -12,19 +12,26 @@ import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
 import { createExpoAudioPlayer } from "@/lib/device/audio-player";
 import { startExpoRecording } from "@/lib/device/audio-recorder";
 import { AudioRecorderHost } from "@/lib/device/audio-recorder-host";
+import { expoAuthBrowser } from "@/lib/device/auth-browser";
+import { defineBackgroundSyncTask } from "@/lib/device/background-sync";
 import { ExpoBarcodeScanner } from "@/lib/device/barcode-scanner";
 import { systemClock } from "@/lib/device/clock";
+import { setNativeColorScheme } from "@/lib/device/color-scheme";
 import { NativeDatePicker } from "@/lib/device/date-picker";
 import type { DeviceServices } from "@/lib/device/device-services";
+import { downloadExpoFile } from "@/lib/device/file-downloader";
 import { createExpoFileStore, deleteFileIfExists } from "@/lib/device/file-store";
 import { uploadExpoFile } from "@/lib/device/file-uploader";
 import { expoHaptics } from "@/lib/device/haptics";
+import { keepExpoScreenAwake } from "@/lib/device/keep-awake";
+import { expoLinks } from "@/lib/device/links";
 import { createNetInfoNetworkMonitor } from "@/lib/device/network-monitor";
 import { expoPermissions } from "@/lib/device/permissions";
 import { createExpoPhotoPicker } from "@/lib/device/photo-picker";
 import { expoSecureStore } from "@/lib/device/secure-store";
 import { WebViewSignaturePad } from "@/lib/device/signature-pad";
 import { openExpoSqliteConnection } from "@/lib/device/sqlite-connection";
+import { runBackgroundSync } from "@/lib/services/background-sync";
 
 const services: DeviceServices = {
   openSqliteConnection: openExpoSqliteConnection,
@@ -32,8 +39,14 @@ const services: DeviceServices = {
   files: createExpoFileStore(),
   httpAdapter: getAdapter("xhr"),
   uploadFile: uploadExpoFile,
+  downloadFile: downloadExpoFile,
   network: createNetInfoNetworkMonitor(),
   lifecycle: nativeAppLifecycle,
+  links: expoLinks,
+  authBrowser: expoAuthBrowser,
+  keepScreenAwake: keepExpoScreenAwake,
+  scheduleBackgroundSync: defineBackgroundSyncTask(() => runBackgroundSync(services)),
+  setColorScheme: setNativeColorScheme,
   clock: systemClock,
   haptics: expoHaptics,
   permissions: expoPermissions,
@@ -43,6 +56,7 @@ const services: DeviceServices = {
   createUuid: randomUUID,
   getFontScale: () => PixelRatio.getFontScale(),
   preferredLanguages: getLocales().map((locale) => locale.languageTag),
+  appVersion: z.string().parse(Constants.expoConfig?.version),
   cloudPortalUrl: z.string().optional().parse(Constants.expoConfig?.extra?.cloudPortalUrl),
   DatePicker: NativeDatePicker,
   BarcodeScanner: ExpoBarcodeScanner,

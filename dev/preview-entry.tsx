@@ -10,11 +10,15 @@ import { systemClock } from "@/lib/device/clock";
 import type { DeviceServices } from "@/lib/device/device-services";
 import { createExpoPhotoPicker } from "@/lib/device/photo-picker";
 import { openExpoSqliteConnection, type SqliteConnection } from "@/lib/device/sqlite-connection";
+import packageJson from "@/package.json";
+import { createFakeAuthBrowser } from "./fakes/fake-auth-browser";
 import { FakeBarcodeScanner } from "./fakes/fake-barcode-scanner";
 import { FakeDatePicker } from "./fakes/fake-date-picker";
 import { FakeDisk } from "./fakes/fake-disk";
+import { downloadFileWithXhr } from "./fakes/fake-file-downloader";
 import { openFakeFileStore } from "./fakes/fake-file-store";
 import { uploadFileWithXhr } from "./fakes/fake-file-uploader";
+import { FakeLinks } from "./fakes/fake-links";
 import { FakeNetworkMonitor } from "./fakes/fake-network-monitor";
 import { FakePermissions } from "./fakes/fake-permissions";
 import { createFakeSecureStore } from "./fakes/fake-secure-store";
@@ -26,6 +30,7 @@ const serverPort =
 const network = new FakeNetworkMonitor();
 const disk = new FakeDisk();
 const permissions = new FakePermissions();
+const links = new FakeLinks(consumeLinkParameter());
 let isAirplaneModeOn = false;
 
 function updateNetworkStatus(): void {
@@ -45,12 +50,22 @@ async function startPreviewRecording(): Promise<Recording> {
   return { getStatus, stopRecording: async () => ({ ...(await stopRecording()), mime: "audio/webm" }) };
 }
 
+/** Removes the `link` parameter from the page's URL, so that a reload is a launch without a link. */
+function consumeLinkParameter(): string | undefined {
+  const pageUrl = new URL(location.href);
+  const link = pageUrl.searchParams.get("link") ?? undefined;
+  pageUrl.searchParams.delete("link");
+  history.replaceState(null, "", pageUrl);
+  return link;
+}
+
 window.addEventListener("online", updateNetworkStatus);
 window.addEventListener("offline", updateNetworkStatus);
 bindSwitch("airplane-mode", (isOn) => {
   isAirplaneModeOn = isOn;
   updateNetworkStatus();
 });
+bindSwitch("mobile-data", (isOn) => network.setCellular(isOn));
 bindSwitch("storage-full", (isOn) => {
   disk.isFull = isOn;
 });
@@ -62,8 +77,18 @@ const servicesWithoutFiles: Omit<DeviceServices, "files"> = {
   secureStore: createFakeSecureStore(localStorage),
   httpAdapter: network.wrapHttpAdapter(getAdapter("xhr")),
   uploadFile: network.wrapUploadFile(uploadFileWithXhr),
+  downloadFile: network.wrapDownloadFile(downloadFileWithXhr),
   network,
   lifecycle: permissions.wrapLifecycle(nativeAppLifecycle),
+  links,
+  authBrowser: createFakeAuthBrowser(links),
+  keepScreenAwake: async (work) => {
+    await Promise.allSettled([work]);
+  },
+  scheduleBackgroundSync: () => Promise.resolve(),
+  setColorScheme: (scheme) => {
+    document.documentElement.style.colorScheme = scheme === "system" ? "light dark" : scheme;
+  },
   clock: systemClock,
   haptics: { playFeedback: () => undefined },
   permissions,
@@ -75,6 +100,7 @@ const servicesWithoutFiles: Omit<DeviceServices, "files"> = {
   getFontScale: () =>
     parseFloat(getComputedStyle(document.body).getPropertyValue("text-size-adjust")) / 100 || 1,
   preferredLanguages: [...navigator.languages],
+  appVersion: packageJson.version,
   cloudPortalUrl: `http://${location.hostname}:${serverPort}`,
   DatePicker: FakeDatePicker,
   BarcodeScanner: FakeBarcodeScanner,

@@ -1,23 +1,27 @@
 import { AxiosError, type AxiosAdapter } from "axios";
+import type { DownloadFile } from "@/lib/device/file-downloader";
 import type { UploadFile } from "@/lib/device/file-uploader";
-import type { NetworkMonitor, NetworkStatus } from "@/lib/device/network-monitor";
+import type { NetworkMonitor, NetworkState, NetworkStatus } from "@/lib/device/network-monitor";
 
 export class FakeNetworkMonitor implements NetworkMonitor {
-  private status: NetworkStatus = "online";
-  private readonly listeners = new Set<(status: NetworkStatus) => void>();
+  private state: NetworkState = { status: "online", isCellular: false };
+  private readonly listeners = new Set<(state: NetworkState) => void>();
 
-  getStatus(): Promise<NetworkStatus> {
-    return Promise.resolve(this.status);
+  getState(): Promise<NetworkState> {
+    return Promise.resolve(this.state);
   }
 
-  addStatusListener(listener: (status: NetworkStatus) => void): () => void {
+  addStateListener(listener: (state: NetworkState) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
 
   setStatus(status: NetworkStatus): void {
-    this.status = status;
-    for (const listener of this.listeners) listener(status);
+    this.setState({ ...this.state, status });
+  }
+
+  setCellular(isCellular: boolean): void {
+    this.setState({ ...this.state, isCellular });
   }
 
   /** While the status is `offline`, requests are not sent and replies in flight are lost. */
@@ -36,7 +40,21 @@ export class FakeNetworkMonitor implements NetworkMonitor {
     };
   }
 
+  /** While the status is `offline`, downloads are not started and those in flight are lost. */
+  wrapDownloadFile(downloadFile: DownloadFile): DownloadFile {
+    return async (download) => {
+      this.assertConnected();
+      return downloadFile(download).finally(() => this.assertConnected());
+    };
+  }
+
+  private setState(state: NetworkState): void {
+    this.state = state;
+    for (const listener of this.listeners) listener(state);
+  }
+
   private assertConnected(): void {
-    if (this.status === "offline") throw new AxiosError("network status is offline", AxiosError.ERR_NETWORK);
+    if (this.state.status === "offline")
+      throw new AxiosError("network status is offline", AxiosError.ERR_NETWORK);
   }
 }

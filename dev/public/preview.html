@@ -6,12 +6,14 @@
     <link rel="icon" href="data:," />
     <title>Cairnfield preview</title>
     <style>
+      html {
+        color-scheme: light dark;
+      }
       html,
       body,
       #root {
         height: 100%;
         margin: 0;
-        color-scheme: light dark;
       }
       #root {
         display: flex;
@@ -57,10 +59,11 @@
     <aside aria-label="Preview switches">
       <strong>Preview switches</strong>
       <label><input type="checkbox" id="airplane-mode" disabled /> Airplane mode</label>
+      <label><input type="checkbox" id="mobile-data" disabled /> Mobile data</label>
       <label><input type="checkbox" id="storage-full" disabled /> Storage full</label>
       <label><input type="checkbox" id="camera-denied" disabled /> Camera denied</label>
       <label><input type="checkbox" id="microphone-denied" disabled /> Microphone denied</label>
-      <small>Language and dark mode follow the browser. Keep the preview in one tab.</small>
+      <small>The browser supplies the phone's language and dark mode. Keep the preview in one tab.</small>
     </aside>
     <script src="/dev/preview-entry.bundle?platform=web&dev=true&lazy=true&transform.reactCompiler=true"></script>
   </body>

@@ -3,12 +3,18 @@ import type { ComponentType } from "react";
 import type { AppLifecycle } from "./app-lifecycle";
 import type { CreateAudioPlayer } from "./audio-player";
 import type { StartRecording } from "./audio-recorder";
+import type { AuthBrowser } from "./auth-browser";
+import type { ScheduleBackgroundSync } from "./background-sync";
 import type { BarcodeScannerProps } from "./barcode-scanner";
 import type { Clock } from "./clock";
+import type { SetColorScheme } from "./color-scheme";
 import type { DatePickerProps } from "./date-picker";
+import type { DownloadFile } from "./file-downloader";
 import type { FileStore } from "./file-store";
 import type { UploadFile } from "./file-uploader";
 import type { Haptics } from "./haptics";
+import type { KeepScreenAwake } from "./keep-awake";
+import type { Links } from "./links";
 import type { NetworkMonitor } from "./network-monitor";
 import type { Permissions } from "./permissions";
 import type { PhotoPicker } from "./photo-picker";
@@ -23,8 +29,14 @@ export interface DeviceServices {
   files: FileStore;
   httpAdapter: AxiosAdapter;
   uploadFile: UploadFile;
+  downloadFile: DownloadFile;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
+  links: Links;
+  authBrowser: AuthBrowser;
+  keepScreenAwake: KeepScreenAwake;
+  scheduleBackgroundSync: ScheduleBackgroundSync;
+  setColorScheme: SetColorScheme;
   clock: Clock;
   haptics: Haptics;
   permissions: Permissions;
@@ -36,6 +48,7 @@ export interface DeviceServices {
   getFontScale: () => number;
   /** The user's languages as BCP 47 tags, most preferred first. */
   preferredLanguages: string[];
+  appVersion: string;
   /** Undefined in a build that is made for self-hosted servers only. */
   cloudPortalUrl: string | undefined;
   DatePicker: ComponentType<DatePickerProps>;
