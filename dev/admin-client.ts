@@ -1,6 +1,7 @@
 import type { components, paths } from "@cairnfield/api-types";
-import type { SurveyDefinition } from "@cairnfield/form-engine";
+import type { Answers, SurveyDefinition } from "@cairnfield/form-engine";
 import createClient, { type Client } from "openapi-fetch";
+import { buildResponseEdit } from "./response-edit";
 
 type Schemas = components["schemas"];
 
@@ -69,7 +70,40 @@ export class AdminClient {
   }
 
   async shareSurvey(id: string, sharing: Partial<Schemas["Sharing"]>): Promise<void> {
-    const body = { sharing: { isOrganizationWide: false, userIds: [], groupIds: [], ...sharing } };
-    await readReply(this.client.PATCH("/surveys/{id}", { params: { path: { id } }, body }));
+    await this.updateSurvey(id, {
+      sharing: { isOrganizationWide: false, userIds: [], groupIds: [], ...sharing },
+    });
+  }
+
+  updateSurvey(id: string, update: Schemas["SurveyUpdate"]): Promise<Schemas["Survey"]> {
+    return readReply(this.client.PATCH("/surveys/{id}", { params: { path: { id } }, body: update }));
+  }
+
+  /** Publishes `definition` as the survey's next version, and returns that version's number. */
+  async publishVersion(id: string, definition: SurveyDefinition): Promise<number> {
+    const params = { path: { id } };
+    await readReply(this.client.PUT("/surveys/{id}/draft", { params, body: { definition } }));
+    return (await readReply(this.client.POST("/surveys/{id}/versions", { params }))).version;
+  }
+
+  /** The server refuses to retire a survey's latest version. */
+  async retireVersion(id: string, version: number): Promise<void> {
+    const request = this.client.PATCH("/surveys/{id}/versions/{version}", {
+      params: { path: { id, version } },
+      body: { isRetired: true },
+    });
+    await readReply(request);
+  }
+
+  /** Answers that `changedAnswers` does not name are kept. */
+  async editResponse(id: string, changedAnswers: Answers): Promise<void> {
+    const params = { path: { id } };
+    const response = await readReply(this.client.GET("/responses/{id}", { params }));
+    const body = buildResponseEdit(response, changedAnswers);
+    await readReply(this.client.PUT("/responses/{id}", { params, body }));
+  }
+
+  async setIdentityProvider(provider: Schemas["IdentityProvider"]): Promise<void> {
+    await readReply(this.client.PUT("/organization/sso", { body: provider }));
   }
 }

@@ -1,4 +1,44 @@
-export const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/cairnfield";
+import { networkInterfaces } from "node:os";
+import { z } from "zod";
+
+const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/cairnfield";
 
 /** Printed by `npm run dev` once the server, the demo data and Metro are all available. */
 export const READY_MESSAGE = "Cairnfield is running.";
+
+export interface DevelopmentAddresses {
+  lanAddress: string;
+  serverPort: number;
+  metroPort: number;
+  serverUrl: string;
+  /** The server as a phone on the local network reaches it. */
+  publicUrl: string;
+  previewUrl: string;
+}
+
+const environmentSchema = z.object({
+  PORT: z.coerce.number().default(4000),
+  METRO_PORT: z.coerce.number().default(8081),
+  LAN_ADDRESS: z.string().default(() => findLanAddress() ?? "localhost"),
+});
+
+function findLanAddress(): string | undefined {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((address) => address?.family === "IPv4" && !address.internal)?.address;
+}
+
+export function readDatabaseUrl(): string {
+  return z.string().default(DEFAULT_DATABASE_URL).parse(process.env.DATABASE_URL);
+}
+
+export function readDevelopmentAddresses(): DevelopmentAddresses {
+  const { PORT, METRO_PORT, LAN_ADDRESS } = environmentSchema.parse(process.env);
+  return {
+    lanAddress: LAN_ADDRESS,
+    serverPort: PORT,
+    metroPort: METRO_PORT,
+    serverUrl: `http://localhost:${PORT}`,
+    publicUrl: `http://${LAN_ADDRESS}:${PORT}`,
+    previewUrl: `http://localhost:${METRO_PORT}`,
+  };
+}

@@ -1,29 +1,47 @@
 import { execSync } from "node:child_process";
+import type { components } from "@cairnfield/api-types";
 import { AdminClient } from "./admin-client";
 import { DEMO_ADMIN, DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_ORGANIZATION_NAME } from "./demo/logins";
-import { PARK_FEEDBACK } from "./demo/park-feedback";
-import { ROAD_DEFECTS } from "./demo/road-defects";
-import { STREET_TREE_INVENTORY } from "./demo/street-tree-inventory";
-import { WATER_POINT_INSPECTION } from "./demo/water-point-inspection";
+import { DEMO_SURVEYS } from "./demo/surveys";
 
-const DEMO_SURVEYS = [STREET_TREE_INVENTORY, WATER_POINT_INSPECTION, ROAD_DEFECTS, PARK_FEEDBACK];
 const CREW_GROUP_NAME = "Field crew";
 
-async function createDemoOrganization(serverUrl: string): Promise<AdminClient> {
+interface ServerAddresses {
+  serverUrl: string;
+  /** The server's PUBLIC_URL. */
+  publicUrl: string;
+  databaseUrl: string;
+}
+
+async function createDemoOrganization({ serverUrl, databaseUrl }: ServerAddresses): Promise<AdminClient> {
   const options = `--name "${DEMO_ORGANIZATION_NAME}" --email ${DEMO_ADMIN.email} --display-name "${DEMO_ADMIN.displayName}"`;
   execSync(`npm run create-organization -- ${options}`, {
     cwd: "server",
-    env: { ...process.env, ADMIN_PASSWORD: DEMO_ADMIN.password },
+    env: { ...process.env, DATABASE_URL: databaseUrl, ADMIN_PASSWORD: DEMO_ADMIN.password },
   });
   const admin = await AdminClient.signIn(serverUrl, DEMO_ADMIN);
   if (!admin) throw new Error(`sign-in as ${DEMO_ADMIN.email} failed after create-organization`);
   return admin;
 }
 
-/** Adds whichever demo users and surveys are missing, and leaves existing data alone. */
-export async function seedDemoData(serverUrl: string): Promise<void> {
+/** Creates the organization if it is missing, and returns its admin. */
+export async function seedDemoOrganization(addresses: ServerAddresses): Promise<AdminClient> {
   const admin =
-    (await AdminClient.signIn(serverUrl, DEMO_ADMIN)) ?? (await createDemoOrganization(serverUrl));
+    (await AdminClient.signIn(addresses.serverUrl, DEMO_ADMIN)) ?? (await createDemoOrganization(addresses));
+  // The development server runs this provider. It is set every time, because `publicUrl` can change.
+  await admin.setIdentityProvider({
+    issuerUrl: `${addresses.publicUrl}/dev-identity`,
+    clientId: "cairnfield",
+    clientSecret: "cairnfield-demo",
+  });
+  return admin;
+}
+
+/** Adds whichever demo users and surveys are missing, applies the surveys' settings and returns the surveys. */
+export async function seedDemoData(
+  addresses: ServerAddresses,
+): Promise<components["schemas"]["SurveySummary"][]> {
+  const admin = await seedDemoOrganization(addresses);
 
   const users = await admin.listUsers();
   if (!users.some(({ email }) => email === DEMO_NEW_MEMBER.email)) await admin.createMember(DEMO_NEW_MEMBER);
@@ -36,8 +54,12 @@ export async function seedDemoData(serverUrl: string): Promise<void> {
     groups.find(({ name }) => name === CREW_GROUP_NAME) ??
     (await admin.createGroup({ name: CREW_GROUP_NAME, memberIds: [fieldWorker.id] }));
 
-  const existingTitles = (await admin.listSurveys()).map(({ title }) => title);
-  for (const definition of DEMO_SURVEYS.filter(({ title }) => !existingTitles.includes(title))) {
-    await admin.publishSurvey(definition, { groupIds: [crew.id] });
+  const existingSurveys = await admin.listSurveys();
+  for (const { definition, settings } of DEMO_SURVEYS) {
+    const surveyId =
+      existingSurveys.find(({ title }) => title === definition.title)?.id ??
+      (await admin.publishSurvey(definition, { groupIds: [crew.id] }));
+    await admin.updateSurvey(surveyId, settings);
   }
+  return admin.listSurveys();
 }

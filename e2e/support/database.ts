@@ -1,18 +1,4 @@
-import { Client } from "pg";
-
-export async function queryDatabase(
-  connectionString: string | undefined,
-  sql: string,
-  parameters: unknown[] = [],
-) {
-  const client = new Client({ connectionString });
-  await client.connect();
-  try {
-    return (await client.query(sql, parameters)).rows;
-  } finally {
-    await client.end();
-  }
-}
+import { queryDatabase } from "@/dev/query-database";
 
 /** The `answers` of each row that PostgreSQL holds for the user. */
 export async function listStoredAnswers(email: string) {

@@ -1,13 +1,9 @@
 import { spawn, type ChildProcess } from "node:child_process";
-import { randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { chromium, type FullConfig } from "@playwright/test";
 import getPort from "get-port";
-import { DEFAULT_DATABASE_URL, READY_MESSAGE } from "@/dev/environment";
-import { queryDatabase } from "./database";
+import { READY_MESSAGE } from "@/dev/environment";
+import { createTemporaryStorage } from "@/dev/temporary-storage";
 
 const FIRST_BUNDLE_TIMEOUT_MS = 600_000;
 
@@ -32,13 +28,10 @@ async function warmUpPreview(config: FullConfig) {
 
 /** Runs what `npm run dev` runs, on free ports and a temporary database. Returns the teardown. */
 export default async function startEnvironment(config: FullConfig) {
-  const databaseName = `cairnfield_e2e_${randomBytes(8).toString("hex")}`;
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  databaseUrl.pathname = databaseName;
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
   const serverPort = String(await getPort());
   const metroPort = String(await getPort());
-  const mediaDirectory = await mkdtemp(join(tmpdir(), "cairnfield-e2e-"));
-  process.env.DATABASE_URL = databaseUrl.href;
+  process.env.DATABASE_URL = databaseUrl;
   process.env.SERVER_URL = `http://localhost:${serverPort}`;
   process.env.PREVIEW_URL = `http://localhost:${metroPort}`;
 
@@ -60,9 +53,7 @@ export default async function startEnvironment(config: FullConfig) {
   async function stopEnvironment() {
     devProcess.kill("SIGINT");
     await exited;
-    databaseUrl.pathname = "postgres";
-    await queryDatabase(databaseUrl.href, `drop database if exists ${databaseName} with (force)`);
-    await rm(mediaDirectory, { recursive: true });
+    await deleteStorage();
   }
 
   try {
