@@ -1,4 +1,4 @@
-import { systemClock, type Clock } from "@/lib/device/clock";
+import { systemClock } from "@/lib/device/clock";
 import { FakeAccounts } from "./accounts";
 import { findFaultProblem, SLOW_REPLY_DELAY_MS, type Fault } from "./faults";
 import type { FakeReply, FakeRequest } from "./messages";
@@ -21,7 +21,7 @@ export class FakeServer {
   readonly responses: FakeResponseStore;
   private readonly routes: Routes;
 
-  constructor(private readonly clock: Clock = systemClock) {
+  constructor(private readonly clock = systemClock) {
     this.surveys = new FakeSurveyStore(clock);
     this.responses = new FakeResponseStore(clock);
     this.routes = createRoutes(this);

@@ -26,13 +26,17 @@ export class FakeResponseStore {
     const { id, revisionId } = submission;
     const storedResponse = this.responsesById.get(id);
     if (!storedResponse) {
-      survey.assertAcceptsNewResponse(user, submission);
+      if (user) survey.assertOpenToUser(user, submission);
+      else survey.assertOpenToPublic();
+      survey.assertVersionNotRetired(submission.surveyVersion);
       const response = new FakeResponse(survey, user, submission, this.clock);
       this.responsesById.set(id, response);
       return buildReceiptReply(201, response, revisionId);
     }
 
-    const isAuthorized = user ? storedResponse.isVisibleTo(user) : !storedResponse.author;
+    const isAuthorized = user
+      ? storedResponse.isVisibleTo(user)
+      : storedResponse.isFromAnonymousAuthor(submission);
     if (storedResponse.survey !== survey || !isAuthorized) {
       throw new FakeProblem("response_id_taken", `id ${id} belongs to another user or survey`);
     }
@@ -62,6 +66,10 @@ export class FakeResponseStore {
   /** Every response, in the order of arrival. */
   listResponses(): FakeResponse[] {
     return [...this.responsesById.values()];
+  }
+
+  hasOwnResponse(user: Schemas["User"], survey: FakeSurvey): boolean {
+    return this.listResponses().some((response) => response.survey === survey && response.author === user);
   }
 
   /** Newest first. A cursor is the id of the previous page's last response. */

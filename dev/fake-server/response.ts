@@ -36,6 +36,11 @@ export class FakeResponse {
     return user.role === "admin" || user.id === this.author?.id;
   }
 
+  /** A revision id is an anonymous author's only credential. */
+  isFromAnonymousAuthor(submission: Schemas["ResponseSubmission"]): boolean {
+    return !this.author && (this.hasRevision(submission.revisionId) || this.isBaseOf(submission));
+  }
+
   hasRevision(revisionId: string): boolean {
     return revisionId === this.revision.revisionId || this.replacedRevisionIds.has(revisionId);
   }
@@ -45,10 +50,14 @@ export class FakeResponse {
     if (this.isComplete && !canEdit) {
       throw new FakeProblem("response_already_received", `response ${this.id} is complete and not editable`);
     }
-    const { revisionId, submittedAt } = this.revision;
-    if (!submission.baseRevisionIds?.includes(revisionId)) {
+    if (!this.isBaseOf(submission)) {
       throw new FakeProblem("revision_conflict", "baseRevisionIds lacks the current revision");
     }
+    const { revisionId, surveyVersion, submittedAt } = this.revision;
+    if (submission.surveyVersion !== surveyVersion) {
+      this.survey.assertVersionNotRetired(submission.surveyVersion);
+    }
+
     this.revision = buildValidRevision(this.survey, { ...submission, submittedAt }, this.author);
     this.replacedRevisionIds.add(revisionId);
     this.revisedAt = this.clock.getCurrentTime();
@@ -98,5 +107,9 @@ export class FakeResponse {
       receivedAt: this.receivedAt.toISOString(),
       revisedAt: this.revisedAt.toISOString(),
     };
+  }
+
+  private isBaseOf({ baseRevisionIds }: Schemas["ResponseSubmission"]): boolean {
+    return baseRevisionIds?.includes(this.revision.revisionId) ?? false;
   }
 }

@@ -39,7 +39,7 @@ function createAccountRoutes({ accounts, singleSignOn }: Stores): Routes {
       body: singleSignOn.startAttempt(parseRequestPart(signOnStartSchema, body), url.origin),
     }),
     "GET /fake-identity/:code": ({ getParameter }) => ({
-      status: 303,
+      status: 302,
       headers: { location: singleSignOn.getReturnUrl(getParameter("code")) },
     }),
     "POST /auth/sso/token": ({ body }) => ({
@@ -49,7 +49,7 @@ function createAccountRoutes({ accounts, singleSignOn }: Stores): Routes {
   };
 }
 
-function createSurveyRoutes({ accounts, surveys }: Stores): Routes {
+function createSurveyRoutes({ accounts, surveys, responses }: Stores): Routes {
   return {
     "GET /surveys": ({ token }) => ({
       status: 200,
@@ -60,12 +60,16 @@ function createSurveyRoutes({ accounts, surveys }: Stores): Routes {
       return { status: 200, body: survey.getDetail() };
     },
     "GET /surveys/:id/versions/:version": ({ token, getParameter }) => {
-      const survey = surveys.getVisibleSurvey(accounts.authenticateToken(token), getParameter("id"));
+      const user = accounts.authenticateToken(token);
+      const survey = surveys.getSurvey(getParameter("id"));
+      if (!survey.isVisibleTo(user) && !responses.hasOwnResponse(user, survey)) {
+        throw new FakeProblem("not_found", `survey ${survey.id} is not visible to user ${user.id}`);
+      }
       return { status: 200, body: survey.getVersionDetail(Number(getParameter("version"))) };
     },
     "GET /public/:code": ({ getParameter }) => ({
       status: 200,
-      body: surveys.getPublicSurvey(getParameter("code")).getPublicDetail(),
+      body: surveys.getSurveyByPublicCode(getParameter("code")).getPublicDetail(),
     }),
   };
 }
@@ -103,11 +107,11 @@ function createResponseRoutes({ accounts, surveys, responses }: Stores): Routes 
 function createAttachmentRoutes({ accounts, responses }: Stores): Routes {
   return {
     "POST /responses/:id/attachments": ({ token, body, getParameter }) => {
-      const id = getParameter("id");
+      const user = token ? accounts.authenticateToken(token) : undefined;
+      const response = responses.getResponse(getParameter("id"));
       // An anonymous response needs no token, because only the declared bytes are accepted.
-      const response = responses.getResponse(id).author
-        ? responses.getVisibleResponse(accounts.authenticateToken(token), id)
-        : responses.getResponse(id);
+      const canUpload = !response.author || (user && response.isVisibleTo(user));
+      if (!canUpload) throw new FakeProblem("not_found", `response ${response.id} has another author`);
       return response.storeFile(parseRequestPart(uploadSchema, body));
     },
     "GET /responses/:id/attachments/:attachmentId": ({ token, getParameter }) => {

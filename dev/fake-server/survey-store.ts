@@ -33,10 +33,10 @@ export class FakeSurveyStore {
     throw new FakeProblem("not_found", `survey ${id} is not shared with user ${user.id}`);
   }
 
-  getPublicSurvey(code: string): FakeSurvey {
-    const publicSurvey = [...this.surveysById.values()].find((survey) => survey.hasPublicCode(code));
-    if (!publicSurvey) throw new FakeProblem("not_found", `no survey has publicCode ${code}`);
-    return publicSurvey;
+  getSurveyByPublicCode(code: string): FakeSurvey {
+    const matchingSurvey = [...this.surveysById.values()].find((survey) => survey.hasPublicCode(code));
+    if (!matchingSurvey) throw new FakeProblem("not_found", `no survey has publicCode ${code}`);
+    return matchingSurvey;
   }
 
   listVisibleSurveys(user: Schemas["User"]): Schemas["SurveyList"] {

@@ -21,7 +21,8 @@ function derivePublicCode(surveyId: string): string {
 /** A published survey: its versions, its settings and who may use it. */
 export class FakeSurvey {
   allowEdit = false;
-  private publicCode: string | null = null;
+  private access: Schemas["SurveySummary"]["access"] = "org";
+  private readonly publicCode: string;
   private closedAt: Date | undefined;
   private readonly versions: CompiledSurvey[];
   private readonly retiredVersions = new Set<number>();
@@ -33,6 +34,7 @@ export class FakeSurvey {
     private latestDefinition: SurveyDefinition,
     private readonly clock: Clock,
   ) {
+    this.publicCode = derivePublicCode(id);
     this.versions = [compileSurvey(latestDefinition)];
   }
 
@@ -47,7 +49,7 @@ export class FakeSurvey {
   }
 
   updateSettings({ access, allowEdit, isClosed }: SurveySettings): Schemas["SurveySummary"] {
-    if (access !== undefined) this.publicCode = access === "public" ? derivePublicCode(this.id) : null;
+    if (access !== undefined) this.access = access;
     if (allowEdit !== undefined) this.allowEdit = allowEdit;
     if (isClosed === true) this.closedAt ??= this.clock.getCurrentTime();
     if (isClosed === false) this.closedAt = undefined;
@@ -65,6 +67,7 @@ export class FakeSurvey {
     return user.role === "admin" || this.memberIds.includes(user.id);
   }
 
+  /** The code outlives public access, so that an anonymous replay still succeeds. */
   hasPublicCode(code: string): boolean {
     return code.replace(/[\s-]/g, "").toUpperCase() === this.publicCode;
   }
@@ -80,8 +83,8 @@ export class FakeSurvey {
       orgId: ORGANIZATION.orgId,
       title,
       version: this.versions.length,
-      access: this.publicCode ? "public" : "org",
-      publicCode: this.publicCode,
+      access: this.access,
+      publicCode: this.access === "public" ? this.publicCode : null,
       allowEdit: this.allowEdit,
       isClosed: this.closedAt !== undefined,
       defaultLang,
@@ -94,9 +97,10 @@ export class FakeSurvey {
   }
 
   getPublicDetail(): Schemas["PublicSurvey"] {
+    this.assertOpenToPublic();
     return {
       id: this.id,
-      publicCode: derivePublicCode(this.id),
+      publicCode: this.publicCode,
       orgName: ORGANIZATION.orgName,
       title: this.latestDefinition.title,
       version: this.versions.length,
@@ -110,24 +114,28 @@ export class FakeSurvey {
     return { version, definition, isRetired: this.retiredVersions.has(version) };
   }
 
-  /** Unsharing and closing strand no work: a user's response that was started before is accepted. */
-  assertAcceptsNewResponse(
-    user: Schemas["User"] | undefined,
-    submission: Schemas["ResponseSubmission"],
-  ): void {
-    const { surveyVersion } = submission;
+  assertOpenToPublic(): void {
+    if (this.access !== "public") throw new FakeProblem("not_found", `survey ${this.id} is not public`);
+    if (this.closedAt) throw new FakeProblem("survey_closed", `survey ${this.id} is closed`);
+  }
+
+  /** Unsharing and closing strand no work: a response that was started before either is accepted. */
+  assertOpenToUser(user: Schemas["User"], submission: Schemas["ResponseSubmission"]): void {
     const createdAt = new Date(submission.createdAt);
-    if (user && !this.isVisibleTo(user)) {
-      const grant = this.formerGrantsByUserId.get(user.id);
-      if (!grant || createdAt > grant.heldUntil || surveyVersion > grant.latestVersion) {
-        throw new FakeProblem("survey_not_shared", `survey ${this.id} is not shared with user ${user.id}`);
-      }
+    const grant = this.formerGrantsByUserId.get(user.id);
+    const wasGranted =
+      grant && createdAt <= grant.heldUntil && submission.surveyVersion <= grant.latestVersion;
+    if (!this.isVisibleTo(user) && !wasGranted) {
+      throw new FakeProblem("survey_not_shared", `survey ${this.id} is not shared with user ${user.id}`);
     }
-    if (this.closedAt && (!user || createdAt > this.closedAt)) {
-      throw new FakeProblem("survey_closed", `survey ${this.id} is closed`);
+    if (this.closedAt && createdAt > this.closedAt) {
+      throw new FakeProblem("survey_closed", `survey ${this.id} closed before createdAt`);
     }
-    if (this.retiredVersions.has(surveyVersion)) {
-      throw new FakeProblem("survey_version_retired", `surveyVersion ${surveyVersion} is retired`);
+  }
+
+  assertVersionNotRetired(version: number): void {
+    if (this.retiredVersions.has(version)) {
+      throw new FakeProblem("survey_version_retired", `version ${version} of survey ${this.id} is retired`);
     }
   }
 }
