@@ -1,15 +1,36 @@
 import { fileURLToPath } from "node:url";
 import cors from "cors";
 import express, { type Express } from "express";
-import { createApp, type AppDependencies } from "../src/app.ts";
+import { createApp } from "../src/app.ts";
 import { runCommand } from "../src/cli/command.ts";
 import { DEFAULT_PORT, parseServerConfig } from "../src/config.ts";
+import type { AppDependencies } from "../src/dependencies.ts";
 import { runServer } from "../src/server.ts";
 import { DEFAULT_DATABASE_URL, provisionDatabase } from "./databases.ts";
+import { createIdentityProvider, IDENTITY_PROVIDER_PATH } from "./identity-provider/provider.ts";
 
-/** The app's browser preview runs on Metro's origin, so development alone allows cross-origin requests. */
+const DEFAULT_METRO_PORT = 8081;
+const PREVIEW_REDIRECT_URI = `http://localhost:${process.env.METRO_PORT ?? DEFAULT_METRO_PORT}/sso-return.html`;
+
 function createDevelopmentApp(dependencies: AppDependencies): Express {
-  return express().use(cors({ exposedHeaders: ["Retry-After"] }), createApp(dependencies));
+  const { config, outboundPolicy, ssoRedirectUris } = dependencies;
+  const app = createApp({
+    ...dependencies,
+    // The server reaches the demo identity provider at its own address, which is private and has no TLS.
+    outboundPolicy: {
+      allowedPrivateHosts: [...outboundPolicy.allowedPrivateHosts, new URL(config.PUBLIC_URL).hostname],
+      allowsPlainHttp: true,
+    },
+    ssoRedirectUris: [...ssoRedirectUris, PREVIEW_REDIRECT_URI],
+  });
+  const identityProvider = createIdentityProvider(
+    config.PUBLIC_URL + IDENTITY_PROVIDER_PATH,
+    config.PUBLIC_URL,
+  );
+  // The app's browser preview runs on Metro's origin, so development alone allows cross-origin requests.
+  return express()
+    .use(IDENTITY_PROVIDER_PATH, identityProvider)
+    .use(cors({ exposedHeaders: ["Retry-After"] }), app);
 }
 
 await runCommand(async () => {

@@ -1,25 +1,14 @@
 import express, { type Express } from "express";
 import helmet from "helmet";
-import type { Pool } from "pg";
-import type { Logger } from "pino";
-import type { Clock } from "./clock.ts";
-import type { ServerConfig } from "./config.ts";
+import type { AppDependencies } from "./dependencies.ts";
 import { createErrorHandler, rejectUnknownRoute } from "./http/error-handler.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import { routes } from "./routes.ts";
 import { createServices } from "./services.ts";
-import type { FileStorage } from "./storage/file-storage.ts";
 
-export interface AppDependencies {
-  config: Pick<ServerConfig, "PUBLIC_URL" | "TRUSTED_PROXIES">;
-  pool: Pool;
-  storage: FileStorage;
-  clock: Clock;
-  logger: Logger;
-}
-
-export function createApp({ config, pool, storage, clock, logger }: AppDependencies): Express {
-  const services = createServices(pool, storage, clock);
+export function createApp(dependencies: AppDependencies): Express {
+  const { config, logger } = dependencies;
+  const services = createServices(dependencies);
   const app = express();
 
   app.set("trust proxy", config.TRUSTED_PROXIES);

@@ -11,6 +11,14 @@ const proxyAddressSchema = z
   })
   .refine((address) => !address.endsWith("/0"), { error: "a /0 range would trust every client" });
 
+const commaSeparatedListSchema = z.string().transform((list) => list.split(",").map((item) => item.trim()));
+
+// In the form of URL.hostname, which puts an IPv6 address in brackets.
+const outboundHostSchema = z.union(
+  [z.ipv6().transform((address) => new URL(`https://[${address}]`).hostname), z.hostname().toLowerCase()],
+  { error: "expected host names or IP addresses, with no scheme or port" },
+);
+
 const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -19,7 +27,9 @@ const databaseConfigSchema = z.object({
 });
 
 const serverConfigSchema = databaseConfigSchema.extend({
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: "expected the server's https:// or http:// URL" }),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "expected the server's https:// or http:// URL" })
+    .overwrite((url) => url.replace(/\/+$/, "")),
   HOST: z
     .union([z.ipv6(), z.hostname()], { error: "expected an IP address or host name" })
     .default("127.0.0.1"),
@@ -31,11 +41,8 @@ const serverConfigSchema = databaseConfigSchema.extend({
     .default(DEFAULT_PORT),
   MEDIA_DIRECTORY: z.string().default(DEFAULT_MEDIA_DIRECTORY),
   LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(",").map((address) => address.trim()))
-    .pipe(z.array(proxyAddressSchema))
-    .default([]),
+  TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)).default([]),
+  OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema.pipe(z.array(outboundHostSchema)).default([]),
 });
 
 export type ServerConfig = z.output<typeof serverConfigSchema>;

@@ -1,12 +1,13 @@
 import { once } from "node:events";
 import type { RequestListener, Server } from "node:http";
-import type { AppDependencies } from "./app.ts";
 import { CommandError } from "./cli/command.ts";
 import { systemClock } from "./clock.ts";
 import type { ServerConfig } from "./config.ts";
 import { createPool } from "./db/database.ts";
+import type { AppDependencies } from "./dependencies.ts";
 import { createHttpServer } from "./http/http-server.ts";
 import { createLogger, describeError } from "./logger.ts";
+import { APP_REDIRECT_URI } from "./modules/sso/schemas.ts";
 import { openDirectoryStorage } from "./storage/directory-storage.ts";
 
 const DRAIN_TIMEOUT_MS = 8_000;
@@ -44,7 +45,15 @@ export async function runServer(
   const logger = createLogger(config.LOG_LEVEL);
   const storage = await openDirectoryStorage(config.MEDIA_DIRECTORY);
   const pool = createPool(config.DATABASE_URL, logger);
-  const requestListener = createRequestListener({ config, pool, storage, clock: systemClock, logger });
+  const requestListener = createRequestListener({
+    config,
+    pool,
+    storage,
+    clock: systemClock,
+    logger,
+    outboundPolicy: { allowedPrivateHosts: config.OUTBOUND_ALLOWED_HOSTS, allowsPlainHttp: false },
+    ssoRedirectUris: [APP_REDIRECT_URI],
+  });
   const server = createHttpServer(requestListener);
   const shutdownSignal = waitForShutdownSignal();
 

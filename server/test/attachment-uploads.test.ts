@@ -51,10 +51,10 @@ describe("access", () => {
     expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
   });
 
-  test("refuses an anonymous upload to a member's response", async ({ anonymous, photoResponse }) => {
+  test("does not find a member's response for an anonymous caller", async ({ anonymous, photoResponse }) => {
     const reply = await uploadFile(anonymous, photoResponse.id, PHOTO);
 
-    expect(reply).toMatchObject({ status: 401, body: { code: "unauthenticated" } });
+    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
   });
 
   test("refuses an expired token", async ({ member, photoResponse, clock }) => {

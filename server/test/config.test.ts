@@ -18,6 +18,7 @@ test.each([
   ["LOG_LEVEL", "verbose"],
   ["TRUSTED_PROXIES", "true"],
   ["TRUSTED_PROXIES", "0.0.0.0/0"],
+  ["OUTBOUND_ALLOWED_HOSTS", "https://login.example.org"],
 ])("refuses %s %j by name", (name, value) => {
   expect(() => parseServerConfig({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(`invalid ${name}:`);
 });
@@ -40,6 +41,7 @@ test("applies defaults to unset and empty settings", () => {
     MEDIA_DIRECTORY: DEFAULT_MEDIA_DIRECTORY,
     LOG_LEVEL: "info",
     TRUSTED_PROXIES: [],
+    OUTBOUND_ALLOWED_HOSTS: [],
   });
 });
 
@@ -47,4 +49,19 @@ test("splits TRUSTED_PROXIES at commas", () => {
   const config = parseServerConfig({ ...REQUIRED_SETTINGS, TRUSTED_PROXIES: "loopback, 10.0.0.0/8" });
 
   expect(config.TRUSTED_PROXIES).toEqual(["loopback", "10.0.0.0/8"]);
+});
+
+test("removes a trailing slash from PUBLIC_URL", () => {
+  const config = parseServerConfig({ ...REQUIRED_SETTINGS, PUBLIC_URL: "https://surveys.example.org/" });
+
+  expect(config.PUBLIC_URL).toBe("https://surveys.example.org");
+});
+
+test("converts OUTBOUND_ALLOWED_HOSTS to the form of URL.hostname", () => {
+  const config = parseServerConfig({
+    ...REQUIRED_SETTINGS,
+    OUTBOUND_ALLOWED_HOSTS: "LocalHost, 127.0.0.1, 0::1",
+  });
+
+  expect(config.OUTBOUND_ALLOWED_HOSTS).toEqual(["localhost", "127.0.0.1", "[::1]"]);
 });

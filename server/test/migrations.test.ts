@@ -99,6 +99,7 @@ describe("a response stored under migration 0000", () => {
       surveyVersion: 1,
       userId: USER_ID,
       userDisplayName: "Field Worker",
+      userEmail: "member@north.example",
       deviceId: "phone",
       createdAt: START_TIME,
       submittedAt: START_TIME,
@@ -125,5 +126,25 @@ describe("a response stored under migration 0000", () => {
     const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(buildEdit(CURRENT_REVISION));
 
     expect(reply).toMatchObject({ status: 409, body: { code: "response_already_received" } });
+  });
+});
+
+describe("a survey stored under migration 0000", () => {
+  test("is open", async ({ author }) => {
+    const reply = await author.get(`/surveys/${SURVEY_ID}`);
+
+    expect(reply.body).toMatchObject({ id: SURVEY_ID, isClosed: false });
+  });
+
+  test("keeps its version, which is not retired", async ({ author }) => {
+    const reply = await author.get(`/surveys/${SURVEY_ID}/versions/1`);
+
+    expect(reply.body).toEqual({ version: 1, isRetired: false, definition: DEFINITION });
+  });
+
+  test("accepts a new response", async ({ author }) => {
+    const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(buildSubmission());
+
+    expect(reply.status).toBe(201);
   });
 });

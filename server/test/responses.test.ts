@@ -170,6 +170,7 @@ describe("GET /responses/:id", () => {
       surveyId,
       surveyVersion: 1,
       userId: member.user.id,
+      userEmail: member.user.email,
       userDisplayName: "Field Worker",
       receivedAt: START_TIME,
       revisedAt: START_TIME,

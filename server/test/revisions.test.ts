@@ -208,3 +208,87 @@ describe("PUT /responses/:id", () => {
     expect(await database.select().from(responses)).toMatchObject([{ answers: edit.answers }]);
   });
 });
+
+describe("an edit on a later day", () => {
+  const laterTimes = { createdAt: "2026-03-09T08:00:00Z", submittedAt: "2026-03-09T09:00:00Z" };
+
+  test("keeps the original createdAt and submittedAt", async ({ member, editableSurveyId }) => {
+    const original = await createResponse(member, editableSurveyId);
+    await sendSubmission(member, editableSurveyId, buildEdit(original, laterTimes)).expect(201);
+
+    const reply = await member.get(`/responses/${original.id}`);
+
+    expect(reply.body).toMatchObject({ createdAt: original.createdAt, submittedAt: original.submittedAt });
+  });
+
+  test("evaluates today() at the original submittedAt", async ({ admin, database }) => {
+    const visitDate = buildQuestion("visit_date", { type: "calculate", calculation: "today()" });
+    const definition = buildDefinition({ questions: [buildQuestion("species"), visitDate] });
+    const surveyId = await createPublishedSurvey(admin, { definition });
+    const original = await createResponse(admin, surveyId, { submittedAt: "2026-03-02T23:00:00-08:00" });
+
+    await sendSubmission(admin, surveyId, buildEdit(original, laterTimes)).expect(201);
+
+    expect(await database.select().from(responses)).toMatchObject([
+      { answers: { visit_date: "2026-03-02" } },
+    ]);
+  });
+});
+
+describe("recovery on a device", () => {
+  test("accepts a second edit after the first edit's reply was lost", async ({
+    member,
+    editableSurveyId,
+  }) => {
+    const original = await createResponse(member, editableSurveyId);
+    const firstEdit = buildEdit(original);
+    await sendSubmission(member, editableSurveyId, firstEdit).expect(201);
+    const secondEdit = buildEdit(original, { baseRevisionIds: [original.revisionId, firstEdit.revisionId] });
+
+    const reply = await member.put(`/responses/${original.id}`).send(secondEdit);
+
+    expect(reply.status).toBe(201);
+  });
+
+  test("keeps an edit that arrived before its delayed first revision", async ({
+    member,
+    editableSurveyId,
+    database,
+  }) => {
+    const original = buildSubmission();
+    const edit = buildEdit(original);
+    await sendSubmission(member, editableSurveyId, edit).expect(201);
+
+    await sendSubmission(member, editableSurveyId, original).expect(409);
+
+    expect(await database.select().from(responses)).toMatchObject([{ revisionId: edit.revisionId }]);
+  });
+
+  test("accepts a conflicting revision once it lists the current one", async ({
+    admin,
+    member,
+    editableSurveyId,
+  }) => {
+    const original = await createResponse(member, editableSurveyId);
+    const edit = buildEdit(original);
+    await sendSubmission(admin, editableSurveyId, buildEdit(original)).expect(201);
+    await member.put(`/responses/${edit.id}`).send(edit).expect(409);
+    const { body: current } = await member.get(`/responses/${edit.id}`);
+
+    const reply = await member
+      .put(`/responses/${edit.id}`)
+      .send({ ...edit, baseRevisionIds: [original.revisionId, current.revisionId] });
+
+    expect(reply).toMatchObject({ status: 201, body: { revisionId: edit.revisionId } });
+  });
+
+  test("reports no conflict that the author is not allowed to overwrite", async ({ admin, member }) => {
+    const surveyId = await createPublishedSurvey(admin, { allowEdit: false });
+    const original = await createResponse(member, surveyId);
+    await admin.put(`/responses/${original.id}`).send(buildEdit(original)).expect(201);
+
+    const reply = await sendSubmission(member, surveyId, buildEdit(original));
+
+    expect(reply.body.code).toBe("response_already_received");
+  });
+});

@@ -2,7 +2,7 @@ import { finished } from "node:stream";
 import type { ErrorRequestHandler, Request, Response } from "express";
 import type { Logger } from "pino";
 import { BYTES_PER_MEGABYTE } from "./json-body.ts";
-import { ProblemError } from "./problem.ts";
+import { PROBLEM_CATALOGUE, ProblemError } from "./problem.ts";
 
 // Above the largest body that any route accepts.
 const MAX_DISCARDED_BODY_BYTES = 64 * BYTES_PER_MEGABYTE;
@@ -33,6 +33,15 @@ function sendEarlyReply(request: Request, response: Response, json: string): voi
   finished(request.resume(), () => response.end());
 }
 
+/** Sets the status and the headers that go with it. */
+export function setProblemHeaders(response: Response, { code, options }: ProblemError): void {
+  const { status } = PROBLEM_CATALOGUE[code];
+  if (options.retryAfterSeconds !== undefined) response.set("Retry-After", String(options.retryAfterSeconds));
+  if (status === 401) response.set("WWW-Authenticate", "Bearer");
+  // A failed download has already set its file's caching headers.
+  response.status(status).set("Cache-Control", "no-store").removeHeader("ETag");
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     const problemError = toProblemError(error);
@@ -45,12 +54,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
 
-    const { retryAfterSeconds } = problemError.options;
-    if (retryAfterSeconds !== undefined) response.set("Retry-After", String(retryAfterSeconds));
-    if (problem.status === 401) response.set("WWW-Authenticate", "Bearer");
-    // A failed download has already set its file's caching headers.
-    response.set("Cache-Control", "no-store").removeHeader("ETag");
-    response.status(problem.status).type("application/problem+json");
+    setProblemHeaders(response, problemError);
+    response.type("application/problem+json");
     if (request.complete) response.json(problem);
     else sendEarlyReply(request, response, JSON.stringify(problem));
   };

@@ -1,9 +1,17 @@
 import { z } from "zod";
+import type { RateLimitName } from "../modules/rate-limits/address-rate-limiter.ts";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
 import { sendFile, type DownloadableFile } from "./file-response.ts";
 import { FILE_PART_NAME, openMultipartBody } from "./multipart-body.ts";
-import { getBearerToken, parseRequest, type Route, type RouteContract, type RouteHandler } from "./route.ts";
+import {
+  authenticateOptionalToken,
+  getBearerToken,
+  parseRequest,
+  type Route,
+  type RouteContract,
+  type RouteHandler,
+} from "./route.ts";
 import { parseRequestInput } from "./validation.ts";
 
 export interface Upload<Fields> {
@@ -17,11 +25,13 @@ export function defineUploadRoute<Input, Fields, Status extends number, Body>({
   handle,
   fields,
   maxFileBytes,
+  anonymousRateLimit,
   ...contract
 }: RouteContract<Input, Status, Body> & {
   /** A `z.object` of the text parts. */
   fields: z.ZodType<Fields> & { shape: z.ZodRawShape };
   maxFileBytes: number;
+  anonymousRateLimit: RateLimitName;
   handle: RouteHandler<Input & { user: User | undefined; upload: Upload<Fields> }, Status, Body>;
 }): Route {
   return {
@@ -29,10 +39,7 @@ export function defineUploadRoute<Input, Fields, Status extends number, Body>({
     access: "optional_token",
     multipartBody: z.object({ ...fields.shape, [FILE_PART_NAME]: z.file().max(maxFileBytes) }),
     async handleRequest(request, response, services) {
-      const hasToken = request.get("Authorization") !== undefined;
-      const user = hasToken
-        ? await services.authService.authenticateToken(getBearerToken(request))
-        : undefined;
+      const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
       const input = await parseRequest(contract, request, response);
       const multipartBody = openMultipartBody(request, maxFileBytes);
       const upload: Upload<Fields> = {

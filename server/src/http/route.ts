@@ -1,5 +1,6 @@
 import type { Request, Response } from "express";
 import type { z } from "zod";
+import type { RateLimitName } from "../modules/rate-limits/address-rate-limiter.ts";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
 import { BYTES_PER_MEGABYTE, readJsonBody } from "./json-body.ts";
@@ -58,6 +59,22 @@ export function getBearerToken(request: Request): string {
   return token;
 }
 
+export function getIpAddress(request: Request): string {
+  return request.ip ?? "unknown";
+}
+
+/** Authenticates a request that has an Authorization header. One without counts against the rate limit. */
+export async function authenticateOptionalToken(
+  request: Request,
+  { authService, addressRateLimiter }: Services,
+  anonymousRateLimit: RateLimitName,
+): Promise<User | undefined> {
+  if (request.get("Authorization") !== undefined)
+    return authService.authenticateToken(getBearerToken(request));
+  await addressRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
+  return undefined;
+}
+
 /** Defines a route that needs a token. The caller is checked before the body is read. */
 export function defineRoute<Input, Status extends number, Body = undefined>({
   handle,
@@ -81,6 +98,27 @@ export function defineRoute<Input, Status extends number, Body = undefined>({
   };
 }
 
+/** Defines a route whose token is optional, but must be valid if sent. */
+export function defineOptionalTokenRoute<Input, Status extends number, Body>({
+  handle,
+  anonymousRateLimit,
+  ...contract
+}: RouteContract<Input, Status, Body> & {
+  anonymousRateLimit: RateLimitName;
+  handle: RouteHandler<Input & { user: User | undefined }, Status, Body>;
+}): Route {
+  return {
+    ...contract,
+    access: "optional_token",
+    async handleRequest(request, response, services) {
+      const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
+      const input = await parseRequest(contract, request, response);
+      const { status, body } = await handle({ ...input, user }, services);
+      response.status(status).json(body);
+    },
+  };
+}
+
 /** Defines a route that anyone may call. */
 export function definePublicRoute<Input, Status extends number, Body = undefined>({
   handle,
@@ -93,7 +131,7 @@ export function definePublicRoute<Input, Status extends number, Body = undefined
     access: "public",
     async handleRequest(request, response, services) {
       const input = await parseRequest(contract, request, response);
-      const { status, body } = await handle({ ...input, ipAddress: request.ip ?? "unknown" }, services);
+      const { status, body } = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
       response.status(status).json(body);
     },
   };

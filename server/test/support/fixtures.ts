@@ -1,21 +1,24 @@
-import { once } from "node:events";
 import { rm } from "node:fs/promises";
 import type { Server } from "node:http";
 import type { Pool } from "pg";
 import supertest from "supertest";
 import { test as baseTest } from "vitest";
-import { z } from "zod";
 import { dropDatabase, generateTemporaryDatabaseUrl, provisionDatabase } from "../../dev/databases.ts";
 import { generateTemporaryMediaDirectory } from "../../dev/media-directory.ts";
 import { createApp } from "../../src/app.ts";
 import { createDatabase, createPool, type Database } from "../../src/db/database.ts";
 import { createHttpServer } from "../../src/http/http-server.ts";
+import type { OutboundPolicy } from "../../src/http/outbound-client.ts";
 import { createLogger } from "../../src/logger.ts";
 import { OrganizationService } from "../../src/modules/organizations/service.ts";
+import { APP_REDIRECT_URI } from "../../src/modules/sso/schemas.ts";
 import type { User } from "../../src/modules/users/schemas.ts";
 import { openDirectoryStorage } from "../../src/storage/directory-storage.ts";
 import { buildNewUser, PASSWORD } from "./factories.ts";
 import { FakeClock } from "./fake-clock.ts";
+import { getBaseUrl, listenOnLoopback, LOOPBACK_POLICY } from "./loopback-server.ts";
+
+export const PUBLIC_URL = "https://surveys.example.org";
 
 /** An HTTP client that sends its user's token. */
 export type Client = supertest.Agent & { user: User; token: string; baseUrl: string };
@@ -24,6 +27,7 @@ interface Fixtures {
   databaseUrl: string;
   mediaDirectory: string;
   trustedProxies: string[];
+  outboundPolicy: OutboundPolicy;
   pool: Pool;
   database: Database;
   clock: FakeClock;
@@ -41,9 +45,8 @@ async function createClient(server: Server, email: string): Promise<Client> {
     .post("/auth/login")
     .send({ email, password: PASSWORD })
     .expect(200);
-  const { port } = z.object({ port: z.int() }).parse(server.address());
   const agent = supertest.agent(server).auth(session.token, { type: "bearer" });
-  return Object.assign(agent, session, { baseUrl: `http://127.0.0.1:${port}` });
+  return Object.assign(agent, session, { baseUrl: getBaseUrl(server) });
 }
 
 async function createAdminClient(
@@ -67,6 +70,7 @@ async function createMemberClient(server: Server, admin: Client, email: string):
 /** Each file has its own database, emptied before each test. A fixture exists only if a test names it. */
 export const test = baseTest.extend<Fixtures>({
   trustedProxies: [],
+  outboundPolicy: LOOPBACK_POLICY,
   /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
   databaseUrl: [
     async ({}, provide) => {
@@ -95,15 +99,13 @@ export const test = baseTest.extend<Fixtures>({
     if (!pool.ended) await pool.end();
   },
   database: ({ pool }, provide) => provide(createDatabase(pool)),
-  server: async ({ pool, mediaDirectory, clock, logLines, trustedProxies }, provide) => {
-    const config = { PUBLIC_URL: "https://surveys.example.org", TRUSTED_PROXIES: trustedProxies };
+  server: async ({ pool, mediaDirectory, clock, logLines, trustedProxies, outboundPolicy }, provide) => {
+    const config = { PUBLIC_URL, TRUSTED_PROXIES: trustedProxies };
     const logger = createLogger("trace", { write: (line) => logLines.push(line) });
     const storage = await openDirectoryStorage(mediaDirectory);
-    const server = createHttpServer(createApp({ config, pool, storage, clock, logger })).listen(
-      0,
-      "127.0.0.1",
-    );
-    await once(server, "listening");
+    const ssoRedirectUris = [APP_REDIRECT_URI];
+    const app = createApp({ config, pool, storage, clock, logger, outboundPolicy, ssoRedirectUris });
+    const server = await listenOnLoopback(createHttpServer(app));
     await provide(server);
     server.close().closeAllConnections();
   },

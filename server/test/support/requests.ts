@@ -1,5 +1,5 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import type { Response, Test } from "supertest";
+import type { Agent, Response, Test } from "supertest";
 import type { ResponseSubmission } from "../../src/modules/responses/schemas.ts";
 import type { Sharing } from "../../src/modules/sharing/schemas.ts";
 import type { SurveyUpdate } from "../../src/modules/surveys/schemas.ts";
@@ -31,6 +31,22 @@ export async function createPublishedSurvey(
   return surveyId;
 }
 
+export async function updateSurvey(admin: Client, surveyId: string, update: SurveyUpdate): Promise<void> {
+  await admin.patch(`/surveys/${surveyId}`).send(update).expect(200);
+}
+
+/** Returns the survey's public code. */
+export async function enablePublicAccess(admin: Client, surveyId: string): Promise<string> {
+  const { body: survey } = await admin.patch(`/surveys/${surveyId}`).send({ access: "public" }).expect(200);
+  return survey.publicCode;
+}
+
+/** Publishes the draft again first, since the latest version cannot be retired. */
+export async function retireVersion(admin: Client, surveyId: string, version: number): Promise<void> {
+  await admin.post(`/surveys/${surveyId}/versions`).expect(201);
+  await admin.patch(`/surveys/${surveyId}/versions/${version}`).send({ isRetired: true }).expect(200);
+}
+
 export async function publishVersion(
   admin: Client,
   surveyId: string,
@@ -44,13 +60,13 @@ export function setSharing(admin: Client, surveyId: string, sharing: Partial<Sha
   return admin.patch(`/surveys/${surveyId}`).send({ sharing: buildSharing(sharing) });
 }
 
-export function sendSubmission(client: Client, surveyId: string, submission: object): Test {
+export function sendSubmission(client: Agent, surveyId: string, submission: object): Test {
   return client.post(`/surveys/${surveyId}/responses`).send(submission);
 }
 
 /** Stores a response and returns the submission that was sent. */
 export async function createResponse(
-  client: Client,
+  client: Agent,
   surveyId: string,
   overrides: Partial<ResponseSubmission> = {},
 ): Promise<ResponseSubmission> {

@@ -35,6 +35,8 @@ export const surveys = pgTable(
     publicCode: text().unique("surveys_public_code_unique"),
     allowEdit: boolean().notNull().default(false),
     isOrganizationWide: boolean().notNull().default(false),
+    /** Null while the survey is open. */
+    closedAt: timestamp(TIMESTAMP_OPTIONS),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),
   },
   (table) => [index().on(table.orgId)],
@@ -48,7 +50,7 @@ export const surveyDrafts = pgTable("survey_drafts", {
   updatedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
 });
 
-/** Rows are immutable. */
+/** Every column but `isRetired` is immutable. */
 export const surveyVersions = pgTable(
   "survey_versions",
   {
@@ -61,6 +63,7 @@ export const surveyVersions = pgTable(
       .notNull()
       .references(() => users.id),
     publishedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    isRetired: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.surveyId, table.version] })],
 );

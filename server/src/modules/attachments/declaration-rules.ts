@@ -1,4 +1,4 @@
-import type { AttachmentAnswer } from "@cairnfield/form-engine";
+import { MAX_ANONYMOUS_ATTACHMENT_BYTES, type AttachmentAnswer } from "@cairnfield/form-engine";
 import { ProblemError } from "../../http/problem.ts";
 import { ALLOWED_MIMES_BY_KIND } from "./media-types.ts";
 import type { AttachmentDeclaration } from "./schemas.ts";
@@ -72,5 +72,17 @@ export function assertContentUnchanged(
         `an earlier revision declares another ${changedFieldName}`,
       );
     }
+  }
+}
+
+/** Pass the declarations of every revision, since a replaced revision keeps its files. An id counts once. */
+export function assertWithinAnonymousLimit(declarations: AttachmentDeclaration[]): void {
+  const sizesById = new Map(declarations.map(({ id, sizeBytes }) => [id, sizeBytes]));
+  const totalBytes = [...sizesById.values()].reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  if (totalBytes > MAX_ANONYMOUS_ATTACHMENT_BYTES) {
+    throw new ProblemError(
+      "invalid_attachments",
+      `total sizeBytes ${totalBytes} exceeds MAX_ANONYMOUS_ATTACHMENT_BYTES ${MAX_ANONYMOUS_ATTACHMENT_BYTES}`,
+    );
   }
 }

@@ -13,11 +13,12 @@ export const attachmentRoutes = [
     request: z.object({ params: idParamsSchema }),
     fields: uploadFieldsSchema,
     maxFileBytes: MAX_ATTACHMENT_BYTES,
+    anonymousRateLimit: "anonymousUpload",
     response: {
       schema: attachmentReceiptSchema,
       statuses: { 200: "A replay: the file was already stored", 201: "The file is stored" },
     },
-    problems: ["not_found", "attachment_not_declared", "attachment_mismatch"],
+    problems: ["not_found", "attachment_not_declared", "attachment_mismatch", "rate_limited"],
     handle: async ({ user, params, upload }, { attachmentService }) => {
       const { receipt, isReplay } = await attachmentService.uploadAttachment(user, params.id, upload);
       return { status: isReplay ? 200 : 201, body: receipt };

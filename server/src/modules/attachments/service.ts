@@ -26,9 +26,8 @@ interface UploadResult {
 /** An anonymous response needs no token: only the bytes that its author declared are accepted. */
 function assertCanUpload(user: User | undefined, responseId: string, target: UploadTarget): void {
   if (target.userId === null) return;
-  if (!user) throw new ProblemError("unauthenticated", "Authorization header has no Bearer token");
-  const isAdmin = user.role === "admin" && user.orgId === target.orgId;
-  if (user.id !== target.userId && !isAdmin) throw createNotFoundError("response", responseId);
+  const isAdmin = user?.role === "admin" && user.orgId === target.orgId;
+  if (user?.id !== target.userId && !isAdmin) throw createNotFoundError("response", responseId);
 }
 
 function getDeclaration(declarations: AttachmentDeclaration[], attachmentId: string): AttachmentDeclaration {

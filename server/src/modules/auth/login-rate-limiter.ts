@@ -1,11 +1,8 @@
 import { hash } from "node:crypto";
-import { getTableName } from "drizzle-orm";
 import type { Pool } from "pg";
-import { RateLimiterPostgres, type RateLimiterRes } from "rate-limiter-flexible";
-import { rateLimits } from "../../db/schema/accounts.ts";
-import { ProblemError } from "../../http/problem.ts";
+import type { RateLimiterPostgres } from "rate-limiter-flexible";
+import { createCounters, createRateLimitError } from "../rate-limits/counters.ts";
 
-const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
 const MAX_FAILURES_PER_EMAIL = 50;
 // A crew of 40 behind one address can each use up their own allowance without blocking the rest.
@@ -27,34 +24,20 @@ function listLimits({ email, ipAddress }: LoginAttempt): { key: string; maxFailu
   ];
 }
 
-function createRateLimitError({ msBeforeNext }: RateLimiterRes): ProblemError {
-  const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
-  return new ProblemError("rate_limited", `too many failed logins; retry after ${retryAfterSeconds} s`, {
-    retryAfterSeconds,
-  });
-}
-
-/** Counts failed logins in PostgreSQL, so that every server process shares the counts. */
+/** Limits failed logins. Successful ones are not counted. */
 export class LoginRateLimiter {
   private readonly counters: RateLimiterPostgres;
 
   constructor(pool: Pool) {
-    this.counters = new RateLimiterPostgres({
-      storeClient: pool,
-      storeType: "pool",
-      tableName: getTableName(rateLimits),
-      tableCreated: true,
-      keyPrefix: "login",
-      points: MAX_FAILURES_PER_ADDRESS,
-      duration: WINDOW_SECONDS,
-    });
+    this.counters = createCounters(pool, "login");
   }
 
   /** Refuses a blocked caller before any password is hashed. */
   async assertNotBlocked(attempt: LoginAttempt): Promise<void> {
     for (const { key, maxFailureCount } of listLimits(attempt)) {
       const counter = await this.counters.get(key);
-      if (counter && counter.consumedPoints >= maxFailureCount) throw createRateLimitError(counter);
+      if (counter && counter.consumedPoints >= maxFailureCount)
+        throw createRateLimitError("too many failed logins", counter);
     }
   }
 
@@ -67,7 +50,8 @@ export class LoginRateLimiter {
     for (const { key, maxFailureCount } of listLimits(attempt)) {
       const counter = await this.counters.penalty(key, increment);
       const previousFailureCount = counter.consumedPoints - increment;
-      if (previousFailureCount >= maxFailureCount) throw createRateLimitError(counter);
+      if (previousFailureCount >= maxFailureCount)
+        throw createRateLimitError("too many failed logins", counter);
     }
   }
 }

@@ -1,4 +1,3 @@
-import { hash, randomBytes } from "node:crypto";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
@@ -14,15 +13,11 @@ import {
   type FindToken,
 } from "./queries.ts";
 import type { Credentials, Session } from "./schemas.ts";
+import { generateSecret, hashSecret } from "./secrets.ts";
 
-const TOKEN_BYTES = 32;
 const TOKEN_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
 // lastUsedAt is written at most this often, so that most requests authenticate with one read.
 const LAST_USED_RESOLUTION_MS = 60 * 60 * 1000;
-
-function hashToken(token: string): string {
-  return hash("sha256", token);
-}
 
 export class AuthService {
   private readonly findToken: FindToken;
@@ -43,17 +38,22 @@ export class AuthService {
     if (!account || !isPasswordValid)
       throw new ProblemError("invalid_credentials", "email or password is incorrect");
 
-    const token = randomBytes(TOKEN_BYTES).toString("base64url");
+    return this.issueToken(account.user);
+  }
+
+  /** The caller has already authenticated `user`. */
+  async issueToken(user: User): Promise<Session> {
+    const token = generateSecret();
     await insertToken(this.database, {
-      tokenHash: hashToken(token),
-      userId: account.user.id,
+      tokenHash: hashSecret(token),
+      userId: user.id,
       lastUsedAt: this.clock.getCurrentTime(),
     });
-    return { token, user: account.user };
+    return { token, user };
   }
 
   async authenticateToken(token: string): Promise<User> {
-    const tokenHash = hashToken(token);
+    const tokenHash = hashSecret(token);
     const storedToken = await this.findToken(tokenHash);
     if (!storedToken) throw new ProblemError("unauthenticated", "token is unknown or revoked");
 
@@ -65,6 +65,6 @@ export class AuthService {
   }
 
   revokeToken(token: string): Promise<void> {
-    return deleteToken(this.database, hashToken(token));
+    return deleteToken(this.database, hashSecret(token));
   }
 }

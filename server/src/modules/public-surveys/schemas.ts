@@ -20,3 +20,4 @@ export const publicSurveySchema = z
 
 export type PublicSurvey = z.output<typeof publicSurveySchema>;
 export type PublicSurveySummary = Omit<PublicSurvey, "definition">;
+export type PublicSurveyLink = PublicSurveySummary & { serverUrl: string };

@@ -48,6 +48,7 @@ async function selectVisibleResponses(
       revisionId: responses.revisionId,
       userId: responses.userId,
       userDisplayName: users.displayName,
+      userEmail: users.email,
       answers: responses.answers,
       attachments: responses.attachments,
       receivedIds: sql<string[]>`array${receivedIdsQuery}`,

@@ -1,7 +1,7 @@
 import { MAX_RESPONSE_BYTES } from "@cairnfield/form-engine";
 import { z } from "zod";
 import type { ProblemCode } from "../../http/problem.ts";
-import { defineRoute } from "../../http/route.ts";
+import { defineOptionalTokenRoute, defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import {
   pageQuerySchema,
@@ -12,7 +12,6 @@ import {
 } from "./schemas.ts";
 
 const SUBMISSION_CONTRACT = {
-  access: "authenticated",
   request: z.object({ params: idParamsSchema, body: responseSubmissionSchema }),
   maxBodyBytes: MAX_RESPONSE_BYTES,
   response: {
@@ -26,20 +25,32 @@ const REVISION_PROBLEMS: ProblemCode[] = [
   "response_already_received",
   "revision_conflict",
   "survey_version_unknown",
+  "survey_version_retired",
   "invalid_answers",
   "invalid_attachments",
 ];
 
 export const responseRoutes = [
-  defineRoute({
+  defineOptionalTokenRoute({
     method: "post",
     path: "/surveys/:id/responses",
     operationId: "submitResponse",
-    summary: "Store a response, or a new revision of it, exactly once",
+    summary: "Store a response, or a new revision of it, exactly once; `publicCode` can replace the token",
+    anonymousRateLimit: "anonymousSubmission",
     ...SUBMISSION_CONTRACT,
-    problems: [...REVISION_PROBLEMS, "survey_not_shared", "response_id_taken"],
+    problems: [
+      ...REVISION_PROBLEMS,
+      "survey_not_shared",
+      "survey_closed",
+      "response_id_taken",
+      "rate_limited",
+    ],
     handle: async ({ user, params, body }, { submissionService }) => {
-      const { receipt, isReplay } = await submissionService.submitResponse(user, params.id, body);
+      const { receipt, isReplay } = await submissionService.submitResponse({
+        user,
+        surveyId: params.id,
+        submission: body,
+      });
       return { status: isReplay ? 200 : 201, body: receipt };
     },
   }),
@@ -49,6 +60,7 @@ export const responseRoutes = [
     path: "/responses/:id",
     operationId: "editResponse",
     summary: "Store a new revision of a response exactly once, as its author or an admin",
+    access: "authenticated",
     ...SUBMISSION_CONTRACT,
     problems: REVISION_PROBLEMS,
     handle: async ({ user, params, body }, { submissionService }) => {

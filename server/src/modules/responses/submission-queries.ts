@@ -1,9 +1,9 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { formerGrants } from "../../db/schema/sharing.ts";
-import { surveys } from "../../db/schema/surveys.ts";
+import { surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { markResponseComplete, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 
@@ -11,12 +11,16 @@ type ResponseRow = Omit<typeof responses.$inferSelect, "answersBytes">;
 export type Revision = Omit<typeof responseRevisions.$inferSelect, "responseId">;
 export type StoredResponse = Pick<
   ResponseRow,
-  "surveyId" | "userId" | "revisionId" | "attachments" | "completedAt"
+  "surveyId" | "userId" | "revisionId" | "surveyVersion" | "submittedAt" | "attachments" | "completedAt"
 >;
 
 /** Everything that decides a submission's outcome, read in one snapshot. */
 export interface SubmissionState {
   allowEdit: boolean;
+  /** Whether the survey is both public and published. */
+  isPublic: boolean;
+  closedAt: Date | null;
+  isVersionRetired: boolean;
   isShared: boolean;
   formerGrant: { latestVersion: number; heldUntil: Date } | null;
   /** The response with the submitted id, in any organization: ids are unique across the server. */
@@ -25,27 +29,52 @@ export interface SubmissionState {
   isReplacedRevision: boolean;
 }
 
-type SubmissionIds = Record<"orgId" | "surveyId" | "userId" | "responseId" | "revisionId", string>;
-export type FindSubmissionState = (ids: SubmissionIds) => Promise<SubmissionState | undefined>;
+/** A user reaches a survey through their organization; an anonymous caller, through its code. */
+export type SubmissionScope =
+  { orgId: string; userId: string; publicCode: null } | { orgId: null; userId: null; publicCode: string };
 
-/** The statement returns undefined if the organization has no such survey. */
+type SubmissionLookup = SubmissionScope & {
+  surveyId: string;
+  surveyVersion: number;
+  responseId: string;
+  revisionId: string;
+};
+export type FindSubmissionState = (lookup: SubmissionLookup) => Promise<SubmissionState | undefined>;
+
+/** The statement returns undefined if the scope has no such survey. */
 export function prepareFindSubmissionState(database: Database): FindSubmissionState {
   const userId = sql.placeholder("userId");
+  const isInScope = or(
+    eq(surveys.orgId, sql.placeholder("orgId")),
+    eq(surveys.publicCode, sql.placeholder("publicCode")),
+  );
   const statement = database
     .select({
       allowEdit: surveys.allowEdit,
+      isPublic: sql<boolean>`${surveys.access} = 'public' and ${surveys.latestVersion} is not null`,
+      closedAt: surveys.closedAt,
+      isVersionRetired: sql<boolean>`${surveyVersions.isRetired} is true`,
       isShared: isSharedWithUser(userId),
       formerGrant: { latestVersion: formerGrants.latestVersion, heldUntil: formerGrants.heldUntil },
       storedResponse: {
         surveyId: responses.surveyId,
         userId: responses.userId,
         revisionId: responses.revisionId,
+        surveyVersion: responses.surveyVersion,
+        submittedAt: responses.submittedAt,
         attachments: responses.attachments,
         completedAt: responses.completedAt,
       },
       isReplacedRevision: sql<boolean>`${responseRevisions.revisionId} is not null`,
     })
     .from(surveys)
+    .leftJoin(
+      surveyVersions,
+      and(
+        eq(surveyVersions.surveyId, surveys.id),
+        eq(surveyVersions.version, sql.placeholder("surveyVersion")),
+      ),
+    )
     .leftJoin(formerGrants, and(eq(formerGrants.surveyId, surveys.id), eq(formerGrants.userId, userId)))
     .leftJoin(responses, eq(responses.id, sql.placeholder("responseId")))
     .leftJoin(
@@ -55,10 +84,10 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
         eq(responseRevisions.revisionId, sql.placeholder("revisionId")),
       ),
     )
-    .where(and(eq(surveys.orgId, sql.placeholder("orgId")), eq(surveys.id, sql.placeholder("surveyId"))))
+    .where(and(isInScope, eq(surveys.id, sql.placeholder("surveyId"))))
     .prepare("find_submission_state");
-  return async (ids) => {
-    const [state] = await statement.execute(ids);
+  return async (lookup) => {
+    const [state] = await statement.execute(lookup);
     return state;
   };
 }

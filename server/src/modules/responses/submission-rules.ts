@@ -1,17 +1,21 @@
 import { ProblemError } from "../../http/problem.ts";
+import { createSurveyClosedError, createUnknownCodeError } from "../surveys/errors.ts";
 import type { User } from "../users/schemas.ts";
 import type { ResponseSubmission } from "./schemas.ts";
 import type { StoredResponse, SubmissionState } from "./submission-queries.ts";
 
+export interface SubmissionRequest {
+  /** Undefined for an anonymous caller. */
+  user: User | undefined;
+  surveyId: string;
+  submission: ResponseSubmission;
+}
+
 export type SubmissionAction =
   { type: "insert" } | { type: "replay" | "revise"; storedResponse: StoredResponse };
 
-function canAddResponse(
-  user: User,
-  submission: ResponseSubmission,
-  { isShared, formerGrant }: SubmissionState,
-): boolean {
-  if (user.role === "admin" || isShared) return true;
+function hasGrant(submission: ResponseSubmission, { isShared, formerGrant }: SubmissionState): boolean {
+  if (isShared) return true;
   // Unsharing strands no work: a response that was started under a grant is accepted after it ends.
   return (
     formerGrant !== null &&
@@ -20,38 +24,90 @@ function canAddResponse(
   );
 }
 
-/** Returns what to do with a submission, or throws the problem that refuses it. */
-export function resolveSubmissionAction(
-  user: User,
-  surveyId: string,
-  submission: ResponseSubmission,
-  state: SubmissionState,
-): SubmissionAction {
-  const { storedResponse } = state;
-  if (!storedResponse) {
-    if (canAddResponse(user, submission, state)) return { type: "insert" };
+function isRevisionStored({ revisionId }: ResponseSubmission, state: SubmissionState): boolean {
+  return state.storedResponse?.revisionId === revisionId || state.isReplacedRevision;
+}
+
+function isBasedOnCurrentRevision(
+  { baseRevisionIds }: ResponseSubmission,
+  storedResponse: StoredResponse,
+): boolean {
+  return baseRevisionIds?.includes(storedResponse.revisionId) ?? false;
+}
+
+function createVersionRetiredError({ surveyId, submission }: SubmissionRequest): ProblemError {
+  return new ProblemError(
+    "survey_version_retired",
+    `version ${submission.surveyVersion} of survey ${surveyId} is retired`,
+  );
+}
+
+function assertCanInsert(request: SubmissionRequest, state: SubmissionState): void {
+  const { user, surveyId, submission } = request;
+  if (!user && !state.isPublic) throw createUnknownCodeError();
+  if (user?.role === "member" && !hasGrant(submission, state)) {
     throw new ProblemError("survey_not_shared", `survey ${surveyId} is not shared with user ${user.id}`);
   }
-
-  const isAdmin = user.role === "admin";
-  const isAuthor = storedResponse.userId === user.id;
-  if (storedResponse.surveyId !== surveyId || !(isAuthor || isAdmin)) {
-    throw new ProblemError("response_id_taken", `id ${submission.id} belongs to another user or survey`);
+  // Closing strands no member's work either. An anonymous caller's createdAt is not trusted.
+  if (state.closedAt && (!user || new Date(submission.createdAt) > state.closedAt)) {
+    throw createSurveyClosedError(surveyId);
   }
-  if (storedResponse.revisionId === submission.revisionId || state.isReplacedRevision)
-    return { type: "replay", storedResponse };
+  if (state.isVersionRetired) throw createVersionRetiredError(request);
+}
+
+function isAuthorOrAdmin(
+  { user, submission }: SubmissionRequest,
+  state: SubmissionState,
+  storedResponse: StoredResponse,
+): boolean {
+  if (user) return user.role === "admin" || user.id === storedResponse.userId;
+  // A revision id is an anonymous author's only credential.
+  const hasRevisionId =
+    isRevisionStored(submission, state) || isBasedOnCurrentRevision(submission, storedResponse);
+  return storedResponse.userId === null && hasRevisionId;
+}
+
+function assertCanRevise(
+  request: SubmissionRequest,
+  state: SubmissionState,
+  storedResponse: StoredResponse,
+): void {
+  const { user, submission } = request;
+  const canEdit = user !== undefined && (user.role === "admin" || state.allowEdit);
   // Until its last file arrives a response is not received, so its author can still replace a lost file.
-  if (storedResponse.completedAt && !state.allowEdit && !isAdmin) {
+  if (storedResponse.completedAt && !canEdit) {
     throw new ProblemError(
       "response_already_received",
-      `response ${submission.id} is complete and allowEdit is false`,
+      `response ${submission.id} is complete; an edit needs a token and allowEdit`,
     );
   }
-  if (!submission.baseRevisionIds?.includes(storedResponse.revisionId)) {
+  if (!isBasedOnCurrentRevision(submission, storedResponse)) {
     throw new ProblemError(
       "revision_conflict",
       `baseRevisionIds lacks the current revision of response ${submission.id}`,
     );
   }
+  if (state.isVersionRetired && submission.surveyVersion !== storedResponse.surveyVersion) {
+    throw createVersionRetiredError(request);
+  }
+}
+
+/** Returns what to do with a submission, or throws the problem that refuses it. */
+export function resolveSubmissionAction(
+  request: SubmissionRequest,
+  state: SubmissionState,
+): SubmissionAction {
+  const { surveyId, submission } = request;
+  const { storedResponse } = state;
+  if (!storedResponse) {
+    assertCanInsert(request, state);
+    return { type: "insert" };
+  }
+
+  if (storedResponse.surveyId !== surveyId || !isAuthorOrAdmin(request, state, storedResponse)) {
+    throw new ProblemError("response_id_taken", `id ${submission.id} belongs to another user or survey`);
+  }
+  if (isRevisionStored(submission, state)) return { type: "replay", storedResponse };
+  assertCanRevise(request, state, storedResponse);
   return { type: "revise", storedResponse };
 }

@@ -5,10 +5,13 @@ import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import {
   assertContentUnchanged,
   assertValidDeclarations,
+  assertWithinAnonymousLimit,
   selectAnsweredDeclarations,
 } from "../attachments/declaration-rules.ts";
 import { selectAllDeclarations, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { CompiledSurveyCache } from "../surveys/compiled-survey-cache.ts";
+import { createUnknownCodeError } from "../surveys/errors.ts";
+import { parsePublicCode } from "../surveys/public-code.ts";
 import type { User } from "../users/schemas.ts";
 import { findSurveyIdOfResponse } from "./queries.ts";
 import type { ResponseSubmission, SubmissionReceipt } from "./schemas.ts";
@@ -21,8 +24,13 @@ import {
   type InsertResponse,
   type Revision,
   type StoredResponse,
+  type SubmissionScope,
 } from "./submission-queries.ts";
-import { resolveSubmissionAction, type SubmissionAction } from "./submission-rules.ts";
+import {
+  resolveSubmissionAction,
+  type SubmissionAction,
+  type SubmissionRequest,
+} from "./submission-rules.ts";
 
 const MAX_DETAIL_ERROR_COUNT = 10;
 
@@ -36,6 +44,16 @@ function createInvalidAnswersError(errors: ValidationError[]): ProblemError {
     .slice(0, MAX_DETAIL_ERROR_COUNT)
     .map(({ path, code }) => `${path.name || "answers"}: ${code}`);
   return new ProblemError("invalid_answers", causes.join("; "), { errors });
+}
+
+function getSubmissionScope({ user, submission }: SubmissionRequest): SubmissionScope {
+  if (user) return { orgId: user.orgId, userId: user.id, publicCode: null };
+  if (typeof submission.publicCode !== "string") {
+    throw new ProblemError("unauthenticated", "request has neither a Bearer token nor body.publicCode");
+  }
+  const publicCode = parsePublicCode(submission.publicCode);
+  if (!publicCode) throw createUnknownCodeError();
+  return { orgId: null, userId: null, publicCode };
 }
 
 export class SubmissionService {
@@ -53,25 +71,23 @@ export class SubmissionService {
   }
 
   /** Stores each revision exactly once. A new response takes one read and one write. */
-  async submitResponse(
-    user: User,
-    surveyId: string,
-    submission: ResponseSubmission,
-  ): Promise<SubmissionResult> {
-    const { id, revisionId } = submission;
+  async submitResponse(request: SubmissionRequest): Promise<SubmissionResult> {
+    const { user, surveyId, submission } = request;
+    const { id, revisionId, surveyVersion } = submission;
+    const scope = getSubmissionScope(request);
     const state = await this.findSubmissionState({
-      orgId: user.orgId,
+      ...scope,
       surveyId,
-      userId: user.id,
+      surveyVersion,
       responseId: id,
       revisionId,
     });
-    if (!state) throw createNotFoundError("survey", surveyId);
+    if (!state) throw user ? createNotFoundError("survey", surveyId) : createUnknownCodeError();
 
-    const action = resolveSubmissionAction(user, surveyId, submission, state);
-    const missingAttachmentIds = await this.applyAction(action, user, surveyId, submission);
+    const action = resolveSubmissionAction(request, state);
+    const missingAttachmentIds = await this.applyAction(action, request);
     // A parallel request wrote this response first, so decide again from what it stored.
-    if (!missingAttachmentIds) return this.submitResponse(user, surveyId, submission);
+    if (!missingAttachmentIds) return this.submitResponse(request);
     return {
       receipt: { remoteId: id, revisionId, missingAttachmentIds },
       isReplay: action.type === "replay",
@@ -89,37 +105,34 @@ export class SubmissionService {
     if (submission.id !== responseId) {
       throw new ProblemError("invalid_request", `body.id: expected ${responseId}, the id in the path`);
     }
-    return this.submitResponse(user, surveyId, submission);
+    return this.submitResponse({ user, surveyId, submission });
   }
 
   /** Returns the ids of the current revision's missing files, or undefined if a parallel request wrote first. */
-  private applyAction(
-    action: SubmissionAction,
-    user: User,
-    surveyId: string,
-    submission: ResponseSubmission,
-  ): Promise<string[] | undefined> {
+  private applyAction(action: SubmissionAction, request: SubmissionRequest): Promise<string[] | undefined> {
     switch (action.type) {
       case "insert":
-        return this.storeFirstRevision(user, surveyId, submission);
+        return this.storeFirstRevision(request);
       case "revise":
-        return this.storeNextRevision(user, action.storedResponse, submission);
+        return this.storeNextRevision(request, action.storedResponse);
       case "replay":
-        return selectMissingAttachmentIds(this.database, submission.id, action.storedResponse.attachments);
+        return selectMissingAttachmentIds(
+          this.database,
+          request.submission.id,
+          action.storedResponse.attachments,
+        );
     }
   }
 
-  private async storeFirstRevision(
-    user: User,
-    surveyId: string,
-    submission: ResponseSubmission,
-  ): Promise<string[] | undefined> {
-    const revision = await this.buildValidRevision(user, surveyId, submission, user.email);
+  private async storeFirstRevision(request: SubmissionRequest): Promise<string[] | undefined> {
+    const { user, surveyId, submission } = request;
+    const revision = await this.buildValidRevision(request, submission.submittedAt, user?.email);
+    if (!user) assertWithinAnonymousLimit(revision.attachments);
     const missingIds = revision.attachments.map(({ id }) => id);
     const isInserted = await this.insertResponse({
       id: submission.id,
       surveyId,
-      userId: user.id,
+      userId: user?.id ?? null,
       createdAt: new Date(submission.createdAt),
       receivedAt: revision.revisedAt,
       completedAt: missingIds.length === 0 ? revision.revisedAt : null,
@@ -129,26 +142,29 @@ export class SubmissionService {
   }
 
   private async storeNextRevision(
-    user: User,
+    request: SubmissionRequest,
     storedResponse: StoredResponse,
-    submission: ResponseSubmission,
   ): Promise<string[] | undefined> {
-    // Expressions read the author's name, also when an admin edits the response.
-    const username = await findAuthorEmail(this.database, submission.id);
-    const revision = await this.buildValidRevision(user, storedResponse.surveyId, submission, username);
+    const responseId = request.submission.id;
+    // Expressions read the first submission's time and the author's name, whoever edits and when.
+    const username = await findAuthorEmail(this.database, responseId);
+    const revision = await this.buildValidRevision(request, storedResponse.submittedAt, username);
     if (revision.attachments.length > 0) {
-      assertContentUnchanged(revision.attachments, await selectAllDeclarations(this.database, submission.id));
+      const earlierDeclarations = await selectAllDeclarations(this.database, responseId);
+      assertContentUnchanged(revision.attachments, earlierDeclarations);
+      if (storedResponse.userId === null) {
+        assertWithinAnonymousLimit([...earlierDeclarations, ...revision.attachments]);
+      }
     }
-    return replaceRevision(this.database, submission.id, storedResponse, revision);
+    return replaceRevision(this.database, responseId, storedResponse, revision);
   }
 
   private async buildValidRevision(
-    user: User,
-    surveyId: string,
-    submission: ResponseSubmission,
+    { user, surveyId, submission }: SubmissionRequest,
+    submittedAt: string,
     username: string | undefined,
   ): Promise<Revision> {
-    const { revisionId, surveyVersion, submittedAt, deviceId } = submission;
+    const { revisionId, surveyVersion, deviceId } = submission;
     const survey = await this.surveyCache.findCompiledSurvey(surveyId, surveyVersion);
     if (!survey)
       throw new ProblemError("survey_version_unknown", `survey ${surveyId} has no version ${surveyVersion}`);
@@ -166,7 +182,7 @@ export class SubmissionService {
       geometry: submission.geometry ?? null,
       deviceId: deviceId ?? null,
       submittedAt,
-      revisedBy: user.id,
+      revisedBy: user?.id ?? null,
       revisedAt: this.clock.getCurrentTime(),
     };
   }

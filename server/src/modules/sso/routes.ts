@@ -1,8 +1,12 @@
 import { z } from "zod";
+import { definePageRoute } from "../../http/page-route.ts";
 import { definePublicRoute, defineRoute } from "../../http/route.ts";
+import { createNoticePage } from "../../pages/notice-page.ts";
 import { MAX_CREDENTIALS_BYTES, sessionSchema } from "../auth/schemas.ts";
 import {
+  callbackQuerySchema,
   identityProviderSchema,
+  SSO_CALLBACK_PATH,
   ssoCodeExchangeSchema,
   ssoRequestSchema,
   ssoSettingsSchema,
@@ -23,6 +27,23 @@ export const ssoRoutes = [
       status: 200,
       body: { authorizationUrl: await ssoLoginService.startLogin(body, ipAddress) },
     }),
+  }),
+
+  definePageRoute({
+    path: SSO_CALLBACK_PATH,
+    operationId: "handleSingleSignOnCallback",
+    summary: "Receive the identity provider's result and return the browser to the app",
+    request: z.object({ query: callbackQuerySchema }),
+    statuses: {
+      302: "To `redirectUri`, with `code`, or with `error`: access_denied, unknown_account or provider_error",
+      400: "`state` is unknown, used or expired",
+    },
+    handle: async ({ query }, { ssoLoginService }) => {
+      const redirectUrl = await ssoLoginService.handleCallback(query);
+      return redirectUrl
+        ? { status: 302, redirectUrl }
+        : { status: 400, page: createNoticePage("ssoExpired") };
+    },
   }),
 
   definePublicRoute({

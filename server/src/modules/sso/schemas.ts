@@ -2,6 +2,8 @@ import { z } from "zod";
 import { identifierSchema } from "../../http/schemas.ts";
 import { credentialsSchema } from "../auth/schemas.ts";
 
+export const APP_REDIRECT_URI = "cairnfield://sso";
+export const SSO_CALLBACK_PATH = "/auth/sso/callback";
 const MAX_URL_LENGTH = 2000;
 const MAX_CLIENT_SECRET_LENGTH = 2000;
 
@@ -12,7 +14,7 @@ export const ssoRequestSchema = z
       .string()
       .regex(/^[\w-]{43}$/, "expected a SHA-256 hash in base64url, without padding")
       .describe("The S256 challenge of RFC 7636."),
-    redirectUri: z.string().max(MAX_URL_LENGTH).describe("`cairnfield://sso`."),
+    redirectUri: z.string().max(MAX_URL_LENGTH).describe(`${APP_REDIRECT_URI} in production.`),
   })
   .meta({ id: "SingleSignOnRequest" });
 

@@ -8,6 +8,8 @@ import type { Survey, SurveyDraft, SurveySummary } from "./schemas.ts";
 
 type SurveyRow = typeof surveys.$inferSelect;
 
+export const IS_SURVEY_CLOSED = sql<boolean>`${surveys.closedAt} is not null`;
+
 const summaryColumns = {
   id: surveys.id,
   orgId: surveys.orgId,
@@ -17,12 +19,13 @@ const summaryColumns = {
   // The stored code outlives public access, so that printed links work again if it is restored.
   publicCode: sql<string | null>`case when ${surveys.access} = 'public' then ${surveys.publicCode} end`,
   allowEdit: surveys.allowEdit,
+  isClosed: IS_SURVEY_CLOSED,
   defaultLang: surveys.defaultLang,
   languages: surveys.languages,
 };
 
 /** An admin sees the organization's surveys; a member, the published ones that are shared with them. */
-function isSurveyVisibleTo(user: User): SQL | undefined {
+export function isSurveyVisibleTo(user: User): SQL | undefined {
   const isInOrganization = eq(surveys.orgId, user.orgId);
   if (user.role === "admin") return isInOrganization;
   return and(isInOrganization, isNotNull(surveys.latestVersion), isSharedWithUser(user.id));

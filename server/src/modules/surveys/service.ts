@@ -62,7 +62,9 @@ export class SurveyService {
 
       const { access = survey.access, allowEdit = survey.allowEdit, sharing } = update;
       const publicCode = survey.publicCode ?? (access === "public" ? generatePublicCode() : null);
-      await updateSurvey(transaction, surveyId, { access, allowEdit, publicCode });
+      const isClosed = update.isClosed ?? survey.closedAt !== null;
+      const closedAt = isClosed ? (survey.closedAt ?? this.clock.getCurrentTime()) : null;
+      await updateSurvey(transaction, surveyId, { access, allowEdit, publicCode, closedAt });
       if (sharing) await this.setSharing(transaction, user.orgId, surveyId, sharing);
     });
     return this.getSurvey(user, surveyId);

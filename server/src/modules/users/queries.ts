@@ -22,6 +22,15 @@ export async function selectUsers(database: Database, orgId: string): Promise<Us
     .orderBy(users.displayName, users.id);
 }
 
+export async function findUser(database: Database, orgId: string, userId: string): Promise<User | undefined> {
+  const [user] = await database
+    .select(userColumns)
+    .from(users)
+    .innerJoin(organizations, eq(organizations.id, users.orgId))
+    .where(and(eq(users.orgId, orgId), eq(users.id, userId)));
+  return user;
+}
+
 /** Returns those of `userIds` that belong to the organization. */
 export async function selectExistingUserIds(
   database: Database,

@@ -1,0 +1,26 @@
+import { and, eq } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { organizations } from "../../db/schema/accounts.ts";
+import { surveys } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_CLOSED } from "../surveys/queries.ts";
+import type { PublicSurveySummary } from "./schemas.ts";
+
+/** Returns undefined unless the survey is public and published. */
+export async function findPublicSurvey(
+  database: Database,
+  publicCode: string,
+): Promise<(PublicSurveySummary & { isClosed: boolean }) | undefined> {
+  const [survey] = await database
+    .select({
+      id: surveys.id,
+      orgName: organizations.name,
+      title: surveys.title,
+      version: surveys.latestVersion,
+      isClosed: IS_SURVEY_CLOSED,
+    })
+    .from(surveys)
+    .innerJoin(organizations, eq(organizations.id, surveys.orgId))
+    .where(and(eq(surveys.publicCode, publicCode), eq(surveys.access, "public")));
+  if (!survey || survey.version === null) return undefined;
+  return { ...survey, publicCode, version: survey.version };
+}

@@ -1,0 +1,114 @@
+import * as oidc from "openid-client";
+import { z } from "zod";
+import type { OutboundClient } from "../../http/outbound-client.ts";
+import { ProblemError } from "../../http/problem.ts";
+import { SSO_CALLBACK_PATH, type CallbackQuery, type IdentityProvider } from "./schemas.ts";
+
+/** The random values that bind a provider's callback to the request that caused it. */
+interface AuthorizationSecrets {
+  state: string;
+  nonce: string;
+  providerCodeVerifier: string;
+}
+
+// Some providers omit email_verified, and some send it as a string.
+const emailClaimsSchema = z.object({
+  email: z.email().toLowerCase(),
+  email_verified: z.literal([true, "true"]).optional(),
+});
+
+/** Uses client_secret_post where the provider lists it, and otherwise the default, client_secret_basic. */
+function createClientAuthentication(clientSecret: string): oidc.ClientAuth {
+  return (server, client, body, headers) => {
+    const authenticateClient = server.token_endpoint_auth_methods_supported?.includes("client_secret_post")
+      ? oidc.ClientSecretPost(clientSecret)
+      : oidc.ClientSecretBasic(clientSecret);
+    authenticateClient(server, client, body, headers);
+  };
+}
+
+function assertValidEndpoints(metadata: oidc.ServerMetadata, allowsPlainHttp: boolean): void {
+  const endpointSchema = z.url({ protocol: allowsPlainHttp ? /^https?$/ : /^https$/ });
+  z.object({ authorization_endpoint: endpointSchema, token_endpoint: endpointSchema }).parse(metadata);
+}
+
+function createProviderUnavailableError(cause: unknown): ProblemError {
+  return new ProblemError(
+    "sso_provider_unavailable",
+    "OpenID Connect discovery failed; issuerUrl must be the provider's exact https issuer, on a public or allowed host",
+    { cause },
+  );
+}
+
+/** The server's side of the OpenID Connect authorization code flow. */
+export class OidcClient {
+  readonly callbackUrl: string;
+
+  constructor(
+    private readonly outboundClient: OutboundClient,
+    publicUrl: string,
+  ) {
+    this.callbackUrl = new URL(publicUrl + SSO_CALLBACK_PATH).href;
+  }
+
+  async discoverProvider({
+    issuerUrl,
+    clientId,
+    clientSecret,
+  }: IdentityProvider): Promise<oidc.Configuration> {
+    const { allowsPlainHttp } = this.outboundClient.policy;
+    const options: oidc.DiscoveryRequestOptions = {
+      [oidc.customFetch]: (url, request) => this.outboundClient.sendRequest(url, request),
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- Marked only to stand out; it has no replacement.
+      execute: allowsPlainHttp ? [oidc.allowInsecureRequests] : [],
+    };
+    try {
+      const authentication = createClientAuthentication(clientSecret);
+      const configuration = await oidc.discovery(new URL(issuerUrl), clientId, {}, authentication, options);
+      assertValidEndpoints(configuration.serverMetadata(), allowsPlainHttp);
+      return configuration;
+    } catch (error) {
+      throw createProviderUnavailableError(error);
+    }
+  }
+
+  async buildAuthorizationUrl(
+    provider: IdentityProvider,
+    email: string,
+    { state, nonce, providerCodeVerifier }: AuthorizationSecrets,
+  ): Promise<string> {
+    return oidc.buildAuthorizationUrl(await this.discoverProvider(provider), {
+      redirect_uri: this.callbackUrl,
+      scope: "openid email",
+      state,
+      nonce,
+      code_challenge: await oidc.calculatePKCECodeChallenge(providerCodeVerifier),
+      code_challenge_method: "S256",
+      login_hint: email,
+      // Crews share phones, and the browser can still hold the previous user's session at the provider.
+      prompt: "login",
+    }).href;
+  }
+
+  /** Redeems the callback's code. Returns the lowercased address; undefined if it is absent or unverified. */
+  async fetchVerifiedEmail(
+    provider: IdentityProvider,
+    query: CallbackQuery,
+    { state, nonce, providerCodeVerifier }: AuthorizationSecrets,
+  ): Promise<string | undefined> {
+    const configuration = await this.discoverProvider(provider);
+    const currentUrl = new URL(`?${new URLSearchParams(query).toString()}`, this.callbackUrl);
+    const tokens = await oidc.authorizationCodeGrant(configuration, currentUrl, {
+      expectedState: state,
+      expectedNonce: nonce,
+      pkceCodeVerifier: providerCodeVerifier,
+    });
+    const idTokenClaims = tokens.claims();
+    if (!idTokenClaims) throw new Error("token response has no id_token");
+
+    const claims = idTokenClaims.email
+      ? idTokenClaims
+      : await oidc.fetchUserInfo(configuration, tokens.access_token, idTokenClaims.sub);
+    return emailClaimsSchema.safeParse(claims).data?.email;
+  }
+}

@@ -1,0 +1,49 @@
+import type { Database } from "../../db/database.ts";
+import { createNotFoundError, ProblemError } from "../../http/problem.ts";
+import { findSurveyForUpdate, hasSurvey } from "../surveys/queries.ts";
+import type { User } from "../users/schemas.ts";
+import { findVisibleVersion, selectVersions, updateVersion } from "./queries.ts";
+import type { SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
+
+function createVersionNotFoundError(surveyId: string, version: number): ProblemError {
+  return createNotFoundError(`version ${version} of survey`, surveyId);
+}
+
+export class VersionService {
+  constructor(private readonly database: Database) {}
+
+  async listVersions(user: User, surveyId: string): Promise<VersionSummary[]> {
+    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
+      throw createNotFoundError("survey", surveyId);
+    return selectVersions(this.database, surveyId);
+  }
+
+  async getVersion(user: User, surveyId: string, version: number): Promise<SurveyVersion> {
+    const surveyVersion = await findVisibleVersion(this.database, user, surveyId, version);
+    if (!surveyVersion) throw createVersionNotFoundError(surveyId, version);
+    return surveyVersion;
+  }
+
+  /** The latest version stays in use, so that a refused response can always be carried over to it. */
+  updateVersion(
+    user: User,
+    surveyId: string,
+    version: number,
+    update: VersionUpdate,
+  ): Promise<VersionSummary> {
+    return this.database.transaction(async (transaction) => {
+      const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
+      if (!survey) throw createNotFoundError("survey", surveyId);
+      if (update.isRetired && version === survey.latestVersion) {
+        throw new ProblemError(
+          "cannot_retire_latest_version",
+          `version ${version} is the latest; publish a newer version or set isClosed instead`,
+        );
+      }
+
+      const summary = await updateVersion(transaction, surveyId, version, update);
+      if (!summary) throw createVersionNotFoundError(surveyId, version);
+      return summary;
+    });
+  }
+}

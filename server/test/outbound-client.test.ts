@@ -1,0 +1,55 @@
+import { expect, test } from "vitest";
+import { BYTES_PER_MEGABYTE } from "../src/http/json-body.ts";
+import { OutboundClient } from "../src/http/outbound-client.ts";
+import { getBaseUrl, LOOPBACK_POLICY, startLoopbackServer } from "./support/loopback-server.ts";
+
+/** Returns the URL of a server that answers every request in the same way. */
+async function startTargetServer({ status = 200, headers = {}, body = "content" } = {}): Promise<string> {
+  return getBaseUrl(
+    await startLoopbackServer((_request, response) => response.writeHead(status, headers).end(body)),
+  );
+}
+
+test.each(["http://127.0.0.1", "http://localhost", "https://127.0.0.1", "https://localhost"])(
+  "refuses %s when no host is allowed",
+  async (origin) => {
+    const { port } = new URL(await startTargetServer());
+    const client = new OutboundClient({ ...LOOPBACK_POLICY, allowedPrivateHosts: [] });
+
+    await expect(client.sendRequest(`${origin}:${port}`)).rejects.toThrow("private IP address");
+  },
+);
+
+test("refuses another name for an allowed host's address", async () => {
+  const { port } = new URL(await startTargetServer());
+
+  const result = new OutboundClient(LOOPBACK_POLICY).sendRequest(`http://localhost:${port}`);
+
+  await expect(result).rejects.toThrow("private IP address");
+});
+
+test("refuses plain HTTP to an allowed host", async () => {
+  const client = new OutboundClient({ ...LOOPBACK_POLICY, allowsPlainHttp: false });
+
+  await expect(client.sendRequest(await startTargetServer())).rejects.toThrow("expected https:");
+});
+
+test("refuses a body over 1 MB", async () => {
+  const url = await startTargetServer({ body: "a".repeat(BYTES_PER_MEGABYTE + 1) });
+
+  await expect(new OutboundClient(LOOPBACK_POLICY).sendRequest(url)).rejects.toThrow("maxContentLength");
+});
+
+test("does not follow a redirect", async () => {
+  const url = await startTargetServer({ status: 302, headers: { Location: await startTargetServer() } });
+
+  const response = await new OutboundClient(LOOPBACK_POLICY).sendRequest(url);
+
+  expect(response.status).toBe(302);
+});
+
+test("returns the body from an allowed host", async () => {
+  const response = await new OutboundClient(LOOPBACK_POLICY).sendRequest(await startTargetServer());
+
+  expect(await response.text()).toBe("content");
+});

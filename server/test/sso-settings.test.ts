@@ -1,0 +1,104 @@
+import express from "express";
+import { describe, expect } from "vitest";
+import { DEMO_CLIENT } from "../dev/identity-provider/provider.ts";
+import { PUBLIC_URL, test } from "./support/fixtures.ts";
+import { getBaseUrl, LOOPBACK_POLICY, startLoopbackServer } from "./support/loopback-server.ts";
+import { authenticateAtProvider, configureProvider, startProvider } from "./support/sso.ts";
+
+const CALLBACK_URL = `${PUBLIC_URL}/auth/sso/callback`;
+const EMPTY_SETTINGS = { issuerUrl: null, clientId: null, callbackUrl: CALLBACK_URL };
+const UNAVAILABLE_REPLY = { status: 502, body: { code: "sso_provider_unavailable" } };
+
+describe("GET /organization/sso", () => {
+  test("gives the callback URL before a provider is set", async ({ admin }) => {
+    const reply = await admin.get("/organization/sso");
+
+    expect(reply.body).toEqual(EMPTY_SETTINGS);
+  });
+
+  test("omits another organization's provider", async ({ admin, otherOrgAdmin }) => {
+    await configureProvider(otherOrgAdmin);
+
+    const reply = await admin.get("/organization/sso");
+
+    expect(reply.body).toEqual(EMPTY_SETTINGS);
+  });
+
+  test("returns the provider without its secret", async ({ admin }) => {
+    const { settings } = await configureProvider(admin);
+
+    const reply = await admin.get("/organization/sso");
+
+    expect(reply.body).toEqual({
+      issuerUrl: settings.issuerUrl,
+      clientId: "cairnfield",
+      callbackUrl: CALLBACK_URL,
+    });
+  });
+});
+
+describe("PUT /organization/sso", () => {
+  test("keeps the stored provider when the new issuer has no discovery document", async ({ admin }) => {
+    const { settings } = await configureProvider(admin);
+
+    await admin
+      .put("/organization/sso")
+      .send({ ...settings, issuerUrl: `${settings.issuerUrl}/other` })
+      .expect(502);
+
+    expect((await admin.get("/organization/sso")).body.issuerUrl).toBe(settings.issuerUrl);
+  });
+
+  test("refuses a discovery document with no endpoints", async ({ admin }) => {
+    const app = express();
+    const issuerUrl = getBaseUrl(await startLoopbackServer(app));
+    app.use((_request, response) => response.json({ issuer: issuerUrl }));
+
+    const reply = await admin.put("/organization/sso").send({ issuerUrl, ...DEMO_CLIENT });
+
+    expect(reply).toMatchObject(UNAVAILABLE_REPLY);
+  });
+
+  test("replaces the provider and returns it without its secret", async ({ admin }) => {
+    const { settings } = await configureProvider(admin);
+
+    const reply = await admin.put("/organization/sso").send({ ...settings, clientId: "renamed" });
+
+    expect(reply.body).toEqual({
+      issuerUrl: settings.issuerUrl,
+      clientId: "renamed",
+      callbackUrl: CALLBACK_URL,
+    });
+  });
+
+  describe.for([{ allowedPrivateHosts: [] }, { allowsPlainHttp: false }])(
+    "with the policy %o",
+    (restriction) => {
+      test.override({ outboundPolicy: { ...LOOPBACK_POLICY, ...restriction } });
+
+      test("refuses a plain HTTP provider on loopback", async ({ admin }) => {
+        const { settings } = await startProvider();
+
+        expect(await admin.put("/organization/sso").send(settings)).toMatchObject(UNAVAILABLE_REPLY);
+      });
+    },
+  );
+});
+
+test("DELETE /organization/sso removes the provider", async ({ admin }) => {
+  await configureProvider(admin);
+
+  await admin.delete("/organization/sso").expect(204);
+
+  expect((await admin.get("/organization/sso")).body).toEqual(EMPTY_SETTINGS);
+});
+
+test("logs a provider's refusal without the client secret", async ({ anonymous, admin, logLines }) => {
+  const { settings } = await startProvider();
+  await admin.put("/organization/sso").send({ ...settings, clientSecret: "refused-secret" });
+
+  await anonymous.get(await authenticateAtProvider(anonymous, admin.user.email));
+
+  expect(logLines.join()).toContain("identity provider failed");
+  expect(logLines.join()).not.toContain("refused-secret");
+});
