@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { stat, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { createServer } from "node:net";
+import supertest from "supertest";
 import { describe, expect, onTestFinished } from "vitest";
 import { z } from "zod";
 import { createEmptyDatabase, dropDatabase, generateTemporaryDatabaseUrl } from "../dev/databases.ts";
@@ -10,6 +11,7 @@ import { assertMigrationsApplied } from "../src/db/migrator.ts";
 import { organizations } from "../src/db/schema/accounts.ts";
 import { PASSWORD } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
+import { sendSsoStart } from "./support/sso.ts";
 import { runInParallel } from "./support/requests.ts";
 
 const PUBLIC_URL = "https://surveys.example.org";
@@ -157,6 +159,29 @@ describe("dev", () => {
 
     expect((await stat(mediaDirectory)).isDirectory()).toBe(true);
   });
+
+  test("serves the demo identity provider", async ({ databaseUrl, mediaDirectory }) => {
+    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory);
+
+    const reply = await fetch(`${baseUrl}/dev-identity/.well-known/openid-configuration`);
+
+    expect(await reply.json()).toMatchObject({ token_endpoint: `${baseUrl}/dev-identity/token` });
+  });
+
+  test.for([
+    ["dev/main.ts", "sso_not_configured"],
+    ["src/main.ts", "invalid_request"],
+  ])(
+    "%s answers the preview's redirectUri with %s",
+    async ([entryPoint, expectedCode], { databaseUrl, mediaDirectory }) => {
+      const { baseUrl } = await startServer(entryPoint, databaseUrl, mediaDirectory);
+      const redirectUri = "http://localhost:8081/sso-return.html";
+
+      const reply = await sendSsoStart(supertest.agent(baseUrl), "unknown@north.example", { redirectUri });
+
+      expect(reply.body.code).toBe(expectedCode);
+    },
+  );
 
   test("lets another origin read replies and their Retry-After header", async ({
     databaseUrl,

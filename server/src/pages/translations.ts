@@ -40,7 +40,7 @@ const SPANISH: Translation = {
     openApp: "Abrir en la app Cairnfield",
     codeLabel: "Código de la encuesta",
     codeHint:
-      "Si no se abre, instale Cairnfield en su teléfono, elija «Abrir encuesta pública» y escriba este código.",
+      "Si no se abre, instale Cairnfield en su teléfono, elija «Abrir una encuesta pública» y escriba este código.",
     serverLabel: "Servidor",
   },
   notices: {
