@@ -1,6 +1,6 @@
 export { answersSchema, geopointSchema } from "./answers/schema.ts";
 export type { Answers, AnswerValue, Geopoint, RepeatRow } from "./answers/schema.ts";
-export { VALIDATION_ERROR_CODES } from "./answers/validation-error.ts";
+export { RESPONSE_TOO_LARGE_ERROR, VALIDATION_ERROR_CODES } from "./answers/validation-error.ts";
 export type { QuestionPath, ValidationError, ValidationErrorCode } from "./answers/validation-error.ts";
 export { DEFINITION_ISSUE_CODES } from "./definition/issue.ts";
 export type { DefinitionIssue } from "./definition/issue.ts";
@@ -17,6 +17,7 @@ export type {
   SurveyDefinition,
 } from "./definition/schema.ts";
 export {
+  MAX_ANONYMOUS_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
   MAX_CHOICE_COUNT,
@@ -38,6 +39,7 @@ export {
 export type { FormContext, FormState, QuestionState } from "./state/types.ts";
 export { listAttachmentAnswers } from "./submission/attachment-answers.ts";
 export type { AttachmentAnswer } from "./submission/attachment-answers.ts";
+export { copyCompatibleAnswers } from "./submission/copy-answers.ts";
 export { getDraftAnswers, getSubmissionAnswers } from "./submission/response-answers.ts";
 export { listValidationErrors, validateSubmission } from "./submission/validation.ts";
 export { compileSurvey, validateDefinition } from "./survey/compile-survey.ts";

@@ -24,6 +24,8 @@ export const MAX_ANSWERS_BYTES = MAX_RESPONSE_BYTES - 256 * KILOBYTE;
 
 export const MAX_ATTACHMENT_BYTES = 10 * MEGABYTE;
 export const MAX_ATTACHMENT_COUNT = 500;
+/** All files of a response that is submitted without an account. */
+export const MAX_ANONYMOUS_ATTACHMENT_BYTES = 100 * MEGABYTE;
 
 /** Issues or errors returned for one untrusted definition or submission. */
 export const MAX_REPORTED_ERROR_COUNT = 1_000;

@@ -14,7 +14,7 @@ function roundDecimal(value: number): number {
   return Number(value.toFixed(MAX_FRACTION_DIGITS));
 }
 
-export function getRangeScale(question: Question): RangeScale {
+export function getRangeScale(question: Pick<Question, "range">): RangeScale {
   const { start, end, step } = question.range ?? DEFAULT_RANGE;
   const signedStep = end < start ? -Math.abs(step) : Math.abs(step);
   const lastIndex = Math.floor(roundDecimal((end - start) / signedStep));
