@@ -4,10 +4,11 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
-import { createElement, Fragment } from "react";
+import { createElement } from "react";
 import { PixelRatio } from "react-native";
 import { z } from "zod";
 import { App } from "@/app/app";
+import { ActivityGuard } from "@/lib/device/activity-guard";
 import { nativeAppLifecycle } from "@/lib/device/app-lifecycle";
 import { createExpoAudioPlayer } from "@/lib/device/audio-player";
 import { startExpoRecording } from "@/lib/device/audio-recorder";
@@ -65,5 +66,5 @@ const services: DeviceServices = {
 
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() =>
-  createElement(Fragment, null, createElement(App, { services }), createElement(AudioRecorderHost)),
+  createElement(ActivityGuard, null, createElement(App, { services }), createElement(AudioRecorderHost)),
 );

@@ -2,16 +2,20 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@r
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useColors } from "@/contexts/theme-context";
+import { useIncomingLinks } from "@/hooks/use-incoming-links";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { takeInterruptedForm } from "@/store/capture-thunks";
 import { PortalChoiceScreen } from "./auth/portal-choice-screen";
+import { PublicEntryScreen } from "./auth/public-entry-screen";
 import { RenewSessionScreen } from "./auth/renew-session-screen";
 import { SignInScreen } from "./auth/sign-in-screen";
 import { WelcomeScreen } from "./auth/welcome-screen";
 import { FormScreen } from "./responses/form-screen";
+import { ResponseDetailScreen } from "./responses/response-detail-screen";
 import { ResponseListScreen } from "./responses/response-list-screen";
 import { SubmissionResultScreen } from "./responses/submission-result-screen";
 import type { RouteParams } from "./routes";
+import { SettingsScreen } from "./settings/settings-screen";
 import { MySurveysScreen } from "./surveys/my-surveys-screen";
 import { SurveyHomeScreen } from "./surveys/survey-home-screen";
 
@@ -21,7 +25,8 @@ export function Navigator(): ReactNode {
   const { isDark, primary, background, text, border } = useColors();
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<RouteParams>();
-  const isSignedOut = useAppSelector((state) => state.auth.account === null);
+  const accountId = useAppSelector((state) => state.auth.account?.id);
+  useIncomingLinks((link) => navigation.navigate("PublicEntry", { link }, { pop: true }));
   const theme = {
     ...DefaultTheme,
     dark: isDark,
@@ -31,7 +36,8 @@ export function Navigator(): ReactNode {
   async function reopenInterruptedForm(): Promise<void> {
     const target = await dispatch(takeInterruptedForm());
     if (!target) return;
-    navigation.navigate("SurveyHome", { surveyId: target.surveyId });
+    if (target.accountId === accountId) navigation.navigate("SurveyHome", { surveyId: target.surveyId });
+    else navigation.navigate("PublicEntry");
     navigation.navigate("Form", target);
   }
 
@@ -49,7 +55,7 @@ export function Navigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isSignedOut ? (
+        {accountId === undefined ? (
           <Stack.Group>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="PortalChoice" component={PortalChoiceScreen} />
@@ -60,11 +66,17 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="MySurveys" component={MySurveysScreen} />
             <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
             <Stack.Screen name="SurveyHome" component={SurveyHomeScreen} />
-            <Stack.Screen name="Form" component={FormScreen} />
-            <Stack.Screen name="SubmissionResult" component={SubmissionResultScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ResponseList" component={ResponseListScreen} />
+            <Stack.Screen name="ResponseDetail" component={ResponseDetailScreen} />
           </Stack.Group>
         )}
+        {/* The key closes these screens when the account changes. */}
+        <Stack.Group navigationKey={accountId ?? "signedOut"}>
+          <Stack.Screen name="PublicEntry" component={PublicEntryScreen} />
+          <Stack.Screen name="Form" component={FormScreen} />
+          <Stack.Screen name="SubmissionResult" component={SubmissionResultScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,19 +1,23 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { Portal } from "@/lib/services/auth-service";
+import type { Portal } from "@/lib/services/preferences";
 import type { ListedStatus } from "@/lib/services/response-counts";
-import type { FormTarget } from "@/store/form-thunks";
+import type { FormTarget } from "@/store/form-slice";
 
 export type RouteParams = {
   Welcome: undefined;
-  PortalChoice: undefined;
+  PortalChoice: { nextScreen: "SignIn" | "PublicEntry" };
   SignIn: { portal: Portal; email?: string };
+  /** A `link` is opened at once. */
+  PublicEntry: { link: string } | undefined;
   MySurveys: undefined;
   RenewSession: undefined;
+  Settings: undefined;
   SurveyHome: { surveyId: string };
   Form: FormTarget;
-  SubmissionResult: { surveyId: string; responseId: string };
+  SubmissionResult: { accountId: string; surveyId: string; responseId: string };
   /** Without `surveyId` it lists the responses of every survey. */
   ResponseList: { status: ListedStatus; surveyId?: string };
+  ResponseDetail: { responseId: string };
 };
 
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<RouteParams, RouteName>;

@@ -7,10 +7,13 @@ import { ErrorBoundary } from "react-error-boundary";
 import { Provider } from "react-redux";
 import { WORDMARK_FONT_FAMILY } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
+import { useAppSelector } from "@/hooks/use-store";
 import type { DeviceServices } from "@/lib/device/device-services";
-import { createAppServices, type AppServices } from "@/lib/services/app-services";
+import { getAppServices, type AppServices } from "@/lib/services/app-services";
+import { DEFAULT_PREFERENCES } from "@/lib/services/preferences";
 import { connectServices } from "@/store/connect-services";
 import { createAppStore, type AppStore } from "@/store/store";
+import { AppearanceProvider } from "./appearance-provider";
 import { ErrorScreen } from "./error-screen";
 
 type StartupState =
@@ -21,7 +24,7 @@ async function startApp(device: DeviceServices): Promise<StartupState> {
     (error: unknown) => console.warn("font loading failed; using the system font", error),
   );
   try {
-    const services = await createAppServices(device);
+    const services = await getAppServices(device);
     const store = await createAppStore(services);
     await fontsLoaded;
     return { status: "ready", services, store };
@@ -29,6 +32,11 @@ async function startApp(device: DeviceServices): Promise<StartupState> {
     console.warn("startup failed", error);
     return { status: "failed" };
   }
+}
+
+function StoredAppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const preferences = useAppSelector((state) => state.preferences);
+  return <AppearanceProvider preferences={preferences}>{children}</AppearanceProvider>;
 }
 
 /** Starts the app from local data behind the splash screen, and catches any error in rendering it. */
@@ -42,15 +50,23 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
     return startup.status === "ready" ? connectServices(startup.services, startup.store) : undefined;
   }, [device, startup]);
 
-  if (startup.status === "failed") return <ErrorScreen onRetry={() => setStartup({ status: "starting" })} />;
+  if (startup.status === "failed") {
+    return (
+      <AppearanceProvider preferences={DEFAULT_PREFERENCES}>
+        <ErrorScreen onRetry={() => setStartup({ status: "starting" })} />
+      </AppearanceProvider>
+    );
+  }
   if (startup.status !== "ready") return null;
   return (
     <Provider store={startup.store}>
-      <ErrorBoundary
-        fallbackRender={({ resetErrorBoundary }) => <ErrorScreen onRetry={resetErrorBoundary} />}
-      >
-        {children}
-      </ErrorBoundary>
+      <StoredAppearanceProvider>
+        <ErrorBoundary
+          fallbackRender={({ resetErrorBoundary }) => <ErrorScreen onRetry={resetErrorBoundary} />}
+        >
+          {children}
+        </ErrorBoundary>
+      </StoredAppearanceProvider>
     </Provider>
   );
 }

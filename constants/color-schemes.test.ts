@@ -1,14 +1,17 @@
 import { hex as getContrastRatio } from "wcag-contrast";
-import { brandColors, darkColorScheme, lightColorScheme } from "./color-schemes";
+import { COLOR_SCHEMES } from "./color-scheme-options";
+import { brandColors } from "./color-schemes";
 
-describe.each([
-  ["light", lightColorScheme],
-  ["dark", darkColorScheme],
-])("%s scheme", (_name, colors) => {
+describe.each(
+  Object.entries(COLOR_SCHEMES).flatMap(([name, variants]) =>
+    Object.entries(variants).map((variant) => [name, ...variant]),
+  ),
+)("%s %s scheme", (_name, _theme, colors) => {
   const tones = Object.values(colors.tones);
-  const pageColors = [colors.background, colors.surface, ...colors.panelGradient];
+  const pageColors = [colors.background, colors.tintedBackground, colors.surface, ...colors.panelGradient];
   const textPairs = [
     [colors.onPrimary, colors.primary],
+    ...[colors.accent, ...colors.accentGradient].map((background) => [brandColors.onBrand, background]),
     ...pageColors.flatMap((background) =>
       [colors.text, colors.secondaryText, colors.primary].map((text) => [text, background]),
     ),
@@ -19,8 +22,8 @@ describe.each([
     ]),
   ];
 
-  test.each(textPairs)("text %s on %s has a contrast of at least 4.5", (text, background) => {
-    expect(getContrastRatio(text, background)).toBeGreaterThanOrEqual(4.5);
+  test("all text has a contrast of at least 4.5", () => {
+    expect(textPairs.filter(([text, background]) => getContrastRatio(text, background) < 4.5)).toEqual([]);
   });
 
   test.each([colors.background, colors.surface])(
@@ -29,8 +32,4 @@ describe.each([
       expect(getContrastRatio(colors.outline, background)).toBeGreaterThanOrEqual(3);
     },
   );
-});
-
-test.each(brandColors.gradient)("text on brand colour %s has a contrast of at least 4.5", (background) => {
-  expect(getContrastRatio(brandColors.onBrand, background)).toBeGreaterThanOrEqual(4.5);
 });

@@ -11,18 +11,23 @@ export interface ColorScheme {
   tintedBackground: string;
   surface: string;
   border: string;
+  /** Of panels, cards and fields, in dp. */
+  borderWidth: 1 | 2;
   outline: string;
   text: string;
   secondaryText: string;
   primary: string;
   onPrimary: string;
+  /** Surfaces that carry white text, the same in light and dark. */
+  accent: string;
+  accentGradient: readonly [string, string];
   scrim: string;
   shadow: string;
   panelGradient: readonly [string, string, string];
   tones: Record<Tone, ToneColors>;
 }
 
-/** The same in light and dark. */
+/** The same in every scheme. */
 export const brandColors = {
   gradient: ["#C91A88", "#7D0C56"],
   mark: "#B8147C",
@@ -39,11 +44,14 @@ export const lightColorScheme: ColorScheme = {
   tintedBackground: "#FEF6FB",
   surface: "#FAFAFA",
   border: "#F1DCE9",
+  borderWidth: 1,
   outline: "#988590",
   text: "#22141D",
   secondaryText: "#65525E",
   primary: "#B8147C",
   onPrimary: "#FFFFFF",
+  accent: brandColors.mark,
+  accentGradient: brandColors.gradient,
   scrim: "rgba(34, 20, 29, 0.55)",
   shadow: "rgba(125, 12, 86, 0.1)",
   panelGradient: ["#FBE9F4", "#FEF6FB", "#F1F1FD"],
@@ -63,11 +71,14 @@ export const darkColorScheme: ColorScheme = {
   tintedBackground: "#1A1116",
   surface: "#1E171B",
   border: "#3B2833",
+  borderWidth: 1,
   outline: "#7F6D78",
   text: "#FFFFFF",
   secondaryText: "#C4B1BC",
   primary: "#FF7AC6",
   onPrimary: "#2B0019",
+  accent: brandColors.mark,
+  accentGradient: brandColors.gradient,
   scrim: "rgba(0, 0, 0, 0.7)",
   shadow: "rgba(0, 0, 0, 0.4)",
   panelGradient: ["#3A1A2D", "#1A1116", "#171B2C"],
@@ -80,3 +91,18 @@ export const darkColorScheme: ColorScheme = {
     info: { foreground: "#8FB8FF", container: "#14223B" },
   },
 };
+
+/** The scheme for content that is drawn on `colors.accent`. */
+export function getAccentSurfaceScheme(colors: ColorScheme): ColorScheme {
+  const { accent } = colors;
+  const { onBrand } = brandColors;
+  return {
+    ...colors,
+    background: accent,
+    border: accent,
+    onPrimary: accent,
+    text: onBrand,
+    secondaryText: onBrand,
+    primary: onBrand,
+  };
+}

@@ -1,7 +1,7 @@
 import { parse } from "node:path";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
-import { MEDIA_SURVEY, ONE_QUESTION_SURVEY } from "@/test/surveys";
+import { MEDIA_SURVEY, SITE_MEDIA_SURVEY } from "@/test/surveys";
 import { test } from "./support/fixtures";
 import { createTreePhoto } from "./support/photos";
 
@@ -86,7 +86,7 @@ test("the form reopens on the photo question after a restart with the camera ope
   page,
   openNewResponse,
 }) => {
-  await openNewResponse({ questions: [...ONE_QUESTION_SURVEY.questions, ...MEDIA_SURVEY.questions] });
+  await openNewResponse(SITE_MEDIA_SURVEY);
   await app.fillField("Site name", "Mill pond");
   await app.pressButton("Next");
   await Promise.all([page.waitForEvent("filechooser"), app.pressCaptureButton("photo")]);

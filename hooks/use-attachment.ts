@@ -1,20 +1,21 @@
 import type { AnswerValue, AttachmentKind, QuestionPath } from "@cairnfield/form-engine";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { useDeviceServices } from "@/contexts/services-context";
 import type { Attachment } from "@/lib/db/repositories/attachment-repository";
 import { getScalarText } from "@/lib/i18n/form-text";
 import { AttachmentTooLargeError } from "@/lib/services/attachment-service";
 import { selectIsCapturing, selectWorkingResponse } from "@/store/form-slice";
 import type { AppThunk } from "@/store/store";
+import { useAttachmentUri, type AttachmentDownload } from "./use-attachment-uri";
 import { useAppDispatch, useAppSelector } from "./use-store";
 import { useToast } from "./use-toast";
 
 export type AttachmentFile = Attachment & { uri: string };
 
 interface AttachmentControls {
-  /** Undefined when the question is unanswered or its file is no longer on the device. */
+  /** Undefined when the question is unanswered or its file is not on the device. */
   file: AttachmentFile | undefined;
+  download: AttachmentDownload | undefined;
   isCapturing: boolean;
   /** Dispatches a thunk of `capture-thunks` and reports its failure. */
   startCapture: (capture: AppThunk) => void;
@@ -27,13 +28,13 @@ export function useAttachment(
 ): AttachmentControls {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { files } = useDeviceServices();
   const { showToast } = useToast();
   const attachment = useAppSelector(
     (state) => selectWorkingResponse(state).attachments[getScalarText(value)],
   );
   const isCapturing = useAppSelector((state) => selectIsCapturing(state, path));
-  const uri = attachment && files.findFileUri(attachment.fileName);
+  const identity = useAppSelector((state) => selectWorkingResponse(state).identity);
+  const { uri, download } = useAttachmentUri(identity, attachment);
 
   function startCapture(capture: AppThunk): void {
     Keyboard.dismiss();
@@ -46,5 +47,10 @@ export function useAttachment(
     });
   }
 
-  return { file: attachment && uri ? { ...attachment, uri } : undefined, isCapturing, startCapture };
+  return {
+    file: attachment && uri ? { ...attachment, uri } : undefined,
+    download,
+    isCapturing,
+    startCapture,
+  };
 }

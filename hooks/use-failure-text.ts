@@ -5,9 +5,8 @@ import { hasProblemCode, type RequestFailure } from "@/lib/api/request-failure";
 function describeFailure(t: TFunction, failure: RequestFailure): string {
   if (failure.kind !== "http") return t(`errors.request.${failure.kind}`);
   if (hasProblemCode(failure, "invalid_answers")) return t("errors.request.invalidAnswers");
-  if (hasProblemCode(failure, "response_already_received")) return t("errors.request.alreadyReceived");
   if (hasProblemCode(failure, "attachment_mismatch")) return t("errors.request.attachmentMismatch");
-  if (hasProblemCode(failure, "revision_conflict")) return t("errors.request.revisionConflict");
+  if (hasProblemCode(failure, "survey_closed")) return t("errors.request.surveyClosed");
   if (hasProblemCode(failure, "survey_version_unknown")) return t("errors.request.surveyUnavailable");
 
   const { status, code } = failure;

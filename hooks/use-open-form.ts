@@ -1,20 +1,22 @@
 import type { CompiledSurvey } from "@cairnfield/form-engine";
 import { useEffect, useState } from "react";
 import { recoverPhoto } from "@/store/capture-thunks";
-import { closeForm, openForm, type FormTarget } from "@/store/form-thunks";
+import type { FormTarget } from "@/store/form-slice";
+import { closeForm, openForm } from "@/store/form-thunks";
 import { useAppDispatch } from "./use-store";
 
 type FormLoadState =
   { status: "loading" | "failed" | "not_editable" } | { status: "open"; survey: CompiledSurvey };
 
-/** Keeps the response open in the store while the calling component is mounted. */
-export function useOpenForm({ surveyId, responseId, pendingPhotoPath }: FormTarget): FormLoadState {
+/** Keeps the response open in the store while the calling component is mounted. `target` must be stable. */
+export function useOpenForm(target: FormTarget): FormLoadState {
   const dispatch = useAppDispatch();
   const [loadState, setLoadState] = useState<FormLoadState>({ status: "loading" });
 
   useEffect(() => {
+    const { pendingPhotoPath } = target;
     const controller = new AbortController();
-    dispatch(openForm({ surveyId, responseId, pendingPhotoPath }, controller.signal)).then(
+    dispatch(openForm(target, controller.signal)).then(
       (survey) => {
         if (controller.signal.aborted) return;
         setLoadState(survey ? { status: "open", survey } : { status: "not_editable" });
@@ -25,16 +27,16 @@ export function useOpenForm({ surveyId, responseId, pendingPhotoPath }: FormTarg
         }
       },
       (error: unknown) => {
-        console.warn(`opening the form failed for surveyId ${surveyId}`, error);
+        console.warn(`opening the form failed for surveyId ${target.surveyId}`, error);
         setLoadState({ status: "failed" });
       },
     );
     return () => {
       setLoadState({ status: "loading" });
       controller.abort();
-      void dispatch(closeForm({ surveyId, responseId }));
+      void dispatch(closeForm(target));
     };
-  }, [dispatch, surveyId, responseId, pendingPhotoPath]);
+  }, [dispatch, target]);
 
   return loadState;
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import type { Portal } from "@/lib/services/auth-service";
 import type { PortalCheckResult } from "@/lib/services/portal-service";
+import type { Portal } from "@/lib/services/preferences";
 import { checkPortal } from "@/store/auth-thunks";
 import { useAppDispatch } from "./use-store";
 

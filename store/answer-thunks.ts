@@ -4,23 +4,20 @@ import {
   listRowAncestry,
   removeRepeatRow,
   setAnswer,
-  setFormContext,
   type AnswerValue,
   type CompiledSurvey,
   type FormState,
   type QuestionPath,
 } from "@cairnfield/form-engine";
-import { selectAccount } from "./auth-slice";
+import { refreshFormTime } from "@/lib/services/working-response";
 import { answersChanged, positionChanged, selectWorkingResponse } from "./form-slice";
 import type { AppThunk } from "./store";
 
 function editFormState(survey: CompiledSurvey, edit: (state: FormState) => FormState): AppThunk<void> {
-  return (dispatch, getState, { responseService }) => {
+  return (dispatch, getState, { device }) => {
     const { response, phase } = getState().form;
     if (!response || phase !== "editing") return;
-    // A form can stay open for hours, and an expression may read the clock.
-    const context = responseService.createFormContext(selectAccount(getState()), response.submittedAt);
-    const currentState = setFormContext(survey, response.formState, context);
+    const currentState = refreshFormTime(survey, response, device.clock);
     const nextState = edit(currentState);
     if (nextState !== currentState) dispatch(answersChanged(nextState));
   };

@@ -1,6 +1,7 @@
 import type { Credentials } from "@/lib/api/auth";
-import type { Portal } from "@/lib/services/auth-service";
+import type { Account } from "@/lib/db/repositories/account-repository";
 import type { PortalCheckResult } from "@/lib/services/portal-service";
+import type { Portal } from "@/lib/services/preferences";
 import { signedIn, signedOut } from "./auth-slice";
 import type { AppThunk } from "./store";
 import { refreshSurveys } from "./surveys-slice";
@@ -12,11 +13,33 @@ export function checkPortal(
   return (_dispatch, _getState, { portalService }) => portalService.checkPortal(kind, typedAddress);
 }
 
-export function signIn(portal: Portal, credentials: Credentials): AppThunk {
-  return async (dispatch, _getState, { authService, syncService }) => {
-    dispatch(signedIn(await authService.signIn(portal, credentials)));
+function startSession(account: Account): AppThunk<void> {
+  return (dispatch, _getState, { syncService }) => {
+    dispatch(signedIn(account));
     void dispatch(refreshSurveys());
     void syncService.sendQueuedResponses();
+  };
+}
+
+export function signIn(portal: Portal, credentials: Credentials): AppThunk {
+  return async (dispatch, _getState, { authService }) =>
+    dispatch(startSession(await authService.signIn(portal, credentials)));
+}
+
+/** Also resolves when the user closes the browser without signing in. */
+export function signInWithProvider(portal: Portal, email: string): AppThunk {
+  return async (dispatch, _getState, { singleSignOnService }) => {
+    const redirectUrl = await singleSignOnService.openProvider(portal, email);
+    if (redirectUrl !== undefined) await dispatch(completeSingleSignOn(redirectUrl));
+  };
+}
+
+/** Ignores any other URL, and a late redirect that would replace a valid session. */
+export function completeSingleSignOn(url: string): AppThunk {
+  return async (dispatch, _getState, { singleSignOnService, authService }) => {
+    if (!singleSignOnService.isRedirectUrl(url) || authService.getAuthenticatedAccountId()) return;
+    const account = await singleSignOnService.completeSignIn(url);
+    if (account) dispatch(startSession(account));
   };
 }
 

@@ -2,13 +2,14 @@ import { flushPromises } from "@/test/fake-clock";
 import { openFormInStore } from "@/test/form-fixture";
 import { createServiceFixture } from "@/test/service-fixture";
 import { addRow, deleteRow } from "./answer-thunks";
-import { capturePhoto } from "./capture-thunks";
+import { captureAudio, capturePhoto } from "./capture-thunks";
 import { discardForm, saveDraft, submitForm } from "./form-thunks";
 
 const PHOTO_SURVEY = {
   questions: [
     { name: "site_name", type: "text", labels: { en: "Site name" } },
     { name: "site_photo", type: "photo", relevant: "${site_name} != 'closed'", labels: { en: "Site photo" } },
+    { name: "voice_note", type: "audio", labels: { en: "Voice note" } },
     { name: "defects", type: "repeat", labels: { en: "Defects" } },
     { name: "defect_photo", type: "photo", parentRepeatId: "defects", labels: { en: "Defect photo" } },
   ],
@@ -54,6 +55,20 @@ test("Submit waits for a photo that is still being stored", async () => {
   await flushPromises();
 
   expect(form.api.uploads).toMatchObject([{ content: "second" }]);
+});
+
+test("does not start a recording that was stopped while it waited for a photo", async () => {
+  const form = await openFormWithPhoto();
+  const stopController = new AbortController();
+  void takePhoto(form, "second");
+  const recording = form.store.dispatch(
+    captureAudio(form.survey, { name: "voice_note" }, stopController.signal, jest.fn()),
+  );
+
+  stopController.abort();
+  await recording;
+
+  expect(form.media.listStoredContents()).toEqual(["second"]);
 });
 
 test("deletes the file of a replaced photo", async () => {

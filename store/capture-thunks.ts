@@ -1,15 +1,17 @@
-import {
-  getDraftAnswers,
-  type AttachmentKind,
-  type CompiledSurvey,
-  type QuestionPath,
-} from "@cairnfield/form-engine";
+import type { AttachmentKind, CompiledSurvey, QuestionPath } from "@cairnfield/form-engine";
 import type { RecordingStatus } from "@/lib/device/audio-recorder";
 import type { CapturedFile } from "@/lib/device/file-store";
 import type { PhotoSource } from "@/lib/device/photo-picker";
 import { changeAnswer } from "./answer-thunks";
-import { attachmentAdded, capturePathChanged, selectIsCapturing, selectWorkingResponse } from "./form-slice";
-import { saveDraft, type FormTarget } from "./form-thunks";
+import {
+  attachmentAdded,
+  capturePathChanged,
+  getFormTarget,
+  selectIsCapturing,
+  selectWorkingResponse,
+  type FormTarget,
+} from "./form-slice";
+import { saveDraft } from "./form-thunks";
 import type { AppThunk } from "./store";
 
 /** Stores the file that `getFile` gives as the answer at `path`. No file leaves the answer as it is. */
@@ -46,18 +48,14 @@ function captureAttachment(
 export function capturePhoto(survey: CompiledSurvey, path: QuestionPath, source: PhotoSource): AppThunk {
   return (dispatch, getState, { photoService }) => {
     async function pickPhoto(): Promise<CapturedFile | undefined> {
-      const { identity, formState } = selectWorkingResponse(getState());
+      const { target, saveStatus } = getState().form;
+      // An untouched response has no draft, so it is reopened as it was opened.
+      const reopenTarget =
+        target && saveStatus === "unchanged"
+          ? target
+          : getFormTarget(selectWorkingResponse(getState()).identity);
       await dispatch(saveDraft());
-      try {
-        return await photoService.pickPhoto(source, {
-          identity,
-          path,
-          draftAnswers: getDraftAnswers(survey, formState),
-        });
-      } finally {
-        // The form is closed here when Android has destroyed the activity. The next one needs the request.
-        if (getState().form.response) await photoService.deleteRequest();
-      }
+      return photoService.pickPhoto(source, { ...reopenTarget, pendingPhotoPath: path });
     }
     return dispatch(captureAttachment(survey, path, "photo", pickPhoto));
   };
@@ -70,12 +68,11 @@ export function recoverPhoto(survey: CompiledSurvey, path: QuestionPath): AppThu
 
 /** The form that was open when the app was killed during a photo request, if any. */
 export function takeInterruptedForm(): AppThunk<Promise<FormTarget | undefined>> {
-  return async (_dispatch, getState, { photoService }) => {
-    const { account } = getState().auth;
-    const request = account && (await photoService.takeInterruptedRequest(account.id));
+  return async (_dispatch, getState, { photoService, accountRepository }) => {
+    const request = await photoService.takeInterruptedRequest();
     if (!request) return undefined;
-    const { surveyId, id: responseId } = request.identity;
-    return { surveyId, responseId, pendingPhotoPath: request.path };
+    const { id, role } = await accountRepository.getAccountById(request.accountId);
+    return role === "anonymous" || id === getState().auth.account?.id ? request : undefined;
   };
 }
 
@@ -83,20 +80,15 @@ export function takeInterruptedForm(): AppThunk<Promise<FormTarget | undefined>>
 export function captureAudio(
   survey: CompiledSurvey,
   path: QuestionPath,
+  userStopSignal: AbortSignal,
   onStatus: (status: RecordingStatus) => void,
 ): AppThunk {
   return (dispatch, _getState, { captureService }) =>
     dispatch(
       captureAttachment(survey, path, "audio", (stopSignal) =>
-        captureService.recordAudio(stopSignal, onStatus),
+        captureService.recordAudio([stopSignal, userStopSignal], onStatus),
       ),
     );
-}
-
-export function stopRecording(path: QuestionPath): AppThunk<void> {
-  return (_dispatch, getState, { captureService }) => {
-    if (selectIsCapturing(getState(), path)) captureService.stopRecording();
-  };
 }
 
 export function saveSignature(survey: CompiledSurvey, path: QuestionPath, file: CapturedFile): AppThunk {

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import { throttle } from "throttle-debounce";
 import type { AppServices } from "@/lib/services/app-services";
 import { sessionExpired } from "./auth-slice";
@@ -5,7 +6,7 @@ import { saveDraft } from "./form-thunks";
 import { localDataApi } from "./local-data-api";
 import type { AppStore } from "./store";
 import { refreshSurveys } from "./surveys-slice";
-import { networkStatusChanged, uploadsProgressed } from "./sync-slice";
+import { networkStateChanged, uploadsProgressed } from "./sync-slice";
 
 // Reading and rendering the lists after every status change would take longer than the sending itself.
 const LIST_REFRESH_INTERVAL_MS = 250;
@@ -33,9 +34,9 @@ export function connectServices(
 
   events.on("surveysChanged", () => store.dispatch(invalidateTags(["Surveys"])));
   events.on("sessionExpired", () => store.dispatch(sessionExpired()));
-  events.on("networkStatusChanged", (status) => {
-    if (status === store.getState().sync.networkStatus) return;
-    store.dispatch(networkStatusChanged(status));
+  events.on("networkStateChanged", (networkState) => {
+    if (isEqual(networkState, store.getState().sync.networkState)) return;
+    store.dispatch(networkStateChanged(networkState));
     void store.dispatch(refreshSurveys());
   });
 

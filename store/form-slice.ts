@@ -1,6 +1,8 @@
 import type { FormState, QuestionPath } from "@cairnfield/form-engine";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Attachment } from "@/lib/db/repositories/attachment-repository";
+import type { ResponseIdentity } from "@/lib/db/repositories/response-repository";
+import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
 import type { FormPosition, WorkingResponse } from "@/lib/services/working-response";
 
 /** Answers can change and be autosaved only in `editing`. */
@@ -9,7 +11,19 @@ export type SaveStatus = "unchanged" | "pending" | "saved" | "failed";
 /** `needs_resubmit`: an edit has turned a failed response into a draft, which is no longer sent by itself. */
 export type LeaveBlocker = "finishing" | "unsaved" | "capturing" | "needs_resubmit";
 
+export interface FormTarget extends SurveyKey {
+  /** Undefined for a new response. */
+  responseId?: string;
+  /** The question whose photo was being taken when the app was killed. */
+  pendingPhotoPath?: QuestionPath;
+}
+
+export function getFormTarget({ accountId, surveyId, id }: ResponseIdentity): FormTarget {
+  return { accountId, surveyId, responseId: id };
+}
+
 interface FormSliceState {
+  target: FormTarget | null;
   response: WorkingResponse | null;
   phase: FormPhase;
   saveStatus: SaveStatus;
@@ -20,6 +34,7 @@ interface FormSliceState {
 }
 
 const initialState: FormSliceState = {
+  target: null,
   response: null,
   phase: "editing",
   saveStatus: "unchanged",
@@ -46,7 +61,7 @@ function getLeaveBlocker({
   if (phase === "finished") return undefined;
   if (saveStatus === "pending" || saveStatus === "failed") return "unsaved";
   if (capturePath) return "capturing";
-  return saveStatus === "saved" && response?.submittedAt ? "needs_resubmit" : undefined;
+  return saveStatus === "saved" && response?.lastSubmission ? "needs_resubmit" : undefined;
 }
 
 export const formSlice = createSlice({
@@ -55,9 +70,10 @@ export const formSlice = createSlice({
   reducers: {
     formOpened: (
       _state,
-      action: PayloadAction<{ response: WorkingResponse; isStoredDraft: boolean }>,
+      action: PayloadAction<{ target: FormTarget; response: WorkingResponse; isStoredDraft: boolean }>,
     ): FormSliceState => ({
       ...initialState,
+      target: action.payload.target,
       response: action.payload.response,
       saveStatus: action.payload.isStoredDraft ? "saved" : "unchanged",
     }),

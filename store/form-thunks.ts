@@ -1,8 +1,7 @@
-import type { CompiledSurvey, QuestionPath } from "@cairnfield/form-engine";
+import type { CompiledSurvey } from "@cairnfield/form-engine";
 import type { SubmitResult } from "@/lib/services/response-service";
 import type { WorkingResponse } from "@/lib/services/working-response";
 import { goToQuestion } from "./answer-thunks";
-import { selectAccount } from "./auth-slice";
 import {
   formClosed,
   formOpened,
@@ -13,35 +12,28 @@ import {
   selectLeaveBlocker,
   selectWorkingResponse,
   submitRefused,
+  type FormTarget,
   type LeaveBlocker,
 } from "./form-slice";
 import { localDataApi } from "./local-data-api";
 import type { AppThunk } from "./store";
-
-export interface FormTarget {
-  surveyId: string;
-  /** Undefined for a new response. */
-  responseId?: string;
-  /** The question whose photo was being taken when the app was killed. */
-  pendingPhotoPath?: QuestionPath;
-}
 
 /**
  * Resolves to the compiled survey, which holds functions and so stays out of the state, or to undefined
  * when the response is not editable or `signal` has aborted. Pair every call with `closeForm`.
  */
 export function openForm(
-  { surveyId, responseId, pendingPhotoPath }: FormTarget,
+  target: FormTarget,
   signal: AbortSignal,
 ): AppThunk<Promise<CompiledSurvey | undefined>> {
-  return async (dispatch, getState, { responseService, syncService }) => {
+  return async (dispatch, _getState, { responseLoader, syncService }) => {
+    const { accountId, responseId, pendingPhotoPath } = target;
     if (responseId) syncService.suspendResponse(responseId);
-    const account = selectAccount(getState());
     const opened = responseId
-      ? await responseService.openResponse(account, responseId)
-      : await responseService.startResponse(account, surveyId);
+      ? await responseLoader.openForEditing(accountId, responseId)
+      : await responseLoader.startResponse(target);
     if (!opened || signal.aborted) return undefined;
-    dispatch(formOpened({ response: opened.response, isStoredDraft: opened.isStoredDraft }));
+    dispatch(formOpened({ target, response: opened.response, isStoredDraft: opened.isStoredDraft }));
     if (pendingPhotoPath) dispatch(goToQuestion(opened.survey, pendingPhotoPath));
     return opened.survey;
   };
@@ -67,8 +59,7 @@ export function closeForm({ responseId }: FormTarget): AppThunk {
 export function changeFormLanguage(language: string): AppThunk {
   return (dispatch, getState, { surveyRepository }) => {
     dispatch(languageChanged(language));
-    const { accountId, surveyId } = selectWorkingResponse(getState()).identity;
-    return surveyRepository.updateLanguage(accountId, surveyId, language);
+    return surveyRepository.updateSurvey(selectWorkingResponse(getState()).identity, { language });
   };
 }
 
@@ -124,11 +115,8 @@ function finishForm<Result>(
 }
 
 export function submitForm(): AppThunk<Promise<SubmitResult | undefined>> {
-  return async (dispatch, getState, { responseService }) => {
-    const account = selectAccount(getState());
-    const result = await dispatch(
-      finishForm((response) => responseService.submitResponse(account, response)),
-    );
+  return async (dispatch, _getState, { responseService }) => {
+    const result = await dispatch(finishForm((response) => responseService.submitResponse(response)));
     if (result?.status === "invalid") {
       dispatch(submitRefused(result.formState));
       dispatch(phaseChanged("editing"));

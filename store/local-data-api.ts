@@ -8,9 +8,10 @@ import type {
   ResponseFilter,
   ResponseSummary,
 } from "@/lib/db/repositories/response-repository";
-import type { Survey } from "@/lib/db/repositories/survey-repository";
+import type { PublicSurvey, Survey } from "@/lib/db/repositories/survey-repository";
 import type { SurveyVersionKey } from "@/lib/db/repositories/survey-version-repository";
 import type { AppServices } from "@/lib/services/app-services";
+import type { RemoteFile } from "@/lib/services/attachment-service";
 import type { AppThunk } from "./store";
 
 const RESPONSE_PAGE_SIZE = 50;
@@ -70,6 +71,27 @@ export const localDataApi = createApi({
       query: (responseId) => (services) => services.responseRepository.findSummaryById(responseId),
       providesTags: ["Responses"],
     }),
+    findEdit: build.query<ResponseSummary | null, { accountId: string; remoteId: string }>({
+      query:
+        ({ accountId, remoteId }) =>
+        async ({ sentResponseRepository, responseRepository }) => {
+          const editId = await sentResponseRepository.findEditId(accountId, remoteId);
+          return editId && responseRepository.findSummaryById(editId);
+        },
+      providesTags: ["Responses"],
+    }),
+    downloadAttachment: build.query<string, RemoteFile>({
+      query: (remoteFile) => (services) => services.attachmentService.downloadAttachment(remoteFile),
+    }),
+    listPublicSurveys: build.query<PublicSurvey[], undefined>({
+      query: () => (services) => services.surveyRepository.listPublicSurveys(),
+      providesTags: ["Surveys"],
+    }),
+    measureDownloadedData: build.query<number, string>({
+      query: (accountId) => (services) => services.storageService.measureDownloadedData(accountId),
+      // Not "Responses": this reads every answer, which is too slow to repeat during a sync run.
+      providesTags: ["Surveys"],
+    }),
     listQuestionLabels: build.query<string[], SurveyVersionKey & { questionNames: string[] }>({
       query:
         ({ questionNames, ...key }) =>
@@ -90,6 +112,10 @@ export const {
   useListResponsesInfiniteQuery,
   useListRecentResponsesQuery,
   useFindResponseQuery,
+  useFindEditQuery,
+  useDownloadAttachmentQuery,
+  useListPublicSurveysQuery,
+  useMeasureDownloadedDataQuery,
   useListQuestionLabelsQuery,
   useListUnsentWorkQuery,
 } = localDataApi;

@@ -11,10 +11,18 @@ import { authSlice, signedIn } from "./auth-slice";
 import { createAutosaveMiddleware } from "./form-autosave";
 import { formSlice } from "./form-slice";
 import { localDataApi } from "./local-data-api";
+import { preferencesChanged, preferencesSlice } from "./preferences-slice";
 import { surveysSlice } from "./surveys-slice";
 import { syncSlice } from "./sync-slice";
 
-const rootReducer = combineSlices(authSlice, formSlice, surveysSlice, syncSlice, localDataApi);
+const rootReducer = combineSlices(
+  authSlice,
+  formSlice,
+  preferencesSlice,
+  surveysSlice,
+  syncSlice,
+  localDataApi,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
@@ -34,6 +42,7 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
       }).concat(localDataApi.middleware, createAutosaveMiddleware(services.device.clock)),
   });
 
+  store.dispatch(preferencesChanged(services.preferenceService.getPreferences()));
   const account = await services.authService.restoreSession();
   if (account) store.dispatch(signedIn(account));
   return store;

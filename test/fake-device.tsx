@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import LibsqlDatabase from "libsql";
 import { TextInput } from "react-native";
 import { FakeDisk } from "@/dev/fakes/fake-disk";
+import { FakeLinks } from "@/dev/fakes/fake-links";
 import { FakeNetworkMonitor } from "@/dev/fakes/fake-network-monitor";
 import { FakePermissions } from "@/dev/fakes/fake-permissions";
 import { createFakeSecureStore } from "@/dev/fakes/fake-secure-store";
 import { ExpoBarcodeScanner } from "@/lib/device/barcode-scanner";
 import type { DeviceServices } from "@/lib/device/device-services";
 import type { SqliteConnection } from "@/lib/device/sqlite-connection";
-import { FakeApi, PORTAL } from "./fake-api";
+import { createFakeServer, FakeApi, PORTAL } from "./fake-api";
 import { FakeClock } from "./fake-clock";
 import { createFakeSignaturePad, FakeMedia } from "./fake-media";
 
@@ -25,11 +26,13 @@ export function createMemoryConnection(): SqliteConnection {
 }
 
 /** A device with real SQLite. Its storage outlives the services, so creating them again is an app restart. */
-export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
+export function createFakeDevice(overrides: Partial<DeviceServices> = {}, sharedServer?) {
   const clock = new FakeClock();
   const media = new FakeMedia(clock);
-  const api = new FakeApi(media.readFile);
+  const api = new FakeApi(media.readFile, sharedServer ?? createFakeServer(clock));
   const permissions = new FakePermissions();
+  const links = new FakeLinks();
+  const system = { isScreenKeptAwake: false, isBackgroundSyncScheduled: false, colorScheme: "system" };
   const disk = new FakeDisk();
   const network = new FakeNetworkMonitor();
   const connection = disk.wrapConnection(createMemoryConnection());
@@ -45,6 +48,24 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     }),
     httpAdapter: network.wrapHttpAdapter(api.adapter),
     uploadFile: network.wrapUploadFile(api.uploadFile),
+    downloadFile: network.wrapDownloadFile(async (request) => {
+      const { status, content } = await api.downloadFile(request);
+      if (status !== 200) throw new Error(`download returned status ${status}`);
+      return media.createTemporaryFile(content, "").uri;
+    }),
+    links,
+    authBrowser: {
+      redirectUrl: "cairnfield://sso",
+      openAuthSession: async (url) => api.followAuthorizationUrl(url),
+    },
+    keepScreenAwake: async (work) => {
+      system.isScreenKeptAwake = true;
+      await work;
+      system.isScreenKeptAwake = false;
+    },
+    scheduleBackgroundSync: async (isNeeded) => void (system.isBackgroundSyncScheduled = isNeeded),
+    setColorScheme: (colorScheme) => void (system.colorScheme = colorScheme),
+    appVersion: "1.2.3",
     network,
     files: disk.wrapFileStore(media.files),
     permissions,
@@ -78,7 +99,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     for (const listener of foregroundListeners) listener(isInForeground);
   }
 
-  return { device, api, clock, disk, media, network, permissions, setForeground };
+  return { device, api, clock, disk, links, media, network, permissions, system, setForeground };
 }
 
 /** For a test that provokes a failure that the app logs. */

@@ -9,7 +9,7 @@ import { SURVEY_ID } from "./service-fixture";
 export async function openFormInStore(fixture, responseId?: string) {
   const store = await createAppStore(fixture.services);
   connectServices(fixture.services, store);
-  const target = { surveyId: SURVEY_ID, responseId };
+  const target = { accountId: fixture.account.id, surveyId: SURVEY_ID, responseId };
   const survey = await store.dispatch(openForm(target, new AbortController().signal));
   const { id } = store.getState().form.response.identity;
   await flushPromises();

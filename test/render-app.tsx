@@ -19,8 +19,9 @@ export async function runAndSettle(action: () => unknown) {
   await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
 }
 
+/** Starts a new process: the app keeps one set of services for each `DeviceServices` object. */
 export async function renderApp(device: DeviceServices) {
-  render(<App services={device} />);
+  render(<App services={{ ...device }} />);
   await runAndSettle(flushPromises);
 }
 

@@ -11,14 +11,30 @@ export const SURVEY_ID = "site-visit";
 export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, deviceOverrides = {}) {
   const fakes = createFakeDevice(deviceOverrides);
   fakes.api.publishSurvey(SURVEY_ID, outline);
+  const fixture = await signInOnDevice(fakes, WORKER_LOGIN);
+  await fixture.surveyService.downloadSurvey(fixture.account.id, SURVEY_ID);
+  return fixture;
+}
+
+/** A new device on the server of `fixture`, with nothing downloaded. */
+export function signInOnSecondDevice(fixture, login = WORKER_LOGIN) {
+  return signInOnDevice(createFakeDevice({}, fixture.api.server), login);
+}
+
+async function signInOnDevice(fakes: ReturnType<typeof createFakeDevice>, login: typeof WORKER_LOGIN) {
   const services = await createAppServices(fakes.device);
-  const { authService, surveyService, responseService, responseRepository } = services;
-  const account = await authService.signIn(PORTAL, WORKER_LOGIN);
+  const { authService, surveyService, responseLoader, responseService, responseRepository } = services;
+  const account = await authService.signIn(PORTAL, login);
   await surveyService.refreshSurveyList(account.id);
-  await surveyService.downloadSurvey(account.id, SURVEY_ID);
+  const surveyKey = { accountId: account.id, surveyId: SURVEY_ID };
+
+  async function updateSurvey(settings) {
+    fakes.api.updateSurvey(SURVEY_ID, settings);
+    await surveyService.refreshSurveyList(account.id);
+  }
 
   async function buildResponse(siteName: string) {
-    const { survey, response } = await responseService.startResponse(account, SURVEY_ID);
+    const { survey, response } = await responseLoader.startResponse(surveyKey);
     return { ...response, formState: setAnswer(survey, response.formState, { name: "site_name" }, siteName) };
   }
 
@@ -28,17 +44,31 @@ export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, device
     return response.identity.id;
   }
 
-  /** Submits a response and waits for the sync run that follows. */
-  async function submitResponse(siteName = "Mill pond") {
-    const response = await buildResponse(siteName);
-    await responseService.submitResponse(account, response);
+  async function submitAndSync(response) {
+    await responseService.submitResponse(response);
     await flushPromises();
     return response.identity.id;
   }
 
-  /** Submits MEDIA_SURVEY with a file for each question and waits for the sync run that follows. */
+  async function submitResponse(siteName = "Mill pond") {
+    const response = await buildResponse(siteName);
+    return submitAndSync(response);
+  }
+
+  /** Opens a stored response for editing and changes its answer. Stores nothing. */
+  async function editResponse(responseId: string, siteName: string) {
+    const { survey, response } = await responseLoader.openForEditing(account.id, responseId);
+    return { ...response, formState: setAnswer(survey, response.formState, { name: "site_name" }, siteName) };
+  }
+
+  async function submitEdit(responseId: string, siteName: string) {
+    const response = await editResponse(responseId, siteName);
+    return submitAndSync(response);
+  }
+
+  /** Submits a response with a file for each photo, audio and signature question. */
   async function submitMediaResponse() {
-    const { survey, response } = await responseService.startResponse(account, SURVEY_ID);
+    const { survey, response } = await responseLoader.startResponse(surveyKey);
     for (const { name, type } of survey.definition.questions.filter(({ type }) => isAttachmentType(type))) {
       const file = fakes.media.createTemporaryFile(type, type === "audio" ? "audio/mp4" : "image/png");
       const attachment = await services.attachmentService.importAttachment(type, file);
@@ -46,9 +76,7 @@ export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, device
       response.formState = setAnswer(survey, response.formState, { name }, attachment.id);
       await fakes.clock.advanceTime(1);
     }
-    await responseService.submitResponse(account, response);
-    await flushPromises();
-    return response.identity.id;
+    return submitAndSync(response);
   }
 
   async function restartApp() {
@@ -63,6 +91,10 @@ export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, device
     ...services,
     services,
     account,
+    surveyKey,
+    updateSurvey,
+    editResponse,
+    submitEdit,
     saveDraft,
     submitResponse,
     submitMediaResponse,

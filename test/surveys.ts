@@ -81,6 +81,10 @@ export const MEDIA_SURVEY: SurveyOutline = {
   ]),
 };
 
+export const SITE_MEDIA_SURVEY: SurveyOutline = {
+  questions: [{ ...SITE_NAME, required: false }, ...MEDIA_SURVEY.questions],
+};
+
 export const BARCODE_SURVEY: SurveyOutline = {
   questions: [{ name: "tag", type: "barcode", labels: { en: "Tag" } }],
 };

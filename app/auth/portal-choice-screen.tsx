@@ -11,32 +11,45 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { spacing } from "@/constants/design-tokens";
+import { usePreferences } from "@/contexts/preferences-context";
 import { useDeviceServices } from "@/contexts/services-context";
 import { usePortalCheck } from "@/hooks/use-portal-check";
-import type { Portal } from "@/lib/services/auth-service";
+import { usePreferenceUpdater } from "@/hooks/use-preference-updater";
+import type { Portal } from "@/lib/services/preferences";
 
 const PORTAL_OPTIONS = [
   { kind: "cloud", icon: "cloud-outline" },
   { kind: "selfHosted", icon: "server-outline" },
 ] as const;
 
-export function PortalChoiceScreen({ navigation }: ScreenProps<"PortalChoice">): ReactNode {
+export function PortalChoiceScreen({ navigation, route }: ScreenProps<"PortalChoice">): ReactNode {
   const { t } = useTranslation();
   const hasCloudPortal = useDeviceServices().cloudPortalUrl !== undefined;
-  const [selectedKind, setSelectedKind] = useState<Portal["kind"]>(hasCloudPortal ? "cloud" : "selfHosted");
-  const [address, setAddress] = useState("");
+  const { chosenPortal } = usePreferences();
+  const updatePreferences = usePreferenceUpdater();
+  const chosenAddress = chosenPortal?.kind === "selfHosted" ? chosenPortal.baseUrl : "";
+  const [selectedKind, setSelectedKind] = useState<Portal["kind"]>(
+    hasCloudPortal && chosenAddress === "" ? "cloud" : "selfHosted",
+  );
+  const [address, setAddress] = useState(chosenAddress);
+  const isSigningIn = route.params.nextScreen === "SignIn";
   const { check, runCheck } = usePortalCheck(selectedKind, address);
   const errorMessage = check.status === "failed" ? t(`portal.errors.${check.error}`) : undefined;
 
-  async function continueToSignIn(): Promise<void> {
+  async function confirmPortal(): Promise<void> {
     const result = check.status === "verified" ? check : await runCheck();
-    if (result.status === "verified" && navigation.isFocused())
-      navigation.navigate("SignIn", { portal: result.portal });
+    if (result.status !== "verified" || !navigation.isFocused()) return;
+    updatePreferences({ chosenPortal: result.portal });
+    if (isSigningIn) navigation.navigate("SignIn", { portal: result.portal });
+    else navigation.goBack();
   }
 
   return (
     <Screen>
-      <ScreenHeader title={t("welcome.signIn")} onBack={() => navigation.goBack()} />
+      <ScreenHeader
+        title={t(isSigningIn ? "welcome.signIn" : "public.choosePortal")}
+        onBack={() => navigation.goBack()}
+      />
       <ScreenScrollView hasBottomBar contentStyle={styles.content}>
         <View style={styles.introduction}>
           <Text role="heading" variant="heading">
@@ -94,7 +107,7 @@ export function PortalChoiceScreen({ navigation }: ScreenProps<"PortalChoice">):
           label={t("portal.continue")}
           trailingIcon="arrow-forward"
           isBusy={check.status === "checking"}
-          onPress={() => void continueToSignIn()}
+          onPress={() => void confirmPortal()}
         />
       </BottomBar>
     </Screen>

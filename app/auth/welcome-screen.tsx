@@ -63,13 +63,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
           ))}
         </ThemeContext>
       </ScreenScrollView>
-      <BottomBar isTransparent contentStyle={styles.content}>
+      <BottomBar isTransparent contentStyle={[styles.content, styles.actions]}>
         <Button
           label={t("welcome.signIn")}
           trailingIcon="arrow-forward"
           variant="onBrand"
-          onPress={() => navigation.navigate("PortalChoice")}
-          style={styles.signInButton}
+          onPress={() => navigation.navigate("PortalChoice", { nextScreen: "SignIn" })}
+          style={styles.button}
+        />
+        <Button
+          label={t("public.title")}
+          icon="globe-outline"
+          variant="outlineOnBrand"
+          onPress={() => navigation.navigate("PublicEntry")}
+          style={styles.button}
         />
       </BottomBar>
     </LinearGradient>
@@ -95,5 +102,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 12px 28px ${brandColors.shadow}`,
   },
   tagline: { marginTop: -spacing.md, fontWeight: "500" },
-  signInButton: { borderRadius: radius.full },
+  actions: { gap: spacing.md, paddingBottom: spacing.md },
+  button: { borderRadius: radius.full },
 });

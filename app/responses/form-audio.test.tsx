@@ -31,6 +31,17 @@ test("plays a recording back", async () => {
   expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
 });
 
+test("asks before it records over a recording", async () => {
+  const { media } = await recordAudio(42_000);
+  await pressButton("Stop");
+
+  await pressButton("Record again");
+  expect(media.isRecording).toBe(false);
+  await pressButton("Record over it");
+
+  expect(media.isRecording).toBe(true);
+});
+
 test("includes the recording in progress in a submission", async () => {
   const { api } = await recordAudio(42_000);
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { silenceLogs } from "@/test/fake-device";
 import { pressButton, renderApp, renderNewResponse, runAndSettle, submitAndSend } from "@/test/render-app";
-import { MEDIA_SURVEY, ONE_QUESTION_SURVEY } from "@/test/surveys";
+import { MEDIA_SURVEY, SITE_MEDIA_SURVEY } from "@/test/surveys";
 
 async function renderFormWithPhoto() {
   const fixture = await renderNewResponse(MEDIA_SURVEY);
@@ -10,9 +10,7 @@ async function renderFormWithPhoto() {
 }
 
 async function killAppWithCameraOpen() {
-  const fixture = await renderNewResponse({
-    questions: [...ONE_QUESTION_SURVEY.questions, ...MEDIA_SURVEY.questions],
-  });
+  const fixture = await renderNewResponse(SITE_MEDIA_SURVEY);
   fixture.media.isCameraLeftOpen = true;
   await pressButton("Next");
   await pressButton("Take photo: Site photo");

@@ -1,3 +1,4 @@
+import Slider from "@react-native-community/slider";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { formatISO } from "date-fns";
 import { buildChoiceList } from "@/dev/demo/survey-builder";
@@ -43,6 +44,18 @@ test("sends the checkboxes that remain checked", async () => {
   for (const label of ["Ash", "Elm", "Oak", "Elm"]) await pressControl("checkbox", label);
 
   expect(await submitAnswer()).toEqual(["ash", "oak"]);
+});
+
+test("offers to clear a default that is not among the checkboxes", async () => {
+  const submitAnswer = await renderQuestion({
+    type: "select_multiple",
+    choiceListId: "species",
+    defaultValue: "'none'",
+  });
+
+  await pressButton("Clear answer: Question");
+
+  expect(await submitAnswer()).toBeUndefined();
 });
 
 test("clears an optional single choice", async () => {
@@ -137,7 +150,7 @@ test.each([
 test("sends the step that a slider is moved to, without rounding error", async () => {
   const submitAnswer = await renderQuestion({ type: "range", range: { start: 0, end: 2, step: 0.1 } });
 
-  fireEvent(screen.getByLabelText("Question"), "valueChange", 4);
+  fireEvent(screen.UNSAFE_getByType(Slider), "valueChange", 4);
 
   expect(await submitAnswer()).toBe(0.3);
 });

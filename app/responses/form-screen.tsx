@@ -5,6 +5,7 @@ import { FormEditor } from "@/components/form/form-editor";
 import { Screen, ScreenScrollView } from "@/components/shared/screen";
 import { ScreenHeader } from "@/components/shared/screen-header";
 import { LoadingState, StateMessage } from "@/components/shared/state-message";
+import { usePreferences } from "@/contexts/preferences-context";
 import { useDeviceServices } from "@/contexts/services-context";
 import { SurveyContext, useCompiledSurvey } from "@/contexts/survey-context";
 import { TextDirectionContext } from "@/contexts/text-direction-context";
@@ -18,8 +19,12 @@ function FormLanguageProvider({ children }: { children: ReactNode }): ReactNode 
   const { preferredLanguages } = useDeviceServices();
   const formLanguage = useFormLanguage();
   const { definition } = useCompiledSurvey();
-  const language = definition.languages.length > 1 ? formLanguage : undefined;
-  const i18n = useMemo(() => createI18n(preferredLanguages, language), [preferredLanguages, language]);
+  const appLanguage = usePreferences().language;
+  const language = definition.languages.length > 1 ? formLanguage : appLanguage;
+  const i18n = useMemo(
+    () => createI18n(preferredLanguages, [language, appLanguage]),
+    [preferredLanguages, language, appLanguage],
+  );
   return (
     <I18nextProvider i18n={i18n}>
       <TextDirectionContext value={getLanguageDirection(definition, formLanguage)}>
@@ -31,6 +36,7 @@ function FormLanguageProvider({ children }: { children: ReactNode }): ReactNode 
 
 export function FormScreen({ navigation, route }: ScreenProps<"Form">): ReactNode {
   const { t } = useTranslation();
+  const { accountId, surveyId } = route.params;
   const form = useOpenForm(route.params);
 
   if (form.status !== "open") {
@@ -58,7 +64,7 @@ export function FormScreen({ navigation, route }: ScreenProps<"Form">): ReactNod
         <FormEditor
           onClose={() => navigation.goBack()}
           onSubmitted={(responseId) =>
-            navigation.replace("SubmissionResult", { surveyId: route.params.surveyId, responseId })
+            navigation.replace("SubmissionResult", { accountId, surveyId, responseId })
           }
         />
       </FormLanguageProvider>

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { SERVER_ERROR } from "@/test/fake-api";
 import { fillField, pressButton, pressControl, renderApp, runAndSettle } from "@/test/render-app";
-import { createServiceFixture } from "@/test/service-fixture";
+import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
+import { TWO_PAGE_SURVEY } from "@/test/surveys";
 
 async function renderFailedList(fault, responseCount = 1) {
   const fixture = await createServiceFixture();
@@ -38,7 +39,29 @@ test.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
+test("deletes a draft from its list after a confirmation", async () => {
+  const { device, saveDraft } = await createServiceFixture();
+  await saveDraft();
+  await renderApp(device);
+
+  for (const name of ["Drafts, 1", "Delete: Mill pond", "Delete"]) await pressButton(name);
+
+  expect(await screen.findByText("No drafts")).toBeOnTheScreen();
+});
+
 describe("Outbox", () => {
+  test("says that a response is waiting for Wi-Fi", async () => {
+    const { device, network, preferenceService, submitResponse } = await createServiceFixture();
+    await preferenceService.updatePreferences({ isWifiOnly: true });
+    network.setCellular(true);
+    await submitResponse();
+    await renderApp(device);
+
+    await pressButton("Outbox, 1");
+
+    expect(await screen.findByText("Waiting for Wi-Fi")).toBeOnTheScreen();
+  });
+
   test("says that a response is waiting for a connection", async () => {
     await renderOfflineOutbox();
 
@@ -113,6 +136,37 @@ describe("Failed", () => {
     await pressButton("Leave as a draft");
 
     expect(await screen.findByRole("tab", { name: "Drafts, 1" })).toBeOnTheScreen();
+  });
+
+  test("starts a new response with the answers of one on a retired version", async () => {
+    const { api, device, submitResponse } = await createServiceFixture();
+    api.publishSurvey(SURVEY_ID, TWO_PAGE_SURVEY);
+    api.retireVersion(SURVEY_ID, 1);
+    await submitResponse();
+    await renderApp(device);
+    await pressButton("1 response waiting to send");
+    await screen.findByText("Version 1 is no longer accepted.");
+
+    await pressButton("Start a new response");
+
+    expect(await screen.findByLabelText("Site name")).toHaveDisplayValue("Mill pond");
+  });
+
+  test.each([
+    ["Overwrite", "Send my answers", "Mine"],
+    ["Keep the sent one", "Discard my changes", "Theirs"],
+  ])("resolves an edit conflict with %j", async (actionName, confirmationName, expectedSiteName) => {
+    const { api, device, updateSurvey, submitResponse, submitEdit, listResponses } =
+      await createServiceFixture();
+    await updateSurvey({ allowEdit: true });
+    const sentId = await submitResponse();
+    api.editResponseAsAdmin(sentId, { site_name: "Theirs" });
+    await submitEdit(sentId, "Mine");
+    await renderApp(device);
+
+    for (const name of ["1 response waiting to send", actionName, confirmationName]) await pressButton(name);
+
+    expect(await listResponses()).toMatchObject([{ status: "sent", title: expectedSiteName }]);
   });
 
   test("sends a conflicting response under a new id with Send as new", async () => {

@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
+import { ConnectionNotice } from "@/components/responses/connection-notice";
 import { ResponseCard } from "@/components/responses/response-card";
+import { SentDownloadButton } from "@/components/responses/sent-download-button";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
 import { StatusTabs } from "@/components/responses/status-tabs";
 import { CardList } from "@/components/shared/card-list";
@@ -12,17 +14,18 @@ import { ScreenHeader } from "@/components/shared/screen-header";
 import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
 import { SurveyVersionLine } from "@/components/survey-list/survey-version-line";
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
 import { spacing } from "@/constants/design-tokens";
 import { useResponseCounts } from "@/hooks/use-response-counts";
+import { useSentDownload } from "@/hooks/use-sent-download";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { useSurvey } from "@/hooks/use-survey";
 import { useToast } from "@/hooks/use-toast";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { getStoredStatuses } from "@/lib/services/response-counts";
 import { selectAccount, selectIsSessionExpired } from "@/store/auth-slice";
-import { useListResponsesInfiniteQuery } from "@/store/local-data-api";
-import { resubmitAsNewResponse, requeueResponses, selectIsOffline } from "@/store/sync-slice";
+import { getFormTarget } from "@/store/form-slice";
+import { useListResponsesInfiniteQuery, useListSurveysQuery } from "@/store/local-data-api";
+import { requeueResponses } from "@/store/service-thunks";
+import { selectIsNetworkBlocked } from "@/store/sync-slice";
 
 export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseList">): ReactNode {
   const { surveyId, status } = route.params;
@@ -30,9 +33,11 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const accountId = useAppSelector(selectAccount).id;
-  const isOffline = useAppSelector(selectIsOffline);
+  const isNetworkBlocked = useAppSelector(selectIsNetworkBlocked);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
-  const survey = useSurvey(surveyId);
+  const { data: surveys = [] } = useListSurveysQuery(accountId);
+  const survey = surveys.find(({ id }) => id === surveyId);
+  const sentDownload = useSentDownload(surveyId);
   const counts = useResponseCounts(surveyId);
   const listQuery = useListResponsesInfiniteQuery({
     accountId,
@@ -41,16 +46,18 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
   });
   const hasQueuedResponses = (status === "outbox" || status === "failed") && counts[status] > 0;
 
+  function openResponse(response: ResponseSummary): void {
+    if (response.status === "draft") navigation.navigate("Form", getFormTarget(response));
+    else navigation.navigate("ResponseDetail", { responseId: response.id });
+  }
+
   function renderCard(response: ResponseSummary): ReactElement {
     return (
       <ResponseCard
         response={response}
-        hasSurveyTitle={surveyId === undefined}
-        onEdit={() => navigation.navigate("Form", { surveyId: response.surveyId, responseId: response.id })}
-        onRetry={() =>
-          void dispatch(requeueResponses({ accountId, responseId: response.id })).catch(showError)
-        }
-        onSendAsNew={() => void dispatch(resubmitAsNewResponse(response.id)).catch(showError)}
+        surveyTitle={survey ? undefined : surveys.find(({ id }) => id === response.surveyId)?.title}
+        onPress={() => openResponse(response)}
+        onOpenForm={(target) => navigation.navigate("Form", target)}
       />
     );
   }
@@ -84,28 +91,28 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
               selectedStatus={status}
               onSelect={(selectedStatus) => navigation.setParams({ status: selectedStatus })}
             />
-            {hasQueuedResponses && isOffline && (
-              <Notice
-                tone="warning"
-                icon="cloud-offline-outline"
-                title={t("sync.offlineTitle")}
-                message={t(`responses.offline.${status}`, { count: counts[status] })}
-              />
-            )}
-            {hasQueuedResponses && (
+            {hasQueuedResponses && <ConnectionNotice status={status} responseCount={counts[status]} />}
+            {(hasQueuedResponses || status === "sent") && (
               <SessionExpiredNotice onSignIn={() => navigation.navigate("RenewSession")} />
             )}
           </View>
         }
         emptyState={renderEmptyState()}
+        onRefresh={status === "sent" ? sentDownload.downloadNewestPage : undefined}
+        isRefreshing={sentDownload.isBusy}
         onEndReached={listQuery.hasNextPage ? () => void listQuery.fetchNextPage() : undefined}
       />
+      {status === "sent" && (
+        <BottomBar>
+          <SentDownloadButton download={sentDownload} />
+        </BottomBar>
+      )}
       {hasQueuedResponses && (
         <BottomBar>
           <Button
             label={t("responses.sendAll")}
-            icon={isOffline ? "cloud-offline-outline" : "cloud-upload-outline"}
-            isDisabled={isOffline || isSessionExpired}
+            icon={isNetworkBlocked ? "cloud-offline-outline" : "cloud-upload-outline"}
+            isDisabled={isNetworkBlocked || isSessionExpired}
             onPress={() => void dispatch(requeueResponses({ accountId, surveyId })).catch(showError)}
           />
         </BottomBar>

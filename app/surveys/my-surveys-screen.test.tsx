@@ -97,7 +97,7 @@ test("keeps the list when a refresh fails", async () => {
 
 test("signs out at once when there is no unsent work", async () => {
   await renderTwoSurveys();
-  await pressButton("Account");
+  await pressButton("Settings");
 
   await pressButton("Sign out");
 
@@ -109,7 +109,7 @@ test("reports unsent work on Welcome after a confirmed sign-out", async () => {
   await saveDraft();
   await renderApp(device);
   await screen.findByText("1 draft");
-  await pressButton("Account");
+  await pressButton("Settings");
   await pressButton("Sign out");
 
   await pressButton("Sign out anyway");

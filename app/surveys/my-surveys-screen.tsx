@@ -1,9 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
 import type { ScreenProps } from "@/app/routes";
 import { AccountBar } from "@/components/account/account-bar";
-import { AccountSheet } from "@/components/account/account-sheet";
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
 import { CardList } from "@/components/shared/card-list";
 import { Screen } from "@/components/shared/screen";
@@ -12,10 +10,9 @@ import { SurveyCard } from "@/components/survey-list/survey-card";
 import { SurveyListEmptyState } from "@/components/survey-list/survey-list-empty-state";
 import { SurveyListNotice } from "@/components/survey-list/survey-list-notice";
 import { SurveyOverview } from "@/components/survey-list/survey-overview";
+import { Button } from "@/components/ui/button";
 import { SearchField } from "@/components/ui/search-field";
-import { useColors } from "@/contexts/theme-context";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { useToast } from "@/hooks/use-toast";
 import { normalizeSearchText } from "@/lib/i18n/search-text";
 import {
   countQueuedResponses,
@@ -24,16 +21,13 @@ import {
   type ListedStatus,
 } from "@/lib/services/response-counts";
 import { selectAccount } from "@/store/auth-slice";
-import { signOut } from "@/store/auth-thunks";
 import { useCountResponsesQuery, useCountSentTodayQuery, useListSurveysQuery } from "@/store/local-data-api";
 import { refreshSurveys } from "@/store/surveys-slice";
 import { selectIsOffline } from "@/store/sync-slice";
 
 export function MySurveysScreen({ navigation }: ScreenProps<"MySurveys">): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const dispatch = useAppDispatch();
-  const { showError } = useToast();
   const account = useAppSelector(selectAccount);
   const isOffline = useAppSelector(selectIsOffline);
   const surveysQuery = useListSurveysQuery(account.id);
@@ -41,8 +35,7 @@ export function MySurveysScreen({ navigation }: ScreenProps<"MySurveys">): React
   const { data: responseCounts = [] } = useCountResponsesQuery(account.id);
   const counts = sumResponseCounts(responseCounts);
   const [searchQuery, setSearchQuery] = useState("");
-  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
-  const [isAccountSheetOpen, setIsAccountSheetOpen] = useState(false);
+  const isRefreshing = useAppSelector((state) => state.surveys.refreshStatus === "refreshing");
 
   const availableSurveys = (surveysQuery.data ?? [])
     .filter(
@@ -56,17 +49,6 @@ export function MySurveysScreen({ navigation }: ScreenProps<"MySurveys">): React
 
   function openResponseList(status: ListedStatus): void {
     navigation.navigate("ResponseList", { status });
-  }
-
-  async function refreshOnPull(): Promise<void> {
-    setIsPullRefreshing(true);
-    await dispatch(refreshSurveys());
-    setIsPullRefreshing(false);
-  }
-
-  function handleSignOut(): void {
-    setIsAccountSheetOpen(false);
-    dispatch(signOut()).catch(showError);
   }
 
   function renderEmptyState(): ReactElement {
@@ -83,7 +65,7 @@ export function MySurveysScreen({ navigation }: ScreenProps<"MySurveys">): React
         account={account}
         queuedCount={countQueuedResponses(counts)}
         onOpenQueue={() => openResponseList(counts.outbox === 0 && counts.failed > 0 ? "failed" : "outbox")}
-        onOpenAccount={() => setIsAccountSheetOpen(true)}
+        onOpenSettings={() => navigation.navigate("Settings")}
       />
       <CardList
         items={matchingSurveys}
@@ -104,24 +86,17 @@ export function MySurveysScreen({ navigation }: ScreenProps<"MySurveys">): React
           </>
         }
         emptyState={renderEmptyState()}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPullRefreshing}
-            onRefresh={() => void refreshOnPull()}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
+        ListFooterComponent={
+          <Button
+            label={t("public.title")}
+            icon="globe-outline"
+            variant="plain"
+            onPress={() => navigation.navigate("PublicEntry")}
           />
         }
+        isRefreshing={isRefreshing}
+        onRefresh={() => void dispatch(refreshSurveys())}
       />
-      {isAccountSheetOpen && (
-        <AccountSheet
-          account={account}
-          counts={counts}
-          onSignOut={handleSignOut}
-          onClose={() => setIsAccountSheetOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -11,8 +11,8 @@ import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useAppSelector } from "@/hooks/use-store";
 import { useSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
-import { getListedStatus } from "@/lib/services/response-counts";
 import { selectAccount } from "@/store/auth-slice";
+import { getFormTarget } from "@/store/form-slice";
 import { useListRecentResponsesQuery } from "@/store/local-data-api";
 
 export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome">): ReactNode {
@@ -22,9 +22,9 @@ export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome"
   const { data: recentResponses } = useListRecentResponsesQuery({ accountId: account.id, surveyId });
   const counts = useResponseCounts(surveyId);
 
-  function openResponse({ id, status }: ResponseSummary): void {
-    if (status === "draft") navigation.navigate("Form", { surveyId, responseId: id });
-    else navigation.navigate("ResponseList", { surveyId, status: getListedStatus(status) });
+  function openResponse(response: ResponseSummary): void {
+    if (response.status === "draft") navigation.navigate("Form", getFormTarget(response));
+    else navigation.navigate("ResponseDetail", { responseId: response.id });
   }
 
   return (
@@ -37,7 +37,10 @@ export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome"
       <ScreenScrollView>
         <SessionExpiredNotice onSignIn={() => navigation.navigate("RenewSession")} />
         {survey && (
-          <SurveyActions survey={survey} onStartResponse={() => navigation.navigate("Form", { surveyId })} />
+          <SurveyActions
+            survey={survey}
+            onStartResponse={() => navigation.navigate("Form", { accountId: account.id, surveyId })}
+          />
         )}
         <StatusTiles
           counts={counts}

@@ -14,10 +14,15 @@ interface AccountBarProps {
   account: Account;
   queuedCount: number;
   onOpenQueue: () => void;
-  onOpenAccount: () => void;
+  onOpenSettings: () => void;
 }
 
-export function AccountBar({ account, queuedCount, onOpenQueue, onOpenAccount }: AccountBarProps): ReactNode {
+export function AccountBar({
+  account,
+  queuedCount,
+  onOpenQueue,
+  onOpenSettings,
+}: AccountBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -38,10 +43,10 @@ export function AccountBar({ account, queuedCount, onOpenQueue, onOpenAccount }:
           onPress={onOpenQueue}
         />
         <IconButton
-          icon="person-outline"
+          icon="settings-outline"
           variant="outline"
-          label={t("account.title")}
-          onPress={onOpenAccount}
+          label={t("settings.title")}
+          onPress={onOpenSettings}
         />
       </Row>
     </ContentColumn>

@@ -25,8 +25,11 @@ export function AccountSummary({ displayName, details, isCompact }: AccountSumma
   const textLimits = isCompact && { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
   return (
     <Row>
-      <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primary }]}>
-        <Text variant="title" color={colors.onPrimary} allowFontScaling={false}>
+      <View
+        aria-hidden
+        style={[styles.avatar, !isCompact && styles.largeAvatar, { backgroundColor: colors.primary }]}
+      >
+        <Text variant={isCompact ? "title" : "heading"} color={colors.onPrimary} allowFontScaling={false}>
           {getInitials(displayName)}
         </Text>
       </View>
@@ -45,6 +48,7 @@ export function AccountSummary({ displayName, details, isCompact }: AccountSumma
 }
 
 const styles = StyleSheet.create({
+  largeAvatar: { width: 64, height: 64 },
   avatar: {
     width: size.minTarget,
     height: size.minTarget,

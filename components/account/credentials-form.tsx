@@ -4,19 +4,26 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { useFailureText } from "@/hooks/use-failure-text";
-import type { Credentials } from "@/lib/api/auth";
-import { hasHttpStatus, RequestError } from "@/lib/api/request-failure";
+import { useSignInErrorText } from "@/hooks/use-sign-in-error-text";
+import { useAppDispatch } from "@/hooks/use-store";
+import { hasProblemCode, RequestError } from "@/lib/api/request-failure";
+import type { Portal } from "@/lib/services/preferences";
+import { signIn, signInWithProvider } from "@/store/auth-thunks";
+import type { AppThunk } from "@/store/store";
 
 const EMAIL_PATTERN = /^\S+@\S+\.\S+$/;
 
+type SignInMethod = "password" | "singleSignOn";
+
 interface CredentialsFormProps {
+  portal: Portal;
   initialEmail?: string;
   isEmailReadOnly?: boolean;
-  onSubmit: (credentials: Credentials) => Promise<void>;
 }
 
 interface SignInErrors {
@@ -26,49 +33,50 @@ interface SignInErrors {
 }
 
 export function CredentialsForm({
+  portal,
   initialEmail = "",
   isEmailReadOnly,
-  onSubmit,
 }: CredentialsFormProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const describeFailure = useFailureText();
+  const dispatch = useAppDispatch();
+  const describeSignInError = useSignInErrorText();
   const passwordInput = useRef<TextInput>(null);
   const [email, setEmail] = useState(initialEmail);
   const [password, setPassword] = useState("");
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [activeMethod, setActiveMethod] = useState<SignInMethod>();
   const [errors, setErrors] = useState<SignInErrors>({});
 
-  function describeError(error: unknown): SignInErrors {
-    if (!(error instanceof RequestError)) {
-      console.warn("storing the session failed", error);
-      return { request: t("errors.storage") };
-    }
-    const { failure } = error;
-    if (hasHttpStatus(failure, 401) || hasHttpStatus(failure, 422))
-      return { password: t("signIn.errors.wrongCredentials") };
-    if (failure.kind === "http" && failure.status === 429 && failure.retryAfterSeconds) {
-      return {
-        request: t("signIn.errors.tooManyTries", { count: Math.ceil(failure.retryAfterSeconds / 60) }),
-      };
-    }
-    return { request: describeFailure(failure) };
+  function findEmailError(): string | undefined {
+    return EMAIL_PATTERN.test(email.trim()) ? undefined : t("signIn.errors.invalidEmail");
+  }
+
+  function showRequestError(error: unknown): void {
+    const failure = error instanceof RequestError ? error.failure : null;
+    if (hasProblemCode(failure, "invalid_credentials"))
+      setErrors({ password: t("signIn.errors.wrongCredentials") });
+    else if (hasProblemCode(failure, "invalid_request"))
+      setErrors({ email: t("signIn.errors.invalidEmail") });
+    else setErrors({ request: describeSignInError(error) });
+  }
+
+  function startSignIn(method: SignInMethod, inputErrors: SignInErrors, thunk: AppThunk): void {
+    setErrors(inputErrors);
+    if (inputErrors.email || inputErrors.password || activeMethod) return;
+    setActiveMethod(method);
+    dispatch(thunk)
+      .catch(showRequestError)
+      .finally(() => setActiveMethod(undefined));
   }
 
   function handleSubmit(): void {
-    const inputErrors = {
-      email: EMAIL_PATTERN.test(email.trim()) ? undefined : t("signIn.errors.invalidEmail"),
-      password: password === "" ? t("signIn.errors.missingPassword") : undefined,
-    };
-    setErrors(inputErrors);
-    if (inputErrors.email || inputErrors.password || isSubmitting) return;
-
-    setIsSubmitting(true);
-    onSubmit({ email: email.trim(), password }).catch((error: unknown) => {
-      setErrors(describeError(error));
-      setIsSubmitting(false);
-    });
+    const passwordError = password === "" ? t("signIn.errors.missingPassword") : undefined;
+    startSignIn(
+      "password",
+      { email: findEmailError(), password: passwordError },
+      signIn(portal, { email: email.trim(), password }),
+    );
   }
 
   return (
@@ -114,9 +122,25 @@ export function CredentialsForm({
       <Button
         label={t("signIn.submit")}
         icon="log-in-outline"
-        isBusy={isSubmitting}
+        isBusy={activeMethod === "password"}
         onPress={handleSubmit}
         style={styles.submitButton}
+      />
+      <Row aria-hidden>
+        <View style={[styles.divider, { backgroundColor: colors.border }]} />
+        <Text variant="secondary" isMuted>
+          {t("signIn.or")}
+        </Text>
+        <View style={[styles.divider, { backgroundColor: colors.border }]} />
+      </Row>
+      <Button
+        label={t("signIn.singleSignOn")}
+        icon="key-outline"
+        variant="outline"
+        isBusy={activeMethod === "singleSignOn"}
+        onPress={() =>
+          startSignIn("singleSignOn", { email: findEmailError() }, signInWithProvider(portal, email.trim()))
+        }
       />
     </View>
   );
@@ -124,5 +148,6 @@ export function CredentialsForm({
 
 const styles = StyleSheet.create({
   form: { gap: spacing.lg },
+  divider: { flex: 1, height: 1 },
   submitButton: { marginTop: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import type { Portal } from "@/lib/services/auth-service";
+import type { Portal } from "@/lib/services/preferences";
 
 interface SignInLayoutProps {
   portal: Portal;

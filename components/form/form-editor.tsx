@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { Screen } from "@/components/shared/screen";
 import { useDeviceServices } from "@/contexts/services-context";
 import { useCompiledSurvey } from "@/contexts/survey-context";
@@ -58,6 +59,8 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
       const message = t("form.notSubmitted", {
         reason: describeErrorWithLabel({ t, survey, formState, language }, firstError),
       });
+      // While the keyboard hides, the scroll view restores its offset and would undo the scroll to the error.
+      await KeyboardController.dismiss();
       // An error of the whole response or of an unlabelled calculation is on no page.
       if (navigation.showQuestion(firstError.path)) setRefusal({ message });
       else showToast("error", message);

@@ -6,10 +6,11 @@ import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { ChoiceCard } from "@/components/ui/choice-card";
 import { useCompiledSurvey } from "@/contexts/survey-context";
-import { useAppDispatch } from "@/hooks/use-store";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { useToast } from "@/hooks/use-toast";
 import { getLanguageName } from "@/lib/i18n/languages";
+import { selectWorkingResponse } from "@/store/form-slice";
 import { changeFormLanguage } from "@/store/form-thunks";
 import { FormMenu } from "./form-menu";
 import { PageList } from "./page-list";
@@ -42,6 +43,7 @@ export function FormSheet({
   const { showError } = useToast();
   const { definition } = useCompiledSurvey();
   const currentLanguage = useFormLanguage();
+  const isWorkingCopy = useAppSelector((state) => selectWorkingResponse(state).identity.remoteId !== null);
 
   function closeSheet(): void {
     onChangeSheet(null);
@@ -98,19 +100,21 @@ export function FormSheet({
       );
     case "confirmDiscard":
     case "confirmLeave":
-    case "confirmKeepDraft":
+    case "confirmKeepDraft": {
+      const textKey = name === "confirmDiscard" && isWorkingCopy ? "confirmDiscardEdit" : name;
       return (
         <BottomSheet onClose={closeSheet}>
           <Confirmation
-            title={t(`form.${name}.title`)}
-            message={t(`form.${name}.message`)}
+            title={t(`form.${textKey}.title`)}
+            message={t(`form.${textKey}.message`)}
             cancelLabel={t("form.keepEditing")}
-            confirmLabel={t(`form.${name}.confirm`)}
+            confirmLabel={t(`form.${textKey}.confirm`)}
             confirmIcon={name === "confirmDiscard" ? "trash-outline" : "exit-outline"}
             onCancel={closeSheet}
             onConfirm={() => closeSheetAndRun(name === "confirmDiscard" ? onDiscard : onConfirmLeave)}
           />
         </BottomSheet>
       );
+    }
   }
 }

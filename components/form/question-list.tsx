@@ -5,6 +5,7 @@ import {
   type QuestionPath,
 } from "@cairnfield/form-engine";
 import { Fragment, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import {
   StyleSheet,
   View,
@@ -15,13 +16,15 @@ import {
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ScreenScrollView } from "@/components/shared/screen";
 import { QuestionView } from "@/components/survey/question-view";
+import { Button } from "@/components/ui/button";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useTextDirection } from "@/contexts/text-direction-context";
 import { useAppSelector } from "@/hooks/use-store";
 import { SaveFailureNotice } from "./save-failure-notice";
 
-// A long page mounts its questions in batches as it is scrolled. One batch is taller than any screen.
+// A long page mounts its questions in batches as it is scrolled, or around a question that it jumps to.
+// One batch is taller than any screen.
 const BATCH_SIZE = 20;
 
 export interface ScrollRequest {
@@ -55,18 +58,25 @@ export function QuestionList({
   scrollTargetName,
   onScrolled,
 }: QuestionListProps): ReactNode {
+  const { t } = useTranslation();
   const survey = useCompiledSurvey();
   const direction = useTextDirection();
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const hasSaveFailed = useAppSelector((state) => state.form.saveStatus === "failed");
-  const [mountedCount, setMountedCount] = useState(BATCH_SIZE);
+  const [{ start, end }, setMountedRange] = useState({ start: 0, end: BATCH_SIZE });
   const scrollTargetIndex = paths.findIndex(({ name }) => name === scrollTargetName);
-  if (scrollTargetIndex >= mountedCount) setMountedCount(scrollTargetIndex + BATCH_SIZE);
+  if (scrollTargetIndex !== -1 && (scrollTargetIndex < start || scrollTargetIndex >= end)) {
+    setMountedRange({
+      start: Math.max(scrollTargetIndex - 2 * BATCH_SIZE, 0),
+      end: scrollTargetIndex + BATCH_SIZE,
+    });
+  }
+  const mountedPaths = paths.slice(start, end);
 
   function mountNextBatch({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-    if (isNearEnd && mountedCount < paths.length) setMountedCount(mountedCount + BATCH_SIZE);
+    if (isNearEnd && end < paths.length) setMountedRange({ start, end: end + BATCH_SIZE });
   }
 
   function scrollToAnchor(event: LayoutChangeEvent): void {
@@ -84,10 +94,19 @@ export function QuestionList({
       {hasSaveFailed && <SaveFailureNotice />}
       {scrollTargetIndex === 0 && <View onLayout={scrollToAnchor} />}
       {header}
-      {paths.slice(0, mountedCount).map((path, index) => (
+      {start > 0 && (
+        <Button
+          label={t("form.showEarlier")}
+          icon="arrow-up"
+          variant="outline"
+          isCompact
+          onPress={() => setMountedRange({ start: Math.max(start - BATCH_SIZE, 0), end })}
+        />
+      )}
+      {mountedPaths.map((path, index) => (
         <Fragment key={path.name}>
-          {index > 0 && index === scrollTargetIndex && <View onLayout={scrollToAnchor} />}
-          {listStartingGroups(survey, path, paths[index - 1]).map(({ name }) => (
+          {scrollTargetIndex > 0 && path.name === scrollTargetName && <View onLayout={scrollToAnchor} />}
+          {listStartingGroups(survey, path, mountedPaths[index - 1]).map(({ name }) => (
             <QuestionView key={name} name={name} rowId={path.rowId} />
           ))}
           <View style={styles.question}>

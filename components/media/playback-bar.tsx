@@ -16,19 +16,22 @@ import { formatDuration } from "@/lib/i18n/quantity-text";
 interface PlaybackBarProps {
   /** Fixed while mounted. */
   uri: string;
-  durationMs: number;
+  /** Null for a downloaded file, whose duration is known only while it plays. */
+  recordedDurationMs: number | null;
 }
 
-export function PlaybackBar({ uri, durationMs }: PlaybackBarProps): ReactNode {
+export function PlaybackBar({ uri, recordedDurationMs }: PlaybackBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { createAudioPlayer } = useDeviceServices();
   const { showToast } = useToast();
   const player = useRef<AudioPlayer>(null);
-  const [{ isPlaying, positionMs }, setStatus] = useState<PlaybackStatus>({
+  const [status, setStatus] = useState<PlaybackStatus>({
     isPlaying: false,
     positionMs: 0,
   });
+  const { isPlaying, positionMs } = status;
+  const durationMs = recordedDurationMs ?? status.durationMs;
   // On iOS, playback ends a recording in progress.
   const isCaptureActive = useAppSelector((state) => state.form.capturePath !== null);
   useEffect(() => {
@@ -54,9 +57,9 @@ export function PlaybackBar({ uri, durationMs }: PlaybackBarProps): ReactNode {
         label={t(isPlaying ? "media.audio.pause" : "media.audio.play")}
         onPress={isPlaying ? () => player.current?.pausePlayback() : startPlayback}
       />
-      <ProgressBar label={t("media.audio.position")} value={positionMs} maxValue={durationMs} />
+      <ProgressBar label={t("media.audio.position")} value={positionMs} maxValue={durationMs ?? 0} />
       <Text variant="secondaryStrong" isMuted style={styles.duration}>
-        {`${formatDuration(positionMs)} / ${formatDuration(durationMs)}`}
+        {formatDuration(positionMs) + (durationMs === undefined ? "" : ` / ${formatDuration(durationMs)}`)}
       </Text>
     </Row>
   );

@@ -8,7 +8,7 @@ import { FullScreenModal } from "@/components/ui/full-screen-modal";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { darkColorScheme } from "@/constants/color-schemes";
-import { radius, spacing } from "@/constants/design-tokens";
+import { spacing } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
 import { ThemeContext } from "@/contexts/theme-context";
 
@@ -18,6 +18,25 @@ interface ScannerModalProps {
   onScan: (value: string) => void;
   onTypeCode: () => void;
   onClose: () => void;
+}
+
+function ViewfinderOverlay(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={styles.scrim} />
+      <View style={styles.frameRow}>
+        <View style={styles.scrim} />
+        <View style={styles.frame} />
+        <View style={styles.scrim} />
+      </View>
+      <View style={styles.scrim}>
+        <Text variant="bodyStrong" isCentered style={styles.instruction}>
+          {t("media.barcode.instruction")}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
 export function ScannerModal({ title, onScan, onTypeCode, onClose }: ScannerModalProps): ReactNode {
@@ -53,12 +72,7 @@ export function ScannerModal({ title, onScan, onTypeCode, onClose }: ScannerModa
           ) : (
             <>
               <BarcodeScanner isTorchOn={isTorchOn} onScan={handleScan} onError={handleCameraError} />
-              <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-                <View style={styles.frame} />
-                <Text variant="bodyStrong" isCentered>
-                  {t("media.barcode.instruction")}
-                </Text>
-              </View>
+              <ViewfinderOverlay />
             </>
           )}
         </View>
@@ -89,26 +103,17 @@ export function ScannerModal({ title, onScan, onTypeCode, onClose }: ScannerModa
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, overflow: "hidden" },
-  overlay: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.lg,
-    padding: spacing.xl,
-    pointerEvents: "none",
-  },
+  overlay: { pointerEvents: "none" },
+  scrim: { flex: 1, backgroundColor: darkColorScheme.scrim },
+  frameRow: { height: "40%", maxHeight: 260, flexDirection: "row" },
   frame: {
-    flexShrink: 1,
-    width: "90%",
+    width: "80%",
     maxWidth: 420,
-    height: 220,
     borderWidth: 3,
-    borderRadius: radius.sheet,
+    borderRadius: 3,
     borderColor: darkColorScheme.primary,
-    // Dims everything outside the frame.
-    outlineWidth: 1000,
-    outlineStyle: "solid",
-    outlineColor: darkColorScheme.scrim,
   },
+  instruction: { padding: spacing.lg },
   actions: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   action: { flexGrow: 1 },
 });

@@ -14,9 +14,9 @@ import { Row } from "@/components/ui/row";
 import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text, type TextProps } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
-import { useDeviceServices } from "@/contexts/services-context";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { formatAnswer } from "@/lib/i18n/form-text";
@@ -108,7 +108,7 @@ function TableRow({ rowId, rowNumber, columns, headings, onOpenRow }: TableRowPr
 export function RepeatTable({ repeatName, rowIds, rowCount, hint, onOpenRow }: RepeatTableProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const fontScale = useDeviceServices().getFontScale();
+  const fontScale = useFontScale();
   const survey = useCompiledSurvey();
   const language = useFormLanguage();
   const columns = listRowQuestions(survey, repeatName)

@@ -1,51 +1,34 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Row } from "@/components/ui/row";
+import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/contexts/theme-context";
 import { useFailureText } from "@/hooks/use-failure-text";
-import { hasProblemCode, type RequestFailure } from "@/lib/api/request-failure";
-import type { SurveyVersionKey } from "@/lib/db/repositories/survey-version-repository";
+import { classifyFailure } from "@/lib/services/failure-category";
 import { useListQuestionLabelsQuery } from "@/store/local-data-api";
+import { FailureActions, type FailureActionsProps } from "./failure-actions";
 
-// The server holds something else under this response's id, so a retry cannot succeed.
-const CONFLICT_CODES = ["response_already_received", "revision_conflict", "response_id_taken"] as const;
-
-export interface FailureActions {
-  onEdit: () => void;
-  onRetry: () => void;
-  onSendAsNew: () => void;
-}
-
-interface FailureDetailsProps extends FailureActions {
-  failure: RequestFailure;
-  surveyVersionKey: SurveyVersionKey;
-}
-
-export function FailureDetails({
-  failure,
-  surveyVersionKey,
-  onEdit,
-  onRetry,
-  onSendAsNew,
-}: FailureDetailsProps): ReactNode {
+/** Why a failed response was not sent, and what the user can do. Renders nothing for any other status. */
+export function FailureDetails({ response, onOpenForm }: FailureActionsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const describeFailure = useFailureText();
-  const questionNames = "questionNames" in failure ? failure.questionNames : undefined;
+  const { status, failure, accountId, surveyId, surveyVersion } = response;
+  const questionNames = failure && "questionNames" in failure ? failure.questionNames : undefined;
   const { currentData: questionLabels = [] } = useListQuestionLabelsQuery(
-    questionNames ? { ...surveyVersionKey, questionNames } : skipToken,
+    questionNames ? { accountId, surveyId, surveyVersion, questionNames } : skipToken,
   );
-  const isConflict = CONFLICT_CODES.some((code) => hasProblemCode(failure, code));
+  const category = classifyFailure(response);
+  if (status !== "failed" || !failure) return null;
 
   return (
     <>
       <View>
         <Text variant="secondaryStrong" color={colors.tones.error.foreground}>
-          {describeFailure(failure)}
+          {category === "other"
+            ? describeFailure(failure)
+            : t(`responses.failures.${category}.reason`, { surveyVersion })}
         </Text>
         {questionLabels.length > 0 && (
           <Text variant="secondary" numberOfLines={4}>
@@ -53,31 +36,10 @@ export function FailureDetails({
           </Text>
         )}
         <Text variant="secondary" isMuted>
-          {t(isConflict ? "responses.conflictAdvice" : "responses.safeOnDevice")}
+          {t(`responses.failures.${category}.advice`)}
         </Text>
       </View>
-      <Row gap="sm" isWrapping>
-        <Button
-          label={t("responses.edit")}
-          icon="create-outline"
-          variant="outline"
-          isCompact
-          onPress={onEdit}
-          style={styles.action}
-        />
-        <Button
-          label={t(isConflict ? "responses.sendAsNew" : "responses.retry")}
-          icon={isConflict ? "add-circle-outline" : "refresh-outline"}
-          variant="tonal"
-          isCompact
-          onPress={isConflict ? onSendAsNew : onRetry}
-          style={styles.action}
-        />
-      </Row>
+      <FailureActions response={response} onOpenForm={onOpenForm} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: "45%" },
-});

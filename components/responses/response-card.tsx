@@ -1,24 +1,31 @@
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { DeleteButton } from "@/components/shared/delete-button";
 import { Panel } from "@/components/ui/panel";
+import { Pill } from "@/components/ui/pill";
 import { Row } from "@/components/ui/row";
+import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
-import { spacing } from "@/constants/design-tokens";
-import { useSurvey } from "@/hooks/use-survey";
+import { size, spacing } from "@/constants/design-tokens";
+import { useAction } from "@/hooks/use-action";
+import { useAppDispatch } from "@/hooks/use-store";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { formatByteCount } from "@/lib/i18n/quantity-text";
 import { RETRY_DELAYS_MS } from "@/lib/services/retry-policy";
-import { FailureDetails, type FailureActions } from "./failure-details";
+import { discardResponse } from "@/store/service-thunks";
+import type { FailureActionsProps } from "./failure-actions";
+import { FailureDetails } from "./failure-details";
 import { ResponseHeading } from "./response-heading";
 import { ResponseStatusPill } from "./response-status-pill";
 import { isUploadStarted, UploadProgress } from "./upload-progress";
 
-interface ResponseCardProps extends FailureActions {
-  response: ResponseSummary;
+interface ResponseCardProps extends FailureActionsProps {
   /** For a list that spans surveys. */
-  hasSurveyTitle: boolean;
+  surveyTitle?: string;
+  onPress?: () => void;
+  children?: ReactNode;
 }
 
 function getCaption(t: TFunction, response: ResponseSummary): string {
@@ -32,32 +39,53 @@ function getCaption(t: TFunction, response: ResponseSummary): string {
   return t("surveys.version", { version: response.surveyVersion });
 }
 
-export function ResponseCard({ response, hasSurveyTitle, ...actions }: ResponseCardProps): ReactNode {
+export function ResponseCard({
+  response,
+  surveyTitle,
+  onPress,
+  onOpenForm,
+  children,
+}: ResponseCardProps): ReactNode {
   const { t } = useTranslation();
-  const { status, failure, accountId, surveyId, surveyVersion } = response;
-  const survey = useSurvey(surveyId);
-  const isDraft = status === "draft";
+  const dispatch = useAppDispatch();
+  const { runAction } = useAction();
+  const isDraft = response.status === "draft";
+  const isEdit = response.remoteId !== null && response.status !== "sent";
 
-  return (
-    <Panel onPress={isDraft ? actions.onEdit : undefined} style={styles.card}>
-      <ResponseHeading
-        response={response}
-        surveyTitle={hasSurveyTitle ? survey?.title : undefined}
-        hasChevron={isDraft}
-      />
-      <Row gap="sm" justify="space-between" isWrapping>
+  const summary = (
+    <View style={styles.summary}>
+      <ResponseHeading response={response} surveyTitle={surveyTitle} hasChevron={onPress !== undefined} />
+      <Row gap="sm" isWrapping style={isDraft && styles.besideDeleteButton}>
         <ResponseStatusPill response={response} />
-        <Text variant="caption" isMuted>
+        {isEdit && <Pill tone="neutral" label={t("responses.editOfSent")} />}
+        <Text variant="caption" isMuted style={!isDraft && styles.trailingCaption}>
           {getCaption(t, response)}
         </Text>
       </Row>
+    </View>
+  );
+
+  return (
+    <Panel style={styles.card}>
+      {onPress ? (
+        <ScalePressable hitSlop={spacing.md} onPress={onPress}>
+          {summary}
+        </ScalePressable>
+      ) : (
+        summary
+      )}
       <UploadProgress response={response} />
-      {status === "failed" && failure && (
-        <FailureDetails
-          failure={failure}
-          surveyVersionKey={{ accountId, surveyId, surveyVersion }}
-          {...actions}
-        />
+      <FailureDetails response={response} onOpenForm={onOpenForm} />
+      {children}
+      {isDraft && (
+        <View style={styles.deleteButton}>
+          <DeleteButton
+            label={`${t("common.delete")}: ${response.title ?? t("responses.untitled")}`}
+            confirmationTitle={t(isEdit ? "form.confirmDiscardEdit.title" : "responses.confirmDeleteDraft")}
+            variant="plain"
+            onDelete={() => runAction(() => dispatch(discardResponse(response.id)))}
+          />
+        </View>
       )}
     </Panel>
   );
@@ -65,4 +93,8 @@ export function ResponseCard({ response, hasSurveyTitle, ...actions }: ResponseC
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.lg },
+  summary: { gap: spacing.md },
+  trailingCaption: { marginStart: "auto" },
+  besideDeleteButton: { paddingEnd: size.minTarget },
+  deleteButton: { position: "absolute", right: 2, bottom: spacing.xs },
 });

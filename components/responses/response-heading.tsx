@@ -18,9 +18,10 @@ export function ResponseHeading({ response, surveyTitle, hasChevron }: ResponseH
   const { t } = useTranslation();
   const colors = useColors();
   const formatTimestamp = useTimestampFormatter();
-  const { updatedAt, attachmentCount, thumbnailFileName } = response;
+  const { updatedAt, attachmentCount, thumbnailFileName, author } = response;
   const details = [
     formatTimestamp(updatedAt),
+    author && (author.displayName ?? t("responses.anonymousAuthor")),
     attachmentCount > 0 && t("responses.attachmentCount", { count: attachmentCount }),
     surveyTitle,
   ];

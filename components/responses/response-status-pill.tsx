@@ -6,12 +6,14 @@ import { Pill } from "@/components/ui/pill";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useAppSelector } from "@/hooks/use-store";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+import { classifyFailure } from "@/lib/services/failure-category";
 import { selectWaitReason, type WaitReason } from "@/store/sync-slice";
 import { STATUS_APPEARANCE } from "./status-appearance";
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 const ICONS_BY_WAIT_REASON: Record<WaitReason, IconName> = {
   signIn: "key-outline",
+  wifi: "wifi-outline",
   connection: "cloud-offline-outline",
   serverBusy: "hourglass-outline",
   queue: "cloud-upload-outline",
@@ -41,8 +43,8 @@ function RetryCountdownPill({ nextAttemptAt }: { nextAttemptAt: string }): React
 
 function OutboxReasonPill({ response }: ResponseStatusPillProps): ReactNode {
   const { t } = useTranslation();
-  const reason = useAppSelector((state) => selectWaitReason(state, response.failure));
-  if (reason === "connection" && response.uploadedCount > 0) {
+  const reason = useAppSelector((state) => selectWaitReason(state, response));
+  if ((reason === "connection" || reason === "wifi") && response.uploadedCount > 0) {
     return <Pill tone="info" icon="pause-circle-outline" label={t("responses.status.uploadPaused")} />;
   }
   return (
@@ -59,5 +61,6 @@ export function ResponseStatusPill({ response }: ResponseStatusPillProps): React
   if (status === "sending")
     return <Pill tone="info" icon="arrow-up-circle-outline" label={t("responses.status.sending")} />;
   if (status === "failed" && nextAttemptAt) return <RetryCountdownPill nextAttemptAt={nextAttemptAt} />;
-  return <Pill {...STATUS_APPEARANCE[status]} label={t(`responses.status.${status}`)} />;
+  const statusKey = classifyFailure(response) === "versionRetired" ? "versionRetired" : status;
+  return <Pill {...STATUS_APPEARANCE[status]} label={t(`responses.status.${statusKey}`)} />;
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Row } from "@/components/ui/row";
-import { useColors } from "@/contexts/theme-context";
 import { useAppSelector } from "@/hooks/use-store";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 
@@ -13,7 +12,6 @@ export function isUploadStarted({ status, attachmentCount, uploadedCount }: Resp
 
 export function UploadProgress({ response }: { response: ResponseSummary }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const sentBytes = useAppSelector((state) => state.sync.sentBytesByResponseId[response.id] ?? 0);
   if (!isUploadStarted(response)) return null;
 
@@ -23,7 +21,7 @@ export function UploadProgress({ response }: { response: ResponseSummary }): Rea
         label={t("responses.uploadProgress")}
         value={Math.max(sentBytes, response.uploadedBytes)}
         maxValue={response.attachmentBytes}
-        color={colors.tones.info.foreground}
+        tone="info"
       />
     </Row>
   );

@@ -1,18 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
-import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
 import { useColumnCount } from "@/hooks/use-column-count";
 import { ContentColumn } from "./screen";
 
 const CELL_PADDING_DP = spacing.md / 2;
 const MIN_CARD_WIDTH_DP = 320;
 
-interface CardListProps<Item> extends Pick<FlatListProps<Item>, "onEndReached" | "refreshControl"> {
+interface CardListProps<Item> extends Pick<FlatListProps<Item>, "onEndReached" | "ListFooterComponent"> {
   items: Item[];
   renderCard: (item: Item) => ReactElement;
   header: ReactNode;
   emptyState: ReactElement;
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing: boolean;
 }
 
 /**
@@ -24,10 +28,21 @@ export function CardList<Item extends { id: string }>({
   renderCard,
   header,
   emptyState,
+  onRefresh,
+  isRefreshing,
   ...listProps
 }: CardListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
   const columnCount = useColumnCount([2], MIN_CARD_WIDTH_DP);
+  const colors = useColors();
+  // The spinner belongs to a pull, not to a refresh that started in another way.
+  const [isPulled, setIsPulled] = useState(false);
+  if (isPulled && !isRefreshing) setIsPulled(false);
+
+  function handlePull(): void {
+    setIsPulled(true);
+    onRefresh?.();
+  }
 
   return (
     <ContentColumn style={styles.column}>
@@ -41,6 +56,17 @@ export function CardList<Item extends { id: string }>({
           <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderCard(item)}</View>
         )}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isPulled}
+              onRefresh={handlePull}
+              tintColor={colors.primary}
+              colors={[colors.primary]}
+              progressBackgroundColor={colors.surface}
+            />
+          )
+        }
         ListEmptyComponent={emptyState}
         // On Android, clipping takes the focus from a text field in the header.
         removeClippedSubviews={false}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -43,6 +44,24 @@ export function Confirmation({
       <Button label={cancelLabel} onPress={onCancel} />
       <Button label={confirmLabel} icon={confirmIcon} variant="danger" onPress={onConfirm} />
     </>
+  );
+}
+
+/** Closes itself on either choice. */
+export function ConfirmationSheet({
+  onClose,
+  onConfirm,
+  ...props
+}: Omit<ConfirmationProps, "onCancel"> & { onClose: () => void }): ReactNode {
+  function handleConfirm(): void {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <BottomSheet onClose={onClose}>
+      <Confirmation {...props} onCancel={onClose} onConfirm={handleConfirm} />
+    </BottomSheet>
   );
 }
 

@@ -14,8 +14,8 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, spacing } from "@/constants/design-tokens";
-import { useDeviceServices } from "@/contexts/services-context";
 import { useColors } from "@/contexts/theme-context";
+import { useFontScale } from "@/hooks/use-font-scale";
 
 // The room to keep between the caret and the keyboard, at the default text size.
 const ERROR_ROW_CLEARANCE_DP = 60;
@@ -67,7 +67,7 @@ export function ScreenScrollView({
   children,
 }: ScreenScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const fontScale = useDeviceServices().getFontScale();
+  const fontScale = useFontScale();
   const barClearanceDp = useIsBottomBarSticky() && hasBottomBar ? BOTTOM_BAR_CLEARANCE_DP : 0;
   return (
     <KeyboardAwareScrollView

@@ -9,6 +9,7 @@ import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
 import { brandColors } from "@/constants/color-schemes";
 import { radius, spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
 
 interface SurveyActionTileProps {
   icon: IconName;
@@ -25,10 +26,11 @@ export function SurveyActionTile({
   isBusy = false,
   onPress,
 }: SurveyActionTileProps): ReactNode {
+  const colors = useColors();
   return (
     <ScalePressable aria-label={title} aria-busy={isBusy} disabled={isBusy} onPress={onPress}>
       <LinearGradient
-        colors={brandColors.gradient}
+        colors={colors.accentGradient}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={styles.tile}
@@ -36,7 +38,7 @@ export function SurveyActionTile({
         <View style={styles.contourOrigin}>
           <ContourLines color={brandColors.onBrand} opacity={0.22} ringCount={12} />
         </View>
-        <IconTile icon={icon} isRound color={brandColors.mark} backgroundColor={brandColors.onBrand} />
+        <IconTile icon={icon} isRound color={colors.accent} backgroundColor={brandColors.onBrand} />
         <Row>
           <RowContent>
             <Text variant="title" color={brandColors.onBrand}>

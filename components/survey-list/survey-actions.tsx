@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/notice";
 import { useSurveyDownload } from "@/hooks/use-survey-download";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
-import { hasUpdate } from "@/lib/services/survey-service";
+import { acceptsNewResponses, hasUpdate } from "@/lib/services/survey-service";
 import { SurveyActionTile } from "./survey-action-tile";
 
 interface SurveyActionsProps {
@@ -16,12 +16,13 @@ export function SurveyActions({ survey, onStartResponse }: SurveyActionsProps): 
   const { t } = useTranslation();
   const { isDownloading, startDownload } = useSurveyDownload(survey.id);
 
-  if (!survey.isShared) {
+  if (!acceptsNewResponses(survey)) {
+    const reason = survey.isShared ? "closed" : "notShared";
     return (
       <Notice
         tone="warning"
         icon="lock-closed-outline"
-        title={t("surveyHome.notShared.title")}
+        title={t(`surveyHome.${reason}.title`)}
         message={t("surveyHome.notShared.message")}
       />
     );

@@ -15,7 +15,7 @@ import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useSurveyDownload } from "@/hooks/use-survey-download";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
 import { countUnsentResponses } from "@/lib/services/response-counts";
-import { hasUpdate } from "@/lib/services/survey-service";
+import { acceptsNewResponses, hasUpdate } from "@/lib/services/survey-service";
 import { SurveyVersionLine } from "./survey-version-line";
 
 interface SurveyCardProps {
@@ -30,7 +30,8 @@ export function SurveyCard({ survey, onOpen }: SurveyCardProps): ReactNode {
   const { isDownloading, startDownload } = useSurveyDownload(survey.id);
   const isDownloaded = survey.downloadedVersion !== null;
   const isPublic = survey.access === "public";
-  const hasPills = countUnsentResponses(counts) > 0 || hasUpdate(survey) || isPublic || !survey.isShared;
+  const hasPills =
+    countUnsentResponses(counts) > 0 || hasUpdate(survey) || isPublic || !acceptsNewResponses(survey);
 
   function handlePress(): void {
     if (!isDownloaded) startDownload();
@@ -58,8 +59,12 @@ export function SurveyCard({ survey, onOpen }: SurveyCardProps): ReactNode {
               <Pill tone="primary" icon="arrow-down-circle-outline" label={t("surveys.updateAvailable")} />
             )}
             {isPublic && <Pill tone="neutral" icon="people-outline" label={t("surveys.public")} />}
-            {!survey.isShared && (
-              <Pill tone="neutral" icon="lock-closed-outline" label={t("surveys.notShared")} />
+            {!acceptsNewResponses(survey) && (
+              <Pill
+                tone="neutral"
+                icon="lock-closed-outline"
+                label={t(survey.isShared ? "surveys.closed" : "surveys.notShared")}
+              />
             )}
           </Row>
         )}

@@ -5,7 +5,7 @@ import { Pill } from "@/components/ui/pill";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectIsSessionExpired } from "@/store/auth-slice";
 import type { CountsByStatus } from "@/lib/services/response-counts";
-import { selectIsOffline } from "@/store/sync-slice";
+import { selectIsOffline, selectIsWaitingForWifi } from "@/store/sync-slice";
 
 interface SyncStatusPillProps {
   counts: CountsByStatus;
@@ -16,10 +16,13 @@ export function SyncStatusPill({ counts }: SyncStatusPillProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const isWaitingForWifi = useAppSelector(selectIsWaitingForWifi);
   const refreshStatus = useAppSelector((state) => state.surveys.refreshStatus);
 
   if (isOffline) return <Pill tone="warning" icon="cloud-offline-outline" label={t("sync.offline")} />;
   if (isSessionExpired) return <Pill tone="warning" icon="pause-circle-outline" label={t("sync.paused")} />;
+  if (isWaitingForWifi && counts.outbox > 0)
+    return <Pill tone="warning" icon="wifi-outline" label={t("responses.waitReason.wifi")} />;
   if (counts.failed > 0)
     return (
       <Pill {...STATUS_APPEARANCE.failed} label={t("responses.count.failed", { count: counts.failed })} />

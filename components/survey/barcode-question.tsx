@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
 import { CaptureTarget } from "@/components/media/capture-target";
 import { CapturedCard } from "@/components/media/captured-card";
 import { PermissionNotice } from "@/components/media/permission-notice";
@@ -12,7 +12,7 @@ import type { NoticeAction } from "@/components/ui/notice";
 import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { spacing } from "@/constants/design-tokens";
+import { motion, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { usePermission } from "@/hooks/use-permission";
 import { getScalarText } from "@/lib/i18n/form-text";
@@ -59,6 +59,14 @@ export function BarcodeQuestion({
     onPress: () => setEntryMode("typing"),
   };
   const isTyping = entryMode === "typing";
+  const input = useRef<TextInput>(null);
+
+  // Android opens no keyboard for a field that is focused while the scanner's window is still closing.
+  useEffect(() => {
+    if (!isTyping) return undefined;
+    const timerId = setTimeout(() => input.current?.focus(), motion.slideDurationMs);
+    return () => clearTimeout(timerId);
+  }, [isTyping]);
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -74,6 +82,7 @@ export function BarcodeQuestion({
     <View style={styles.question}>
       {isTyping && (
         <TextField
+          ref={input}
           label={label}
           isLabelHidden
           placeholder={t("media.barcode.placeholder")}
@@ -86,7 +95,6 @@ export function BarcodeQuestion({
               onPress={openScanner}
             />
           }
-          autoFocus
           autoCapitalize="none"
           autoCorrect={false}
           value={code}

@@ -13,12 +13,14 @@ export function ClearAnswerButton({
   question,
   label,
   value,
+  hasError,
   isReadOnly,
   onChange,
 }: QuestionInputProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  if (value === undefined || question.required || isReadOnly) return null;
+  // A default can put a value in a required question that its control cannot show or remove.
+  if (value === undefined || isReadOnly || (question.required && !hasError)) return null;
 
   return (
     <ScalePressable

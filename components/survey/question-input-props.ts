@@ -18,5 +18,6 @@ export interface QuestionInputProps {
 export interface RangeControlProps extends Pick<QuestionInputProps, "label" | "hasError" | "isReadOnly"> {
   scale: RangeScale;
   value: number | undefined;
+  formatValue: (value: number) => string;
   onSelectIndex: (index: number) => void;
 }

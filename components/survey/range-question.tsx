@@ -1,5 +1,6 @@
 import { getRangeScale, hasAppearance } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { useDeviceServices } from "@/contexts/services-context";
 import { getScalarText } from "@/lib/i18n/form-text";
 import { ClearAnswerButton } from "./clear-answer-button";
@@ -11,6 +12,7 @@ const MAX_STAR_COUNT = 10;
 
 export function RangeQuestion(props: QuestionInputProps): ReactNode {
   const { question, value, onChange } = props;
+  const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const scale = getRangeScale(question);
   const number = parseFloat(getScalarText(value));
@@ -29,6 +31,7 @@ export function RangeQuestion(props: QuestionInputProps): ReactNode {
         {...props}
         scale={scale}
         value={Number.isNaN(number) ? undefined : number}
+        formatValue={(displayedValue) => t("units.number", { value: displayedValue })}
         onSelectIndex={selectIndex}
       />
       <ClearAnswerButton {...props} />

@@ -1,7 +1,7 @@
 import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Panel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
@@ -19,6 +19,7 @@ export function RangeSlider({
   value,
   hasError,
   isReadOnly,
+  formatValue,
   onSelectIndex,
 }: RangeControlProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function RangeSlider({
   const index = value === undefined ? undefined : scale.findNearestIndex(value);
   const lastIndex = scale.valueCount - 1;
   const isAscending = scale.getValue(lastIndex) >= scale.getValue(0);
-  const valueText = value === undefined ? t("form.notAnswered") : t("units.number", { value });
+  const valueText = value === undefined ? t("form.notAnswered") : formatValue(value);
   const activeColor = value === undefined ? colors.outline : colors.primary;
 
   // Positions start at 1, because the library treats a value of 0 as no value.
@@ -34,15 +35,18 @@ export function RangeSlider({
     onSelectIndex(Math.round(position) - 1);
   }
 
+  function moveByStep(indexOffset: -1 | 1): void {
+    onSelectIndex(index === undefined ? 0 : Math.min(Math.max(index + indexOffset, 0), lastIndex));
+  }
+
   function renderStepButton(indexOffset: -1 | 1): ReactNode {
     const isIncrease = indexOffset > 0 === isAscending;
-    const nextIndex = index === undefined ? 0 : Math.min(Math.max(index + indexOffset, 0), lastIndex);
     return (
       <IconButton
         icon={isIncrease ? "add" : "remove"}
         variant="tonal"
         label={`${t(isIncrease ? "form.increase" : "form.decrease")}: ${label}`}
-        onPress={() => onSelectIndex(nextIndex)}
+        onPress={() => moveByStep(indexOffset)}
       />
     );
   }
@@ -63,28 +67,43 @@ export function RangeSlider({
         </Text>
         {!isReadOnly && renderStepButton(1)}
       </Row>
-      <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        minimumValue={1}
-        maximumValue={scale.valueCount}
-        step={scale.valueCount <= MAX_SNAPPING_VALUE_COUNT ? 1 : 0}
-        value={(index ?? 0) + 1}
-        onValueChange={selectPosition}
-        onSlidingComplete={selectPosition}
-        tapToSeek
-        disabled={isReadOnly}
-        thumbTintColor={activeColor}
-        minimumTrackTintColor={activeColor}
-        maximumTrackTintColor={colors.outline}
-        style={styles.slider}
-      />
+      {/* The native slider would announce its position instead of the value, and on iOS no label. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-disabled={isReadOnly}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={
+          isReadOnly
+            ? undefined
+            : ({ nativeEvent }) => moveByStep(nativeEvent.actionName === "increment" ? 1 : -1)
+        }
+      >
+        <View aria-hidden>
+          <Slider
+            minimumValue={1}
+            maximumValue={scale.valueCount}
+            step={scale.valueCount <= MAX_SNAPPING_VALUE_COUNT ? 1 : 0}
+            value={(index ?? 0) + 1}
+            onValueChange={selectPosition}
+            onSlidingComplete={selectPosition}
+            tapToSeek
+            disabled={isReadOnly}
+            thumbTintColor={activeColor}
+            minimumTrackTintColor={activeColor}
+            maximumTrackTintColor={colors.outline}
+            style={styles.slider}
+          />
+        </View>
+      </View>
       <Row aria-hidden justify="space-between" style={styles.limits}>
         <Text variant="caption" isMuted>
-          {t("units.number", { value: scale.getValue(0) })}
+          {formatValue(scale.getValue(0))}
         </Text>
         <Text variant="caption" isMuted>
-          {t("units.number", { value: scale.getValue(lastIndex) })}
+          {formatValue(scale.getValue(lastIndex))}
         </Text>
       </Row>
     </Panel>

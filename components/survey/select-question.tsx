@@ -77,7 +77,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
     setIsSheetOpen(true);
   }
 
-  if (choices.length === 0) return <Text isMuted>{t("form.noChoices")}</Text>;
+  if (choices.length === 0 && value === undefined) return <Text isMuted>{t("form.noChoices")}</Text>;
 
   return (
     <View>
@@ -99,7 +99,9 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
           ))}
         </View>
       )}
-      {(!isMultiple || usesSheet) && <ClearAnswerButton {...props} />}
+      {(!isMultiple || usesSheet || (hasError && selectedValues.length > 0)) && (
+        <ClearAnswerButton {...props} />
+      )}
       {isSheetOpen && (
         <ChoiceSheet
           title={label}

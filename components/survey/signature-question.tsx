@@ -1,12 +1,11 @@
-import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
+import { AttachmentPreview } from "@/components/media/attachment-preview";
 import { CaptureTarget } from "@/components/media/capture-target";
 import { CapturedCard } from "@/components/media/captured-card";
 import { MissingFileNotice } from "@/components/media/missing-file-notice";
 import { SignatureModal } from "@/components/media/signature-modal";
-import { lightColorScheme } from "@/constants/color-schemes";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useAttachment } from "@/hooks/use-attachment";
 import { useTimestampFormatter } from "@/hooks/use-timestamp-formatter";
@@ -24,7 +23,7 @@ export function SignatureQuestion({
   const { t } = useTranslation();
   const survey = useCompiledSurvey();
   const formatTimestamp = useTimestampFormatter();
-  const { file, isCapturing, startCapture } = useAttachment("signature", path, value);
+  const { file, download, isCapturing, startCapture } = useAttachment("signature", path, value);
   const [isPadOpen, setIsPadOpen] = useState(false);
 
   function openPad(): void {
@@ -32,7 +31,10 @@ export function SignatureQuestion({
     setIsPadOpen(true);
   }
 
-  if (value !== undefined && !file) return <MissingFileNotice onClear={() => onChange(undefined)} />;
+  if (value !== undefined && !file)
+    return (
+      <MissingFileNotice download={download} onClear={isReadOnly ? undefined : () => onChange(undefined)} />
+    );
 
   return (
     <>
@@ -46,13 +48,7 @@ export function SignatureQuestion({
           onReplace={openPad}
           onDelete={() => onChange(undefined)}
         >
-          <Image
-            source={file.uri}
-            alt={label}
-            contentFit="contain"
-            cachePolicy="memory"
-            style={styles.signature}
-          />
+          <AttachmentPreview file={file} label={label} />
         </CapturedCard>
       ) : (
         <CaptureTarget
@@ -75,7 +71,3 @@ export function SignatureQuestion({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  signature: { height: 144, backgroundColor: lightColorScheme.background },
-});

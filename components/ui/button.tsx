@@ -7,7 +7,7 @@ import { Icon, type IconName } from "./icon";
 import { ScalePressable } from "./scale-pressable";
 import { Text } from "./text";
 
-type ButtonVariant = "primary" | "outline" | "plain" | "tonal" | "danger" | "onBrand";
+type ButtonVariant = "primary" | "outline" | "plain" | "tonal" | "danger" | "onBrand" | "outlineOnBrand";
 
 interface ButtonProps {
   label: string;
@@ -49,6 +49,8 @@ function getButtonColors(colors: ColorScheme, variant: ButtonVariant, color?: st
       return colors.tones.error;
     case "onBrand":
       return { foreground: brandColors.deep, container: brandColors.onBrand };
+    case "outlineOnBrand":
+      return { foreground: brandColors.onBrand, container: "transparent", border: brandColors.onBrand };
   }
 }
 
@@ -79,7 +81,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        { backgroundColor: container, borderColor: border ?? container },
+        { backgroundColor: container, borderColor: border ?? container, borderWidth: colors.borderWidth },
         style,
       ]}
     >
@@ -104,7 +106,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
-    borderWidth: 1,
   },
   compact: { minHeight: size.minTarget },
 });

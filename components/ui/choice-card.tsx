@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
 import { useColors } from "@/contexts/theme-context";
@@ -16,6 +16,8 @@ interface ChoiceCardProps {
   description?: string;
   /** With an icon, the selection mark moves to the trailing edge. */
   icon?: IconName;
+  /** A colour sample at the trailing edge. */
+  swatchColor?: string;
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -26,12 +28,14 @@ export function ChoiceCard({
   label,
   description,
   icon,
+  swatchColor,
   isSelected,
   isDisabled,
   onPress,
 }: ChoiceCardProps): ReactNode {
   const colors = useColors();
   const { haptics } = useDeviceServices();
+  const borderWidth = isSelected ? 2 : colors.borderWidth;
   const selectionMark = <SelectionMark role={role} isSelected={isSelected} />;
   const tileColors = isSelected && { color: colors.onPrimary, backgroundColor: colors.primary };
 
@@ -50,11 +54,9 @@ export function ChoiceCard({
       style={[
         styles.card,
         isSelected
-          ? [
-              styles.selected,
-              { backgroundColor: colors.tones.primary.container, borderColor: colors.primary },
-            ]
+          ? { backgroundColor: colors.tones.primary.container, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },
+        { borderWidth, padding: spacing.lg - borderWidth },
       ]}
     >
       {icon ? <IconTile icon={icon} size={size.minTarget} {...tileColors} /> : selectionMark}
@@ -67,20 +69,23 @@ export function ChoiceCard({
         )}
       </RowContent>
       {icon && selectionMark}
-      {!icon && role === "radio" && isSelected && <Icon name="checkmark" color={colors.primary} />}
+      {swatchColor !== undefined && (
+        <View style={[styles.swatch, { backgroundColor: swatchColor, borderColor: colors.outline }]} />
+      )}
+      {!icon && !swatchColor && role === "radio" && isSelected && (
+        <Icon name="checkmark" color={colors.primary} />
+      )}
     </ScalePressable>
   );
 }
 
 const styles = StyleSheet.create({
+  swatch: { width: 24, height: 24, borderRadius: radius.full, borderWidth: 1 },
   card: {
     minHeight: size.control,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    padding: spacing.lg - 1,
     borderRadius: radius.control,
-    borderWidth: 1,
   },
-  selected: { padding: spacing.lg - 2, borderWidth: 2 },
 });

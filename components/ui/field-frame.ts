@@ -16,7 +16,7 @@ function getBorderColor(colors: ColorScheme, { isActive, hasError, isReadOnly }:
 
 /** The outline of text and picker fields. Padding offsets the border, so content stays still on focus. */
 export function getFieldFrameStyle(colors: ColorScheme, state: FieldState): ViewStyle {
-  const borderWidth = state.isActive || state.hasError ? 2 : 1;
+  const borderWidth = state.isActive || state.hasError ? 2 : colors.borderWidth;
   return {
     minHeight: size.control,
     flexDirection: "row",

@@ -2,13 +2,17 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { RowContent } from "./row";
+import { Row, RowContent } from "./row";
 import { ScalePressable } from "./scale-pressable";
 import { Text } from "./text";
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** The current value of a setting. */
+  value?: string;
+  /** Makes the row a switch. */
+  isChecked?: boolean;
   leading: ReactNode;
   trailing?: ReactNode;
   onPress: () => void;
@@ -21,6 +25,8 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  value,
+  isChecked,
   leading,
   trailing,
   onPress,
@@ -33,7 +39,7 @@ export function ListRow({
   return (
     <View
       style={[
-        styles.frame,
+        { borderWidth: colors.borderWidth, borderTopWidth: isFirst ? colors.borderWidth : 0 },
         isFirst && styles.first,
         isLast && styles.last,
         { backgroundColor, borderColor: colors.border },
@@ -41,14 +47,23 @@ export function ListRow({
     >
       <ScalePressable
         onPress={onPress}
-        aria-label={subtitle ? `${title}, ${subtitle}` : title}
+        role={isChecked === undefined ? "button" : "switch"}
+        aria-checked={isChecked}
+        aria-label={[title, value, subtitle].filter(Boolean).join(", ")}
         style={styles.row}
       >
         {leading}
         <RowContent>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </Text>
+          <Row gap="sm" justify="space-between" isWrapping style={styles.titleRow}>
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {title}
+            </Text>
+            {value !== undefined && (
+              <Text variant="secondary" isMuted>
+                {value}
+              </Text>
+            )}
+          </Row>
           {subtitle !== undefined && (
             <Text
               variant="secondary"
@@ -66,8 +81,8 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
+  titleRow: { rowGap: 0 },
+  first: { borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
   last: { borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
   row: {
     minHeight: size.control,

@@ -12,7 +12,11 @@ interface PanelProps extends ViewProps {
 
 export function Panel({ onPress, style, ...viewProps }: PanelProps): ReactNode {
   const colors = useColors();
-  const panelStyle = [styles.panel, { backgroundColor: colors.surface, borderColor: colors.border }, style];
+  const panelStyle = [
+    styles.panel,
+    { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: colors.borderWidth },
+    style,
+  ];
   if (onPress) return <ScalePressable {...viewProps} onPress={onPress} style={panelStyle} />;
   return <View {...viewProps} style={panelStyle} />;
 }
@@ -25,11 +29,11 @@ export function GradientPanel({ style, ...viewProps }: ViewProps): ReactNode {
       colors={colors.panelGradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.panel, { borderColor: colors.border }, style]}
+      style={[styles.panel, { borderColor: colors.border, borderWidth: colors.borderWidth }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.md, padding: spacing.md, borderRadius: radius.panel, borderWidth: 1 },
+  panel: { gap: spacing.md, padding: spacing.md, borderRadius: radius.panel },
 });

@@ -8,10 +8,10 @@ interface ProgressBarProps {
   label: string;
   value: number;
   maxValue: number;
-  color?: string;
+  tone?: "primary" | "info";
 }
 
-export function ProgressBar({ label, value, maxValue, color }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, value, maxValue, tone = "primary" }: ProgressBarProps): ReactNode {
   const colors = useColors();
   const width = `${maxValue > 0 ? 100 * Math.min(value / maxValue, 1) : 0}%` as const;
   const fillStyle = useAnimatedStyle(() => ({
@@ -26,9 +26,15 @@ export function ProgressBar({ label, value, maxValue, color }: ProgressBarProps)
       aria-valuemin={0}
       aria-valuemax={Math.round(maxValue)}
       aria-valuenow={Math.round(value)}
-      style={[styles.track, { backgroundColor: colors.border }]}
+      style={[styles.track, { backgroundColor: colors.tones[tone].container }]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: color ?? colors.primary }, fillStyle]} />
+      <Animated.View
+        style={[
+          styles.fill,
+          { backgroundColor: tone === "primary" ? colors.primary : colors.tones[tone].foreground },
+          fillStyle,
+        ]}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { size, spacing, typography } from "@/constants/design-tokens";
+import { usePreferences } from "@/contexts/preferences-context";
 import { useColors } from "@/contexts/theme-context";
 import { FieldError } from "./field-error";
 import { getFieldFrameStyle } from "./field-frame";
@@ -33,6 +34,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
+  const fontSize = typography.body.fontSize * usePreferences().textScale;
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = getFieldFrameStyle(colors, {
     isActive: isFocused,
@@ -64,7 +66,7 @@ export function TextField({
           selectionColor={Platform.select({ ios: colors.primary })}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text, fontSize }]}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
@@ -86,7 +88,6 @@ const styles = StyleSheet.create({
     minHeight: size.control - spacing.xs,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
-    fontSize: typography.body.fontSize,
     // The frame shows the focus.
     outlineWidth: 0,
     outlineStyle: "solid",

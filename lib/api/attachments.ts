@@ -1,6 +1,6 @@
 import type { components } from "@cairnfield/api-types";
 import { z } from "zod";
-import type { ApiClient, PortalConnection } from "./client";
+import { getAuthorizationHeaders, type ApiClient, type PortalConnection } from "./client";
 import type { MultipartBody } from "./upload-adapter";
 
 export type AttachmentReceipt = components["schemas"]["AttachmentReceipt"];
@@ -30,4 +30,16 @@ export function postAttachment(
     }),
     timeoutMs: UPLOAD_IDLE_TIMEOUT_MS,
   });
+}
+
+/** For the device's downloader, which streams to disk. */
+export function getAttachmentRequest(
+  connection: PortalConnection,
+  responseId: string,
+  attachmentId: string,
+): { url: string; headers: Record<string, string> } {
+  return {
+    url: `${connection.baseUrl}/responses/${encodeURIComponent(responseId)}/attachments/${encodeURIComponent(attachmentId)}`,
+    headers: getAuthorizationHeaders(connection),
+  };
 }

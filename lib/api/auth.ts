@@ -3,7 +3,9 @@ import { z } from "zod";
 import type { ApiClient, PortalConnection } from "./client";
 
 export type Credentials = paths["/auth/login"]["post"]["requestBody"]["content"]["application/json"];
-type SessionReply = components["schemas"]["Session"];
+export type SessionReply = components["schemas"]["Session"];
+type SingleSignOnRequest = paths["/auth/sso/start"]["post"]["requestBody"]["content"]["application/json"];
+type SingleSignOnCode = paths["/auth/sso/token"]["post"]["requestBody"]["content"]["application/json"];
 
 const sessionSchema = z.object({
   token: z.string(),
@@ -21,6 +23,26 @@ export function createToken(client: ApiClient, baseUrl: string, body: Credential
   return client.sendRequest(
     { baseUrl },
     { method: "POST", path: "/auth/login", body, replySchema: sessionSchema },
+  );
+}
+
+export function startSingleSignOn(
+  client: ApiClient,
+  baseUrl: string,
+  body: SingleSignOnRequest,
+): Promise<{ authorizationUrl: string }> {
+  const replySchema = z.object({ authorizationUrl: z.string() });
+  return client.sendRequest({ baseUrl }, { method: "POST", path: "/auth/sso/start", body, replySchema });
+}
+
+export function exchangeSingleSignOnCode(
+  client: ApiClient,
+  baseUrl: string,
+  body: SingleSignOnCode,
+): Promise<SessionReply> {
+  return client.sendRequest(
+    { baseUrl },
+    { method: "POST", path: "/auth/sso/token", body, replySchema: sessionSchema },
   );
 }
 

@@ -13,7 +13,7 @@ export interface PortalConnection {
 }
 
 interface ApiRequest<Reply> {
-  method: "GET" | "POST";
+  method: "GET" | "POST" | "PUT";
   path: string;
   body?: unknown;
   multipartBody?: MultipartBody;
@@ -47,6 +47,10 @@ function getRequestFailure({ code, response }: AxiosError): RequestFailure {
   };
 }
 
+export function getAuthorizationHeaders({ token }: PortalConnection): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
 export function createApiClient(
   device: Pick<DeviceServices, "httpAdapter" | "uploadFile" | "clock">,
 ): ApiClient {
@@ -56,16 +60,16 @@ export function createApiClient(
   });
 
   return {
-    sendRequest: async ({ baseUrl, token }, request) => {
+    sendRequest: async (connection, request) => {
       const response = await httpClient.request<unknown>({
         adapter: request.multipartBody
           ? createUploadAdapter(device, request.multipartBody)
           : device.httpAdapter,
-        baseURL: baseUrl,
+        baseURL: connection.baseUrl,
         url: request.path,
         method: request.method,
         data: request.body,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        headers: getAuthorizationHeaders(connection),
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       });
       const reply = request.replySchema.safeParse(response.data);

@@ -3,7 +3,10 @@ import { surveyDefinitionSchema } from "@cairnfield/form-engine";
 import { z } from "zod";
 import type { ApiClient, PortalConnection } from "./client";
 
-type SurveySummaryReply = Pick<components["schemas"]["SurveySummary"], "id" | "title" | "version" | "access">;
+type SurveySummaryReply = Pick<
+  components["schemas"]["SurveySummary"],
+  "id" | "title" | "version" | "access" | "allowEdit" | "isClosed"
+>;
 type SurveyReply = Pick<components["schemas"]["Survey"], "version" | "definition">;
 
 // A definition with long choice lists is several megabytes.
@@ -14,12 +17,20 @@ const surveySummarySchema = z.object({
   title: z.string(),
   version: z.number().nullable(),
   access: z.enum(["org", "public"]),
+  allowEdit: z.boolean(),
+  isClosed: z.boolean(),
 });
 
 const publishedSurveySchema = z.object({
   version: z.number(),
   definition: surveyDefinitionSchema,
 }) satisfies z.ZodType<SurveyReply>;
+
+const publicSurveySchema = publishedSurveySchema.extend({
+  id: z.string(),
+  title: z.string(),
+  orgName: z.string(),
+}) satisfies z.ZodType<Omit<components["schemas"]["PublicSurvey"], "publicCode">>;
 
 export async function fetchSurveys(
   client: ApiClient,
@@ -30,15 +41,28 @@ export async function fetchSurveys(
   return items;
 }
 
-export function fetchPublishedSurvey(
+/** Fetches the latest version when `version` is undefined. */
+export function fetchSurveyVersion(
   client: ApiClient,
   connection: PortalConnection,
   surveyId: string,
+  version: number | undefined,
 ): Promise<z.infer<typeof publishedSurveySchema>> {
+  const surveyPath = `/surveys/${encodeURIComponent(surveyId)}`;
   return client.sendRequest(connection, {
     method: "GET",
-    path: `/surveys/${encodeURIComponent(surveyId)}`,
+    path: version === undefined ? surveyPath : `${surveyPath}/versions/${version}`,
     replySchema: publishedSurveySchema,
     timeoutMs: DEFINITION_TIMEOUT_MS,
   });
+}
+
+export function fetchPublicSurvey(
+  client: ApiClient,
+  baseUrl: string,
+  code: string,
+  timeoutMs = DEFINITION_TIMEOUT_MS,
+): Promise<z.infer<typeof publicSurveySchema>> {
+  const path = `/public/${encodeURIComponent(code)}`;
+  return client.sendRequest({ baseUrl }, { method: "GET", path, replySchema: publicSurveySchema, timeoutMs });
 }

@@ -12,6 +12,7 @@ const FORMAT_1_ROWS = [
   `insert into survey_versions values ('account', 'survey', 1, '2027-01-04T09:00:00.000Z', '{}')`,
   `insert into responses (id, account_id, survey_id, survey_version, status, page_name, created_at, updated_at, draft_answers, submission)
     values ('draft', 'account', 'survey', 1, 'draft', 'remarks', '2027-01-05T09:00:00.000Z', '2027-01-05T09:00:00.000Z', '{"site_name":"Mill pond"}', null),
+      ('sent', 'account', 'survey', 1, 'sent', null, '2027-01-04T10:00:00.000Z', '2027-01-04T10:00:00.000Z', '{}', '{"id":"sent"}'),
       ('queued', 'account', 'survey', 1, 'outbox', null, '2027-01-05T10:00:00.000Z', '2027-01-05T10:00:00.000Z', '{"site_name":"Weir"}',
         '{"id":"queued","answers":{"site_name":"Weir"},"attachments":[]}')`,
 ];
@@ -31,8 +32,15 @@ test("a draft of format 1 opens whole", async () => {
     status: "draft",
     pageName: "remarks",
     rowId: null,
+    remoteId: null,
     draftAnswers: { site_name: "Mill pond" },
   });
+});
+
+test("a sent response of format 1 gets its remoteId", async () => {
+  const repository = new ResponseRepository(await upgradeFormat1Database());
+
+  expect((await repository.findResponseById("sent")).remoteId).toBe("sent");
 });
 
 test("a queued response of format 1 is still due", async () => {

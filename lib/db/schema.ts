@@ -10,7 +10,10 @@ export const settings = sqliteTable("settings", {
   value: text().notNull(),
 });
 
-/** One user on one portal. All other data belongs to an account and outlives its sign-in. */
+/**
+ * One user on one portal. All other data belongs to an account and outlives its sign-in. A portal's public
+ * surveys belong to its `anonymous` account, whose user fields are empty.
+ */
 export const accounts = sqliteTable(
   "accounts",
   {
@@ -20,7 +23,7 @@ export const accounts = sqliteTable(
     userId: text().notNull(),
     email: text().notNull(),
     displayName: text().notNull(),
-    role: text({ enum: ["member", "admin"] }).notNull(),
+    role: text({ enum: ["member", "admin", "anonymous"] }).notNull(),
     orgId: text().notNull(),
     orgName: text().notNull(),
   },
@@ -40,6 +43,10 @@ export const surveys = sqliteTable(
     isShared: integer({ mode: "boolean" }).notNull(),
     /** The form language that the user last chose. */
     language: text(),
+    allowEdit: integer({ mode: "boolean" }).notNull().default(false),
+    isClosed: integer({ mode: "boolean" }).notNull().default(false),
+    /** Set only under an anonymous account. */
+    publicCode: text(),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.id] })],
 );
@@ -80,13 +87,16 @@ export const responses = sqliteTable(
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: text(),
     failure: text({ mode: "json" }).$type<RequestFailure>(),
-    // A list reads no column below, so that SQLite reads no overflow pages for it.
     /** The answers as typed, hidden and invalid ones included. */
     draftAnswers: text({ mode: "json" }).$type<Answers>().notNull(),
     /** The request body fixed at the last Submit. Every attempt sends exactly this. */
     submission: text({ mode: "json" }).$type<ResponseSubmission>(),
     /** The repeat row in which the draft reopens. */
     rowId: text(),
+    /** The server's id. Set on a sent response, and on the working copy that edits one. */
+    remoteId: text(),
+    /** Null for the account's own response. Both fields are null for an anonymous author. */
+    author: text({ mode: "json" }).$type<{ displayName: string | null; email: string | null }>(),
   },
   (table) => [
     foreignKey({
@@ -102,7 +112,8 @@ export const responses = sqliteTable(
       table.updatedAt,
       table.id,
     ),
-    index("responses_by_sent_at").on(table.accountId, table.sentAt),
+    index("responses_by_sent_at").on(table.accountId, table.sentAt, table.author),
+    index("responses_by_remote_id").on(table.accountId, table.remoteId, table.status),
   ],
 );
 

@@ -4,6 +4,8 @@ import { enterPlaybackMode } from "./audio-mode";
 export interface PlaybackStatus {
   isPlaying: boolean;
   positionMs: number;
+  /** Undefined until the file is loaded, and for a file whose header has none. */
+  durationMs?: number;
 }
 
 export interface AudioPlayer {
@@ -32,10 +34,12 @@ export const createExpoAudioPlayer: CreateAudioPlayer = (fileUri, onStatus) => {
     if (status.error) console.warn(`playback of fileUri ${fileUri} failed`, status.error);
     // The native player stays at the end and keeps reporting that position.
     isAtEnd ||= status.didJustFinish;
+    const durationMs =
+      Number.isFinite(status.duration) && status.duration > 0 ? status.duration * 1000 : undefined;
     onStatus(
       isAtEnd
         ? { isPlaying: false, positionMs: 0 }
-        : { isPlaying: status.playing, positionMs: Math.round(status.currentTime * 1000) },
+        : { isPlaying: status.playing, positionMs: Math.round(status.currentTime * 1000), durationMs },
     );
   });
 

@@ -15,11 +15,11 @@ declare module "i18next" {
 }
 
 /**
- * Translates into `requestedLanguage` when the app has it, otherwise into the best of `deviceLanguages`.
+ * Translates into the first of `requestedLanguages` that the app has, or else the best of `deviceLanguages`.
  * The device's region is kept, so that dates and times follow its conventions.
  */
-export function createI18n(deviceLanguages: string[], requestedLanguage?: string): i18n {
-  const preferredLanguages = requestedLanguage ? [requestedLanguage, ...deviceLanguages] : deviceLanguages;
+export function createI18n(deviceLanguages: string[], requestedLanguages: string[] = []): i18n {
+  const preferredLanguages = [...requestedLanguages, ...deviceLanguages];
   const language = findBestLanguage(Object.keys(RESOURCES), preferredLanguages) ?? FALLBACK_LANGUAGE;
 
   const instance = createInstance();

@@ -13,14 +13,14 @@ test.each([
 });
 
 test.each([
-  [["es-MX"], undefined, "es-MX"],
-  [["cy-GB", "es-ES"], undefined, "es-ES"],
-  [["cy-GB"], undefined, "en"],
+  [["es-MX"], "system", "es-MX"],
+  [["cy-GB", "es-ES"], "system", "es-ES"],
+  [["cy-GB"], "system", "en"],
   [["en-GB"], "Español (es)", "es"],
   [["en-GB"], "sw", "en-GB"],
 ])(
   "with device languages %j and requested language %j, translates into %s",
   (deviceLanguages, requested, expected) => {
-    expect(createI18n(deviceLanguages, requested).language).toBe(expected);
+    expect(createI18n(deviceLanguages, [requested]).language).toBe(expected);
   },
 );

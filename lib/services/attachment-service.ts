@@ -1,7 +1,11 @@
 import { MAX_ATTACHMENT_BYTES, type AttachmentKind } from "@cairnfield/form-engine";
+import { getAttachmentRequest } from "@/lib/api/attachments";
+import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Attachment, AttachmentRepository } from "@/lib/db/repositories/attachment-repository";
 import type { Clock } from "@/lib/device/clock";
+import type { DownloadFile } from "@/lib/device/file-downloader";
 import type { CapturedFile, FileStore } from "@/lib/device/file-store";
+import type { AuthService } from "./auth-service";
 
 // The iOS audio player chooses its decoder by the extension.
 const EXTENSIONS_BY_MIME: Record<string, string> = {
@@ -11,10 +15,18 @@ const EXTENSIONS_BY_MIME: Record<string, string> = {
 };
 
 interface AttachmentDependencies {
+  authService: AuthService;
   attachmentRepository: AttachmentRepository;
   files: FileStore;
+  downloadFile: DownloadFile;
   clock: Clock;
   createUuid: () => string;
+}
+
+export interface RemoteFile {
+  accountId: string;
+  remoteId: string;
+  attachment: Attachment;
 }
 
 export class AttachmentTooLargeError extends Error {
@@ -31,7 +43,7 @@ export class AttachmentService {
   async importAttachment(kind: AttachmentKind, { uri, mime, durationMs }: CapturedFile): Promise<Attachment> {
     const { files, clock, createUuid } = this.dependencies;
     const id = createUuid();
-    const fileName = id + (EXTENSIONS_BY_MIME[mime] ?? "");
+    const fileName = this.createFileName(mime);
     const { sizeBytes, sha256 } = await files.importFile(uri, fileName);
     if (sizeBytes === 0 || sizeBytes > MAX_ATTACHMENT_BYTES) {
       await files.deleteFile(fileName);
@@ -41,6 +53,36 @@ export class AttachmentService {
     }
     const createdAt = clock.getCurrentTime().toISOString();
     return { id, kind, fileName, mime, sizeBytes, sha256, durationMs: durationMs ?? null, createdAt };
+  }
+
+  /** The record of a file that the server holds and `downloadAttachment` can fetch. */
+  describeRemoteFile(
+    { id, kind, mime, sizeBytes, sha256 }: ResponseSubmission["attachments"][number],
+    createdAt: string,
+  ): Attachment {
+    return {
+      id,
+      kind,
+      fileName: this.createFileName(mime),
+      mime,
+      sizeBytes,
+      sha256,
+      durationMs: null,
+      createdAt,
+    };
+  }
+
+  /** Resolves to the URI of the stored file. */
+  async downloadAttachment({ accountId, remoteId, attachment }: RemoteFile): Promise<string | undefined> {
+    const { authService, files, downloadFile } = this.dependencies;
+    const temporaryUri = await authService.callAsAccount(accountId, (_client, connection) =>
+      downloadFile(getAttachmentRequest(connection, remoteId, attachment.id)),
+    );
+    const { sha256 } = await files.importFile(temporaryUri, attachment.fileName);
+    if (sha256 === attachment.sha256) return files.findFileUri(attachment.fileName);
+    // A captive portal answers 200 with its own page.
+    await files.deleteFile(attachment.fileName);
+    throw new Error(`attachment ${attachment.id} has sha256 ${sha256}, expected ${attachment.sha256}`);
   }
 
   /** Deletes those of the files that no stored response names. A failure is left to `deleteOrphanedFiles`. */
@@ -54,6 +96,10 @@ export class AttachmentService {
   /** Deletes the files that an interrupted write left behind. Call it only while no form is open. */
   async deleteOrphanedFiles(): Promise<void> {
     await this.deleteFilesWithoutRows(this.dependencies.files.listFileNames());
+  }
+
+  private createFileName(mime: string): string {
+    return this.dependencies.createUuid() + (EXTENSIONS_BY_MIME[mime] ?? "");
   }
 
   private async deleteFilesWithoutRows(fileNames: string[]): Promise<void> {

@@ -1,21 +1,16 @@
 import { z } from "zod";
-import { createToken, revokeToken, type Credentials } from "@/lib/api/auth";
+import { createToken, revokeToken, type Credentials, type SessionReply } from "@/lib/api/auth";
 import type { ApiClient, PortalConnection } from "@/lib/api/client";
 import { hasHttpStatus, RequestError } from "@/lib/api/request-failure";
 import type { Account, AccountRepository } from "@/lib/db/repositories/account-repository";
 import type { SecureStore } from "@/lib/device/secure-store";
+import type { Portal } from "./preferences";
 import type { ServiceEvents } from "./service-events";
 
 const SESSION_KEY = "session";
 
 // One item holds both values, so that no interrupted write can pair a token with another account.
 const sessionSchema = z.object({ accountId: z.string(), token: z.string() });
-
-export interface Portal {
-  kind: Account["portalKind"];
-  baseUrl: string;
-  name: string;
-}
 
 interface Session {
   account: Account;
@@ -43,6 +38,7 @@ export class AuthService {
 
   /** Returns the signed-in account, using no network. */
   async restoreSession(): Promise<Account | undefined> {
+    if (this.session) return this.session.account;
     const storedSession = await this.readStoredSession();
     if (!storedSession) return undefined;
     const account = await this.dependencies.accountRepository.findAccountById(storedSession.accountId);
@@ -53,8 +49,14 @@ export class AuthService {
   }
 
   async signIn(portal: Portal, credentials: Credentials): Promise<Account> {
-    const { apiClient, accountRepository, secureStore, createUuid } = this.dependencies;
-    const { token, user } = await createToken(apiClient, portal.baseUrl, credentials);
+    return this.storeSession(
+      portal,
+      await createToken(this.dependencies.apiClient, portal.baseUrl, credentials),
+    );
+  }
+
+  async storeSession(portal: Portal, { token, user }: SessionReply): Promise<Account> {
+    const { accountRepository, secureStore, createUuid } = this.dependencies;
     const account = await accountRepository.upsertAccount({
       ...user,
       id: createUuid(),
@@ -84,13 +86,20 @@ export class AuthService {
     return this.session?.isExpired === false ? this.session.account.id : undefined;
   }
 
-  /** Calls `sendRequest` with the token of `accountId`. A 401 reply marks the session as expired. */
+  /**
+   * Calls `sendRequest` with the token of `accountId`, or with none for an anonymous account. A 401 reply to a
+   * token marks the session as expired.
+   */
   async callAsAccount<Reply>(
     accountId: string,
     sendRequest: (client: ApiClient, connection: PortalConnection) => Promise<Reply>,
   ): Promise<Reply> {
     const { session } = this;
-    if (session?.account.id !== accountId) throw new RequestError({ kind: "http", status: 401 });
+    if (session?.account.id !== accountId) {
+      const { role, portalUrl } = await this.dependencies.accountRepository.getAccountById(accountId);
+      if (role !== "anonymous") throw new RequestError({ kind: "http", status: 401 });
+      return sendRequest(this.dependencies.apiClient, { baseUrl: portalUrl });
+    }
     try {
       return await sendRequest(this.dependencies.apiClient, {
         baseUrl: session.account.portalUrl,

@@ -38,17 +38,24 @@ export class CaptureService {
     if (this.captureMutex.isLocked()) await this.lastCapture;
   }
 
-  /** Records until `stopSignal` aborts, the system interrupts, or MAX_RECORDING_DURATION_MS is reached. */
+  /**
+   * Records until one of `stopSignals` aborts, the system interrupts, or MAX_RECORDING_DURATION_MS is reached.
+   * Resolves to undefined when it was stopped before its turn came.
+   */
   async recordAudio(
-    stopSignal: AbortSignal,
+    stopSignals: AbortSignal[],
     onStatus: (status: RecordingStatus) => void,
-  ): Promise<CapturedFile> {
+  ): Promise<CapturedFile | undefined> {
     const { startRecording, clock } = this.dependencies;
+    const isStopped = (): boolean => stopSignals.some((signal) => signal.aborted);
+    if (isStopped()) return undefined;
     // Android runs no timers in the background, so a stop must not wait for the next poll.
-    const stopRequested = new Promise((resolve) => stopSignal.addEventListener("abort", resolve));
+    const stopRequested = new Promise((resolve) => {
+      for (const signal of stopSignals) signal.addEventListener("abort", resolve);
+    });
     const recording = await startRecording();
 
-    while (!stopSignal.aborted) {
+    while (!isStopped()) {
       const status = recording.getStatus();
       if (!status.isRecording || status.durationMs >= MAX_RECORDING_DURATION_MS) break;
       onStatus(status);

@@ -1,8 +1,8 @@
 import type { ApiClient } from "@/lib/api/client";
 import { fetchPortal } from "@/lib/api/portal";
 import { RequestError, type RequestFailure } from "@/lib/api/request-failure";
-import type { Portal } from "./auth-service";
 import { parsePortalAddress, type PortalAddressError } from "./portal-address";
+import type { Portal } from "./preferences";
 
 export type PortalCheckResult =
   | { status: "verified"; portal: Portal }

@@ -96,7 +96,7 @@ test("sending as a new response uploads every file under the new id", async () =
   failUploadOnce(fixture, "signature");
   const originalId = await fixture.submitMediaResponse();
 
-  await fixture.responseService.resubmitAsNewResponse(originalId);
+  await fixture.refusalService.resubmitAsNewResponse(originalId);
   await flushPromises();
 
   expect(fixture.api.uploads.filter(({ responseId }) => responseId !== originalId)).toHaveLength(3);

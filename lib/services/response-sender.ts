@@ -1,20 +1,19 @@
 import { postAttachment, type AttachmentReceipt } from "@/lib/api/attachments";
 import { RequestError } from "@/lib/api/request-failure";
-import { postResponse } from "@/lib/api/responses";
+import { sendSubmission } from "@/lib/api/responses";
 import type { AttachmentRepository, StoredAttachment } from "@/lib/db/repositories/attachment-repository";
-import type {
-  Acknowledgement,
-  QueuedResponse,
-  ResponseQueueRepository,
-} from "@/lib/db/repositories/response-queue-repository";
+import type { Receipt, ReceiptRepository } from "@/lib/db/repositories/receipt-repository";
+import type { QueuedResponse } from "@/lib/db/repositories/response-queue-repository";
 import type { Clock } from "@/lib/device/clock";
 import type { FileStore } from "@/lib/device/file-store";
+import type { AttachmentService } from "./attachment-service";
 import type { AuthService } from "./auth-service";
 import type { ServiceEvents } from "./service-events";
 
 interface SenderDependencies {
   authService: AuthService;
-  responseQueueRepository: ResponseQueueRepository;
+  attachmentService: AttachmentService;
+  receiptRepository: ReceiptRepository;
   attachmentRepository: AttachmentRepository;
   files: FileStore;
   clock: Clock;
@@ -30,8 +29,8 @@ function isComplete({ submission }: QueuedResponse, missingAttachmentIds: string
 export class ResponseSender {
   constructor(private readonly dependencies: SenderDependencies) {}
 
-  /** Ends with the response `sent`, or back in `outbox` for its next stage, or rejects. */
-  async sendNextStage(response: QueuedResponse): Promise<void> {
+  /** Ends with the response sent, or back in `outbox`, or rejects. `canContinue` is asked after each file. */
+  async sendNextStage(response: QueuedResponse, canContinue: () => boolean): Promise<void> {
     const hasAttachments = response.submission.attachments.length > 0;
     const attachments = hasAttachments
       ? await this.dependencies.attachmentRepository.listAttachments(response.id)
@@ -39,7 +38,7 @@ export class ResponseSender {
     const hasRequestedFiles = attachments.some(({ uploadStatus }) => uploadStatus === "requested");
     if (!hasRequestedFiles) return this.sendAnswers(response);
     try {
-      await this.uploadRequestedFiles(response, attachments);
+      await this.uploadRequestedFiles(response, attachments, canContinue);
     } finally {
       this.dependencies.events.emit("uploadProgressed", { responseId: response.id, sentBytes: undefined });
     }
@@ -48,15 +47,15 @@ export class ResponseSender {
   private async sendAnswers(response: QueuedResponse): Promise<void> {
     const { missingAttachmentIds } = await this.dependencies.authService.callAsAccount(
       response.accountId,
-      (client, connection) => postResponse(client, connection, response.surveyId, response.submission),
+      (client, connection) => sendSubmission(client, connection, response),
     );
-    const status = isComplete(response, missingAttachmentIds) ? "sent" : "outbox";
-    await this.recordAcknowledgement(response, { status, missingAttachmentIds });
+    await this.recordReceipt(response, { missingAttachmentIds }, "outbox");
   }
 
   private async uploadRequestedFiles(
     response: QueuedResponse,
     attachments: StoredAttachment[],
+    canContinue: () => boolean,
   ): Promise<void> {
     const requestedAttachments = attachments.filter(({ uploadStatus }) => uploadStatus === "requested");
     let uploadedBytes = attachments
@@ -69,10 +68,13 @@ export class ResponseSender {
         attachment,
         uploadedBytes,
       );
-      const unfinishedStatus = attachment === requestedAttachments.at(-1) ? "outbox" : "sending";
-      const status = isComplete(response, missingAttachmentIds) ? "sent" : unfinishedStatus;
-      await this.recordAcknowledgement(response, { status, missingAttachmentIds, uploadedFile });
-      if (status === "sent") return;
+      const isLastUpload = attachment === requestedAttachments.at(-1) || !canContinue();
+      await this.recordReceipt(
+        response,
+        { missingAttachmentIds, uploadedFile },
+        isLastUpload ? "outbox" : "sending",
+      );
+      if (isLastUpload || isComplete(response, missingAttachmentIds)) return;
       uploadedBytes += attachment.sizeBytes;
     }
   }
@@ -102,12 +104,22 @@ export class ResponseSender {
     );
   }
 
-  private async recordAcknowledgement(
+  private async recordReceipt(
     response: QueuedResponse,
-    acknowledgement: Acknowledgement,
+    receipt: Receipt,
+    statusIfIncomplete: "outbox" | "sending",
   ): Promise<void> {
-    const { responseQueueRepository, clock, events } = this.dependencies;
-    await responseQueueRepository.recordAcknowledgement(response, acknowledgement, clock.getCurrentTime());
+    const { receiptRepository, attachmentService, clock, events } = this.dependencies;
+    if (isComplete(response, receipt.missingAttachmentIds)) {
+      const removedAttachments = await receiptRepository.recordFinalReceipt(
+        response,
+        receipt,
+        clock.getCurrentTime(),
+      );
+      await attachmentService.deleteUnusedFiles(removedAttachments);
+    } else {
+      await receiptRepository.recordPartialReceipt(response, receipt, statusIfIncomplete);
+    }
     events.emit("responsesChanged");
   }
 }

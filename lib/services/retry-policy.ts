@@ -12,6 +12,7 @@ interface FailedAttempt {
   /** The attempts counted before this one. */
   attemptCount: number;
   networkStatus: NetworkStatus;
+  isAnonymous: boolean;
   now: Date;
 }
 
@@ -26,6 +27,7 @@ export function getAttemptOutcome({
   failure,
   attemptCount,
   networkStatus,
+  isAnonymous,
   now,
 }: FailedAttempt): AttemptOutcome {
   const getNextAttemptAt = (delayMs?: number): string | null =>
@@ -37,7 +39,8 @@ export function getAttemptOutcome({
     failure,
   });
 
-  if (failure.kind === "http" && failure.status === 401) return returnToOutbox();
+  // Only a proxy answers an anonymous request with 401, and no sign-in would end that wait.
+  if (failure.kind === "http" && failure.status === 401 && !isAnonymous) return returnToOutbox();
   if (failure.kind === "http" && failure.status === 429) {
     const delayMs = failure.retryAfterSeconds
       ? secondsToMilliseconds(failure.retryAfterSeconds)

@@ -1,5 +1,5 @@
 import type { Emitter } from "mitt";
-import type { NetworkStatus } from "@/lib/device/network-monitor";
+import type { NetworkState } from "@/lib/device/network-monitor";
 
 interface UploadProgress {
   responseId: string;
@@ -12,6 +12,6 @@ export type ServiceEvents = Emitter<{
   responsesChanged: undefined;
   surveysChanged: undefined;
   sessionExpired: undefined;
-  networkStatusChanged: NetworkStatus;
+  networkStateChanged: NetworkState;
   uploadProgressed: UploadProgress;
 }>;

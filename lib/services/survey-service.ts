@@ -1,20 +1,28 @@
 import { compileSurvey, getLocalizedText, type CompiledSurvey } from "@cairnfield/form-engine";
-import { fetchPublishedSurvey, fetchSurveys } from "@/lib/api/surveys";
-import type { Survey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
+import { fetchSurveys, fetchSurveyVersion } from "@/lib/api/surveys";
+import type { Survey, SurveyKey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type {
   SurveyVersionKey,
   SurveyVersionRepository,
 } from "@/lib/db/repositories/survey-version-repository";
 import type { Clock } from "@/lib/device/clock";
+import { findBestLanguage } from "@/lib/i18n/languages";
 import type { AuthService } from "./auth-service";
+import type { PreferenceService } from "./preference-service";
 import type { ServiceEvents } from "./service-events";
 
 interface SurveyDependencies {
   authService: AuthService;
+  preferenceService: PreferenceService;
   surveyRepository: SurveyRepository;
   surveyVersionRepository: SurveyVersionRepository;
   clock: Clock;
   events: ServiceEvents;
+  preferredLanguages: string[];
+}
+
+export function acceptsNewResponses({ isShared, isClosed }: Pick<Survey, "isShared" | "isClosed">): boolean {
+  return isShared && !isClosed;
 }
 
 export function hasUpdate({ isShared, downloadedVersion, latestVersion }: Survey): boolean {
@@ -39,15 +47,37 @@ export class SurveyService {
     return surveyRepository.listSurveys(accountId);
   }
 
-  /** Adds the latest version. Earlier versions stay, because drafts are bound to them. */
-  async downloadSurvey(accountId: string, surveyId: string): Promise<void> {
+  /** Adds `requestedVersion`, or else the latest. Earlier versions stay, because drafts are bound to them. */
+  async downloadSurvey(accountId: string, surveyId: string, requestedVersion?: number): Promise<void> {
     const { authService, surveyVersionRepository, clock, events } = this.dependencies;
     const { version, definition } = await authService.callAsAccount(accountId, (client, connection) =>
-      fetchPublishedSurvey(client, connection, surveyId),
+      fetchSurveyVersion(client, connection, surveyId, requestedVersion),
     );
     const downloadedAt = clock.getCurrentTime().toISOString();
     await surveyVersionRepository.insertVersion({ accountId, surveyId, version, definition, downloadedAt });
     events.emit("surveysChanged");
+  }
+
+  async downloadMissingVersion(key: SurveyVersionKey): Promise<void> {
+    const { surveyRepository, surveyVersionRepository } = this.dependencies;
+    if (await surveyVersionRepository.hasVersion(key)) return;
+    // New responses start on the newest stored version, so an old one must not be the only one.
+    const { isShared, downloadedVersion, latestVersion } = await surveyRepository.getSurvey(key);
+    if (isShared && downloadedVersion === null && key.surveyVersion < latestVersion) {
+      await this.downloadSurvey(key.accountId, key.surveyId);
+    }
+    await this.downloadSurvey(key.accountId, key.surveyId, key.surveyVersion);
+  }
+
+  /** The language last chosen for the survey, or else the app's, the device's or the survey's default. */
+  async chooseLanguage(key: SurveyKey, { definition }: CompiledSurvey): Promise<string> {
+    const { surveyRepository, preferenceService, preferredLanguages } = this.dependencies;
+    const { language: chosenLanguage } = await surveyRepository.getSurvey(key);
+    if (chosenLanguage !== null && definition.languages.includes(chosenLanguage)) return chosenLanguage;
+    const { language: appLanguage } = preferenceService.getPreferences();
+    return (
+      findBestLanguage(definition.languages, [appLanguage, ...preferredLanguages]) ?? definition.defaultLang
+    );
   }
 
   /** The default-language labels of the named questions, in definition order. */

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { addMilliseconds, differenceInMilliseconds } from "date-fns";
+import isEqual from "fast-deep-equal";
 import { RequestError, type RequestFailure } from "@/lib/api/request-failure";
 import type {
   QueuedResponse,
@@ -7,23 +8,24 @@ import type {
   RequeueFilter,
   ResponseQueueRepository,
 } from "@/lib/db/repositories/response-queue-repository";
-import type { AppLifecycle } from "@/lib/device/app-lifecycle";
-import type { Clock } from "@/lib/device/clock";
-import type { NetworkMonitor, NetworkStatus } from "@/lib/device/network-monitor";
+import type { DeviceServices } from "@/lib/device/device-services";
+import type { NetworkState } from "@/lib/device/network-monitor";
 import type { AuthService } from "./auth-service";
+import type { PreferenceService } from "./preference-service";
 import type { ResponseSender } from "./response-sender";
 import { getAttemptOutcome, MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from "./retry-policy";
 import type { ServiceEvents } from "./service-events";
 
 const MAX_CONCURRENT_REQUESTS = 4;
 
-interface SyncDependencies {
+interface SyncDependencies extends Pick<
+  DeviceServices,
+  "network" | "lifecycle" | "clock" | "keepScreenAwake" | "scheduleBackgroundSync"
+> {
+  preferenceService: PreferenceService;
   authService: AuthService;
   responseSender: ResponseSender;
   responseQueueRepository: ResponseQueueRepository;
-  network: NetworkMonitor;
-  lifecycle: AppLifecycle;
-  clock: Clock;
   events: ServiceEvents;
 }
 
@@ -31,7 +33,7 @@ interface SyncDependencies {
 export class SyncService {
   private readonly runMutex = new Mutex();
   private readonly suspendedResponseIds = new Set<string>();
-  private networkStatus: NetworkStatus | undefined;
+  private networkState: NetworkState | undefined;
   private cancelRetryTimer: (() => void) | undefined;
   private wakeActiveRun: (() => void) | undefined;
 
@@ -39,13 +41,13 @@ export class SyncService {
 
   /** Sends now, on reconnection and on returning to the foreground. Returns a function that stops it. */
   startAutomaticSync(): () => void {
-    const removeNetworkListener = this.dependencies.network.addStatusListener((status) => {
-      if (status === this.networkStatus) return;
-      this.setNetworkStatus(status);
+    const removeNetworkListener = this.dependencies.network.addStateListener((state) => {
+      if (isEqual(state, this.networkState)) return;
+      this.setNetworkState(state);
       void this.sendQueuedResponses();
     });
     const removeForegroundListener = this.dependencies.lifecycle.addForegroundListener((isInForeground) => {
-      if (isInForeground) void this.sendQueuedResponses();
+      void (isInForeground ? this.sendQueuedResponses() : this.updateBackgroundSchedule());
     });
     void this.sendQueuedResponses();
 
@@ -71,11 +73,19 @@ export class SyncService {
     });
   }
 
-  /** Makes waiting and failed responses due now, and starts a run. */
+  /** Makes waiting and failed responses due now, and starts a run during which the screen stays on. */
   async requeueResponses(filter: RequeueFilter): Promise<void> {
     await this.dependencies.responseQueueRepository.requeueResponses(filter);
     this.dependencies.events.emit("responsesChanged");
-    void this.sendQueuedResponses();
+    void this.dependencies.keepScreenAwake(this.sendQueuedResponses());
+  }
+
+  /** Asks the system for background runs only while there is something to send. Never rejects. */
+  async updateBackgroundSchedule(): Promise<void> {
+    const { responseQueueRepository, scheduleBackgroundSync } = this.dependencies;
+    await responseQueueRepository
+      .hasScheduledResponses(this.getQueueScope())
+      .then(scheduleBackgroundSync, (error: unknown) => console.warn("reading the sync queue failed", error));
   }
 
   /** Stops a failed response from being retried while it is open for editing. */
@@ -88,31 +98,29 @@ export class SyncService {
   }
 
   private async runSync(): Promise<void> {
-    const { authService, responseQueueRepository, clock, events } = this.dependencies;
-    await this.refreshNetworkStatus();
-    const accountId = authService.getAuthenticatedAccountId();
-    if (accountId === undefined) return;
+    const { responseQueueRepository, clock, events } = this.dependencies;
+    await this.refreshNetworkState();
 
     // No other run is active, so a `sending` response was interrupted by a restart or a failed write.
-    const requeuedCount = await responseQueueRepository.requeueInterruptedResponses(accountId);
+    const requeuedCount = await responseQueueRepository.requeueInterruptedResponses();
     if (requeuedCount > 0) events.emit("responsesChanged");
     // An attempt further away than the longest delay means that the clock was set back.
     const now = clock.getCurrentTime();
     await responseQueueRepository.rescheduleAttemptsAfter(
-      accountId,
+      this.getQueueScope(),
       addMilliseconds(now, MAX_RETRY_DELAY_MS),
       now,
     );
 
-    await this.drainQueue(accountId);
+    await this.drainQueue();
 
-    if (!this.canSend(accountId)) return;
-    const nextAttemptAt = await responseQueueRepository.findEarliestAttemptAt(this.getQueueScope(accountId));
+    if (!this.canSend()) return;
+    const nextAttemptAt = await responseQueueRepository.findEarliestAttemptAt(this.getQueueScope());
     if (nextAttemptAt) this.scheduleRun(differenceInMilliseconds(nextAttemptAt, clock.getCurrentTime()));
   }
 
   /** Starts a request whenever a response is due and a slot is free, until neither remains. */
-  private async drainQueue(accountId: string): Promise<void> {
+  private async drainQueue(): Promise<void> {
     const activeRequests = new Set<Promise<void>>();
     const localErrors: unknown[] = [];
     const recordError = (error: unknown): undefined => void localErrors.push(error);
@@ -120,7 +128,7 @@ export class SyncService {
     for (;;) {
       const runRequested = new Promise<void>((resolve) => (this.wakeActiveRun = resolve));
       const hasFreeSlot = activeRequests.size < MAX_CONCURRENT_REQUESTS && localErrors.length === 0;
-      const response = hasFreeSlot ? await this.claimResponse(accountId).catch(recordError) : undefined;
+      const response = hasFreeSlot ? await this.claimResponse().catch(recordError) : undefined;
       if (response) {
         const request = this.sendResponse(response)
           .catch(recordError)
@@ -136,11 +144,11 @@ export class SyncService {
     if (localErrors.length > 0) throw localErrors[0];
   }
 
-  private async claimResponse(accountId: string): Promise<QueuedResponse | undefined> {
-    if (!this.canSend(accountId)) return undefined;
+  private async claimResponse(): Promise<QueuedResponse | undefined> {
+    if (!this.canSend()) return undefined;
     const { responseQueueRepository, clock, events } = this.dependencies;
     const response = await responseQueueRepository.claimNextResponse(
-      this.getQueueScope(accountId),
+      this.getQueueScope(),
       clock.getCurrentTime(),
     );
     if (response) events.emit("responsesChanged");
@@ -149,31 +157,35 @@ export class SyncService {
 
   private async sendResponse(response: QueuedResponse): Promise<void> {
     try {
-      await this.dependencies.responseSender.sendNextStage(response);
+      await this.dependencies.responseSender.sendNextStage(response, () => this.canSend());
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
-      await this.recordFailure(response.id, error.failure);
+      await this.recordFailure(response, error.failure);
     }
   }
 
-  private async recordFailure(responseId: string, failure: RequestFailure): Promise<void> {
+  private async recordFailure({ id, submission }: QueuedResponse, failure: RequestFailure): Promise<void> {
     const { responseQueueRepository, clock, events } = this.dependencies;
     // A request can fail before the system has announced that the connection is gone.
-    const networkStatus = await this.refreshNetworkStatus();
-    const attemptCount = await responseQueueRepository.getAttemptCount(responseId);
-    const outcome = getAttemptOutcome({ failure, attemptCount, networkStatus, now: clock.getCurrentTime() });
-    await responseQueueRepository.recordFailedAttempt(responseId, outcome);
+    const { status } = await this.refreshNetworkState();
+    const outcome = getAttemptOutcome({
+      failure,
+      attemptCount: await responseQueueRepository.getAttemptCount(id),
+      networkStatus: this.canSend() ? status : "offline",
+      isAnonymous: Boolean(submission.publicCode),
+      now: clock.getCurrentTime(),
+    });
+    await responseQueueRepository.recordFailedAttempt(id, outcome);
     events.emit("responsesChanged");
   }
 
-  private canSend(accountId: string): boolean {
-    return (
-      this.networkStatus !== "offline" &&
-      this.dependencies.authService.getAuthenticatedAccountId() === accountId
-    );
+  private canSend(): boolean {
+    const { isWifiOnly } = this.dependencies.preferenceService.getPreferences();
+    return this.networkState?.status !== "offline" && !(isWifiOnly && this.networkState?.isCellular);
   }
 
-  private getQueueScope(accountId: string): QueueScope {
+  private getQueueScope(): QueueScope {
+    const accountId = this.dependencies.authService.getAuthenticatedAccountId();
     return { accountId, excludedResponseIds: [...this.suspendedResponseIds] };
   }
 
@@ -185,14 +197,14 @@ export class SyncService {
     );
   }
 
-  private async refreshNetworkStatus(): Promise<NetworkStatus> {
-    const status = await this.dependencies.network.getStatus();
-    this.setNetworkStatus(status);
-    return status;
+  private async refreshNetworkState(): Promise<NetworkState> {
+    const state = await this.dependencies.network.getState();
+    this.setNetworkState(state);
+    return state;
   }
 
-  private setNetworkStatus(status: NetworkStatus): void {
-    this.networkStatus = status;
-    this.dependencies.events.emit("networkStatusChanged", status);
+  private setNetworkState(state: NetworkState): void {
+    this.networkState = state;
+    this.dependencies.events.emit("networkStateChanged", state);
   }
 }

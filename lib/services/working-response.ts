@@ -1,13 +1,17 @@
 import {
   getResponseTitle,
   listAttachmentAnswers,
+  setFormContext,
   type Answers,
   type CompiledSurvey,
+  type FormContext,
   type FormState,
 } from "@cairnfield/form-engine";
+import { formatRFC3339 } from "date-fns";
 import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Attachment } from "@/lib/db/repositories/attachment-repository";
 import type { ResponseContent, ResponseIdentity } from "@/lib/db/repositories/response-repository";
+import type { Clock } from "@/lib/device/clock";
 
 export interface FormPosition {
   pageName: string | null;
@@ -22,8 +26,25 @@ export interface WorkingResponse extends FormPosition {
   language: string;
   /** By id. Includes those that have been replaced since the form was opened. */
   attachments: Record<string, Attachment>;
-  /** Set once the response has been submitted. Later edits keep it and are evaluated at that time. */
-  submittedAt?: string;
+  /** Null until the response is first submitted. */
+  lastSubmission: ResponseSubmission | null;
+}
+
+/** An edit keeps the time of the first Submit, so that date rules and calculations do not move. */
+export function getEvaluationTime(lastSubmission: ResponseSubmission | null, clock: Clock): string {
+  return lastSubmission?.submittedAt ?? formatRFC3339(clock.getCurrentTime(), { fractionDigits: 3 });
+}
+
+/** A form can stay open for hours, and an expression may read the clock. */
+export function refreshFormTime(
+  survey: CompiledSurvey,
+  { formState, lastSubmission }: WorkingResponse,
+  clock: Clock,
+): FormState {
+  return setFormContext(survey, formState, {
+    ...formState.context,
+    now: getEvaluationTime(lastSubmission, clock),
+  });
 }
 
 /** What is stored for `answers`, which are either the response's draft or its submission. */
@@ -41,11 +62,12 @@ export function buildResponseContent(
     rowId: response.rowId,
     updatedAt: updatedAt.toISOString(),
     draftAnswers: answers,
+    submission: response.lastSubmission,
     attachments: Object.values(response.attachments).filter(({ id }) => attachmentIds.has(id)),
   };
 }
 
-export function declareAttachments(
+function declareAttachments(
   survey: CompiledSurvey,
   { draftAnswers, attachments }: ResponseContent,
 ): ResponseSubmission["attachments"] {
@@ -54,4 +76,26 @@ export function declareAttachments(
     const answer = attachmentAnswers.find((candidate) => candidate.id === id);
     return answer ? [{ ...answer, mime, sizeBytes, sha256 }] : [];
   });
+}
+
+export function buildSubmission(
+  survey: CompiledSurvey,
+  content: ResponseContent,
+  context: FormContext,
+  revisionId: string,
+): ResponseSubmission {
+  const { submission: earlier } = content;
+  return {
+    id: content.remoteId ?? content.id,
+    revisionId,
+    // An earlier revision may have arrived although its reply did not, so the new one names them all.
+    baseRevisionIds: earlier ? [...(earlier.baseRevisionIds ?? []), earlier.revisionId] : undefined,
+    surveyVersion: content.surveyVersion,
+    answers: content.draftAnswers,
+    geometry: earlier?.geometry,
+    createdAt: content.createdAt,
+    submittedAt: context.now,
+    deviceId: context.deviceId,
+    attachments: declareAttachments(survey, content),
+  };
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray } from "drizzle-orm";
+import { and, count, eq, inArray, ne } from "drizzle-orm";
 import type { Database } from "../database";
 import { accounts, responses } from "../schema";
 import { UNSENT_STATUSES } from "./response-repository";
@@ -17,6 +17,12 @@ export class AccountRepository {
     const [account] = await this.database.runQuery((db) =>
       db.select().from(accounts).where(eq(accounts.id, accountId)),
     );
+    return account;
+  }
+
+  async getAccountById(accountId: string): Promise<Account> {
+    const account = await this.findAccountById(accountId);
+    if (!account) throw new Error(`accountId ${accountId} is not stored`);
     return account;
   }
 
@@ -42,6 +48,7 @@ export class AccountRepository {
           responses,
           and(eq(responses.accountId, accounts.id), inArray(responses.status, UNSENT_STATUSES)),
         )
+        .where(ne(accounts.role, "anonymous"))
         .groupBy(accounts.id),
     );
   }

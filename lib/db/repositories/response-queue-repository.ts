@@ -10,27 +10,26 @@ import {
   min,
   notInArray,
   or,
+  sql,
   type SQL,
 } from "drizzle-orm";
 import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Database } from "../database";
-import { attachments, responses } from "../schema";
+import { accounts, attachments, responses } from "../schema";
 import type { StoredResponse } from "./response-repository";
 
-export type QueuedResponse = Pick<StoredResponse, "id" | "accountId" | "surveyId"> & {
+export type QueuedResponse = Pick<StoredResponse, "id" | "accountId" | "surveyId" | "remoteId"> & {
   submission: ResponseSubmission;
 };
 export type AttemptOutcome = Pick<StoredResponse, "status" | "attemptCount" | "nextAttemptAt" | "failure">;
 
-/** What the server has acknowledged, and the status that follows from it. */
-export interface Acknowledgement {
-  status: "outbox" | "sending" | "sent";
-  missingAttachmentIds: string[];
-  uploadedFile?: { attachmentId: string; remoteKey: string };
-}
+export type ResponseReplacement = Pick<StoredResponse, "id" | "submission"> &
+  Partial<Pick<StoredResponse, "remoteId" | "author">>;
 
+/** Always includes the anonymous accounts, which need no token. */
 export interface QueueScope {
-  accountId: string;
+  /** The account that has a valid token, if any. */
+  accountId: string | undefined;
   excludedResponseIds: string[];
 }
 
@@ -49,12 +48,18 @@ const DUE_IMMEDIATELY: AttemptOutcome = {
 
 const isRequested = eq(attachments.uploadStatus, "requested");
 
-function matchWaitingResponses(accountId: string, excludedResponseIds: string[] = []): SQL | undefined {
+const isWaiting = inArray(responses.status, ["outbox", "failed"]);
+
+function matchScope({ accountId, excludedResponseIds }: QueueScope): SQL | undefined {
+  const isInScope = or(eq(accounts.role, "anonymous"), accountId ? eq(accounts.id, accountId) : undefined);
   return and(
-    eq(responses.accountId, accountId),
-    inArray(responses.status, ["outbox", "failed"]),
+    inArray(responses.accountId, sql`(select ${accounts.id} from ${accounts} where ${isInScope})`),
     notInArray(responses.id, excludedResponseIds),
   );
+}
+
+function matchWaitingResponses(scope: QueueScope): SQL | undefined {
+  return and(matchScope(scope), isWaiting);
 }
 
 /** The status transitions of submitted responses. Each is atomic. */
@@ -67,7 +72,7 @@ export class ResponseQueueRepository {
       and(eq(responses.status, "outbox"), isNull(responses.nextAttemptAt)),
       lte(responses.nextAttemptAt, now.toISOString()),
     );
-    const { id, accountId, surveyId, submission } = responses;
+    const { id, accountId, surveyId, remoteId, submission } = responses;
     const [response] = await this.database.runQuery((db) => {
       const requestedAttachments = db
         .select({ id: attachments.id })
@@ -76,14 +81,14 @@ export class ResponseQueueRepository {
       const oldestDueResponse = db
         .select({ id })
         .from(responses)
-        .where(and(matchWaitingResponses(scope.accountId, scope.excludedResponseIds), isDue))
+        .where(and(matchWaitingResponses(scope), isDue))
         .orderBy(exists(requestedAttachments), responses.updatedAt)
         .limit(1);
       return db
         .update(responses)
         .set({ status: "sending" })
         .where(inArray(id, oldestDueResponse))
-        .returning({ id, accountId, surveyId, submission });
+        .returning({ id, accountId, surveyId, remoteId, submission });
     });
     if (!response) return undefined;
     if (!response.submission) throw new Error(`queued response ${response.id} has a null submission`);
@@ -95,12 +100,7 @@ export class ResponseQueueRepository {
       db
         .select({ nextAttemptAt: min(responses.nextAttemptAt) })
         .from(responses)
-        .where(
-          and(
-            matchWaitingResponses(scope.accountId, scope.excludedResponseIds),
-            isNotNull(responses.nextAttemptAt),
-          ),
-        ),
+        .where(and(matchWaitingResponses(scope), isNotNull(responses.nextAttemptAt))),
     );
     return row?.nextAttemptAt ?? null;
   }
@@ -113,42 +113,33 @@ export class ResponseQueueRepository {
     return row.attemptCount;
   }
 
-  recordAcknowledgement(
-    { id, submission }: QueuedResponse,
-    { status, missingAttachmentIds, uploadedFile }: Acknowledgement,
-    now: Date,
-  ): Promise<void> {
-    const values = { ...DUE_IMMEDIATELY, status, sentAt: status === "sent" ? now.toISOString() : null };
-    if (submission.attachments.length === 0) return this.updateResponses(eq(responses.id, id), values);
-
-    return this.database.runTransaction(async (db) => {
-      const isOwnAttachment = eq(attachments.responseId, id);
-      await db.update(attachments).set({ uploadStatus: "uploaded" }).where(isOwnAttachment);
-      await db
-        .update(attachments)
-        .set({ uploadStatus: "requested" })
-        .where(and(isOwnAttachment, inArray(attachments.id, missingAttachmentIds)));
-      if (uploadedFile) {
-        await db
-          .update(attachments)
-          .set({ remoteKey: uploadedFile.remoteKey })
-          .where(and(isOwnAttachment, eq(attachments.id, uploadedFile.attachmentId)));
-      }
-      await db.update(responses).set(values).where(eq(responses.id, id));
-    });
+  /** Whether any response will be sent without the user's help, now or later. */
+  async hasScheduledResponses(scope: QueueScope): Promise<boolean> {
+    const isScheduled = or(
+      inArray(responses.status, ["outbox", "sending"]),
+      and(isWaiting, isNotNull(responses.nextAttemptAt)),
+    );
+    return (
+      (await this.database.runQuery((db) => db.$count(responses, and(matchScope(scope), isScheduled)))) > 0
+    );
   }
 
   recordFailedAttempt(responseId: string, outcome: AttemptOutcome): Promise<void> {
-    return this.updateResponses(eq(responses.id, responseId), outcome);
+    return this.updateResponses(and(eq(responses.id, responseId), eq(responses.status, "sending")), outcome);
   }
 
   /** Moves responses that were left in `sending` to the outbox, with no attempt counted. Returns their count. */
-  async requeueInterruptedResponses(accountId: string): Promise<number> {
+  async requeueInterruptedResponses(): Promise<number> {
     const requeuedRows = await this.database.runQuery((db) =>
       db
         .update(responses)
         .set({ status: "outbox", nextAttemptAt: null })
-        .where(and(eq(responses.accountId, accountId), eq(responses.status, "sending")))
+        .where(
+          and(
+            inArray(responses.accountId, db.select({ id: accounts.id }).from(accounts)),
+            eq(responses.status, "sending"),
+          ),
+        )
         .returning({ id: responses.id }),
     );
     return requeuedRows.length;
@@ -157,7 +148,8 @@ export class ResponseQueueRepository {
   /** Makes waiting responses due immediately and resets their attempt count. */
   requeueResponses({ accountId, surveyId, responseId }: RequeueFilter): Promise<void> {
     const condition = and(
-      matchWaitingResponses(accountId),
+      eq(responses.accountId, accountId),
+      isWaiting,
       surveyId ? eq(responses.surveyId, surveyId) : undefined,
       responseId ? eq(responses.id, responseId) : undefined,
     );
@@ -175,25 +167,25 @@ export class ResponseQueueRepository {
     });
   }
 
-  /** Queues a failed response under the id of `submission`. */
-  requeueWithNewId(responseId: string, submission: ResponseSubmission): Promise<void> {
+  /** Queues a failed response with a changed submission, whose files the server has yet to ask for. */
+  requeueWithChanges(responseId: string, changes: ResponseReplacement): Promise<void> {
     const condition = and(eq(responses.id, responseId), eq(responses.status, "failed"));
     return this.database.runTransaction(async (db) => {
       await db
         .update(responses)
-        .set({ ...DUE_IMMEDIATELY, id: submission.id, submission })
+        .set({ ...DUE_IMMEDIATELY, ...changes })
         .where(condition);
       await db
         .update(attachments)
         .set({ uploadStatus: "local", remoteKey: null })
-        .where(eq(attachments.responseId, submission.id));
+        .where(eq(attachments.responseId, changes.id));
     });
   }
 
   /** Moves every attempt that is scheduled after `latestAttemptAt` to `now`. */
-  rescheduleAttemptsAfter(accountId: string, latestAttemptAt: Date, now: Date): Promise<void> {
+  rescheduleAttemptsAfter(scope: QueueScope, latestAttemptAt: Date, now: Date): Promise<void> {
     const condition = and(
-      matchWaitingResponses(accountId),
+      matchWaitingResponses(scope),
       gt(responses.nextAttemptAt, latestAttemptAt.toISOString()),
     );
     return this.updateResponses(condition, { nextAttemptAt: now.toISOString() });

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, gte, inArray, isNull, sql } from "drizzle-orm";
 import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Database } from "../database";
 import { responses } from "../schema";
@@ -15,10 +15,10 @@ export type ResponseSummary = Omit<StoredResponse, "draftAnswers" | "submission"
   AttachmentTotals;
 export type ResponseIdentity = Pick<
   StoredResponse,
-  "id" | "accountId" | "surveyId" | "surveyVersion" | "createdAt"
+  "id" | "accountId" | "surveyId" | "surveyVersion" | "createdAt" | "remoteId" | "author"
 >;
 export type ResponseContent = ResponseIdentity &
-  Pick<StoredResponse, "title" | "pageName" | "rowId" | "updatedAt" | "draftAnswers"> & {
+  Pick<StoredResponse, "title" | "pageName" | "rowId" | "updatedAt" | "draftAnswers" | "submission"> & {
     attachments: Attachment[];
   };
 export type ResponseCursor = Pick<StoredResponse, "updatedAt" | "id">;
@@ -96,7 +96,11 @@ export class ResponseRepository {
     return this.database.runQuery((db) =>
       db.$count(
         responses,
-        and(eq(responses.accountId, accountId), gte(responses.sentAt, since.toISOString())),
+        and(
+          eq(responses.accountId, accountId),
+          gte(responses.sentAt, since.toISOString()),
+          isNull(responses.author),
+        ),
       ),
     );
   }
@@ -121,14 +125,14 @@ export class ResponseRepository {
 
   /** Rejects when the stored response is queued or sent, so that a late write cannot alter it. */
   private upsertEditableResponse(
-    { attachments, ...content }: ResponseContent,
+    { attachments, submission: lastSubmission, ...content }: ResponseContent,
     statusValues: Pick<typeof responses.$inferInsert, "status" | "submission">,
   ): Promise<Attachment[]> {
     const values = { ...content, ...statusValues, attemptCount: 0, nextAttemptAt: null, failure: null };
     return this.database.runTransaction(async (db) => {
       const writtenRows = await db
         .insert(responses)
-        .values(values)
+        .values({ submission: lastSubmission, ...values })
         .onConflictDoUpdate({ target: responses.id, set: values, setWhere: isEditable })
         .returning({ id: responses.id });
       if (writtenRows.length === 0) throw new Error(`response ${content.id} is not in an editable status`);

@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import type { Database } from "../database";
 import { settings } from "../schema";
 
-type SettingKey = "deviceId" | "photoRequest";
+type SettingKey = "deviceId" | "photoRequest" | "preferences";
 
 export class SettingRepository {
   constructor(private readonly database: Database) {}
@@ -15,6 +15,13 @@ export class SettingRepository {
       await db.insert(settings).values({ key, value: initialValue });
       return initialValue;
     });
+  }
+
+  async findSetting(key: SettingKey): Promise<string | undefined> {
+    const [setting] = await this.database.runQuery((db) =>
+      db.select().from(settings).where(eq(settings.key, key)),
+    );
+    return setting?.value;
   }
 
   async setSetting(key: SettingKey, value: string): Promise<void> {

@@ -1,14 +1,21 @@
-import { and, eq, getTableColumns, max } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, max } from "drizzle-orm";
 import type { Database } from "../database";
-import { surveys, surveyVersions } from "../schema";
+import { accounts, surveys, surveyVersions } from "../schema";
 
 export type Survey = typeof surveys.$inferSelect & { downloadedVersion: number | null };
-type SharedSurvey = Pick<Survey, "id" | "title" | "access" | "latestVersion">;
+type SharedSurvey = Pick<Survey, "id" | "title" | "access" | "latestVersion" | "allowEdit" | "isClosed">;
+export type PublicSurvey = typeof surveys.$inferSelect & { portalUrl: string };
+
+export interface SurveyKey {
+  accountId: string;
+  surveyId: string;
+}
 
 export class SurveyRepository {
   constructor(private readonly database: Database) {}
 
-  listSurveys(accountId: string): Promise<Survey[]> {
+  /** All of the account's surveys, or only `surveyId`. */
+  listSurveys(accountId: string, surveyId?: string): Promise<Survey[]> {
     return this.database.runQuery((db) =>
       db
         .select({ ...getTableColumns(surveys), downloadedVersion: max(surveyVersions.version) })
@@ -17,8 +24,42 @@ export class SurveyRepository {
           surveyVersions,
           and(eq(surveyVersions.accountId, accountId), eq(surveyVersions.surveyId, surveys.id)),
         )
-        .where(eq(surveys.accountId, accountId))
+        .where(and(eq(surveys.accountId, accountId), surveyId ? eq(surveys.id, surveyId) : undefined))
         .groupBy(surveys.id),
+    );
+  }
+
+  async getSurvey({ accountId, surveyId }: SurveyKey): Promise<Survey> {
+    const [survey] = await this.listSurveys(accountId, surveyId);
+    if (!survey) throw new Error(`surveyId ${surveyId} is not stored for accountId ${accountId}`);
+    return survey;
+  }
+
+  /** The downloaded surveys of every anonymous account. */
+  listPublicSurveys(): Promise<PublicSurvey[]> {
+    return this.database.runQuery((db) =>
+      db
+        .selectDistinct({ ...getTableColumns(surveys), portalUrl: accounts.portalUrl })
+        .from(surveys)
+        .innerJoin(accounts, eq(accounts.id, surveys.accountId))
+        .innerJoin(
+          surveyVersions,
+          and(eq(surveyVersions.accountId, surveys.accountId), eq(surveyVersions.surveyId, surveys.id)),
+        )
+        .where(isNotNull(surveys.publicCode))
+        .orderBy(surveys.title),
+    );
+  }
+
+  async upsertPublicSurvey(
+    survey: Pick<Survey, "accountId" | "id" | "title" | "latestVersion" | "publicCode">,
+  ): Promise<void> {
+    const values = { ...survey, access: "public", isShared: true, isClosed: false } as const;
+    await this.database.runQuery((db) =>
+      db
+        .insert(surveys)
+        .values(values)
+        .onConflictDoUpdate({ target: [surveys.accountId, surveys.id], set: values }),
     );
   }
 
@@ -38,11 +79,14 @@ export class SurveyRepository {
     });
   }
 
-  async updateLanguage(accountId: string, surveyId: string, language: string): Promise<void> {
+  async updateSurvey(
+    { accountId, surveyId }: SurveyKey,
+    changes: Partial<Pick<Survey, "language" | "isClosed">>,
+  ): Promise<void> {
     await this.database.runQuery((db) =>
       db
         .update(surveys)
-        .set({ language })
+        .set(changes)
         .where(and(eq(surveys.accountId, accountId), eq(surveys.id, surveyId))),
     );
   }

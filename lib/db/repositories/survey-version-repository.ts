@@ -1,12 +1,19 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../database";
 import { surveyVersions } from "../schema";
+import type { SurveyKey } from "./survey-repository";
 
-export interface SurveyVersionKey {
-  accountId: string;
-  surveyId: string;
+export interface SurveyVersionKey extends SurveyKey {
   surveyVersion: number;
+}
+
+function matchVersion({ accountId, surveyId, surveyVersion }: SurveyVersionKey): SQL | undefined {
+  return and(
+    eq(surveyVersions.accountId, accountId),
+    eq(surveyVersions.surveyId, surveyId),
+    eq(surveyVersions.version, surveyVersion),
+  );
 }
 
 export class SurveyVersionRepository {
@@ -17,20 +24,15 @@ export class SurveyVersionRepository {
     await this.database.runQuery((db) => db.insert(surveyVersions).values(version).onConflictDoNothing());
   }
 
-  async getDefinition({ accountId, surveyId, surveyVersion }: SurveyVersionKey): Promise<SurveyDefinition> {
+  async hasVersion(key: SurveyVersionKey): Promise<boolean> {
+    return (await this.database.runQuery((db) => db.$count(surveyVersions, matchVersion(key)))) > 0;
+  }
+
+  async getDefinition(key: SurveyVersionKey): Promise<SurveyDefinition> {
     const [row] = await this.database.runQuery((db) =>
-      db
-        .select({ definition: surveyVersions.definition })
-        .from(surveyVersions)
-        .where(
-          and(
-            eq(surveyVersions.accountId, accountId),
-            eq(surveyVersions.surveyId, surveyId),
-            eq(surveyVersions.version, surveyVersion),
-          ),
-        ),
+      db.select({ definition: surveyVersions.definition }).from(surveyVersions).where(matchVersion(key)),
     );
-    if (!row) throw new Error(`surveyVersion ${surveyVersion} of surveyId ${surveyId} is not stored`);
+    if (!row) throw new Error(`surveyVersion ${key.surveyVersion} of surveyId ${key.surveyId} is not stored`);
     return row.definition;
   }
 }

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/routes";
+import { AnswerList } from "@/components/responses/answer-list";
+import { ResponseCard } from "@/components/responses/response-card";
+import { ResponseEditBar } from "@/components/responses/response-edit-bar";
+import { Screen } from "@/components/shared/screen";
+import { ScreenHeader } from "@/components/shared/screen-header";
+import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
+import { useSurvey } from "@/hooks/use-survey";
+import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+import { getFormTarget, type FormTarget } from "@/store/form-slice";
+import { useFindResponseQuery } from "@/store/local-data-api";
+
+export function ResponseDetailScreen({ navigation, route }: ScreenProps<"ResponseDetail">): ReactNode {
+  const { t } = useTranslation();
+  const { data: summary, isError, refetch } = useFindResponseQuery(route.params.responseId);
+  const survey = useSurvey(summary?.surveyId);
+
+  // The form replaces this screen, because the response that it shows may not exist after the edit.
+  function openForm(target: FormTarget): void {
+    navigation.replace("Form", target);
+  }
+
+  function openEdit(edit: ResponseSummary): void {
+    if (edit.status === "draft") openForm(getFormTarget(edit));
+    else navigation.replace("ResponseDetail", { responseId: edit.id });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={survey?.title ?? t("detail.title")} onBack={() => navigation.goBack()} />
+      {summary === undefined &&
+        (isError ? <LocalErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
+      {summary === null && (
+        <StateMessage
+          icon="document-outline"
+          title={t("detail.missing.title")}
+          message={t("detail.missing.message")}
+        />
+      )}
+      {summary && (
+        <AnswerList summary={summary} header={<ResponseCard response={summary} onOpenForm={openForm} />} />
+      )}
+      {summary?.status === "sent" && summary.remoteId !== null && (
+        <ResponseEditBar
+          response={{ ...summary, remoteId: summary.remoteId }}
+          onEdit={() => openForm(getFormTarget(summary))}
+          onOpenEdit={openEdit}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Database } from "../database";
+import { AccountRepository } from "./account-repository";
+import { AttachmentRepository } from "./attachment-repository";
+import { DownloadedDataRepository } from "./downloaded-data-repository";
+import { ReceiptRepository } from "./receipt-repository";
+import { ResponseQueueRepository } from "./response-queue-repository";
+import { ResponseRepository } from "./response-repository";
+import { SentResponseRepository } from "./sent-response-repository";
+import { SettingRepository } from "./setting-repository";
+import { SurveyRepository } from "./survey-repository";
+import { SurveyVersionRepository } from "./survey-version-repository";
+
+export interface Repositories {
+  accountRepository: AccountRepository;
+  attachmentRepository: AttachmentRepository;
+  downloadedDataRepository: DownloadedDataRepository;
+  receiptRepository: ReceiptRepository;
+  responseQueueRepository: ResponseQueueRepository;
+  responseRepository: ResponseRepository;
+  sentResponseRepository: SentResponseRepository;
+  settingRepository: SettingRepository;
+  surveyRepository: SurveyRepository;
+  surveyVersionRepository: SurveyVersionRepository;
+}
+
+export function createRepositories(database: Database): Repositories {
+  return {
+    accountRepository: new AccountRepository(database),
+    attachmentRepository: new AttachmentRepository(database),
+    downloadedDataRepository: new DownloadedDataRepository(database),
+    receiptRepository: new ReceiptRepository(database),
+    responseQueueRepository: new ResponseQueueRepository(database),
+    responseRepository: new ResponseRepository(database),
+    sentResponseRepository: new SentResponseRepository(database),
+    settingRepository: new SettingRepository(database),
+    surveyRepository: new SurveyRepository(database),
+    surveyVersionRepository: new SurveyVersionRepository(database),
+  };
+}

@@ -1,0 +1,14 @@
+import { hasProblemCode } from "@/lib/api/request-failure";
+import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
+
+/** A retry can succeed only for `other`. */
+export type FailureCategory =
+  "versionRetired" | "revisionConflict" | "alreadyReceived" | "idUnusable" | "other";
+
+export function classifyFailure({ failure, remoteId }: ResponseSummary): FailureCategory {
+  if (hasProblemCode(failure, "survey_version_retired")) return "versionRetired";
+  if (hasProblemCode(failure, "revision_conflict")) return "revisionConflict";
+  if (hasProblemCode(failure, "response_already_received")) return "alreadyReceived";
+  const isOriginalMissing = remoteId !== null && hasProblemCode(failure, "not_found");
+  return isOriginalMissing || hasProblemCode(failure, "response_id_taken") ? "idUnusable" : "other";
+}

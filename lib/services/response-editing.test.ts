@@ -1,0 +1,78 @@
+import { createServiceFixture, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
+import { SITE_MEDIA_SURVEY } from "@/test/surveys";
+
+async function sendEditableResponse() {
+  const fixture = await createServiceFixture(SITE_MEDIA_SURVEY);
+  await fixture.updateSurvey({ allowEdit: true });
+  return { ...fixture, sentId: await fixture.submitMediaResponse() };
+}
+
+test("sends an edit by PUT and keeps one copy in Sent", async () => {
+  const { api, sentId, submitEdit, listResponses } = await sendEditableResponse();
+
+  await submitEdit(sentId, "Mill race");
+
+  expect(api.requests.at(-1)).toMatchObject({ method: "PUT", url: `/responses/${sentId}` });
+  expect(await listResponses()).toMatchObject([{ status: "sent", remoteId: sentId, title: "Mill race" }]);
+});
+
+test("an edit keeps the files on the device and does not upload them again", async () => {
+  const { api, media, sentId, submitEdit } = await sendEditableResponse();
+
+  await submitEdit(sentId, "Mill race");
+
+  expect(api.uploads).toHaveLength(3);
+  expect(media.listStoredContents()).toHaveLength(3);
+});
+
+test("a second edit is based on the first one's revision alone", async () => {
+  const { api, sentId, submitEdit } = await sendEditableResponse();
+  const firstEditId = await submitEdit(sentId, "Mill race");
+
+  await submitEdit(firstEditId, "Weir");
+
+  expect(api.submissions[2].baseRevisionIds).toEqual([api.submissions[1].revisionId]);
+});
+
+test("discarding a working copy leaves the sent response and its files as they were", async () => {
+  const { media, sentId, editResponse, responseService, getResponse } = await sendEditableResponse();
+  const sentResponse = await getResponse(sentId);
+  const workingCopy = await editResponse(sentId, "Mill race");
+  await responseService.saveDraft(workingCopy);
+
+  await responseService.discardResponse(workingCopy.identity.id);
+
+  expect(await getResponse(sentId)).toEqual(sentResponse);
+  expect(media.listStoredContents()).toHaveLength(3);
+});
+
+test("does not open a second working copy", async () => {
+  const { account, sentId, editResponse, responseService, responseLoader } = await sendEditableResponse();
+  await responseService.saveDraft(await editResponse(sentId, "Mill race"));
+
+  expect(await responseLoader.openForEditing(account.id, sentId)).toBeUndefined();
+});
+
+test("a working copy still conflicts with an edit that was downloaded after it was started", async () => {
+  const fixture = await sendEditableResponse();
+  const workingCopy = await fixture.editResponse(fixture.sentId, "Mill race");
+  await fixture.responseService.saveDraft(workingCopy);
+  fixture.api.editResponseAsAdmin(fixture.sentId, { site_name: "Weir" });
+  await fixture.sentResponseService.downloadPage(fixture.account, SURVEY_ID);
+
+  const editId = await fixture.submitEdit(workingCopy.identity.id, "Mill race");
+
+  expect((await fixture.getResponse(editId)).failure.code).toBe("revision_conflict");
+});
+
+test("a replacement device edits a response without downloading its files", async () => {
+  const fixture = await sendEditableResponse();
+  const { sentResponseService, account, listResponses, submitEdit } = await signInOnSecondDevice(fixture);
+  await sentResponseService.downloadPage(account, SURVEY_ID);
+
+  await submitEdit((await listResponses())[0].id, "Mill race");
+
+  const [{ answers, attachments }] = fixture.api.listStoredResponses();
+  expect(answers.site_name).toBe("Mill race");
+  expect(attachments.filter(({ isReceived }) => isReceived)).toHaveLength(3);
+});
