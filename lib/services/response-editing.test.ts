@@ -1,3 +1,5 @@
+import { setAnswer } from "@cairnfield/form-engine";
+import { flushPromises } from "@/test/fake-clock";
 import { createServiceFixture, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
 import { SITE_MEDIA_SURVEY } from "@/test/surveys";
 
@@ -23,6 +25,26 @@ test("an edit keeps the files on the device and does not upload them again", asy
 
   expect(api.uploads).toHaveLength(3);
   expect(media.listStoredContents()).toHaveLength(3);
+});
+
+test("uploads a file that an edit replaces to the sent response", async () => {
+  const { api, media, account, sentId, responseLoader, attachmentService, responseService } =
+    await sendEditableResponse();
+  const { survey, response } = await responseLoader.openForEditing(account.id, sentId);
+  const photo = await attachmentService.importAttachment(
+    "photo",
+    media.createTemporaryFile("retake", "image/png"),
+  );
+
+  await responseService.submitResponse({
+    ...response,
+    formState: setAnswer(survey, response.formState, { name: "site_photo" }, photo.id),
+    attachments: { ...response.attachments, [photo.id]: photo },
+  });
+  await flushPromises();
+
+  const [{ attachments }] = api.listStoredResponses();
+  expect(attachments).toContainEqual(expect.objectContaining({ id: photo.id, isReceived: true }));
 });
 
 test("a second edit is based on the first one's revision alone", async () => {

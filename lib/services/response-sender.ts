@@ -99,8 +99,15 @@ export class ResponseSender {
         responseId,
         sentBytes: uploadedBytes + Math.min(bodyBytes, sizeBytes),
       });
+    // An edit of a sent response has a local id that the server does not know.
     return authService.callAsAccount(accountId, (client, connection) =>
-      postAttachment(client, connection, { responseId, attachmentId, fileUri, mime, onProgress }),
+      postAttachment(client, connection, {
+        responseId: submission.id,
+        attachmentId,
+        fileUri,
+        mime,
+        onProgress,
+      }),
     );
   }
 
