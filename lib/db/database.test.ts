@@ -7,10 +7,15 @@ const CREATE_TABLE = "create table plots (name text)";
 const ADD_COLUMN = "alter table plots add area real default 1.5";
 
 async function createPlotDatabase() {
-  const database = await createDatabase(createMemoryConnection());
+  const connection = createMemoryConnection();
+  const database = await createDatabase(connection);
   await migrateDatabase(database, [CREATE_TABLE]);
   await database.runQuery((db) => db.run(sql`insert into plots values ('north')`));
-  return { database, listPlots: () => database.runQuery((db) => db.values(sql`select * from plots`)) };
+  return {
+    connection,
+    database,
+    listPlots: () => database.runQuery((db) => db.values(sql`select * from plots`)),
+  };
 }
 
 test("applies only the pending migrations and keeps the rows", async () => {
@@ -44,4 +49,33 @@ test("keeps a write that was issued during a transaction that rolls back", async
   ]);
 
   expect(await listPlots()).toEqual([["north"], ["south"]]);
+});
+
+test("never reads a failed transaction's writes, even after its rollback has failed", async () => {
+  const { connection, database, listPlots } = await createPlotDatabase();
+
+  await Promise.allSettled([
+    database.runTransaction(async (db) => {
+      await db.run(sql`delete from plots`);
+      const ioError = new Error("SQLITE_IOERR");
+      jest
+        .spyOn(connection, "executeStatement")
+        .mockRejectedValueOnce(ioError)
+        .mockRejectedValueOnce(ioError);
+    }),
+    listPlots(),
+  ]);
+
+  expect(await listPlots()).toEqual([["north"]]);
+});
+
+test("reports the original error when SQLite has rolled back by itself", async () => {
+  const { database, listPlots } = await createPlotDatabase();
+
+  const transaction = database.runTransaction((db) =>
+    db.run(sql`insert or rollback into plots (rowid) values (1)`),
+  );
+
+  await expect(transaction).rejects.toThrow("insert or rollback");
+  expect(await listPlots()).toEqual([["north"]]);
 });

@@ -16,6 +16,37 @@ export interface Database {
   runTransaction: <Result>(operation: Operation<Result>) => Promise<Result>;
 }
 
+function serializeOperations(db: QueryBuilder): Database {
+  const mutex = new Mutex();
+  let hasUncommittedTransaction = false;
+
+  function runQuery<Result>(operation: Operation<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      // ROLLBACK can fail too, so it precedes the next operation, which must not run until it has succeeded.
+      if (hasUncommittedTransaction) {
+        // SQLite rolls back by itself after some errors. A savepoint makes ROLLBACK valid either way.
+        await db.run(sql`savepoint before_rollback`);
+        await db.run(sql`rollback`);
+        hasUncommittedTransaction = false;
+      }
+      return operation(db);
+    });
+  }
+
+  function runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
+    return runQuery(async () => {
+      hasUncommittedTransaction = true;
+      await db.run(sql`begin`);
+      const result = await operation(db);
+      await db.run(sql`commit`);
+      hasUncommittedTransaction = false;
+      return result;
+    });
+  }
+
+  return { runQuery, runTransaction };
+}
+
 export async function createDatabase(connection: SqliteConnection): Promise<Database> {
   const db = drizzle(
     async (statement, parameters: SqliteValue[]) => ({
@@ -29,10 +60,5 @@ export async function createDatabase(connection: SqliteConnection): Promise<Data
   // FULL syncs each commit, so a saved answer survives a flat battery as well as a crash.
   await db.run(sql`PRAGMA synchronous = FULL`);
   await db.run(sql`PRAGMA foreign_keys = ON`);
-
-  const mutex = new Mutex();
-  return {
-    runQuery: (operation) => mutex.runExclusive(() => operation(db)),
-    runTransaction: (operation) => mutex.runExclusive(() => db.transaction(operation)),
-  };
+  return serializeOperations(db);
 }
