@@ -1,14 +1,17 @@
 import { expect } from "@playwright/test";
 import { DEMO_FIELD_WORKER, DEMO_NEW_MEMBER } from "@/dev/demo/logins";
+import { buildDefinition } from "@/dev/demo/survey-builder";
 import {
   AGE_SURVEY,
   AREA_SURVEY,
   BARCODE_SURVEY,
   BILINGUAL_SURVEY,
+  ONE_QUESTION_SURVEY,
   REPEAT_TABLE_SURVEY,
   SKIP_LOGIC_SURVEY,
 } from "@/test/surveys";
 import { listStoredAnswers } from "./support/database";
+import { failRequests } from "./support/faults";
 import { test } from "./support/fixtures";
 
 test("acceptance 1: a member with no shared surveys sees the empty state", async ({ app }) => {
@@ -114,6 +117,27 @@ test("acceptance 7: a scanned EAN-13 code is the 13-digit answer", async ({
   expect(await listStoredAnswers(member.email)).toEqual([{ tag: "0012345678905" }]);
 });
 
+test("acceptance 8: a public response is sent without an account and is not kept after a restart", async ({
+  app,
+  admin,
+}) => {
+  const surveyId = await admin.publishSurvey(buildDefinition(ONE_QUESTION_SURVEY), {});
+  const { publicCode } = await admin.updateSurvey(surveyId, { access: "public" });
+  await app.openPublicEntry();
+  await app.openPublicCode(publicCode.toLowerCase());
+  await app.fillField("Site name", "Mill pond");
+
+  await app.pressButton("Submit");
+
+  await expect(app.getText("Response sent")).toBeVisible();
+  expect(await admin.listResponses(surveyId)).toMatchObject([
+    { userId: null, answers: { site_name: "Mill pond" } },
+  ]);
+  await app.openPublicEntry();
+  await app.getText("Site visit").waitFor();
+  await expect(app.getText("Mill pond")).toBeHidden();
+});
+
 test("acceptance 9: switching to Spanish translates labels and falls back to English", async ({
   app,
   openNewResponse,
@@ -126,6 +150,32 @@ test("acceptance 9: switching to Spanish translates labels and falls back to Eng
   await expect(app.getText("Nombre del sitio")).toBeVisible();
   await expect(app.getText("Site name")).toBeHidden();
   await expect(app.getText("Remarks")).toBeVisible();
+});
+
+test("acceptance 11: a response fails after three retries, and Retry sends it once the server recovers", async ({
+  app,
+  page,
+  member,
+  openNewResponse,
+}) => {
+  await page.clock.install();
+  await openNewResponse(ONE_QUESTION_SURVEY);
+  await failRequests(page, "**/responses", 500, "internal_error");
+  await app.fillField("Site name", "Mill pond");
+  await app.pressButton("Submit");
+  await app.getText("View Failed").click();
+
+  for (const [index, delay] of ["00:30", "02:00", "10:00"].entries()) {
+    await app.getText(`Retry ${index + 1} of 3`).waitFor();
+    await page.clock.fastForward(delay);
+  }
+
+  await expect(app.getText("Not sent")).toBeVisible();
+  await expect(app.getText("The server had a problem (error 500).")).toBeVisible();
+  await page.unroute("**/responses");
+  await app.pressButton("Retry");
+  await expect(page.getByRole("tab", { name: "Sent, 1" })).toBeVisible();
+  expect(await listStoredAnswers(member.email)).toEqual([{ site_name: "Mill pond" }]);
 });
 
 test("acceptance 12: three rows of a table repeat are shown and saved as three entries", async ({

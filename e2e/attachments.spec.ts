@@ -1,24 +1,25 @@
-import { parse } from "node:path";
+import { createHash } from "node:crypto";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 import { MEDIA_SURVEY, SITE_MEDIA_SURVEY } from "@/test/surveys";
 import { test } from "./support/fixtures";
 import { createTreePhoto } from "./support/photos";
 
-/** The contents of the preview's file store, by attachment id. */
-async function readDeviceFiles(page) {
-  const files = await page.evaluate(async () => {
-    const cache = await caches.open("attachments");
-    const readFile = async ({ url }) => [url, new Uint8Array(await (await cache.match(url)).arrayBuffer())];
-    return Promise.all((await cache.keys()).map(readFile));
+function listHashes(files: Uint8Array[]) {
+  return files.map((bytes) => createHash("sha256").update(bytes).digest("hex")).sort();
+}
+
+/** The contents of the preview's file store. */
+function readDeviceFiles(page) {
+  return page.evaluate(async () => {
+    const responses = await (await caches.open("attachments")).matchAll();
+    return Promise.all(responses.map(async (response) => new Uint8Array(await response.arrayBuffer())));
   });
-  return Object.fromEntries(files.map(([url, bytes]) => [parse(url).name, Buffer.from(bytes)]));
 }
 
 async function downloadServerFiles(admin, surveyId: string) {
   const [response] = await admin.listResponses(surveyId);
-  const downloadFile = async ({ id }) => [id, await admin.downloadAttachment(response.id, id)];
-  return Object.fromEntries(await Promise.all(response.attachments.map(downloadFile)));
+  return Promise.all(response.attachments.map(({ id }) => admin.downloadAttachment(response.id, id)));
 }
 
 async function signPad(app) {
@@ -49,8 +50,8 @@ test("a photo, a recording and a signature made offline arrive with identical by
   await app.setSwitch("Airplane mode", false);
 
   await page.getByRole("tab", { name: "Sent, 1" }).waitFor();
-  expect(Object.keys(deviceFiles)).toHaveLength(3);
-  expect(await downloadServerFiles(admin, surveyId)).toEqual(deviceFiles);
+  expect(deviceFiles).toHaveLength(3);
+  expect(listHashes(await downloadServerFiles(admin, surveyId))).toEqual(listHashes(deviceFiles));
 });
 
 test("a rotated 12-megapixel photo arrives upright and 2048 px on its long edge", async ({
@@ -64,7 +65,7 @@ test("a rotated 12-megapixel photo arrives upright and 2048 px on its long edge"
   await app.pressButton("Submit");
 
   await app.getText("Response sent").waitFor();
-  const [photo] = Object.values(await downloadServerFiles(admin, surveyId));
+  const [photo] = await downloadServerFiles(admin, surveyId);
   expect(await sharp(photo).metadata()).toMatchObject({ format: "jpeg", width: 1536, height: 2048 });
 });
 
@@ -78,7 +79,9 @@ test("a dropped upload completes after Retry", async ({ app, page, admin, openNe
   await app.pressButton("Retry");
 
   await page.getByRole("tab", { name: "Sent, 1" }).waitFor();
-  expect(await downloadServerFiles(admin, surveyId)).toEqual(await readDeviceFiles(page));
+  expect(listHashes(await downloadServerFiles(admin, surveyId))).toEqual(
+    listHashes(await readDeviceFiles(page)),
+  );
 });
 
 test("the form reopens on the photo question after a restart with the camera open", async ({

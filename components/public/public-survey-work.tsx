@@ -35,17 +35,15 @@ export function PublicSurveyWork({ survey, onStartResponse, onOpenForm }: Public
 
   return (
     <>
-      {!survey.isClosed && (
-        <ListRow
-          title={survey.title}
-          subtitle={t("surveyHome.newResponse.title")}
-          leading={<IconTile icon="globe-outline" />}
-          trailing={<Icon name="add-circle-outline" size={24} color={colors.primary} />}
-          isFirst
-          isLast
-          onPress={onStartResponse}
-        />
-      )}
+      <ListRow
+        title={survey.title}
+        subtitle={t(survey.isClosed ? "surveys.closed" : "surveyHome.newResponse.title")}
+        leading={<IconTile icon="globe-outline" tone={survey.isClosed ? "neutral" : "primary"} />}
+        trailing={<Icon name="chevron-forward" size={18} color={colors.secondaryText} />}
+        isFirst
+        isLast
+        onPress={onStartResponse}
+      />
       {outboxCount > 0 && <ConnectionNotice status="outbox" responseCount={outboxCount} />}
       {responses.map((response) => (
         <ResponseCard

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Switch, View } from "react-native";
 import { Section } from "@/components/ui/section";
-import { brandColors } from "@/constants/color-schemes";
+import { SwitchMark } from "@/components/ui/switch-mark";
 import { usePreferences } from "@/contexts/preferences-context";
-import { useColors } from "@/contexts/theme-context";
 import { usePreferenceUpdater } from "@/hooks/use-preference-updater";
 import { UNIT_SYSTEMS } from "@/lib/services/preferences";
 import { AccuracySetting } from "./accuracy-setting";
@@ -14,7 +12,6 @@ import { SettingRow } from "./setting-row";
 
 export function FieldSettings(): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { unitSystem, isWifiOnly } = usePreferences();
   const updatePreferences = usePreferenceUpdater();
 
@@ -37,24 +34,10 @@ export function FieldSettings(): ReactNode {
         icon="wifi-outline"
         title={t("settings.wifiOnly")}
         isChecked={isWifiOnly}
-        trailing={
-          <View aria-hidden style={styles.switch}>
-            <Switch
-              value={isWifiOnly}
-              thumbColor={brandColors.onBrand}
-              trackColor={{ true: colors.primary, false: colors.outline }}
-              ios_backgroundColor={colors.outline}
-            />
-          </View>
-        }
+        trailing={<SwitchMark isOn={isWifiOnly} />}
         onPress={() => updatePreferences({ isWifiOnly: !isWifiOnly })}
       />
       <ClearDataSetting />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  // The whole row is the control.
-  switch: { pointerEvents: "none" },
-});

@@ -1,5 +1,6 @@
 import { DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_ORGANIZATION_NAME } from "@/dev/demo/logins";
-import { failRequests, test } from "./fixtures";
+import { failRequests } from "../support/faults";
+import { test } from "./fixtures";
 
 test("Welcome and Portal choice", async ({ app, page, captureScreen }) => {
   const { t } = app;

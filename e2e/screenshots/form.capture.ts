@@ -91,7 +91,7 @@ test("Form states", async ({ app, page, openNewResponse, captureScreen }) => {
   await captureScreen("form-note");
   await app.pressButton(t("form.next"));
   await captureScreen("form-range-empty");
-  await page.getByRole("slider").click();
+  await page.getByRole("slider").first().click();
   await captureScreen("form-range");
 
   await app.pressButton(t("form.next"));

@@ -2,7 +2,8 @@ import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
 import type { AppDriver } from "../support/app-driver";
-import { failRequests, test } from "./fixtures";
+import { failRequests } from "../support/faults";
+import { test } from "./fixtures";
 
 async function submitRoadDefect(app: AppDriver, street: string) {
   await app.fillField("Where is the defect?", street);
@@ -59,10 +60,9 @@ test("Surveys and response lists", async ({ app, page, admin, member, captureScr
   await app.goBack();
   await captureScreen("my-surveys-offline");
 
-  await app.pressButton(t("account.title"));
-  await captureScreen("account");
+  await app.pressButton(t("settings.title"));
   await app.pressButton(t("account.signOut"));
-  await captureScreen("account-sign-out");
+  await captureScreen("settings-sign-out");
   await app.pressButton(t("account.confirmSignOut.confirm"));
   await captureScreen("welcome-unsent-work");
 });
@@ -95,7 +95,9 @@ test("Survey updated and unshared", async ({ app, page, admin, openNewResponse, 
   const reconnectDevice = () =>
     app.setSwitch("Airplane mode", true).then(() => app.setSwitch("Airplane mode", false));
 
-  const items = [{ id, title: ROAD_DEFECTS.title, version: 2, access: "org" }];
+  const items = [
+    { id, title: ROAD_DEFECTS.title, version: 2, access: "org", allowEdit: false, isClosed: false },
+  ];
   await page.route("**/surveys", (route) => route.fulfill({ json: { items } }), { times: 1 });
   await reconnectDevice();
   await app.getText(app.t("surveys.updateAvailable")).waitFor();

@@ -31,16 +31,30 @@ export class AppDriver {
 
   /** Also works in a narrow window, where the switches are hidden. */
   async setSwitch(
-    label: "Airplane mode" | "Storage full" | "Camera denied" | "Microphone denied",
+    label: "Airplane mode" | "Mobile data" | "Storage full" | "Camera denied" | "Microphone denied",
     isOn: boolean,
   ) {
     const checkbox = this.page.getByLabel(label);
     if ((await checkbox.isChecked()) !== isOn) await checkbox.dispatchEvent("click");
   }
 
-  async openSignIn() {
+  async openWelcome() {
     // A production bundle from Metro's cache holds the port of an earlier run.
     await this.page.goto(`/preview.html?serverPort=${new URL(process.env.SERVER_URL).port}`);
+  }
+
+  async openPublicEntry() {
+    await this.openWelcome();
+    await this.pressButton(this.t("public.title"));
+  }
+
+  async openPublicCode(code: string) {
+    await this.fillField(this.t("public.inputLabel"), code);
+    await this.pressButton(this.t("public.open"));
+  }
+
+  async openSignIn() {
+    await this.openWelcome();
     await this.pressButton(this.t("welcome.signIn"));
     await this.pressButton(this.t("portal.continue"));
   }

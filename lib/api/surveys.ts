@@ -18,7 +18,8 @@ const surveySummarySchema = z.object({
   version: z.number().nullable(),
   access: z.enum(["org", "public"]),
   allowEdit: z.boolean(),
-  isClosed: z.boolean(),
+  // A self-hosted server can be older than the app.
+  isClosed: z.boolean().default(false),
 });
 
 const publishedSurveySchema = z.object({
