@@ -97,6 +97,8 @@ export const responses = sqliteTable(
     remoteId: text(),
     /** Null for the account's own response. Both fields are null for an anonymous author. */
     author: text({ mode: "json" }).$type<{ displayName: string | null; email: string | null }>(),
+    /** The server has acknowledged `submission` and asked for files. It decides only the queue's order. */
+    hasPartialReceipt: integer({ mode: "boolean" }).notNull().default(false),
   },
   (table) => [
     foreignKey({
@@ -114,6 +116,14 @@ export const responses = sqliteTable(
     ),
     index("responses_by_sent_at").on(table.accountId, table.sentAt, table.author),
     index("responses_by_remote_id").on(table.accountId, table.remoteId, table.status),
+    index("responses_by_queue_order").on(
+      table.accountId,
+      table.status,
+      table.hasPartialReceipt,
+      table.updatedAt,
+      table.nextAttemptAt,
+      table.id,
+    ),
   ],
 );
 

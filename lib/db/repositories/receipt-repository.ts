@@ -46,7 +46,7 @@ export class ReceiptRepository {
       await updateUploadStatuses(db, id, receipt);
       await db
         .update(responses)
-        .set({ ...NO_FAILED_ATTEMPTS, status })
+        .set({ ...NO_FAILED_ATTEMPTS, status, hasPartialReceipt: true })
         .where(eq(responses.id, id));
     });
   }

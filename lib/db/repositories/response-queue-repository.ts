@@ -1,7 +1,6 @@
 import {
   and,
   eq,
-  exists,
   gt,
   inArray,
   isNotNull,
@@ -74,15 +73,11 @@ export class ResponseQueueRepository {
     );
     const { id, accountId, surveyId, remoteId, submission } = responses;
     const [response] = await this.database.runQuery((db) => {
-      const requestedAttachments = db
-        .select({ id: attachments.id })
-        .from(attachments)
-        .where(and(eq(attachments.responseId, id), isRequested));
       const oldestDueResponse = db
         .select({ id })
         .from(responses)
         .where(and(matchWaitingResponses(scope), isDue))
-        .orderBy(exists(requestedAttachments), responses.updatedAt)
+        .orderBy(responses.hasPartialReceipt, responses.updatedAt)
         .limit(1);
       return db
         .update(responses)
@@ -173,7 +168,7 @@ export class ResponseQueueRepository {
     return this.database.runTransaction(async (db) => {
       await db
         .update(responses)
-        .set({ ...DUE_IMMEDIATELY, ...changes })
+        .set({ ...DUE_IMMEDIATELY, ...changes, hasPartialReceipt: false })
         .where(condition);
       await db
         .update(attachments)

@@ -20,6 +20,22 @@ test("pages through responses with equal timestamps without a gap or a repeat", 
   expect([...firstPage, ...secondPage].map(({ id }) => id).sort()).toEqual(responseIds.sort());
 });
 
+test("merges several statuses into one page in order of change", async () => {
+  const { saveDraft, submitResponse, responseRepository, account, clock } = await createServiceFixture();
+  await saveDraft("First");
+  await clock.advanceTime(1000);
+  await submitResponse("Second");
+  await clock.advanceTime(1000);
+  await saveDraft("Third");
+
+  const page = await responseRepository.listSummaries(
+    { accountId: account.id, statuses: ["draft", "sent"] },
+    2,
+  );
+
+  expect(page).toMatchObject([{ title: "Third" }, { title: "Second" }]);
+});
+
 test("counts responses by survey and status", async () => {
   const { saveDraft, submitResponse, responseRepository, account } = await createServiceFixture();
   await Promise.all([saveDraft(), saveDraft(), submitResponse()]);

@@ -38,9 +38,15 @@ export interface ResponseCount {
 export const UNSENT_STATUSES: ResponseStatus[] = ["draft", "outbox", "sending", "failed"];
 export const EDITABLE_STATUSES: ResponseStatus[] = ["draft", "failed"];
 
+const INITIAL_SYNC_STATE = { attemptCount: 0, nextAttemptAt: null, failure: null, hasPartialReceipt: false };
+
 const { draftAnswers, submission, rowId, ...listedColumns } = getTableColumns(responses);
 const summaryColumns = { ...listedColumns, ...ATTACHMENT_TOTAL_COLUMNS };
 const isEditable = inArray(responses.status, EDITABLE_STATUSES);
+
+function compareNewestFirst(left: ResponseCursor, right: ResponseCursor): number {
+  return left.updatedAt + left.id < right.updatedAt + right.id ? 1 : -1;
+}
 
 /**
  * Reads responses and writes the user's changes. Each write resolves to the attachments that it removed.
@@ -65,21 +71,25 @@ export class ResponseRepository {
 
   /** Lists up to `limit` responses after `cursor`, most recently changed first. */
   listSummaries(filter: ResponseFilter, limit: number, cursor?: ResponseCursor): Promise<ResponseSummary[]> {
-    return this.database.runQuery((db) =>
-      db
-        .select(summaryColumns)
-        .from(responses)
-        .where(
-          and(
-            eq(responses.accountId, filter.accountId),
-            filter.surveyId ? eq(responses.surveyId, filter.surveyId) : undefined,
-            filter.statuses && inArray(responses.status, filter.statuses),
-            cursor && sql`(${responses.updatedAt}, ${responses.id}) < (${cursor.updatedAt}, ${cursor.id})`,
-          ),
-        )
-        .orderBy(desc(responses.updatedAt), desc(responses.id))
-        .limit(limit),
+    const condition = and(
+      eq(responses.accountId, filter.accountId),
+      filter.surveyId ? eq(responses.surveyId, filter.surveyId) : undefined,
+      cursor && sql`(${responses.updatedAt}, ${responses.id}) < (${cursor.updatedAt}, ${cursor.id})`,
     );
+    return this.database.runQuery(async (db) => {
+      const summaries: ResponseSummary[] = [];
+      // One statement for each status: given `status in (...)`, SQLite scans all of a survey's responses.
+      for (const status of filter.statuses ?? [undefined]) {
+        const page = await db
+          .select(summaryColumns)
+          .from(responses)
+          .where(and(condition, status && eq(responses.status, status)))
+          .orderBy(desc(responses.updatedAt), desc(responses.id))
+          .limit(limit);
+        summaries.push(...page);
+      }
+      return summaries.sort(compareNewestFirst).slice(0, limit);
+    });
   }
 
   countResponsesByStatus(accountId: string): Promise<ResponseCount[]> {
@@ -128,7 +138,7 @@ export class ResponseRepository {
     { attachments, submission: lastSubmission, ...content }: ResponseContent,
     statusValues: Pick<typeof responses.$inferInsert, "status" | "submission">,
   ): Promise<Attachment[]> {
-    const values = { ...content, ...statusValues, attemptCount: 0, nextAttemptAt: null, failure: null };
+    const values = { ...content, ...statusValues, ...INITIAL_SYNC_STATE };
     return this.database.runTransaction(async (db) => {
       const writtenRows = await db
         .insert(responses)
