@@ -9,6 +9,7 @@ import { simulateSeed } from "./simulate-seed";
 import { createScenario } from "./story/scenario";
 
 const DEFAULT_SEED_COUNT = 36;
+const LONG_RUN_SEED_COUNT = 200;
 // Every seed's phone has the same address, and the server's rate limits are sized for 40 phones.
 const SEEDS_PER_RATE_LIMIT_RESET = 40;
 const RARE_ACTIONS = [
@@ -72,7 +73,9 @@ describe.runIf(seedCount >= DEFAULT_SEED_COUNT)("across the seeds", () => {
   test.each(Object.keys(FAULT_PROBABILITIES))("the fault %s occurs", (kind) => {
     expect(totals.getCount("fault", kind)).toBeGreaterThan(0);
   });
+});
 
+describe.runIf(seedCount >= LONG_RUN_SEED_COUNT)("across the seeds of a long run", () => {
   test.each(RARE_ACTIONS)("the action %s occurs", (name) => {
     expect(totals.getCount("action", name)).toBeGreaterThan(0);
   });

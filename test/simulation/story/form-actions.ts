@@ -49,7 +49,7 @@ async function fillForm({ random }: Simulation, { device }: AppServices, form: O
 
 export async function collectResponse(simulation: Simulation, services: AppServices): Promise<void> {
   const { random, model, surveyIds, baseUrl, publicCode } = simulation;
-  const surveyId = random.drawItem(Object.values(surveyIds));
+  const surveyId = random.drawItem([surveyIds.editable, ...Object.values(surveyIds)]);
   const author = surveyId === surveyIds.public ? undefined : await services.authService.restoreSession();
   const surveyKey = author
     ? await openMemberSurvey(services, { accountId: author.id, surveyId })

@@ -21,7 +21,7 @@ const ACTION_WEIGHTS: [UserAction, number][] = [
   [collectResponse, 9],
   [createEditAction("draft"), 3],
   [createEditAction("failed"), 9],
-  [createEditAction("sent"), 6],
+  [createEditAction("sent"), 8],
   [resolveOneFailure, 4],
   [sendAll, 1],
   [refreshSent, 2],
