@@ -1,6 +1,6 @@
 import { and, count, desc, eq, getTableColumns, gte, inArray, isNull, sql } from "drizzle-orm";
 import type { ResponseSubmission } from "@/lib/api/responses";
-import type { Database } from "../database";
+import type { Database, QueryBuilder } from "../database";
 import { responses } from "../schema";
 import {
   ATTACHMENT_TOTAL_COLUMNS,
@@ -46,6 +46,30 @@ const isEditable = inArray(responses.status, EDITABLE_STATUSES);
 
 function compareNewestFirst(left: ResponseCursor, right: ResponseCursor): number {
   return left.updatedAt + left.id < right.updatedAt + right.id ? 1 : -1;
+}
+
+/** Rejects when the stored response is queued or sent, so that a late write cannot alter it. */
+async function upsertEditableRow(
+  db: QueryBuilder,
+  { attachments, submission: lastSubmission, ...content }: ResponseContent,
+  statusValues: Pick<typeof responses.$inferInsert, "status" | "submission">,
+): Promise<Attachment[]> {
+  const values = { ...content, ...statusValues, ...INITIAL_SYNC_STATE };
+  const writtenRows = await db
+    .insert(responses)
+    .values({ submission: lastSubmission, ...values })
+    .onConflictDoUpdate({ target: responses.id, set: values, setWhere: isEditable })
+    .returning({ id: responses.id });
+  if (writtenRows.length === 0) throw new Error(`response ${content.id} is not in an editable status`);
+  return replaceAttachments(db, content.id, attachments);
+}
+
+async function deleteEditableRow(db: QueryBuilder, responseId: string): Promise<Attachment[]> {
+  const isDeletable = and(eq(responses.id, responseId), isEditable);
+  if ((await db.$count(responses, isDeletable)) === 0) return [];
+  const removedAttachments = await replaceAttachments(db, responseId, []);
+  await db.delete(responses).where(isDeletable);
+  return removedAttachments;
 }
 
 /**
@@ -115,38 +139,21 @@ export class ResponseRepository {
     );
   }
 
-  saveDraft(content: ResponseContent): Promise<Attachment[]> {
-    return this.upsertEditableResponse(content, { status: "draft" });
+  /** Deletes `replacedResponseId` in the same transaction, so that no interruption leaves both. */
+  saveDraft(content: ResponseContent, replacedResponseId?: string): Promise<Attachment[]> {
+    return this.database.runTransaction(async (db) => [
+      ...(await upsertEditableRow(db, content, { status: "draft" })),
+      ...(replacedResponseId ? await deleteEditableRow(db, replacedResponseId) : []),
+    ]);
   }
 
   saveSubmission(content: ResponseContent, submission: ResponseSubmission): Promise<Attachment[]> {
-    return this.upsertEditableResponse(content, { status: "outbox", submission });
+    return this.database.runTransaction((db) =>
+      upsertEditableRow(db, content, { status: "outbox", submission }),
+    );
   }
 
   deleteEditableResponse(responseId: string): Promise<Attachment[]> {
-    const isDeletable = and(eq(responses.id, responseId), isEditable);
-    return this.database.runTransaction(async (db) => {
-      if ((await db.$count(responses, isDeletable)) === 0) return [];
-      const removedAttachments = await replaceAttachments(db, responseId, []);
-      await db.delete(responses).where(isDeletable);
-      return removedAttachments;
-    });
-  }
-
-  /** Rejects when the stored response is queued or sent, so that a late write cannot alter it. */
-  private upsertEditableResponse(
-    { attachments, submission: lastSubmission, ...content }: ResponseContent,
-    statusValues: Pick<typeof responses.$inferInsert, "status" | "submission">,
-  ): Promise<Attachment[]> {
-    const values = { ...content, ...statusValues, ...INITIAL_SYNC_STATE };
-    return this.database.runTransaction(async (db) => {
-      const writtenRows = await db
-        .insert(responses)
-        .values({ submission: lastSubmission, ...values })
-        .onConflictDoUpdate({ target: responses.id, set: values, setWhere: isEditable })
-        .returning({ id: responses.id });
-      if (writtenRows.length === 0) throw new Error(`response ${content.id} is not in an editable status`);
-      return replaceAttachments(db, content.id, attachments);
-    });
+    return this.database.runTransaction((db) => deleteEditableRow(db, responseId));
   }
 }
