@@ -12,11 +12,14 @@ import { useToast } from "./use-toast";
 
 export type AttachmentFile = Attachment & { uri: string };
 
-interface AttachmentControls {
+export interface AttachmentState {
   /** Undefined when the question is unanswered or its file is not on the device. */
   file: AttachmentFile | undefined;
   download: AttachmentDownload | undefined;
   isCapturing: boolean;
+}
+
+interface AttachmentControls extends AttachmentState {
   /** Dispatches a thunk of `capture-thunks` and reports its failure. */
   startCapture: (capture: AppThunk) => void;
 }

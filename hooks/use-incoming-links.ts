@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeviceServices } from "@/contexts/services-context";
 import { isPublicLink } from "@/lib/services/public-link";
@@ -15,7 +15,6 @@ export function useIncomingLinks(onPublicLink: (link: string) => void): void {
   const { showToast } = useToast();
   const describeSignInError = useSignInErrorText();
   const isFormOpen = useAppSelector((state) => state.form.response !== null);
-  const deferredLink = useRef<string>(null);
 
   const handleUrl = useEffectEvent((url: string) => {
     if (!isPublicLink(url)) {
@@ -24,8 +23,7 @@ export function useIncomingLinks(onPublicLink: (link: string) => void): void {
       );
     } else if (isFormOpen) {
       // Only one form can be open, and a link must not close the user's work.
-      deferredLink.current = url;
-      showToast("success", t("public.linkDeferred"));
+      showToast("error", t("public.formOpen"));
     } else {
       onPublicLink(url);
     }
@@ -40,11 +38,4 @@ export function useIncomingLinks(onPublicLink: (link: string) => void): void {
     );
     return links.addUrlListener((url) => handleUrl(url));
   }, [links]);
-
-  useEffect(() => {
-    const link = deferredLink.current;
-    if (isFormOpen || link === null) return;
-    deferredLink.current = null;
-    handleUrl(link);
-  }, [isFormOpen]);
 }

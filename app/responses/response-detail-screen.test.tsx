@@ -62,3 +62,14 @@ test("shows the photo of a response that a replacement phone has downloaded", as
 
   expect(await screen.findByRole("button", { name: "View full screen: Site photo" })).toBeOnTheScreen();
 });
+
+test("gets earlier responses a page at a time", async () => {
+  const fixture = await createServiceFixture();
+  for (let count = 0; count < 51; count++) await fixture.submitResponse();
+  await renderSentList(await signInOnSecondDevice(fixture));
+
+  await pressButton("Refresh from the server");
+  await pressButton("Get earlier responses");
+
+  expect(await screen.findByRole("tab", { name: "Sent, 51" })).toBeOnTheScreen();
+});

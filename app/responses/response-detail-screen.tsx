@@ -19,7 +19,8 @@ export function ResponseDetailScreen({ navigation, route }: ScreenProps<"Respons
 
   // The form replaces this screen, because the response that it shows may not exist after the edit.
   function openForm(target: FormTarget): void {
-    navigation.replace("Form", target);
+    // A slow download can end after the user has moved on.
+    if (navigation.isFocused()) navigation.replace("Form", target);
   }
 
   function openEdit(edit: ResponseSummary): void {

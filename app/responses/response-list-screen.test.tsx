@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { SERVER_ERROR } from "@/test/fake-api";
+import { EXPIRED_TOKEN, SERVER_ERROR } from "@/test/fake-api";
+import { silenceLogs } from "@/test/fake-device";
 import { fillField, pressButton, pressControl, renderApp, runAndSettle } from "@/test/render-app";
 import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
-import { TWO_PAGE_SURVEY } from "@/test/surveys";
+import { MEDIA_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
 
 async function renderFailedList(fault, responseCount = 1) {
   const fixture = await createServiceFixture();
@@ -66,6 +67,44 @@ describe("Outbox", () => {
     await renderOfflineOutbox();
 
     expect(await screen.findByText("Waiting for a connection")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [EXPIRED_TOKEN, "Waiting for sign-in"],
+    [{ status: 429, headers: { "retry-after": "90" } }, "Server busy, will retry"],
+  ])("after the reply %j says %j", async (fault, expectedText) => {
+    silenceLogs();
+    const { api, device, submitResponse } = await createServiceFixture();
+    api.fault = fault;
+    await submitResponse();
+    await renderApp(device);
+
+    await pressButton("Outbox, 1");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("shows how many bytes of the files have been uploaded", async () => {
+    const { api, device, submitMediaResponse } = await createServiceFixture(MEDIA_SURVEY);
+    api.interceptUpload = ({ onProgress }) => new Promise(() => onProgress(3));
+    await submitMediaResponse();
+    await renderApp(device);
+
+    await pressButton("Outbox, 1");
+
+    expect(await screen.findByRole("progressbar")).toHaveAccessibilityValue({ now: 3, max: 19 });
+  });
+
+  test("says that an upload is paused when the connection drops between files", async () => {
+    const { api, device, network, submitMediaResponse } = await createServiceFixture(MEDIA_SURVEY);
+    api.interceptUpload = async () => void network.setStatus(api.uploads.length < 2 ? "online" : "offline");
+    await submitMediaResponse();
+    await renderApp(device);
+
+    await pressButton("Outbox, 1");
+
+    expect(await screen.findByText("Upload paused")).toBeOnTheScreen();
+    expect(screen.getByText("2 of 3 attachments sent")).toBeOnTheScreen();
   });
 
   test("disables Send all while offline", async () => {

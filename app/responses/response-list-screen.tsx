@@ -22,7 +22,7 @@ import { useToast } from "@/hooks/use-toast";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { getStoredStatuses } from "@/lib/services/response-counts";
 import { selectAccount, selectIsSessionExpired } from "@/store/auth-slice";
-import { getFormTarget } from "@/store/form-slice";
+import { getFormTarget, type FormTarget } from "@/store/form-slice";
 import { useListResponsesInfiniteQuery, useListSurveysQuery } from "@/store/local-data-api";
 import { requeueResponses } from "@/store/service-thunks";
 import { selectIsNetworkBlocked } from "@/store/sync-slice";
@@ -46,8 +46,12 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
   });
   const hasQueuedResponses = (status === "outbox" || status === "failed") && counts[status] > 0;
 
+  function openForm(target: FormTarget): void {
+    if (navigation.isFocused()) navigation.navigate("Form", target);
+  }
+
   function openResponse(response: ResponseSummary): void {
-    if (response.status === "draft") navigation.navigate("Form", getFormTarget(response));
+    if (response.status === "draft") openForm(getFormTarget(response));
     else navigation.navigate("ResponseDetail", { responseId: response.id });
   }
 
@@ -57,7 +61,7 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
         response={response}
         surveyTitle={survey ? undefined : surveys.find(({ id }) => id === response.surveyId)?.title}
         onPress={() => openResponse(response)}
-        onOpenForm={(target) => navigation.navigate("Form", target)}
+        onOpenForm={openForm}
       />
     );
   }

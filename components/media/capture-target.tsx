@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { Icon, type IconName } from "@/components/ui/icon";
+import { Icon } from "@/components/ui/icon";
 import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { CAPTURE_ICONS, type CaptureKind } from "./capture-kinds";
 
 const ICON_SIZE_DP = 36;
 
 interface CaptureTargetProps {
-  icon: IconName;
-  actionLabel: string;
+  kind: CaptureKind;
   questionLabel: string;
   hasError: boolean;
   isReadOnly: boolean;
@@ -21,8 +21,7 @@ interface CaptureTargetProps {
 
 /** The dashed area of an unanswered photo, audio, signature or barcode question. */
 export function CaptureTarget({
-  icon,
-  actionLabel,
+  kind,
   questionLabel,
   hasError,
   isReadOnly,
@@ -31,6 +30,7 @@ export function CaptureTarget({
 }: CaptureTargetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const actionLabel = t(`media.${kind}.capture`);
   if (isReadOnly) return <Text isMuted>{t("form.notAnswered")}</Text>;
 
   return (
@@ -50,7 +50,7 @@ export function CaptureTarget({
       {isBusy ? (
         <ActivityIndicator size="large" color={colors.primary} />
       ) : (
-        <Icon name={icon} size={ICON_SIZE_DP} color={colors.primary} />
+        <Icon name={CAPTURE_ICONS[kind]} size={ICON_SIZE_DP} color={colors.primary} />
       )}
       <Text variant="bodyStrong" color={colors.primary} isCentered>
         {isBusy ? t("media.busy") : actionLabel}

@@ -1,24 +1,15 @@
-import type { AttachmentKind } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DeleteButton } from "@/components/shared/delete-button";
 import { Button } from "@/components/ui/button";
-import { Icon, type IconName } from "@/components/ui/icon";
+import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-
-type CaptureKind = AttachmentKind | "barcode";
-
-const REPLACE_ICONS: Record<CaptureKind, IconName> = {
-  photo: "camera-outline",
-  audio: "mic-outline",
-  signature: "create-outline",
-  barcode: "scan-outline",
-};
+import { CAPTURE_ICONS, type CaptureKind } from "./capture-kinds";
 
 interface CapturedCardProps {
   kind: CaptureKind;
@@ -68,7 +59,7 @@ export function CapturedCard({
           <Row gap="sm" style={styles.actions}>
             <Button
               label={t(`media.${kind}.replace`)}
-              icon={REPLACE_ICONS[kind]}
+              icon={CAPTURE_ICONS[kind]}
               variant="tonal"
               isCompact
               isBusy={isBusy}

@@ -1,34 +1,22 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AttachmentPreview } from "@/components/media/attachment-preview";
-import { CaptureTarget } from "@/components/media/capture-target";
-import { CapturedCard } from "@/components/media/captured-card";
-import { MissingFileNotice } from "@/components/media/missing-file-notice";
 import { PermissionNotice } from "@/components/media/permission-notice";
 import { METER_BAR_COUNT, RecordingCard } from "@/components/media/recording-card";
 import { ConfirmationSheet } from "@/components/shared/confirmation";
-import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useAttachment } from "@/hooks/use-attachment";
 import { usePermission } from "@/hooks/use-permission";
 import type { RecordingStatus } from "@/lib/device/audio-recorder";
-import { formatByteCount } from "@/lib/i18n/quantity-text";
 import { captureAudio } from "@/store/capture-thunks";
+import { AttachmentInput } from "./attachment-input";
 import type { QuestionInputProps } from "./question-input-props";
 
-export function AudioQuestion({
-  path,
-  label,
-  value,
-  hasError,
-  isReadOnly,
-  onChange,
-}: QuestionInputProps): ReactNode {
+export function AudioQuestion(props: QuestionInputProps): ReactNode {
+  const { path, value, isReadOnly } = props;
   const { t } = useTranslation();
   const survey = useCompiledSurvey();
   const microphone = usePermission("microphone");
-  const { file, download, isCapturing, startCapture } = useAttachment("audio", path, value);
+  const { startCapture, ...attachment } = useAttachment("audio", path, value);
   const [recentStatuses, setRecentStatuses] = useState<RecordingStatus[]>([]);
   const [isConfirmingReplacement, setIsConfirmingReplacement] = useState(false);
   const stopController = useRef<AbortController>(null);
@@ -47,7 +35,7 @@ export function AudioQuestion({
     microphone.runWithPermission(() => startCapture(captureAudio(survey, path, signal, appendStatus)));
   }
 
-  if (isCapturing) {
+  if (attachment.isCapturing) {
     return (
       <RecordingCard
         durationMs={recentStatuses.at(-1)?.durationMs ?? 0}
@@ -56,34 +44,15 @@ export function AudioQuestion({
       />
     );
   }
-  if (value !== undefined && !file)
-    return (
-      <MissingFileNotice download={download} onClear={isReadOnly ? undefined : () => onChange(undefined)} />
-    );
 
   return (
-    <View style={styles.question}>
-      {file ? (
-        <CapturedCard
-          kind="audio"
-          questionLabel={label}
-          detail={formatByteCount(t, file.sizeBytes)}
-          isReadOnly={isReadOnly}
-          onReplace={() => setIsConfirmingReplacement(true)}
-          onDelete={() => onChange(undefined)}
-        >
-          <AttachmentPreview file={file} label={label} />
-        </CapturedCard>
-      ) : (
-        <CaptureTarget
-          icon="mic-outline"
-          actionLabel={t("media.audio.capture")}
-          questionLabel={label}
-          hasError={hasError}
-          isReadOnly={isReadOnly}
-          onPress={startRecording}
-        />
-      )}
+    <>
+      <AttachmentInput
+        {...props}
+        {...attachment}
+        kind="audio"
+        onCapture={value === undefined ? startRecording : () => setIsConfirmingReplacement(true)}
+      />
       {microphone.isDenied && !isReadOnly && <PermissionNotice questionType="audio" />}
       {isConfirmingReplacement && (
         <ConfirmationSheet
@@ -96,10 +65,6 @@ export function AudioQuestion({
           onConfirm={startRecording}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { gap: spacing.md },
-});

@@ -116,8 +116,7 @@ export function BarcodeQuestion({
       {!isTyping && code === "" && (
         <>
           <CaptureTarget
-            icon="barcode-outline"
-            actionLabel={t("media.barcode.capture")}
+            kind="barcode"
             questionLabel={label}
             hasError={hasError}
             isReadOnly={isReadOnly}
