@@ -35,7 +35,7 @@ const ACCESS_TABLE = [
   { statuses: [200, 200, 200, 200, 200], route: "POST /auth/login" },
   { statuses: [401, 204, 204, 204, 204], route: "POST /auth/logout" },
   { statuses: [200, 200, 200, 200, 200], route: "POST /auth/sso/start" },
-  { statuses: [302, 302, 302, 302, 302], route: "GET /auth/sso/callback" },
+  { statuses: [302, 302, 302, 302, 302], route: "GET /auth/sso/callback/{orgId}" },
   { statuses: [200, 200, 200, 200, 200], route: "POST /auth/sso/token" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /organization/sso" },
   { statuses: [401, 200, 403, 403, 200], route: "PUT /organization/sso" },
@@ -90,7 +90,7 @@ const REQUEST_BODIES: Record<string, object> = {
 /** The routes whose valid request is not a constant. */
 const REQUEST_SENDERS: Record<string, (caller: Agent, scenario: Scenario) => Promise<Response>> = {
   "POST /auth/sso/start": (caller, { author }) => sendSsoStart(caller, author.user.email),
-  "GET /auth/sso/callback": async (caller, { author }) =>
+  "GET /auth/sso/callback/{orgId}": async (caller, { author }) =>
     caller.get(await authenticateAtProvider(caller, author.user.email)),
   "POST /auth/sso/token": async (caller, { author }) =>
     sendCodeExchange(caller, await obtainSsoCode(caller, author.user.email)),

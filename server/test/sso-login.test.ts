@@ -76,13 +76,14 @@ describe("POST /auth/sso/start", () => {
 
   test("requests a new login with state, nonce and the server's own PKCE challenge", async ({
     anonymous,
+    member,
     email,
   }) => {
     const reply = await sendSsoStart(anonymous, email.toUpperCase());
 
     expect(Object.fromEntries(new URL(reply.body.authorizationUrl).searchParams)).toEqual({
       client_id: "cairnfield",
-      redirect_uri: `${PUBLIC_URL}/auth/sso/callback`,
+      redirect_uri: `${PUBLIC_URL}/auth/sso/callback/${member.user.orgId}`,
       response_type: "code",
       scope: "openid email",
       state: expect.any(String),
@@ -105,11 +106,11 @@ describe("POST /auth/sso/start", () => {
   });
 });
 
-describe("GET /auth/sso/callback", () => {
+describe("GET /auth/sso/callback/:orgId", () => {
   test.for(["", "?state=unknown&code=unknown"])(
     "shows a page for the query %j",
-    async (query, { anonymous }) => {
-      const reply = await anonymous.get(`/auth/sso/callback${query}`);
+    async (query, { anonymous, admin }) => {
+      const reply = await anonymous.get(`/auth/sso/callback/${admin.user.orgId}${query}`);
 
       expect(reply).toMatchObject(EXPIRED_PAGE_REPLY);
     },
@@ -149,6 +150,25 @@ describe("GET /auth/sso/callback", () => {
     expect(reply.get("Location")).toBe("cairnfield://sso?error=unknown_account");
   });
 
+  test("sends no code to the provider of another organization that the state belongs to", async ({
+    anonymous,
+    email,
+    otherOrgAdmin,
+  }) => {
+    const otherProvider = await configureProvider(otherOrgAdmin);
+    const { body: otherStart } = await sendSsoStart(anonymous, otherOrgAdmin.user.email);
+    const { pathname, searchParams } = new URL(await authenticateAtProvider(anonymous, email), PUBLIC_URL);
+    searchParams.set("state", String(new URL(otherStart.authorizationUrl).searchParams.get("state")));
+    searchParams.set("iss", otherProvider.settings.issuerUrl);
+    const receivedMethods: unknown[] = [];
+    otherProvider.server.on("request", ({ method }) => receivedMethods.push(method));
+
+    const reply = await anonymous.get(pathname).query(searchParams.toString());
+
+    expect(receivedMethods).toEqual([]);
+    expect(reply).toMatchObject(EXPIRED_PAGE_REPLY);
+  });
+
   test.for([{ email_verified: false }, { email_verified: "false" }, { email: undefined }])(
     "refuses the claims %o",
     async (claims, { anonymous, admin }) => {
@@ -157,6 +177,20 @@ describe("GET /auth/sso/callback", () => {
       const reply = await anonymous.get(await authenticateAtProvider(anonymous, admin.user.email));
 
       expect(reply.get("Location")).toBe("cairnfield://sso?error=unknown_account");
+    },
+  );
+
+  test.for([
+    { claims: { email_verified: false }, expectedCause: "email claim is absent or unverified" },
+    { claims: { email: "other@north.example" }, expectedCause: "email claim is not the user's address" },
+  ])(
+    "logs why it refuses the claims $claims",
+    async ({ claims, expectedCause }, { anonymous, admin, logLines }) => {
+      await configureProvider(admin, buildClaimsOverride(claims));
+
+      await anonymous.get(await authenticateAtProvider(anonymous, admin.user.email));
+
+      expect(logLines.join()).toContain(expectedCause);
     },
   );
 

@@ -1,19 +1,22 @@
 import express from "express";
 import { describe, expect } from "vitest";
 import { DEMO_CLIENT } from "../dev/identity-provider/provider.ts";
-import { PUBLIC_URL, test } from "./support/fixtures.ts";
+import { PUBLIC_URL, test, type Client } from "./support/fixtures.ts";
 import { getBaseUrl, LOOPBACK_POLICY, startLoopbackServer } from "./support/loopback-server.ts";
 import { authenticateAtProvider, configureProvider, startProvider } from "./support/sso.ts";
 
-const CALLBACK_URL = `${PUBLIC_URL}/auth/sso/callback`;
-const EMPTY_SETTINGS = { issuerUrl: null, clientId: null, callbackUrl: CALLBACK_URL };
+const NO_PROVIDER = { issuerUrl: null, clientId: null };
 const UNAVAILABLE_REPLY = { status: 502, body: { code: "sso_provider_unavailable" } };
+
+function getCallbackUrl({ user }: Client): string {
+  return `${PUBLIC_URL}/auth/sso/callback/${user.orgId}`;
+}
 
 describe("GET /organization/sso", () => {
   test("gives the callback URL before a provider is set", async ({ admin }) => {
     const reply = await admin.get("/organization/sso");
 
-    expect(reply.body).toEqual(EMPTY_SETTINGS);
+    expect(reply.body).toEqual({ ...NO_PROVIDER, callbackUrl: getCallbackUrl(admin) });
   });
 
   test("omits another organization's provider", async ({ admin, otherOrgAdmin }) => {
@@ -21,7 +24,7 @@ describe("GET /organization/sso", () => {
 
     const reply = await admin.get("/organization/sso");
 
-    expect(reply.body).toEqual(EMPTY_SETTINGS);
+    expect(reply.body).toEqual({ ...NO_PROVIDER, callbackUrl: getCallbackUrl(admin) });
   });
 
   test("returns the provider without its secret", async ({ admin }) => {
@@ -32,7 +35,7 @@ describe("GET /organization/sso", () => {
     expect(reply.body).toEqual({
       issuerUrl: settings.issuerUrl,
       clientId: "cairnfield",
-      callbackUrl: CALLBACK_URL,
+      callbackUrl: getCallbackUrl(admin),
     });
   });
 });
@@ -67,7 +70,7 @@ describe("PUT /organization/sso", () => {
     expect(reply.body).toEqual({
       issuerUrl: settings.issuerUrl,
       clientId: "renamed",
-      callbackUrl: CALLBACK_URL,
+      callbackUrl: getCallbackUrl(admin),
     });
   });
 
@@ -90,15 +93,18 @@ test("DELETE /organization/sso removes the provider", async ({ admin }) => {
 
   await admin.delete("/organization/sso").expect(204);
 
-  expect((await admin.get("/organization/sso")).body).toEqual(EMPTY_SETTINGS);
+  expect((await admin.get("/organization/sso")).body).toEqual({
+    ...NO_PROVIDER,
+    callbackUrl: getCallbackUrl(admin),
+  });
 });
 
-test("logs a provider's refusal without the client secret", async ({ anonymous, admin, logLines }) => {
+test("logs a provider's error code without the client secret", async ({ anonymous, admin, logLines }) => {
   const { settings } = await startProvider();
   await admin.put("/organization/sso").send({ ...settings, clientSecret: "refused-secret" });
 
   await anonymous.get(await authenticateAtProvider(anonymous, admin.user.email));
 
-  expect(logLines.join()).toContain("identity provider failed");
+  expect(logLines.join()).toContain("invalid_client");
   expect(logLines.join()).not.toContain("refused-secret");
 });

@@ -2,7 +2,8 @@ import { generateKeyPairSync, randomUUID } from "node:crypto";
 import express, { Router } from "express";
 import Provider, { type Configuration } from "oidc-provider";
 import { z } from "zod";
-import { SSO_CALLBACK_PATH } from "../../src/modules/sso/schemas.ts";
+import { SSO_CALLBACK_PATH_PREFIX } from "../../src/modules/sso/schemas.ts";
+import { MemoryAdapter } from "./memory-adapter.ts";
 import { renderErrorPage, renderLoginPage } from "./pages.ts";
 
 export const IDENTITY_PROVIDER_PATH = "/dev-identity";
@@ -15,14 +16,15 @@ function getInteractionPath(uid: string): string {
   return `${IDENTITY_PROVIDER_PATH}/interaction/${uid}`;
 }
 
-function buildConfiguration(publicUrl: string): Configuration {
+function buildConfiguration(callbackUrlPrefix: string): Configuration {
   const { privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
   return {
+    adapter: MemoryAdapter,
     clients: [
       {
         client_id: DEMO_CLIENT.clientId,
         client_secret: DEMO_CLIENT.clientSecret,
-        redirect_uris: [publicUrl + SSO_CALLBACK_PATH],
+        redirect_uris: [callbackUrlPrefix],
         id_token_signed_response_alg: "ES256",
       },
     ],
@@ -59,7 +61,10 @@ export function createIdentityProvider(
   publicUrl: string,
   overrides: Configuration = {},
 ): Router {
-  const provider = new Provider(issuerUrl, { ...buildConfiguration(publicUrl), ...overrides });
+  const callbackUrlPrefix = publicUrl + SSO_CALLBACK_PATH_PREFIX;
+  const provider = new Provider(issuerUrl, { ...buildConfiguration(callbackUrlPrefix), ...overrides });
+  // One client serves every organization. This is the library's recipe for wildcards in development.
+  provider.Client.prototype.redirectUriAllowed = (redirectUri) => redirectUri.startsWith(callbackUrlPrefix);
   const router = Router();
 
   router.get("/interaction/:uid", async (request, response) => {

@@ -9,7 +9,7 @@ import { generateSecret, hashSecret } from "../auth/secrets.ts";
 import type { AuthService } from "../auth/service.ts";
 import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
 import { findUser } from "../users/queries.ts";
-import type { OidcClient } from "./oidc-client.ts";
+import { getProviderErrorCode, type OidcClient } from "./oidc-client.ts";
 import {
   consumeAttempt,
   consumeCode,
@@ -71,12 +71,14 @@ export class SsoLoginService {
     return authorizationUrl;
   }
 
-  /** Returns the app's redirect URI with a code or an error; undefined if `state` is unknown or expired. */
-  async handleCallback(query: CallbackQuery): Promise<string | undefined> {
+  /** Returns the app's redirect URI with a code or an error; undefined if `state` is not valid for `orgId`. */
+  async handleCallback(orgId: string, query: CallbackQuery): Promise<string | undefined> {
     const { state } = query;
     if (!state) return undefined;
     const attempt = await consumeAttempt(this.database, hashSecret(state));
     if (!attempt || this.isExpired(attempt)) return undefined;
+    // Prevents a mix-up attack, in which one organization's provider receives a code that another's issued.
+    if (attempt.orgId !== orgId) return undefined;
 
     const redirectUrl = new URL(attempt.redirectUri);
     const error = await this.findCallbackError(attempt, { ...query, state });
@@ -113,9 +115,13 @@ export class SsoLoginService {
     try {
       const secrets = { state: query.state, nonce, providerCodeVerifier };
       const email = await this.oidcClient.fetchVerifiedEmail(provider, query, secrets);
-      return email === user.email ? undefined : "unknown_account";
+      if (email === user.email) return undefined;
+      const cause = email ? "email claim is not the user's address" : "email claim is absent or unverified";
+      this.logger.warn({ orgId, userId, cause }, "single sign-on refused");
+      return "unknown_account";
     } catch (error) {
-      this.logger.warn({ error, orgId }, "identity provider failed");
+      const providerErrorCode = getProviderErrorCode(error);
+      this.logger.warn({ error, orgId, providerErrorCode }, "identity provider failed");
       return "provider_error";
     }
   }

@@ -2,7 +2,8 @@ import * as oidc from "openid-client";
 import { z } from "zod";
 import type { OutboundClient } from "../../http/outbound-client.ts";
 import { ProblemError } from "../../http/problem.ts";
-import { SSO_CALLBACK_PATH, type CallbackQuery, type IdentityProvider } from "./schemas.ts";
+import type { StoredProvider } from "./queries.ts";
+import { SSO_CALLBACK_PATH_PREFIX, type CallbackQuery, type IdentityProvider } from "./schemas.ts";
 
 /** The random values that bind a provider's callback to the request that caused it. */
 interface AuthorizationSecrets {
@@ -17,7 +18,7 @@ const emailClaimsSchema = z.object({
   email_verified: z.literal([true, "true"]).optional(),
 });
 
-/** Uses client_secret_post where the provider lists it, and otherwise the default, client_secret_basic. */
+/** Prefers client_secret_post, because Google refuses the URL-encoded credentials of client_secret_basic. */
 function createClientAuthentication(clientSecret: string): oidc.ClientAuth {
   return (server, client, body, headers) => {
     const authenticateClient = server.token_endpoint_auth_methods_supported?.includes("client_secret_post")
@@ -25,6 +26,13 @@ function createClientAuthentication(clientSecret: string): oidc.ClientAuth {
       : oidc.ClientSecretBasic(clientSecret);
     authenticateClient(server, client, body, headers);
   };
+}
+
+/** openid-client exempts Entra ID, whose multi-tenant issuer lets any tenant claim any e-mail address. */
+function assertExactIssuer({ issuer }: oidc.ServerMetadata, issuerUrl: string): void {
+  if (new URL(issuer).href !== new URL(issuerUrl).href) {
+    throw new Error(`discovery document has issuer ${issuer}, expected ${issuerUrl}`);
+  }
 }
 
 function assertValidEndpoints(metadata: oidc.ServerMetadata, allowsPlainHttp: boolean): void {
@@ -40,15 +48,24 @@ function createProviderUnavailableError(cause: unknown): ProblemError {
   );
 }
 
+/** Returns the OAuth error code, such as invalid_client, which openid-client leaves out of its messages. */
+export function getProviderErrorCode(error: unknown): string | undefined {
+  if (error instanceof oidc.ResponseBodyError || error instanceof oidc.AuthorizationResponseError) {
+    return error.error;
+  }
+  return error instanceof oidc.WWWAuthenticateChallengeError ? error.cause[0]?.parameters.error : undefined;
+}
+
 /** The server's side of the OpenID Connect authorization code flow. */
 export class OidcClient {
-  readonly callbackUrl: string;
-
   constructor(
     private readonly outboundClient: OutboundClient,
-    publicUrl: string,
-  ) {
-    this.callbackUrl = new URL(publicUrl + SSO_CALLBACK_PATH).href;
+    private readonly publicUrl: string,
+  ) {}
+
+  /** Distinct for each organization, so that a callback's path identifies the provider that sent it. */
+  getCallbackUrl(orgId: string): string {
+    return new URL(this.publicUrl + SSO_CALLBACK_PATH_PREFIX + orgId).href;
   }
 
   async discoverProvider({
@@ -65,6 +82,7 @@ export class OidcClient {
     try {
       const authentication = createClientAuthentication(clientSecret);
       const configuration = await oidc.discovery(new URL(issuerUrl), clientId, {}, authentication, options);
+      assertExactIssuer(configuration.serverMetadata(), issuerUrl);
       assertValidEndpoints(configuration.serverMetadata(), allowsPlainHttp);
       return configuration;
     } catch (error) {
@@ -73,12 +91,12 @@ export class OidcClient {
   }
 
   async buildAuthorizationUrl(
-    provider: IdentityProvider,
+    provider: StoredProvider,
     email: string,
     { state, nonce, providerCodeVerifier }: AuthorizationSecrets,
   ): Promise<string> {
     return oidc.buildAuthorizationUrl(await this.discoverProvider(provider), {
-      redirect_uri: this.callbackUrl,
+      redirect_uri: this.getCallbackUrl(provider.orgId),
       scope: "openid email",
       state,
       nonce,
@@ -92,12 +110,13 @@ export class OidcClient {
 
   /** Redeems the callback's code. Returns the lowercased address; undefined if it is absent or unverified. */
   async fetchVerifiedEmail(
-    provider: IdentityProvider,
+    provider: StoredProvider,
     query: CallbackQuery,
     { state, nonce, providerCodeVerifier }: AuthorizationSecrets,
   ): Promise<string | undefined> {
     const configuration = await this.discoverProvider(provider);
-    const currentUrl = new URL(`?${new URLSearchParams(query).toString()}`, this.callbackUrl);
+    const currentUrl = new URL(this.getCallbackUrl(provider.orgId));
+    currentUrl.search = new URLSearchParams(query).toString();
     const tokens = await oidc.authorizationCodeGrant(configuration, currentUrl, {
       expectedState: state,
       expectedNonce: nonce,

@@ -3,10 +3,11 @@ import type { Database } from "../../db/database.ts";
 import { identityProviders, ssoAttempts, ssoCodes } from "../../db/schema/sso.ts";
 import type { IdentityProvider } from "./schemas.ts";
 
+export type StoredProvider = typeof identityProviders.$inferSelect;
 export type SsoAttempt = typeof ssoAttempts.$inferSelect;
 type SsoCode = typeof ssoCodes.$inferSelect;
 
-export async function findProvider(database: Database, orgId: string): Promise<IdentityProvider | undefined> {
+export async function findProvider(database: Database, orgId: string): Promise<StoredProvider | undefined> {
   const [provider] = await database
     .select()
     .from(identityProviders)

@@ -4,9 +4,10 @@ import { definePublicRoute, defineRoute } from "../../http/route.ts";
 import { createNoticePage } from "../../pages/notice-page.ts";
 import { MAX_CREDENTIALS_BYTES, sessionSchema } from "../auth/schemas.ts";
 import {
+  callbackParamsSchema,
   callbackQuerySchema,
   identityProviderSchema,
-  SSO_CALLBACK_PATH,
+  SSO_CALLBACK_PATH_PREFIX,
   ssoCodeExchangeSchema,
   ssoRequestSchema,
   ssoSettingsSchema,
@@ -30,16 +31,16 @@ export const ssoRoutes = [
   }),
 
   definePageRoute({
-    path: SSO_CALLBACK_PATH,
+    path: `${SSO_CALLBACK_PATH_PREFIX}:orgId`,
     operationId: "handleSingleSignOnCallback",
     summary: "Receive the identity provider's result and return the browser to the app",
-    request: z.object({ query: callbackQuerySchema }),
+    request: z.object({ params: callbackParamsSchema, query: callbackQuerySchema }),
     statuses: {
       302: "To `redirectUri`, with `code`, or with `error`: access_denied, unknown_account or provider_error",
-      400: "`state` is unknown, used or expired",
+      400: "`state` is unknown, used, expired or another organization's",
     },
-    handle: async ({ query }, { ssoLoginService }) => {
-      const redirectUrl = await ssoLoginService.handleCallback(query);
+    handle: async ({ params, query }, { ssoLoginService }) => {
+      const redirectUrl = await ssoLoginService.handleCallback(params.orgId, query);
       return redirectUrl
         ? { status: 302, redirectUrl }
         : { status: 400, page: createNoticePage("ssoExpired") };

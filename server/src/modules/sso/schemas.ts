@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { identifierSchema } from "../../http/schemas.ts";
+import { identifierSchema, idSchema } from "../../http/schemas.ts";
 import { credentialsSchema } from "../auth/schemas.ts";
 
 export const APP_REDIRECT_URI = "cairnfield://sso";
-export const SSO_CALLBACK_PATH = "/auth/sso/callback";
+/** An organization's id follows it. */
+export const SSO_CALLBACK_PATH_PREFIX = "/auth/sso/callback/";
 const MAX_URL_LENGTH = 2000;
 const MAX_CLIENT_SECRET_LENGTH = 2000;
 
@@ -19,6 +20,8 @@ export const ssoRequestSchema = z
   .meta({ id: "SingleSignOnRequest" });
 
 export const ssoStartSchema = z.object({ authorizationUrl: z.string() }).meta({ id: "SingleSignOnStart" });
+
+export const callbackParamsSchema = z.object({ orgId: idSchema });
 
 export const callbackQuerySchema = z
   .object({ state: z.string(), code: z.string(), iss: z.string(), error: z.string() })

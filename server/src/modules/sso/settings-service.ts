@@ -15,7 +15,7 @@ export class SsoSettingsService {
     return {
       issuerUrl: provider?.issuerUrl ?? null,
       clientId: provider?.clientId ?? null,
-      callbackUrl: this.oidcClient.callbackUrl,
+      callbackUrl: this.oidcClient.getCallbackUrl(user.orgId),
     };
   }
 
