@@ -2,6 +2,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 import type { AppDependencies } from "./dependencies.ts";
 import { createErrorHandler, rejectUnknownRoute } from "./http/error-handler.ts";
+import { createProxyWarning } from "./http/proxy-warning.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import { routes } from "./routes.ts";
 import { createServices } from "./services.ts";
@@ -14,6 +15,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.set("trust proxy", config.TRUSTED_PROXIES);
   app.disable("etag");
   app.use(createRequestLogger(logger));
+  app.use(createProxyWarning(logger));
   app.use(helmet({ strictTransportSecurity: new URL(config.PUBLIC_URL).protocol === "https:" }));
 
   for (const route of routes) {

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { expect } from "vitest";
+import { describe, expect } from "vitest";
 import { describeError } from "../src/logger.ts";
 import { buildSubmission, PASSWORD } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
@@ -42,4 +42,18 @@ test("omits the value that a PostgreSQL data exception quotes", async ({ databas
 
   expect(description).toMatchObject({ cause: { code: "22P02" } });
   expect(JSON.stringify(description)).not.toContain("private answer");
+});
+
+describe.for([
+  { trustedProxies: [], expectedCount: 1 },
+  { trustedProxies: ["loopback"], expectedCount: 0 },
+])("with TRUSTED_PROXIES $trustedProxies", ({ trustedProxies, expectedCount }) => {
+  test.override({ trustedProxies });
+
+  test(`logs ${expectedCount} warning(s) for two forwarded requests`, async ({ anonymous, logLines }) => {
+    await anonymous.get("/portal").set("X-Forwarded-For", "192.0.2.1");
+    await anonymous.get("/portal").set("X-Forwarded-For", "192.0.2.2");
+
+    expect(logLines.filter((line) => line.includes("TRUSTED_PROXIES"))).toHaveLength(expectedCount);
+  });
 });
