@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { MAX_ATTACHMENT_BYTES } from "@cairnfield/form-engine";
+import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from "@cairnfield/form-engine";
 import { describe, expect } from "vitest";
 import { responses } from "../src/db/schema/responses.ts";
 import { buildFile, declareFiles, downloadFile, PHOTO, uploadFile } from "./support/attachments.ts";
@@ -272,4 +272,27 @@ describe("the 100 MB limit on an anonymous response's files", () => {
 
     expect(await sendSubmission(member, surveyId, submission)).toMatchObject({ status: 201 });
   });
+});
+
+test("refuses a revision once an anonymous response's revisions hold 5,000 declarations", async ({
+  anonymous,
+  admin,
+}) => {
+  const files = Array.from({ length: MAX_ATTACHMENT_COUNT }, (_, index) =>
+    buildFile({ questionName: `photo${index}`, content: PHOTO.content }),
+  );
+  const questions = files.map(({ declaration }) =>
+    buildQuestion(declaration.questionName, { type: "photo" }),
+  );
+  const surveyId = await createPublishedSurvey(admin, { definition: buildDefinition({ questions }) });
+  const content = { publicCode: await enablePublicAccess(admin, surveyId), ...declareFiles(...files) };
+  let submission = await createResponse(anonymous, surveyId, content);
+  for (let revisionCount = 1; revisionCount < 10; revisionCount++) {
+    submission = buildEdit(submission, content);
+    await sendSubmission(anonymous, surveyId, submission).expect(201);
+  }
+
+  const reply = await sendSubmission(anonymous, surveyId, buildEdit(submission, content));
+
+  expect(reply).toMatchObject({ status: 422, body: { code: "invalid_attachments" } });
 });

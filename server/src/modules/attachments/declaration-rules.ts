@@ -4,6 +4,8 @@ import { ALLOWED_MIMES_BY_KIND } from "./media-types.ts";
 import type { AttachmentDeclaration } from "./schemas.ts";
 
 const CONTENT_FIELD_NAMES = ["mime", "sizeBytes", "sha256"] as const;
+// Each revision reads all earlier declarations, so without a limit an anonymous caller could exhaust memory.
+const MAX_ANONYMOUS_DECLARATION_COUNT = 5000;
 
 function createDeclarationError(attachmentId: string, cause: string): ProblemError {
   return new ProblemError("invalid_attachments", `attachment ${attachmentId}: ${cause}`);
@@ -75,8 +77,15 @@ export function assertContentUnchanged(
   }
 }
 
-/** Pass the declarations of every revision, since a replaced revision keeps its files. An id counts once. */
+/** Pass the declarations of every revision, since a replaced revision keeps its files. */
 export function assertWithinAnonymousLimit(declarations: AttachmentDeclaration[]): void {
+  if (declarations.length > MAX_ANONYMOUS_DECLARATION_COUNT) {
+    throw new ProblemError(
+      "invalid_attachments",
+      `${declarations.length} declarations exceed MAX_ANONYMOUS_DECLARATION_COUNT ${MAX_ANONYMOUS_DECLARATION_COUNT}`,
+    );
+  }
+
   const sizesById = new Map(declarations.map(({ id, sizeBytes }) => [id, sizeBytes]));
   const totalBytes = [...sizesById.values()].reduce((sum, sizeBytes) => sum + sizeBytes, 0);
   if (totalBytes > MAX_ANONYMOUS_ATTACHMENT_BYTES) {

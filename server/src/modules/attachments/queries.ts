@@ -61,7 +61,7 @@ export async function selectAllDeclarations(
     .select({ attachments: responses.attachments })
     .from(responses)
     .where(eq(responses.id, responseId))
-    .union(replacedRevisions);
+    .unionAll(replacedRevisions);
   return revisions.flatMap((revision) => revision.attachments);
 }
 
