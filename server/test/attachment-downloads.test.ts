@@ -131,6 +131,7 @@ describe("Range", () => {
 
   test.for([
     { name: "several ranges", headers: { Range: "bytes=0-1,10-11" } },
+    { name: "a suffix longer than the file", headers: { Range: `bytes=-${AUDIO_BYTES + 1}` } },
     { name: "another unit", headers: { Range: "seconds=0-1" } },
     { name: "an If-Range of another file", headers: { Range: "bytes=0-1", "If-Range": '"other"' } },
   ])("serves the whole file for $name", async ({ headers }, { member, responseId }) => {

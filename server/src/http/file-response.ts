@@ -18,7 +18,11 @@ function parseRange(
   etag: string,
 ): ByteRange | "unsatisfiable" | undefined {
   const ifRange = request.get("If-Range") ?? etag;
-  if (ifRange !== etag || !request.get("Range")?.startsWith("bytes=")) return undefined;
+  const rangeHeader = request.get("Range");
+  if (ifRange !== etag || !rangeHeader?.startsWith("bytes=")) return undefined;
+  // A suffix longer than the file selects all of it (RFC 9110), but Express reports it as unsatisfiable.
+  const suffixBytes = Number(/^bytes=-(\d+)$/.exec(rangeHeader)?.[1] ?? 0);
+  if (suffixBytes > sizeBytes) return undefined;
   const ranges = request.range(sizeBytes, { combine: true });
   if (ranges === -1) return "unsatisfiable";
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
