@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { createMemoryConnection } from "@/test/fake-device";
+import { createMemoryConnection, silenceLogs } from "@/test/fake-device";
 import { createDatabase } from "./database";
 import { migrateDatabase } from "./migrate";
 
@@ -51,21 +51,17 @@ test("keeps a write that was issued during a transaction that rolls back", async
   expect(await listPlots()).toEqual([["north"], ["south"]]);
 });
 
-test("never reads a failed transaction's writes, even after its rollback has failed", async () => {
+test("does not read a transaction's writes after both its commit and its rollback have failed", async () => {
+  silenceLogs();
   const { connection, database, listPlots } = await createPlotDatabase();
+  const ioError = new Error("SQLITE_IOERR");
 
-  await Promise.allSettled([
-    database.runTransaction(async (db) => {
-      await db.run(sql`delete from plots`);
-      const ioError = new Error("SQLITE_IOERR");
-      jest
-        .spyOn(connection, "executeStatement")
-        .mockRejectedValueOnce(ioError)
-        .mockRejectedValueOnce(ioError);
-    }),
-    listPlots(),
-  ]);
+  const transaction = database.runTransaction(async (db) => {
+    await db.run(sql`delete from plots`);
+    jest.spyOn(connection, "executeStatement").mockRejectedValueOnce(ioError).mockRejectedValueOnce(ioError);
+  });
 
+  await expect(transaction).rejects.toThrow("commit");
   expect(await listPlots()).toEqual([["north"]]);
 });
 

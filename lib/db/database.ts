@@ -18,29 +18,37 @@ export interface Database {
 
 function serializeOperations(db: QueryBuilder): Database {
   const mutex = new Mutex();
-  let hasUncommittedTransaction = false;
+  let isRollbackPending = false;
+
+  async function rollBackTransaction(): Promise<void> {
+    isRollbackPending = true;
+    // SQLite rolls back by itself after some errors. A savepoint makes ROLLBACK valid either way.
+    await db.run(sql`savepoint before_rollback`);
+    await db.run(sql`rollback`);
+    isRollbackPending = false;
+  }
 
   function runQuery<Result>(operation: Operation<Result>): Promise<Result> {
     return mutex.runExclusive(async () => {
-      // ROLLBACK can fail too, so it precedes the next operation, which must not run until it has succeeded.
-      if (hasUncommittedTransaction) {
-        // SQLite rolls back by itself after some errors. A savepoint makes ROLLBACK valid either way.
-        await db.run(sql`savepoint before_rollback`);
-        await db.run(sql`rollback`);
-        hasUncommittedTransaction = false;
-      }
+      if (isRollbackPending) await rollBackTransaction();
       return operation(db);
     });
   }
 
+  // Drizzle's `transaction` stays open after a failed ROLLBACK, and throws that error instead of the first.
   function runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
     return runQuery(async () => {
-      hasUncommittedTransaction = true;
-      await db.run(sql`begin`);
-      const result = await operation(db);
-      await db.run(sql`commit`);
-      hasUncommittedTransaction = false;
-      return result;
+      try {
+        await db.run(sql`begin`);
+        const result = await operation(db);
+        await db.run(sql`commit`);
+        return result;
+      } catch (error) {
+        await rollBackTransaction().catch((rollbackError: unknown) =>
+          console.warn("ROLLBACK failed; retrying before the next operation", rollbackError),
+        );
+        throw error;
+      }
     });
   }
 

@@ -21,6 +21,8 @@ export async function recoverFromFaults(simulation: Simulation): Promise<void> {
   if (!phone.isAppRunning) await restartApp(simulation);
   await scheduler.waitForDuration(IDLE_DURATION_MS);
 
+  // The checks share the app's connection, on which a failed ROLLBACK can leave uncommitted rows.
+  phone.storage.discardOpenTransaction();
   await phone.runAction(async ({ authService }) =>
     checkAutomaticSending(simulation, authService.getAuthenticatedAccountId()),
   );
