@@ -76,6 +76,12 @@ test("sends no token for a public survey while someone is signed in", async () =
   expect(publicRequests.map(({ token }) => token)).toEqual([undefined, undefined, undefined]);
 });
 
+test("sends no device id with a public response", async () => {
+  const { api } = await answerPublicSurvey();
+
+  expect(await submitAndSend(api)).not.toHaveProperty("deviceId");
+});
+
 test("lists a response that was submitted offline, and sends it after a restart", async () => {
   const { api, device, network } = await answerPublicSurvey();
   await runAndSettle(() => network.setStatus("offline"));

@@ -99,6 +99,8 @@ export const responses = sqliteTable(
     author: text({ mode: "json" }).$type<{ displayName: string | null; email: string | null }>(),
     /** The server has acknowledged `submission` and asked for files. It decides only the queue's order. */
     hasPartialReceipt: integer({ mode: "boolean" }).notNull().default(false),
+    /** The refused response that this draft was copied from. Submit deletes it. */
+    copiedFromId: text(),
   },
   (table) => [
     foreignKey({
@@ -142,6 +144,8 @@ export const attachments = sqliteTable(
     sizeBytes: integer().notNull(),
     sha256: text().notNull(),
     durationMs: integer(),
+    /** Captured on another device. The file is here only once it has been downloaded. */
+    isRemote: integer({ mode: "boolean" }).notNull().default(false),
     createdAt: text().notNull(),
     /** `requested`: the server has stored the submission and is waiting for this file. */
     uploadStatus: text({ enum: ["local", "requested", "uploaded"] })

@@ -1,5 +1,6 @@
 import { MAX_ATTACHMENT_BYTES, type AttachmentKind } from "@cairnfield/form-engine";
 import { getAttachmentRequest } from "@/lib/api/attachments";
+import { RequestError } from "@/lib/api/request-failure";
 import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Attachment, AttachmentRepository } from "@/lib/db/repositories/attachment-repository";
 import type { Clock } from "@/lib/device/clock";
@@ -37,6 +38,8 @@ export class AttachmentTooLargeError extends Error {
 
 /** A file is written before the row that names it and deleted after that row, so no row lacks its file. */
 export class AttachmentService {
+  private readonly downloadsByFileName = new Map<string, Promise<void>>();
+
   constructor(private readonly dependencies: AttachmentDependencies) {}
 
   /** Moves a captured file to permanent storage. Saving the response then stores the returned record. */
@@ -52,7 +55,17 @@ export class AttachmentService {
         : new AttachmentTooLargeError(sizeBytes);
     }
     const createdAt = clock.getCurrentTime().toISOString();
-    return { id, kind, fileName, mime, sizeBytes, sha256, durationMs: durationMs ?? null, createdAt };
+    return {
+      id,
+      kind,
+      fileName,
+      mime,
+      sizeBytes,
+      sha256,
+      durationMs: durationMs ?? null,
+      isRemote: false,
+      createdAt,
+    };
   }
 
   /** The record of a file that the server holds and `downloadAttachment` can fetch. */
@@ -68,21 +81,29 @@ export class AttachmentService {
       sizeBytes,
       sha256,
       durationMs: null,
+      isRemote: true,
       createdAt,
     };
   }
 
-  /** Resolves to the URI of the stored file. */
-  async downloadAttachment({ accountId, remoteId, attachment }: RemoteFile): Promise<string | undefined> {
-    const { authService, files, downloadFile } = this.dependencies;
-    const temporaryUri = await authService.callAsAccount(accountId, (_client, connection) =>
-      downloadFile(getAttachmentRequest(connection, remoteId, attachment.id)),
-    );
-    const { sha256 } = await files.importFile(temporaryUri, attachment.fileName);
-    if (sha256 === attachment.sha256) return files.findFileUri(attachment.fileName);
-    // A captive portal answers 200 with its own page.
-    await files.deleteFile(attachment.fileName);
-    throw new Error(`attachment ${attachment.id} has sha256 ${sha256}, expected ${attachment.sha256}`);
+  /** Resolves to the URI of the stored file. Uses the file or the download that already exists. */
+  async downloadAttachment(remoteFile: RemoteFile): Promise<string | undefined> {
+    const { files } = this.dependencies;
+    const { fileName } = remoteFile.attachment;
+    if (!this.downloadsByFileName.has(fileName) && files.findFileUri(fileName) === undefined) {
+      const download = this.fetchVerifiedFile(remoteFile).finally(() =>
+        this.downloadsByFileName.delete(fileName),
+      );
+      this.downloadsByFileName.set(fileName, download);
+    }
+    await this.downloadsByFileName.get(fileName);
+    return files.findFileUri(fileName);
+  }
+
+  async downloadAllAttachments(source: Omit<RemoteFile, "attachment">, responseId: string): Promise<void> {
+    for (const attachment of await this.dependencies.attachmentRepository.listAttachments(responseId)) {
+      await this.downloadAttachment({ ...source, attachment });
+    }
   }
 
   /** Deletes those of the files that no stored response names. A failure is left to `deleteOrphanedFiles`. */
@@ -96,6 +117,22 @@ export class AttachmentService {
   /** Deletes the files that an interrupted write left behind. Call it only while no form is open. */
   async deleteOrphanedFiles(): Promise<void> {
     await this.deleteFilesWithoutRows(this.dependencies.files.listFileNames());
+  }
+
+  private async fetchVerifiedFile({ accountId, remoteId, attachment }: RemoteFile): Promise<void> {
+    const { authService, files, downloadFile } = this.dependencies;
+    const temporaryUri = await authService.callAsAccount(accountId, (_client, connection) =>
+      downloadFile(getAttachmentRequest(connection, remoteId, attachment.id)).catch((error: unknown) => {
+        // The device's downloader reports no status that could be told from a lost connection.
+        console.info(`download of attachment ${attachment.id} failed`, error);
+        throw new RequestError({ kind: "network" });
+      }),
+    );
+    const { sha256 } = await files.importFile(temporaryUri, attachment.fileName);
+    if (sha256 === attachment.sha256) return;
+    // A captive portal answers 200 with its own page.
+    await files.deleteFile(attachment.fileName);
+    throw new RequestError({ kind: "unexpected_reply" });
   }
 
   private createFileName(mime: string): string {

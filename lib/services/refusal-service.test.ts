@@ -45,6 +45,34 @@ describe("a retired version", () => {
     expect((await getResponse(refusedId)).status).toBe("failed");
   });
 
+  test("starting a new response twice opens the same draft", async () => {
+    const { refusedId, refusalService } = await submitOnRetiredVersion(ONE_QUESTION_SURVEY);
+    const { draftId } = await refusalService.copyToLatestVersion(refusedId);
+
+    expect(await refusalService.copyToLatestVersion(refusedId)).toMatchObject({ draftId });
+  });
+
+  test("submitting a partial copy removes it", async () => {
+    const { refusedId, refusalService, submitEdit, listResponses } =
+      await submitOnRetiredVersion(ONE_QUESTION_SURVEY);
+    const { draftId } = await refusalService.copyToLatestVersion(refusedId);
+
+    await submitEdit(draftId, "Mill pond");
+
+    expect(await listResponses()).toMatchObject([{ id: draftId, status: "sent" }]);
+  });
+
+  test("its copy is accepted although the survey has closed since", async () => {
+    const fixture = await submitOnRetiredVersion(ONE_QUESTION_SURVEY);
+    await fixture.updateSurvey({ isClosed: true });
+    await fixture.clock.advanceTime(1000);
+    const { draftId } = await fixture.refusalService.copyToLatestVersion(fixture.refusedId);
+
+    await fixture.submitEdit(draftId, "Mill pond");
+
+    expect(fixture.api.listStoredResponses()).toHaveLength(1);
+  });
+
   test("a question that the new version adds takes its default", async () => {
     const crewSize = { name: "crew_size", type: "integer", defaultValue: "2", labels: { en: "Crew size" } };
     const { refusedId, refusalService, getResponse } = await submitOnRetiredVersion({

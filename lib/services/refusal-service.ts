@@ -6,6 +6,8 @@ import type {
   ResponseReplacement,
 } from "@/lib/db/repositories/response-queue-repository";
 import type { ResponseRepository, StoredResponse } from "@/lib/db/repositories/response-repository";
+import type { Clock } from "@/lib/device/clock";
+import type { AttachmentService } from "./attachment-service";
 import type { AuthService } from "./auth-service";
 import type { PublicSurveyService } from "./public-survey-service";
 import type { ResponseLoader } from "./response-loader";
@@ -14,8 +16,10 @@ import type { SentResponseService } from "./sent-response-service";
 import type { ServiceEvents } from "./service-events";
 import type { SurveyService } from "./survey-service";
 import type { SyncService } from "./sync-service";
+import { buildResponseContent } from "./working-response";
 
 interface RefusalDependencies {
+  attachmentService: AttachmentService;
   authService: AuthService;
   surveyService: SurveyService;
   publicSurveyService: PublicSurveyService;
@@ -26,13 +30,14 @@ interface RefusalDependencies {
   accountRepository: AccountRepository;
   responseRepository: ResponseRepository;
   responseQueueRepository: ResponseQueueRepository;
+  clock: Clock;
   events: ServiceEvents;
   createUuid: () => string;
 }
 
 export interface CopiedResponse {
   draftId: string;
-  /** When false, the refused response stays in Failed, because it holds answers that the draft lacks. */
+  /** When false, the refused response holds answers that the draft lacks, and stays until that is submitted. */
   isComplete: boolean;
 }
 
@@ -42,8 +47,10 @@ export class RefusalService {
 
   /** Queues it as a separate response, leaving the server's earlier revision as it is. */
   async resubmitAsNewResponse(responseId: string): Promise<void> {
-    const { createUuid } = this.dependencies;
-    const { submission } = await this.getFailedResponse(responseId);
+    const { attachmentService, createUuid } = this.dependencies;
+    const { accountId, remoteId, submission } = await this.getFailedResponse(responseId);
+    // The new response must upload every file, including those that only the server has so far.
+    if (remoteId) await attachmentService.downloadAllAttachments({ accountId, remoteId }, responseId);
     const id = createUuid();
     await this.requeueResponse(responseId, {
       id,
@@ -71,7 +78,7 @@ export class RefusalService {
   async keepServerResponse(responseId: string): Promise<void> {
     const { accountRepository, responseService, sentResponseService } = this.dependencies;
     const { accountId, submission } = await this.getFailedResponse(responseId);
-    await responseService.discardResponse(responseId);
+    await responseService.deleteResponse(responseId);
     const account = await accountRepository.getAccountById(accountId);
     if (account.role === "anonymous") return;
     sentResponseService
@@ -81,26 +88,42 @@ export class RefusalService {
 
   /** Downloads the survey's latest version and starts a draft on it with every compatible answer and file. */
   async copyToLatestVersion(responseId: string): Promise<CopiedResponse> {
-    const { accountRepository, surveyService, publicSurveyService, responseLoader, responseService } =
-      this.dependencies;
+    const { responseRepository, responseLoader, attachmentService, clock, events } = this.dependencies;
     const refused = await this.getFailedResponse(responseId);
-    const { publicCode, answers } = refused.submission;
-    const { portalUrl } = await accountRepository.getAccountById(refused.accountId);
-    if (publicCode) await publicSurveyService.downloadSurvey(portalUrl, publicCode);
-    else await surveyService.downloadSurvey(refused.accountId, refused.surveyId);
+    const existingCopyId = await responseRepository.findCopyId(refused.accountId, responseId);
+    if (existingCopyId) return { draftId: existingCopyId, isComplete: false };
 
+    await this.downloadLatestVersion(refused);
     const source = await responseLoader.openForViewing(responseId);
     const { survey, response } = await responseLoader.startResponse(refused);
-    const copy = copyCompatibleAnswers(source.survey, survey, answers);
+    const copy = copyCompatibleAnswers(source.survey, survey, refused.submission.answers);
     // Only added questions take their defaults: the user may have cleared an existing one on purpose.
     const defaults = Object.entries(getDraftAnswers(survey, response.formState));
     const addedDefaults = defaults.filter(([name]) => !source.survey.questionsByName.has(name));
     const draftAnswers = { ...Object.fromEntries(addedDefaults), ...copy.answers };
     const formState = createFormState(survey, draftAnswers, response.formState.context);
-    await responseService.saveDraft({ ...response, formState, attachments: source.response.attachments });
+    // The original start time is what lets a response through after its survey has closed.
+    const identity = { ...response.identity, createdAt: refused.createdAt };
+    const draft = { ...response, identity, formState, attachments: source.response.attachments };
+    const content = buildResponseContent(
+      survey,
+      draft,
+      getDraftAnswers(survey, formState),
+      clock.getCurrentTime(),
+    );
 
-    if (copy.isComplete) await responseService.discardResponse(responseId);
-    return { draftId: response.identity.id, isComplete: copy.isComplete };
+    await attachmentService.deleteUnusedFiles(
+      await responseRepository.saveCopy(content, responseId, copy.isComplete),
+    );
+    events.emit("responsesChanged");
+    return { draftId: identity.id, isComplete: copy.isComplete };
+  }
+
+  private async downloadLatestVersion({ accountId, surveyId, submission }: StoredResponse): Promise<void> {
+    const { accountRepository, surveyService, publicSurveyService } = this.dependencies;
+    if (!submission?.publicCode) return surveyService.downloadSurvey(accountId, surveyId);
+    const { portalUrl } = await accountRepository.getAccountById(accountId);
+    await publicSurveyService.downloadSurvey(portalUrl, submission.publicCode);
   }
 
   private async getFailedResponse(

@@ -9,6 +9,12 @@ async function sendEditableResponse() {
   return { ...fixture, sentId: await fixture.submitMediaResponse() };
 }
 
+async function downloadOnSecondDevice(fixture) {
+  const secondDevice = await signInOnSecondDevice(fixture);
+  await secondDevice.sentResponseService.downloadPage(secondDevice.account, SURVEY_ID);
+  return { ...secondDevice, sentId: (await secondDevice.listResponses())[0].id };
+}
+
 test("sends an edit by PUT and keeps one copy in Sent", async () => {
   const { api, sentId, submitEdit, listResponses } = await sendEditableResponse();
 
@@ -89,12 +95,58 @@ test("a working copy still conflicts with an edit that was downloaded after it w
 
 test("a replacement device edits a response without downloading its files", async () => {
   const fixture = await sendEditableResponse();
-  const { sentResponseService, account, listResponses, submitEdit } = await signInOnSecondDevice(fixture);
-  await sentResponseService.downloadPage(account, SURVEY_ID);
+  const { submitEdit, sentId } = await downloadOnSecondDevice(fixture);
 
-  await submitEdit((await listResponses())[0].id, "Mill race");
+  await submitEdit(sentId, "Mill race");
 
   const [{ answers, attachments }] = fixture.api.listStoredResponses();
   expect(answers.site_name).toBe("Mill race");
   expect(attachments.filter(({ isReceived }) => isReceived)).toHaveLength(3);
+});
+
+test("discarding an edit that arrived without its new photo restores the sent response on the server", async () => {
+  const fixture = await sendEditableResponse();
+  const { api, media, account, responseLoader, responseService, attachmentService } = fixture;
+  const [{ answers, attachments }] = api.listStoredResponses();
+  const { survey, response } = await responseLoader.openForEditing(account.id, fixture.sentId);
+  const photo = await attachmentService.importAttachment(
+    "photo",
+    media.createTemporaryFile("retake", "image/png"),
+  );
+  api.interceptUpload = () => Promise.reject(new Error("connection reset"));
+  await responseService.submitResponse({
+    ...response,
+    attachments: { ...response.attachments, [photo.id]: photo },
+    formState: setAnswer(survey, response.formState, { name: "site_photo" }, photo.id),
+  });
+  await flushPromises();
+  await fixture.sentResponseService.downloadPage(account, SURVEY_ID);
+  await fixture.storageService.clearDownloadedData(account.id);
+
+  await responseService.discardResponse(response.identity.id);
+  await flushPromises();
+
+  expect(api.listStoredResponses()).toMatchObject([{ answers, attachments }]);
+  expect(await fixture.listResponses()).toMatchObject([{ status: "sent" }]);
+});
+
+test("an edit is sent although its author has not uploaded the files yet", async () => {
+  const fixture = await sendEditableResponse();
+  fixture.api.deleteStoredFiles();
+  const { submitEdit, listResponses, sentId } = await downloadOnSecondDevice(fixture);
+
+  await submitEdit(sentId, "Mill race");
+
+  expect(await listResponses()).toMatchObject([{ status: "sent", title: "Mill race" }]);
+});
+
+test("a refused edit is sent as new with the files that were only on the server", async () => {
+  const fixture = await sendEditableResponse();
+  const { api, submitEdit, refusalService, sentId } = await downloadOnSecondDevice(fixture);
+  await fixture.updateSurvey({ allowEdit: false });
+
+  await refusalService.resubmitAsNewResponse(await submitEdit(sentId, "Mill race"));
+  await flushPromises();
+
+  expect(api.uploads).toHaveLength(3);
 });

@@ -92,12 +92,14 @@ export class ResponseLoader {
   private async loadResponse(identity: ResponseIdentity, stored?: StoredResponse): Promise<OpenedResponse> {
     const { surveyService, accountRepository, attachmentRepository, clock, deviceId } = this.dependencies;
     const survey = await surveyService.loadCompiledSurvey(identity);
-    const { email } = identity.author ?? (await accountRepository.getAccountById(identity.accountId));
+    const account = await accountRepository.getAccountById(identity.accountId);
+    // The device id would link a public response to whoever signs in on this device.
+    const ownDeviceId = account.role === "anonymous" ? undefined : deviceId;
     const lastSubmission = stored?.submission ?? null;
     const formState = createFormState(survey, stored?.draftAnswers, {
       now: getEvaluationTime(lastSubmission, clock),
-      username: email || undefined,
-      deviceId: lastSubmission?.deviceId ?? deviceId,
+      username: (identity.author ?? account).email || undefined,
+      deviceId: lastSubmission ? (lastSubmission.deviceId ?? undefined) : ownDeviceId,
     });
     const attachments = stored ? await attachmentRepository.listAttachments(stored.id) : [];
 

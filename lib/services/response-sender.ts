@@ -20,9 +20,9 @@ interface SenderDependencies {
   events: ServiceEvents;
 }
 
-/** The server may also lack files of someone else's later revision, which this device cannot supply. */
-function isComplete({ submission }: QueuedResponse, missingAttachmentIds: string[]): boolean {
-  return !submission.attachments.some(({ id }) => missingAttachmentIds.includes(id));
+/** The server may also lack files that only another device can supply. */
+function filterOwnIds(missingAttachmentIds: string[], ownAttachments: StoredAttachment[]): string[] {
+  return missingAttachmentIds.filter((missingId) => ownAttachments.some(({ id }) => id === missingId));
 }
 
 /** Sends a response in two stages, answers and then files, and stores each acknowledgement at once. */
@@ -31,12 +31,9 @@ export class ResponseSender {
 
   /** Ends with the response sent, or back in `outbox`, or rejects. `canContinue` is asked after each file. */
   async sendNextStage(response: QueuedResponse, canContinue: () => boolean): Promise<void> {
-    const hasAttachments = response.submission.attachments.length > 0;
-    const attachments = hasAttachments
-      ? await this.dependencies.attachmentRepository.listAttachments(response.id)
-      : [];
+    const attachments = await this.listOwnAttachments(response);
     const hasRequestedFiles = attachments.some(({ uploadStatus }) => uploadStatus === "requested");
-    if (!hasRequestedFiles) return this.sendAnswers(response);
+    if (!hasRequestedFiles) return this.sendAnswers(response, attachments);
     try {
       await this.uploadRequestedFiles(response, attachments, canContinue);
     } finally {
@@ -44,12 +41,30 @@ export class ResponseSender {
     }
   }
 
-  private async sendAnswers(response: QueuedResponse): Promise<void> {
+  private async listOwnAttachments({
+    id,
+    remoteId,
+    submission,
+  }: QueuedResponse): Promise<StoredAttachment[]> {
+    const { attachmentRepository, files } = this.dependencies;
+    if (submission.attachments.length === 0) return [];
+    const attachments = await attachmentRepository.listAttachments(id);
+    if (remoteId === null) return attachments;
+    return attachments.filter(
+      ({ isRemote, fileName }) => !isRemote || files.findFileUri(fileName) !== undefined,
+    );
+  }
+
+  private async sendAnswers(response: QueuedResponse, attachments: StoredAttachment[]): Promise<void> {
     const { missingAttachmentIds } = await this.dependencies.authService.callAsAccount(
       response.accountId,
       (client, connection) => sendSubmission(client, connection, response),
     );
-    await this.recordReceipt(response, { missingAttachmentIds }, "outbox");
+    await this.recordReceipt(
+      response,
+      { missingAttachmentIds: filterOwnIds(missingAttachmentIds, attachments) },
+      "outbox",
+    );
   }
 
   private async uploadRequestedFiles(
@@ -68,13 +83,10 @@ export class ResponseSender {
         attachment,
         uploadedBytes,
       );
+      const receipt = { missingAttachmentIds: filterOwnIds(missingAttachmentIds, attachments), uploadedFile };
       const isLastUpload = attachment === requestedAttachments.at(-1) || !canContinue();
-      await this.recordReceipt(
-        response,
-        { missingAttachmentIds, uploadedFile },
-        isLastUpload ? "outbox" : "sending",
-      );
-      if (isLastUpload || isComplete(response, missingAttachmentIds)) return;
+      await this.recordReceipt(response, receipt, isLastUpload ? "outbox" : "sending");
+      if (isLastUpload || receipt.missingAttachmentIds.length === 0) return;
       uploadedBytes += attachment.sizeBytes;
     }
   }
@@ -117,7 +129,7 @@ export class ResponseSender {
     statusIfIncomplete: "outbox" | "sending",
   ): Promise<void> {
     const { receiptRepository, attachmentService, clock, events } = this.dependencies;
-    if (isComplete(response, receipt.missingAttachmentIds)) {
+    if (receipt.missingAttachmentIds.length === 0) {
       const removedAttachments = await receiptRepository.recordFinalReceipt(
         response,
         receipt,

@@ -8,7 +8,10 @@ import {
   type ValidationError,
 } from "@cairnfield/form-engine";
 import { Mutex } from "async-mutex";
-import type { ResponseRepository } from "@/lib/db/repositories/response-repository";
+import type { ResponseSubmission } from "@/lib/api/responses";
+import type { AttachmentRepository } from "@/lib/db/repositories/attachment-repository";
+import type { ResponseContent, ResponseRepository } from "@/lib/db/repositories/response-repository";
+import type { SentResponseRepository } from "@/lib/db/repositories/sent-response-repository";
 import type { SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type { Clock } from "@/lib/device/clock";
 import type { AttachmentService } from "./attachment-service";
@@ -18,6 +21,7 @@ import type { SyncService } from "./sync-service";
 import {
   buildResponseContent,
   buildSubmission,
+  listBaseRevisionIds,
   refreshFormTime,
   type WorkingResponse,
 } from "./working-response";
@@ -32,6 +36,8 @@ interface ResponseDependencies {
   attachmentService: AttachmentService;
   surveyRepository: SurveyRepository;
   responseRepository: ResponseRepository;
+  sentResponseRepository: SentResponseRepository;
+  attachmentRepository: AttachmentRepository;
   clock: Clock;
   events: ServiceEvents;
   createUuid: () => string;
@@ -59,15 +65,7 @@ export class ResponseService {
    * hidden answers and their files.
    */
   async submitResponse(draft: WorkingResponse): Promise<SubmitResult> {
-    const {
-      surveyService,
-      surveyRepository,
-      responseRepository,
-      attachmentService,
-      syncService,
-      clock,
-      events,
-    } = this.dependencies;
+    const { surveyService, surveyRepository, clock } = this.dependencies;
     const survey = await surveyService.loadCompiledSurvey(draft.identity);
     const formState = refreshFormTime(survey, draft, clock);
     const [firstError] = listValidationErrors(survey, formState);
@@ -91,16 +89,44 @@ export class ResponseService {
       publicCode,
     };
     await this.draftMutex.waitForUnlock();
-    await attachmentService.deleteUnusedFiles(await responseRepository.saveSubmission(content, submission));
-    events.emit("responsesChanged");
-    void syncService.sendQueuedResponses();
+    await this.queueSubmission(content, submission);
     return { status: "queued", responseId: content.id };
   }
 
+  /**
+   * Deletes a draft or a failed response. A submitted edit may have reached the server, even with no reply, so
+   * in its place the sent response is queued again as a new revision.
+   */
   async discardResponse(responseId: string): Promise<void> {
+    const { responseRepository, sentResponseRepository, attachmentRepository, createUuid } =
+      this.dependencies;
     await this.draftMutex.waitForUnlock();
+    const edit = await responseRepository.findResponseById(responseId);
+    if (!edit?.remoteId || !edit.submission?.baseRevisionIds) return this.deleteResponse(responseId);
+    const sent = await sentResponseRepository.findSentResponse(edit.accountId, edit.remoteId);
+    if (!sent?.submission) return this.deleteResponse(responseId);
+
+    const content = {
+      ...sent,
+      id: edit.id,
+      sentAt: null,
+      attachments: await attachmentRepository.listAttachments(sent.id),
+    };
+    const baseRevisionIds = listBaseRevisionIds(edit.submission);
+    await this.queueSubmission(content, { ...sent.submission, revisionId: createUuid(), baseRevisionIds });
+  }
+
+  /** Changes only the device. */
+  async deleteResponse(responseId: string): Promise<void> {
     const { responseRepository, attachmentService, events } = this.dependencies;
     await attachmentService.deleteUnusedFiles(await responseRepository.deleteEditableResponse(responseId));
     events.emit("responsesChanged");
+  }
+
+  private async queueSubmission(content: ResponseContent, submission: ResponseSubmission): Promise<void> {
+    const { responseRepository, attachmentService, syncService, events } = this.dependencies;
+    await attachmentService.deleteUnusedFiles(await responseRepository.saveSubmission(content, submission));
+    events.emit("responsesChanged");
+    void syncService.sendQueuedResponses();
   }
 }

@@ -6,6 +6,7 @@ import type { NetworkStatus } from "@/lib/device/network-monitor";
 export const MIN_RETRY_DELAY_MS = 30_000;
 export const MAX_RETRY_DELAY_MS = 600_000;
 export const RETRY_DELAYS_MS = [MIN_RETRY_DELAY_MS, 120_000, MAX_RETRY_DELAY_MS];
+const MAX_RETRY_AFTER_MS = 86_400_000;
 
 interface FailedAttempt {
   failure: RequestFailure;
@@ -45,7 +46,7 @@ export function getAttemptOutcome({
     const delayMs = failure.retryAfterSeconds
       ? secondsToMilliseconds(failure.retryAfterSeconds)
       : MIN_RETRY_DELAY_MS;
-    return returnToOutbox(Math.min(delayMs, MAX_RETRY_DELAY_MS));
+    return returnToOutbox(Math.min(delayMs, MAX_RETRY_AFTER_MS));
   }
   const isConnectionFailure = failure.kind !== "http" && failure.kind !== "missing_file";
   if (isConnectionFailure && networkStatus === "offline") return returnToOutbox();

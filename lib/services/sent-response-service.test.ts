@@ -93,11 +93,19 @@ test("downloads a file of a downloaded response", async () => {
   expect(media.readFile(await attachmentService.downloadAttachment(remoteFile))).toBe("photo");
 });
 
+test("downloads a file once when it is requested twice", async () => {
+  const { api, attachmentService, remoteFile } = await getRemotePhoto();
+
+  await Promise.all([remoteFile, remoteFile].map((file) => attachmentService.downloadAttachment(file)));
+
+  expect(api.requests.filter(({ url }) => url.includes("/attachments/"))).toHaveLength(1);
+});
+
 test("does not keep a captive portal's page as a downloaded file", async () => {
   const { api, attachmentService, media, remoteFile } = await getRemotePhoto();
   api.fault = CAPTIVE_PORTAL_PAGE;
 
-  await expect(attachmentService.downloadAttachment(remoteFile)).rejects.toThrow("sha256");
+  await expect(attachmentService.downloadAttachment(remoteFile)).rejects.toThrow("unexpected_reply");
 
   expect(media.listStoredContents()).toEqual([]);
 });

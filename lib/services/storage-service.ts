@@ -1,10 +1,12 @@
 import type { DownloadedDataRepository } from "@/lib/db/repositories/downloaded-data-repository";
+import type { SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type { FileStore } from "@/lib/device/file-store";
 import type { AttachmentService } from "./attachment-service";
 import type { ServiceEvents } from "./service-events";
 
 interface StorageDependencies {
   downloadedDataRepository: DownloadedDataRepository;
+  surveyRepository: SurveyRepository;
   attachmentService: AttachmentService;
   files: FileStore;
   events: ServiceEvents;
@@ -14,26 +16,37 @@ export class StorageService {
   constructor(private readonly dependencies: StorageDependencies) {}
 
   /** Approximately how many bytes `clearDownloadedData` frees. */
-  async measureDownloadedData(accountId: string): Promise<number> {
+  async measureDownloadedData(signedInAccountId: string): Promise<number> {
     const { downloadedDataRepository, files } = this.dependencies;
-    const { databaseBytes, attachments } = await downloadedDataRepository.getDownloadedData(accountId);
     const storedFileNames = new Set(files.listFileNames());
-    return attachments
-      .filter(({ fileName }) => storedFileNames.has(fileName))
-      .reduce((total, { sizeBytes }) => total + sizeBytes, databaseBytes);
+    let totalBytes = 0;
+    for (const accountId of await this.listAccountIds(signedInAccountId)) {
+      const { databaseBytes, attachments } = await downloadedDataRepository.getDownloadedData(accountId);
+      totalBytes += attachments
+        .filter(({ fileName }) => storedFileNames.has(fileName))
+        .reduce((total, { sizeBytes }) => total + sizeBytes, databaseBytes);
+    }
+    return totalBytes;
   }
 
-  /** Keeps unsent work, its files and its surveys. */
-  async clearDownloadedData(accountId: string): Promise<void> {
+  /** Clears the account's data and the public surveys. Keeps unsent work, its files and its surveys. */
+  async clearDownloadedData(signedInAccountId: string): Promise<void> {
     const { downloadedDataRepository, attachmentService, events } = this.dependencies;
-    const { attachments } = await downloadedDataRepository.getDownloadedData(accountId);
-    await downloadedDataRepository.deleteDownloadedData(accountId);
-    await attachmentService.deleteUnusedFiles(attachments);
+    for (const accountId of await this.listAccountIds(signedInAccountId)) {
+      const { attachments } = await downloadedDataRepository.getDownloadedData(accountId);
+      await downloadedDataRepository.deleteDownloadedData(accountId);
+      await attachmentService.deleteUnusedFiles(attachments);
+    }
     events.emit("surveysChanged");
     events.emit("responsesChanged");
     // VACUUM needs free space of its own. Without it, SQLite reuses the freed pages.
     await downloadedDataRepository
       .vacuumDatabase()
       .catch((error: unknown) => console.warn("VACUUM failed", error));
+  }
+
+  private async listAccountIds(signedInAccountId: string): Promise<Set<string>> {
+    const publicSurveys = await this.dependencies.surveyRepository.listPublicSurveys();
+    return new Set([signedInAccountId, ...publicSurveys.map(({ accountId }) => accountId)]);
   }
 }

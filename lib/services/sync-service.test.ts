@@ -195,6 +195,21 @@ describe("retries", () => {
     expect(await readResponse()).toMatchObject({ status: "outbox", attemptCount: 0, nextAttemptAt });
   });
 
+  test.each([
+    [50, "outbox"],
+    [60, "sent"],
+  ])("%i minutes into a Retry-After of an hour the response is in %s", async (minutes, status) => {
+    const { readResponse, clock, api } = await submitDuringFault({
+      status: 429,
+      headers: { "retry-after": "3600" },
+    });
+    api.fault = undefined;
+
+    await clock.advanceTime(minutes * 60_000);
+
+    expect((await readResponse()).status).toBe(status);
+  });
+
   test("counts no attempt for a network error while the system reports no internet", async () => {
     const { submitResponse, getResponse, network, api, clock } = await createServiceFixture();
     network.setStatus("no_internet");

@@ -78,6 +78,11 @@ function declareAttachments(
   });
 }
 
+/** An earlier revision may have arrived although its reply did not, so the next one names them all. */
+export function listBaseRevisionIds(earlier: ResponseSubmission): string[] {
+  return [...(earlier.baseRevisionIds ?? []), earlier.revisionId];
+}
+
 export function buildSubmission(
   survey: CompiledSurvey,
   content: ResponseContent,
@@ -88,8 +93,7 @@ export function buildSubmission(
   return {
     id: content.remoteId ?? content.id,
     revisionId,
-    // An earlier revision may have arrived although its reply did not, so the new one names them all.
-    baseRevisionIds: earlier ? [...(earlier.baseRevisionIds ?? []), earlier.revisionId] : undefined,
+    baseRevisionIds: earlier ? listBaseRevisionIds(earlier) : undefined,
     surveyVersion: content.surveyVersion,
     answers: content.draftAnswers,
     geometry: earlier?.geometry,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, notInArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, notInArray, sql, type SQL } from "drizzle-orm";
 import type { Database, QueryBuilder } from "../database";
 import { attachments, responses, surveyVersions } from "../schema";
 import type { Attachment } from "./attachment-repository";
@@ -9,8 +9,21 @@ interface DownloadedData {
   attachments: Pick<Attachment, "fileName" | "sizeBytes">[];
 }
 
-function matchSentResponses(accountId: string): SQL | undefined {
-  return and(eq(responses.accountId, accountId), eq(responses.status, "sent"));
+function matchUnsentResponses(accountId: string): SQL | undefined {
+  return and(eq(responses.accountId, accountId), inArray(responses.status, UNSENT_STATUSES));
+}
+
+/** A response that is being edited is kept, so that discarding the edit can restore it. */
+function matchSentResponses(db: QueryBuilder, accountId: string): SQL | undefined {
+  const editedRemoteIds = db
+    .select({ remoteId: responses.remoteId })
+    .from(responses)
+    .where(and(matchUnsentResponses(accountId), isNotNull(responses.remoteId)));
+  return and(
+    eq(responses.accountId, accountId),
+    eq(responses.status, "sent"),
+    notInArray(responses.remoteId, editedRemoteIds),
+  );
 }
 
 /** A survey with unsent work keeps every version: the work needs its own, and a new response the latest. */
@@ -18,7 +31,7 @@ function matchUnneededVersions(db: QueryBuilder, accountId: string): SQL | undef
   const neededSurveyIds = db
     .select({ surveyId: responses.surveyId })
     .from(responses)
-    .where(and(eq(responses.accountId, accountId), inArray(responses.status, UNSENT_STATUSES)));
+    .where(matchUnsentResponses(accountId));
   return and(eq(surveyVersions.accountId, accountId), notInArray(surveyVersions.surveyId, neededSurveyIds));
 }
 
@@ -37,12 +50,12 @@ export class DownloadedDataRepository {
           sizeBytes: sql<number>`total(length(${responses.draftAnswers}) + length(${responses.submission}))`,
         })
         .from(responses)
-        .where(matchSentResponses(accountId));
+        .where(matchSentResponses(db, accountId));
       const sentAttachments = await db
         .select({ fileName: attachments.fileName, sizeBytes: attachments.sizeBytes })
         .from(attachments)
         .innerJoin(responses, eq(responses.id, attachments.responseId))
-        .where(matchSentResponses(accountId));
+        .where(matchSentResponses(db, accountId));
       return {
         databaseBytes: (definitions?.sizeBytes ?? 0) + (answers?.sizeBytes ?? 0),
         attachments: sentAttachments,
@@ -52,7 +65,7 @@ export class DownloadedDataRepository {
 
   deleteDownloadedData(accountId: string): Promise<void> {
     return this.database.runTransaction(async (db) => {
-      await db.delete(responses).where(matchSentResponses(accountId));
+      await db.delete(responses).where(matchSentResponses(db, accountId));
       await db.delete(surveyVersions).where(matchUnneededVersions(db, accountId));
     });
   }

@@ -177,11 +177,15 @@ export class ResponseQueueRepository {
     });
   }
 
-  /** Moves every attempt that is scheduled after `latestAttemptAt` to `now`. */
+  /** Moves every attempt that is scheduled after `latestAttemptAt`, and after its own Retry-After, to `now`. */
   rescheduleAttemptsAfter(scope: QueueScope, latestAttemptAt: Date, now: Date): Promise<void> {
     const condition = and(
       matchWaitingResponses(scope),
       gt(responses.nextAttemptAt, latestAttemptAt.toISOString()),
+      gt(
+        sql`unixepoch(${responses.nextAttemptAt}) - unixepoch(${now.toISOString()})`,
+        sql`coalesce(${responses.failure} ->> 'retryAfterSeconds', 0)`,
+      ),
     );
     return this.updateResponses(condition, { nextAttemptAt: now.toISOString() });
   }

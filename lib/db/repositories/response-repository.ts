@@ -52,7 +52,7 @@ function compareNewestFirst(left: ResponseCursor, right: ResponseCursor): number
 async function upsertEditableRow(
   db: QueryBuilder,
   { attachments, submission: lastSubmission, ...content }: ResponseContent,
-  statusValues: Pick<typeof responses.$inferInsert, "status" | "submission">,
+  statusValues: Pick<typeof responses.$inferInsert, "status" | "submission" | "copiedFromId">,
 ): Promise<Attachment[]> {
   const values = { ...content, ...statusValues, ...INITIAL_SYNC_STATE };
   const writtenRows = await db
@@ -139,18 +139,45 @@ export class ResponseRepository {
     );
   }
 
-  /** Deletes `replacedResponseId` in the same transaction, so that no interruption leaves both. */
-  saveDraft(content: ResponseContent, replacedResponseId?: string): Promise<Attachment[]> {
-    return this.database.runTransaction(async (db) => [
-      ...(await upsertEditableRow(db, content, { status: "draft" })),
-      ...(replacedResponseId ? await deleteEditableRow(db, replacedResponseId) : []),
-    ]);
+  async findCopyId(accountId: string, originalId: string): Promise<string | undefined> {
+    const [copy] = await this.database.runQuery((db) =>
+      db
+        .select({ id: responses.id })
+        .from(responses)
+        .where(
+          and(
+            eq(responses.accountId, accountId),
+            eq(responses.status, "draft"),
+            eq(responses.copiedFromId, originalId),
+          ),
+        ),
+    );
+    return copy?.id;
+  }
+
+  saveDraft(content: ResponseContent): Promise<Attachment[]> {
+    return this.database.runTransaction((db) => upsertEditableRow(db, content, { status: "draft" }));
+  }
+
+  /** A complete copy replaces its original at once, and any other when it is submitted. */
+  saveCopy(content: ResponseContent, copiedFromId: string, isComplete: boolean): Promise<Attachment[]> {
+    return this.database.runTransaction(async (db) => {
+      await upsertEditableRow(db, content, { status: "draft", copiedFromId });
+      return isComplete ? deleteEditableRow(db, copiedFromId) : [];
+    });
   }
 
   saveSubmission(content: ResponseContent, submission: ResponseSubmission): Promise<Attachment[]> {
-    return this.database.runTransaction((db) =>
-      upsertEditableRow(db, content, { status: "outbox", submission }),
-    );
+    return this.database.runTransaction(async (db) => {
+      const [stored] = await db
+        .select({ copiedFromId: responses.copiedFromId })
+        .from(responses)
+        .where(eq(responses.id, content.id));
+      return [
+        ...(await upsertEditableRow(db, content, { status: "outbox", submission })),
+        ...(stored?.copiedFromId ? await deleteEditableRow(db, stored.copiedFromId) : []),
+      ];
+    });
   }
 
   deleteEditableResponse(responseId: string): Promise<Attachment[]> {

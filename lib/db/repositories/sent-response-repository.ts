@@ -3,7 +3,7 @@ import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Database } from "../database";
 import { responses } from "../schema";
 import { replaceAttachments, type Attachment } from "./attachment-repository";
-import type { ResponseContent } from "./response-repository";
+import type { ResponseContent, StoredResponse } from "./response-repository";
 
 /** A response as the server holds it. It has no local id yet. */
 export type DownloadedResponse = Omit<ResponseContent, "id" | "remoteId" | "submission"> & {
@@ -20,22 +20,32 @@ export function matchSentResponse(accountId: string, remoteId: string): SQL | un
   );
 }
 
+function matchEdit(accountId: string, remoteId: string): SQL | undefined {
+  return and(
+    eq(responses.accountId, accountId),
+    eq(responses.remoteId, remoteId),
+    ne(responses.status, "sent"),
+  );
+}
+
+function listRevisionIds({ submission }: StoredResponse): string[] {
+  return submission ? [submission.revisionId, ...(submission.baseRevisionIds ?? [])] : [];
+}
+
 /** The local copies of responses that the server holds. An edit of one is a second row with its `remoteId`. */
 export class SentResponseRepository {
   constructor(private readonly database: Database) {}
 
+  async findSentResponse(accountId: string, remoteId: string): Promise<StoredResponse | undefined> {
+    const [sent] = await this.database.runQuery((db) =>
+      db.select().from(responses).where(matchSentResponse(accountId, remoteId)),
+    );
+    return sent;
+  }
+
   async findEditId(accountId: string, remoteId: string): Promise<string | undefined> {
     const [edit] = await this.database.runQuery((db) =>
-      db
-        .select({ id: responses.id })
-        .from(responses)
-        .where(
-          and(
-            eq(responses.accountId, accountId),
-            eq(responses.remoteId, remoteId),
-            ne(responses.status, "sent"),
-          ),
-        ),
+      db.select({ id: responses.id }).from(responses).where(matchEdit(accountId, remoteId)),
     );
     return edit?.id;
   }
@@ -54,10 +64,9 @@ export class SentResponseRepository {
         if ((await db.$count(responses, isUnsentOriginal)) > 0) continue;
 
         const [stored] = await db.select().from(responses).where(matchSentResponse(accountId, remoteId));
-        const knownRevisionIds = [
-          stored?.submission?.revisionId,
-          ...(stored?.submission?.baseRevisionIds ?? []),
-        ];
+        // An edit that has arrived only in part must not replace the copy that discarding it restores.
+        const edits = await db.select().from(responses).where(matchEdit(accountId, remoteId));
+        const knownRevisionIds = stored ? [stored, ...edits].flatMap(listRevisionIds) : [];
         if (knownRevisionIds.includes(submission.revisionId)) continue;
 
         // Two accounts on one device can hold the same response, so `remoteId` alone cannot be the id.
