@@ -16,6 +16,7 @@ const RARE_ACTIONS = [
   "editResponse (draft)",
   "editResponse (failed)",
   "editResponse (sent)",
+  "discardSubmittedEdit",
   "retryResponse",
   "keepServerResponse",
   "overwriteServerResponse",

@@ -30,6 +30,15 @@ async function readConflictingAnswers(
   return answers;
 }
 
+async function readLocalAnswers(
+  { responseRepository }: AppServices,
+  { id }: ResponseSummary,
+): Promise<Answers> {
+  const stored = await responseRepository.findResponseById(id);
+  if (!stored) throw new Error(`response ${id} is not stored`);
+  return stored.draftAnswers;
+}
+
 const retryResponse: FailureAction = (_simulation, { syncService }, { id, accountId }) =>
   syncService.requeueResponses({ accountId, responseId: id });
 
@@ -41,7 +50,9 @@ const keepServerResponse: FailureAction = async (simulation, services, failed) =
 
 const overwriteServerResponse: FailureAction = async (simulation, services, failed) => {
   await readConflictingAnswers(simulation, services, failed);
-  await services.refusalService.overwriteServerResponse(failed.id);
+  const answers = await readLocalAnswers(services, failed);
+  const write = services.refusalService.overwriteServerResponse(failed.id);
+  await simulation.model.trackWrite(answers, write, () => ({ submitted: answers }));
 };
 
 const resubmitAsNewResponse: FailureAction = async (simulation, services, failed) => {
@@ -51,10 +62,9 @@ const resubmitAsNewResponse: FailureAction = async (simulation, services, failed
 };
 
 const copyToLatestVersion: FailureAction = async ({ model }, services, failed) => {
-  const stored = await services.responseRepository.findResponseById(failed.id);
-  if (!stored) throw new Error(`response ${failed.id} is not stored`);
+  const answers = await readLocalAnswers(services, failed);
   const write = services.refusalService.copyToLatestVersion(failed.id);
-  await model.trackWrite(stored.draftAnswers, write, ({ submitted }) => ({
+  await model.trackWrite(answers, write, ({ submitted }) => ({
     draft: submitted,
     submitted: undefined,
   }));

@@ -84,8 +84,9 @@ async function editResponse(
       listAttachmentIds(form.answers).forEach((fileId) => model.sentAttachmentIds.add(fileId));
     if (opened.isStoredDraft) checkDraft(simulation, model.getResponse(form.answers));
 
-    // Discarding after a Submit withdraws the app's promise, so the server could then hold anything.
-    if (lastSubmission === null && random.drawBoolean(0.2)) await form.discardDraft();
+    // Discarding a submitted new response withdraws the app's promise, so the server could hold anything.
+    const isDiscardable = lastSubmission === null || identity.remoteId !== null;
+    if (isDiscardable && random.drawBoolean(0.2)) await form.discardResponse();
     else await fillForm(simulation, services, form);
   } finally {
     services.syncService.resumeResponse(id);

@@ -63,10 +63,17 @@ export class OpenForm {
     await this.simulation.model.trackWrite(answers, write, () => ({ draft: undefined, submitted: answers }));
   }
 
-  async discardDraft(): Promise<void> {
-    this.logAction("discardDraft");
-    const write = this.services.responseService.discardResponse(this.response.identity.id);
-    await this.simulation.model.trackWrite(this.answers, write, () => ({ draft: undefined }));
+  /** Discarding a submitted edit promises that the server returns to the copy in Sent. */
+  async discardResponse(): Promise<void> {
+    const { responseService, sentResponseRepository } = this.services;
+    const { id, accountId, remoteId } = this.response.identity;
+    const isSubmittedEdit = remoteId !== null && this.response.lastSubmission?.baseRevisionIds;
+    const sent = isSubmittedEdit && (await sentResponseRepository.findSentResponse(accountId, remoteId));
+    this.logAction(sent ? "discardSubmittedEdit" : "discardDraft");
+    await this.simulation.model.trackWrite(this.answers, responseService.discardResponse(id), (state) => ({
+      draft: undefined,
+      submitted: sent ? sent.draftAnswers : state.submitted,
+    }));
   }
 
   closeForm(): Promise<void> {
