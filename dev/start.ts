@@ -14,7 +14,7 @@ async function prepareServer(): Promise<SummaryRow[]> {
 
   const rows: SummaryRow[] = [["Server", serverUrl]];
   for (const { title, publicCode } of surveys) {
-    if (publicCode) rows.push(["Public survey", `${title}: ${publicCode}, ${publicUrl}/s/${publicCode}`]);
+    if (publicCode) rows.push(["Public survey", `${title}: ${publicCode}, ${serverUrl}/s/${publicCode}`]);
   }
   return rows;
 }
