@@ -59,12 +59,11 @@ export function checkAutomaticSending(simulation: Simulation, authenticatedAccou
   for (const label of labels) simulation.log.recordViolation("stuckResponse", `${label} was not retried`);
 }
 
-export function checkQueueIsEmpty(simulation: Simulation): void {
-  const responses = selectColumn(
+export function listUnsentResponses(simulation: Simulation): string[] {
+  return selectColumn(
     simulation,
     "select json_array(draft_answers ->> 'label', status, json(failure)) from responses where status != 'sent'",
   );
-  for (const response of responses) simulation.log.recordViolation("stuckResponse", response);
 }
 
 export function checkCleanup(simulation: Simulation): void {

@@ -1,4 +1,4 @@
-import { checkAllDrafts, checkAutomaticSending, checkQueueIsEmpty } from "../checks/phone-checks";
+import { checkAllDrafts, checkAutomaticSending, listUnsentResponses } from "../checks/phone-checks";
 import { checkOrigins } from "../checks/server-checks";
 import type { Simulation } from "../simulation";
 import { sendAll, signIn } from "./account-actions";
@@ -9,8 +9,19 @@ import { performAction, restartApp } from "./perform-action";
 /** Longer than any late request and any sequence of timeouts and retry delays. */
 const IDLE_DURATION_MS = 3_600_000;
 
-/** A draft can get a 409, and resolving a 409 can make a draft. Nothing needs a further attempt. */
+/** A draft can get a 409, and resolving a 409 can make a draft. */
 const RECOVERY_ACTIONS = [sendAll, submitAllDrafts, resolveAllFailures, submitAllDrafts];
+
+async function sendRemainingWork(simulation: Simulation): Promise<void> {
+  const { phone, scheduler } = simulation;
+  for (const member of simulation.members) {
+    await phone.runAction((services) => signIn(simulation, services, member));
+    for (const action of RECOVERY_ACTIONS) {
+      await performAction(simulation, action);
+      await scheduler.waitForDuration(IDLE_DURATION_MS);
+    }
+  }
+}
 
 /** With no more faults, the user does only what the app offers. A restart comes last, so it repairs nothing. */
 export async function recoverFromFaults(simulation: Simulation): Promise<void> {
@@ -29,14 +40,10 @@ export async function recoverFromFaults(simulation: Simulation): Promise<void> {
   checkAllDrafts(simulation);
   await checkOrigins(simulation);
 
-  for (const member of simulation.members) {
-    await phone.runAction((services) => signIn(simulation, services, member));
-    for (const action of RECOVERY_ACTIONS) {
-      await performAction(simulation, action);
-      await scheduler.waitForDuration(IDLE_DURATION_MS);
-    }
-  }
-  checkQueueIsEmpty(simulation);
+  await sendRemainingWork(simulation);
+  // "Send as new" gets a second 409 when the response's version has been retired.
+  if (listUnsentResponses(simulation).length > 0) await sendRemainingWork(simulation);
+  for (const response of listUnsentResponses(simulation)) log.recordViolation("stuckResponse", response);
 
   await restartApp(simulation);
   await scheduler.waitForDuration(IDLE_DURATION_MS);
