@@ -23,6 +23,8 @@ const environmentSchema = z.object({
 });
 
 function findLanAddress(): string | undefined {
+  // A server that listens on loopback alone could not reach its own demo identity provider by the LAN.
+  if (process.env.HOST === "127.0.0.1" || process.env.HOST === "localhost") return undefined;
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find((address) => address?.family === "IPv4" && !address.internal)?.address;
 }

@@ -78,8 +78,8 @@ export class RefusalService {
   async keepServerResponse(responseId: string): Promise<void> {
     const { accountRepository, responseService, sentResponseService } = this.dependencies;
     const { accountId, submission } = await this.getFailedResponse(responseId);
-    await responseService.deleteResponse(responseId);
     const account = await accountRepository.getAccountById(accountId);
+    await responseService.deleteResponse(responseId);
     if (account.role === "anonymous") return;
     sentResponseService
       .downloadResponse(account, submission.id)
