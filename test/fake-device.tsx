@@ -12,17 +12,10 @@ import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 import { createFakeServer, FakeApi, PORTAL } from "./fake-api";
 import { FakeClock } from "./fake-clock";
 import { createFakeSignaturePad, FakeMedia } from "./fake-media";
+import { createLibsqlConnection } from "./libsql-connection";
 
 export function createMemoryConnection(): SqliteConnection {
-  const database = new LibsqlDatabase(":memory:");
-  return {
-    executeStatement: async (sql, parameters) => {
-      const statement = database.prepare(sql);
-      if (statement.columns().length > 0) return statement.raw().all(parameters);
-      statement.run(parameters);
-      return [];
-    },
-  };
+  return createLibsqlConnection(new LibsqlDatabase(":memory:"));
 }
 
 /** A device with real SQLite. Its storage outlives the services, so creating them again is an app restart. */

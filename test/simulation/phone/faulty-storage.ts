@@ -6,7 +6,7 @@ import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 import type { FaultKind } from "../runtime/fault-injector";
 import type { Runtime } from "../runtime/runtime";
 import type { AppProcess } from "./app-process";
-import { createLibsqlConnection } from "./libsql-connection";
+import { createLibsqlConnection } from "@/test/libsql-connection";
 
 const MAX_LATENCY_MS = 100;
 const LOGGED_STATEMENT_LENGTH = 50;
