@@ -80,7 +80,7 @@ export function PublicEntryScreen({ navigation, route }: ScreenProps<"PublicEntr
             </View>
           </Section>
         )}
-        <Row gap="xs" justify="center">
+        <Row gap="sm" justify="center">
           <Icon name="shield-checkmark-outline" size={18} color={colors.secondaryText} />
           <Text variant="secondary" isMuted>
             {t("public.notKept")}
@@ -94,6 +94,11 @@ export function PublicEntryScreen({ navigation, route }: ScreenProps<"PublicEntr
 const styles = StyleSheet.create({
   content: { maxWidth: size.narrowContentWidth, gap: spacing.xl, padding: spacing.xl },
   introduction: { flexDirection: "row", alignItems: "center", padding: spacing.lg },
-  portalLink: { minHeight: size.minTarget, justifyContent: "center", marginBottom: -spacing.md },
+  portalLink: {
+    minHeight: size.minTarget,
+    justifyContent: "center",
+    marginTop: spacing.sm,
+    marginBottom: -spacing.md,
+  },
   surveys: { gap: spacing.md },
 });

@@ -36,7 +36,7 @@ export function ScreenHeader({
       style={[title !== undefined && styles.divider, { paddingTop: insets.top, borderColor: colors.border }]}
     >
       <ContentColumn>
-        <Row gap="xs" style={styles.titleRow}>
+        <Row gap="xs" style={[styles.titleRow, !actions && styles.titleRowWithoutActions]}>
           <IconButton icon="arrow-back" label={backLabel ?? t("common.goBack")} onPress={onBack} />
           <RowContent>
             {title !== undefined && (
@@ -57,4 +57,5 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   divider: { borderBottomWidth: 1 },
   titleRow: { minHeight: 60, padding: spacing.xs },
+  titleRowWithoutActions: { paddingEnd: spacing.lg },
 });

@@ -25,7 +25,7 @@ function CodePreview({ code, onEdit }: { code: string; onEdit?: () => void }): R
     <Row style={[styles.preview, { backgroundColor: colors.background }]}>
       <IconTile icon="barcode-outline" />
       <RowContent>
-        <Text variant="title" numberOfLines={6} style={styles.code}>
+        <Text variant="label" numberOfLines={6} style={styles.code}>
           {code}
         </Text>
       </RowContent>
@@ -142,6 +142,6 @@ export function BarcodeQuestion({
 
 const styles = StyleSheet.create({
   question: { gap: spacing.md },
-  preview: { padding: spacing.lg, paddingEnd: spacing.sm },
-  code: { fontVariant: ["tabular-nums"], letterSpacing: 0.5 },
+  preview: { padding: spacing.lg, paddingEnd: spacing.xs },
+  code: { fontVariant: ["tabular-nums"] },
 });

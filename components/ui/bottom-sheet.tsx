@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { motion, radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { IconButton } from "./icon-button";
+import { ModalWindow } from "./modal-window";
 import { Row } from "./row";
 import { Text } from "./text";
 
@@ -37,68 +38,54 @@ export function BottomSheet({ title, onClose, isFullHeight, children }: BottomSh
     );
 
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xxxl }]}
-          />
+    <ModalWindow backgroundColor={colors.scrim} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xxxl }]}
+        />
+        <Animated.View
+          entering={FadeInDown.duration(motion.slideDurationMs)}
+          style={isFullHeight ? styles.fill : styles.shrink}
+        >
           <Animated.View
-            entering={FadeInDown.duration(motion.slideDurationMs)}
-            style={isFullHeight ? styles.fill : styles.shrink}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.border,
+                paddingBottom: insets.bottom,
+              },
+              dragStyle,
+            ]}
           >
-            <Animated.View
-              onAccessibilityEscape={onClose}
-              style={[
-                styles.sheet,
-                {
-                  backgroundColor: colors.background,
-                  borderColor: colors.border,
-                  paddingBottom: insets.bottom,
-                },
-                dragStyle,
-              ]}
-            >
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false} style={styles.header}>
-                  <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-                  {title !== undefined && (
-                    <Row justify="space-between">
-                      <Text role="heading" variant="title" numberOfLines={2}>
-                        {title}
-                      </Text>
-                      <IconButton
-                        icon="close"
-                        variant="outline"
-                        label={t("common.close")}
-                        onPress={onClose}
-                      />
-                    </Row>
-                  )}
-                </View>
-              </GestureDetector>
-              {isFullHeight ? (
-                <View style={[styles.content, styles.fill]}>{children}</View>
-              ) : (
-                <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              )}
-            </Animated.View>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+                {title !== undefined && (
+                  <Row justify="space-between">
+                    <Text role="heading" variant="title" numberOfLines={2}>
+                      {title}
+                    </Text>
+                    <IconButton icon="close" variant="outline" label={t("common.close")} onPress={onClose} />
+                  </Row>
+                )}
+              </View>
+            </GestureDetector>
+            {isFullHeight ? (
+              <View style={[styles.content, styles.fill]}>{children}</View>
+            ) : (
+              <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
           </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </ModalWindow>
   );
 }
 

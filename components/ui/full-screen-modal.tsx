@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { IconButton } from "./icon-button";
+import { ModalWindow } from "./modal-window";
 import { Row, RowContent } from "./row";
 import { Text } from "./text";
 
@@ -22,31 +22,22 @@ export function FullScreenModal({ title, onClose, children }: FullScreenModalPro
   const colors = useColors();
 
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <ModalWindow backgroundColor={colors.background} onClose={onClose}>
       <StatusBar style={colors.isDark ? "light" : "dark"} />
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.background }]}>
-        <SafeAreaProvider>
-          <SafeAreaView onAccessibilityEscape={onClose} style={styles.fill}>
-            <Row gap="xs" style={styles.header}>
-              <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-              <RowContent>
-                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-                  {title}
-                </Text>
-              </RowContent>
-            </Row>
-            {children}
-          </SafeAreaView>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    </Modal>
+      <SafeAreaProvider>
+        <SafeAreaView onAccessibilityEscape={onClose} style={styles.fill}>
+          <Row gap="xs" style={styles.header}>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+            <RowContent>
+              <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                {title}
+              </Text>
+            </RowContent>
+          </Row>
+          {children}
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </ModalWindow>
   );
 }
 

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { Modal, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+interface ModalWindowProps {
+  backgroundColor: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** An edge-to-edge native modal. On Android it is a separate window, which needs its own gesture root. */
+export function ModalWindow({ backgroundColor, onClose, children }: ModalWindowProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.root, { backgroundColor }]}>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
