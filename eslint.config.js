@@ -14,7 +14,7 @@ const APP_LAYERS = [
   ["store"],
   ["lib/services"],
   ["lib/api", "lib/db"],
-  ["lib/device", "lib/i18n", "constants"],
+  ["lib/device", "lib/i18n", "lib/geo", "constants"],
   ["packages"],
 ];
 const APP_DIRECTORIES = APP_LAYERS.flat().filter((directory) => directory !== "packages");

@@ -12,6 +12,8 @@ const ES_MODULE_PACKAGES = [
   "@shopify/flash-list",
   "@noble",
   "@scure",
+  "supercluster",
+  "kdbush",
 ];
 
 function createProject(platform, testDirectories) {
