@@ -3,6 +3,7 @@ import LibsqlDatabase from "libsql";
 import { TextInput } from "react-native";
 import { FakeDisk } from "@/dev/fakes/fake-disk";
 import { FakeLinks } from "@/dev/fakes/fake-links";
+import { FakeLocationProvider } from "@/dev/fakes/fake-location-provider";
 import { FakeNetworkMonitor } from "@/dev/fakes/fake-network-monitor";
 import { FakePermissions } from "@/dev/fakes/fake-permissions";
 import { createFakeSecureStore } from "@/dev/fakes/fake-secure-store";
@@ -11,7 +12,9 @@ import type { DeviceServices } from "@/lib/device/device-services";
 import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 import { createFakeServer, FakeApi, PORTAL } from "./fake-api";
 import { FakeClock } from "./fake-clock";
+import { FakeMapView } from "./fake-map-view";
 import { createFakeSignaturePad, FakeMedia } from "./fake-media";
+import { FakeTileStore } from "./fake-tile-store";
 import { createLibsqlConnection } from "./libsql-connection";
 
 export function createMemoryConnection(): SqliteConnection {
@@ -25,6 +28,8 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
   const api = new FakeApi(media.readFile, sharedServer ?? createFakeServer(clock));
   const permissions = new FakePermissions();
   const links = new FakeLinks();
+  const location = new FakeLocationProvider(clock);
+  const tileStore = new FakeTileStore();
   const system = { isScreenKeptAwake: false, isBackgroundSyncScheduled: false, colorScheme: "system" };
   const disk = new FakeDisk();
   const network = new FakeNetworkMonitor();
@@ -61,12 +66,15 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
     appVersion: "1.2.3",
     network,
     files: disk.wrapFileStore(media.files),
+    tileStore: disk.wrapTileStore(tileStore),
     permissions,
+    location,
     photoPicker: media.photoPicker,
     startRecording: media.startRecording,
     createAudioPlayer: media.createAudioPlayer,
     BarcodeScanner: ExpoBarcodeScanner,
     SignaturePad: createFakeSignaturePad(media),
+    MapView: FakeMapView,
     lifecycle: permissions.wrapLifecycle({
       addForegroundListener: (listener) => {
         foregroundListeners.add(listener);
@@ -92,7 +100,20 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
     for (const listener of foregroundListeners) listener(isInForeground);
   }
 
-  return { device, api, clock, disk, links, media, network, permissions, system, setForeground };
+  return {
+    device,
+    api,
+    clock,
+    disk,
+    links,
+    location,
+    media,
+    network,
+    permissions,
+    system,
+    tileStore,
+    setForeground,
+  };
 }
 
 /** For a test that provokes a failure that the app logs. */

@@ -1,5 +1,6 @@
 import type { FileStore } from "@/lib/device/file-store";
 import type { SqliteConnection } from "@/lib/device/sqlite-connection";
+import type { TileStore } from "@/lib/device/tile-store";
 
 const WRITE_STATEMENT_PATTERN = /^(insert|update|delete)\b/i;
 
@@ -24,6 +25,18 @@ export class FakeDisk {
         this.isFull
           ? Promise.reject(new Error("ENOSPC: no space left on device"))
           : files.importFile(sourceUri, fileName),
+    };
+  }
+
+  /** While `isFull` is set, no byte is free and every write fails. */
+  wrapTileStore(tileStore: TileStore): TileStore {
+    return {
+      ...tileStore,
+      writeTile: (tileSetName, tile, bytes) =>
+        this.isFull
+          ? Promise.reject(new Error("ENOSPC: no space left on device"))
+          : tileStore.writeTile(tileSetName, tile, bytes),
+      getFreeBytes: () => (this.isFull ? 0 : tileStore.getFreeBytes()),
     };
   }
 }

@@ -6,6 +6,7 @@ export class FakePermissions implements Permissions {
   private readonly statuses: Record<PermissionName, PermissionStatus> = {
     camera: "granted",
     microphone: "granted",
+    location: "granted",
   };
   private readonly foregroundListeners = new Set<(isInForeground: boolean) => void>();
 

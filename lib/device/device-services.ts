@@ -15,18 +15,22 @@ import type { UploadFile } from "./file-uploader";
 import type { Haptics } from "./haptics";
 import type { KeepScreenAwake } from "./keep-awake";
 import type { Links } from "./links";
+import type { LocationProvider } from "./location";
+import type { MapViewProps } from "./map-view";
 import type { NetworkMonitor } from "./network-monitor";
 import type { Permissions } from "./permissions";
 import type { PhotoPicker } from "./photo-picker";
 import type { SecureStore } from "./secure-store";
 import type { SignaturePadProps } from "./signature-pad";
 import type { SqliteConnection } from "./sqlite-connection";
+import type { TileStore } from "./tile-store";
 
 /** Everything that the app needs from the device. The entry point chooses the implementations. */
 export interface DeviceServices {
   openSqliteConnection: () => Promise<SqliteConnection>;
   secureStore: SecureStore;
   files: FileStore;
+  tileStore: TileStore;
   httpAdapter: AxiosAdapter;
   uploadFile: UploadFile;
   downloadFile: DownloadFile;
@@ -40,6 +44,7 @@ export interface DeviceServices {
   clock: Clock;
   haptics: Haptics;
   permissions: Permissions;
+  location: LocationProvider;
   photoPicker: PhotoPicker;
   startRecording: StartRecording;
   createAudioPlayer: CreateAudioPlayer;
@@ -54,4 +59,6 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   BarcodeScanner: ComponentType<BarcodeScannerProps>;
   SignaturePad: ComponentType<SignaturePadProps>;
+  /** Undefined on Android in a build with no Google Maps key. */
+  MapView: ComponentType<MapViewProps> | undefined;
 }

@@ -1,8 +1,10 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { Linking } from "react-native";
 
-export type PermissionName = "camera" | "microphone";
+/** `location` covers the foreground only. */
+export type PermissionName = "camera" | "microphone" | "location";
 export type PermissionStatus = "granted" | "denied" | "undetermined";
 
 export interface Permissions {
@@ -16,6 +18,7 @@ export interface Permissions {
 const PERMISSION_APIS = {
   camera: { getResponse: getCameraPermissionsAsync, showPrompt: requestCameraPermissionsAsync },
   microphone: { getResponse: getRecordingPermissionsAsync, showPrompt: requestRecordingPermissionsAsync },
+  location: { getResponse: getForegroundPermissionsAsync, showPrompt: requestForegroundPermissionsAsync },
 };
 
 export const expoPermissions: Permissions = {

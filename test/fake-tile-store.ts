@@ -1,0 +1,42 @@
+import type { TileAddress, TileStore } from "@/lib/device/tile-store";
+
+function formatTileKey({ z, x, y }: TileAddress): string {
+  return `${z}/${x}/${y}`;
+}
+
+export class FakeTileStore implements TileStore {
+  freeBytes = 10_000_000_000;
+  private readonly tileSets = new Map<string, Map<string, Uint8Array>>();
+
+  getUrlTemplate = (tileSetName: string) => `file:///tiles/${tileSetName}/{z}/{x}/{y}`;
+
+  writeTile = async (tileSetName: string, tile: TileAddress, bytes: Uint8Array) => {
+    const tileSet = this.tileSets.get(tileSetName) ?? new Map();
+    this.tileSets.set(tileSetName, tileSet.set(formatTileKey(tile), bytes));
+  };
+
+  deleteTiles = async (tileSetName: string, tiles: TileAddress[]) => {
+    for (const tile of tiles) this.tileSets.get(tileSetName)?.delete(formatTileKey(tile));
+  };
+
+  deleteTileSet = async (tileSetName: string) => void this.tileSets.delete(tileSetName);
+
+  listTileSetNames = () => [...this.tileSets.keys()];
+
+  getFreeBytes = () => this.freeBytes;
+
+  findTile(tileSetName: string, tile: TileAddress): Uint8Array | undefined {
+    return this.tileSets.get(tileSetName)?.get(formatTileKey(tile));
+  }
+
+  /** The tiles of one set, or of all sets, as "z/x/y" in the order written. */
+  listTileKeys(tileSetName?: string): string[] {
+    const tileSetNames = tileSetName === undefined ? this.listTileSetNames() : [tileSetName];
+    return tileSetNames.flatMap((name) => [...(this.tileSets.get(name)?.keys() ?? [])]);
+  }
+
+  getUsedBytes(): number {
+    const tiles = [...this.tileSets.values()].flatMap((tileSet) => [...tileSet.values()]);
+    return tiles.reduce((total, bytes) => total + bytes.length, 0);
+  }
+}
