@@ -1,3 +1,5 @@
+export { parseCoordinate, splitCoordinatePair } from "./answers/parse-coordinates.ts";
+export type { CoordinateAxis } from "./answers/parse-coordinates.ts";
 export { answersSchema, geopointSchema } from "./answers/schema.ts";
 export type { Answers, AnswerValue, Geopoint, RepeatRow } from "./answers/schema.ts";
 export { RESPONSE_TOO_LARGE_ERROR, VALIDATION_ERROR_CODES } from "./answers/validation-error.ts";
@@ -29,6 +31,7 @@ export {
   MAX_RESPONSE_BYTES,
   MAX_TEXT_ANSWER_LENGTH,
 } from "./limits.ts";
+export { applyQuickCapture, findQuickCaptureName } from "./quick-capture/capture-state.ts";
 export {
   addRepeatRow,
   createFormState,
@@ -40,6 +43,7 @@ export type { FormContext, FormState, QuestionState } from "./state/types.ts";
 export { listAttachmentAnswers } from "./submission/attachment-answers.ts";
 export type { AttachmentAnswer } from "./submission/attachment-answers.ts";
 export { copyCompatibleAnswers } from "./submission/copy-answers.ts";
+export { findFirstGeopoint } from "./submission/geometry.ts";
 export { getDraftAnswers, getSubmissionAnswers } from "./submission/response-answers.ts";
 export { listValidationErrors, validateSubmission } from "./submission/validation.ts";
 export { compileSurvey, validateDefinition } from "./survey/compile-survey.ts";

@@ -4,6 +4,7 @@ const MEGABYTE = 1024 * KILOBYTE;
 export const MAX_QUESTION_COUNT = 5_000;
 export const MAX_QUESTION_NAME_LENGTH = 128;
 export const MAX_CHOICE_COUNT = 200_000;
+export const MAX_QUICK_CAPTURE_CHOICE_COUNT = 100;
 /** Groups and repeats that enclose one question. */
 export const MAX_NESTING_DEPTH = 10;
 

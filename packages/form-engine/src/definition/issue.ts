@@ -13,6 +13,7 @@ export const DEFINITION_ISSUE_CODES = [
   "wrong_arity",
   "invalid_call",
   "cycle",
+  "quick_capture_unfillable",
 ] as const;
 
 export type DefinitionIssueCode = (typeof DEFINITION_ISSUE_CODES)[number];

@@ -3,6 +3,7 @@ import type { DefinitionIssue } from "../definition/issue.ts";
 import type { SurveyDefinition } from "../definition/schema.ts";
 import { listLimitIssues, listStructureIssues } from "../definition/structure-checks.ts";
 import { MAX_REPORTED_ERROR_COUNT } from "../limits.ts";
+import { listQuickCaptureIssues } from "../quick-capture/publishing-checks.ts";
 import { indexItems } from "../utils/collections.ts";
 import { compileExpression } from "./compile-expression.ts";
 import type { CompiledQuestion, CompiledSurvey, QuestionLocation, SurveySymbols } from "./compiled-survey.ts";
@@ -20,7 +21,13 @@ export function validateDefinition(definition: SurveyDefinition): DefinitionIssu
   if (limitIssues.length > 0) return limitIssues;
   const compilation = buildSurvey(definition);
   const compilationIssues = compilation.status === "invalid" ? compilation.issues : [];
-  return [...listContentIssues(definition), ...compilationIssues].slice(0, MAX_REPORTED_ERROR_COUNT);
+  const issues = [...listContentIssues(definition), ...compilationIssues];
+  // Quick capture is checked by running the form, which needs an otherwise valid definition.
+  const isRunnable = compilation.status === "compiled" && issues.length === 0;
+  return (isRunnable ? listQuickCaptureIssues(compilation.survey) : issues).slice(
+    0,
+    MAX_REPORTED_ERROR_COUNT,
+  );
 }
 
 /** Compile each published version once and reuse it. Throws when the definition cannot be evaluated. */
