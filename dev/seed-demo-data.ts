@@ -1,4 +1,5 @@
 import { execSync } from "node:child_process";
+import { isDeepStrictEqual } from "node:util";
 import type { components } from "@cairnfield/api-types";
 import { AdminClient } from "./admin-client";
 import { DEMO_ADMIN, DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_ORGANIZATION_NAME } from "./demo/logins";
@@ -37,7 +38,7 @@ export async function seedDemoOrganization(addresses: ServerAddresses): Promise<
   return admin;
 }
 
-/** Adds whichever demo users and surveys are missing, applies the surveys' settings and returns the surveys. */
+/** Adds whichever demo data is missing, updates what differs from `dev/demo/` and returns the surveys. */
 export async function seedDemoData(
   addresses: ServerAddresses,
 ): Promise<components["schemas"]["SurveySummary"][]> {
@@ -59,7 +60,8 @@ export async function seedDemoData(
     const surveyId =
       existingSurveys.find(({ title }) => title === definition.title)?.id ??
       (await admin.publishSurvey(definition, { groupIds: [crew.id] }));
-    await admin.updateSurvey(surveyId, settings);
+    const survey = await admin.updateSurvey(surveyId, settings);
+    if (!isDeepStrictEqual(survey.definition, definition)) await admin.publishVersion(surveyId, definition);
   }
   return admin.listSurveys();
 }

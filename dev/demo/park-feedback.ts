@@ -70,6 +70,13 @@ export const PARK_FEEDBACK = buildDefinition({
       labels: { en: "Where in ${park}?" },
     },
     {
+      name: "location",
+      type: "geopoint",
+      parentGroupId: "problem",
+      labels: { en: "The exact spot" },
+      hints: { en: "This helps our team to find it." },
+    },
+    {
       name: "problem_photo",
       type: "photo",
       parentGroupId: "problem",

@@ -2,13 +2,14 @@ import { buildChoiceList, buildDefinition } from "./survey-builder";
 
 export const ROAD_DEFECTS = buildDefinition({
   title: "Road defects",
+  quickCaptureFieldId: "defect_type",
   questions: [
     {
-      name: "street",
-      type: "text",
+      name: "location",
+      type: "geopoint",
       required: true,
       labels: { en: "Where is the defect?" },
-      hints: { en: "The street and the nearest house number." },
+      hints: { en: "Stay on the pavement, and move the point on the map if you need to." },
     },
     {
       name: "defect_type",
@@ -28,7 +29,6 @@ export const ROAD_DEFECTS = buildDefinition({
       name: "depth",
       type: "integer",
       parentGroupId: "pothole",
-      required: true,
       constraint: ". > 0 and . <= 500",
       labels: { en: "Depth at the deepest point (mm)" },
       constraintMsg: { en: "Depth must be from 1 to 500 mm." },
@@ -42,6 +42,13 @@ export const ROAD_DEFECTS = buildDefinition({
       labels: { en: "Days allowed for repair" },
     },
     { name: "report", type: "group", appearance: "field-list", labels: {} },
+    {
+      name: "street",
+      type: "text",
+      parentGroupId: "report",
+      labels: { en: "Street or landmark" },
+      hints: { en: "For example, the nearest house number." },
+    },
     { name: "defect_photo", type: "photo", parentGroupId: "report", labels: { en: "Photo of the defect" } },
     {
       name: "remarks",

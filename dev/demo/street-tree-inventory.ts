@@ -80,6 +80,16 @@ export const STREET_TREE_INVENTORY = buildDefinition({
       labels: { en: "Pit surface", es: "Superficie del alcorque" },
     },
     {
+      name: "location",
+      type: "geopoint",
+      required: true,
+      labels: { en: "Where is the tree?", es: "¿Dónde está el árbol?" },
+      hints: {
+        en: "Stand as close to the trunk as you can.",
+        es: "Colóquese lo más cerca del tronco que pueda.",
+      },
+    },
+    {
       name: "stems",
       type: "repeat",
       appearance: "table",

@@ -12,6 +12,15 @@ export const WATER_POINT_INSPECTION = buildDefinition({
       hints: { en: "Use the name or number on its plate.", es: "Use el nombre o el número de la placa." },
     },
     {
+      name: "location",
+      type: "geopoint",
+      labels: { en: "Where is ${site_name}?", es: "¿Dónde está ${site_name}?" },
+      hints: {
+        en: "Skip this if it has not moved since the last inspection.",
+        es: "Omita este paso si no se ha movido desde la última inspección.",
+      },
+    },
+    {
       name: "is_flowing",
       type: "select_one",
       choiceListId: "yes_no",
