@@ -4,6 +4,6 @@ export default defineConfig({
   dialect: "sqlite",
   driver: "expo",
   casing: "snake_case",
-  schema: "./lib/db/schema.ts",
+  schema: ["./lib/db/schema.ts", "./lib/db/map-schema.ts"],
   out: "./lib/db/migrations",
 });

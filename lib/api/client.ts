@@ -12,9 +12,13 @@ export interface PortalConnection {
   token?: string;
 }
 
+/** A null value is omitted. */
+type QueryParameters = Record<string, string | null>;
+
 interface ApiRequest<Reply> {
   method: "GET" | "POST" | "PUT";
   path: string;
+  queryParameters?: QueryParameters;
   body?: unknown;
   multipartBody?: MultipartBody;
   replySchema: z.ZodType<Reply>;
@@ -22,9 +26,17 @@ interface ApiRequest<Reply> {
   timeoutMs?: number;
 }
 
+interface BinaryRequest {
+  path: string;
+  queryParameters: QueryParameters;
+  signal: AbortSignal;
+}
+
 export interface ApiClient {
   /** Rejects with a `RequestError` unless the reply is 2xx and matches `replySchema`. */
   sendRequest: <Reply>(connection: PortalConnection, request: ApiRequest<Reply>) => Promise<Reply>;
+  /** Resolves to the body of a 2xx reply to GET, or to null for 204. Otherwise rejects with a `RequestError`. */
+  fetchBytes: (connection: PortalConnection, request: BinaryRequest) => Promise<Uint8Array | null>;
 }
 
 const problemSchema = z.object({
@@ -67,6 +79,7 @@ export function createApiClient(
           : device.httpAdapter,
         baseURL: connection.baseUrl,
         url: request.path,
+        params: request.queryParameters,
         method: request.method,
         data: request.body,
         headers: getAuthorizationHeaders(connection),
@@ -75,6 +88,18 @@ export function createApiClient(
       const reply = request.replySchema.safeParse(response.data);
       if (!reply.success) throw new RequestError({ kind: "unexpected_reply" });
       return reply.data;
+    },
+    fetchBytes: async (connection, { path, queryParameters, signal }) => {
+      const { status, data } = await httpClient.get<ArrayBuffer>(path, {
+        adapter: device.httpAdapter,
+        baseURL: connection.baseUrl,
+        params: queryParameters,
+        headers: { ...getAuthorizationHeaders(connection), Accept: "*/*" },
+        responseType: "arraybuffer",
+        timeout: DEFAULT_TIMEOUT_MS,
+        signal,
+      });
+      return status === 204 ? null : new Uint8Array(data);
     },
   };
 }

@@ -69,3 +69,11 @@ test("claiming a response reads the queue in index order", async () => {
     expect.stringContaining("COVERING INDEX responses_by_queue_order (account_id=? AND status=?)"),
   );
 });
+
+test("listing response locations reads an index and no answers", async () => {
+  const reads = await explainResponseReads(({ responseLocationRepository }) =>
+    responseLocationRepository.listLocations({ accountId: ACCOUNT_ID, surveyId: "survey-1" }),
+  );
+
+  expect(reads).toEqual([expect.stringContaining("COVERING INDEX responses_by_location")]);
+});

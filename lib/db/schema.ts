@@ -1,7 +1,17 @@
-import type { Answers, AttachmentKind, SurveyDefinition } from "@cairnfield/form-engine";
-import { foreignKey, index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core";
+import type { Answers, AttachmentKind, Geopoint, SurveyDefinition } from "@cairnfield/form-engine";
+import {
+  foreignKey,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  unique,
+} from "drizzle-orm/sqlite-core";
 import type { RequestFailure } from "@/lib/api/request-failure";
 import type { ResponseSubmission } from "@/lib/api/responses";
+import { EMPTY_SURVEY_MAP, type SurveyMap } from "@/lib/api/web-maps";
 
 // Every `...At` column is ISO 8601 in UTC, which sorts as text and is serializable in the store.
 
@@ -47,6 +57,10 @@ export const surveys = sqliteTable(
     isClosed: integer({ mode: "boolean" }).notNull().default(false),
     /** Set only under an anonymous account. */
     publicCode: text(),
+    /** Empty until the survey is downloaded. It belongs to no version. */
+    webMap: text({ mode: "json" }).$type<SurveyMap>().notNull().default(EMPTY_SURVEY_MAP),
+    /** The user's overrides of each layer's `visible`, by layer id. */
+    layerVisibility: text({ mode: "json" }).$type<Record<string, boolean>>().notNull().default({}),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.id] })],
 );
@@ -101,6 +115,11 @@ export const responses = sqliteTable(
     hasPartialReceipt: integer({ mode: "boolean" }).notNull().default(false),
     /** The refused response that this draft was copied from. Submit deletes it. */
     copiedFromId: text(),
+    /** The response's geometry in WGS 84, for the map. Both are null when it has none. */
+    lat: real(),
+    lon: real(),
+    /** Quick capture's fix. It is the geometry while the response has no answered geopoint. */
+    capturedGeometry: text({ mode: "json" }).$type<Geopoint>(),
   },
   (table) => [
     foreignKey({
@@ -124,6 +143,15 @@ export const responses = sqliteTable(
       table.hasPartialReceipt,
       table.updatedAt,
       table.nextAttemptAt,
+      table.id,
+    ),
+    index("responses_by_location").on(
+      table.accountId,
+      table.surveyId,
+      table.lat,
+      table.lon,
+      table.status,
+      table.remoteId,
       table.id,
     ),
   ],

@@ -7,10 +7,13 @@ import type { DeviceServices } from "@/lib/device/device-services";
 import { AttachmentService } from "./attachment-service";
 import { AuthService } from "./auth-service";
 import { CaptureService } from "./capture-service";
+import { GeocodeService } from "./geocode-service";
+import { LocationTracker } from "./location-tracker";
 import { PhotoService } from "./photo-service";
 import { PortalService } from "./portal-service";
 import { PreferenceService } from "./preference-service";
 import { PublicSurveyService } from "./public-survey-service";
+import { QuickCaptureService } from "./quick-capture-service";
 import { RefusalService } from "./refusal-service";
 import { ResponseLoader } from "./response-loader";
 import { ResponseSender } from "./response-sender";
@@ -28,10 +31,13 @@ export interface AppServices extends Repositories {
   attachmentService: AttachmentService;
   authService: AuthService;
   captureService: CaptureService;
+  geocodeService: GeocodeService;
+  locationTracker: LocationTracker;
   photoService: PhotoService;
   portalService: PortalService;
   preferenceService: PreferenceService;
   publicSurveyService: PublicSurveyService;
+  quickCaptureService: QuickCaptureService;
   refusalService: RefusalService;
   responseLoader: ResponseLoader;
   responseService: ResponseService;
@@ -77,8 +83,11 @@ export async function createAppServices(device: DeviceServices): Promise<AppServ
     ...responseServices,
     device,
     captureService: new CaptureService(core),
+    geocodeService: new GeocodeService(core),
+    locationTracker: new LocationTracker(device),
     photoService: new PhotoService(core),
     portalService: new PortalService(apiClient, device.cloudPortalUrl),
+    quickCaptureService: new QuickCaptureService({ ...core, ...responseServices }),
     refusalService: new RefusalService({ ...core, ...responseServices }),
     singleSignOnService: new SingleSignOnService(core),
     storageService: new StorageService(core),

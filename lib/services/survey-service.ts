@@ -69,6 +69,12 @@ export class SurveyService {
     await this.downloadSurvey(key.accountId, key.surveyId, key.surveyVersion);
   }
 
+  async setLayerVisibility(key: SurveyKey, layerId: string, isVisible: boolean): Promise<void> {
+    const { surveyRepository, events } = this.dependencies;
+    await surveyRepository.setLayerVisibility(key, layerId, isVisible);
+    events.emit("surveysChanged");
+  }
+
   /** The language last chosen for the survey, or else the app's, the device's or the survey's default. */
   async chooseLanguage(key: SurveyKey, { definition }: CompiledSurvey): Promise<string> {
     const { surveyRepository, preferenceService, preferredLanguages } = this.dependencies;

@@ -2,7 +2,9 @@ import type { Database } from "../database";
 import { AccountRepository } from "./account-repository";
 import { AttachmentRepository } from "./attachment-repository";
 import { DownloadedDataRepository } from "./downloaded-data-repository";
+import { QuickCaptureRepository } from "./quick-capture-repository";
 import { ReceiptRepository } from "./receipt-repository";
+import { ResponseLocationRepository } from "./response-location-repository";
 import { ResponseQueueRepository } from "./response-queue-repository";
 import { ResponseRepository } from "./response-repository";
 import { SentResponseRepository } from "./sent-response-repository";
@@ -14,7 +16,9 @@ export interface Repositories {
   accountRepository: AccountRepository;
   attachmentRepository: AttachmentRepository;
   downloadedDataRepository: DownloadedDataRepository;
+  quickCaptureRepository: QuickCaptureRepository;
   receiptRepository: ReceiptRepository;
+  responseLocationRepository: ResponseLocationRepository;
   responseQueueRepository: ResponseQueueRepository;
   responseRepository: ResponseRepository;
   sentResponseRepository: SentResponseRepository;
@@ -28,7 +32,9 @@ export function createRepositories(database: Database): Repositories {
     accountRepository: new AccountRepository(database),
     attachmentRepository: new AttachmentRepository(database),
     downloadedDataRepository: new DownloadedDataRepository(database),
+    quickCaptureRepository: new QuickCaptureRepository(database),
     receiptRepository: new ReceiptRepository(database),
+    responseLocationRepository: new ResponseLocationRepository(database),
     responseQueueRepository: new ResponseQueueRepository(database),
     responseRepository: new ResponseRepository(database),
     sentResponseRepository: new SentResponseRepository(database),

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNotNull, max } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, max, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../database";
 import { accounts, surveys, surveyVersions } from "../schema";
 
@@ -9,6 +9,10 @@ export type PublicSurvey = typeof surveys.$inferSelect & { portalUrl: string };
 export interface SurveyKey {
   accountId: string;
   surveyId: string;
+}
+
+function matchSurvey({ accountId, surveyId }: SurveyKey): SQL | undefined {
+  return and(eq(surveys.accountId, accountId), eq(surveys.id, surveyId));
 }
 
 export class SurveyRepository {
@@ -80,14 +84,15 @@ export class SurveyRepository {
   }
 
   async updateSurvey(
-    { accountId, surveyId }: SurveyKey,
-    changes: Partial<Pick<Survey, "language" | "isClosed">>,
+    key: SurveyKey,
+    changes: Partial<Pick<Survey, "language" | "isClosed" | "webMap">>,
   ): Promise<void> {
-    await this.database.runQuery((db) =>
-      db
-        .update(surveys)
-        .set(changes)
-        .where(and(eq(surveys.accountId, accountId), eq(surveys.id, surveyId))),
-    );
+    await this.database.runQuery((db) => db.update(surveys).set(changes).where(matchSurvey(key)));
+  }
+
+  async setLayerVisibility(key: SurveyKey, layerId: string, isVisible: boolean): Promise<void> {
+    const patch = JSON.stringify({ [layerId]: isVisible });
+    const layerVisibility = sql`json_patch(${surveys.layerVisibility}, ${patch})`;
+    await this.database.runQuery((db) => db.update(surveys).set({ layerVisibility }).where(matchSurvey(key)));
   }
 }
