@@ -16,9 +16,13 @@ function createDevelopmentApp(dependencies: AppDependencies): Express {
   const { config, outboundPolicy, ssoRedirectUris } = dependencies;
   const app = createApp({
     ...dependencies,
-    // The server reaches the demo identity provider at its own address, which is private and has no TLS.
+    // The demo identity provider, at the server's own address, and the demo tile source are private and have no TLS.
     outboundPolicy: {
-      allowedPrivateHosts: [...outboundPolicy.allowedPrivateHosts, new URL(config.PUBLIC_URL).hostname],
+      allowedPrivateHosts: [
+        ...outboundPolicy.allowedPrivateHosts,
+        new URL(config.PUBLIC_URL).hostname,
+        "127.0.0.1",
+      ],
       allowsPlainHttp: true,
     },
     ssoRedirectUris: [...ssoRedirectUris, PREVIEW_REDIRECT_URI],

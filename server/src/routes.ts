@@ -1,15 +1,21 @@
 import type { Route } from "./http/route.ts";
+import { addressRoutes } from "./modules/addresses/routes.ts";
 import { attachmentRoutes } from "./modules/attachments/routes.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
+import { geocodingRoutes } from "./modules/geocoding/routes.ts";
 import { groupRoutes } from "./modules/groups/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
+import { layerRoutes } from "./modules/layers/routes.ts";
 import { organizationRoutes } from "./modules/organizations/routes.ts";
+import { projectionRoutes } from "./modules/projections/routes.ts";
 import { publicSurveyRoutes } from "./modules/public-surveys/routes.ts";
 import { responseRoutes } from "./modules/responses/routes.ts";
 import { ssoRoutes } from "./modules/sso/routes.ts";
 import { surveyRoutes } from "./modules/surveys/routes.ts";
+import { tileRoutes } from "./modules/tiles/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
 import { versionRoutes } from "./modules/versions/routes.ts";
+import { webMapRoutes } from "./modules/web-maps/routes.ts";
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -23,4 +29,10 @@ export const routes: Route[] = [
   ...publicSurveyRoutes,
   ...responseRoutes,
   ...attachmentRoutes,
+  ...projectionRoutes,
+  ...webMapRoutes,
+  ...layerRoutes,
+  ...tileRoutes,
+  ...addressRoutes,
+  ...geocodingRoutes,
 ];

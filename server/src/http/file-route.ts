@@ -1,18 +1,30 @@
+import { buffer } from "node:stream/consumers";
 import { z } from "zod";
 import type { RateLimitName } from "../modules/rate-limits/address-rate-limiter.ts";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
 import { sendFile, type DownloadableFile } from "./file-response.ts";
+import { BYTES_PER_MEGABYTE } from "./json-body.ts";
 import { FILE_PART_NAME, openMultipartBody } from "./multipart-body.ts";
 import {
   authenticateOptionalToken,
+  authorizeCaller,
   getBearerToken,
+  getIpAddress,
   parseRequest,
   type Route,
   type RouteContract,
   type RouteHandler,
 } from "./route.ts";
 import { parseRequestInput } from "./validation.ts";
+
+const MAX_IMPORT_BYTES = 25 * BYTES_PER_MEGABYTE;
+const IMAGE_MAX_AGE_SECONDS = 300;
+
+export interface EncodedImage {
+  mediaType: string;
+  content: Buffer;
+}
 
 export interface Upload<Fields> {
   content: AsyncIterable<Buffer>;
@@ -74,6 +86,61 @@ export function defineDownloadRoute<Input>({
       const user = await services.authService.authenticateToken(getBearerToken(request));
       const input = await parseRequest(contract, request, response);
       await sendFile(request, response, await handle({ ...input, user }, services));
+    },
+  };
+}
+
+/** Defines an admin route that reads one multipart file into memory, after the caller is checked. */
+export function defineImportRoute<Input, Status extends number, Body>({
+  handle,
+  problems = [],
+  ...contract
+}: RouteContract<Input, Status, Body> & {
+  handle: RouteHandler<Input & { user: User; file: Buffer }, Status, Body>;
+}): Route {
+  return {
+    ...contract,
+    access: "admin",
+    multipartBody: z.object({ [FILE_PART_NAME]: z.file().max(MAX_IMPORT_BYTES) }),
+    problems: [...problems, "invalid_file"],
+    async handleRequest(request, response, services) {
+      const user = await authorizeCaller(request, services, { ...contract, access: "admin" });
+      const input = await parseRequest(contract, request, response);
+      const file = await buffer(openMultipartBody(request, MAX_IMPORT_BYTES).content);
+      const { status, body } = await handle({ ...input, user, file }, services);
+      response.status(status).json(body);
+    },
+  };
+}
+
+/** Defines a GET route that answers with an image, or 204 for null. A token is optional, but must be valid. */
+export function defineImageRoute<Input>({
+  handle,
+  anonymousRateLimit,
+  ...contract
+}: Omit<RouteContract<Input>, "method" | "response"> & {
+  anonymousRateLimit: RateLimitName;
+  handle: (
+    input: Input & { user: User | undefined; ipAddress: string },
+    services: Services,
+  ) => Promise<EncodedImage | null>;
+}): Route {
+  return {
+    ...contract,
+    method: "get",
+    access: "optional_token",
+    response: {
+      mediaType: "image/*",
+      schema: z.file(),
+      statuses: { 200: "The image", 204: "Nothing to draw" },
+    },
+    async handleRequest(request, response, services) {
+      const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
+      const input = await parseRequest(contract, request, response);
+      const image = await handle({ ...input, user, ipAddress: getIpAddress(request) }, services);
+      response.set("Cache-Control", `private, max-age=${IMAGE_MAX_AGE_SECONDS}`).vary("Authorization");
+      if (image) response.type(image.mediaType).send(image.content);
+      else response.status(204).end();
     },
   };
 }

@@ -38,7 +38,7 @@ function describeSuccessResponses({ response }: Route): ZodOpenApiResponsesObjec
   return Object.fromEntries(
     Object.entries(statuses).map(([status, description]) => [
       status,
-      status.startsWith("3") ? { description } : { description, content },
+      status === "204" || status.startsWith("3") ? { description } : { description, content },
     ]),
   );
 }

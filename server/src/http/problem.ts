@@ -4,7 +4,7 @@ import { definitionIssueSchema, validationErrorSchema } from "./engine-schemas.t
 // A detail can quote a client's keys, which may be megabytes long.
 const MAX_DETAIL_LENGTH = 2000;
 
-const problemCodeSchema = z
+export const problemCodeSchema = z
   .enum([
     "malformed_request",
     "unauthenticated",
@@ -31,9 +31,14 @@ const problemCodeSchema = z
     "invalid_attachments",
     "attachment_not_declared",
     "attachment_mismatch",
+    "invalid_file",
+    "invalid_layer_source",
+    "unknown_projection",
     "rate_limited",
     "internal_error",
     "sso_provider_unavailable",
+    "layer_source_unavailable",
+    "geocoder_unavailable",
     "database_unavailable",
   ])
   .meta({ id: "ProblemCode" });
@@ -67,9 +72,14 @@ export const PROBLEM_CATALOGUE: Record<ProblemCode, { status: number; title: str
   invalid_attachments: { status: 422, title: "Invalid attachment declarations" },
   attachment_not_declared: { status: 422, title: "Attachment not declared" },
   attachment_mismatch: { status: 422, title: "File does not match its declaration" },
+  invalid_file: { status: 422, title: "File cannot be imported" },
+  invalid_layer_source: { status: 422, title: "Invalid layer source" },
+  unknown_projection: { status: 422, title: "Unknown projection" },
   rate_limited: { status: 429, title: "Rate limit exceeded" },
   internal_error: { status: 500, title: "Internal server error" },
   sso_provider_unavailable: { status: 502, title: "Identity provider unavailable" },
+  layer_source_unavailable: { status: 502, title: "Layer source unavailable" },
+  geocoder_unavailable: { status: 502, title: "Geocoder unavailable" },
   database_unavailable: { status: 503, title: "Database unavailable" },
 };
 

@@ -75,6 +75,19 @@ export async function authenticateOptionalToken(
   return undefined;
 }
 
+/** Authenticates the request's token and checks the role that the route requires. */
+export async function authorizeCaller(
+  request: Request,
+  { authService }: Services,
+  { access, operationId }: Pick<Route, "access" | "operationId">,
+): Promise<User> {
+  const user = await authService.authenticateToken(getBearerToken(request));
+  if (access === "admin" && user.role !== "admin") {
+    throw new ProblemError("forbidden", `${operationId} requires role admin, not ${user.role}`);
+  }
+  return user;
+}
+
 /** Defines a route that needs a token. The caller is checked before the body is read. */
 export function defineRoute<Input, Status extends number, Body = undefined>({
   handle,
@@ -86,13 +99,9 @@ export function defineRoute<Input, Status extends number, Body = undefined>({
   return {
     ...contract,
     async handleRequest(request, response, services) {
-      const token = getBearerToken(request);
-      const user = await services.authService.authenticateToken(token);
-      if (contract.access === "admin" && user.role !== "admin") {
-        throw new ProblemError("forbidden", `${contract.operationId} requires role admin, not ${user.role}`);
-      }
+      const user = await authorizeCaller(request, services, contract);
       const input = await parseRequest(contract, request, response);
-      const { status, body } = await handle({ ...input, user, token }, services);
+      const { status, body } = await handle({ ...input, user, token: getBearerToken(request) }, services);
       response.status(status).json(body);
     },
   };
@@ -105,7 +114,7 @@ export function defineOptionalTokenRoute<Input, Status extends number, Body>({
   ...contract
 }: RouteContract<Input, Status, Body> & {
   anonymousRateLimit: RateLimitName;
-  handle: RouteHandler<Input & { user: User | undefined }, Status, Body>;
+  handle: RouteHandler<Input & { user: User | undefined; ipAddress: string }, Status, Body>;
 }): Route {
   return {
     ...contract,
@@ -113,7 +122,7 @@ export function defineOptionalTokenRoute<Input, Status extends number, Body>({
     async handleRequest(request, response, services) {
       const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
       const input = await parseRequest(contract, request, response);
-      const { status, body } = await handle({ ...input, user }, services);
+      const { status, body } = await handle({ ...input, user, ipAddress: getIpAddress(request) }, services);
       response.status(status).json(body);
     },
   };

@@ -3,6 +3,7 @@ import { definePageRoute } from "../../http/page-route.ts";
 import { definePublicRoute } from "../../http/route.ts";
 import { createNoticePage } from "../../pages/notice-page.ts";
 import { createPublicSurveyPage } from "../../pages/public-survey-page.ts";
+import { surveyMapSchema } from "../web-maps/schemas.ts";
 import { publicCodeParamsSchema, publicSurveySchema } from "./schemas.ts";
 
 export const publicSurveyRoutes = [
@@ -17,6 +18,20 @@ export const publicSurveyRoutes = [
     handle: async ({ params, ipAddress }, { publicSurveyService }) => ({
       status: 200,
       body: await publicSurveyService.getSurvey(params.code, ipAddress),
+    }),
+  }),
+
+  definePublicRoute({
+    method: "get",
+    path: "/public/:code/web-map",
+    operationId: "getPublicSurveyMap",
+    summary: "Get a public survey's map, with only its public layers",
+    request: z.object({ params: publicCodeParamsSchema }),
+    response: { schema: surveyMapSchema, statuses: { 200: "The map" } },
+    problems: ["not_found", "survey_closed", "rate_limited"],
+    handle: async ({ params, ipAddress }, { publicSurveyService }) => ({
+      status: 200,
+      body: await publicSurveyService.getSurveyMap(params.code, ipAddress),
     }),
   }),
 

@@ -4,12 +4,14 @@ import { createCounters, createRateLimitError, DEFAULT_WINDOW_SECONDS } from "./
 
 const HOUR_SECONDS = 60 * 60;
 
-/** Sized for 40 phones behind one address, each with a backlog of 200 responses and 400 files. */
+/** Sized for 40 phones behind one address, each with 200 responses, 400 files and 5,000 tiles to transfer. */
 const RATE_LIMITS = {
   publicLookup: { maxCount: 2_000, windowSeconds: DEFAULT_WINDOW_SECONDS },
   unknownCode: { maxCount: 200, windowSeconds: DEFAULT_WINDOW_SECONDS },
   anonymousSubmission: { maxCount: 10_000, windowSeconds: HOUR_SECONDS },
   anonymousUpload: { maxCount: 20_000, windowSeconds: HOUR_SECONDS },
+  anonymousTile: { maxCount: 200_000, windowSeconds: HOUR_SECONDS },
+  anonymousSearch: { maxCount: 1_000, windowSeconds: DEFAULT_WINDOW_SECONDS },
   ssoStart: { maxCount: 200, windowSeconds: DEFAULT_WINDOW_SECONDS },
 };
 

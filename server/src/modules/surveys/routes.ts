@@ -3,6 +3,7 @@ import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import { sharingSchema } from "../sharing/schemas.ts";
+import { surveyMapSchema } from "../web-maps/schemas.ts";
 import {
   draftContentSchema,
   publishedVersionSchema,
@@ -63,7 +64,7 @@ export const surveyRoutes = [
     method: "patch",
     path: "/surveys/:id",
     operationId: "updateSurvey",
-    summary: "Change a survey's access, edit permission or sharing, or close or reopen it",
+    summary: "Change a survey's access, edit permission, sharing or web map, or close or reopen it",
     access: "admin",
     request: z.object({ params: idParamsSchema, body: surveyUpdateSchema }),
     response: { schema: surveySchema, statuses: { 200: "The updated survey" } },
@@ -71,6 +72,21 @@ export const surveyRoutes = [
     handle: async ({ user, params, body }, { surveyService }) => ({
       status: 200,
       body: await surveyService.updateSurvey(user, params.id, body),
+    }),
+  }),
+
+  defineRoute({
+    method: "get",
+    path: "/surveys/:id/web-map",
+    operationId: "getSurveyMap",
+    summary: "Get a survey's map without its definition",
+    access: "authenticated",
+    request: z.object({ params: idParamsSchema }),
+    response: { schema: surveyMapSchema, statuses: { 200: "The map" } },
+    problems: ["not_found"],
+    handle: async ({ user, params }, { surveyService }) => ({
+      status: 200,
+      body: await surveyService.getSurveyMap(user, params.id),
     }),
   }),
 

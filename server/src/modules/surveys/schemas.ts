@@ -3,6 +3,7 @@ import { z } from "zod";
 import { surveyAccess } from "../../db/schema/surveys.ts";
 import { idSchema, timestampSchema } from "../../http/schemas.ts";
 import { sharingSchema } from "../sharing/schemas.ts";
+import { surveyMapSchema } from "../web-maps/schemas.ts";
 
 const accessSchema = z.enum(surveyAccess.enumValues);
 
@@ -20,6 +21,7 @@ const surveySummarySchema = z
     isClosed: z.boolean().describe("A closed survey accepts no response that was started after it closed."),
     defaultLang: z.string(),
     languages: z.array(z.string()),
+    webMapId: idSchema.nullable(),
   })
   .meta({ id: "SurveySummary" });
 
@@ -30,6 +32,7 @@ export const surveySchema = surveySummarySchema
     definition: surveyDefinitionSchema
       .nullable()
       .describe("The definition of `version`; null until published."),
+    webMap: surveyMapSchema,
   })
   .meta({ id: "Survey" });
 
@@ -40,6 +43,7 @@ export const surveyUpdateSchema = z
     allowEdit: z.boolean(),
     isClosed: z.boolean(),
     sharing: sharingSchema,
+    webMapId: idSchema.nullable(),
   })
   .partial()
   .meta({ id: "SurveyUpdate" });

@@ -1,0 +1,1 @@
+export const DEFAULT_LAYER_ID = "default";

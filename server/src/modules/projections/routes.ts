@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { defineRoute } from "../../http/route.ts";
+import { projectionSchema, wkidParameterSchema } from "./schemas.ts";
+
+export const projectionRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/projections/:wkid",
+    operationId: "getProjection",
+    summary: "Describe an EPSG code or Esri WKID",
+    access: "admin",
+    request: z.object({ params: z.object({ wkid: wkidParameterSchema }) }),
+    response: { schema: projectionSchema, statuses: { 200: "The projection" } },
+    problems: ["unknown_projection"],
+    handle: async ({ params }, { projectionService }) => ({
+      status: 200,
+      body: await projectionService.getProjection(params.wkid),
+    }),
+  }),
+];
