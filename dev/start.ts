@@ -19,7 +19,7 @@ async function prepareServer(): Promise<SummaryRow[]> {
   return rows;
 }
 
-function main(): void {
+async function main(): Promise<void> {
   if (!existsSync("server/node_modules")) {
     console.error("The server's packages are missing. Run: npm ci --prefix server");
     process.exit(1);
@@ -31,7 +31,10 @@ function main(): void {
     cwd: "server",
     env: { DATABASE_URL: databaseUrl, PUBLIC_URL: addresses.publicUrl, METRO_PORT: addresses.metroPort },
   };
-  void launchEnvironment({ addresses, serverCommands: [serverCommand], prepareServer });
+  await launchEnvironment({ addresses, serverCommands: [serverCommand], prepareServer });
 }
 
-main();
+main().catch((error: unknown) => {
+  console.error(`The development environment did not start. ${String(error)}`);
+  process.exitCode = 1;
+});

@@ -36,8 +36,8 @@ async function main(): Promise<void> {
 
   const host = z.string().default(DEFAULT_HOST).parse(process.env.HOST);
   const stopHttpServer = await startHttpServer(server, host, addresses.serverPort);
-  await launchEnvironment({ addresses, serverCommands: [], prepareServer: () => Promise.resolve(rows) });
-  stopHttpServer();
+  const prepareServer = (): Promise<SummaryRow[]> => Promise.resolve(rows);
+  await launchEnvironment({ addresses, serverCommands: [], prepareServer }).finally(stopHttpServer);
 }
 
 main().catch((error: unknown) => {

@@ -44,6 +44,7 @@ export default async function startEnvironment(config: FullConfig) {
       LAN_ADDRESS: "localhost",
       PORT: serverPort,
       METRO_PORT: metroPort,
+      TILE_SOURCE_PORT: String(await getPort()),
       MEDIA_DIRECTORY: mediaDirectory,
     },
     stdio: ["ignore", "pipe", "inherit"],

@@ -13,7 +13,11 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: "fake", provide: { serverKind: "fake" }, include: ["dev/fake-server/*.test.ts"] },
+        test: {
+          name: "fake",
+          provide: { serverKind: "fake" },
+          include: ["dev/fake-{server,tile-source}/*.test.ts"],
+        },
       },
       { extends: true, test: { name: "real", provide: { serverKind: "real" } } },
     ],
