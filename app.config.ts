@@ -13,6 +13,7 @@ const APPLICATION_ID = "app.cairnfield.field";
 const BRAND_COLOR = "#B8147C";
 const PICKER_COLOR = { light: BRAND_COLOR, dark: BRAND_COLOR };
 const WRITE_STORAGE_PERMISSION = "android.permission.WRITE_EXTERNAL_STORAGE";
+const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 /** expo-image-picker opens the camera on Android 9 (API 28) and lower only with this permission. */
 const withLegacyCameraStorage: ConfigPlugin = (baseConfig) =>
@@ -96,6 +97,15 @@ const config: ExpoConfig = {
     "expo-camera",
     "expo-image-picker",
     [
+      "expo-location",
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    [
       "@react-native-community/datetimepicker",
       {
         android: {
@@ -107,7 +117,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: { cloudPortalUrl: process.env.CLOUD_PORTAL_URL },
+  extra: { cloudPortalUrl: process.env.CLOUD_PORTAL_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY) },
 };
 
 export default withLegacyCameraStorage(withoutStaleLaunchLink(withoutBackgroundFetch(config)));

@@ -5,7 +5,7 @@ import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { createElement } from "react";
-import { PixelRatio } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import { z } from "zod";
 import { App } from "@/app/app";
 import { ActivityGuard } from "@/lib/device/activity-guard";
@@ -26,18 +26,25 @@ import { uploadExpoFile } from "@/lib/device/file-uploader";
 import { expoHaptics } from "@/lib/device/haptics";
 import { keepExpoScreenAwake } from "@/lib/device/keep-awake";
 import { expoLinks } from "@/lib/device/links";
+import { expoLocation } from "@/lib/device/location";
+import { NativeMapView } from "@/lib/device/native-map/native-map-view";
 import { createNetInfoNetworkMonitor } from "@/lib/device/network-monitor";
 import { expoPermissions } from "@/lib/device/permissions";
 import { createExpoPhotoPicker } from "@/lib/device/photo-picker";
 import { expoSecureStore } from "@/lib/device/secure-store";
 import { WebViewSignaturePad } from "@/lib/device/signature-pad";
 import { openExpoSqliteConnection } from "@/lib/device/sqlite-connection";
+import { createExpoTileStore } from "@/lib/device/tile-store";
 import { runBackgroundSync } from "@/lib/services/background-sync";
+
+// Google's map crashes the app when it is mounted without a key.
+const isMapAvailable = Platform.OS !== "android" || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
 
 const services: DeviceServices = {
   openSqliteConnection: openExpoSqliteConnection,
   secureStore: expoSecureStore,
   files: createExpoFileStore(),
+  tileStore: createExpoTileStore(),
   httpAdapter: getAdapter("xhr"),
   uploadFile: uploadExpoFile,
   downloadFile: downloadExpoFile,
@@ -51,6 +58,7 @@ const services: DeviceServices = {
   clock: systemClock,
   haptics: expoHaptics,
   permissions: expoPermissions,
+  location: expoLocation,
   photoPicker: createExpoPhotoPicker(deleteFileIfExists),
   startRecording: startExpoRecording,
   createAudioPlayer: createExpoAudioPlayer,
@@ -62,6 +70,7 @@ const services: DeviceServices = {
   DatePicker: NativeDatePicker,
   BarcodeScanner: ExpoBarcodeScanner,
   SignaturePad: WebViewSignaturePad,
+  MapView: isMapAvailable ? NativeMapView : undefined,
 };
 
 void SplashScreen.preventAutoHideAsync();

@@ -19,10 +19,13 @@ import { downloadFileWithXhr } from "./fakes/fake-file-downloader";
 import { openFakeFileStore } from "./fakes/fake-file-store";
 import { uploadFileWithXhr } from "./fakes/fake-file-uploader";
 import { FakeLinks } from "./fakes/fake-links";
+import { createFakeMapView } from "./fakes/fake-map-view";
 import { FakeNetworkMonitor } from "./fakes/fake-network-monitor";
 import { FakePermissions } from "./fakes/fake-permissions";
 import { createFakeSecureStore } from "./fakes/fake-secure-store";
 import { FakeSignaturePad } from "./fakes/fake-signature-pad";
+import { openFakeTileStore } from "./fakes/fake-tile-store";
+import { startPreviewLocation } from "./preview-location";
 import { bindSwitch } from "./preview-switches";
 
 const serverPort =
@@ -32,6 +35,7 @@ const disk = new FakeDisk();
 const permissions = new FakePermissions();
 const links = new FakeLinks(consumeLinkParameter());
 let isAirplaneModeOn = false;
+let isMapUnavailable = false;
 
 function updateNetworkStatus(): void {
   network.setStatus(isAirplaneModeOn || !navigator.onLine ? "offline" : "online");
@@ -71,8 +75,12 @@ bindSwitch("storage-full", (isOn) => {
 });
 bindSwitch("camera-denied", (isOn) => permissions.setDenied("camera", isOn));
 bindSwitch("microphone-denied", (isOn) => permissions.setDenied("microphone", isOn));
+bindSwitch("location-denied", (isOn) => permissions.setDenied("location", isOn));
+bindSwitch("map-unavailable", (isOn) => {
+  isMapUnavailable = isOn;
+});
 
-const servicesWithoutFiles: Omit<DeviceServices, "files"> = {
+const servicesWithoutStorage: Omit<DeviceServices, "files" | "tileStore" | "MapView"> = {
   openSqliteConnection: openPreviewConnection,
   secureStore: createFakeSecureStore(localStorage),
   httpAdapter: network.wrapHttpAdapter(getAdapter("xhr")),
@@ -92,6 +100,7 @@ const servicesWithoutFiles: Omit<DeviceServices, "files"> = {
   clock: systemClock,
   haptics: { playFeedback: () => undefined },
   permissions,
+  location: startPreviewLocation(),
   photoPicker: createExpoPhotoPicker((uri) => URL.revokeObjectURL(uri)),
   startRecording: startPreviewRecording,
   createAudioPlayer: createExpoAudioPlayer,
@@ -107,8 +116,13 @@ const servicesWithoutFiles: Omit<DeviceServices, "files"> = {
   SignaturePad: FakeSignaturePad,
 };
 
-void openFakeFileStore().then((files) => {
-  const services = { ...servicesWithoutFiles, files: disk.wrapFileStore(files) };
+void Promise.all([openFakeFileStore(), openFakeTileStore()]).then(([files, { tileStore, tileImages }]) => {
+  const services: DeviceServices = {
+    ...servicesWithoutStorage,
+    files: disk.wrapFileStore(files),
+    tileStore: disk.wrapTileStore(tileStore),
+    MapView: isMapUnavailable ? undefined : createFakeMapView(tileImages),
+  };
   registerRootComponent(() => (
     <>
       <App services={services} />

@@ -6,8 +6,8 @@ interface Watch {
   onError: (error: unknown) => void;
 }
 
-/** The demo town's Millmead Park. */
-export const DEFAULT_FIX = { lat: 52.73038, lon: -4.07911, accuracyM: 4 };
+/** In the demo town. */
+const DEFAULT_FIX = { lat: 52.73038, lon: -4.07911, accuracyM: 4 };
 
 /** Reports a fix only when `emitFix` is called. */
 export class FakeLocationProvider implements LocationProvider {

@@ -63,6 +63,12 @@
       <label><input type="checkbox" id="storage-full" disabled /> Storage full</label>
       <label><input type="checkbox" id="camera-denied" disabled /> Camera denied</label>
       <label><input type="checkbox" id="microphone-denied" disabled /> Microphone denied</label>
+      <label><input type="checkbox" id="location-denied" disabled /> Location denied</label>
+      <label><input type="checkbox" id="location-off" disabled /> Location services off</label>
+      <label><input type="checkbox" id="gps-no-signal" disabled /> No GPS signal</label>
+      <label><input type="checkbox" id="gps-poor-accuracy" disabled /> Poor GPS accuracy</label>
+      <label>GPS position <input id="gps-position" placeholder="52.73038, -4.07911" disabled /></label>
+      <label><input type="checkbox" id="map-unavailable" disabled /> Map unavailable (after a reload)</label>
       <small>The browser supplies the phone's language and dark mode. Keep the preview in one tab.</small>
     </aside>
     <script src="/dev/preview-entry.bundle?platform=web&dev=true&lazy=true&transform.reactCompiler=true"></script>

@@ -48,9 +48,13 @@ export interface MapViewProps {
   showsPlatformBaseMap: boolean;
   /** The dp kept clear at both top and bottom for the platform's logo and legal link. */
   verticalInset: number;
+  /** Android calls it again after each return to the screen. */
   onReady: () => void;
   /** Called once for each pan or pinch by the user, as it starts, and never for a `camera` move. */
   onGestureStart: () => void;
-  /** Called continuously while the map moves, and with `isSettled` when it stops. `camera.center` is the view's centre. */
+  /**
+   * Called continuously while the map moves, and with `isSettled` when it stops and when it is ready.
+   * `camera.center` is the view's centre. On iOS the user can zoom up to one level past `MAX_ZOOM`.
+   */
   onCameraChange: (camera: MapCamera, isSettled: boolean) => void;
 }

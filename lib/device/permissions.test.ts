@@ -12,7 +12,11 @@ function createNativePermission() {
 }
 
 // The real libraries need these native modules before they load.
-const nativePermissions = { camera: createNativePermission(), microphone: createNativePermission() };
+const nativePermissions = {
+  camera: createNativePermission(),
+  microphone: createNativePermission(),
+  location: createNativePermission(),
+};
 globalThis.expo.modules.ExponentImagePicker = {
   getCameraPermissionsAsync: nativePermissions.camera.getResponse,
   requestCameraPermissionsAsync: nativePermissions.camera.requestPermission,
@@ -23,6 +27,14 @@ globalThis.expo.modules.ExpoAudio = {
   getRecordingPermissionsAsync: nativePermissions.microphone.getResponse,
   requestRecordingPermissionsAsync: nativePermissions.microphone.requestPermission,
 };
+const modulesCore = jest.requireMock("expo-modules-core");
+const { requireNativeModule } = modulesCore;
+const locationModule = {
+  getForegroundPermissionsAsync: nativePermissions.location.getResponse,
+  requestForegroundPermissionsAsync: nativePermissions.location.requestPermission,
+};
+modulesCore.requireNativeModule = (name) =>
+  name === "ExpoLocation" ? locationModule : requireNativeModule(name);
 const { expoPermissions } = jest.requireActual("./permissions");
 
 beforeEach(() => {
@@ -31,7 +43,7 @@ beforeEach(() => {
   }
 });
 
-describe.each(["camera", "microphone"])("%s", (name) => {
+describe.each(["camera", "microphone", "location"])("%s", (name) => {
   test.each(["granted", "denied", "undetermined"])("reads the status %s", async (status) => {
     nativePermissions[name].status = status;
 

@@ -1,0 +1,41 @@
+import { getWorldSize, MAX_ZOOM, MIN_ZOOM, type MapCamera, type MapSize } from "@/lib/geo/camera";
+import { clampNumber, projectPosition, unprojectPoint, type LatLon } from "@/lib/geo/web-mercator";
+
+/** In px from the view's centre. */
+export interface Offset {
+  x: number;
+  y: number;
+}
+
+export interface Viewport {
+  camera: MapCamera;
+  size: MapSize;
+}
+
+/** The offset of the copy of `position` that is nearest to the view's centre. */
+export function getOffset({ center, zoom }: MapCamera, position: LatLon): Offset {
+  const from = projectPosition(center);
+  const to = projectPosition(position);
+  const deltaX = to.x - from.x;
+  return { x: (deltaX - Math.round(deltaX)) * getWorldSize(zoom), y: (to.y - from.y) * getWorldSize(zoom) };
+}
+
+/** The camera after the point at `from` has moved to `to`, and the zoom has changed by `zoomDelta`. */
+export function transformCamera(camera: MapCamera, from: Offset, to: Offset, zoomDelta: number): MapCamera {
+  const zoom = clampNumber(camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
+  const { x, y } = projectPosition(camera.center);
+  const center = unprojectPoint({
+    x: x + from.x / getWorldSize(camera.zoom) - to.x / getWorldSize(zoom),
+    y: y + from.y / getWorldSize(camera.zoom) - to.y / getWorldSize(zoom),
+  });
+  return { center, zoom };
+}
+
+/** The camera at `progress`, from 0 to 1, of an eased move. */
+export function interpolateCamera(from: MapCamera, to: MapCamera, progress: number): MapCamera {
+  if (progress >= 1) return to;
+  const fraction = 1 - (1 - progress) ** 3;
+  const start = getOffset(from, to.center);
+  const end = { x: start.x * (1 - fraction), y: start.y * (1 - fraction) };
+  return transformCamera(from, start, end, (to.zoom - from.zoom) * fraction);
+}
