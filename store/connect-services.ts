@@ -4,18 +4,50 @@ import type { AppServices } from "@/lib/services/app-services";
 import { sessionExpired } from "./auth-slice";
 import { saveDraft } from "./form-thunks";
 import { localDataApi } from "./local-data-api";
-import type { AppStore } from "./store";
+import { mapDataApi } from "./map-data-api";
+import type { AppStore, RootState } from "./store";
 import { refreshSurveys } from "./surveys-slice";
 import { networkStateChanged, uploadsProgressed } from "./sync-slice";
 
 // Reading and rendering the lists after every status change would take longer than the sending itself.
 const LIST_REFRESH_INTERVAL_MS = 250;
+const AREA_REFRESH_INTERVAL_MS = 500;
 
-/** Forwards service and lifecycle events to the store and starts sending. Returns a function that stops it. */
-export function connectServices(
-  { events, device, syncService, captureService }: AppServices,
+/** The state that decides whether offline areas may download, other than the connection. */
+function selectDownloadConditions({ auth, preferences }: RootState): unknown[] {
+  return [auth.account?.id, auth.isSessionExpired, preferences.isWifiOnly];
+}
+
+/** Repairs the tile cache and downloads offline areas. Returns a function that stops it. */
+function connectMapServices(
+  { events, areaQueue, mapStorageService }: AppServices,
   store: AppStore,
 ): () => void {
+  const refreshAreas = throttle(AREA_REFRESH_INTERVAL_MS, () =>
+    store.dispatch(mapDataApi.util.invalidateTags(["OfflineAreas"])),
+  );
+  events.on("offlineAreasChanged", refreshAreas);
+
+  let conditions = selectDownloadConditions(store.getState());
+  const unsubscribe = store.subscribe(() => {
+    const nextConditions = selectDownloadConditions(store.getState());
+    if (isEqual(nextConditions, conditions)) return;
+    conditions = nextConditions;
+    void areaQueue.restartDownloads();
+  });
+  void mapStorageService.repairStorage();
+  const stopAutomaticDownloads = areaQueue.startAutomaticDownloads();
+
+  return () => {
+    stopAutomaticDownloads();
+    unsubscribe();
+    refreshAreas.cancel();
+  };
+}
+
+/** Forwards service and lifecycle events to the store and starts sending. Returns a function that stops it. */
+export function connectServices(services: AppServices, store: AppStore): () => void {
+  const { events, device, syncService, captureService } = services;
   const { invalidateTags } = localDataApi.util;
   const refreshResponses = throttle(LIST_REFRESH_INTERVAL_MS, () =>
     store.dispatch(invalidateTags(["Responses"])),
@@ -52,8 +84,10 @@ export function connectServices(
     }
   });
   const stopAutomaticSync = syncService.startAutomaticSync();
+  const disconnectMapServices = connectMapServices(services, store);
 
   return () => {
+    disconnectMapServices();
     stopAutomaticSync();
     removeForegroundListener();
     refreshResponses.cancel();

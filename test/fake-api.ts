@@ -1,5 +1,5 @@
 import type { Answers } from "@cairnfield/form-engine";
-import axios, { AxiosError, type AxiosAdapter } from "axios";
+import axios, { AxiosError, CanceledError, type AxiosAdapter } from "axios";
 import { buildDefinition, type SurveyOutline } from "@/dev/demo/survey-builder";
 import { ORGANIZATION } from "@/dev/fake-server/accounts";
 import { FakeServer } from "@/dev/fake-server/fake-server";
@@ -37,6 +37,10 @@ export function createFakeServer(clock: Clock = new FakeClock()) {
   server.accounts.addUser({ ...COLLEAGUE_LOGIN, displayName: "Sam Okafor", role: "member" });
   server.accounts.addUser({ ...ADMIN_LOGIN, displayName: "Alex Morgan", role: "admin" });
   return server;
+}
+
+function encodeBody(body: unknown): ArrayBuffer {
+  return Uint8Array.from(Buffer.isBuffer(body) ? body : Buffer.from(JSON.stringify(body) ?? "")).buffer;
 }
 
 /** One phone's connection to a fake server. The logs show a token as the e-mail address of its user. */
@@ -112,13 +116,16 @@ export class FakeApi {
 
   adapter: AxiosAdapter = async (config) => {
     const { method, data, headers } = config;
-    const reply = await this.sendRequest(
-      method.toUpperCase(),
-      axios.getUri(config),
-      headers,
-      data && JSON.parse(data),
-    );
-    const response = { statusText: "", headers: {}, ...reply, data: JSON.stringify(reply.body), config };
+    const reply = await new Promise<FakeReply>((resolve, reject) => {
+      config.signal?.addEventListener("abort", () => reject(new CanceledError()));
+      this.sendRequest(method.toUpperCase(), axios.getUri(config), headers, data && JSON.parse(data)).then(
+        resolve,
+        reject,
+      );
+    });
+    const replyData =
+      config.responseType === "arraybuffer" ? encodeBody(reply.body) : JSON.stringify(reply.body);
+    const response = { statusText: "", headers: {}, ...reply, data: replyData, config };
     if (response.status >= 400) throw new AxiosError("error status", undefined, config, undefined, response);
     return response;
   };

@@ -84,11 +84,14 @@ async function signInOnDevice(fakes: ReturnType<typeof createFakeDevice>, login:
     await restartedServices.authService.restoreSession();
     restartedServices.syncService.startAutomaticSync();
     await flushPromises();
+    return restartedServices;
   }
 
   return {
     ...fakes,
     ...services,
+    // The services hold a wrapper, which lacks the fake's own members.
+    tileStore: fakes.tileStore,
     services,
     account,
     surveyKey,

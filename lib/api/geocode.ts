@@ -1,3 +1,4 @@
+import type { components } from "@cairnfield/api-types";
 import { z } from "zod";
 import type { ApiClient, PortalConnection } from "./client";
 
@@ -5,7 +6,7 @@ const GEOCODE_TIMEOUT_MS = 15_000;
 
 const addressMatchSchema = z.object({ lat: z.number(), lon: z.number(), label: z.string() });
 
-export type AddressMatch = z.infer<typeof addressMatchSchema>;
+export type AddressMatch = components["schemas"]["GeocodeResult"];
 
 export function fetchAddressMatches(
   client: ApiClient,

@@ -2,6 +2,7 @@ import type { components } from "@cairnfield/api-types";
 import { surveyDefinitionSchema } from "@cairnfield/form-engine";
 import { z } from "zod";
 import type { ApiClient, PortalConnection } from "./client";
+import { surveyMapSchema } from "./web-maps";
 
 type SurveySummaryReply = Pick<
   components["schemas"]["SurveySummary"],
@@ -25,6 +26,8 @@ const surveySummarySchema = z.object({
 const publishedSurveySchema = z.object({
   version: z.number(),
   definition: surveyDefinitionSchema,
+  // An older server sends none, and a map that the app cannot read must not prevent the download.
+  webMap: surveyMapSchema.optional().catch(undefined),
 }) satisfies z.ZodType<SurveyReply>;
 
 const publicSurveySchema = publishedSurveySchema.extend({

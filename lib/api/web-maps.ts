@@ -1,3 +1,4 @@
+import type { components } from "@cairnfield/api-types";
 import { z } from "zod";
 import type { ApiClient, PortalConnection } from "./client";
 
@@ -34,7 +35,7 @@ export const surveyMapSchema = z.object({
   layers: z.array(mapLayerSchema),
   bookmarks: z.array(mapBookmarkSchema),
   hasAddressSearch: z.boolean(),
-});
+}) satisfies z.ZodType<components["schemas"]["SurveyMap"]>;
 
 /** `revision` changes when the layer's pixels do. Tiles come from the account's portal, never from `url`. */
 export type MapLayer = z.infer<typeof mapLayerSchema>;

@@ -56,7 +56,7 @@ export const offlineAreas = sqliteTable("offline_areas", {
   createdAt: text().notNull(),
   /** An `active` area downloads whenever it can. */
   state: text({ enum: ["active", "paused", "failed", "complete"] }).notNull(),
-  failure: text({ mode: "json" }).$type<RequestFailure | { kind: "storage_full" }>(),
+  failure: text({ mode: "json" }).$type<RequestFailure>(),
   /** The revision of each layer that the area saves, by layer id. */
   layerRevisions: text({ mode: "json" }).$type<Record<string, string>>().notNull(),
   tileCount: integer().notNull(),

@@ -7,10 +7,11 @@ import type { ResponseFilter } from "./repositories/response-repository";
 type RepositoryCall = (repositories: Repositories) => Promise<unknown>;
 
 const ACCOUNT_ID = "account-1";
+const TILE_RANGES = [15, 16].map((z) => ({ z, minX: 1, maxX: 4, minY: 1, maxY: 4 }));
 const QUEUE_SCOPE = { accountId: ACCOUNT_ID, excludedResponseIds: [] };
 
-/** The steps that read `responses` in the plan of the last statement that `callRepository` issues. */
-async function explainResponseReads(callRepository: RepositoryCall) {
+/** The steps that read `tableName` in the plans of the statements that `callRepository` issues. */
+async function explainReads(tableName: string, callRepository: RepositoryCall) {
   const connection = createMemoryConnection();
   const database = await createDatabase(connection);
   await migrateDatabase(database);
@@ -18,9 +19,18 @@ async function explainResponseReads(callRepository: RepositoryCall) {
 
   await callRepository(createRepositories(database));
 
-  const [sql, parameters] = executeStatement.mock.lastCall;
-  const steps = await connection.executeStatement(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-  return steps.map((step) => step.at(-1)).filter((detail) => /^(SCAN|SEARCH) responses\b/.test(detail));
+  const readPattern = new RegExp(`^(SCAN|SEARCH) ${tableName}\\b`);
+  return Promise.all(
+    [...executeStatement.mock.calls].map(async ([sql, parameters]) => {
+      const steps = await connection.executeStatement(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+      return steps.map((step) => step.at(-1)).filter((detail) => readPattern.test(detail));
+    }),
+  );
+}
+
+/** The reads of the last statement. */
+async function explainResponseReads(callRepository: RepositoryCall) {
+  return (await explainReads("responses", callRepository)).at(-1);
 }
 
 test.each<[string, RepositoryCall]>([
@@ -76,4 +86,16 @@ test("listing response locations reads an index and no answers", async () => {
   );
 
   expect(reads).toEqual([expect.stringContaining("COVERING INDEX responses_by_location")]);
+});
+
+test.each<[string, RepositoryCall]>([
+  ["listing a viewport", ({ tileRepository }) => tileRepository.listStoredTiles(1, TILE_RANGES)],
+  ["recording a viewport's use", ({ tileRepository }) => tileRepository.markTilesUsed(1, TILE_RANGES, "")],
+  ["counting an area", ({ offlineAreaRepository }) => offlineAreaRepository.recountArea("area-1")],
+  ["deleting an area", ({ offlineAreaRepository }) => offlineAreaRepository.deleteArea("area-1")],
+])("%s reads no tile outside its columns", async (_description, callRepository) => {
+  const reads = (await explainReads("tiles", callRepository)).flat();
+
+  expect(reads).not.toEqual([]);
+  expect(reads.filter((read) => !/z=\? AND x>\? AND x<\?|rowid=\?/.test(read))).toEqual([]);
 });

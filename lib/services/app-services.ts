@@ -7,8 +7,8 @@ import type { DeviceServices } from "@/lib/device/device-services";
 import { AttachmentService } from "./attachment-service";
 import { AuthService } from "./auth-service";
 import { CaptureService } from "./capture-service";
-import { GeocodeService } from "./geocode-service";
 import { LocationTracker } from "./location-tracker";
+import { createMapServices, type MapServices } from "./map-services";
 import { PhotoService } from "./photo-service";
 import { PortalService } from "./portal-service";
 import { PreferenceService } from "./preference-service";
@@ -25,13 +25,12 @@ import { StorageService } from "./storage-service";
 import { SurveyService } from "./survey-service";
 import { SyncService } from "./sync-service";
 
-export interface AppServices extends Repositories {
+export interface AppServices extends Repositories, MapServices {
   device: DeviceServices;
   events: ServiceEvents;
   attachmentService: AttachmentService;
   authService: AuthService;
   captureService: CaptureService;
-  geocodeService: GeocodeService;
   locationTracker: LocationTracker;
   photoService: PhotoService;
   portalService: PortalService;
@@ -63,9 +62,10 @@ export async function createAppServices(device: DeviceServices): Promise<AppServ
   const apiClient = createApiClient(device);
   const base = { ...device, ...repositories, events, deviceId, apiClient, preferenceService };
   const authService = new AuthService(base);
-  const surveyService = new SurveyService({ ...base, authService });
+  const mapServices = createMapServices({ ...base, authService });
+  const surveyService = new SurveyService({ ...base, ...mapServices, authService });
   const attachmentService = new AttachmentService({ ...base, authService });
-  const core = { ...base, authService, surveyService, attachmentService };
+  const core = { ...base, ...mapServices, authService, surveyService, attachmentService };
   const syncService = new SyncService({ ...core, responseSender: new ResponseSender(core) });
   const responseServices = {
     syncService,
@@ -83,7 +83,6 @@ export async function createAppServices(device: DeviceServices): Promise<AppServ
     ...responseServices,
     device,
     captureService: new CaptureService(core),
-    geocodeService: new GeocodeService(core),
     locationTracker: new LocationTracker(device),
     photoService: new PhotoService(core),
     portalService: new PortalService(apiClient, device.cloudPortalUrl),

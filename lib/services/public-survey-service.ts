@@ -6,11 +6,13 @@ import type { SurveyKey, SurveyRepository } from "@/lib/db/repositories/survey-r
 import type { SurveyVersionRepository } from "@/lib/db/repositories/survey-version-repository";
 import type { Clock } from "@/lib/device/clock";
 import type { ServiceEvents } from "./service-events";
+import type { WebMapService } from "./web-map-service";
 
 const UPDATE_TIMEOUT_MS = 5000;
 
 interface PublicSurveyDependencies {
   apiClient: ApiClient;
+  webMapService: WebMapService;
   accountRepository: AccountRepository;
   surveyRepository: SurveyRepository;
   surveyVersionRepository: SurveyVersionRepository;
@@ -49,7 +51,7 @@ export class PublicSurveyService {
   async downloadSurvey(baseUrl: string, code: string, timeoutMs?: number): Promise<SurveyKey> {
     const { apiClient, accountRepository, surveyRepository, surveyVersionRepository, clock, events } =
       this.dependencies;
-    const { id, title, orgName, version, definition } = await fetchPublicSurvey(
+    const { id, title, orgName, version, definition, webMap } = await fetchPublicSurvey(
       apiClient,
       baseUrl,
       code,
@@ -81,7 +83,9 @@ export class PublicSurveyService {
       definition,
       downloadedAt,
     });
+    const key = { accountId, surveyId: id };
+    if (webMap) await this.dependencies.webMapService.storeWebMap(key, webMap);
     events.emit("surveysChanged");
-    return { accountId, surveyId: id };
+    return key;
   }
 }

@@ -9,6 +9,7 @@ interface UploadProgress {
 
 /** What the services report to the store. */
 export type ServiceEvents = Emitter<{
+  offlineAreasChanged: undefined;
   responsesChanged: undefined;
   surveysChanged: undefined;
   sessionExpired: undefined;

@@ -1,3 +1,4 @@
+import { buildBounds, buildViewport, createMapFixture, DISTANT_CENTER } from "@/test/map-fixture";
 import { createServiceFixture } from "@/test/service-fixture";
 import { MEDIA_SURVEY } from "@/test/surveys";
 
@@ -42,4 +43,39 @@ test("measures nothing that a draft needs", async () => {
   await saveDraft();
 
   expect(await storageService.measureDownloadedData(account.id)).toBe(0);
+});
+
+test("measures and clears tiles and offline areas", async () => {
+  const { account, storageService, tileStore, saveArea, showViewport, listAreas } = await createMapFixture();
+  const surveyBytes = await storageService.measureDownloadedData(account.id);
+  await saveArea();
+  await showViewport(buildViewport(DISTANT_CENTER));
+  expect(await storageService.measureDownloadedData(account.id)).toBe(surveyBytes + tileStore.getUsedBytes());
+
+  await storageService.clearDownloadedData(account.id);
+
+  expect([await listAreas(), tileStore.listTileSetNames()]).toEqual([[], []]);
+});
+
+test("a survey with unsent work keeps its offline area and loses its viewed tiles", async () => {
+  const { account, storageService, tileStore, saveDraft, saveArea, showViewport } = await createMapFixture();
+  await saveDraft();
+  await saveArea();
+  const areaBytes = tileStore.getUsedBytes();
+  await showViewport(buildViewport(DISTANT_CENTER));
+  expect(await storageService.measureDownloadedData(account.id)).toBe(tileStore.getUsedBytes() - areaBytes);
+
+  await storageService.clearDownloadedData(account.id);
+
+  expect(tileStore.getUsedBytes()).toBe(areaBytes);
+});
+
+test("a survey with unsent work keeps an area that was saved from a cleared survey", async () => {
+  const { account, storageService, saveDraft, saveArea, addSurvey, listAreas } = await createMapFixture();
+  await saveDraft();
+  await saveArea(buildBounds(), await addSurvey("hydrants"));
+
+  await storageService.clearDownloadedData(account.id);
+
+  expect(await listAreas()).toMatchObject([{ status: "complete" }]);
 });

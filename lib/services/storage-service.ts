@@ -2,12 +2,14 @@ import type { DownloadedDataRepository } from "@/lib/db/repositories/downloaded-
 import type { SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type { FileStore } from "@/lib/device/file-store";
 import type { AttachmentService } from "./attachment-service";
+import type { MapStorageService } from "./map-storage-service";
 import type { ServiceEvents } from "./service-events";
 
 interface StorageDependencies {
   downloadedDataRepository: DownloadedDataRepository;
   surveyRepository: SurveyRepository;
   attachmentService: AttachmentService;
+  mapStorageService: MapStorageService;
   files: FileStore;
   events: ServiceEvents;
 }
@@ -17,7 +19,7 @@ export class StorageService {
 
   /** Approximately how many bytes `clearDownloadedData` frees. */
   async measureDownloadedData(signedInAccountId: string): Promise<number> {
-    const { downloadedDataRepository, files } = this.dependencies;
+    const { downloadedDataRepository, mapStorageService, files } = this.dependencies;
     const storedFileNames = new Set(files.listFileNames());
     let totalBytes = 0;
     for (const accountId of await this.listAccountIds(signedInAccountId)) {
@@ -25,17 +27,20 @@ export class StorageService {
       totalBytes += attachments
         .filter(({ fileName }) => storedFileNames.has(fileName))
         .reduce((total, { sizeBytes }) => total + sizeBytes, databaseBytes);
+      const retainedSurveyIds = await downloadedDataRepository.listRetainedSurveyIds(accountId);
+      totalBytes += await mapStorageService.measureMapData(accountId, retainedSurveyIds);
     }
     return totalBytes;
   }
 
-  /** Clears the account's data and the public surveys. Keeps unsent work, its files and its surveys. */
+  /** Clears the account's data and the public surveys. Keeps unsent work, its files, its surveys and their offline areas. */
   async clearDownloadedData(signedInAccountId: string): Promise<void> {
-    const { downloadedDataRepository, attachmentService, events } = this.dependencies;
+    const { downloadedDataRepository, attachmentService, mapStorageService, events } = this.dependencies;
     for (const accountId of await this.listAccountIds(signedInAccountId)) {
       const { attachments } = await downloadedDataRepository.getDownloadedData(accountId);
       await downloadedDataRepository.deleteDownloadedData(accountId);
       await attachmentService.deleteUnusedFiles(attachments);
+      await mapStorageService.clearMapData(accountId);
     }
     events.emit("surveysChanged");
     events.emit("responsesChanged");

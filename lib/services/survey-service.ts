@@ -10,10 +10,12 @@ import { findBestLanguage } from "@/lib/i18n/languages";
 import type { AuthService } from "./auth-service";
 import type { PreferenceService } from "./preference-service";
 import type { ServiceEvents } from "./service-events";
+import type { WebMapService } from "./web-map-service";
 
 interface SurveyDependencies {
   authService: AuthService;
   preferenceService: PreferenceService;
+  webMapService: WebMapService;
   surveyRepository: SurveyRepository;
   surveyVersionRepository: SurveyVersionRepository;
   clock: Clock;
@@ -35,26 +37,30 @@ export class SurveyService {
 
   constructor(private readonly dependencies: SurveyDependencies) {}
 
-  /** Stores the server's list of published surveys and returns the local list. */
+  /** Stores the server's list of published surveys and returns the local list. Web maps refresh afterwards. */
   async refreshSurveyList(accountId: string): Promise<Survey[]> {
-    const { authService, surveyRepository, events } = this.dependencies;
+    const { authService, webMapService, surveyRepository, events } = this.dependencies;
     const summaries = await authService.callAsAccount(accountId, fetchSurveys);
     const publishedSurveys = summaries.flatMap(({ version, ...summary }) =>
       version === null ? [] : [{ ...summary, latestVersion: version }],
     );
     await surveyRepository.replaceSharedSurveys(accountId, publishedSurveys);
     events.emit("surveysChanged");
-    return surveyRepository.listSurveys(accountId);
+    const surveys = await surveyRepository.listSurveys(accountId);
+    void webMapService.refreshWebMaps(accountId, surveys);
+    return surveys;
   }
 
   /** Adds `requestedVersion`, or else the latest. Earlier versions stay, because drafts are bound to them. */
   async downloadSurvey(accountId: string, surveyId: string, requestedVersion?: number): Promise<void> {
-    const { authService, surveyVersionRepository, clock, events } = this.dependencies;
-    const { version, definition } = await authService.callAsAccount(accountId, (client, connection) =>
+    const { authService, webMapService, surveyVersionRepository, clock, events } = this.dependencies;
+    const { version, definition, webMap } = await authService.callAsAccount(accountId, (client, connection) =>
       fetchSurveyVersion(client, connection, surveyId, requestedVersion),
     );
     const downloadedAt = clock.getCurrentTime().toISOString();
     await surveyVersionRepository.insertVersion({ accountId, surveyId, version, definition, downloadedAt });
+    if (webMap && requestedVersion === undefined)
+      await webMapService.storeWebMap({ accountId, surveyId }, webMap);
     events.emit("surveysChanged");
   }
 

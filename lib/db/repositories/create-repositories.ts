@@ -2,6 +2,7 @@ import type { Database } from "../database";
 import { AccountRepository } from "./account-repository";
 import { AttachmentRepository } from "./attachment-repository";
 import { DownloadedDataRepository } from "./downloaded-data-repository";
+import { OfflineAreaRepository } from "./offline-area-repository";
 import { QuickCaptureRepository } from "./quick-capture-repository";
 import { ReceiptRepository } from "./receipt-repository";
 import { ResponseLocationRepository } from "./response-location-repository";
@@ -11,11 +12,14 @@ import { SentResponseRepository } from "./sent-response-repository";
 import { SettingRepository } from "./setting-repository";
 import { SurveyRepository } from "./survey-repository";
 import { SurveyVersionRepository } from "./survey-version-repository";
+import { TileRepository } from "./tile-repository";
+import { TileSetRepository } from "./tile-set-repository";
 
 export interface Repositories {
   accountRepository: AccountRepository;
   attachmentRepository: AttachmentRepository;
   downloadedDataRepository: DownloadedDataRepository;
+  offlineAreaRepository: OfflineAreaRepository;
   quickCaptureRepository: QuickCaptureRepository;
   receiptRepository: ReceiptRepository;
   responseLocationRepository: ResponseLocationRepository;
@@ -25,6 +29,8 @@ export interface Repositories {
   settingRepository: SettingRepository;
   surveyRepository: SurveyRepository;
   surveyVersionRepository: SurveyVersionRepository;
+  tileRepository: TileRepository;
+  tileSetRepository: TileSetRepository;
 }
 
 export function createRepositories(database: Database): Repositories {
@@ -32,6 +38,7 @@ export function createRepositories(database: Database): Repositories {
     accountRepository: new AccountRepository(database),
     attachmentRepository: new AttachmentRepository(database),
     downloadedDataRepository: new DownloadedDataRepository(database),
+    offlineAreaRepository: new OfflineAreaRepository(database),
     quickCaptureRepository: new QuickCaptureRepository(database),
     receiptRepository: new ReceiptRepository(database),
     responseLocationRepository: new ResponseLocationRepository(database),
@@ -41,5 +48,7 @@ export function createRepositories(database: Database): Repositories {
     settingRepository: new SettingRepository(database),
     surveyRepository: new SurveyRepository(database),
     surveyVersionRepository: new SurveyVersionRepository(database),
+    tileRepository: new TileRepository(database),
+    tileSetRepository: new TileSetRepository(database),
   };
 }

@@ -63,6 +63,17 @@ export class DownloadedDataRepository {
     });
   }
 
+  /** The surveys that `deleteDownloadedData` keeps. */
+  async listRetainedSurveyIds(accountId: string): Promise<string[]> {
+    const rows = await this.database.runQuery((db) =>
+      db
+        .selectDistinct({ surveyId: responses.surveyId })
+        .from(responses)
+        .where(matchUnsentResponses(accountId)),
+    );
+    return rows.map(({ surveyId }) => surveyId);
+  }
+
   deleteDownloadedData(accountId: string): Promise<void> {
     return this.database.runTransaction(async (db) => {
       await db.delete(responses).where(matchSentResponses(db, accountId));

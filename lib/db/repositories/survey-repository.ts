@@ -33,6 +33,10 @@ export class SurveyRepository {
     );
   }
 
+  async listDownloadedSurveys(accountId: string): Promise<Survey[]> {
+    return (await this.listSurveys(accountId)).filter(({ downloadedVersion }) => downloadedVersion !== null);
+  }
+
   async getSurvey({ accountId, surveyId }: SurveyKey): Promise<Survey> {
     const [survey] = await this.listSurveys(accountId, surveyId);
     if (!survey) throw new Error(`surveyId ${surveyId} is not stored for accountId ${accountId}`);
