@@ -5,7 +5,7 @@ import packageManifest from "../package.json" with { type: "json" };
 const BUNDLED_PACKAGE_NAME = "@cairnfield/form-engine";
 
 await build({
-  entryPoints: ["src/main.ts"],
+  entryPoints: ["src/main.ts", "src/worker.ts"],
   outdir: "dist",
   bundle: true,
   platform: "node",

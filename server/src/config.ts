@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { CommandError } from "./cli/command.ts";
+import { DEFAULT_MAX_ZOOM, MAX_ZOOM, tileTemplateSchema } from "./modules/layers/schemas.ts";
 import { DEFAULT_MEDIA_DIRECTORY } from "./paths.ts";
 
 export const DEFAULT_PORT = 4000;
 const MAX_PORT = 65_535;
+const DEFAULT_TILE_CACHE_MEGABYTES = 1024;
 
 const proxyAddressSchema = z
   .union([z.enum(["loopback", "linklocal", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
@@ -26,7 +28,22 @@ const databaseConfigSchema = z.object({
   }),
 });
 
+const flagSchema = z.stringbool({ error: "expected true or false" }).default(false);
+
+const mapSettingsSchema = z.object({
+  BASE_LAYER_URL: tileTemplateSchema.optional(),
+  BASE_LAYER_TITLE: z.string().default("Base map"),
+  BASE_LAYER_ATTRIBUTION: z.string().optional(),
+  BASE_LAYER_MAX_ZOOM: z.coerce.number().int().min(0).max(MAX_ZOOM).default(DEFAULT_MAX_ZOOM),
+  BASE_LAYER_ALLOWS_DOWNLOAD: flagSchema,
+  BASE_LAYER_IS_PUBLIC: flagSchema,
+  GEOCODER_URL: z.url({ protocol: /^https?$/, error: "expected a Nominatim server's URL" }).optional(),
+  GEOCODER_IS_PUBLIC: flagSchema,
+  TILE_CACHE_MEGABYTES: z.coerce.number().positive().default(DEFAULT_TILE_CACHE_MEGABYTES),
+});
+
 const serverConfigSchema = databaseConfigSchema.extend({
+  ...mapSettingsSchema.shape,
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "expected the server's https:// or http:// URL" })
     .overwrite((url) => url.replace(/\/+$/, "")),
@@ -46,6 +63,7 @@ const serverConfigSchema = databaseConfigSchema.extend({
 });
 
 export type ServerConfig = z.output<typeof serverConfigSchema>;
+export type MapConfig = z.output<typeof mapSettingsSchema> & Pick<ServerConfig, "PUBLIC_URL">;
 type Settings = Record<string, string | undefined>;
 
 /** Treats an empty setting as unset. The error names each bad setting, never its value. */

@@ -9,6 +9,7 @@ import { createHttpServer } from "./http/http-server.ts";
 import { createLogger, describeError } from "./logger.ts";
 import { APP_REDIRECT_URI } from "./modules/sso/schemas.ts";
 import { openDirectoryStorage } from "./storage/directory-storage.ts";
+import { Workers } from "./workers/worker-process.ts";
 
 const DRAIN_TIMEOUT_MS = 8_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -45,10 +46,12 @@ export async function runServer(
   const logger = createLogger(config.LOG_LEVEL);
   const storage = await openDirectoryStorage(config.MEDIA_DIRECTORY);
   const pool = createPool(config.DATABASE_URL, logger);
+  const workers = new Workers();
   const requestListener = createRequestListener({
     config,
     pool,
     storage,
+    workers,
     clock: systemClock,
     logger,
     outboundPolicy: { allowedPrivateHosts: config.OUTBOUND_ALLOWED_HOSTS, allowsPlainHttp: false },
@@ -66,6 +69,7 @@ export async function runServer(
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
   await drainConnections(server);
+  await workers.terminate();
   await pool.end();
   logger.info("server stopped");
 }

@@ -1,6 +1,7 @@
 import { createDatabase } from "./db/database.ts";
 import type { AppDependencies } from "./dependencies.ts";
 import { OutboundClient } from "./http/outbound-client.ts";
+import { createMapServices, type MapServices } from "./map-services.ts";
 import { AttachmentService } from "./modules/attachments/service.ts";
 import { LoginRateLimiter } from "./modules/auth/login-rate-limiter.ts";
 import { AuthService } from "./modules/auth/service.ts";
@@ -18,7 +19,7 @@ import { SurveyService } from "./modules/surveys/service.ts";
 import { UserService } from "./modules/users/service.ts";
 import { VersionService } from "./modules/versions/service.ts";
 
-export interface Services {
+export interface Services extends MapServices {
   addressRateLimiter: AddressRateLimiter;
   attachmentService: AttachmentService;
   authService: AuthService;
@@ -40,15 +41,24 @@ export function createServices(dependencies: AppDependencies): Services {
   const database = createDatabase(pool);
   const addressRateLimiter = new AddressRateLimiter(pool);
   const authService = new AuthService(database, clock, new LoginRateLimiter(pool));
-  const oidcClient = new OidcClient(new OutboundClient(outboundPolicy), config.PUBLIC_URL);
+  const outboundClient = new OutboundClient(outboundPolicy);
+  const oidcClient = new OidcClient(outboundClient, config.PUBLIC_URL);
+  const mapServices = createMapServices(dependencies, database, outboundClient);
+  const { surveyMapService } = mapServices;
   return {
+    ...mapServices,
     addressRateLimiter,
     attachmentService: new AttachmentService(database, clock, storage),
     authService,
     groupService: new GroupService(database, clock),
     healthService: new HealthService(database),
     organizationService: new OrganizationService(database),
-    publicSurveyService: new PublicSurveyService(database, addressRateLimiter, config.PUBLIC_URL),
+    publicSurveyService: new PublicSurveyService(
+      database,
+      addressRateLimiter,
+      surveyMapService,
+      config.PUBLIC_URL,
+    ),
     responseService: new ResponseService(database),
     ssoLoginService: new SsoLoginService(
       database,
@@ -61,7 +71,7 @@ export function createServices(dependencies: AppDependencies): Services {
     ),
     ssoSettingsService: new SsoSettingsService(database, oidcClient),
     submissionService: new SubmissionService(database, clock),
-    surveyService: new SurveyService(database, clock),
+    surveyService: new SurveyService(database, clock, surveyMapService),
     userService: new UserService(database),
     versionService: new VersionService(database),
   };

@@ -6,6 +6,7 @@ import { test as baseTest } from "vitest";
 import { dropDatabase, generateTemporaryDatabaseUrl, provisionDatabase } from "../../dev/databases.ts";
 import { generateTemporaryMediaDirectory } from "../../dev/media-directory.ts";
 import { createApp } from "../../src/app.ts";
+import { parseServerConfig } from "../../src/config.ts";
 import { createDatabase, createPool, type Database } from "../../src/db/database.ts";
 import { createHttpServer } from "../../src/http/http-server.ts";
 import type { OutboundPolicy } from "../../src/http/outbound-client.ts";
@@ -14,6 +15,7 @@ import { OrganizationService } from "../../src/modules/organizations/service.ts"
 import { APP_REDIRECT_URI } from "../../src/modules/sso/schemas.ts";
 import type { User } from "../../src/modules/users/schemas.ts";
 import { openDirectoryStorage } from "../../src/storage/directory-storage.ts";
+import { Workers } from "../../src/workers/worker-process.ts";
 import { buildNewUser, PASSWORD } from "./factories.ts";
 import { FakeClock } from "./fake-clock.ts";
 import { getBaseUrl, listenOnLoopback, LOOPBACK_POLICY } from "./loopback-server.ts";
@@ -28,6 +30,9 @@ interface Fixtures {
   mediaDirectory: string;
   trustedProxies: string[];
   outboundPolicy: OutboundPolicy;
+  /** Environment variables. */
+  settings: Record<string, string>;
+  workers: Workers;
   pool: Pool;
   database: Database;
   clock: FakeClock;
@@ -70,6 +75,7 @@ async function createMemberClient(server: Server, admin: Client, email: string):
 /** Each file has its own database, emptied before each test. A fixture exists only if a test names it. */
 export const test = baseTest.extend<Fixtures>({
   trustedProxies: [],
+  settings: {},
   outboundPolicy: LOOPBACK_POLICY,
   /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
   databaseUrl: [
@@ -84,6 +90,14 @@ export const test = baseTest.extend<Fixtures>({
     },
     { scope: "file" },
   ],
+  workers: [
+    async ({}, provide) => {
+      const workers = new Workers();
+      await provide(workers);
+      await workers.terminate();
+    },
+    { scope: "file" },
+  ],
   mediaDirectory: async ({}, provide) => {
     const mediaDirectory = generateTemporaryMediaDirectory();
     await provide(mediaDirectory);
@@ -94,17 +108,23 @@ export const test = baseTest.extend<Fixtures>({
   /* eslint-enable no-empty-pattern */
   pool: async ({ databaseUrl }, provide) => {
     const pool = createPool(databaseUrl, createLogger("silent"));
-    await pool.query("truncate organizations, rate_limits cascade");
+    await pool.query("truncate organizations, rate_limits, cached_tiles cascade");
     await provide(pool);
     if (!pool.ended) await pool.end();
   },
   database: ({ pool }, provide) => provide(createDatabase(pool)),
-  server: async ({ pool, mediaDirectory, clock, logLines, trustedProxies, outboundPolicy }, provide) => {
-    const config = { PUBLIC_URL, TRUSTED_PROXIES: trustedProxies };
+  server: async (
+    { databaseUrl, settings, workers, pool, mediaDirectory, clock, logLines, trustedProxies, outboundPolicy },
+    provide,
+  ) => {
+    const config = {
+      ...parseServerConfig({ DATABASE_URL: databaseUrl, PUBLIC_URL, ...settings }),
+      TRUSTED_PROXIES: trustedProxies,
+    };
     const logger = createLogger("trace", { write: (line) => logLines.push(line) });
     const storage = await openDirectoryStorage(mediaDirectory);
     const ssoRedirectUris = [APP_REDIRECT_URI];
-    const app = createApp({ config, pool, storage, clock, logger, outboundPolicy, ssoRedirectUris });
+    const app = createApp({ config, pool, storage, workers, clock, logger, outboundPolicy, ssoRedirectUris });
     const server = await listenOnLoopback(createHttpServer(app));
     await provide(server);
     server.close().closeAllConnections();

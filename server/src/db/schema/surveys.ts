@@ -13,6 +13,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { organizations, users } from "./accounts.ts";
 import { TIMESTAMP_OPTIONS } from "./columns.ts";
+import { webMaps } from "./web-maps.ts";
 
 export const surveyAccess = pgEnum("survey_access", ["org", "public"]);
 
@@ -35,6 +36,7 @@ export const surveys = pgTable(
     publicCode: text().unique("surveys_public_code_unique"),
     allowEdit: boolean().notNull().default(false),
     isOrganizationWide: boolean().notNull().default(false),
+    webMapId: uuid().references(() => webMaps.id, { onDelete: "set null" }),
     /** Null while the survey is open. */
     closedAt: timestamp(TIMESTAMP_OPTIONS),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),

@@ -5,14 +5,22 @@ import { surveys } from "../../db/schema/surveys.ts";
 import { IS_SURVEY_CLOSED } from "../surveys/queries.ts";
 import type { PublicSurveySummary } from "./schemas.ts";
 
+export interface PublicSurveyRow extends PublicSurveySummary {
+  orgId: string;
+  webMapId: string | null;
+  isClosed: boolean;
+}
+
 /** Returns undefined unless the survey is public and published. */
 export async function findPublicSurvey(
   database: Database,
   publicCode: string,
-): Promise<(PublicSurveySummary & { isClosed: boolean }) | undefined> {
+): Promise<PublicSurveyRow | undefined> {
   const [survey] = await database
     .select({
       id: surveys.id,
+      orgId: surveys.orgId,
+      webMapId: surveys.webMapId,
       orgName: organizations.name,
       title: surveys.title,
       version: surveys.latestVersion,

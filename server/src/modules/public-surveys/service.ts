@@ -1,33 +1,70 @@
 import type { Database } from "../../db/database.ts";
+import { ProblemError } from "../../http/problem.ts";
 import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
 import { createSurveyClosedError, createUnknownCodeError } from "../surveys/errors.ts";
 import { parsePublicCode } from "../surveys/public-code.ts";
 import { findVersionDefinition } from "../surveys/queries.ts";
-import { findPublicSurvey } from "./queries.ts";
+import type { User } from "../users/schemas.ts";
+import type { MapViewer } from "../web-maps/map-viewer.ts";
+import type { SurveyMap } from "../web-maps/schemas.ts";
+import type { SurveyMapService } from "../web-maps/survey-map-service.ts";
+import { findPublicSurvey, type PublicSurveyRow } from "./queries.ts";
 import type { PublicSurvey, PublicSurveyLink, PublicSurveySummary } from "./schemas.ts";
+
+function toSummary({ id, publicCode, orgName, title, version }: PublicSurveyRow): PublicSurveySummary {
+  return { id, publicCode, orgName, title, version };
+}
+
+function toMapViewer({ orgId, webMapId }: PublicSurveyRow): MapViewer {
+  return { type: "public", orgId, webMapId };
+}
 
 export class PublicSurveyService {
   constructor(
     private readonly database: Database,
     private readonly rateLimiter: AddressRateLimiter,
+    private readonly surveyMapService: SurveyMapService,
     private readonly publicUrl: string,
   ) {}
 
   async getSurvey(code: string, ipAddress: string): Promise<PublicSurvey> {
-    const survey = await this.getOpenSurvey(code, ipAddress);
+    const survey = await this.lookUpSurvey(code, ipAddress);
     const definition = await findVersionDefinition(this.database, survey.id, survey.version);
     if (!definition) throw createUnknownCodeError();
-    return { ...survey, definition };
+    const webMap = await this.surveyMapService.getSurveyMap(toMapViewer(survey), survey.webMapId);
+    return { ...toSummary(survey), definition, webMap };
+  }
+
+  async getSurveyMap(code: string, ipAddress: string): Promise<SurveyMap> {
+    const survey = await this.lookUpSurvey(code, ipAddress);
+    return this.surveyMapService.getSurveyMap(toMapViewer(survey), survey.webMapId);
   }
 
   async getLink(code: string, ipAddress: string): Promise<PublicSurveyLink> {
-    return { ...(await this.getOpenSurvey(code, ipAddress)), serverUrl: this.publicUrl };
+    return { ...toSummary(await this.lookUpSurvey(code, ipAddress)), serverUrl: this.publicUrl };
   }
 
-  private async getOpenSurvey(code: string, ipAddress: string): Promise<PublicSurveySummary> {
+  /** Identifies the caller of a route that takes a token or a public code. The route counts the request. */
+  async getMapViewer(
+    user: User | undefined,
+    code: string | undefined,
+    ipAddress: string,
+  ): Promise<MapViewer> {
+    if (user) return { type: "member", orgId: user.orgId };
+    if (code === undefined) {
+      throw new ProblemError("unauthenticated", "request has neither a Bearer token nor query.publicCode");
+    }
+    return toMapViewer(await this.getOpenSurvey(code, ipAddress));
+  }
+
+  private async lookUpSurvey(code: string, ipAddress: string): Promise<PublicSurveyRow> {
+    await this.rateLimiter.recordRequests("publicLookup", ipAddress);
+    return this.getOpenSurvey(code, ipAddress);
+  }
+
+  private async getOpenSurvey(code: string, ipAddress: string): Promise<PublicSurveyRow> {
     // A blocked address is refused a valid code too; otherwise it could go on guessing.
     await this.rateLimiter.assertNotBlocked("unknownCode", ipAddress);
-    await this.rateLimiter.recordRequests("publicLookup", ipAddress);
 
     const publicCode = parsePublicCode(code);
     const survey = publicCode && (await findPublicSurvey(this.database, publicCode));
@@ -35,8 +72,7 @@ export class PublicSurveyService {
       await this.rateLimiter.recordRequests("unknownCode", ipAddress);
       throw createUnknownCodeError();
     }
-    const { isClosed, ...summary } = survey;
-    if (isClosed) throw createSurveyClosedError(survey.id);
-    return summary;
+    if (survey.isClosed) throw createSurveyClosedError(survey.id);
+    return survey;
   }
 }

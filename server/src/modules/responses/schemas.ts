@@ -31,7 +31,7 @@ export const responseSubmissionSchema = z
       .describe("For a change: the last acknowledged revision, and any sent since without a reply."),
     surveyVersion: versionNumberSchema,
     answers: answersSchema,
-    geometry: geopointSchema.nullish(),
+    geometry: geopointSchema.nullish().describe("By default, the first answered geopoint outside a repeat."),
     createdAt: deviceTimestampSchema.describe(
       "When the response was started. A change keeps the stored one.",
     ),

@@ -1,4 +1,9 @@
-import { listAttachmentAnswers, validateSubmission, type ValidationError } from "@cairnfield/form-engine";
+import {
+  findFirstGeopoint,
+  listAttachmentAnswers,
+  validateSubmission,
+  type ValidationError,
+} from "@cairnfield/form-engine";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
@@ -179,7 +184,7 @@ export class SubmissionService {
       surveyVersion,
       answers,
       attachments: selectAnsweredDeclarations(submission.attachments, listAttachmentAnswers(survey, answers)),
-      geometry: submission.geometry ?? null,
+      geometry: submission.geometry ?? findFirstGeopoint(survey, answers) ?? null,
       deviceId: deviceId ?? null,
       submittedAt,
       revisedBy: user?.id ?? null,

@@ -22,6 +22,7 @@ const summaryColumns = {
   isClosed: IS_SURVEY_CLOSED,
   defaultLang: surveys.defaultLang,
   languages: surveys.languages,
+  webMapId: surveys.webMapId,
 };
 
 /** An admin sees the organization's surveys; a member, the published ones that are shared with them. */
@@ -43,7 +44,7 @@ export async function findVisibleSurvey(
   database: Database,
   user: User,
   surveyId: string,
-): Promise<Survey | undefined> {
+): Promise<Omit<Survey, "webMap"> | undefined> {
   const [survey] = await database
     .select({ ...summaryColumns, definition: surveyVersions.definition })
     .from(surveys)
@@ -51,6 +52,18 @@ export async function findVisibleSurvey(
       surveyVersions,
       and(eq(surveyVersions.surveyId, surveys.id), eq(surveyVersions.version, surveys.latestVersion)),
     )
+    .where(and(eq(surveys.id, surveyId), isSurveyVisibleTo(user)));
+  return survey;
+}
+
+export async function findVisibleSummary(
+  database: Database,
+  user: User,
+  surveyId: string,
+): Promise<SurveySummary | undefined> {
+  const [survey] = await database
+    .select(summaryColumns)
+    .from(surveys)
     .where(and(eq(surveys.id, surveyId), isSurveyVisibleTo(user)));
   return survey;
 }

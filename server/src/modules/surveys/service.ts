@@ -9,10 +9,14 @@ import { findSharing, recordSurveyGrants, replaceSharing } from "../sharing/quer
 import type { Sharing } from "../sharing/schemas.ts";
 import { selectExistingUserIds } from "../users/queries.ts";
 import type { User } from "../users/schemas.ts";
+import { findWebMap } from "../web-maps/queries.ts";
+import type { SurveyMap } from "../web-maps/schemas.ts";
+import type { SurveyMapService } from "../web-maps/survey-map-service.ts";
 import { generatePublicCode } from "./public-code.ts";
 import {
   findDraft,
   findSurveyForUpdate,
+  findVisibleSummary,
   findVisibleSurvey,
   insertSurvey,
   insertVersion,
@@ -32,6 +36,7 @@ export class SurveyService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly surveyMapService: SurveyMapService,
   ) {}
 
   listSurveys(user: User): Promise<SurveySummary[]> {
@@ -41,7 +46,17 @@ export class SurveyService {
   async getSurvey(user: User, surveyId: string): Promise<Survey> {
     const survey = await findVisibleSurvey(this.database, user, surveyId);
     if (!survey) throw createNotFoundError("survey", surveyId);
-    return survey;
+    const webMap = await this.surveyMapService.getSurveyMap(
+      { type: "member", orgId: user.orgId },
+      survey.webMapId,
+    );
+    return { ...survey, webMap };
+  }
+
+  async getSurveyMap(user: User, surveyId: string): Promise<SurveyMap> {
+    const survey = await findVisibleSummary(this.database, user, surveyId);
+    if (!survey) throw createNotFoundError("survey", surveyId);
+    return this.surveyMapService.getSurveyMap({ type: "member", orgId: user.orgId }, survey.webMapId);
   }
 
   async createSurvey(user: User, definition: SurveyDefinition): Promise<Survey> {
@@ -60,11 +75,14 @@ export class SurveyService {
       const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
       if (!survey) throw createNotFoundError("survey", surveyId);
 
-      const { access = survey.access, allowEdit = survey.allowEdit, sharing } = update;
+      const { access = survey.access, allowEdit = survey.allowEdit, sharing, webMapId } = update;
+      if (webMapId && !(await findWebMap(transaction, user.orgId, webMapId))) {
+        throw new ProblemError("invalid_request", `body.webMapId: ${webMapId} is not in the organization`);
+      }
       const publicCode = survey.publicCode ?? (access === "public" ? generatePublicCode() : null);
       const isClosed = update.isClosed ?? survey.closedAt !== null;
       const closedAt = isClosed ? (survey.closedAt ?? this.clock.getCurrentTime()) : null;
-      await updateSurvey(transaction, surveyId, { access, allowEdit, publicCode, closedAt });
+      await updateSurvey(transaction, surveyId, { access, allowEdit, publicCode, closedAt, webMapId });
       if (sharing) await this.setSharing(transaction, user.orgId, surveyId, sharing);
     });
     return this.getSurvey(user, surveyId);

@@ -1,0 +1,46 @@
+import type { Database } from "./db/database.ts";
+import type { AppDependencies } from "./dependencies.ts";
+import { BYTES_PER_MEGABYTE } from "./http/json-body.ts";
+import type { OutboundClient } from "./http/outbound-client.ts";
+import { AddressService } from "./modules/addresses/service.ts";
+import { GeocodingService } from "./modules/geocoding/service.ts";
+import { LayerService } from "./modules/layers/service.ts";
+import { SourceResolver } from "./modules/layers/source-resolver.ts";
+import { ProjectionService } from "./modules/projections/service.ts";
+import { TileCache } from "./modules/tiles/cache.ts";
+import { TileRenderer } from "./modules/tiles/renderer.ts";
+import { TileService } from "./modules/tiles/service.ts";
+import { WebMapService } from "./modules/web-maps/service.ts";
+import { SurveyMapService } from "./modules/web-maps/survey-map-service.ts";
+
+export interface MapServices {
+  addressService: AddressService;
+  geocodingService: GeocodingService;
+  layerService: LayerService;
+  projectionService: ProjectionService;
+  surveyMapService: SurveyMapService;
+  tileService: TileService;
+  webMapService: WebMapService;
+}
+
+export function createMapServices(
+  { config, workers, clock, logger }: AppDependencies,
+  database: Database,
+  outboundClient: OutboundClient,
+): MapServices {
+  const projectionService = new ProjectionService(workers);
+  const addressService = new AddressService(database, clock, workers, projectionService);
+  const geocodingService = new GeocodingService(config, logger, outboundClient, addressService);
+  const sourceResolver = new SourceResolver(outboundClient, workers, projectionService);
+  const tileCache = new TileCache(database, clock, config.TILE_CACHE_MEGABYTES * BYTES_PER_MEGABYTE);
+  const tileRenderer = new TileRenderer(database, workers, outboundClient);
+  return {
+    addressService,
+    geocodingService,
+    layerService: new LayerService(database, workers, sourceResolver, config.PUBLIC_URL),
+    projectionService,
+    surveyMapService: new SurveyMapService(database, config, geocodingService),
+    tileService: new TileService(database, config, logger, tileCache, tileRenderer),
+    webMapService: new WebMapService(database, projectionService, config.PUBLIC_URL),
+  };
+}

@@ -1,0 +1,136 @@
+import { readCsvTable, type CsvRow } from "../../imports/csv-reader.ts";
+import { createInvalidFileError } from "../../imports/text-file.ts";
+import type { GeocodeResult } from "../geocoding/schemas.ts";
+import {
+  isUsablePosition,
+  WGS84_DEFINITION,
+  type CoordinateSystem,
+} from "../projections/coordinate-system.ts";
+import { transformPoints } from "../projections/gdal.ts";
+import { wrapLongitude, type Point } from "../projections/geometry.ts";
+import { AddressColumns, HEADER_DESCRIPTION } from "./address-columns.ts";
+import { buildSearchIndex, sortAddresses } from "./search-index.ts";
+
+const MAX_LABEL_LENGTH = 300;
+const BATCH_ROW_COUNT = 10_000;
+const NUMBER_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+const THOUSANDS_OR_DECIMAL_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+
+/** Each batch is a JSON array of rows, which the server's process passes to PostgreSQL unparsed. */
+export interface AddressImport {
+  addressCount: number;
+  addressBatches: string[];
+  termBatches: string[];
+}
+
+interface AddressRow {
+  rowNumber: number;
+  label: string;
+  point: Point;
+}
+
+type AxisRoles = ["lon", "lat"] | ["x", "y"];
+
+function selectAxisRoles(columns: AddressColumns, coordinateSystem: CoordinateSystem | undefined): AxisRoles {
+  if (coordinateSystem && columns.hasColumns("x", "y")) return ["x", "y"];
+  if (coordinateSystem && !coordinateSystem.isGeographic) {
+    throw createInvalidFileError(
+      `header: ${coordinateSystem.name} needs the columns x and y; omit wkid for lat and lon`,
+    );
+  }
+  return columns.hasColumns("lon", "lat") ? ["lon", "lat"] : ["x", "y"];
+}
+
+function parseCoordinate(cell: string, location: string, isProjected: boolean): number {
+  const text = cell.replace("−", "-").replace(/\s*°$/, "");
+  if (!NUMBER_PATTERN.test(text)) {
+    throw createInvalidFileError(`${location} "${cell}" is not a decimal number with no thousands separator`);
+  }
+  if (isProjected && THOUSANDS_OR_DECIMAL_PATTERN.test(text)) {
+    throw createInvalidFileError(
+      `${location} "${cell}" is ambiguous; use a decimal point and no thousands separator`,
+    );
+  }
+  return Number(text.replace(",", "."));
+}
+
+function parseRows(
+  rows: CsvRow[],
+  columns: AddressColumns,
+  coordinateSystem?: CoordinateSystem,
+): AddressRow[] {
+  const [xRole, yRole] = selectAxisRoles(columns, coordinateSystem);
+  const isProjected = coordinateSystem?.isGeographic === false;
+  return rows.map(({ rowNumber, cells }) => {
+    const label = columns.getLabel(cells);
+    if (label === "" || label.length > MAX_LABEL_LENGTH) {
+      throw createInvalidFileError(
+        `row ${rowNumber}: address has ${label.length} characters, expected 1 to ${MAX_LABEL_LENGTH}`,
+      );
+    }
+    const x = parseCoordinate(columns.getCell(cells, xRole), `row ${rowNumber}: ${xRole}`, isProjected);
+    const y = parseCoordinate(columns.getCell(cells, yRole), `row ${rowNumber}: ${yRole}`, isProjected);
+    return { rowNumber, label, point: [x, y] };
+  });
+}
+
+function readDegrees({ rowNumber, label, point: [lon, lat] }: AddressRow): GeocodeResult {
+  if (Math.abs(lon) > 180 || Math.abs(lat) > 90) {
+    throw createInvalidFileError(
+      `row ${rowNumber}: longitude ${lon}, latitude ${lat} are outside ±180, ±90; ` +
+        "check the columns' order, or pass wkid for projected coordinates",
+    );
+  }
+  return { label, lat, lon };
+}
+
+async function transformRows(
+  rows: AddressRow[],
+  coordinateSystem: CoordinateSystem,
+): Promise<GeocodeResult[]> {
+  const points = rows.map(({ point }) => point);
+  const positions = await transformPoints(points, coordinateSystem.definition, WGS84_DEFINITION);
+  return rows.map(({ rowNumber, label, point: [x, y] }, index) => {
+    const position = positions[index];
+    if (!position || !isUsablePosition(coordinateSystem, position)) {
+      throw createInvalidFileError(
+        `row ${rowNumber}: x ${x}, y ${y} is outside the area of ${coordinateSystem.name}`,
+      );
+    }
+    return { label, lat: position[1], lon: wrapLongitude(position[0]) };
+  });
+}
+
+function serializeBatches(rows: object[]): string[] {
+  return Array.from({ length: Math.ceil(rows.length / BATCH_ROW_COUNT) }, (_, index) =>
+    JSON.stringify(rows.slice(index * BATCH_ROW_COUNT, (index + 1) * BATCH_ROW_COUNT)),
+  );
+}
+
+/** Reads and indexes an address CSV file. Without `coordinateSystem`, its coordinates are WGS 84. */
+export async function parseAddressFile(
+  content: Uint8Array,
+  coordinateSystem: CoordinateSystem | undefined,
+): Promise<AddressImport> {
+  const table = readCsvTable(content, {
+    matchesRow: (cells) => new AddressColumns(cells).isComplete(),
+    description: HEADER_DESCRIPTION,
+  });
+  if (table.rows.length === 0) throw createInvalidFileError("file has a header row but no addresses");
+  const columns = new AddressColumns(table.columnNames);
+  columns.assertNoDuplicates();
+
+  const rows = parseRows(table.rows, columns, coordinateSystem);
+  const addresses = sortAddresses(
+    coordinateSystem ? await transformRows(rows, coordinateSystem) : rows.map(readDegrees),
+  );
+  const terms = buildSearchIndex(addresses).map(({ term, ordinals }) => ({
+    term,
+    ordinals: Buffer.from(ordinals).toString("base64"),
+  }));
+  return {
+    addressCount: addresses.length,
+    addressBatches: serializeBatches(addresses.map((address, ordinal) => ({ ...address, ordinal }))),
+    termBatches: serializeBatches(terms),
+  };
+}

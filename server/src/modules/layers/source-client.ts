@@ -1,0 +1,77 @@
+import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
+import { describeRequestFailure, type OutboundClient } from "../../http/outbound-client.ts";
+import { ProblemError } from "../../http/problem.ts";
+import { applyCredentials, type SourceCredentials } from "./credentials.ts";
+
+const MAX_REDIRECT_COUNT = 3;
+const MAX_BODY_BYTES = 16 * BYTES_PER_MEGABYTE;
+const TIMEOUT_MS = 15_000;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+
+/** `cause` must quote nothing from the source's URL or reply: both can hold credentials. */
+export function createSourceError(cause: string): ProblemError {
+  return new ProblemError("layer_source_unavailable", `layer source ${cause}`);
+}
+
+export function createInvalidSourceError(detail: string): ProblemError {
+  return new ProblemError("invalid_layer_source", detail);
+}
+
+/** Replaces a URL's parameters of the same names in any letter case, which WMS ignores. */
+export function setQueryParameters(baseUrl: string | URL, parameters: Record<string, string>): URL {
+  const url = new URL(baseUrl);
+  const replacedNames = Object.keys(parameters).map((name) => name.toLowerCase());
+  const keptEntries = [...url.searchParams].filter(([name]) => !replacedNames.includes(name.toLowerCase()));
+  url.search = new URLSearchParams([...keptEntries, ...Object.entries(parameters)]).toString();
+  return url;
+}
+
+/** Fetches from one layer's source with its credentials. Every failure is `layer_source_unavailable`. */
+export class SourceClient {
+  constructor(
+    private readonly outboundClient: OutboundClient,
+    private readonly credentials: SourceCredentials | null,
+  ) {}
+
+  async fetchContent(url: URL): Promise<Buffer> {
+    return this.readContent(await this.followRedirects(url));
+  }
+
+  /** Returns null where a tile cache has no tile. */
+  async fetchOptionalContent(url: URL): Promise<Buffer | null> {
+    const response = await this.followRedirects(url);
+    return response.status === 404 || response.status === 204 ? null : this.readContent(response);
+  }
+
+  private async readContent(response: Response): Promise<Buffer> {
+    if (!response.ok) throw createSourceError(`answered with status ${response.status}`);
+    return Buffer.from(await response.arrayBuffer());
+  }
+
+  private async followRedirects(sourceUrl: URL): Promise<Response> {
+    let { url, headers } = applyCredentials(sourceUrl, this.credentials);
+    for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
+      const response = await this.sendRequest(url, headers);
+      const location = response.headers.get("Location");
+      if (!REDIRECT_STATUSES.includes(response.status) || location === null || !URL.canParse(location, url))
+        return response;
+      const target = new URL(location, url);
+      // Credentials are for the source's origin alone.
+      if (target.origin !== sourceUrl.origin) headers = {};
+      url = target.href;
+    }
+    throw createSourceError(`redirected more than ${MAX_REDIRECT_COUNT} times`);
+  }
+
+  private async sendRequest(url: string, headers: Record<string, string>): Promise<Response> {
+    try {
+      return await this.outboundClient.sendRequest(url, {
+        headers,
+        maxBodyBytes: MAX_BODY_BYTES,
+        timeoutMs: TIMEOUT_MS,
+      });
+    } catch (error) {
+      throw createSourceError(`request failed (${describeRequestFailure(error)})`);
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import escapeHtml from "escape-html";
+import type initializeGdal from "gdal3.js/node.js";
+import type { Point } from "./geometry.ts";
+
+async function loadGdal(): ReturnType<typeof initializeGdal> {
+  const { default: initialize } = await import("gdal3.js/node.js");
+  // GDAL reports every unknown code and unprojectable point here; the callers detect both in the result.
+  return initialize({ errorHandler: () => undefined });
+}
+
+/** Returns `gdalinfo -json` of a one-pixel raster in `definition`: gdal3.js has no `gdalsrsinfo`. */
+export async function readDefinitionInfo(definition: string): Promise<object> {
+  const gdal = await loadGdal();
+  const directory = await mkdtemp(join(tmpdir(), "cairnfield-projection-"));
+  try {
+    const path = join(directory, "pixel.vrt");
+    await writeFile(
+      path,
+      `<VRTDataset rasterXSize="1" rasterYSize="1"><SRS>${escapeHtml(definition)}</SRS>` +
+        `<GeoTransform>0,1,0,1,0,-1</GeoTransform><VRTRasterBand dataType="Byte" band="1"/></VRTDataset>`,
+    );
+    const [dataset] = (await gdal.open(path)).datasets;
+    if (!dataset) throw new Error(`GDAL opened no dataset at ${path}`);
+    await gdal.close(dataset);
+    return dataset.info;
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** Both definitions must be known to GDAL. A point that cannot be transformed is not finite in the result. */
+export async function transformPoints(
+  points: Point[],
+  sourceDefinition: string,
+  targetDefinition: string,
+): Promise<Point[]> {
+  const gdal = await loadGdal();
+  const results = await gdal.gdaltransform(points, ["-s_srs", sourceDefinition, "-t_srs", targetDefinition]);
+  return results.map(([x = NaN, y = NaN]) => [x, y]);
+}
