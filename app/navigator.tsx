@@ -17,6 +17,8 @@ import { SubmissionResultScreen } from "./responses/submission-result-screen";
 import type { RouteParams } from "./routes";
 import { SettingsScreen } from "./settings/settings-screen";
 import { MySurveysScreen } from "./surveys/my-surveys-screen";
+import { QuickCaptureScreen } from "./surveys/quick-capture-screen";
+import { ResponseMapScreen } from "./surveys/response-map-screen";
 import { SurveyHomeScreen } from "./surveys/survey-home-screen";
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -66,6 +68,8 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="MySurveys" component={MySurveysScreen} />
             <Stack.Screen name="RenewSession" component={RenewSessionScreen} />
             <Stack.Screen name="SurveyHome" component={SurveyHomeScreen} />
+            <Stack.Screen name="QuickCapture" component={QuickCaptureScreen} />
+            <Stack.Screen name="ResponseMap" component={ResponseMapScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ResponseList" component={ResponseListScreen} />
             <Stack.Screen name="ResponseDetail" component={ResponseDetailScreen} />

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import type { Portal } from "@/lib/services/preferences";
 import type { ListedStatus } from "@/lib/services/response-counts";
 import type { FormTarget } from "@/store/form-slice";
@@ -13,6 +14,8 @@ export type RouteParams = {
   RenewSession: undefined;
   Settings: undefined;
   SurveyHome: { surveyId: string };
+  QuickCapture: { surveyId: string };
+  ResponseMap: { surveyId: string };
   Form: FormTarget;
   SubmissionResult: { accountId: string; surveyId: string; responseId: string };
   /** Without `surveyId` it lists the responses of every survey. */
@@ -21,3 +24,12 @@ export type RouteParams = {
 };
 
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<RouteParams, RouteName>;
+
+/** A draft opens in the form, and any other response in its detail screen. */
+export function navigateToResponse(
+  navigation: Pick<ScreenProps<keyof RouteParams>["navigation"], "navigate">,
+  { accountId, surveyId, id, status }: Pick<ResponseSummary, "accountId" | "surveyId" | "id" | "status">,
+): void {
+  if (status === "draft") navigation.navigate("Form", { accountId, surveyId, responseId: id });
+  else navigation.navigate("ResponseDetail", { responseId: id });
+}

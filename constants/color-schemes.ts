@@ -38,6 +38,27 @@ export const brandColors = {
   shadow: "rgba(60, 0, 38, 0.35)",
 } as const;
 
+/** For what is drawn on map tiles, which are light in every scheme. */
+export const mapColors = {
+  edge: "#FFFFFF",
+  shadow: "rgba(34, 20, 29, 0.28)",
+  text: "#22141D",
+  textBackground: "rgba(255, 255, 255, 0.8)",
+  ownPosition: "#1D5BC4",
+  ownAccuracy: "rgba(29, 91, 196, 0.16)",
+  pinAccuracy: "rgba(34, 20, 29, 0.12)",
+} as const;
+
+/** The buttons of Quick capture, in order. Each carries white text. */
+export const CAPTURE_BUTTON_COLORS = [
+  "#B8147C",
+  "#6544C9",
+  "#08708F",
+  "#AD4E06",
+  "#1F7545",
+  "#4A5670",
+] as const;
+
 export const lightColorScheme: ColorScheme = {
   isDark: false,
   background: "#FFFFFF",

@@ -6,6 +6,7 @@ import { flushPromises } from "./fake-clock";
 import { createServiceFixture } from "./service-fixture";
 
 const FRAME_DURATION_MS = 20;
+const MAP_SIZE = { width: 390, height: 600 };
 
 // Debounces, animations and list batching then advance only while a test waits.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] }));
@@ -39,10 +40,22 @@ export async function fillField(label: string, text: string) {
   await runAndSettle(() => fireEvent.changeText(field, text));
 }
 
-export async function renderNewResponse(...fixtureArguments: Parameters<typeof createServiceFixture>) {
+/** Jest has no layout engine, and a map mounts only once it has been measured. */
+export async function layOutMaps() {
+  for (const canvas of await screen.findAllByTestId("map-canvas")) {
+    await runAndSettle(() => fireEvent(canvas, "layout", { nativeEvent: { layout: MAP_SIZE } }));
+  }
+}
+
+export async function renderSurveyHome(...fixtureArguments: Parameters<typeof createServiceFixture>) {
   const fixture = await createServiceFixture(...fixtureArguments);
   await renderApp(fixture.device);
   await pressButton(/Site visit/);
+  return fixture;
+}
+
+export async function renderNewResponse(...fixtureArguments: Parameters<typeof createServiceFixture>) {
+  const fixture = await renderSurveyHome(...fixtureArguments);
   await pressButton("New response");
   await screen.findByRole("progressbar");
   return fixture;

@@ -101,3 +101,30 @@ export const REPEAT_TABLE_SURVEY: SurveyOutline = {
     },
   ],
 };
+
+const SITE_LOCATION: QuestionOutline = {
+  name: "site_location",
+  type: "geopoint",
+  required: true,
+  labels: { en: "Site location" },
+};
+const DEFECT_TYPE: QuestionOutline = {
+  name: "defect",
+  type: "select_one",
+  choiceListId: "defects",
+  required: true,
+  labels: { en: "Defect" },
+};
+
+export const LOCATION_SURVEY: SurveyOutline = { questions: [SITE_LOCATION] };
+
+/** Has no geopoint question, so a capture's fix is only its geometry. */
+export const QUICK_CAPTURE_SURVEY: SurveyOutline = {
+  quickCaptureFieldId: "defect",
+  choiceLists: [buildChoiceList("defects", { pothole: { en: "Pothole" }, crack: { en: "Crack" } })],
+  questions: groupOnOnePage([DEFECT_TYPE, { ...SITE_NAME, required: false }]),
+};
+
+export function buildLocatedCaptureSurvey(geopointOverrides: Partial<QuestionOutline> = {}): SurveyOutline {
+  return { ...QUICK_CAPTURE_SURVEY, questions: [DEFECT_TYPE, { ...SITE_LOCATION, ...geopointOverrides }] };
+}

@@ -1,6 +1,8 @@
+import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactNode } from "react";
-import type { ScreenProps } from "@/app/routes";
+import { navigateToResponse, type ScreenProps } from "@/app/routes";
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
+import { ResponseMapPanel } from "@/components/map/response-map-panel";
 import { RecentResponses } from "@/components/responses/recent-responses";
 import { StatusTiles } from "@/components/responses/status-tiles";
 import { Screen, ScreenScrollView } from "@/components/shared/screen";
@@ -8,23 +10,29 @@ import { ScreenHeader } from "@/components/shared/screen-header";
 import { SurveyActions } from "@/components/survey-list/survey-actions";
 import { SurveyVersionLine } from "@/components/survey-list/survey-version-line";
 import { useResponseCounts } from "@/hooks/use-response-counts";
+import { useResponseLocations } from "@/hooks/use-response-locations";
 import { useAppSelector } from "@/hooks/use-store";
 import { useSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { selectAccount } from "@/store/auth-slice";
-import { getFormTarget } from "@/store/form-slice";
 import { useListRecentResponsesQuery } from "@/store/local-data-api";
+import { useGetLocationFeaturesQuery } from "@/store/location-api";
 
 export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome">): ReactNode {
   const { surveyId } = route.params;
-  const account = useAppSelector(selectAccount);
+  const key = { accountId: useAppSelector(selectAccount).id, surveyId };
   const survey = useSurvey(surveyId);
-  const { data: recentResponses } = useListRecentResponsesQuery({ accountId: account.id, surveyId });
+  const surveyVersion = survey?.downloadedVersion;
+  const { data: features } = useGetLocationFeaturesQuery(
+    surveyVersion ? { ...key, surveyVersion } : skipToken,
+  );
+  const { data: recentResponses } = useListRecentResponsesQuery(key);
   const counts = useResponseCounts(surveyId);
+  const locations = useResponseLocations(key);
+  const hasMap = Boolean(features?.hasGeopoint || features?.hasQuickCapture || locations?.length);
 
-  function openResponse(response: ResponseSummary): void {
-    if (response.status === "draft") navigation.navigate("Form", getFormTarget(response));
-    else navigation.navigate("ResponseDetail", { responseId: response.id });
+  function openResponse({ id, status }: Pick<ResponseSummary, "id" | "status">): void {
+    navigateToResponse(navigation, { ...key, id, status });
   }
 
   return (
@@ -39,14 +47,27 @@ export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome"
         {survey && (
           <SurveyActions
             survey={survey}
-            onStartResponse={() => navigation.navigate("Form", { accountId: account.id, surveyId })}
+            onStartResponse={() => navigation.navigate("Form", key)}
+            onStartQuickCapture={
+              features?.hasQuickCapture ? () => navigation.navigate("QuickCapture", { surveyId }) : undefined
+            }
           />
         )}
         <StatusTiles
           counts={counts}
           onSelect={(status) => navigation.navigate("ResponseList", { surveyId, status })}
         />
-        {recentResponses && <RecentResponses responses={recentResponses} onSelect={openResponse} />}
+        {hasMap && survey && locations && (
+          <ResponseMapPanel
+            survey={survey}
+            locations={locations}
+            onOpenResponse={openResponse}
+            onOpenMap={() => navigation.navigate("ResponseMap", { surveyId })}
+          />
+        )}
+        {recentResponses && !(hasMap && recentResponses.length === 0) && (
+          <RecentResponses responses={recentResponses} onSelect={openResponse} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -17,9 +17,10 @@ interface CaptureTargetProps {
   isReadOnly: boolean;
   isBusy?: boolean;
   onPress: () => void;
+  children?: ReactNode;
 }
 
-/** The dashed area of an unanswered photo, audio, signature or barcode question. */
+/** The dashed area of an unanswered photo, audio, signature, barcode or location question. */
 export function CaptureTarget({
   kind,
   questionLabel,
@@ -27,10 +28,11 @@ export function CaptureTarget({
   isReadOnly,
   isBusy = false,
   onPress,
+  children,
 }: CaptureTargetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const actionLabel = t(`media.${kind}.capture`);
+  const actionLabel = t(kind === "location" ? "location.useGps" : `media.${kind}.capture`);
   if (isReadOnly) return <Text isMuted>{t("form.notAnswered")}</Text>;
 
   return (
@@ -55,6 +57,7 @@ export function CaptureTarget({
       <Text variant="bodyStrong" color={colors.primary} isCentered>
         {isBusy ? t("media.busy") : actionLabel}
       </Text>
+      {children}
     </ScalePressable>
   );
 }

@@ -12,7 +12,7 @@ import { useColors } from "@/contexts/theme-context";
 import { CAPTURE_ICONS, type CaptureKind } from "./capture-kinds";
 
 interface CapturedCardProps {
-  kind: CaptureKind;
+  kind: Exclude<CaptureKind, "location">;
   questionLabel: string;
   detail?: string;
   isReadOnly: boolean;

@@ -1,11 +1,14 @@
+import { findFirstGeopoint, getSubmissionAnswers } from "@cairnfield/form-engine";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LocationCard } from "@/components/location/location-card";
 import { ContentColumn } from "@/components/shared/screen";
 import { LoadingState, LocalErrorState } from "@/components/shared/state-message";
 import { spacing } from "@/constants/design-tokens";
 import { useAppDispatch } from "@/hooks/use-store";
+import { useStoredSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { listAnswerEntries } from "@/lib/i18n/answer-entries";
 import { getLanguageDirection } from "@/lib/i18n/text-direction";
@@ -18,10 +21,12 @@ interface AnswerListProps {
   header: ReactElement;
 }
 
-export function AnswerList({ summary: { id: responseId }, header }: AnswerListProps): ReactNode {
+export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
+  const { id: responseId } = summary;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const storedSurvey = useStoredSurvey(summary);
   const [content, setContent] = useState<OpenedResponse | "loading" | "failed">("loading");
 
   useEffect(() => {
@@ -37,12 +42,19 @@ export function AnswerList({ summary: { id: responseId }, header }: AnswerListPr
 
   const { survey, response } = content;
   const direction = getLanguageDirection(survey.definition, response.language);
+  const geometry =
+    findFirstGeopoint(survey, getSubmissionAnswers(survey, response.formState)) ?? response.capturedGeometry;
   return (
     <ContentColumn style={styles.column}>
       <FlatList
         data={listAnswerEntries({ t, survey, formState: response.formState, language: response.language })}
         renderItem={({ item }) => <AnswerListItem entry={item} response={response} direction={direction} />}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {header}
+            {geometry && storedSurvey && <LocationCard survey={storedSurvey} geopoint={geometry} />}
+          </>
+        }
         ListHeaderComponentStyle={[styles.header, { direction: "ltr" }]}
         // A mounted attachment starts its download.
         windowSize={5}
@@ -54,6 +66,6 @@ export function AnswerList({ summary: { id: responseId }, header }: AnswerListPr
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
-  header: { marginBottom: spacing.sm },
+  header: { gap: spacing.md, marginBottom: spacing.sm },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });

@@ -8,6 +8,7 @@ interface DeleteButtonProps {
   /** Read by screen readers. */
   label: string;
   confirmationTitle: string;
+  confirmationMessage?: string;
   variant?: "danger" | "plain";
   /** Called once the user has confirmed. */
   onDelete: () => void;
@@ -16,6 +17,7 @@ interface DeleteButtonProps {
 export function DeleteButton({
   label,
   confirmationTitle,
+  confirmationMessage,
   variant = "danger",
   onDelete,
 }: DeleteButtonProps): ReactNode {
@@ -33,7 +35,7 @@ export function DeleteButton({
       {isConfirming && (
         <ConfirmationSheet
           title={confirmationTitle}
-          message={t("common.cannotBeUndone")}
+          message={confirmationMessage ?? t("common.cannotBeUndone")}
           cancelLabel={t("common.keep")}
           confirmLabel={t("common.delete")}
           confirmIcon="trash-outline"

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
+import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { Row } from "@/components/ui/row";
+import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { darkColorScheme } from "@/constants/color-schemes";
 import { radius, size, spacing } from "@/constants/design-tokens";
@@ -15,29 +16,47 @@ const BOTTOM_OFFSET_DP = size.control + 3 * spacing.md;
 interface ToastCardProps {
   tone: "success" | "error";
   message?: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
 }
 
 /** Dark in both themes. */
-function ToastCard({ tone, message }: ToastCardProps): ReactNode {
+export function ToastCard({ tone, message, detail, action }: ToastCardProps): ReactNode {
   return (
-    <ContentColumn style={styles.column}>
-      <Row style={styles.card}>
-        <Icon
-          name={tone === "success" ? "checkmark-circle" : "alert-circle"}
-          size={26}
-          color={darkColorScheme.tones[tone].foreground}
-        />
+    <Row style={[styles.card, action && styles.cardWithAction]}>
+      <Icon
+        name={tone === "success" ? "checkmark-circle" : "alert-circle"}
+        size={26}
+        color={darkColorScheme.tones[tone].foreground}
+      />
+      <RowContent>
         <Text variant="secondaryStrong" color={darkColorScheme.text}>
           {message}
         </Text>
-      </Row>
+        {detail !== undefined && (
+          <Text variant="caption" color={darkColorScheme.secondaryText}>
+            {detail}
+          </Text>
+        )}
+      </RowContent>
+      {action && (
+        <Button {...action} variant="plain" color={darkColorScheme.primary} isCompact style={styles.action} />
+      )}
+    </Row>
+  );
+}
+
+function renderToast(tone: ToastCardProps["tone"], message: string | undefined): ReactNode {
+  return (
+    <ContentColumn style={styles.column}>
+      <ToastCard tone={tone} message={message} />
     </ContentColumn>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
-  error: ({ text1, isVisible }) => isVisible && <ToastCard tone="error" message={text1} />,
+  success: ({ text1, isVisible }) => isVisible && renderToast("success", text1),
+  error: ({ text1, isVisible }) => isVisible && renderToast("error", text1),
 };
 
 export function ToastHost(): ReactNode {
@@ -55,4 +74,6 @@ const styles = StyleSheet.create({
     borderColor: darkColorScheme.border,
     backgroundColor: darkColorScheme.tones.neutral.container,
   },
+  cardWithAction: { paddingVertical: spacing.sm, paddingEnd: spacing.xs },
+  action: { paddingHorizontal: spacing.md },
 });

@@ -15,6 +15,10 @@ interface SurveyActionTileProps {
   icon: IconName;
   title: string;
   description: string;
+  /** The tinted form, for the second of two tiles. */
+  isSecondary?: boolean;
+  /** A tile that shares its row has no room for the arrow. */
+  isNarrow?: boolean;
   isBusy?: boolean;
   onPress: () => void;
 }
@@ -23,36 +27,45 @@ export function SurveyActionTile({
   icon,
   title,
   description,
+  isSecondary = false,
+  isNarrow = false,
   isBusy = false,
   onPress,
 }: SurveyActionTileProps): ReactNode {
   const colors = useColors();
+  const { foreground, container } = colors.tones.primary;
+  const textColor = isSecondary ? foreground : brandColors.onBrand;
   return (
-    <ScalePressable aria-label={title} aria-busy={isBusy} disabled={isBusy} onPress={onPress}>
+    <ScalePressable
+      aria-label={title}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={onPress}
+      style={styles.fill}
+    >
       <LinearGradient
-        colors={colors.accentGradient}
+        colors={isSecondary ? [container, container] : colors.accentGradient}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={styles.tile}
+        style={[styles.fill, styles.tile]}
       >
-        <View style={styles.contourOrigin}>
-          <ContourLines color={brandColors.onBrand} opacity={0.22} ringCount={12} />
-        </View>
+        {!isSecondary && (
+          <View style={styles.contourOrigin}>
+            <ContourLines color={brandColors.onBrand} opacity={0.22} ringCount={12} />
+          </View>
+        )}
         <IconTile icon={icon} isRound color={colors.accent} backgroundColor={brandColors.onBrand} />
         <Row>
           <RowContent>
-            <Text variant="title" color={brandColors.onBrand}>
+            <Text variant="title" color={textColor}>
               {title}
             </Text>
-            <Text variant="secondary" color={brandColors.onBrand}>
+            <Text variant="secondary" color={textColor}>
               {description}
             </Text>
           </RowContent>
-          {isBusy ? (
-            <ActivityIndicator color={brandColors.onBrand} />
-          ) : (
-            <Icon name="arrow-forward" size={24} color={brandColors.onBrand} />
-          )}
+          {isBusy && <ActivityIndicator color={textColor} />}
+          {!isBusy && !isNarrow && <Icon name="arrow-forward" size={24} color={textColor} />}
         </Row>
       </LinearGradient>
     </ScalePressable>
@@ -60,6 +73,7 @@ export function SurveyActionTile({
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   tile: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.tile, overflow: "hidden" },
   contourOrigin: { position: "absolute", top: spacing.xl, right: spacing.xxxl },
 });

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Grid } from "@/components/ui/grid";
 import { Notice } from "@/components/ui/notice";
+import { spacing } from "@/constants/design-tokens";
 import { useSurveyDownload } from "@/hooks/use-survey-download";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
 import { acceptsNewResponses, hasUpdate } from "@/lib/services/survey-service";
@@ -9,10 +11,16 @@ import { SurveyActionTile } from "./survey-action-tile";
 interface SurveyActionsProps {
   survey: Survey;
   onStartResponse: () => void;
+  /** Given for a survey that has quick capture. */
+  onStartQuickCapture?: () => void;
 }
 
 /** What the user can do with a survey in its current state: download it, update it or answer it. */
-export function SurveyActions({ survey, onStartResponse }: SurveyActionsProps): ReactNode {
+export function SurveyActions({
+  survey,
+  onStartResponse,
+  onStartQuickCapture,
+}: SurveyActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isDownloading, startDownload } = useSurveyDownload(survey.id);
 
@@ -49,12 +57,25 @@ export function SurveyActions({ survey, onStartResponse }: SurveyActionsProps): 
           action={{ label: t("surveyHome.update.action"), isBusy: isDownloading, onPress: startDownload }}
         />
       )}
-      <SurveyActionTile
-        icon="add"
-        title={t("surveyHome.newResponse.title")}
-        description={t("surveyHome.newResponse.description")}
-        onPress={onStartResponse}
-      />
+      <Grid columnCounts={[2]} minColumnWidthDp={138} gapDp={spacing.md}>
+        <SurveyActionTile
+          isNarrow={onStartQuickCapture !== undefined}
+          icon="add"
+          title={t("surveyHome.newResponse.title")}
+          description={t("surveyHome.newResponse.description")}
+          onPress={onStartResponse}
+        />
+        {onStartQuickCapture && (
+          <SurveyActionTile
+            icon="flash"
+            title={t("quickCapture.title")}
+            description={t("quickCapture.description")}
+            isSecondary
+            isNarrow
+            onPress={onStartQuickCapture}
+          />
+        )}
+      </Grid>
     </>
   );
 }

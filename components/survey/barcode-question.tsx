@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { CaptureTarget } from "@/components/media/capture-target";
 import { CapturedCard } from "@/components/media/captured-card";
 import { PermissionNotice } from "@/components/media/permission-notice";
@@ -12,8 +12,9 @@ import type { NoticeAction } from "@/components/ui/notice";
 import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { motion, spacing } from "@/constants/design-tokens";
+import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useModalFocus } from "@/hooks/use-modal-focus";
 import { usePermission } from "@/hooks/use-permission";
 import { getScalarText } from "@/lib/i18n/form-text";
 import type { QuestionInputProps } from "./question-input-props";
@@ -59,14 +60,7 @@ export function BarcodeQuestion({
     onPress: () => setEntryMode("typing"),
   };
   const isTyping = entryMode === "typing";
-  const input = useRef<TextInput>(null);
-
-  // Android opens no keyboard for a field that is focused while the scanner's window is still closing.
-  useEffect(() => {
-    if (!isTyping) return undefined;
-    const timerId = setTimeout(() => input.current?.focus(), motion.slideDurationMs);
-    return () => clearTimeout(timerId);
-  }, [isTyping]);
+  const input = useModalFocus(isTyping);
 
   function openScanner(): void {
     Keyboard.dismiss();

@@ -16,6 +16,7 @@ import { AudioQuestion } from "./audio-question";
 import { BarcodeQuestion } from "./barcode-question";
 import { DateQuestion } from "./date-question";
 import { DatetimeQuestion } from "./datetime-question";
+import { GeopointQuestion } from "./geopoint-question";
 import { NumberQuestion } from "./number-question";
 import { PhotoQuestion } from "./photo-question";
 import type { QuestionInputProps } from "./question-input-props";
@@ -25,7 +26,6 @@ import { RichText } from "./rich-text";
 import { SelectQuestion } from "./select-question";
 import { SignatureQuestion } from "./signature-question";
 import { TextQuestion } from "./text-question";
-import { UnsupportedQuestion } from "./unsupported-question";
 
 const INPUTS_BY_TYPE: Partial<Record<QuestionType, ComponentType<QuestionInputProps>>> = {
   text: TextQuestion,
@@ -37,6 +37,7 @@ const INPUTS_BY_TYPE: Partial<Record<QuestionType, ComponentType<QuestionInputPr
   date: DateQuestion,
   time: DateQuestion,
   datetime: DatetimeQuestion,
+  geopoint: GeopointQuestion,
   photo: PhotoQuestion,
   audio: AudioQuestion,
   signature: SignatureQuestion,
@@ -61,7 +62,9 @@ export function InputQuestion({ path, onAdvance }: InputQuestionProps): ReactNod
   const value = useFormSelector(({ formState }) => getQuestionState(formState, path).value);
   const error = useQuestionError(path);
   const isAloneOnPage = onAdvance !== undefined;
-  const Input = INPUTS_BY_TYPE[question.type] ?? UnsupportedQuestion;
+  const Input = INPUTS_BY_TYPE[question.type];
+  if (!Input)
+    throw new Error(`question "${question.name}" has type "${question.type}", which takes no input`);
 
   return (
     <View style={styles.question}>

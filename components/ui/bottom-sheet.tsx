@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { mapColors } from "@/constants/color-schemes";
 import { motion, radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { IconButton } from "./icon-button";
@@ -19,11 +20,19 @@ interface BottomSheetProps {
   onClose: () => void;
   /** For a virtualized list, which needs a fixed height and scrolls itself. */
   isFullHeight?: boolean;
+  /** Leaves the top of the screen uncovered and undimmed. */
+  isOverMap?: boolean;
   children: ReactNode;
 }
 
 /** Open while mounted. iOS cannot present one modal while dismissing another: change the content instead. */
-export function BottomSheet({ title, onClose, isFullHeight, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  title,
+  onClose,
+  isFullHeight,
+  isOverMap,
+  children,
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -38,13 +47,13 @@ export function BottomSheet({ title, onClose, isFullHeight, children }: BottomSh
     );
 
   return (
-    <ModalWindow backgroundColor={colors.scrim} onClose={onClose}>
+    <ModalWindow backgroundColor={isOverMap ? "transparent" : colors.scrim} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xxxl }]}
+          style={[!isFullHeight && styles.fill, { minHeight: isOverMap ? "34%" : insets.top + spacing.xxxl }]}
         />
         <Animated.View
           entering={FadeInDown.duration(motion.slideDurationMs)}
@@ -59,6 +68,7 @@ export function BottomSheet({ title, onClose, isFullHeight, children }: BottomSh
                 borderColor: colors.border,
                 paddingBottom: insets.bottom,
               },
+              isOverMap && styles.raised,
               dragStyle,
             ]}
           >
@@ -102,6 +112,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  raised: { boxShadow: `0 -2px 10px ${mapColors.shadow}` },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   handle: { width: 36, height: 4, alignSelf: "center", borderRadius: radius.full, opacity: 0.6 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

@@ -7,18 +7,20 @@ interface GridProps {
   columnCounts: number[];
   minColumnWidthDp: number;
   gapDp: number;
+  /** Shares the height that the parent has left among the rows. */
+  fillsHeight?: boolean;
   children: ReactNode;
 }
 
 /** Equal columns, fewer of them on a narrow screen or with large text. */
-export function Grid({ columnCounts, minColumnWidthDp, gapDp, children }: GridProps): ReactNode {
+export function Grid({ columnCounts, minColumnWidthDp, gapDp, fillsHeight, children }: GridProps): ReactNode {
   const columnCount = useColumnCount(columnCounts, minColumnWidthDp);
-  const cells = Children.map(children, (child) => <View style={styles.cell}>{child}</View>) ?? [];
+  const cells = Children.map(Children.toArray(children), (child) => <View style={styles.cell}>{child}</View>);
 
   return (
-    <View style={{ gap: gapDp }}>
+    <View style={[{ gap: gapDp }, fillsHeight && styles.growing]}>
       {Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, { gap: gapDp }]}>
+        <View key={rowIndex} style={[styles.row, { gap: gapDp }, fillsHeight && styles.growing]}>
           {cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
         </View>
       ))}
@@ -28,5 +30,6 @@ export function Grid({ columnCounts, minColumnWidthDp, gapDp, children }: GridPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
+  growing: { flexGrow: 1 },
   cell: { flex: 1 },
 });

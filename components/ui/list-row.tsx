@@ -17,6 +17,7 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress: () => void;
   hasError?: boolean;
+  isDisabled?: boolean;
   /** Adjacent rows form one panel, with corners on the first and the last. */
   isFirst?: boolean;
   isLast?: boolean;
@@ -31,6 +32,7 @@ export function ListRow({
   trailing,
   onPress,
   hasError,
+  isDisabled,
   isFirst,
   isLast,
 }: ListRowProps): ReactNode {
@@ -47,6 +49,7 @@ export function ListRow({
     >
       <ScalePressable
         onPress={onPress}
+        disabled={isDisabled}
         role={isChecked === undefined ? "button" : "switch"}
         aria-checked={isChecked}
         aria-label={[title, value, subtitle].filter(Boolean).join(", ")}

@@ -1,4 +1,5 @@
 import {
+  geopointSchema,
   getAnswerText,
   getQuestion,
   getQuestionState,
@@ -15,6 +16,7 @@ import {
 } from "@cairnfield/form-engine";
 import type { TFunction } from "i18next";
 import { formatCalendarDate, formatClockTime, splitDatetime } from "./date-text";
+import { formatPosition } from "./location-text";
 
 export interface FormTextContext {
   t: TFunction;
@@ -62,6 +64,10 @@ export function formatAnswer(
     case "repeat": {
       const rowCount = listRepeatRowIds(formState, path).length;
       return rowCount > 0 ? t("repeat.rowCount", { count: rowCount }) : "";
+    }
+    case "geopoint": {
+      const geopoint = geopointSchema.safeParse(value).data;
+      return geopoint ? formatPosition(geopoint) : "";
     }
     case "date":
       return formatCalendarDate(t, text);

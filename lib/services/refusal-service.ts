@@ -104,7 +104,8 @@ export class RefusalService {
     const formState = createFormState(survey, draftAnswers, response.formState.context);
     // The original start time is what lets a response through after its survey has closed.
     const identity = { ...response.identity, createdAt: refused.createdAt };
-    const draft = { ...response, identity, formState, attachments: source.response.attachments };
+    const { attachments, capturedGeometry } = source.response;
+    const draft = { ...response, identity, formState, attachments, capturedGeometry };
     const content = buildResponseContent(
       survey,
       draft,

@@ -107,6 +107,7 @@ export class ResponseLoader {
       identity,
       formState,
       lastSubmission,
+      capturedGeometry: stored?.capturedGeometry ?? null,
       language: await surveyService.chooseLanguage(identity, survey),
       pageName: stored?.pageName ?? listPages(survey, formState)[0]?.name ?? null,
       rowId: stored?.rowId ?? null,

@@ -9,6 +9,7 @@ import type { AttachmentService } from "./attachment-service";
 import type { AuthService } from "./auth-service";
 import type { ServiceEvents } from "./service-events";
 import type { SurveyService } from "./survey-service";
+import { buildGeometryColumns } from "./working-response";
 
 interface SentResponseDependencies {
   authService: AuthService;
@@ -63,6 +64,7 @@ export class SentResponseService {
 
     return {
       ...versionKey,
+      ...buildGeometryColumns(survey, answers, submission.geometry),
       remoteId: submission.id,
       author: userId === account.userId ? null : { displayName: userDisplayName, email: userEmail },
       title: getResponseTitle(survey, createFormState(survey, answers, context), language) ?? null,

@@ -1,4 +1,5 @@
 import {
+  findFirstGeopoint,
   getResponseTitle,
   listAttachmentAnswers,
   setFormContext,
@@ -6,6 +7,7 @@ import {
   type CompiledSurvey,
   type FormContext,
   type FormState,
+  type Geopoint,
 } from "@cairnfield/form-engine";
 import { formatRFC3339 } from "date-fns";
 import type { ResponseSubmission } from "@/lib/api/responses";
@@ -28,6 +30,8 @@ export interface WorkingResponse extends FormPosition {
   attachments: Record<string, Attachment>;
   /** Null until the response is first submitted. */
   lastSubmission: ResponseSubmission | null;
+  /** A location that no answer holds: quick capture's fix in a survey without a geopoint question. */
+  capturedGeometry: Geopoint | null;
 }
 
 /** An edit keeps the time of the first Submit, so that date rules and calculations do not move. */
@@ -47,6 +51,21 @@ export function refreshFormTime(
   });
 }
 
+/** `capturedGeometry` is dropped once a geopoint is answered, so that clearing that answer clears the geometry. */
+export function buildGeometryColumns(
+  survey: CompiledSurvey,
+  answers: Answers,
+  capturedGeometry: Geopoint | null,
+): Pick<ResponseContent, "lat" | "lon" | "capturedGeometry"> {
+  const answeredGeopoint = findFirstGeopoint(survey, answers);
+  const geometry = answeredGeopoint ?? capturedGeometry;
+  return {
+    lat: geometry?.lat ?? null,
+    lon: geometry?.lon ?? null,
+    capturedGeometry: answeredGeopoint ? null : capturedGeometry,
+  };
+}
+
 /** What is stored for `answers`, which are either the response's draft or its submission. */
 export function buildResponseContent(
   survey: CompiledSurvey,
@@ -57,6 +76,7 @@ export function buildResponseContent(
   const attachmentIds = new Set(listAttachmentAnswers(survey, answers).map(({ id }) => id));
   return {
     ...response.identity,
+    ...buildGeometryColumns(survey, answers, response.capturedGeometry),
     title: getResponseTitle(survey, response.formState, response.language) ?? null,
     pageName: response.pageName,
     rowId: response.rowId,
@@ -96,7 +116,7 @@ export function buildSubmission(
     baseRevisionIds: earlier ? listBaseRevisionIds(earlier) : undefined,
     surveyVersion: content.surveyVersion,
     answers: content.draftAnswers,
-    geometry: earlier?.geometry,
+    geometry: findFirstGeopoint(survey, content.draftAnswers) ?? content.capturedGeometry,
     createdAt: content.createdAt,
     submittedAt: context.now,
     deviceId: context.deviceId,

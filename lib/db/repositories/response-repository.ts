@@ -18,7 +18,8 @@ export type ResponseIdentity = Pick<
   "id" | "accountId" | "surveyId" | "surveyVersion" | "createdAt" | "remoteId" | "author"
 >;
 export type ResponseContent = ResponseIdentity &
-  Pick<StoredResponse, "title" | "pageName" | "rowId" | "updatedAt" | "draftAnswers" | "submission"> & {
+  Pick<StoredResponse, "title" | "pageName" | "rowId" | "updatedAt" | "draftAnswers" | "submission"> &
+  Pick<StoredResponse, "lat" | "lon" | "capturedGeometry"> & {
     attachments: Attachment[];
   };
 export type ResponseCursor = Pick<StoredResponse, "updatedAt" | "id">;

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import type { LatLon } from "@/lib/geo/web-mercator";
+import { formatDegrees } from "@/lib/i18n/location-text";
+
+const AXES = ["lat", "lon"] as const;
+
+/** Latitude beside longitude, or dashes where there is no position. */
+export function CoordinateFigures({ position }: { position: LatLon | undefined }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm" isWrapping style={styles.figures}>
+      {AXES.map((axis) => (
+        <View key={axis} accessible style={styles.figure}>
+          <Text variant="captionStrong" isMuted style={styles.label}>
+            {t(`location.${axis}`)}
+          </Text>
+          <Text testID={`${axis}-figure`} variant="label" style={styles.value}>
+            {position ? formatDegrees(position[axis]) : t("repeat.emptyCell")}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexGrow: 1, flexShrink: 1, direction: "ltr" },
+  figure: { flexGrow: 1, minWidth: "45%" },
+  label: { letterSpacing: 0.8, textTransform: "uppercase" },
+  value: { fontVariant: ["tabular-nums"] },
+});

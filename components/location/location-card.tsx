@@ -1,0 +1,60 @@
+import type { Geopoint } from "@cairnfield/form-engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { MapPreview } from "@/components/map/map-preview";
+import { createPinMarker } from "@/components/map/map-symbols";
+import { Panel } from "@/components/ui/panel";
+import { Row } from "@/components/ui/row";
+import { mapColors } from "@/constants/color-schemes";
+import { spacing } from "@/constants/design-tokens";
+import { useColors } from "@/contexts/theme-context";
+import { useMap } from "@/hooks/use-map";
+import type { Survey } from "@/lib/db/repositories/survey-repository";
+import { STREET_ZOOM } from "@/lib/geo/camera";
+import { CoordinateFigures } from "./coordinate-figures";
+import { GeopointPills } from "./geopoint-pills";
+
+interface LocationCardProps {
+  survey: Survey;
+  geopoint: Geopoint;
+  onPressMap?: () => void;
+  /** Drawn over the map's top right corner. */
+  action?: ReactNode;
+}
+
+/** A point on a small map, with its coordinates, source and accuracy. */
+export function LocationCard({ survey, geopoint, onPressMap, action }: LocationCardProps): ReactNode {
+  const { accent } = useColors();
+  const position = { lat: geopoint.lat, lon: geopoint.lon };
+  const target = { center: position, zoom: STREET_ZOOM };
+  const map = useMap(survey, target);
+  const circle = { id: "accuracy", center: position, fillColor: mapColors.pinAccuracy, strokeColor: accent };
+
+  return (
+    <Panel style={styles.card}>
+      <MapPreview
+        map={map}
+        target={target}
+        markers={[createPinMarker(position)]}
+        circles={geopoint.accuracyM === null ? [] : [{ ...circle, radiusM: geopoint.accuracyM }]}
+        onPress={onPressMap}
+        style={styles.map}
+      >
+        <View style={styles.action}>{action}</View>
+      </MapPreview>
+      <View style={styles.details}>
+        <CoordinateFigures position={position} />
+        <Row gap="sm" isWrapping>
+          <GeopointPills geopoint={geopoint} />
+        </Row>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: "hidden" },
+  map: { height: 190 },
+  action: { position: "absolute", top: spacing.sm, right: spacing.sm },
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,95 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { GpsPill } from "@/components/location/gps-pill";
+import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
+import { BottomBar, ScreenScrollView } from "@/components/shared/screen";
+import { Grid } from "@/components/ui/grid";
+import { Pill } from "@/components/ui/pill";
+import { Row } from "@/components/ui/row";
+import { spacing } from "@/constants/design-tokens";
+import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { useLocation, useLocationTracker } from "@/hooks/use-location";
+import { useQuickCapture } from "@/hooks/use-quick-capture";
+import { useResponseCounts } from "@/hooks/use-response-counts";
+import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
+import type { QuickCaptureSetup } from "@/lib/services/quick-capture-service";
+import { useCountTodayByChoiceQuery } from "@/store/location-api";
+import { CaptureButton } from "./capture-button";
+import { CaptureReadiness, CaptureToast } from "./capture-status";
+
+// On Android each button's contour lines are a bitmap of several megabytes.
+const MAX_DECORATED_BUTTON_COUNT = 8;
+
+interface CapturePadProps {
+  surveyKey: SurveyKey;
+  setup: QuickCaptureSetup;
+  onOpenDraft: (responseId: string) => void;
+}
+
+export function CapturePad({
+  surveyKey,
+  setup: { questionName, choices },
+  onOpenDraft,
+}: CapturePadProps): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const tracker = useLocationTracker();
+  const location = useLocation(isFocused);
+  const { feedback, captureChoice, undoLastCapture } = useQuickCapture(surveyKey);
+  const { outbox: outboxCount } = useResponseCounts(surveyKey.surveyId);
+  const { data: todayCounts = [] } = useCountTodayByChoiceQuery({ ...surveyKey, questionName });
+  const isReady = location.status === "ready";
+
+  useKeepAwake(isFocused);
+  useEffect(() => void tracker.requestPermission(), [tracker]);
+  // Not `useAnnouncement`: a second tap of the same button has the same text and must be spoken too.
+  useEffect(() => {
+    if (!feedback) return;
+    const { status, choice } = feedback;
+    AccessibilityInfo.announceForAccessibility(t(`quickCapture.feedback.${status}`, { label: choice.label }));
+  }, [t, feedback]);
+
+  return (
+    <>
+      <ScreenScrollView hasBottomBar contentStyle={styles.content}>
+        <Row gap="sm" justify="space-between" isWrapping>
+          <GpsPill location={location} />
+          {outboxCount > 0 && (
+            <Pill {...STATUS_APPEARANCE.outbox} label={t("responses.count.outbox", { count: outboxCount })} />
+          )}
+        </Row>
+        <Grid columnCounts={[3, 2]} minColumnWidthDp={136} gapDp={spacing.md} fillsHeight>
+          {choices.map((choice, index) => (
+            <CaptureButton
+              key={index}
+              label={choice.label}
+              index={index}
+              todayCount={
+                todayCounts.find(({ choiceValue }) => choiceValue === choice.value)?.responseCount ?? 0
+              }
+              isLastCaptured={feedback?.status === "queued" && feedback.choice.value === choice.value}
+              isDisabled={!isReady}
+              hasContours={choices.length <= MAX_DECORATED_BUTTON_COUNT}
+              onPress={() => captureChoice(choice)}
+            />
+          ))}
+        </Grid>
+      </ScreenScrollView>
+      <BottomBar isTransparent contentStyle={styles.status}>
+        {feedback ? (
+          <CaptureToast feedback={feedback} onUndo={undoLastCapture} onOpenDraft={onOpenDraft} />
+        ) : (
+          <CaptureReadiness location={location} />
+        )}
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: 0 },
+  // As tall as a toast or a two-line notice, so that the buttons do not move between taps.
+  status: { minHeight: 92, justifyContent: "flex-end", paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,45 @@
+import type { Geopoint } from "@cairnfield/form-engine";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useAccuracy } from "./use-accuracy";
+import { useLocationTracker } from "./use-location";
+
+export interface GpsRequest {
+  isWaiting: boolean;
+  /** Takes the current fix. Without one, it asks for the permission and waits for a fix within the threshold. */
+  requestFix: () => void;
+  /** Call this when the user chooses a point any other way, so that a late fix cannot replace it. */
+  cancelRequest: () => void;
+}
+
+/** What "Use GPS" does. `onFix` is called at most once for each request. */
+export function useGpsRequest(onFix: (geopoint: Geopoint) => void): GpsRequest {
+  const tracker = useLocationTracker();
+  const { hasPoorAccuracy } = useAccuracy();
+  const [isWaiting, setIsWaiting] = useState(false);
+
+  function acceptFix(geopoint: Geopoint): void {
+    setIsWaiting(false);
+    onFix(geopoint);
+  }
+
+  const acceptAccurateFix = useEffectEvent(() => {
+    const geopoint = tracker.findFreshGeopoint();
+    if (isWaiting && geopoint && !hasPoorAccuracy(geopoint)) acceptFix(geopoint);
+  });
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    return tracker.addListener(() => acceptAccurateFix());
+  }, [tracker, isWaiting]);
+
+  function requestFix(): void {
+    const geopoint = tracker.findFreshGeopoint();
+    if (geopoint) {
+      acceptFix(geopoint);
+    } else {
+      setIsWaiting(true);
+      void tracker.requestPermission();
+    }
+  }
+
+  return { isWaiting, requestFix, cancelRequest: () => setIsWaiting(false) };
+}

@@ -1,0 +1,37 @@
+import { fitBounds, getWorldSize, MIN_ZOOM, type MapCamera, type MapSize } from "./camera";
+import { projectPosition, wrapLongitude, type Bounds, type LatLon } from "./web-mercator";
+
+/** Where to point a map whose size may not be known yet. */
+export type MapTarget = MapCamera | { bounds: Bounds; maxZoom?: number; marginDp?: number };
+
+export const WORLD_TARGET: MapTarget = { center: { lat: 20, lon: 0 }, zoom: MIN_ZOOM };
+
+export function getTargetCamera(target: MapTarget, { width, height }: MapSize): MapCamera {
+  if ("center" in target) return { center: target.center, zoom: target.zoom };
+  const { bounds, maxZoom, marginDp = 0 } = target;
+  const innerSize = { width: Math.max(width - 2 * marginDp, 1), height: Math.max(height - 2 * marginDp, 1) };
+  return fitBounds(bounds, innerSize, maxZoom);
+}
+
+/** Crosses the antimeridian where that is narrower. Undefined when `positions` is empty. */
+export function findEnclosingBounds(positions: LatLon[]): Bounds | undefined {
+  const [first] = positions;
+  if (!first) return undefined;
+  const bounds = { west: first.lon, south: first.lat, east: first.lon, north: first.lat };
+  for (const { lat, lon } of positions) {
+    const nearestLon = first.lon + wrapLongitude(lon - first.lon);
+    bounds.west = Math.min(bounds.west, nearestLon);
+    bounds.east = Math.max(bounds.east, nearestLon);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return { ...bounds, west: wrapLongitude(bounds.west), east: wrapLongitude(bounds.east) };
+}
+
+/** The offset of `position` from the view's top left corner, in dp. */
+export function getViewOffset(position: LatLon, camera: MapCamera, size: MapSize): { x: number; y: number } {
+  const lonOffset = wrapLongitude(position.lon - camera.center.lon);
+  const yOffset = projectPosition(position).y - projectPosition(camera.center).y;
+  const worldSize = getWorldSize(camera.zoom);
+  return { x: size.width / 2 + (lonOffset / 360) * worldSize, y: size.height / 2 + yOffset * worldSize };
+}
