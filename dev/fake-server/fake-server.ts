@@ -1,6 +1,7 @@
 import { systemClock } from "@/lib/device/clock";
 import { FakeAccounts } from "./accounts";
 import { findFaultProblem, SLOW_REPLY_DELAY_MS, type Fault } from "./faults";
+import { FakeMapStore } from "./map-store";
 import type { FakeReply, FakeRequest } from "./messages";
 import { FakeProblem } from "./problem";
 import { FakeResponseStore } from "./response-store";
@@ -17,6 +18,7 @@ export class FakeServer {
   fault: Fault = "none";
   readonly accounts = new FakeAccounts();
   readonly singleSignOn = new FakeSingleSignOn(this.accounts);
+  readonly maps = new FakeMapStore();
   readonly surveys: FakeSurveyStore;
   readonly responses: FakeResponseStore;
   private readonly routes: Routes;
@@ -35,7 +37,7 @@ export class FakeServer {
       await new Promise<void>((resolve) => this.clock.startTimer(resolve, SLOW_REPLY_DELAY_MS));
     }
     try {
-      return findFaultProblem(fault, request)?.toReply() ?? routeRequest(this.routes, request);
+      return findFaultProblem(fault, request)?.toReply() ?? (await routeRequest(this.routes, request));
     } catch (error) {
       if (error instanceof FakeProblem) return error.toReply();
       throw error;

@@ -9,6 +9,7 @@ import { z } from "zod";
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
+const MAX_QUERY_LENGTH = 200;
 
 const emailSchema = z.string().trim().min(1).toLowerCase();
 const timestampSchema = z.iso.datetime({ offset: true });
@@ -52,6 +53,8 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   cursor: z.guid().optional(),
 });
+
+export const geocodeQuerySchema = z.object({ q: z.string().trim().min(1).max(MAX_QUERY_LENGTH) });
 
 export type Upload = z.output<typeof uploadSchema>;
 export type PageQuery = z.output<typeof pageQuerySchema>;

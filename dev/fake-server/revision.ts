@@ -1,4 +1,9 @@
-import { listAttachmentAnswers, validateSubmission, type AttachmentAnswer } from "@cairnfield/form-engine";
+import {
+  findFirstGeopoint,
+  listAttachmentAnswers,
+  validateSubmission,
+  type AttachmentAnswer,
+} from "@cairnfield/form-engine";
 import type { Schemas } from "./messages";
 import { FakeProblem } from "./problem";
 import type { FakeSurvey } from "./survey";
@@ -38,7 +43,7 @@ export function buildValidRevision(
   submission: Schemas["ResponseSubmission"],
   author: Schemas["User"] | undefined,
 ): Revision {
-  const { revisionId, surveyVersion, submittedAt, geometry = null, deviceId = null } = submission;
+  const { revisionId, surveyVersion, submittedAt, deviceId = null } = submission;
   const compiledSurvey = survey.findVersion(surveyVersion);
   if (!compiledSurvey) {
     throw new FakeProblem("survey_version_unknown", `surveyVersion ${surveyVersion} is not published`);
@@ -56,5 +61,6 @@ export function buildValidRevision(
     submission.attachments,
     listAttachmentAnswers(compiledSurvey, answers),
   );
+  const geometry = submission.geometry ?? findFirstGeopoint(compiledSurvey, answers) ?? null;
   return { revisionId, surveyVersion, answers, attachments, geometry, deviceId, submittedAt };
 }

@@ -2,15 +2,18 @@ import { match } from "path-to-regexp";
 import type { FakeReply, FakeRequest } from "./messages";
 import { FakeProblem } from "./problem";
 
-interface RoutedRequest extends Pick<FakeRequest, "token" | "body"> {
+export interface RoutedRequest extends Pick<FakeRequest, "token" | "body"> {
   url: URL;
   getParameter: (name: string) => string;
 }
 
 /** Handlers by method and path pattern, such as "GET /surveys/:id". */
-export type Routes = Record<string, (request: RoutedRequest) => FakeReply>;
+export type Routes = Record<string, (request: RoutedRequest) => FakeReply | Promise<FakeReply>>;
 
-export function routeRequest(routes: Routes, { method, token, body, ...request }: FakeRequest): FakeReply {
+export async function routeRequest(
+  routes: Routes,
+  { method, token, body, ...request }: FakeRequest,
+): Promise<FakeReply> {
   const url = new URL(request.url);
   const methodAndPath = `${method} ${url.pathname}`;
   for (const [pattern, handleRequest] of Object.entries(routes)) {

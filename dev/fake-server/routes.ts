@@ -1,8 +1,11 @@
+import { tileAddressSchema } from "../fake-tile-source/tile-address";
 import { ORGANIZATION, type FakeAccounts } from "./accounts";
+import type { FakeMapStore, MapViewer } from "./map-store";
 import type { Schemas } from "./messages";
 import { FakeProblem, parseRequestPart } from "./problem";
 import {
   credentialsSchema,
+  geocodeQuerySchema,
   pageQuerySchema,
   signOnStartSchema,
   signOnTokenSchema,
@@ -10,7 +13,7 @@ import {
   uploadSchema,
 } from "./request-schemas";
 import type { FakeResponseStore } from "./response-store";
-import type { Routes } from "./router";
+import type { RoutedRequest, Routes } from "./router";
 import type { FakeSingleSignOn } from "./single-sign-on";
 import type { FakeSurveyStore } from "./survey-store";
 
@@ -19,6 +22,7 @@ interface Stores {
   singleSignOn: FakeSingleSignOn;
   surveys: FakeSurveyStore;
   responses: FakeResponseStore;
+  maps: FakeMapStore;
 }
 
 const PORTAL: Schemas["Portal"] = { product: "cairnfield", name: ORGANIZATION.orgName };
@@ -49,16 +53,31 @@ function createAccountRoutes({ accounts, singleSignOn }: Stores): Routes {
   };
 }
 
-function createSurveyRoutes({ accounts, surveys, responses }: Stores): Routes {
+function createSurveyRoutes({ accounts, surveys, responses, maps }: Stores): Routes {
+  function getSurvey({ token, url, getParameter }: RoutedRequest): Schemas["Survey"] {
+    const survey = surveys.getVisibleSurvey(accounts.authenticateToken(token), getParameter("id"));
+    return {
+      ...survey.getDetail(),
+      webMap: maps.getSurveyMap({ kind: "user" }, survey.webMapId, url.origin),
+    };
+  }
+
+  function getPublicSurvey({ url, getParameter }: RoutedRequest): Schemas["PublicSurvey"] {
+    const survey = surveys.getSurveyByPublicCode(getParameter("code"));
+    const { webMapId } = survey;
+    return {
+      ...survey.getPublicDetail(),
+      webMap: maps.getSurveyMap({ kind: "public", webMapId }, webMapId, url.origin),
+    };
+  }
+
   return {
     "GET /surveys": ({ token }) => ({
       status: 200,
       body: surveys.listVisibleSurveys(accounts.authenticateToken(token)),
     }),
-    "GET /surveys/:id": ({ token, getParameter }) => {
-      const survey = surveys.getVisibleSurvey(accounts.authenticateToken(token), getParameter("id"));
-      return { status: 200, body: survey.getDetail() };
-    },
+    "GET /surveys/:id": (request) => ({ status: 200, body: getSurvey(request) }),
+    "GET /surveys/:id/web-map": (request) => ({ status: 200, body: getSurvey(request).webMap }),
     "GET /surveys/:id/versions/:version": ({ token, getParameter }) => {
       const user = accounts.authenticateToken(token);
       const survey = surveys.getSurvey(getParameter("id"));
@@ -67,10 +86,8 @@ function createSurveyRoutes({ accounts, surveys, responses }: Stores): Routes {
       }
       return { status: 200, body: survey.getVersionDetail(Number(getParameter("version"))) };
     },
-    "GET /public/:code": ({ getParameter }) => ({
-      status: 200,
-      body: surveys.getSurveyByPublicCode(getParameter("code")).getPublicDetail(),
-    }),
+    "GET /public/:code": (request) => ({ status: 200, body: getPublicSurvey(request) }),
+    "GET /public/:code/web-map": (request) => ({ status: 200, body: getPublicSurvey(request).webMap }),
   };
 }
 
@@ -121,6 +138,32 @@ function createAttachmentRoutes({ accounts, responses }: Stores): Routes {
   };
 }
 
+function getMapViewer({ accounts, surveys }: Stores, { token, url }: RoutedRequest): MapViewer {
+  const publicCode = url.searchParams.get("publicCode");
+  if (token || !publicCode) {
+    accounts.authenticateToken(token);
+    return { kind: "user" };
+  }
+  const survey = surveys.getSurveyByPublicCode(publicCode);
+  survey.assertOpenToPublic();
+  return { kind: "public", webMapId: survey.webMapId };
+}
+
+function createMapRoutes(stores: Stores): Routes {
+  return {
+    "GET /layers/:id/tiles/:z/:x/:y": (request) => {
+      const { getParameter } = request;
+      const parameters = { z: getParameter("z"), x: getParameter("x"), y: getParameter("y") };
+      const address = parseRequestPart(tileAddressSchema, parameters);
+      return stores.maps.getTile(getMapViewer(stores, request), getParameter("id"), address);
+    },
+    "GET /geocode": (request) => {
+      const { q } = parseRequestPart(geocodeQuerySchema, Object.fromEntries(request.url.searchParams));
+      return { status: 200, body: stores.maps.searchAddresses(getMapViewer(stores, request), q) };
+    },
+  };
+}
+
 /** Every route that the phone calls. */
 export function createRoutes(stores: Stores): Routes {
   return {
@@ -128,5 +171,6 @@ export function createRoutes(stores: Stores): Routes {
     ...createSurveyRoutes(stores),
     ...createResponseRoutes(stores),
     ...createAttachmentRoutes(stores),
+    ...createMapRoutes(stores),
   };
 }

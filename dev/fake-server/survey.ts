@@ -5,7 +5,7 @@ import { ORGANIZATION } from "./accounts";
 import type { Schemas } from "./messages";
 import { FakeProblem } from "./problem";
 
-export type SurveySettings = Pick<Schemas["SurveyUpdate"], "access" | "allowEdit" | "isClosed">;
+export type SurveySettings = Pick<Schemas["SurveyUpdate"], "access" | "allowEdit" | "isClosed" | "webMapId">;
 
 const PUBLIC_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ";
 const PUBLIC_CODE_LENGTH = 10;
@@ -21,6 +21,7 @@ function derivePublicCode(surveyId: string): string {
 /** A published survey: its versions, its settings and who may use it. */
 export class FakeSurvey {
   allowEdit = false;
+  webMapId: string | null = null;
   private access: Schemas["SurveySummary"]["access"] = "org";
   private readonly publicCode: string;
   private closedAt: Date | undefined;
@@ -48,9 +49,10 @@ export class FakeSurvey {
     this.retiredVersions.add(version);
   }
 
-  updateSettings({ access, allowEdit, isClosed }: SurveySettings): Schemas["SurveySummary"] {
+  updateSettings({ access, allowEdit, isClosed, webMapId }: SurveySettings): Schemas["SurveySummary"] {
     if (access !== undefined) this.access = access;
     if (allowEdit !== undefined) this.allowEdit = allowEdit;
+    if (webMapId !== undefined) this.webMapId = webMapId;
     if (isClosed === true) this.closedAt ??= this.clock.getCurrentTime();
     if (isClosed === false) this.closedAt = undefined;
     return this.getSummary();
@@ -89,14 +91,15 @@ export class FakeSurvey {
       isClosed: this.closedAt !== undefined,
       defaultLang,
       languages,
+      webMapId: this.webMapId,
     };
   }
 
-  getDetail(): Schemas["Survey"] {
+  getDetail(): Omit<Schemas["Survey"], "webMap"> {
     return { ...this.getSummary(), definition: this.latestDefinition };
   }
 
-  getPublicDetail(): Schemas["PublicSurvey"] {
+  getPublicDetail(): Omit<Schemas["PublicSurvey"], "webMap"> {
     this.assertOpenToPublic();
     return {
       id: this.id,

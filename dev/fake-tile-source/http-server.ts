@@ -1,18 +1,13 @@
 import { once } from "node:events";
 import express, { type Request, type Response } from "express";
 import QuickLRU from "quick-lru";
-import { z } from "zod";
 import { renderStreetMapTile } from "./street-map";
+import { tileAddressSchema } from "./tile-address";
 import { handleWmsRequest, type TypedContent } from "./wms";
 
 const HOST = "127.0.0.1";
 const MAX_ZOOM = 20;
 const MAX_MEMOIZED_REPLY_COUNT = 2000;
-
-const indexSchema = z.coerce.number().int().nonnegative();
-const tileAddressSchema = z
-  .object({ z: indexSchema.max(MAX_ZOOM), x: indexSchema, y: indexSchema })
-  .refine((address) => Math.max(address.x, address.y) < 2 ** address.z);
 
 export interface TileSource {
   /** A template with `{z}`, `{x}` and `{y}`. */
@@ -39,7 +34,7 @@ export async function startTileSource(port: number): Promise<TileSource> {
   const httpServer = express()
     .get("/tiles/:z/:x/:y.png", (request, response) => {
       const address = tileAddressSchema.safeParse(request.params).data;
-      if (!address) return response.sendStatus(404);
+      if (!address || address.z > MAX_ZOOM) return response.sendStatus(404);
       return sendMemoizedReply(request, response, async () => ({
         mime: "image/png",
         content: await renderStreetMapTile(address),

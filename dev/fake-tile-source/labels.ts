@@ -1,8 +1,9 @@
 import { clampNumber, type LatLon } from "@/lib/geo/web-mercator";
 import { filterByKind } from "./features";
 import { drawText, type Style } from "./svg";
+import type { TileAddress } from "./tile-address";
 import { TOWN } from "./town";
-import { projectToWorldPixel, TILE_SIZE_PX, type Pixel, type TileAddress } from "./viewport";
+import { projectToWorldPixel, TILE_SIZE_PX, type Pixel } from "./viewport";
 
 /** An estimate, since the font differs between machines. */
 const CHARACTER_WIDTH_EM = 0.54;

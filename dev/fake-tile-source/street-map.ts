@@ -2,8 +2,9 @@ import { COUNTRYSIDE } from "./countryside";
 import { filterByKind } from "./features";
 import { drawLabels } from "./labels";
 import { drawFeatures, rasterizeElements, type Style } from "./svg";
+import type { TileAddress } from "./tile-address";
 import { TOWN } from "./town";
-import { createTileViewport, type TileAddress, type Viewport } from "./viewport";
+import { createTileViewport, type Viewport } from "./viewport";
 
 const LAND_COLOR = "#f2f0e9";
 const WATER_COLOR = "#a9d2ea";

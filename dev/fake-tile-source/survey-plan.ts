@@ -1,11 +1,12 @@
 import type { Sharp } from "sharp";
-import { createFeature, intersectsBounds, type Feature } from "./features";
-import { unprojectFromGrid, type GridExtent } from "./national-grid";
+import { createFeature, getEnclosingBounds, intersectsBounds, type Feature } from "./features";
+import { listGridCorners, unprojectFromGrid, type GridExtent } from "./national-grid";
 import { drawFeatures, drawText, rasterizeElements } from "./svg";
 import { TOWN } from "./town";
 import type { Viewport } from "./viewport";
 
 export const PLAN_EXTENT: GridExtent = { xmin: 258_000, ymin: 315_000, xmax: 261_000, ymax: 318_000 };
+export const PLAN_BOUNDS = getEnclosingBounds(listGridCorners(PLAN_EXTENT));
 
 const GRID_COLOR = "#1663b0";
 const OUTLINE_COLOR = "#3f444c";

@@ -7,18 +7,13 @@ import {
 } from "@/lib/geo/web-mercator";
 import { getEnclosingBounds } from "./features";
 import { listGridCorners, projectToGrid, type GridExtent } from "./national-grid";
+import type { TileAddress } from "./tile-address";
 
 export const TILE_SIZE_PX = 256;
 /** A feature this far outside an image can still reach into it with its stroke or text. */
 const MARGIN_PX = 48;
 
 export interface Pixel {
-  x: number;
-  y: number;
-}
-
-export interface TileAddress {
-  z: number;
   x: number;
   y: number;
 }

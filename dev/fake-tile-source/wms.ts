@@ -1,8 +1,6 @@
 import escapeHtml from "escape-html";
 import { z } from "zod";
-import { getEnclosingBounds } from "./features";
-import { listGridCorners } from "./national-grid";
-import { PLAN_EXTENT, renderSurveyPlan } from "./survey-plan";
+import { PLAN_BOUNDS, PLAN_EXTENT, renderSurveyPlan } from "./survey-plan";
 import { createGridViewport } from "./viewport";
 
 export const WMS_LAYER_NAME = "survey_plan";
@@ -49,7 +47,7 @@ const getMapSchema = z.object({
 
 function buildCapabilities(serviceUrl: string): TypedContent {
   const { xmin, ymin, xmax, ymax } = PLAN_EXTENT;
-  const { west, south, east, north } = getEnclosingBounds(listGridCorners(PLAN_EXTENT));
+  const { west, south, east, north } = PLAN_BOUNDS;
   const resource = `<OnlineResource xlink:type="simple" xlink:href="${escapeHtml(serviceUrl)}?"/>`;
   const endpoint = `<DCPType><HTTP><Get>${resource}</Get></HTTP></DCPType>`;
   const content = `${XML_DECLARATION}
