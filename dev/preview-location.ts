@@ -33,6 +33,9 @@ export function startPreviewLocation(): LocationProvider {
   return {
     isEnabled: provider.isEnabled,
     watchPosition: provider.watchPosition,
-    requestEnable: () => Promise.resolve(turnSwitchOff("location-off")),
+    requestEnable: () => {
+      turnSwitchOff("location-off");
+      return Promise.resolve();
+    },
   };
 }

@@ -11,8 +11,8 @@ import type { LatLon } from "@/lib/geo/web-mercator";
 export function FakeMapView({ camera, markers, onReady, onCameraChange }: MapViewProps) {
   const reportReady = useEffectEvent(onReady);
   const reportCamera = useEffectEvent(onCameraChange);
-  useEffect(() => reportReady(), []);
-  useEffect(() => reportCamera(camera, true), [camera]);
+  useEffect(() => void reportReady(), []);
+  useEffect(() => void reportCamera(camera, true), [camera]);
 
   return (
     <View testID="map-view">

@@ -11,7 +11,7 @@ export class FakeTileStore implements TileStore {
   getUrlTemplate = (tileSetName: string) => `file:///tiles/${tileSetName}/{z}/{x}/{y}`;
 
   writeTile = async (tileSetName: string, tile: TileAddress, bytes: Uint8Array) => {
-    const tileSet = this.tileSets.get(tileSetName) ?? new Map();
+    const tileSet = this.tileSets.get(tileSetName) ?? new Map<string, Uint8Array>();
     this.tileSets.set(tileSetName, tileSet.set(formatTileKey(tile), bytes));
   };
 

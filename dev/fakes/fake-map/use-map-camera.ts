@@ -47,7 +47,9 @@ export function useMapCamera(props: MapViewProps): [MapCamera, CameraControls] {
   }
 
   const reportReady = useEffectEvent(onReady);
-  useEffect(() => reportReady(), []);
+  useEffect(() => {
+    reportReady();
+  }, []);
 
   const applyCamera = useEffectEvent((target: MapCamera) =>
     moveTo(target, isAnimated && target !== shownCameraRef.current ? ANIMATION_DURATION_MS : 0),

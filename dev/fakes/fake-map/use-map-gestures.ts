@@ -54,7 +54,10 @@ export function useMapGestures(controls: CameraControls): HTMLAttributes<HTMLDiv
     offsets.set(pointerId, to);
 
     const otherOffset = [...offsets.values()].find((offset) => offset !== to);
-    if (!otherOffset) return moveByGesture(from, to, 0);
+    if (!otherOffset) {
+      moveByGesture(from, to, 0);
+      return;
+    }
     const getMidpoint = ({ x, y }: Offset): Offset => ({
       x: (x + otherOffset.x) / 2,
       y: (y + otherOffset.y) / 2,

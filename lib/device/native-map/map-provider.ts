@@ -37,8 +37,10 @@ const googleProvider: MapProvider = {
   getImplicitInsets: () => NO_INSETS,
   getInitialProps: ({ center, zoom }) => ({
     initialCamera: { center: convertToLatLng(center), zoom, heading: 0, pitch: 0 },
+    /* eslint-disable @typescript-eslint/no-deprecated -- These are deprecated only for Apple's map. */
     minZoomLevel: MIN_ZOOM,
     maxZoomLevel: MAX_ZOOM,
+    /* eslint-enable @typescript-eslint/no-deprecated */
   }),
   moveCamera: (map, { center, zoom }, _width, isAnimated) => {
     const camera = { center: convertToLatLng(center), zoom };

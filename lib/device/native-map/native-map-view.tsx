@@ -32,7 +32,10 @@ function InsetMapView(props: MapViewProps): ReactNode {
 
   function handleMapReady(): void {
     // Android reports this again each time the view returns to the screen.
-    if (isReady) return recreateNativeView();
+    if (isReady) {
+      recreateNativeView();
+      return;
+    }
     setNativeView({ key, initialCamera, isReady: true });
     if (appliedCameraRef.current === camera) onCameraChange(initialCamera, true);
     onReady();

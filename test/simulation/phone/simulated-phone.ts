@@ -4,6 +4,7 @@ import { fromPartial } from "@total-typescript/shoehorn";
 import { RequestError } from "@/lib/api/request-failure";
 import type { DeviceServices } from "@/lib/device/device-services";
 import { createAppServices, type AppServices } from "@/lib/services/app-services";
+import { FakeTileStore } from "@/test/fake-tile-store";
 import type { Runtime } from "../runtime/runtime";
 import { AppProcess } from "./app-process";
 import { FaultyNetwork } from "./faulty-network";
@@ -78,6 +79,7 @@ export class SimulatedPhone {
     return fromPartial({
       openSqliteConnection: async () => storage.createConnection(appProcess),
       files: storage.createFileStore(appProcess),
+      tileStore: new FakeTileStore(),
       secureStore: storage.createSecureStore(appProcess),
       httpAdapter: createHttpAdapter(httpDependencies),
       uploadFile: createFileUploader(httpDependencies),
