@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import type { components, paths } from "@cairnfield/api-types";
 import type { Answers, SurveyDefinition } from "@cairnfield/form-engine";
 import createClient, { type Client } from "openapi-fetch";
@@ -12,6 +13,13 @@ async function readReply<Data>(
   if (data === undefined)
     throw new Error(`${response.url} returned ${response.status}: ${JSON.stringify(error)}`);
   return data;
+}
+
+/** Request options that send the file at `path` as the multipart part `file`. */
+function buildUploadOptions(path: string): { body: { file: string }; bodySerializer: () => FormData } {
+  const parts = new FormData();
+  parts.append("file", new Blob([readFileSync(path)]), path);
+  return { body: { file: path }, bodySerializer: () => parts };
 }
 
 /** Sets up demo and test data through the server's public API, as an admin would. */
@@ -101,6 +109,44 @@ export class AdminClient {
     const response = await readReply(this.client.GET("/responses/{id}", { params }));
     const body = buildResponseEdit(response, changedAnswers);
     await readReply(this.client.PUT("/responses/{id}", { params, body }));
+  }
+
+  async listWebMaps(): Promise<Schemas["WebMap"][]> {
+    return (await readReply(this.client.GET("/web-maps"))).items;
+  }
+
+  createWebMap(webMap: Schemas["NewWebMap"]): Promise<Schemas["WebMap"]> {
+    return readReply(this.client.POST("/web-maps", { body: webMap }));
+  }
+
+  updateWebMap(id: string, update: Schemas["WebMapUpdate"]): Promise<Schemas["WebMap"]> {
+    return readReply(this.client.PATCH("/web-maps/{id}", { params: { path: { id } }, body: update }));
+  }
+
+  createLayer(webMapId: string, layer: Schemas["NewLayer"]): Promise<Schemas["Layer"]> {
+    const params = { path: { id: webMapId } };
+    return readReply(this.client.POST("/web-maps/{id}/layers", { params, body: layer }));
+  }
+
+  updateLayer(id: string, update: Schemas["LayerUpdate"]): Promise<Schemas["Layer"]> {
+    return readReply(this.client.PATCH("/layers/{id}", { params: { path: { id } }, body: update }));
+  }
+
+  async uploadLayerFeatures(id: string, geojsonPath: string): Promise<void> {
+    const params = { path: { id } };
+    await readReply(this.client.PUT("/layers/{id}/features", { params, ...buildUploadOptions(geojsonPath) }));
+  }
+
+  getAddressList(): Promise<Schemas["AddressList"]> {
+    return readReply(this.client.GET("/addresses"));
+  }
+
+  async uploadAddresses(csvPath: string): Promise<void> {
+    await readReply(this.client.PUT("/addresses", buildUploadOptions(csvPath)));
+  }
+
+  async updateAddressList(update: Schemas["AddressListUpdate"]): Promise<void> {
+    await readReply(this.client.PATCH("/addresses", { body: update }));
   }
 
   async setIdentityProvider(provider: Schemas["IdentityProvider"]): Promise<void> {

@@ -4,6 +4,8 @@ import type { components } from "@cairnfield/api-types";
 import { AdminClient } from "./admin-client";
 import { DEMO_ADMIN, DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_ORGANIZATION_NAME } from "./demo/logins";
 import { DEMO_SURVEYS } from "./demo/surveys";
+import type { TileSource } from "./fake-tile-source/http-server";
+import { seedDemoMap } from "./seed-demo-map";
 
 const CREW_GROUP_NAME = "Field crew";
 
@@ -41,6 +43,7 @@ export async function seedDemoOrganization(addresses: ServerAddresses): Promise<
 /** Adds whichever demo data is missing, updates what differs from `dev/demo/` and returns the surveys. */
 export async function seedDemoData(
   addresses: ServerAddresses,
+  tileSource: TileSource,
 ): Promise<components["schemas"]["SurveySummary"][]> {
   const admin = await seedDemoOrganization(addresses);
 
@@ -55,12 +58,13 @@ export async function seedDemoData(
     groups.find(({ name }) => name === CREW_GROUP_NAME) ??
     (await admin.createGroup({ name: CREW_GROUP_NAME, memberIds: [fieldWorker.id] }));
 
+  const webMapId = await seedDemoMap(admin, tileSource);
   const existingSurveys = await admin.listSurveys();
   for (const { definition, settings } of DEMO_SURVEYS) {
     const surveyId =
       existingSurveys.find(({ title }) => title === definition.title)?.id ??
       (await admin.publishSurvey(definition, { groupIds: [crew.id] }));
-    const survey = await admin.updateSurvey(surveyId, settings);
+    const survey = await admin.updateSurvey(surveyId, { ...settings, webMapId });
     if (!isDeepStrictEqual(survey.definition, definition)) await admin.publishVersion(surveyId, definition);
   }
   return admin.listSurveys();

@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { readDatabaseUrl, readDevelopmentAddresses } from "./environment";
+import type { TileSource } from "./fake-tile-source/http-server";
 import { launchEnvironment, type SummaryRow } from "./launch-environment";
 import { seedDemoData } from "./seed-demo-data";
 import { waitUntilResponding } from "./wait-until-responding";
@@ -7,10 +8,10 @@ import { waitUntilResponding } from "./wait-until-responding";
 const addresses = readDevelopmentAddresses();
 const databaseUrl = readDatabaseUrl();
 
-async function prepareServer(): Promise<SummaryRow[]> {
+async function prepareServer(tileSource: TileSource): Promise<SummaryRow[]> {
   const { serverUrl, publicUrl } = addresses;
   await waitUntilResponding(`${serverUrl}/health`);
-  const surveys = await seedDemoData({ serverUrl, publicUrl, databaseUrl });
+  const surveys = await seedDemoData({ serverUrl, publicUrl, databaseUrl }, tileSource);
 
   const rows: SummaryRow[] = [["Server", serverUrl]];
   for (const { title, publicCode } of surveys) {

@@ -46,7 +46,8 @@ export const DEMO_LAYERS: DemoLayer[] = [
     content: { type: "geojson", color: "#6741C9", path: "dev/demo/town/wards.geojson" },
   },
   {
-    settings: { ...OVERLAY_SETTINGS, title: "Water mains" },
+    // Translucent, because the mains run over the street names.
+    settings: { ...OVERLAY_SETTINGS, title: "Water mains", opacity: 0.6 },
     content: { type: "geojson", color: "#0A7EA4", path: "dev/demo/town/water-mains.geojson" },
   },
 ];

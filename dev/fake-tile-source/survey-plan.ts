@@ -11,6 +11,7 @@ export const PLAN_BOUNDS = getEnclosingBounds(listGridCorners(PLAN_EXTENT));
 const GRID_COLOR = "#1663b0";
 const OUTLINE_COLOR = "#3f444c";
 const MAX_DETAIL_METRES_PER_PIXEL = 4;
+const MAX_REFERENCE_METRES_PER_PIXEL = 1;
 
 function listMultiples(min: number, max: number, step: number): number[] {
   return Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
@@ -51,24 +52,20 @@ function drawGridReferences(viewport: Viewport): string[] {
     });
 }
 
-/** Building outlines, road centre lines and the National Grid, on a transparent background. */
+/** Building outlines and the National Grid, on a transparent background. */
 export function renderSurveyPlan(viewport: Viewport): Sharp {
-  const elements = [
-    drawFeatures(viewport, TOWN.roads, { stroke: OUTLINE_COLOR, "stroke-width": 0.6, "stroke-opacity": 0.7 }),
+  const { metresPerPixel } = viewport;
+  const buildingStyle = {
+    fill: OUTLINE_COLOR,
+    "fill-opacity": 0.15,
+    stroke: OUTLINE_COLOR,
+    "stroke-width": Math.min(1 / metresPerPixel, 1),
+  };
+  const detailLines = metresPerPixel <= MAX_DETAIL_METRES_PER_PIXEL ? DETAIL_GRID.lines : [];
+  return rasterizeElements(viewport, [
+    drawFeatures(viewport, TOWN.buildings, buildingStyle),
     drawFeatures(viewport, KILOMETRE_GRID.lines, { stroke: GRID_COLOR, "stroke-width": 1.5 }),
-  ];
-  if (viewport.metresPerPixel <= MAX_DETAIL_METRES_PER_PIXEL) {
-    const buildingStyle = {
-      fill: OUTLINE_COLOR,
-      "fill-opacity": 0.15,
-      stroke: OUTLINE_COLOR,
-      "stroke-width": 0.8,
-    };
-    elements.push(
-      drawFeatures(viewport, TOWN.buildings, buildingStyle),
-      drawFeatures(viewport, DETAIL_GRID.lines, { stroke: GRID_COLOR, "stroke-width": 0.7 }),
-      ...drawGridReferences(viewport),
-    );
-  }
-  return rasterizeElements(viewport, elements);
+    drawFeatures(viewport, detailLines, { stroke: GRID_COLOR, "stroke-width": 0.7 }),
+    ...(metresPerPixel <= MAX_REFERENCE_METRES_PER_PIXEL ? drawGridReferences(viewport) : []),
+  ]);
 }
