@@ -32,7 +32,7 @@ const addressSchema = z
 function renderFeatures(viewport: Viewport, features: Feature[], color: string): Sharp {
   const polygons = features.filter(({ shape }) => shape === "Polygon");
   return rasterizeElements(viewport, [
-    drawFeatures(viewport, polygons, { fill: color, "fill-opacity": 0.15 }),
+    drawFeatures(viewport, polygons, { fill: color, "fill-opacity": 0.12 }),
     drawFeatures(viewport, features, { stroke: color, "stroke-width": 2.5, "stroke-linecap": "round" }),
   ]);
 }

@@ -28,6 +28,7 @@ test("a code opens its survey without a token", async ({ anonymousPhone, surveyI
     title: DEFINITION.title,
     version: 1,
     definition: DEFINITION,
+    webMap: { id: null, projectionWkid: 3857, layers: [], bookmarks: [], hasAddressSearch: true },
   });
 });
 

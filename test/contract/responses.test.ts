@@ -20,6 +20,16 @@ test("returns a response as it was sent, with its author", async ({ phone, surve
   });
 });
 
+test("a response with no geometry takes its first geopoint answer", async ({ phone, surveyId }) => {
+  const location = { lat: 52.73, lon: -4.08, accuracyM: null, source: "map" } as const;
+  const submission = buildSubmission({ answers: { tree_count: 1, location } });
+  await phone.submitResponse(surveyId, submission);
+
+  const { body } = await phone.get(`/responses/${submission.id}`);
+
+  expect(body.geometry).toEqual(location);
+});
+
 test("another member's response is not found", async ({ colleaguePhone, storedSubmission }) => {
   expect(await colleaguePhone.get(`/responses/${storedSubmission.id}`)).toEqual(
     buildProblem(404, "not_found"),

@@ -19,7 +19,7 @@ export default defineConfig({
           include: ["dev/fake-{server,tile-source}/*.test.ts"],
         },
       },
-      { extends: true, test: { name: "real", provide: { serverKind: "real" } } },
+      { extends: true, test: { name: "real", provide: { serverKind: "real" }, include: ["dev/*.test.ts"] } },
     ],
   },
 });

@@ -13,6 +13,7 @@ export const DEFINITION = buildDefinition({
     { name: "species", type: "text", relevant: "${tree_count} > 0", labels: { en: "Species" } },
     { name: "tree_photo", type: "photo", relevant: "${tree_count} > 0", labels: { en: "Tree photo" } },
     { name: "site_photo", type: "photo", labels: { en: "Site photo" } },
+    { name: "location", type: "geopoint", labels: { en: "Location" } },
   ],
 });
 export const REVISED_DEFINITION = { ...DEFINITION, title: "Site visit, revised" };

@@ -3,7 +3,6 @@ import { test as baseTest, expect, inject } from "vitest";
 import type { AdminClient } from "@/dev/admin-client";
 import { DEMO_ADMIN, DEMO_FIELD_WORKER } from "@/dev/demo/logins";
 import type { Schemas } from "@/dev/fake-server/messages";
-import { startTemporaryServer } from "@/dev/temporary-server";
 import {
   buildPhotoSubmission,
   buildReceipt,
@@ -15,9 +14,10 @@ import {
 } from "./factories";
 import { PhoneClient } from "./phone-client";
 import { startFakeServer } from "./start-fake-server";
+import { startRealServer } from "./start-real-server";
 
 interface Fixtures {
-  server: { baseUrl: string; admin: Partial<AdminClient> };
+  server: { baseUrl: string; admin: Partial<AdminClient>; addDemoMap: () => Promise<string> };
   /** Arranges a test's data. Only the phone clients' requests are under test. */
   admin: Partial<AdminClient>;
   anonymousPhone: PhoneClient;
@@ -30,6 +30,10 @@ interface Fixtures {
   surveyId: string;
   /** Makes the survey public. */
   publicCode: string;
+  /** The demo web map, which is added once, with the demo addresses. */
+  webMapId: string;
+  /** Gives the survey the demo web map, and is that map as `phone` receives it. */
+  surveyMap: Schemas["SurveyMap"];
   /** A complete response that `phone` has sent. */
   storedSubmission: Schemas["ResponseSubmission"];
   /** A response that `phone` has sent: `TREE_PHOTO` has arrived and `SITE_PHOTO` is missing. */
@@ -48,7 +52,7 @@ export const test = baseTest.extend<Fixtures>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
-      const server = inject("serverKind") === "real" ? await startTemporaryServer() : await startFakeServer();
+      const server = inject("serverKind") === "real" ? await startRealServer() : await startFakeServer();
       await provide(server);
       await server.stopServer();
     },
@@ -64,6 +68,14 @@ export const test = baseTest.extend<Fixtures>({
   },
   publicCode: async ({ admin, surveyId }, provide) => {
     await provide((await admin.updateSurvey(surveyId, { access: "public" })).publicCode);
+  },
+  webMapId: [
+    async ({ server }, provide) => provide(await server.addDemoMap()),
+    { scope: "worker", auto: true },
+  ],
+  surveyMap: async ({ admin, phone, surveyId, webMapId }, provide) => {
+    await admin.updateSurvey(surveyId, { webMapId });
+    await provide((await phone.get(`/surveys/${surveyId}/web-map`)).body);
   },
   storedSubmission: async ({ phone, surveyId }, provide) => {
     const submission = buildSubmission();

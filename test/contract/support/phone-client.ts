@@ -45,8 +45,11 @@ export class PhoneClient {
     return this.post(`/responses/${responseId}/attachments`, parts);
   }
 
-  async downloadFile(responseId: string, attachmentId: string) {
-    const url = `/responses/${responseId}/attachments/${attachmentId}`;
+  downloadFile(responseId: string, attachmentId: string) {
+    return this.getBytes(`/responses/${responseId}/attachments/${attachmentId}`);
+  }
+
+  async getBytes(url: string) {
     const { status, headers, data } = await this.httpClient.get(url, { responseType: "arraybuffer" });
     return { status, mime: headers["content-type"], content: Buffer.from(data) };
   }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import getPort from "get-port";
 import type { AdminClient } from "@/dev/admin-client";
 import { DEMO_ADMIN } from "@/dev/demo/logins";
+import { addDemoMap } from "@/dev/fake-server/demo-map";
 import { FakeServer } from "@/dev/fake-server/fake-server";
 import { startHttpServer } from "@/dev/fake-server/http-server";
 
@@ -30,5 +31,10 @@ export async function startFakeServer() {
   server.accounts.addUser({ ...DEMO_ADMIN, role: "admin" });
   const port = await getPort();
   const stopServer = await startHttpServer(server, HOST, port);
-  return { baseUrl: `http://${HOST}:${port}`, admin: createFakeAdmin(server), stopServer };
+  return {
+    baseUrl: `http://${HOST}:${port}`,
+    admin: createFakeAdmin(server),
+    addDemoMap: async () => addDemoMap(server.maps),
+    stopServer,
+  };
 }
