@@ -16,18 +16,18 @@ async function createHookFixture() {
   connectServices(fixture.services, store);
   await flushPromises();
   const { webMap } = await fixture.surveyRepository.getSurvey(fixture.surveyKey);
-  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+  const StoreProvider = ({ children }) => <Provider store={store}>{children}</Provider>;
 
   /** Every render passes new objects, as a caller without memoization does. */
   async function renderMapTiles() {
     const view = renderHook(
       (center) => useMapTiles({ ...fixture.surveyKey }, [...webMap.layers], buildViewport(center)),
-      { wrapper, initialProps: TOWN_CENTER },
+      { wrapper: StoreProvider, initialProps: TOWN_CENTER },
     );
     await runAndSettle(() => undefined);
     return view;
   }
-  return { ...fixture, store, wrapper, renderMapTiles };
+  return { ...fixture, store, StoreProvider, renderMapTiles };
 }
 
 test("useMapTiles keeps its layers mounted while a new viewport loads", async () => {
@@ -57,10 +57,10 @@ test("useMapTiles loads again on retry", async () => {
 });
 
 test("useOfflineAreas follows an area that starts when Wi-Fi only is turned off", async () => {
-  const { store, network, surveyKey, wrapper, saveArea } = await createHookFixture();
+  const { store, network, surveyKey, StoreProvider, saveArea } = await createHookFixture();
   await store.dispatch(updatePreferences({ isWifiOnly: true }));
   network.setCellular(true);
-  const { result } = renderHook(() => useOfflineAreas(surveyKey), { wrapper });
+  const { result } = renderHook(() => useOfflineAreas(surveyKey), { wrapper: StoreProvider });
   await runAndSettle(() => saveArea());
   await waitFor(() => expect(result.current).toMatchObject([{ status: "waiting_for_wifi" }]));
 

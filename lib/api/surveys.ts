@@ -34,7 +34,7 @@ const publicSurveySchema = publishedSurveySchema.extend({
   id: z.string(),
   title: z.string(),
   orgName: z.string(),
-}) satisfies z.ZodType<Omit<components["schemas"]["PublicSurvey"], "publicCode">>;
+}) satisfies z.ZodType<Omit<components["schemas"]["PublicSurvey"], "publicCode" | "webMap">>;
 
 export async function fetchSurveys(
   client: ApiClient,

@@ -60,7 +60,7 @@ export class TileService {
       controller?.abort();
       cancelRetryTimer?.();
     };
-    const load = async (signal: AbortSignal): Promise<void> => {
+    const loadAndScheduleRetry = async (signal: AbortSignal): Promise<void> => {
       networkState = await network.getState();
       const { failure } = await this.loadViewport(request, networkState, signal, listener);
       if (!failure || signal.aborted) return;
@@ -70,7 +70,7 @@ export class TileService {
       stopLoading();
       controller = new AbortController();
       const { signal } = controller;
-      load(signal).catch((error: unknown) => {
+      loadAndScheduleRetry(signal).catch((error: unknown) => {
         console.warn(`loading tiles for surveyId ${request.key.surveyId} failed locally`, error);
         if (signal.aborted) return;
         listener({ tileLayers: [], coverage: "none", failure: undefined, isStorageFull: true });

@@ -23,13 +23,16 @@ export function isTileInArea(
     and ${areaCondition})`;
 }
 
-// Each term repeats `tileSetId`, so that SQLite searches the primary key once for each range.
+// Each term repeats `tileSetId` and lists its columns, so that SQLite reads no index entry outside the range.
 function matchStoredTiles(tileSetId: number, ranges: TileRange[]): SQL | undefined {
   const rangeConditions = ranges.map(({ z, minX, maxX, minY, maxY }) =>
     and(
       eq(tiles.tileSetId, tileSetId),
       eq(tiles.z, z),
-      between(tiles.x, minX, maxX),
+      inArray(
+        tiles.x,
+        Array.from({ length: maxX - minX + 1 }, (_value, index) => minX + index),
+      ),
       between(tiles.y, minY, maxY),
     ),
   );
