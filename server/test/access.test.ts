@@ -22,6 +22,15 @@ import {
   sendCodeExchange,
   sendSsoStart,
 } from "./support/sso.ts";
+import {
+  buildAddressCsv,
+  createLayer,
+  createWebMap,
+  GEOJSON_SOURCE,
+  TOWN_POSITION,
+  uploadAddresses,
+  uploadFeatures,
+} from "./support/web-maps.ts";
 
 /**
  * The statuses for an anonymous caller, another organization's admin, another member, the author and an admin.
@@ -63,6 +72,24 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 404, 201, 201], route: "PUT /responses/{id}" },
   { statuses: [404, 404, 404, 200, 200], route: "POST /responses/{id}/attachments" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /responses/{id}/attachments/{attachmentId}" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}/web-map" },
+  { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}/web-map" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /projections/{wkid}" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /web-maps" },
+  { statuses: [401, 201, 403, 403, 201], route: "POST /web-maps" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /web-maps/{id}" },
+  { statuses: [401, 404, 403, 403, 200], route: "PATCH /web-maps/{id}" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /web-maps/{id}" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /web-maps/{id}/layers" },
+  { statuses: [401, 404, 403, 403, 200], route: "PATCH /layers/{id}" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /layers/{id}" },
+  { statuses: [401, 404, 403, 403, 200], route: "PUT /layers/{id}/features" },
+  { statuses: [401, 404, 204, 204, 204], route: "GET /layers/{id}/tiles/{z}/{x}/{y}" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /addresses" },
+  { statuses: [401, 200, 403, 403, 200], route: "PUT /addresses" },
+  { statuses: [401, 404, 403, 403, 200], route: "PATCH /addresses" },
+  { statuses: [401, 204, 403, 403, 204], route: "DELETE /addresses" },
+  { statuses: [401, 200, 200, 200, 200], route: "GET /geocode" },
 ];
 
 const methodSchema = z.enum(["get", "post", "put", "patch", "delete"]);
@@ -72,6 +99,8 @@ interface Scenario {
   groupId: string;
   surveyId: string;
   publicCode: string;
+  webMapId: string;
+  layerId: string;
   /** The author's response, whose `PHOTO` is received. */
   response: ResponseSubmission;
   providerSettings: object;
@@ -85,6 +114,11 @@ const REQUEST_BODIES: Record<string, object> = {
   "PATCH /surveys/{id}": { isClosed: true },
   "PUT /surveys/{id}/draft": { definition: DEFINITION },
   "PATCH /surveys/{id}/versions/{version}": { isRetired: false },
+  "POST /web-maps": { title: "Town", projectionWkid: 27700 },
+  "PATCH /web-maps/{id}": { title: "Renamed" },
+  "POST /web-maps/{id}/layers": { title: "Wards", source: GEOJSON_SOURCE },
+  "PATCH /layers/{id}": { title: "Renamed" },
+  "PATCH /addresses": { isPublic: true },
 };
 
 /** The routes whose valid request is not a constant. */
@@ -101,6 +135,10 @@ const REQUEST_SENDERS: Record<string, (caller: Agent, scenario: Scenario) => Pro
   "POST /surveys/{id}/responses": (caller, { surveyId }) =>
     sendSubmission(caller, surveyId, buildSubmission()),
   "POST /responses/{id}/attachments": (caller, { response }) => uploadFile(caller, response.id, PHOTO),
+  "PUT /layers/{id}/features": (caller, { layerId }) =>
+    uploadFeatures(caller, layerId, { type: "Point", coordinates: TOWN_POSITION }),
+  "PUT /addresses": (caller) => uploadAddresses(caller, buildAddressCsv("1 Mill Road")),
+  "GET /geocode": (caller) => caller.get("/geocode?q=mill"),
   "PUT /responses/{id}": async (caller, { author, response }) => {
     const { body: current } = await author.get(`/responses/${response.id}`);
     const edit = buildEdit(response, { attachments: [], baseRevisionIds: [current.revisionId] });
@@ -115,6 +153,10 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
     .replace("/groups/{id}", `/groups/${scenario.groupId}`)
     .replace("/surveys/{id}", `/surveys/${scenario.surveyId}`)
     .replace("/responses/{id}", `/responses/${scenario.response.id}`)
+    .replace("/web-maps/{id}", `/web-maps/${scenario.webMapId}`)
+    .replace("/layers/{id}", `/layers/${scenario.layerId}`)
+    .replace("{z}/{x}/{y}", "0/0/0")
+    .replace("{wkid}", "27700")
     .replace("{attachmentId}", PHOTO.id)
     .replace("{code}", scenario.publicCode)
     .replace("{version}", "1");
@@ -130,7 +172,19 @@ const test = baseTest.extend<{ scenario: Scenario }>({
     await uploadFile(member, response.id, PHOTO).expect(201);
     const groupId = await createGroup(admin);
     const { settings: providerSettings } = await configureProvider(admin);
-    await provide({ author: member, groupId, surveyId, publicCode, response, providerSettings });
+    const webMapId = await createWebMap(admin);
+    const { id: layerId } = await createLayer(admin, webMapId, GEOJSON_SOURCE);
+    await uploadAddresses(admin, buildAddressCsv("1 Mill Road")).expect(200);
+    await provide({
+      author: member,
+      groupId,
+      surveyId,
+      publicCode,
+      webMapId,
+      layerId,
+      response,
+      providerSettings,
+    });
   },
 });
 

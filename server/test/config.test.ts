@@ -16,6 +16,9 @@ test.each([
   ["PORT", "http"],
   ["PORT", "65536"],
   ["LOG_LEVEL", "verbose"],
+  ["BASE_LAYER_URL", "https://tiles.example.org/tiles"],
+  ["BASE_LAYER_IS_PUBLIC", "sometimes"],
+  ["GEOCODER_URL", "nominatim.example.org"],
   ["TRUSTED_PROXIES", "true"],
   ["TRUSTED_PROXIES", "0.0.0.0/0"],
   ["OUTBOUND_ALLOWED_HOSTS", "https://login.example.org"],
@@ -36,6 +39,12 @@ test("applies defaults to unset and empty settings", () => {
 
   expect(config).toEqual({
     ...REQUIRED_SETTINGS,
+    BASE_LAYER_TITLE: "Base map",
+    BASE_LAYER_MAX_ZOOM: 19,
+    BASE_LAYER_ALLOWS_DOWNLOAD: false,
+    BASE_LAYER_IS_PUBLIC: false,
+    GEOCODER_IS_PUBLIC: false,
+    TILE_CACHE_MEGABYTES: 1024,
     HOST: "127.0.0.1",
     PORT: 4000,
     MEDIA_DIRECTORY: DEFAULT_MEDIA_DIRECTORY,

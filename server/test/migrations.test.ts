@@ -16,6 +16,7 @@ import { MIGRATIONS_DIRECTORY } from "../src/paths.ts";
 import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/fixtures.ts";
+import { EMPTY_SURVEY_MAP } from "./support/web-maps.ts";
 
 const [ORG_ID, USER_ID, SURVEY_ID, TOKEN] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
 const DEFINITION = buildDefinition({
@@ -134,6 +135,12 @@ describe("a survey stored under migration 0000", () => {
     const reply = await author.get(`/surveys/${SURVEY_ID}`);
 
     expect(reply.body).toMatchObject({ id: SURVEY_ID, isClosed: false });
+  });
+
+  test("keeps its definition and has an empty map", async ({ author }) => {
+    const reply = await author.get(`/surveys/${SURVEY_ID}`);
+
+    expect(reply.body).toMatchObject({ definition: DEFINITION, webMapId: null, webMap: EMPTY_SURVEY_MAP });
   });
 
   test("keeps its version, which is not retired", async ({ author }) => {

@@ -3,6 +3,7 @@ import { describe, expect } from "vitest";
 import { buildDefinition } from "./support/factories.ts";
 import { test } from "./support/public-surveys.ts";
 import { createDraftSurvey, enablePublicAccess, publishVersion, updateSurvey } from "./support/requests.ts";
+import { EMPTY_SURVEY_MAP } from "./support/web-maps.ts";
 
 const NOT_FOUND_REPLY = { status: 404, body: { code: "not_found" } };
 
@@ -45,6 +46,7 @@ describe("GET /public/:code", () => {
     expect(reply.body).toEqual({
       id: surveyId,
       publicCode,
+      webMap: EMPTY_SURVEY_MAP,
       orgName: "North Council",
       title: "Park trees",
       version: 2,

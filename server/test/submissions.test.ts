@@ -14,6 +14,9 @@ import {
   sendSubmission,
 } from "./support/requests.ts";
 
+const ANSWERED_POINT = { lat: 52.73, lon: -4.08, accuracyM: null, source: "map" } as const;
+const SENT_POINT = { lat: 48.5, lon: -123.25, accuracyM: 4, source: "gps" } as const;
+
 describe("POST /surveys/:id/responses", () => {
   test("does not find another organization's survey", async ({ admin, otherOrgAdmin }) => {
     const surveyId = await createPublishedSurvey(admin);
@@ -156,6 +159,22 @@ describe("POST /surveys/:id/responses", () => {
 
     expect(await database.$count(responses, isNull(responses.geometry))).toBe(1);
   });
+
+  test.for([
+    { case: "omitted", geometry: undefined, expectedGeometry: ANSWERED_POINT },
+    { case: "null", geometry: null, expectedGeometry: ANSWERED_POINT },
+    { case: "sent", geometry: SENT_POINT, expectedGeometry: SENT_POINT },
+  ])(
+    "chooses between the first answered geopoint and a geometry that is $case",
+    async ({ geometry, expectedGeometry }, { admin }) => {
+      const questions = ["gate", "trunk"].map((name) => buildQuestion(name, { type: "geopoint" }));
+      const surveyId = await createPublishedSurvey(admin, { definition: buildDefinition({ questions }) });
+
+      const { id } = await createResponse(admin, surveyId, { answers: { trunk: ANSWERED_POINT }, geometry });
+
+      expect((await admin.get(`/responses/${id}`)).body.geometry).toEqual(expectedGeometry);
+    },
+  );
 
   test("validates against the submitted version, not the latest", async ({ admin, member }) => {
     const surveyId = await createPublishedSurvey(admin);

@@ -9,6 +9,7 @@ import {
   runInParallel,
   setSharing,
 } from "./support/requests.ts";
+import { EMPTY_SURVEY_MAP } from "./support/web-maps.ts";
 
 const INVALID_DEFINITION = buildDefinition({
   questions: [buildQuestion("species", { relevant: "${missing} = 1" })],
@@ -60,6 +61,8 @@ describe("POST /surveys", () => {
     expect(reply.body).toEqual({
       id: expect.any(String),
       orgId: admin.user.orgId,
+      webMapId: null,
+      webMap: EMPTY_SURVEY_MAP,
       title: "Street trees",
       version: null,
       access: "org",
@@ -219,6 +222,22 @@ describe("POST /surveys/:id/versions", () => {
         issues: [{ code: "unknown_name", questionName: "species", field: "relevant" }],
       },
     });
+  });
+
+  test("refuses a quick-capture survey with a required text question", async ({ admin }) => {
+    const definition = buildDefinition({
+      quickCaptureFieldId: "hazard",
+      questions: [
+        buildQuestion("hazard", { type: "select_one", choiceListId: "hazards" }),
+        buildQuestion("notes", { required: true }),
+      ],
+      choiceLists: [{ id: "hazards", items: [{ value: "pothole", labels: { en: "Pothole" } }] }],
+    });
+    const surveyId = await createDraftSurvey(admin, definition);
+
+    const reply = await admin.post(`/surveys/${surveyId}/versions`);
+
+    expect(reply.body.issues).toMatchObject([{ code: "quick_capture_unfillable", questionName: "notes" }]);
   });
 
   test("numbers parallel publications consecutively from 1", async ({ admin }) => {

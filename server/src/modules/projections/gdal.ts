@@ -5,6 +5,12 @@ import escapeHtml from "escape-html";
 import type initializeGdal from "gdal3.js/node.js";
 import type { Point } from "./geometry.ts";
 
+/**
+ * gdal3.js gives GDAL a null pointer for its success flags, 4 bytes a point. Only the first 1,024 bytes of
+ * WebAssembly memory are unused, so a larger batch overwrites GDAL's constants.
+ */
+const MAX_BATCH_POINT_COUNT = 256;
+
 async function loadGdal(): ReturnType<typeof initializeGdal> {
   const { default: initialize } = await import("gdal3.js/node.js");
   // GDAL reports every unknown code and unprojectable point here; the callers detect both in the result.
@@ -38,6 +44,11 @@ export async function transformPoints(
   targetDefinition: string,
 ): Promise<Point[]> {
   const gdal = await loadGdal();
-  const results = await gdal.gdaltransform(points, ["-s_srs", sourceDefinition, "-t_srs", targetDefinition]);
-  return results.map(([x = NaN, y = NaN]) => [x, y]);
+  const options = ["-s_srs", sourceDefinition, "-t_srs", targetDefinition];
+  const results: Point[] = [];
+  for (let start = 0; start < points.length; start += MAX_BATCH_POINT_COUNT) {
+    const batch = await gdal.gdaltransform(points.slice(start, start + MAX_BATCH_POINT_COUNT), options);
+    for (const [x = NaN, y = NaN] of batch) results.push([x, y]);
+  }
+  return results;
 }

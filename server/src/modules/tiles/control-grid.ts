@@ -1,10 +1,11 @@
 import { getExtent, isFinitePoint, type Extent, type Point } from "../projections/geometry.ts";
 import { convertPixelToPosition, type PixelWindow, type TileAddress } from "./tile-grid.ts";
 
-const CELL_COUNT = 16;
+/** Along each side. The 256 points are one batch for GDAL. */
+const CELL_COUNT = 15;
 /** A tile up to this zoom spans so much of the Earth that it needs a finer grid to stay within a pixel. */
 const MAX_FINE_GRID_ZOOM = 4;
-const FINE_CELL_COUNT = 48;
+const FINE_CELL_COUNT = 47;
 const MISSING_POINT: Point = [NaN, NaN];
 
 function getCellCount(tile: TileAddress): number {
