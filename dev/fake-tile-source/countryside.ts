@@ -45,13 +45,12 @@ function buildRoute(kind: string, start: LatLon, bearingDegrees: number, amplitu
   );
 }
 
-/** Continues the coast from the two ends of the town's sea polygon, and overlaps that polygon at sea. */
-function buildOpenSea(): Feature {
-  const northCoast = buildMeander({ lat: 52.783815, lon: -4.102148 }, -20, 0.9);
-  const southCoast = buildMeander({ lat: 52.676182, lon: -4.097763 }, 200, 0.9).reverse();
-  const coast = [...southCoast, { lat: TOWN_CENTRE.lat, lon: -4.15 }, ...northCoast];
-  const corners = [53.8, 51.7].map((lat) => ({ lat, lon: OPEN_SEA_LON }));
-  return createFeature("Polygon", "sea", [[...coast, ...corners]]);
+/** The sea to the west of `coast`. */
+function buildSea(coast: LatLon[]): Feature {
+  const ends = [...coast.slice(-1), ...coast.slice(0, 1)];
+  return createFeature("Polygon", "sea", [
+    [...coast, ...ends.map(({ lat }) => ({ lat, lon: OPEN_SEA_LON }))],
+  ]);
 }
 
 /** Replaces each corner of an open `ring` with two, at `fraction` of the way along its edges. */
@@ -100,7 +99,12 @@ export const COUNTRYSIDE = {
     ...buildCells(280, 44, (random) => (random < 0.06 ? "wood" : "farmland")),
     ...buildCells(1400, 80, (random) => (random < 0.08 ? "wood" : undefined)),
   ],
-  sea: [buildOpenSea()],
+  // To the north, south and west of the town's sea polygon, each overlapping it.
+  sea: [
+    buildSea(buildMeander({ lat: 52.783815, lon: -4.102148 }, -20, 0.9)),
+    buildSea(buildMeander({ lat: 52.676182, lon: -4.097763 }, 200, 0.9)),
+    buildSea([52.67, 52.79].map((lat) => ({ lat, lon: -4.19 }))),
+  ],
   river: buildRoute("river", { lat: 52.735392, lon: -4.050394 }, 75, 0.9),
   // Each starts where the town's route of that kind ends.
   roads: [

@@ -1,5 +1,5 @@
 import { COUNTRYSIDE } from "./countryside";
-import { filterByKind } from "./features";
+import { filterByKind, intersectsBounds } from "./features";
 import { drawLabels } from "./labels";
 import { drawFeatures, rasterizeElements, type Style } from "./svg";
 import type { TileAddress } from "./tile-address";
@@ -40,7 +40,10 @@ const LAND_USE = [...COUNTRYSIDE.landUse, ...TOWN.landUse];
 const ROADS = [...COUNTRYSIDE.roads, ...TOWN.roads];
 
 function drawLandUse(viewport: Viewport, zoom: number): string[] {
-  const features = LAND_USE.filter(({ kind }) => kind !== "farmland" || zoom >= MIN_FARMLAND_ZOOM);
+  const features = LAND_USE.filter(
+    ({ kind, bounds }) =>
+      intersectsBounds(bounds, viewport.bounds) && (kind !== "farmland" || zoom >= MIN_FARMLAND_ZOOM),
+  );
   return features.map((feature) =>
     drawFeatures(viewport, [feature], LAND_USE_STYLES[feature.kind ?? ""] ?? {}),
   );
