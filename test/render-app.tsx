@@ -47,10 +47,14 @@ export async function layOutMaps() {
   }
 }
 
+export async function openSurveyHome(device: DeviceServices) {
+  await renderApp(device);
+  await pressButton(/Site visit/);
+}
+
 export async function renderSurveyHome(...fixtureArguments: Parameters<typeof createServiceFixture>) {
   const fixture = await createServiceFixture(...fixtureArguments);
-  await renderApp(fixture.device);
-  await pressButton(/Site visit/);
+  await openSurveyHome(fixture.device);
   return fixture;
 }
 

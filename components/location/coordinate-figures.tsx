@@ -12,7 +12,7 @@ const AXES = ["lat", "lon"] as const;
 export function CoordinateFigures({ position }: { position: LatLon | undefined }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" isWrapping style={styles.figures}>
+    <Row gap="sm" isWrapping style={[styles.figures, { direction: "ltr" }]}>
       {AXES.map((axis) => (
         <View key={axis} accessible style={styles.figure}>
           <Text variant="captionStrong" isMuted style={styles.label}>
@@ -28,7 +28,7 @@ export function CoordinateFigures({ position }: { position: LatLon | undefined }
 }
 
 const styles = StyleSheet.create({
-  figures: { flexGrow: 1, flexShrink: 1, direction: "ltr" },
+  figures: { flexGrow: 1, flexShrink: 1 },
   figure: { flexGrow: 1, minWidth: "45%" },
   label: { letterSpacing: 0.8, textTransform: "uppercase" },
   value: { fontVariant: ["tabular-nums"] },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { useDeviceServices } from "@/contexts/services-context";
 import { useLocationTracker } from "@/hooks/use-location";
@@ -24,6 +25,12 @@ export function LocationBlockerNotice({ blocker, alternative }: LocationBlockerN
     disabled: () => tracker.requestEnable(),
   };
 
+  // iOS lets an app open only its own settings page, so the text gives the way to the system's switch.
+  const isManualSetting = blocker === "disabled" && Platform.OS === "ios";
+  const message = t(
+    isManualSetting ? "location.blockers.disabled.iosMessage" : `location.blockers.${blocker}.message`,
+  );
+
   function applyRemedy(): void {
     remedies[blocker]().catch((error: unknown) => {
       console.warn(`the remedy for location blocker "${blocker}" failed`, error);
@@ -36,7 +43,7 @@ export function LocationBlockerNotice({ blocker, alternative }: LocationBlockerN
       tone="warning"
       icon="warning"
       title={t(`location.blockers.${blocker}.title`)}
-      message={[t(`location.blockers.${blocker}.message`), alternative].filter(Boolean).join(" ")}
+      message={[message, alternative].filter(Boolean).join(" ")}
       action={{
         label: t(`location.blockers.${blocker}.action`),
         icon: "settings-outline",

@@ -18,12 +18,13 @@ interface LocationCardProps {
   survey: Survey;
   geopoint: Geopoint;
   onPressMap?: () => void;
-  /** Drawn over the map's top right corner. */
+  /** These two are drawn over the map's top corners. */
+  status?: ReactNode;
   action?: ReactNode;
 }
 
 /** A point on a small map, with its coordinates, source and accuracy. */
-export function LocationCard({ survey, geopoint, onPressMap, action }: LocationCardProps): ReactNode {
+export function LocationCard({ survey, geopoint, onPressMap, status, action }: LocationCardProps): ReactNode {
   const { accent } = useColors();
   const position = { lat: geopoint.lat, lon: geopoint.lon };
   const target = { center: position, zoom: STREET_ZOOM };
@@ -40,7 +41,10 @@ export function LocationCard({ survey, geopoint, onPressMap, action }: LocationC
         onPress={onPressMap}
         style={styles.map}
       >
-        <View style={styles.action}>{action}</View>
+        <Row justify="space-between" style={styles.overlay}>
+          <View style={styles.status}>{status}</View>
+          {action}
+        </Row>
       </MapPreview>
       <View style={styles.details}>
         <CoordinateFigures position={position} />
@@ -55,6 +59,7 @@ export function LocationCard({ survey, geopoint, onPressMap, action }: LocationC
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   map: { height: 190 },
-  action: { position: "absolute", top: spacing.sm, right: spacing.sm },
+  overlay: { alignItems: "flex-start", padding: spacing.sm, pointerEvents: "box-none" },
+  status: { flexShrink: 1, pointerEvents: "none" },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -44,7 +44,7 @@ export function MapCanvas({
     <View
       testID="map-canvas"
       onLayout={map.handleLayout}
-      style={[styles.canvas, { backgroundColor: colors.tones.neutral.container }]}
+      style={[styles.canvas, { direction: "ltr", backgroundColor: colors.tones.neutral.container }]}
     >
       {MapView && requestedCamera && viewport && (
         <ErrorBoundary fallback={null} onError={map.handleError}>
@@ -70,5 +70,5 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { ...StyleSheet.absoluteFill, direction: "ltr", overflow: "hidden" },
+  canvas: { ...StyleSheet.absoluteFill, overflow: "hidden" },
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -14,6 +15,8 @@ import { OwnPositionSymbol, SYMBOL_SIZE } from "./map-symbols";
 
 // The map extends this far under the card, to fill its rounded corners.
 const CARD_OVERLAP_DP = radius.sheet;
+// Keeps the status bar readable over any tile.
+const STATUS_BAR_FADE_RATIO = 1.5;
 
 interface MapLayoutProps extends Omit<MapCanvasProps, "isInteractive" | "verticalInset" | "circles"> {
   location: LocationState;
@@ -82,6 +85,10 @@ export function MapLayout({
             centerMark
           )}
         </View>
+        <LinearGradient
+          colors={[`${colors.background}E6`, `${colors.background}00`]}
+          style={[styles.statusBarFade, { height: insets.top * STATUS_BAR_FADE_RATIO }]}
+        />
         <MapAttribution map={map} />
         {controls}
       </View>
@@ -105,6 +112,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   mapArea: { flex: 1 },
   map: { ...StyleSheet.absoluteFill, bottom: -CARD_OVERLAP_DP },
+  statusBarFade: { pointerEvents: "none" },
   placeholder: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
   card: {
     maxHeight: "58%",

@@ -54,13 +54,13 @@ export function MapPreview({
   useEffect(() => showTarget(), [targetKey]);
 
   return (
-    <View style={[styles.preview, style]}>
+    <View style={[styles.preview, { direction: "ltr" }, style]}>
       <MapCanvas map={map} isInteractive={false} circles={circles} />
       <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
       {viewport &&
         markers.map((marker) => <PreviewMarker key={marker.id} marker={marker} viewport={viewport} />)}
       {problem && problem !== "layerFailed" && (
-        <View style={[styles.problem, styles.inert]}>
+        <View style={[styles.problem, styles.inert, markers.length === 0 && styles.centeredProblem]}>
           <Pill tone="warning" icon="map-outline" label={t(`map.problems.${problem}.title`)} />
         </View>
       )}
@@ -71,9 +71,10 @@ export function MapPreview({
 }
 
 const styles = StyleSheet.create({
-  preview: { direction: "ltr", overflow: "hidden" },
+  preview: { overflow: "hidden" },
   marker: { position: "absolute" },
   inert: { pointerEvents: "none" },
+  centeredProblem: { top: spacing.sm, justifyContent: "center" },
   problem: {
     position: "absolute",
     left: spacing.sm,

@@ -14,7 +14,7 @@ export function MapProblemNotice({ map, alternative }: MapProblemNoticeProps): R
   const { t } = useTranslation();
   const problem = useMapProblem(map);
   if (!problem) return null;
-  const canRetry = problem === "notLoaded" || problem === "layerFailed";
+  const canRetry = problem !== "unavailable" && problem !== "notSaved";
   const offered = problem === "layerFailed" ? undefined : alternative;
   const retryAction = canRetry ? { label: t("common.tryAgain"), onPress: map.tiles.retry } : undefined;
 

@@ -13,6 +13,8 @@ import { MapButton } from "./map-button";
 import { MapPreview } from "./map-preview";
 import { useResponseMarkers } from "./use-response-markers";
 
+const MARKER_MARGIN_DP = 56;
+
 interface ResponseMapPanelProps {
   survey: Survey;
   locations: ResponseLocation[];
@@ -28,7 +30,7 @@ export function ResponseMapPanel({
   onOpenMap,
 }: ResponseMapPanelProps): ReactNode {
   const { t } = useTranslation();
-  const target = getResponsesTarget(survey, locations);
+  const target = getResponsesTarget(survey, locations, MARKER_MARGIN_DP);
   const map = useMap(survey, target);
   const markers = useResponseMarkers(locations, map.viewport, ([first, second]) =>
     first && !second ? onOpenResponse(first) : onOpenMap(),
@@ -44,7 +46,13 @@ export function ResponseMapPanel({
           {t("map.responses.locatedCount", { count: locations.length })}
         </Text>
       </Row>
-      <MapPreview map={map} target={target} markers={markers} onPress={onOpenMap} style={styles.map}>
+      <MapPreview
+        map={map}
+        target={target}
+        markers={markers}
+        onPress={onOpenMap}
+        style={map.isUnavailable && locations.length === 0 ? styles.emptyMap : styles.map}
+      >
         <View style={styles.expandButton}>
           <MapButton icon="expand-outline" label={t("map.responses.open")} onPress={onOpenMap} />
         </View>
@@ -57,5 +65,6 @@ const styles = StyleSheet.create({
   panel: { gap: 0, padding: 0, borderRadius: radius.tile, overflow: "hidden" },
   heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   map: { height: 300 },
+  emptyMap: { height: 104 },
   expandButton: { position: "absolute", right: spacing.md, bottom: spacing.xxl + spacing.xs },
 });

@@ -26,6 +26,9 @@ import { MapProblemNotice } from "./map-problem-notice";
 import { createPinMarker } from "./map-symbols";
 import { useResponseMarkers } from "./use-response-markers";
 
+// Clears the round buttons.
+const MARKER_MARGIN_DP = 88;
+
 interface ResponseMapProps {
   survey: Survey;
   locations: ResponseLocation[];
@@ -53,7 +56,7 @@ function StatusLegend({ locations }: { locations: ResponseLocation[] }): ReactNo
 /** A survey's located responses on a full-screen map. */
 export function ResponseMap({ survey, locations, onOpenResponse, onBack }: ResponseMapProps): ReactNode {
   const { t } = useTranslation();
-  const map = useMap(survey, getResponsesTarget(survey, locations));
+  const map = useMap(survey, getResponsesTarget(survey, locations, MARKER_MARGIN_DP));
   const location = useLocation(useIsFocused());
   const gpsRequest = useGpsRequest(showPosition);
   const [searchPin, setSearchPin] = useState<MapMarker>();

@@ -10,6 +10,7 @@ interface DeleteButtonProps {
   confirmationTitle: string;
   confirmationMessage?: string;
   variant?: "danger" | "plain";
+  color?: string;
   /** Called once the user has confirmed. */
   onDelete: () => void;
 }
@@ -19,6 +20,7 @@ export function DeleteButton({
   confirmationTitle,
   confirmationMessage,
   variant = "danger",
+  color,
   onDelete,
 }: DeleteButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +33,13 @@ export function DeleteButton({
 
   return (
     <>
-      <IconButton icon="trash-outline" variant={variant} label={label} onPress={openConfirmation} />
+      <IconButton
+        icon="trash-outline"
+        variant={variant}
+        color={color}
+        label={label}
+        onPress={openConfirmation}
+      />
       {isConfirming && (
         <ConfirmationSheet
           title={confirmationTitle}

@@ -16,6 +16,7 @@ import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
 import { spacing } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
+import { useColors } from "@/contexts/theme-context";
 import { useAccuracy } from "@/hooks/use-accuracy";
 import { useGpsRequest } from "@/hooks/use-gps-request";
 import { useLocation } from "@/hooks/use-location";
@@ -34,6 +35,7 @@ export function GeopointQuestion({
   onChange,
 }: QuestionInputProps): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   const { haptics } = useDeviceServices();
   const { hasPoorAccuracy } = useAccuracy();
   const survey = useStoredSurvey(useAppSelector((state) => selectWorkingResponse(state).identity));
@@ -91,6 +93,7 @@ export function GeopointQuestion({
         label={`${t("common.delete")}: ${label}`}
         confirmationTitle={t("location.confirmDelete")}
         variant="plain"
+        color={colors.tones.error.foreground}
         onDelete={clearAnswer}
       />
     </FloatingSurface>
@@ -103,6 +106,7 @@ export function GeopointQuestion({
           survey={survey}
           geopoint={geopoint}
           onPressMap={isReadOnly ? undefined : () => startEntry("map")}
+          status={isPoor && location.status === "ready" && <GpsPill location={location} />}
           action={!isReadOnly && deleteButton}
         />
       )}

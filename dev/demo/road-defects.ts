@@ -2,6 +2,7 @@ import { buildChoiceList, buildDefinition } from "./survey-builder";
 
 export const ROAD_DEFECTS = buildDefinition({
   title: "Road defects",
+  responseTitle: "${street}",
   quickCaptureFieldId: "defect_type",
   questions: [
     {

@@ -1,13 +1,11 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import type { AppDriver } from "../support/app-driver";
 import { createTreePhoto } from "../support/photos";
+import { fillRoadDefect } from "../support/road-defects";
 import { test } from "./fixtures";
 
 async function submitWithPhoto(app: AppDriver, street: string) {
-  await app.fillField("Where is the defect?", street);
-  await app.pressButton(app.t("form.next"));
-  await app.selectChoice("Debris");
-  await app.pressButton(app.t("form.next"));
+  await fillRoadDefect(app, street, "Debris");
   await app.takePhoto(await createTreePhoto());
   await app.pressButton(app.t("form.submit"));
 }
@@ -32,8 +30,9 @@ test("Response detail and an edit conflict", async ({ app, page, admin, openNewR
   const [{ id: responseId }] = await admin.listResponses(surveyId);
   await admin.editResponse(responseId, { street: "14 Harbour Street" });
   await app.pressButton(t("responses.actions.edit"));
-  await app.fillField("Where is the defect?", "12a Harbour Street");
-  for (const key of ["form.next", "form.next", "form.submit"]) await app.pressButton(t(key));
+  for (const key of ["form.next", "form.next"]) await app.pressButton(t(key));
+  await app.fillField("Street or landmark", "12a Harbour Street");
+  await app.pressButton(t("form.submit"));
   await openListFromResult(app, "failed");
   await app.getText("12a Harbour Street").click();
   await captureScreen("detail-conflict");

@@ -24,6 +24,8 @@ test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => 
   await captureScreen("form-page");
 
   await goToNextPage();
+  await app.takeGpsFix();
+  await goToNextPage();
   await captureScreen("form-repeat-empty");
   await app.pressButton(t("repeat.add"));
   for (const [rowIndex, cells] of [
@@ -85,6 +87,7 @@ test("Form states", async ({ app, page, openNewResponse, captureScreen }) => {
   await app.pressButton(t("form.keepEditing"));
   await app.setSwitch("Storage full", false);
 
+  await app.pressButton(t("form.next"));
   await app.pressButton(t("form.next"));
   await page.getByRole("radio").first().click();
   await app.pressButton(t("form.next"));

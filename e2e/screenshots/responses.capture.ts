@@ -1,22 +1,14 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
-import type { AppDriver } from "../support/app-driver";
 import { failRequests } from "../support/faults";
+import { fillRoadDefect, submitRoadDefect } from "../support/road-defects";
 import { test } from "./fixtures";
 
-async function submitRoadDefect(app: AppDriver, street: string) {
-  await app.fillField("Where is the defect?", street);
-  await app.pressButton(app.t("form.next"));
-  await app.selectChoice("Crack");
-  await app.pressButton(app.t("form.next"));
-  await app.pressButton(app.t("form.submit"));
-}
-
-test("Surveys and response lists", async ({ app, page, admin, member, captureScreen }) => {
+test("Surveys and response lists", async ({ app, page, member, publishSurvey, captureScreen }) => {
   const { t } = app;
   for (const definition of [ROAD_DEFECTS, STREET_TREE_INVENTORY, WATER_POINT_INSPECTION]) {
-    await admin.publishSurvey(definition, { userIds: [member.id] });
+    await publishSurvey(definition);
   }
   await app.signIn(member);
   await app.pressButton(t("surveys.downloadNamed", { title: STREET_TREE_INVENTORY.title }));
@@ -24,7 +16,7 @@ test("Surveys and response lists", async ({ app, page, admin, member, captureScr
   await captureScreen("survey-home-empty");
 
   await app.startResponse();
-  await app.fillField("Where is the defect?", "Mill Road, by the bridge");
+  await fillRoadDefect(app, "Mill Road, by the bridge");
   await app.pressButton(t("form.close"));
   await app.startResponse();
   await submitRoadDefect(app, "12 Harbour Street");
@@ -90,7 +82,7 @@ test("Expired sign-in", async ({ app, page, openNewResponse, captureScreen }) =>
 
 test("Survey updated and unshared", async ({ app, page, admin, openNewResponse, captureScreen }) => {
   const id = await openNewResponse(ROAD_DEFECTS);
-  await app.fillField("Where is the defect?", "12 Harbour Street");
+  await fillRoadDefect(app, "12 Harbour Street");
   await app.pressButton(app.t("form.close"));
   const reconnectDevice = () =>
     app.setSwitch("Airplane mode", true).then(() => app.setSwitch("Airplane mode", false));

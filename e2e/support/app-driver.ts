@@ -1,15 +1,22 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page, type Request } from "@playwright/test";
 import { createI18n } from "@/lib/i18n/create-i18n";
+
+// A little longer than the interval of the preview's GPS.
+const FIX_INTERVAL_MS = 1100;
 
 /** Operates the preview as a user does, by roles and visible text, in the browser's language. */
 export class AppDriver {
   readonly t;
+  private readonly tileRequests = new Set<Request>();
 
   constructor(
     readonly page: Page,
     locale: string,
   ) {
     this.t = createI18n([locale]).t;
+    page.on("request", (request) => request.url().includes("/tiles/") && this.tileRequests.add(request));
+    page.on("requestfinished", (request) => this.tileRequests.delete(request));
+    page.on("requestfailed", (request) => this.tileRequests.delete(request));
   }
 
   /** Screens lower in the stack stay in the document, hidden. */
@@ -30,10 +37,7 @@ export class AppDriver {
   }
 
   /** Also works in a narrow window, where the switches are hidden. */
-  async setSwitch(
-    label: "Airplane mode" | "Mobile data" | "Storage full" | "Camera denied" | "Microphone denied",
-    isOn: boolean,
-  ) {
+  async setSwitch(label: string, isOn: boolean) {
     const checkbox = this.page.getByLabel(label);
     if ((await checkbox.isChecked()) !== isOn) await checkbox.dispatchEvent("click");
   }
@@ -115,6 +119,53 @@ export class AppDriver {
 
   async showBarcodeToCamera(code: string) {
     await this.fillField("Barcode in view", code);
+    await this.page.keyboard.press("Enter");
+  }
+
+  /** Resolves once the preview has reported a fix there. */
+  async setGpsPosition(position: string) {
+    await this.page.getByLabel("GPS position").evaluate(
+      (input, [text, delayMs]) => {
+        input.value = text;
+        input.dispatchEvent(new Event("input"));
+        return new Promise((resolve) => setTimeout(resolve, delayMs));
+      },
+      [position, FIX_INTERVAL_MS],
+    );
+  }
+
+  async takeGpsFix() {
+    await this.pressButton(new RegExp(`^${this.t("location.useGps")}:`));
+    await this.getText(this.t("location.sources.gps")).waitFor();
+  }
+
+  /** The map on top. */
+  getMap() {
+    return this.page.getByTestId("map-view").filter({ visible: true }).last();
+  }
+
+  /** Moves the map's content by this many dp. */
+  async dragMap(offsetX: number, offsetY: number) {
+    await this.getMap().hover();
+    const { x, y, width, height } = await this.getMap().boundingBox();
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
+  /** Resolves once the top map has tiles, and their number has not changed for a second. */
+  async waitForMapTiles() {
+    const tiles = this.getMap().getByTestId("map-tile");
+    let previousCount = 0;
+    await expect(async () => {
+      const [expectedCount, tileCount] = [previousCount, await tiles.count()];
+      previousCount = tileCount;
+      expect(tileCount > 0 && tileCount === expectedCount && this.tileRequests.size === 0).toBe(true);
+    }).toPass({ intervals: [1000], timeout: 60_000 });
+  }
+
+  async searchAddress(query: string) {
+    await this.fillField(this.t("map.search.placeholder"), query);
     await this.page.keyboard.press("Enter");
   }
 

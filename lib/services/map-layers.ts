@@ -4,8 +4,6 @@ import { STREET_ZOOM } from "@/lib/geo/camera";
 import { findEnclosingBounds, WORLD_TARGET, type MapTarget } from "@/lib/geo/map-target";
 import type { LatLon } from "@/lib/geo/web-mercator";
 
-const MARKER_MARGIN_DP = 56;
-
 /** The key in `Survey.layerVisibility` of the layer that the app draws itself. */
 export const RESPONSE_LAYER = { id: "responses", visible: true };
 
@@ -24,7 +22,7 @@ export function getHomeTarget({ webMap }: Survey): MapTarget {
 }
 
 /** Shows all of `positions`, or the survey's area when there are none. */
-export function getResponsesTarget(survey: Survey, positions: LatLon[]): MapTarget {
+export function getResponsesTarget(survey: Survey, positions: LatLon[], marginDp: number): MapTarget {
   const bounds = findEnclosingBounds(positions);
-  return bounds ? { bounds, maxZoom: STREET_ZOOM, marginDp: MARKER_MARGIN_DP } : getHomeTarget(survey);
+  return bounds ? { bounds, maxZoom: STREET_ZOOM, marginDp } : getHomeTarget(survey);
 }
