@@ -22,7 +22,9 @@ const APP_DIRECTORIES = APP_LAYERS.flat().filter((directory) => directory !== "p
 const DIRECTION_ZONES = [
   ...APP_LAYERS.slice(1).map((target, index) => ({ target, from: APP_LAYERS.slice(0, index + 1).flat() })),
   { target: [...APP_LAYERS.flat(), "index.ts", "dev", "e2e"], from: "server" },
-  { target: "server", from: [...APP_DIRECTORIES, "dev"] },
+  { target: "server", from: [...APP_DIRECTORIES, "dev", "website"] },
+  { target: "website", from: [...APP_DIRECTORIES, "locales", "dev", "server"] },
+  { target: [...APP_LAYERS.flat(), "index.ts"], from: "website" },
 ];
 const SHIPPED_CODE_ZONE = {
   target: ".",
@@ -50,6 +52,10 @@ module.exports = defineConfig([
         { basePath: __dirname, zones: [...DIRECTION_ZONES, SHIPPED_CODE_ZONE] },
       ],
     },
+  },
+  {
+    files: ["website/**"],
+    settings: { "import/resolver": { typescript: { project: "website/tsconfig.json" } } },
   },
   { files: ["*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   { files: ["**/*.{ts,tsx}"], extends: [typescriptEslint.configs.strict] },

@@ -11,6 +11,7 @@ export interface DevelopmentAddresses {
   serverPort: number;
   metroPort: number;
   tileSourcePort: number;
+  vitePort: number;
   serverUrl: string;
   /** The server as a phone on the local network reaches it. */
   publicUrl: string;
@@ -21,6 +22,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().default(4000),
   METRO_PORT: z.coerce.number().default(8081),
   TILE_SOURCE_PORT: z.coerce.number().default(4001),
+  VITE_PORT: z.coerce.number().default(5173),
   LAN_ADDRESS: z.string().default(() => findLanAddress() ?? "localhost"),
 });
 
@@ -36,12 +38,13 @@ export function readDatabaseUrl(): string {
 }
 
 export function readDevelopmentAddresses(): DevelopmentAddresses {
-  const { PORT, METRO_PORT, TILE_SOURCE_PORT, LAN_ADDRESS } = environmentSchema.parse(process.env);
+  const { PORT, METRO_PORT, TILE_SOURCE_PORT, VITE_PORT, LAN_ADDRESS } = environmentSchema.parse(process.env);
   return {
     lanAddress: LAN_ADDRESS,
     serverPort: PORT,
     metroPort: METRO_PORT,
     tileSourcePort: TILE_SOURCE_PORT,
+    vitePort: VITE_PORT,
     serverUrl: `http://localhost:${PORT}`,
     publicUrl: `http://${LAN_ADDRESS}:${PORT}`,
     previewUrl: `http://localhost:${METRO_PORT}`,

@@ -13,7 +13,10 @@ async function prepareServer(tileSource: TileSource): Promise<SummaryRow[]> {
   await waitUntilResponding(`${serverUrl}/health`);
   const surveys = await seedDemoData({ serverUrl, publicUrl, databaseUrl }, tileSource);
 
-  const rows: SummaryRow[] = [["Server", serverUrl]];
+  const rows: SummaryRow[] = [
+    ["Website", `${serverUrl}/admin/`],
+    ["Server", serverUrl],
+  ];
   for (const { title, publicCode } of surveys) {
     if (publicCode) rows.push(["Public survey", `${title}: ${publicCode}, ${serverUrl}/s/${publicCode}`]);
   }
@@ -27,12 +30,27 @@ async function main(): Promise<void> {
   }
   process.env.LOG_LEVEL ??= "warn";
 
+  // With WEBSITE_DIRECTORY the server serves that build. Otherwise it forwards the website's requests to Vite.
+  const usesVite = !process.env.WEBSITE_DIRECTORY;
+  const viteCommand = {
+    command: `npm run --silent dev -- --host 127.0.0.1 --port ${addresses.vitePort} --strictPort --logLevel warn --clearScreen false`,
+    cwd: "website",
+  };
   const serverCommand = {
     command: "npm run --silent dev",
     cwd: "server",
-    env: { DATABASE_URL: databaseUrl, PUBLIC_URL: addresses.publicUrl, METRO_PORT: addresses.metroPort },
+    env: {
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: addresses.publicUrl,
+      METRO_PORT: addresses.metroPort,
+      VITE_URL: usesVite ? `http://127.0.0.1:${addresses.vitePort}` : "",
+    },
   };
-  await launchEnvironment({ addresses, serverCommands: [serverCommand], prepareServer });
+  await launchEnvironment({
+    addresses,
+    serverCommands: usesVite ? [serverCommand, viteCommand] : [serverCommand],
+    prepareServer,
+  });
 }
 
 main().catch((error: unknown) => {

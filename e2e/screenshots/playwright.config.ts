@@ -2,16 +2,28 @@ import { defineConfig } from "@playwright/test";
 import baseConfig from "../../playwright.config";
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true };
+const DESKTOP = { viewport: { width: 1440, height: 900 } };
+const WEBSITE_FILES = "website-*.capture.ts";
+
+const APP_PROJECTS = [
+  { name: "light", use: PHONE },
+  { name: "dark-spanish", use: { ...PHONE, colorScheme: "dark", locale: "es-ES" } },
+  { name: "small", use: { ...PHONE, viewport: { width: 320, height: 640 } } },
+  { name: "large-text", use: PHONE, metadata: { textSize: "200%" } },
+  { name: "tablet", use: { ...PHONE, viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 } },
+];
+const WEBSITE_PROJECTS = [
+  { name: "website", use: DESKTOP },
+  { name: "website-dark", use: { ...DESKTOP, colorScheme: "dark" } },
+  { name: "website-narrow", use: { ...PHONE, viewport: { width: 360, height: 760 } } },
+];
 
 export default defineConfig(baseConfig, {
   testDir: ".",
   testMatch: "*.capture.ts",
   timeout: 300_000,
   projects: [
-    { name: "light", use: PHONE },
-    { name: "dark-spanish", use: { ...PHONE, colorScheme: "dark", locale: "es-ES" } },
-    { name: "small", use: { ...PHONE, viewport: { width: 320, height: 640 } } },
-    { name: "large-text", use: PHONE, metadata: { textSize: "200%" } },
-    { name: "tablet", use: { ...PHONE, viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 } },
+    ...APP_PROJECTS.map((project) => ({ ...project, testIgnore: WEBSITE_FILES })),
+    ...WEBSITE_PROJECTS.map((project) => ({ ...project, testMatch: WEBSITE_FILES })),
   ],
 });

@@ -1,11 +1,11 @@
-import { spawn, type ChildProcess } from "node:child_process";
+import { execFileSync, spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { chromium, type FullConfig } from "@playwright/test";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import getPort from "get-port";
 import { READY_MESSAGE } from "@/dev/environment";
 import { createTemporaryStorage } from "@/dev/temporary-storage";
-
-const FIRST_BUNDLE_TIMEOUT_MS = 600_000;
 
 function waitUntilReady(devProcess: ChildProcess) {
   return new Promise<void>((resolve, reject) => {
@@ -16,23 +16,24 @@ function waitUntilReady(devProcess: ChildProcess) {
   });
 }
 
-/** Metro bundles on the first request, which would otherwise count against the first test's timeout. */
-async function warmUpPreview(config: FullConfig) {
-  const browser = await chromium.launch(config.projects[0].use.launchOptions);
-  const page = await browser.newPage({ baseURL: process.env.PREVIEW_URL });
-  page.setDefaultTimeout(FIRST_BUNDLE_TIMEOUT_MS);
-  await page.goto("/");
-  await page.getByRole("button").first().waitFor();
-  await browser.close();
+function buildWebsite() {
+  const outputDirectory = mkdtempSync(join(tmpdir(), "cairnfield-website-"));
+  const options = ["--outDir", outputDirectory, "--emptyOutDir", "--logLevel", "error"];
+  execFileSync("npm", ["run", "--silent", "build", "--workspace", "website", "--", ...options], {
+    stdio: "inherit",
+  });
+  return outputDirectory;
 }
 
-/** Runs what `npm run dev` runs, on free ports and a temporary database. Returns the teardown. */
-export default async function startEnvironment(config: FullConfig) {
+/** Runs `npm run dev` on free ports, with a temporary database and the website's build. Returns the teardown. */
+export default async function startEnvironment() {
+  const websiteDirectory = buildWebsite();
   const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
   const serverPort = String(await getPort());
   const metroPort = String(await getPort());
   process.env.DATABASE_URL = databaseUrl;
   process.env.SERVER_URL = `http://localhost:${serverPort}`;
+  process.env.TILE_SOURCE_PORT = String(await getPort());
   process.env.PREVIEW_URL = `http://localhost:${metroPort}`;
 
   const devProcess = spawn(process.execPath, ["--import", "tsx", "dev/start.ts"], {
@@ -44,8 +45,8 @@ export default async function startEnvironment(config: FullConfig) {
       LAN_ADDRESS: "localhost",
       PORT: serverPort,
       METRO_PORT: metroPort,
-      TILE_SOURCE_PORT: String(await getPort()),
       MEDIA_DIRECTORY: mediaDirectory,
+      WEBSITE_DIRECTORY: websiteDirectory,
     },
     stdio: ["ignore", "pipe", "inherit"],
   });
@@ -55,11 +56,11 @@ export default async function startEnvironment(config: FullConfig) {
     devProcess.kill("SIGINT");
     await exited;
     await deleteStorage();
+    rmSync(websiteDirectory, { recursive: true });
   }
 
   try {
     await waitUntilReady(devProcess);
-    await warmUpPreview(config);
   } catch (error) {
     await stopEnvironment();
     throw error;

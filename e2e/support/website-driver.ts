@@ -1,0 +1,65 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+/** A label that runs a script wherever it is not shown as text. */
+export const MARKUP_TEXT = "<img src=x onerror=alert(1)>";
+
+/** Operates the website as an admin does, by roles and visible text. */
+export class WebsiteDriver {
+  constructor(readonly page: Page) {}
+
+  /** `path` is relative to /admin. */
+  async openPage(path: string) {
+    await this.page.goto(`${process.env.SERVER_URL}/admin${path}`);
+  }
+
+  /** Sets the session cookie without the sign-in page. */
+  async startSession({ email, password }: { email: string; password: string }) {
+    const reply = await this.page.request.post(`${process.env.SERVER_URL}/auth/session`, {
+      data: { email, password },
+      headers: { Origin: process.env.SERVER_URL },
+    });
+    await expect(reply).toBeOK();
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  pressButton(name: string | RegExp) {
+    return this.getButton(name).click();
+  }
+
+  pressDialogButton(name: string | RegExp) {
+    return this.page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
+  }
+
+  fillField(name: string | RegExp, text: string) {
+    return this.page.getByRole("textbox", { name, exact: true }).fill(text);
+  }
+
+  async chooseMenuItem(menuName: string | RegExp, itemName: string | RegExp) {
+    await this.pressButton(menuName);
+    await this.page.getByRole("menuitem", { name: itemName, exact: true }).click();
+  }
+
+  async chooseOption(fieldName: string | RegExp, optionName: string | RegExp) {
+    await this.page.getByRole("combobox", { name: fieldName, exact: true }).click();
+    await this.page.getByRole("option", { name: optionName }).first().click();
+  }
+
+  /** The serious and critical violations on the page, as "rule: element" lines. */
+  async listAccessibilityViolations() {
+    await this.page.waitForFunction(() =>
+      document.getAnimations().every(({ playState }) => playState !== "running"),
+    );
+    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    return violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  }
+}

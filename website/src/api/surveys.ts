@@ -1,0 +1,55 @@
+import { client, readReply, type Schemas } from "./client";
+import type { ApiQuery } from "./query-options";
+
+export type SurveyOverview = Schemas["SurveyOverview"];
+
+function getTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Includes the deleted surveys that can still be restored. */
+export const surveyListQuery: ApiQuery<SurveyOverview[]> = {
+  queryKey: ["survey-overviews"],
+  queryFn: async () =>
+    (await readReply(client.GET("/survey-overviews", { params: { query: { timeZone: getTimeZone() } } })))
+      .items,
+};
+
+export function getSurveyQuery(id: string): ApiQuery<SurveyOverview> {
+  const params = { path: { id }, query: { timeZone: getTimeZone() } };
+  return {
+    queryKey: ["survey-overviews", id],
+    queryFn: () => readReply(client.GET("/survey-overviews/{id}", { params })),
+  };
+}
+
+export function getSharingQuery(id: string): ApiQuery<Schemas["Sharing"]> {
+  return {
+    queryKey: ["surveys", id, "sharing"],
+    queryFn: () => readReply(client.GET("/surveys/{id}/sharing", { params: { path: { id } } })),
+  };
+}
+
+export function createSurvey(definition: Schemas["SurveyDefinition"]): Promise<{ id: string }> {
+  return readReply(client.POST("/surveys", { body: { definition } }));
+}
+
+export async function updateSurvey(id: string, update: Schemas["SurveyUpdate"]): Promise<void> {
+  await readReply(client.PATCH("/surveys/{id}", { params: { path: { id } }, body: update }));
+}
+
+export function duplicateSurvey(id: string, title: string): Promise<{ id: string }> {
+  return readReply(client.POST("/surveys/{id}/duplicate", { params: { path: { id } }, body: { title } }));
+}
+
+export async function deleteSurvey(id: string): Promise<void> {
+  await readReply(client.DELETE("/surveys/{id}", { params: { path: { id } } }));
+}
+
+export async function restoreSurvey(id: string): Promise<void> {
+  await readReply(client.POST("/surveys/{id}/restore", { params: { path: { id } } }));
+}
+
+export async function resetPublicCode(id: string): Promise<void> {
+  await readReply(client.POST("/surveys/{id}/public-code", { params: { path: { id } } }));
+}

@@ -1,0 +1,91 @@
+import { ModalsProvider } from "@mantine/modals";
+import { createBrowserRouter, Navigate, Outlet, type RouteObject } from "react-router";
+import { NotFoundState } from "~/components/query-state";
+import { LoadingState } from "~/components/state-message";
+import { SessionGate } from "~/features/auth/session-gate";
+import { SetPasswordPage } from "~/features/auth/set-password-page";
+import { SignInPage } from "~/features/auth/sign-in-page";
+import { SsoReturnPage } from "~/features/auth/sso-return-page";
+import { SurveyLayout } from "~/features/survey/survey-layout";
+import { SurveyListPage } from "~/features/surveys/survey-list-page";
+import { AdminLayout, AdminOnly } from "./admin-layout";
+import { RouteErrorPage } from "./route-error-page";
+
+const SURVEY_ROUTES: RouteObject[] = [
+  { index: true, element: <Navigate to="design" replace /> },
+  {
+    path: "design",
+    lazy: async () => ({ Component: (await import("~/features/designer/designer-page")).DesignerPage }),
+  },
+  {
+    path: "share",
+    lazy: async () => ({ Component: (await import("~/features/sharing/share-page")).SharePage }),
+  },
+  {
+    path: "settings",
+    lazy: async () => ({
+      Component: (await import("~/features/survey/survey-settings-page")).SurveySettingsPage,
+    }),
+  },
+];
+
+const ADMIN_ROUTES: RouteObject[] = [
+  { index: true, element: <Navigate to="surveys" replace /> },
+  { path: "surveys", Component: SurveyListPage },
+  { path: "surveys/:surveyId", Component: SurveyLayout, children: SURVEY_ROUTES },
+  {
+    path: "web-maps",
+    lazy: async () => ({ Component: (await import("~/features/web-maps/web-map-list-page")).WebMapListPage }),
+  },
+  {
+    path: "web-maps/:webMapId",
+    lazy: async () => ({ Component: (await import("~/features/web-maps/web-map-page")).WebMapPage }),
+  },
+  {
+    path: "members",
+    lazy: async () => ({ Component: (await import("~/features/members/members-page")).MembersPage }),
+  },
+  {
+    path: "organization",
+    lazy: async () => ({
+      Component: (await import("~/features/organization/organization-page")).OrganizationPage,
+    }),
+  },
+];
+
+const SIGNED_IN_ROUTES: RouteObject[] = [
+  { Component: AdminOnly, children: ADMIN_ROUTES },
+  {
+    path: "account",
+    lazy: async () => ({ Component: (await import("~/features/auth/account-page")).AccountPage }),
+  },
+  { path: "*", Component: NotFoundState },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      element: (
+        <ModalsProvider>
+          <Outlet />
+        </ModalsProvider>
+      ),
+      ErrorBoundary: RouteErrorPage,
+      HydrateFallback: LoadingState,
+      children: [
+        { path: "sign-in", Component: SignInPage },
+        { path: "sso", Component: SsoReturnPage },
+        { path: "set-password", Component: SetPasswordPage },
+        {
+          element: (
+            <SessionGate>
+              <AdminLayout />
+            </SessionGate>
+          ),
+          children: [{ ErrorBoundary: RouteErrorPage, children: SIGNED_IN_ROUTES }],
+        },
+      ],
+    },
+  ],
+  { basename: "/admin" },
+);

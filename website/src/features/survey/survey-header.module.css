@@ -1,0 +1,34 @@
+.header {
+  flex: none;
+  padding: 16px 24px 0;
+  border-bottom: 1px solid var(--cf-border);
+}
+
+.tabs {
+  display: flex;
+  gap: 26px;
+  margin-top: 8px;
+  overflow-x: auto;
+}
+
+.tabs a {
+  padding-block: 10px 8px;
+  border-bottom: 2px solid transparent;
+  color: var(--cf-secondary-text);
+  font-size: 0.875rem;
+  font-weight: 500;
+  text-decoration: none;
+  outline-offset: -2px;
+}
+
+.tabs a[aria-current] {
+  border-color: var(--cf-brand);
+  color: var(--cf-brand);
+  font-weight: 600;
+}
+
+@media (width < 48em) {
+  .header {
+    padding-inline: 16px;
+  }
+}

@@ -1,0 +1,65 @@
+import { Group, Text, Title } from "@mantine/core";
+import type { ReactNode } from "react";
+import { IoGlobeOutline } from "react-icons/io5";
+import { NavLink } from "react-router";
+import { DocumentTitle } from "~/components/page";
+import { Pill } from "~/components/pill";
+import { getSurveyStatus, StatusPill } from "./survey-appearance";
+import classes from "./survey-header.module.css";
+import { useSurvey } from "./survey-layout";
+
+const TABS = [
+  { path: "design", label: "Design" },
+  { path: "share", label: "Share" },
+  { path: "settings", label: "Settings" },
+];
+
+interface SurveyHeaderProps {
+  /** These two replace the stored survey's, for a page that is editing the draft. */
+  title?: string;
+  status?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** The top of each of a survey's tabs. */
+export function SurveyHeader({ title, status, actions }: SurveyHeaderProps): ReactNode {
+  const survey = useSurvey();
+  const shownTitle = (title ?? survey.title).trim() || "Untitled survey";
+  const storedStatus = (
+    <>
+      <StatusPill status={getSurveyStatus(survey)} />
+      {survey.access === "public" && (
+        <Pill tone="info" icon={IoGlobeOutline}>
+          Public
+        </Pill>
+      )}
+      {survey.version !== null && (
+        <Text size="sm" c="dimmed">
+          Version {survey.version}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <div className={classes.header}>
+      <DocumentTitle title={shownTitle} />
+      <Group justify="space-between" gap="sm" mih={36}>
+        <Group gap="xs" miw={0}>
+          <Title order={1} fz="xl" lineClamp={2}>
+            {shownTitle}
+          </Title>
+          {status ?? storedStatus}
+        </Group>
+        <Group gap="xs">{actions}</Group>
+      </Group>
+      <nav className={classes.tabs} aria-label="Survey">
+        {TABS.map(({ path, label }) => (
+          <NavLink key={path} to={`/surveys/${survey.id}/${path}`}>
+            {label}
+          </NavLink>
+        ))}
+      </nav>
+    </div>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMutation } from "@tanstack/react-query";
+import { useNavigate } from "react-router";
+import {
+  deleteSurvey,
+  duplicateSurvey,
+  restoreSurvey,
+  updateSurvey,
+  type SurveyOverview,
+} from "~/api/surveys";
+import { confirmAction } from "~/components/confirmation";
+import { showToast } from "~/components/toasts";
+import { formatCount } from "~/text/quantities";
+
+interface SurveyActions {
+  isBusy: boolean;
+  duplicate: () => void;
+  confirmClose: () => void;
+  reopen: () => void;
+  confirmDelete: () => void;
+  restore: () => void;
+}
+
+export function useSurveyActions({ id, title, responseCount }: SurveyOverview): SurveyActions {
+  const navigate = useNavigate();
+  const { mutate: runAction, isPending } = useMutation({
+    mutationFn: (action: () => Promise<void>) => action(),
+  });
+
+  async function openDuplicate(): Promise<void> {
+    const copy = await duplicateSurvey(id, `${title} (copy)`);
+    showToast("This is the copy. It is not published or shared yet.");
+    await navigate(`/surveys/${copy.id}/design`);
+  }
+
+  async function setClosed(isClosed: boolean): Promise<void> {
+    await updateSurvey(id, { isClosed });
+    showToast(`“${title}” is ${isClosed ? "closed" : "open again"}.`);
+  }
+
+  async function deleteAndLeave(): Promise<void> {
+    await deleteSurvey(id);
+    showToast(`“${title}” was deleted. Find it under Deleted for 30 days.`);
+    await navigate("/surveys");
+  }
+
+  async function restoreAndReport(): Promise<void> {
+    await restoreSurvey(id);
+    showToast(`“${title}” was restored.`);
+  }
+
+  return {
+    isBusy: isPending,
+    duplicate: () => runAction(openDuplicate),
+    reopen: () => runAction(() => setClosed(false)),
+    restore: () => runAction(restoreAndReport),
+    confirmClose: () =>
+      confirmAction({
+        title: `Close “${title}”?`,
+        message:
+          "Nobody can start a new response. Members can still send the ones that they have already started, and you can reopen it at any time.",
+        confirmLabel: "Close survey",
+        onConfirm: () => runAction(() => setClosed(true)),
+      }),
+    confirmDelete: () =>
+      confirmAction({
+        title: `Delete “${title}”?`,
+        message: `It has ${formatCount(responseCount, "response")}. Phones keep whatever they have not sent, but cannot send it while the survey is deleted. You can restore it for 30 days. To stop new responses only, close it instead.`,
+        confirmLabel: "Delete survey",
+        onConfirm: () => runAction(deleteAndLeave),
+      }),
+  };
+}

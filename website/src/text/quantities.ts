@@ -1,0 +1,25 @@
+import { differenceInDays, format, formatDistanceStrict, isSameYear } from "date-fns";
+
+const MAX_RELATIVE_DAY_COUNT = 7;
+const JUST_NOW_MS = 60_000;
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString("en");
+}
+
+/** Such as "1 member" or "1,284 responses". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatDate(timestamp: string | Date): string {
+  return format(timestamp, isSameYear(timestamp, new Date()) ? "d MMM" : "d MMM yyyy");
+}
+
+/** "4 minutes ago" within a week, and otherwise the date. */
+export function formatTimeAgo(timestamp: string): string {
+  const now = new Date();
+  if (now.getTime() - Date.parse(timestamp) < JUST_NOW_MS) return "Just now";
+  if (differenceInDays(now, timestamp) >= MAX_RELATIVE_DAY_COUNT) return formatDate(timestamp);
+  return formatDistanceStrict(timestamp, now, { addSuffix: true });
+}
