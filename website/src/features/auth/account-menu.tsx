@@ -1,5 +1,78 @@
+import { Avatar, Menu, Text, UnstyledButton, useMantineColorScheme } from "@mantine/core";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import {
+  IoCheckmark,
+  IoChevronExpandOutline,
+  IoDesktopOutline,
+  IoLogOutOutline,
+  IoMoonOutline,
+  IoPersonOutline,
+  IoSunnyOutline,
+} from "react-icons/io5";
+import { Link } from "react-router";
+import { signOut } from "~/api/session";
+import { ROLE_LABELS } from "~/features/members/roles";
+import classes from "./account-menu.module.css";
+import { useCurrentUser } from "./session-gate";
 
-export function AccountMenu(_props: { onNavigate?: () => void }): ReactNode {
-  return null;
+const COLOR_SCHEMES = [
+  { value: "light", label: "Light", icon: IoSunnyOutline },
+  { value: "dark", label: "Dark", icon: IoMoonOutline },
+  { value: "auto", label: "System", icon: IoDesktopOutline },
+] as const;
+
+export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactNode {
+  const user = useCurrentUser();
+  const { colorScheme, setColorScheme } = useMantineColorScheme();
+  const signOutMutation = useMutation({ mutationFn: signOut, meta: { keepsQueries: true } });
+
+  return (
+    <Menu position="top-start" width="target">
+      <Menu.Target>
+        <UnstyledButton className={classes.button} aria-label={`Account menu: ${user.displayName}`}>
+          <Avatar name={user.displayName} variant="filled" color="primary" size={32} aria-hidden />
+          <span className={classes.identity}>
+            <Text span fz={13} fw={600} truncate>
+              {user.displayName}
+            </Text>
+            <Text span size="xs" c="dimmed">
+              {ROLE_LABELS[user.role]}
+            </Text>
+          </span>
+          <IoChevronExpandOutline size={16} aria-hidden />
+        </UnstyledButton>
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Item
+          component={Link}
+          to="/account"
+          leftSection={<IoPersonOutline size={16} aria-hidden />}
+          onClick={onNavigate}
+        >
+          Account
+        </Menu.Item>
+        <Menu.Divider />
+        <Menu.Label>Appearance</Menu.Label>
+        {COLOR_SCHEMES.map(({ value, label, icon: Icon }) => (
+          <Menu.Item
+            key={value}
+            aria-current={value === colorScheme}
+            leftSection={<Icon size={16} aria-hidden />}
+            rightSection={value === colorScheme && <IoCheckmark size={16} aria-hidden />}
+            onClick={() => setColorScheme(value)}
+          >
+            {label}
+          </Menu.Item>
+        ))}
+        <Menu.Divider />
+        <Menu.Item
+          leftSection={<IoLogOutOutline size={16} aria-hidden />}
+          onClick={() => signOutMutation.mutate()}
+        >
+          Sign out
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
+  );
 }
