@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import {
   IoCheckmark,
-  IoChevronExpandOutline,
+  IoChevronUp,
   IoDesktopOutline,
   IoLogOutOutline,
   IoMoonOutline,
@@ -40,7 +40,7 @@ export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactN
               {ROLE_LABELS[user.role]}
             </Text>
           </span>
-          <IoChevronExpandOutline size={16} aria-hidden />
+          <IoChevronUp size={16} aria-hidden />
         </UnstyledButton>
       </Menu.Target>
       <Menu.Dropdown>
