@@ -8,7 +8,7 @@ import type { CountryShape } from "./country-shapes";
 const MAX_TILE_ZOOM = 16;
 const PIXEL_RATIO = 2;
 const TILE_GRID = createXYZ({ maxZoom: MAX_TILE_ZOOM });
-const WORLD_WIDTH_METRES = getWidth(TILE_GRID.getExtent());
+const WORLD_WIDTH_METRES = getWidth(TILE_GRID.getTileCoordExtent([0, 0, 0]));
 
 let shapesPromise: Promise<CountryShape[]> | undefined;
 

@@ -64,7 +64,7 @@ export function useOpenLayersMap({ view, labels = ENGLISH_LABELS }: MapOptions):
         container.tabIndex = 0;
         container.role = "application";
         container.ariaLabel = labels.map;
-        map.getViewport().classList.add(classes.viewport ?? "");
+        map.getViewport()?.classList.add(classes.viewport ?? "");
       }
       map.setTarget(container ?? undefined);
     },
