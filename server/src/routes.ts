@@ -2,16 +2,20 @@ import type { Route } from "./http/route.ts";
 import { addressRoutes } from "./modules/addresses/routes.ts";
 import { attachmentRoutes } from "./modules/attachments/routes.ts";
 import { authRoutes } from "./modules/auth/routes.ts";
+import { draftRoutes } from "./modules/drafts/routes.ts";
 import { geocodingRoutes } from "./modules/geocoding/routes.ts";
 import { groupRoutes } from "./modules/groups/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
 import { layerRoutes } from "./modules/layers/routes.ts";
 import { organizationRoutes } from "./modules/organizations/routes.ts";
+import { passwordLinkRoutes } from "./modules/password-links/routes.ts";
 import { projectionRoutes } from "./modules/projections/routes.ts";
 import { publicSurveyRoutes } from "./modules/public-surveys/routes.ts";
 import { responseRoutes } from "./modules/responses/routes.ts";
 import { ssoRoutes } from "./modules/sso/routes.ts";
+import { surveyOverviewRoutes } from "./modules/survey-overviews/routes.ts";
 import { surveyRoutes } from "./modules/surveys/routes.ts";
+import { tableRoutes } from "./modules/tables/routes.ts";
 import { tileRoutes } from "./modules/tiles/routes.ts";
 import { userRoutes } from "./modules/users/routes.ts";
 import { versionRoutes } from "./modules/versions/routes.ts";
@@ -23,8 +27,12 @@ export const routes: Route[] = [
   ...authRoutes,
   ...ssoRoutes,
   ...userRoutes,
+  ...passwordLinkRoutes,
   ...groupRoutes,
   ...surveyRoutes,
+  ...surveyOverviewRoutes,
+  ...draftRoutes,
+  ...tableRoutes,
   ...versionRoutes,
   ...publicSurveyRoutes,
   ...responseRoutes,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, userSchema } from "../users/schemas.ts";
+import { MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, passwordSchema, userSchema } from "../users/schemas.ts";
 
 export const MAX_CREDENTIALS_BYTES = 4096;
 
@@ -12,5 +12,16 @@ export const credentialsSchema = z
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: "Session" });
 
+export const websiteSessionSchema = z.object({ user: userSchema }).meta({ id: "WebsiteSession" });
+
+export const websiteSessionStateSchema = z
+  .object({ user: userSchema.nullable().describe("Null when signed out.") })
+  .meta({ id: "WebsiteSessionState" });
+
+export const passwordChangeSchema = z
+  .object({ currentPassword: credentialsSchema.shape.password, newPassword: passwordSchema })
+  .meta({ id: "PasswordChange" });
+
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
 export type Credentials = z.output<typeof credentialsSchema>;
 export type Session = z.output<typeof sessionSchema>;

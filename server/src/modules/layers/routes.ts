@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineImportRoute } from "../../http/file-route.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
-import { layerSchema, layerUpdateSchema, newLayerSchema } from "./schemas.ts";
+import { defaultLayerSchema, layerSchema, layerUpdateSchema, newLayerSchema } from "./schemas.ts";
 
 export const layerRoutes = [
   defineRoute({
@@ -62,5 +62,20 @@ export const layerRoutes = [
       status: 200,
       body: await layerService.replaceFeatures(user.orgId, params.id, file),
     }),
+  }),
+
+  defineRoute({
+    method: "get",
+    path: "/default-layer",
+    operationId: "getDefaultLayer",
+    summary: "Get the operator's base layer, which a map without its own shows",
+    access: "admin",
+    request: z.object({}),
+    response: { schema: defaultLayerSchema, statuses: { 200: "The layer, or null" } },
+    handle: ({ user }, { surveyMapService }) =>
+      Promise.resolve({
+        status: 200,
+        body: { layer: surveyMapService.findDefaultMapLayer(user.orgId) ?? null },
+      }),
   }),
 ];

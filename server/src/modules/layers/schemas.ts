@@ -136,6 +136,8 @@ export const newLayerSchema = layerUpdateSchema.required({ title: true, source: 
   description: `By default visible, opaque, from zoom 0 to ${DEFAULT_MAX_ZOOM}, and every other flag false.`,
 });
 
+export const defaultLayerSchema = z.object({ layer: mapLayerSchema.nullable() }).meta({ id: "DefaultLayer" });
+
 export type CredentialsInput = z.output<typeof credentialsSchema>;
 export type LayerSourceInput = z.output<typeof sourceInputSchema>;
 export type LayerSource = z.output<typeof sourceSchema>;

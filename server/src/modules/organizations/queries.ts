@@ -22,3 +22,7 @@ export async function lockOrganization(transaction: Database, orgId: string): Pr
     .where(eq(organizations.id, orgId))
     .for("no key update");
 }
+
+export async function updateOrganizationName(database: Database, orgId: string, name: string): Promise<void> {
+  await database.update(organizations).set({ name }).where(eq(organizations.id, orgId));
+}

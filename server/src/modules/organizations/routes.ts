@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { definePublicRoute } from "../../http/route.ts";
-import { portalSchema } from "./schemas.ts";
+import { definePublicRoute, defineRoute } from "../../http/route.ts";
+import { organizationUpdateSchema, portalSchema } from "./schemas.ts";
 
 export const organizationRoutes = [
   definePublicRoute({
@@ -14,5 +14,19 @@ export const organizationRoutes = [
       status: 200,
       body: await organizationService.getPortal(),
     }),
+  }),
+
+  defineRoute({
+    method: "patch",
+    path: "/organization",
+    operationId: "updateOrganization",
+    summary: "Rename the organization",
+    access: "admin",
+    request: z.object({ body: organizationUpdateSchema }),
+    response: { statuses: { 204: "The organization is renamed" } },
+    handle: async ({ user, body }, { organizationService }) => {
+      await organizationService.renameOrganization(user.orgId, body.name);
+      return { status: 204, body: undefined };
+    },
   }),
 ];

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Database } from "../../db/database.ts";
 import type { NewUser, User } from "../users/schemas.ts";
 import { UserService } from "../users/service.ts";
-import { insertOrganization, selectOrganizationNames } from "./queries.ts";
+import { insertOrganization, selectOrganizationNames, updateOrganizationName } from "./queries.ts";
 import type { Portal } from "./schemas.ts";
 
 const PRODUCT_NAME = "Cairnfield";
@@ -14,6 +14,10 @@ export class OrganizationService {
     const [firstName, secondName] = await selectOrganizationNames(this.database, 2);
     const hasOneOrganization = firstName !== undefined && secondName === undefined;
     return { product: "cairnfield", name: hasOneOrganization ? firstName : PRODUCT_NAME };
+  }
+
+  renameOrganization(orgId: string, name: string): Promise<void> {
+    return updateOrganizationName(this.database, orgId, name);
   }
 
   /** Creates an organization with its first admin, and returns that admin. */

@@ -1,8 +1,27 @@
 import { z } from "zod";
 import { defineRoute } from "../../http/route.ts";
-import { projectionSchema, wkidParameterSchema } from "./schemas.ts";
+import {
+  projectionListSchema,
+  projectionQuerySchema,
+  projectionSchema,
+  wkidParameterSchema,
+} from "./schemas.ts";
 
 export const projectionRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/projections",
+    operationId: "searchProjections",
+    summary: "Search projections by code, name or area of use",
+    access: "admin",
+    request: z.object({ query: projectionQuerySchema }),
+    response: { schema: projectionListSchema, statuses: { 200: "At most 20 matches, best first" } },
+    handle: async ({ query }, { projectionService }) => ({
+      status: 200,
+      body: { items: await projectionService.searchProjections(query.q) },
+    }),
+  }),
+
   defineRoute({
     method: "get",
     path: "/projections/:wkid",

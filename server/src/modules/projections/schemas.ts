@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { nameSchema } from "../../http/schemas.ts";
 
 export const wkidSchema = z.int32().positive().describe("An EPSG code or Esri WKID.");
 
@@ -13,8 +14,20 @@ export const projectionSchema = z
     name: z.string(),
     units: z.string().describe("Such as `metre`, `US survey foot` or `degree`."),
     areaOfUse: z.object({ name: z.string(), bounds: boundsSchema }).nullable(),
+    proj4: z
+      .string()
+      .nullable()
+      .describe("A definition for proj4js, with the datum shift; null if it has none."),
   })
   .meta({ id: "Projection" });
+
+export const projectionQuerySchema = z.object({
+  q: nameSchema.describe("A code, or words of a projection's name or area of use."),
+});
+
+export const projectionListSchema = z
+  .object({ items: z.array(projectionSchema) })
+  .meta({ id: "ProjectionList" });
 
 /** A WKID in a path or query string. */
 export const wkidParameterSchema = z.coerce.number().pipe(wkidSchema);

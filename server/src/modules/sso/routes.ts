@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { definePageRoute } from "../../http/page-route.ts";
 import { definePublicRoute, defineRoute } from "../../http/route.ts";
+import { defineSessionRoute } from "../../http/session-route.ts";
 import { createNoticePage } from "../../pages/notice-page.ts";
-import { MAX_CREDENTIALS_BYTES, sessionSchema } from "../auth/schemas.ts";
+import { MAX_CREDENTIALS_BYTES, sessionSchema, websiteSessionSchema } from "../auth/schemas.ts";
 import {
   callbackParamsSchema,
   callbackQuerySchema,
@@ -60,6 +61,21 @@ export const ssoRoutes = [
       status: 200,
       body: await ssoLoginService.exchangeCode(body),
     }),
+  }),
+
+  defineSessionRoute({
+    method: "post",
+    path: "/auth/session/sso",
+    operationId: "createWebsiteSessionFromSingleSignOn",
+    summary: "Exchange a single-use code and its PKCE verifier for a session cookie",
+    request: z.object({ body: ssoCodeExchangeSchema }),
+    maxBodyBytes: MAX_CREDENTIALS_BYTES,
+    response: { schema: websiteSessionSchema, statuses: { 200: "The cookie is set" } },
+    problems: ["invalid_sso_code"],
+    handle: async ({ body }, { ssoLoginService }) => {
+      const { token, user } = await ssoLoginService.exchangeCode(body);
+      return { status: 200, body: { user }, sessionToken: token };
+    },
   }),
 
   defineRoute({

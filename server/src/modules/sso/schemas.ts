@@ -3,6 +3,7 @@ import { identifierSchema, idSchema } from "../../http/schemas.ts";
 import { credentialsSchema } from "../auth/schemas.ts";
 
 export const APP_REDIRECT_URI = "cairnfield://sso";
+export const WEBSITE_REDIRECT_PATH = "/admin/sso";
 /** An organization's id follows it. */
 export const SSO_CALLBACK_PATH_PREFIX = "/auth/sso/callback/";
 const MAX_URL_LENGTH = 2000;
@@ -15,7 +16,10 @@ export const ssoRequestSchema = z
       .string()
       .regex(/^[\w-]{43}$/, "expected a SHA-256 hash in base64url, without padding")
       .describe("The S256 challenge of RFC 7636."),
-    redirectUri: z.string().max(MAX_URL_LENGTH).describe(`${APP_REDIRECT_URI} in production.`),
+    redirectUri: z
+      .string()
+      .max(MAX_URL_LENGTH)
+      .describe(`${APP_REDIRECT_URI} for the app, or PUBLIC_URL${WEBSITE_REDIRECT_PATH} for the website.`),
   })
   .meta({ id: "SingleSignOnRequest" });
 
@@ -35,7 +39,12 @@ export const identityProviderSchema = z
   .object({
     issuerUrl: z.url({ protocol: /^https?$/ }).max(MAX_URL_LENGTH),
     clientId: identifierSchema.min(1),
-    clientSecret: z.string().min(1).max(MAX_CLIENT_SECRET_LENGTH),
+    clientSecret: z
+      .string()
+      .min(1)
+      .max(MAX_CLIENT_SECRET_LENGTH)
+      .optional()
+      .describe("Omit it to keep the stored secret, which requires an unchanged `issuerUrl`."),
   })
   .meta({ id: "IdentityProvider" });
 
@@ -50,5 +59,6 @@ export const ssoSettingsSchema = z
 export type SsoRequest = z.output<typeof ssoRequestSchema>;
 export type CallbackQuery = z.output<typeof callbackQuerySchema>;
 export type SsoCodeExchange = z.output<typeof ssoCodeExchangeSchema>;
-export type IdentityProvider = z.output<typeof identityProviderSchema>;
+export type IdentityProviderInput = z.output<typeof identityProviderSchema>;
+export type IdentityProvider = Required<IdentityProviderInput>;
 export type SsoSettings = z.output<typeof ssoSettingsSchema>;

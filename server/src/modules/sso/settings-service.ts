@@ -1,8 +1,9 @@
 import type { Database } from "../../db/database.ts";
+import { ProblemError } from "../../http/problem.ts";
 import type { User } from "../users/schemas.ts";
 import type { OidcClient } from "./oidc-client.ts";
 import { deleteProvider, findProvider, upsertProvider } from "./queries.ts";
-import type { IdentityProvider, SsoSettings } from "./schemas.ts";
+import type { IdentityProviderInput, SsoSettings } from "./schemas.ts";
 
 export class SsoSettingsService {
   constructor(
@@ -19,7 +20,9 @@ export class SsoSettingsService {
     };
   }
 
-  async replaceProvider(user: User, provider: IdentityProvider): Promise<SsoSettings> {
+  async replaceProvider(user: User, input: IdentityProviderInput): Promise<SsoSettings> {
+    const clientSecret = input.clientSecret ?? (await this.getStoredSecret(user.orgId, input.issuerUrl));
+    const provider = { ...input, clientSecret };
     await this.oidcClient.discoverProvider(provider);
     await upsertProvider(this.database, user.orgId, provider);
     return this.getSettings(user);
@@ -27,5 +30,12 @@ export class SsoSettingsService {
 
   deleteProvider(user: User): Promise<void> {
     return deleteProvider(this.database, user.orgId);
+  }
+
+  /** A secret is never reused for another issuer, which would receive it. */
+  private async getStoredSecret(orgId: string, issuerUrl: string): Promise<string> {
+    const provider = await findProvider(this.database, orgId);
+    if (provider?.issuerUrl === issuerUrl) return provider.clientSecret;
+    throw new ProblemError("invalid_request", "body.clientSecret: required for a new issuerUrl");
   }
 }

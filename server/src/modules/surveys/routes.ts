@@ -1,19 +1,17 @@
 import { z } from "zod";
-import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import { sharingSchema } from "../sharing/schemas.ts";
 import { surveyMapSchema } from "../web-maps/schemas.ts";
 import {
   draftContentSchema,
-  publishedVersionSchema,
-  surveyDraftSchema,
+  MAX_DEFINITION_BYTES,
+  surveyCopySchema,
   surveyListSchema,
   surveySchema,
+  surveySummarySchema,
   surveyUpdateSchema,
 } from "./schemas.ts";
-
-const MAX_DEFINITION_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 export const surveyRoutes = [
   defineRoute({
@@ -106,48 +104,62 @@ export const surveyRoutes = [
   }),
 
   defineRoute({
-    method: "get",
-    path: "/surveys/:id/draft",
-    operationId: "getDraft",
-    summary: "Get a survey's draft definition",
+    method: "post",
+    path: "/surveys/:id/duplicate",
+    operationId: "duplicateSurvey",
+    summary: "Copy a survey's draft and web map choice to a new survey, unpublished and shared with nobody",
     access: "admin",
-    request: z.object({ params: idParamsSchema }),
-    response: { schema: surveyDraftSchema, statuses: { 200: "The draft" } },
+    request: z.object({ params: idParamsSchema, body: surveyCopySchema }),
+    response: { schema: surveySchema, statuses: { 201: "The new survey" } },
     problems: ["not_found"],
-    handle: async ({ user, params }, { surveyService }) => ({
-      status: 200,
-      body: await surveyService.getDraft(user, params.id),
+    handle: async ({ user, params, body }, { surveyService }) => ({
+      status: 201,
+      body: await surveyService.duplicateSurvey(user, params.id, body.title),
     }),
   }),
 
   defineRoute({
-    method: "put",
-    path: "/surveys/:id/draft",
-    operationId: "replaceDraft",
-    summary: "Replace a survey's draft definition, which may have issues until it is published",
+    method: "delete",
+    path: "/surveys/:id",
+    operationId: "deleteSurvey",
+    summary: "Delete a survey, which can be restored for 30 days",
     access: "admin",
-    request: z.object({ params: idParamsSchema, body: draftContentSchema }),
-    maxBodyBytes: MAX_DEFINITION_BYTES,
-    response: { schema: surveyDraftSchema, statuses: { 200: "The stored draft" } },
+    request: z.object({ params: idParamsSchema }),
+    response: { statuses: { 204: "The survey is deleted" } },
     problems: ["not_found"],
-    handle: async ({ user, params, body }, { surveyService }) => ({
-      status: 200,
-      body: await surveyService.replaceDraft(user, params.id, body.definition),
-    }),
+    handle: async ({ user, params }, { surveyService }) => {
+      await surveyService.deleteSurvey(user, params.id);
+      return { status: 204, body: undefined };
+    },
   }),
 
   defineRoute({
     method: "post",
-    path: "/surveys/:id/versions",
-    operationId: "publishDraft",
-    summary: "Publish the draft as the survey's next version",
+    path: "/surveys/:id/restore",
+    operationId: "restoreSurvey",
+    summary: "Restore a deleted survey with its sharing, code and responses",
     access: "admin",
     request: z.object({ params: idParamsSchema }),
-    response: { schema: publishedVersionSchema, statuses: { 201: "The new version" } },
-    problems: ["not_found", "invalid_definition"],
+    response: { statuses: { 204: "The survey is restored" } },
+    problems: ["not_found"],
+    handle: async ({ user, params }, { surveyService }) => {
+      await surveyService.restoreSurvey(user, params.id);
+      return { status: 204, body: undefined };
+    },
+  }),
+
+  defineRoute({
+    method: "post",
+    path: "/surveys/:id/public-code",
+    operationId: "replacePublicCode",
+    summary: "Replace a survey's public code, which ends every link to the old one",
+    access: "admin",
+    request: z.object({ params: idParamsSchema }),
+    response: { schema: surveySummarySchema, statuses: { 200: "The survey, with its new code" } },
+    problems: ["not_found"],
     handle: async ({ user, params }, { surveyService }) => ({
-      status: 201,
-      body: { version: await surveyService.publishDraft(user, params.id) },
+      status: 200,
+      body: await surveyService.replacePublicCode(user, params.id),
     }),
   }),
 ];

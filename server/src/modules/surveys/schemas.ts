@@ -1,15 +1,18 @@
 import { surveyDefinitionSchema } from "@cairnfield/form-engine";
 import { z } from "zod";
 import { surveyAccess } from "../../db/schema/surveys.ts";
-import { idSchema, timestampSchema } from "../../http/schemas.ts";
+import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
+import { idSchema } from "../../http/schemas.ts";
 import { sharingSchema } from "../sharing/schemas.ts";
 import { surveyMapSchema } from "../web-maps/schemas.ts";
+
+export const MAX_DEFINITION_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 const accessSchema = z.enum(surveyAccess.enumValues);
 
 export const versionNumberSchema = z.int32().positive();
 
-const surveySummarySchema = z
+export const surveySummarySchema = z
   .object({
     id: idSchema,
     orgId: idSchema,
@@ -65,15 +68,10 @@ export const draftContentSchema = z
   .object({ definition: z.preprocess(deleteNullProperties, surveyDefinitionSchema) })
   .meta({ id: "DraftContent", description: "A null property anywhere in `definition` counts as absent." });
 
-export const surveyDraftSchema = z
-  .object({ definition: surveyDefinitionSchema, updatedAt: timestampSchema })
-  .meta({ id: "SurveyDraft" });
-
-export const publishedVersionSchema = z
-  .object({ version: versionNumberSchema })
-  .meta({ id: "PublishedVersion" });
+export const surveyCopySchema = z
+  .object({ title: surveyDefinitionSchema.shape.title })
+  .meta({ id: "SurveyCopy" });
 
 export type SurveySummary = z.output<typeof surveySummarySchema>;
 export type Survey = z.output<typeof surveySchema>;
 export type SurveyUpdate = z.output<typeof surveyUpdateSchema>;
-export type SurveyDraft = z.output<typeof surveyDraftSchema>;

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import {
+  publishedQuestionListSchema,
   surveyVersionSchema,
   versionListSchema,
   versionParamsSchema,
@@ -52,6 +53,21 @@ export const versionRoutes = [
     handle: async ({ user, params, body }, { versionService }) => ({
       status: 200,
       body: await versionService.updateVersion(user, params.id, params.version, body),
+    }),
+  }),
+
+  defineRoute({
+    method: "get",
+    path: "/surveys/:id/published-questions",
+    operationId: "listPublishedQuestions",
+    summary: "List each name and type that any published version has used",
+    access: "admin",
+    request: z.object({ params: idParamsSchema }),
+    response: { schema: publishedQuestionListSchema, statuses: { 200: "The questions, by name" } },
+    problems: ["not_found"],
+    handle: async ({ user, params }, { versionService }) => ({
+      status: 200,
+      body: { items: await versionService.listPublishedQuestions(user, params.id) },
     }),
   }),
 ];

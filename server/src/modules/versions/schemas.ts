@@ -14,7 +14,13 @@ export const surveyVersionSchema = z
   .meta({ id: "SurveyVersion" });
 
 export const versionSummarySchema = z
-  .object({ version: versionNumberSchema, isRetired: isRetiredSchema, publishedAt: timestampSchema })
+  .object({
+    version: versionNumberSchema,
+    isRetired: isRetiredSchema,
+    publishedAt: timestampSchema,
+    publishedByName: z.string().nullable(),
+    responseCount: z.int().describe("The responses whose current revision answers this version."),
+  })
   .meta({ id: "SurveyVersionSummary" });
 
 export const versionListSchema = z
@@ -25,6 +31,19 @@ export const versionUpdateSchema = z
   .object({ isRetired: isRetiredSchema })
   .meta({ id: "SurveyVersionUpdate" });
 
+const publishedQuestionSchema = z
+  .object({
+    name: z.string(),
+    type: surveyDefinitionSchema.shape.questions.element.shape.type,
+    version: versionNumberSchema.describe("The latest version in which `name` has this type."),
+  })
+  .meta({ id: "PublishedQuestion" });
+
+export const publishedQuestionListSchema = z
+  .object({ items: z.array(publishedQuestionSchema) })
+  .meta({ id: "PublishedQuestionList" });
+
+export type PublishedQuestion = z.output<typeof publishedQuestionSchema>;
 export type SurveyVersion = z.output<typeof surveyVersionSchema>;
 export type VersionSummary = z.output<typeof versionSummarySchema>;
 export type VersionUpdate = z.output<typeof versionUpdateSchema>;

@@ -4,6 +4,7 @@ import type { GeocodingService } from "../geocoding/service.ts";
 import { findDefaultLayer } from "../layers/default-layer.ts";
 import { selectLayers } from "../layers/queries.ts";
 import { toMapLayer, type ServedLayer } from "../layers/representations.ts";
+import type { MapLayer } from "../layers/schemas.ts";
 import { WEB_MERCATOR_WKID } from "../projections/coordinate-system.ts";
 import type { MapViewer } from "./map-viewer.ts";
 import { findWebMap } from "./queries.ts";
@@ -15,6 +16,11 @@ export class SurveyMapService {
     private readonly config: MapConfig,
     private readonly geocodingService: GeocodingService,
   ) {}
+
+  findDefaultMapLayer(orgId: string): MapLayer | undefined {
+    const layer = findDefaultLayer(this.config, { type: "member", orgId });
+    return layer && toMapLayer(layer, this.config.PUBLIC_URL);
+  }
 
   async getSurveyMap(viewer: MapViewer, webMapId: string | null): Promise<SurveyMap> {
     const webMap = webMapId === null ? undefined : await findWebMap(this.database, viewer.orgId, webMapId);
