@@ -18,6 +18,8 @@ export type {
   QuestionType,
   SurveyDefinition,
 } from "./definition/schema.ts";
+export { listTypeChangeIssues } from "./definition/type-changes.ts";
+export type { PublishedQuestion } from "./definition/type-changes.ts";
 export {
   MAX_ANONYMOUS_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_BYTES,
@@ -27,6 +29,7 @@ export {
   MAX_EXPRESSION_LENGTH,
   MAX_NESTING_DEPTH,
   MAX_QUESTION_COUNT,
+  MAX_QUICK_CAPTURE_CHOICE_COUNT,
   MAX_REPEAT_ROW_COUNT,
   MAX_RESPONSE_BYTES,
   MAX_TEXT_ANSWER_LENGTH,

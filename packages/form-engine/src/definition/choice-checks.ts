@@ -1,10 +1,11 @@
 import { listDuplicates } from "../utils/collections.ts";
 import { createQuestionIssue, type DefinitionIssue } from "./issue.ts";
-import type { ChoiceList, SurveyDefinition } from "./schema.ts";
+import type { ChoiceList, Question, SurveyDefinition } from "./schema.ts";
 
 /** Checks the choice lists and the questions that use them. */
 export function listChoiceIssues({ questions, choiceLists }: SurveyDefinition): DefinitionIssue[] {
-  const issues = choiceLists.flatMap(listChoiceValueIssues);
+  const listUsers = indexListUsers(questions);
+  const issues = choiceLists.flatMap((list) => listChoiceValueIssues(list, listUsers.get(list.id)));
   const listsById = new Map(choiceLists.map((list) => [list.id, list]));
   // Expressions read a multiple choice as space-separated values.
   const listsWithWhitespace = new Set(
@@ -29,19 +30,29 @@ export function listChoiceIssues({ questions, choiceLists }: SurveyDefinition): 
   return issues;
 }
 
-function listChoiceValueIssues({ id, items }: ChoiceList): DefinitionIssue[] {
+/** The name of the first question that uses each choice list, by the list's id. */
+export function indexListUsers(questions: readonly Question[]): Map<string | undefined, string> {
+  return new Map([...questions].reverse().map(({ choiceListId, name }) => [choiceListId, name]));
+}
+
+function listChoiceValueIssues(
+  { id, items }: ChoiceList,
+  questionName: string | undefined,
+): DefinitionIssue[] {
   // A cascade may repeat a value under different properties, such as a "Central" ward in two districts.
   const duplicates = listDuplicates(items, ({ value, properties = {} }) =>
     JSON.stringify([value, properties]),
   );
   const issues = duplicates.map(({ value }): DefinitionIssue => ({
     code: "duplicate_value",
+    questionName,
     field: "choiceLists",
     message: `value "${value}" is not unique in choice list "${id}"`,
   }));
   if (items.some(({ value }) => value.trim() === "")) {
     issues.push({
       code: "missing_value",
+      questionName,
       field: "choiceLists",
       message: `choice list "${id}" has an empty value`,
     });

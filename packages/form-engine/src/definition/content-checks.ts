@@ -1,5 +1,5 @@
 import { listDuplicates } from "../utils/collections.ts";
-import { listChoiceIssues } from "./choice-checks.ts";
+import { indexListUsers, listChoiceIssues } from "./choice-checks.ts";
 import type { DefinitionIssue } from "./issue.ts";
 import { findNameIssue, listFieldIssues } from "./question-checks.ts";
 import type { LocalizedText, SurveyDefinition } from "./schema.ts";
@@ -75,8 +75,10 @@ function listTextIssues({ questions, choiceLists }: SurveyDefinition): Definitio
     for (const field of TEXT_FIELDS)
       checkTexts(question[field] ?? {}, { questionName: question.name, field });
   }
-  for (const { items } of choiceLists) {
-    for (const choice of items) checkTexts(choice.labels, { field: "choiceLists" });
+  const listUsers = indexListUsers(questions);
+  for (const { id, items } of choiceLists) {
+    const questionName = listUsers.get(id);
+    for (const choice of items) checkTexts(choice.labels, { questionName, field: "choiceLists" });
   }
   return issues;
 }

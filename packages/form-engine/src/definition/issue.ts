@@ -14,6 +14,7 @@ export const DEFINITION_ISSUE_CODES = [
   "invalid_call",
   "cycle",
   "quick_capture_unfillable",
+  "incompatible_type_change",
 ] as const;
 
 export type DefinitionIssueCode = (typeof DEFINITION_ISSUE_CODES)[number];
@@ -23,7 +24,7 @@ export interface DefinitionIssue {
   code: DefinitionIssueCode;
   /** Technical English that names the offending value. */
   message: string;
-  /** Absent when `field` belongs to the survey. */
+  /** Absent when `field` belongs to the survey. For a choice list, the first question that uses it. */
   questionName?: string;
   field: keyof Question | keyof SurveyDefinition;
   /** Zero-based offset into the field's expression or text. */

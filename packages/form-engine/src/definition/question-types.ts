@@ -21,6 +21,18 @@ export function isComputableType(type: QuestionType): boolean {
   return isValueType(type) && !isAttachmentType(type);
 }
 
+const INTERCHANGEABLE_TYPES: QuestionType[][] = [
+  ["integer", "decimal", "range"],
+  ["text", "barcode"],
+];
+
+/** Whether an answer to a question of one type can be an answer to a question of the other. */
+export function areTypesInterchangeable(first: QuestionType, second: QuestionType): boolean {
+  return (
+    first === second || INTERCHANGEABLE_TYPES.some((types) => types.includes(first) && types.includes(second))
+  );
+}
+
 /** `appearance` is a space-separated list, such as "quick minimal". */
 export function hasAppearance(question: Question, appearance: string): boolean {
   return question.appearance?.split(/\s+/).includes(appearance) ?? false;

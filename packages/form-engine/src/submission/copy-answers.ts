@@ -1,8 +1,7 @@
 import { isStringArray, parseAnswer } from "../answers/parse-answer.ts";
 import { isRepeatRowArray } from "../answers/repeat-row.ts";
 import type { Answers, AnswerValue } from "../answers/schema.ts";
-import { isSelectType } from "../definition/question-types.ts";
-import type { QuestionType } from "../definition/schema.ts";
+import { areTypesInterchangeable, isSelectType } from "../definition/question-types.ts";
 import {
   getCompiledQuestion,
   type CompiledQuestion,
@@ -10,21 +9,10 @@ import {
 } from "../survey/compiled-survey.ts";
 import { findChoice } from "../survey/lookup-tables.ts";
 
-const INTERCHANGEABLE_TYPES: QuestionType[][] = [
-  ["integer", "decimal", "range"],
-  ["text", "barcode"],
-];
-
 interface CopiedAnswers {
   answers: Answers;
   /** False when something that the user entered has no place in the target. */
   isComplete: boolean;
-}
-
-function areTypesCompatible(first: QuestionType, second: QuestionType): boolean {
-  return (
-    first === second || INTERCHANGEABLE_TYPES.some((types) => types.includes(first) && types.includes(second))
-  );
 }
 
 /**
@@ -56,7 +44,7 @@ export function copyCompatibleAnswers(
       if (
         !question ||
         question.repeats.at(-1)?.name !== repeatName ||
-        !areTypesCompatible(type, question.definition.type)
+        !areTypesInterchangeable(type, question.definition.type)
       ) {
         isComplete = false;
       } else if (isRepeatRowArray(value)) {

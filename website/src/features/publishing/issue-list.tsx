@@ -1,0 +1,45 @@
+import type { DefinitionIssue, SurveyDefinition } from "@cairnfield/form-engine";
+import { Button } from "@mantine/core";
+import type { ReactNode } from "react";
+import { IoAlertCircleOutline } from "react-icons/io5";
+import { IconTile } from "~/components/icon-tile";
+import { Panel, PanelRow } from "~/components/panel";
+import { FIELD_NAMES } from "./field-names";
+import { describeIssue } from "./issue-text";
+import { getQuestionTitle } from "./question-label";
+
+const MAX_LISTED_ISSUE_COUNT = 100;
+
+interface IssueListProps {
+  definition: SurveyDefinition;
+  issues: DefinitionIssue[];
+  onGoToIssue: (issue: DefinitionIssue) => void;
+}
+
+export function IssueList({ definition, issues, onGoToIssue }: IssueListProps): ReactNode {
+  return (
+    <Panel>
+      {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map((issue, index) => {
+        const question = definition.questions.find(({ name }) => name === issue.questionName);
+        const title = `${question ? getQuestionTitle(definition, question) : "Survey"} · ${FIELD_NAMES[issue.field]}`;
+        return (
+          <PanelRow
+            key={index}
+            leading={<IconTile icon={IoAlertCircleOutline} tone="error" />}
+            title={title}
+            description={describeIssue(issue, definition)}
+          >
+            <Button
+              variant="default"
+              flex="none"
+              aria-label={`Fix: ${title}`}
+              onClick={() => onGoToIssue(issue)}
+            >
+              Fix
+            </Button>
+          </PanelRow>
+        );
+      })}
+    </Panel>
+  );
+}
