@@ -21,7 +21,9 @@ describe("an address file", () => {
     ["tabs", `${HEADER}\n${ROW}`.replaceAll(",", "\t")],
     ["a title and empty rows", `Addresses, 2026\n\n${HEADER}\n,,,,\n${ROW}\n\n`],
     ["other column names", `House Number,STREET,Town,Latitude (°),Lng\n${ROW}`],
-    ["quotes and padding", `${HEADER},\n 4 , "Anchor  Street","Alder Bay",52.732888 ,−4.083007,`],
+    ["quotes and padding", `${HEADER},\n 4 ,"Anchor  Street","Alder Bay",52.732888 ,−4.083007,`],
+    ["mixed line endings", `Addresses\r${HEADER}\n${ROW}\r\n`],
+    ["a house number written as a decimal", `${HEADER}\n${ROW.replace("4,", "4.0,")}`],
     ["a label column", 'x,y,label,city\n-4.083007,52.732888,"4 Anchor Street, Alder Bay",Alder Bay'],
     ["an address column and a city", "address,city,y,x\n4 Anchor Street,Alder Bay,52.732888,-4.083007"],
     [
@@ -44,7 +46,8 @@ describe("an address file", () => {
       `${HEADER}\n4,Anchor Street,Alder Bay,52,732888,-4,083007`,
     ],
     ["pass wkid for projected coordinates", "label,x,y\nHarbour,259642,316736"],
-    ["row 3: Quote Not Closed", `${HEADER}\n${ROW}\n5,"Anchor Street,Alder Bay,52.7,-4`],
+    ["row 3: Quoted field unterminated", `${HEADER}\n${ROW}\n5,"Anchor Street,Alder Bay,52.7,-4`],
+    ["exceeds 1048576 rows", HEADER + "\n".repeat(2_000_000)],
     ["not UTF-8", Buffer.from(`${HEADER}\n4,Rue Émile,Paris,48.8,2.3`, "latin1")],
   ])("is refused with: %s", async (cause, csv) => {
     await expect(readAddresses(csv)).rejects.toThrow(cause);

@@ -2,6 +2,7 @@ import sharp from "sharp";
 import { describe, expect } from "vitest";
 import { cachedTiles } from "../src/db/schema/web-maps.ts";
 import { AddressRateLimiter } from "../src/modules/rate-limits/address-rate-limiter.ts";
+import { TileCache } from "../src/modules/tiles/cache.ts";
 import { RenderQueue } from "../src/modules/tiles/render-queue.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { createImage } from "./support/map-sources.ts";
@@ -127,6 +128,15 @@ describe("the tile cache", () => {
 
     expect(countByStatus(replies)).toEqual({ 200: 10 });
     expect(xyzSource.requests).toHaveLength(1);
+  });
+
+  test("is readable by another process", async ({ admin, clock, database, xyzLayer }) => {
+    const { body: content } = await requestTile(admin, xyzLayer.id, "3/4/2");
+    const key = { layerId: xyzLayer.id, revision: xyzLayer.revision, z: 3, x: 4, y: 2 };
+
+    const cachedTile = await new TileCache(database, clock, Infinity).findTile(key);
+
+    expect(cachedTile).toEqual({ image: { mediaType: "image/png", content }, isExpired: false });
   });
 
   test("does not keep a failure", async ({ admin, xyzLayer, xyzSource }) => {

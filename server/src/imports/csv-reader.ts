@@ -1,23 +1,17 @@
-import { CsvError, parse, type Options } from "csv-parse/sync";
+import Papa from "papaparse";
 import { createInvalidFileError, decodeTextFile } from "./text-file.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_HEADER_ROW_NUMBER = 20;
-const MAX_ROW_COUNT = 1_000_000;
-const MAX_ROW_LENGTH = 100_000;
-
-const PARSER_OPTIONS: Options = {
-  record_delimiter: ["\r\n", "\n", "\r"],
-  relax_column_count: true,
-  relax_quotes: true,
-  ltrim: true,
-  max_record_size: MAX_ROW_LENGTH,
-};
+const HEADER_SEARCH_LENGTH = 100_000;
+/** A spreadsheet's limit. Empty rows count. */
+const MAX_ROW_COUNT = 1_048_576;
+const MAX_QUOTED_CELL_LENGTH = 100;
 
 export interface CsvRow {
   /** From 1, as a spreadsheet shows it. */
   rowNumber: number;
-  /** Trimmed, and one for each column. */
+  /** Trimmed. A row can end before the last column. */
   cells: string[];
 }
 
@@ -32,57 +26,46 @@ interface HeaderRule {
   description: string;
 }
 
-function parseRecords(text: string, delimiter: string, maxRecordCount: number): string[][] {
-  const records = parse(text, { ...PARSER_OPTIONS, delimiter, to: maxRecordCount });
-  return records.map((cells) => cells.map((cell) => cell.trim()));
+interface Header {
+  delimiter: string;
+  rowIndex: number;
+  columnNames: string[];
+}
+
+/** Quotes a cell for an error's detail, shortened so that the cause after it is not cut off. */
+export function quoteCell(cell: string): string {
+  return `"${cell.slice(0, MAX_QUOTED_CELL_LENGTH)}"`;
+}
+
+function trimCells(cells: string[]): string[] {
+  const cellCount = cells.findLastIndex((cell) => cell.trim() !== "") + 1;
+  return cells.slice(0, cellCount).map((cell) => cell.trim());
 }
 
 /** Finds the delimiter under which one of the first rows is the header. */
-function findHeader(text: string, rule: HeaderRule): { delimiter: string; headerIndex: number } {
-  let syntaxError: CsvError | undefined;
+function findHeader(text: string, rule: HeaderRule): Header {
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
-    try {
-      const records = parseRecords(text, delimiter, MAX_HEADER_ROW_NUMBER);
-      const headerIndex = records.findIndex((cells) => rule.matchesRow(cells));
-      if (headerIndex >= 0) return { delimiter, headerIndex };
-    } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
-      // A wrong delimiter can break the quoting, so this is the cause only if no other finds the header.
-      syntaxError ??= error;
+    const { data: records } = Papa.parse<string[]>(leadingText, {
+      delimiter,
+      preview: MAX_HEADER_ROW_NUMBER,
+    });
+    for (const [rowIndex, columnNames] of records.map(trimCells).entries()) {
+      if (rule.matchesRow(columnNames)) return { delimiter, rowIndex, columnNames };
     }
   }
-  throw (
-    syntaxError ??
-    createInvalidFileError(
-      `rows 1 to ${MAX_HEADER_ROW_NUMBER}: expected a header row with ${rule.description}`,
-    )
+  throw createInvalidFileError(
+    `rows 1 to ${MAX_HEADER_ROW_NUMBER}: expected a header row with ${rule.description}`,
   );
 }
 
-function createRow(cells: string[], rowNumber: number, columnNames: string[]): CsvRow {
-  const extraCell = cells.slice(columnNames.length).find((cell) => cell !== "");
-  if (extraCell !== undefined) {
-    throw createInvalidFileError(
-      `row ${rowNumber}: "${extraCell}" is beyond the header's ${columnNames.length} columns; ` +
-        "put quotes around a value that contains the delimiter",
-    );
-  }
-  return { rowNumber, cells: columnNames.map((_name, index) => cells[index] ?? "") };
-}
-
-function parseTable(text: string, headerRule: HeaderRule): CsvTable {
-  const { delimiter, headerIndex } = findHeader(text, headerRule);
-  const records = parseRecords(text, delimiter, MAX_ROW_COUNT + 1);
-  if (records.length > MAX_ROW_COUNT) throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`);
-
-  const headerCells = records[headerIndex] ?? [];
-  const columnNames = headerCells.slice(0, headerCells.findLastIndex((name) => name !== "") + 1);
-  const rows = records.flatMap((cells, index) =>
-    index > headerIndex && cells.some((cell) => cell !== "")
-      ? [createRow(cells, index + 1, columnNames)]
-      : [],
+function assertWithinColumns({ rowNumber, cells }: CsvRow, columnCount: number): void {
+  const extraCell = cells.slice(columnCount).find((cell) => cell !== "");
+  if (extraCell === undefined) return;
+  throw createInvalidFileError(
+    `row ${rowNumber}: ${quoteCell(extraCell)} is beyond the header's ${columnCount} columns; ` +
+      "put quotes around a value that contains the delimiter",
   );
-  return { columnNames, rows };
 }
 
 /**
@@ -90,10 +73,17 @@ function parseTable(text: string, headerRule: HeaderRule): CsvTable {
  * with `invalid_file`. Synchronous: call it in a worker process.
  */
 export function readCsvTable(content: Uint8Array, headerRule: HeaderRule): CsvTable {
-  try {
-    return parseTable(decodeTextFile(content), headerRule);
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw createInvalidFileError(`row ${Number(error.records) + 1}: ${error.message}`);
-  }
+  // The parser takes one line ending for the whole file, and joined files mix them.
+  const text = decodeTextFile(content).replaceAll(/\r\n?/g, "\n");
+  const { delimiter, rowIndex: headerIndex, columnNames } = findHeader(text, headerRule);
+  const { data: records, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
+  const [error] = errors;
+  if (error) throw createInvalidFileError(`row ${(error.row ?? 0) + 1}: ${error.message}`);
+  if (records.length > MAX_ROW_COUNT) throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`);
+
+  const rows = records
+    .map((cells, index) => ({ rowNumber: index + 1, cells: trimCells(cells) }))
+    .filter(({ cells }, index) => index > headerIndex && cells.length > 0);
+  for (const row of rows) assertWithinColumns(row, columnNames.length);
+  return { columnNames, rows };
 }

@@ -5,7 +5,7 @@ import { SERVER_DIRECTORY, WORKER_ENTRY_PATH } from "../paths.ts";
 import type { WorkerTasks } from "./tasks.ts";
 
 const MAX_HEAP_MEGABYTES = 1536;
-const TASK_TIMEOUT_MS = 120_000;
+const TASK_TIMEOUT_MS = 300_000;
 const TYPESCRIPT_NODE_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
 
 // An error crosses the process boundary as its properties, without its class.

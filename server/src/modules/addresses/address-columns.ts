@@ -91,9 +91,11 @@ export class AddressColumns {
   }
 
   private joinLabelParts(cells: string[]): string {
-    const [name, unit, number, street = "", ...areas] = LABEL_PART_ROLES.map((role) =>
+    const [name, unit, numberCell, street = "", ...areas] = LABEL_PART_ROLES.map((role) =>
       this.getCell(cells, role),
     );
+    // Data tools write 12 as 12.0 in a column that has gaps.
+    const number = numberCell?.replace(/^(\d+)[.,]0$/, "$1");
     // An "address" column may already hold the number, or everything.
     const streetLine = !number || street.startsWith(`${number} `) ? street : `${number} ${street}`.trim();
     const areasInStreet = street.slice(street.includes(",") ? street.indexOf(",") : street.length);

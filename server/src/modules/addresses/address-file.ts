@@ -1,4 +1,4 @@
-import { readCsvTable, type CsvRow } from "../../imports/csv-reader.ts";
+import { quoteCell, readCsvTable, type CsvRow } from "../../imports/csv-reader.ts";
 import { createInvalidFileError } from "../../imports/text-file.ts";
 import type { GeocodeResult } from "../geocoding/schemas.ts";
 import {
@@ -42,13 +42,15 @@ function selectAxisRoles(columns: AddressColumns, coordinateSystem: CoordinateSy
 }
 
 function parseCoordinate(cell: string, location: string, isProjected: boolean): number {
-  const text = cell.replace("−", "-").replace(/\s*°$/, "");
+  const text = cell.replace("−", "-").replace(/ ?°$/, "");
   if (!NUMBER_PATTERN.test(text)) {
-    throw createInvalidFileError(`${location} "${cell}" is not a decimal number with no thousands separator`);
+    throw createInvalidFileError(
+      `${location} ${quoteCell(cell)} is not a decimal number with no thousands separator`,
+    );
   }
   if (isProjected && THOUSANDS_OR_DECIMAL_PATTERN.test(text)) {
     throw createInvalidFileError(
-      `${location} "${cell}" is ambiguous; use a decimal point and no thousands separator`,
+      `${location} ${quoteCell(cell)} is ambiguous; use a decimal point and no thousands separator`,
     );
   }
   return Number(text.replace(",", "."));

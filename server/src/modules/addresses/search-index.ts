@@ -36,12 +36,10 @@ export function sortAddresses<Address extends IndexedAddress>(addresses: Address
     .map(({ address }) => address);
 }
 
-function listTerms(word: string): string[] {
-  const prefixCount = Math.min(word.length, MAX_STORED_PREFIX_LENGTH);
-  return [
-    word,
-    ...Array.from({ length: prefixCount }, (_, index) => word.slice(0, index + 1) + PREFIX_MARKER),
-  ];
+function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
 }
 
 /** Frees the bitmaps that `operation` creates, which live in WebAssembly memory. */
@@ -54,9 +52,10 @@ function runInArena<Result>(operation: () => Result): Result {
   }
 }
 
-function serializeOrdinals(ordinals: number[]): Uint8Array {
+function serializeUnion(ordinalLists: number[][]): Uint8Array {
   return runInArena(() => {
-    const bitmap = new RoaringBitmap32(ordinals);
+    const bitmap = new RoaringBitmap32();
+    for (const ordinals of ordinalLists) bitmap.addMany(ordinals);
     bitmap.optimize();
     return bitmap.serialize(true);
   });
@@ -64,15 +63,22 @@ function serializeOrdinals(ordinals: number[]): Uint8Array {
 
 /** An address's ordinal is its index in `sortedAddresses`. */
 export function buildSearchIndex(sortedAddresses: IndexedAddress[]): TermBitmap[] {
-  const ordinalsByTerm = new Map<string, number[]>();
+  const ordinalsByWord = new Map<string, number[]>();
   for (const [ordinal, { label }] of sortedAddresses.entries()) {
-    for (const term of [...getWords(label), ...getElidedWords(label)].flatMap(listTerms)) {
-      const ordinals = ordinalsByTerm.get(term);
-      if (ordinals) ordinals.push(ordinal);
-      else ordinalsByTerm.set(term, [ordinal]);
+    for (const word of [...getWords(label), ...getElidedWords(label)])
+      appendToGroup(ordinalsByWord, word, ordinal);
+  }
+  const ordinalListsByTerm = new Map<string, number[][]>();
+  for (const [word, ordinals] of ordinalsByWord) {
+    appendToGroup(ordinalListsByTerm, word, ordinals);
+    for (let length = 1; length <= Math.min(word.length, MAX_STORED_PREFIX_LENGTH); length++) {
+      appendToGroup(ordinalListsByTerm, word.slice(0, length) + PREFIX_MARKER, ordinals);
     }
   }
-  return Array.from(ordinalsByTerm, ([term, ordinals]) => ({ term, ordinals: serializeOrdinals(ordinals) }));
+  return Array.from(ordinalListsByTerm, ([term, ordinalLists]) => ({
+    term,
+    ordinals: serializeUnion(ordinalLists),
+  }));
 }
 
 /** The terms from `word` to this one, both included, cover every address with a word that starts with `word`. */

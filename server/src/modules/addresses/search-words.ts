@@ -5,15 +5,15 @@ const APOSTROPHE_PATTERN = /['’ʼ`´]/g;
 
 /** Splits text into words of lowercase ASCII letters and digits, so that case and accents do not matter. */
 function splitIntoWords(text: string): string[] {
-  const words = text.normalize("NFC").match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return words
-    .map((word) =>
-      anyAscii(word)
-        .toLowerCase()
-        .replaceAll(/[^a-z0-9]/g, "")
-        .slice(0, MAX_WORD_LENGTH),
-    )
-    .filter((word) => word !== "");
+  // Symbols go first: anyAscii would spell them out.
+  const spacedText = text.normalize("NFC").replaceAll(/[^\p{L}\p{M}\p{N}]+/gu, " ");
+  const asciiText = anyAscii(spacedText)
+    .toLowerCase()
+    .replaceAll(/[^a-z0-9 ]/g, "");
+  return asciiText
+    .split(" ")
+    .filter(Boolean)
+    .map((word) => word.slice(0, MAX_WORD_LENGTH));
 }
 
 /** An apostrophe is ignored: "john's" is "johns". */

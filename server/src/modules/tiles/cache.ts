@@ -1,15 +1,19 @@
+import { LRUCache } from "lru-cache";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import type { EncodedImage } from "../../http/file-route.ts";
+import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
 import {
   deleteOldestTiles,
   prepareFindCachedTile,
   upsertCachedTile,
+  type CachedTileRow,
   type FindCachedTile,
   type TileKey,
 } from "./queries.ts";
 
 const TILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const MAX_MEMORY_BYTES = 32 * BYTES_PER_MEGABYTE;
 /** Counted for each row, so that empty tiles fill the cache too. */
 const ROW_OVERHEAD_BYTES = 1024;
 /** A process evicts each time that it has written this share of the cache's size. */
@@ -20,9 +24,20 @@ interface CachedTile {
   isExpired: boolean;
 }
 
-/** Tiles in PostgreSQL, which every process shares. An expired tile stays until it is replaced or evicted. */
+export function formatTileKey({ layerId, revision, z, x, y }: TileKey): string {
+  return [layerId, revision, z, x, y].join("/");
+}
+
+/**
+ * Tiles in PostgreSQL, which every process shares, with this process's most recent ones in memory too.
+ * An expired tile stays until it is replaced or evicted.
+ */
 export class TileCache {
   private readonly findCachedTile: FindCachedTile;
+  private readonly recentRows = new LRUCache<string, CachedTileRow>({
+    maxSize: MAX_MEMORY_BYTES,
+    sizeCalculation: (row) => row.sizeBytes,
+  });
   /** Starts at zero, so that a process that is often restarted still evicts. */
   private bytesUntilEviction = 0;
 
@@ -35,29 +50,28 @@ export class TileCache {
   }
 
   async findTile(key: TileKey): Promise<CachedTile | undefined> {
-    const row = await this.findCachedTile(key);
+    const recentRow = this.recentRows.get(formatTileKey(key));
+    const row = recentRow && !this.isExpired(recentRow) ? recentRow : await this.findCachedTile(key);
     if (!row) return undefined;
-    const { mediaType, content, fetchedAt } = row;
-    return {
-      image: mediaType && content ? { mediaType, content } : null,
-      isExpired: this.clock.getCurrentTime().getTime() - fetchedAt.getTime() > TILE_LIFETIME_MS,
-    };
+    this.recentRows.set(formatTileKey(key), row);
+    const { mediaType, content } = row;
+    return { image: mediaType && content ? { mediaType, content } : null, isExpired: this.isExpired(row) };
   }
 
   async storeTile(key: TileKey, image: EncodedImage | null): Promise<void> {
     const { mediaType = null, content = null } = image ?? {};
     const sizeBytes = (content?.length ?? 0) + ROW_OVERHEAD_BYTES;
-    await upsertCachedTile(this.database, {
-      ...key,
-      mediaType,
-      content,
-      sizeBytes,
-      fetchedAt: this.clock.getCurrentTime(),
-    });
+    const row = { ...key, mediaType, content, sizeBytes, fetchedAt: this.clock.getCurrentTime() };
+    await upsertCachedTile(this.database, row);
+    this.recentRows.set(formatTileKey(key), row);
 
     this.bytesUntilEviction -= sizeBytes;
     if (this.bytesUntilEviction > 0) return;
     this.bytesUntilEviction = this.maxBytes * EVICTION_INTERVAL_RATIO;
     await deleteOldestTiles(this.database, Math.floor(this.maxBytes - this.bytesUntilEviction));
+  }
+
+  private isExpired({ fetchedAt }: CachedTileRow): boolean {
+    return this.clock.getCurrentTime().getTime() - fetchedAt.getTime() > TILE_LIFETIME_MS;
   }
 }

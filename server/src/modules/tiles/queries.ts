@@ -5,7 +5,7 @@ import type { TileAddress } from "./tile-grid.ts";
 
 export type TileKey = TileAddress & { layerId: string; revision: string };
 
-type CachedTileRow = typeof cachedTiles.$inferSelect;
+export type CachedTileRow = typeof cachedTiles.$inferSelect;
 
 export type FindCachedTile = (key: TileKey) => Promise<CachedTileRow | undefined>;
 

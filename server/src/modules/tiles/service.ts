@@ -7,7 +7,7 @@ import { DEFAULT_LAYER_ID, findDefaultLayer } from "../layers/default-layer.ts";
 import { prepareFindLayer, type FindLayer } from "../layers/queries.ts";
 import type { ServedLayer } from "../layers/representations.ts";
 import type { MapViewer } from "../web-maps/map-viewer.ts";
-import type { TileCache } from "./cache.ts";
+import { formatTileKey, type TileCache } from "./cache.ts";
 import { RenderQueue } from "./render-queue.ts";
 import type { TileRenderer } from "./renderer.ts";
 import { findDataWindow, type PixelWindow, type TileAddress } from "./tile-grid.ts";
@@ -35,7 +35,7 @@ export class TileService {
     if (!window || tile.z < layer.minZoom || tile.z > layer.maxZoom) return null;
 
     // Concurrent requests for one tile share one result.
-    const pendingKey = [layerId, layer.revision, tile.z, tile.x, tile.y].join("/");
+    const pendingKey = formatTileKey({ layerId, revision: layer.revision, ...tile });
     const pendingTile =
       this.pendingTiles.get(pendingKey) ??
       this.loadTile(layer, tile, window).finally(() => this.pendingTiles.delete(pendingKey));
