@@ -89,9 +89,19 @@ export class AdminClient {
 
   /** Publishes `definition` as the survey's next version, and returns that version's number. */
   async publishVersion(id: string, definition: SurveyDefinition): Promise<number> {
-    const params = { path: { id } };
-    await readReply(this.client.PUT("/surveys/{id}/draft", { params, body: { definition } }));
-    return (await readReply(this.client.POST("/surveys/{id}/versions", { params }))).version;
+    await this.saveDraft(id, definition);
+    return (await readReply(this.client.POST("/surveys/{id}/versions", { params: { path: { id } } })))
+      .version;
+  }
+
+  async getDraft(id: string): Promise<SurveyDefinition> {
+    return (await readReply(this.client.GET("/surveys/{id}/draft", { params: { path: { id } } }))).definition;
+  }
+
+  async saveDraft(id: string, definition: SurveyDefinition): Promise<void> {
+    await readReply(
+      this.client.PUT("/surveys/{id}/draft", { params: { path: { id } }, body: { definition } }),
+    );
   }
 
   /** The server refuses to retire a survey's latest version. */

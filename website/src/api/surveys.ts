@@ -30,6 +30,14 @@ export function getSharingQuery(id: string): ApiQuery<Schemas["Sharing"]> {
   };
 }
 
+/** The map as phones get it, with the operator's base layer. */
+export function getSurveyMapQuery(id: string): ApiQuery<Schemas["SurveyMap"]> {
+  return {
+    queryKey: ["surveys", id, "web-map"],
+    queryFn: () => readReply(client.GET("/surveys/{id}/web-map", { params: { path: { id } } })),
+  };
+}
+
 export function createSurvey(definition: Schemas["SurveyDefinition"]): Promise<{ id: string }> {
   return readReply(client.POST("/surveys", { body: { definition } }));
 }

@@ -4,7 +4,6 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoArrowUpCircleOutline, IoCheckmarkCircleOutline } from "react-icons/io5";
 import { Link } from "react-router";
-import { ApiError } from "~/api/client";
 import { describeError } from "~/api/error-text";
 import { publishDraft } from "~/api/versions";
 import { Notice } from "~/components/notice";
@@ -19,6 +18,7 @@ import { IssueList } from "./issue-list";
 import { usePublishingState } from "./use-publishing-state";
 
 const ERROR_TEXTS = {
+  invalid_definition: "The server found a problem that this page did not. Reload the page to see it.",
   draft_conflict:
     "Someone else has just changed this survey. Close this, look over their changes and publish again.",
 };
@@ -85,14 +85,12 @@ export function PublishDialog({
   onClose,
 }: PublishDialogProps): ReactNode {
   const survey = useSurvey();
-  const { issues: knownIssues, changes, publishedDefinition } = usePublishingState(definition);
+  const { issues, changes, publishedDefinition } = usePublishingState(definition);
   const publication = useMutation({
     mutationFn: async () => publishDraft(survey.id, await saveDraft()),
     meta: { showsError: true },
   });
   const { error } = publication;
-  const issues =
-    knownIssues.length === 0 && error instanceof ApiError ? (error.problem?.issues ?? []) : knownIssues;
   const hasNothingNew = publishedDefinition !== undefined && changes.length === 0;
 
   function renderReview(): ReactNode {

@@ -1,5 +1,33 @@
+import { Button } from "@mantine/core";
 import type { ReactNode } from "react";
+import { Link } from "react-router";
+import { Notice } from "~/components/notice";
+import { useSurvey } from "~/features/survey/survey-layout";
+import { SurveyTab } from "~/features/survey/survey-tab";
+import { MemberSharingPanel } from "./member-sharing-panel";
+import { PublicAccessPanel } from "./public-access-panel";
 
 export function SharePage(): ReactNode {
-  return null;
+  const { id, version, isClosed } = useSurvey();
+  const designButton = (
+    <Button component={Link} to={`/surveys/${id}/design`} variant="default">
+      Go to Design
+    </Button>
+  );
+  return (
+    <SurveyTab>
+      {version === null && (
+        <Notice tone="info" title="Not published yet" action={designButton}>
+          You can choose who gets it now. They see it once you publish.
+        </Notice>
+      )}
+      {isClosed && (
+        <Notice tone="warning" title="This survey is closed">
+          Nobody can start a response until you reopen it under Settings.
+        </Notice>
+      )}
+      <MemberSharingPanel />
+      <PublicAccessPanel />
+    </SurveyTab>
+  );
 }

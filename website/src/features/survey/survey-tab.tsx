@@ -1,0 +1,36 @@
+import { Button, Stack } from "@mantine/core";
+import type { ReactNode } from "react";
+import { IoOpenOutline } from "react-icons/io5";
+import { getSurveyStatus } from "./survey-appearance";
+import { SurveyHeader } from "./survey-header";
+import { useSurvey } from "./survey-layout";
+import { SurveyMenu } from "./survey-menu";
+
+/** A survey's header above one column of panels. */
+export function SurveyTab({ children }: { children: ReactNode }): ReactNode {
+  const survey = useSurvey();
+  const actions = (
+    <>
+      {survey.publicUrl !== null && getSurveyStatus(survey) === "published" && (
+        <Button
+          component="a"
+          href={survey.publicUrl}
+          target="_blank"
+          variant="default"
+          leftSection={<IoOpenOutline size={16} aria-hidden />}
+        >
+          Open web form
+        </Button>
+      )}
+      <SurveyMenu survey={survey} variant="default" />
+    </>
+  );
+  return (
+    <>
+      <SurveyHeader actions={actions} />
+      <Stack gap="md" px={{ base: "md", sm: 24 }} py="lg" maw={860} w="100%">
+        {children}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,145 @@
+import {
+  Group,
+  SegmentedControl,
+  Table,
+  Text,
+  TextInput,
+  UnstyledButton,
+  VisuallyHidden,
+  type TableThProps,
+} from "@mantine/core";
+import { useState, type ReactNode } from "react";
+import { IoArrowDown, IoArrowUp, IoSearchOutline } from "react-icons/io5";
+import type { SurveyOverview } from "~/api/surveys";
+import { Panel, PanelSection } from "~/components/panel";
+import { StateMessage } from "~/components/state-message";
+import { getSurveyStatus, type SurveyStatus } from "~/features/survey/survey-appearance";
+import { SurveyRow } from "./survey-row";
+import classes from "./surveys.module.css";
+
+type StatusFilter = SurveyStatus | "all";
+type SortColumn = "title" | "responses" | "activity";
+
+const FILTER_LABELS: [StatusFilter, string][] = [
+  ["all", "All"],
+  ["published", "Published"],
+  ["draft", "Drafts"],
+  ["closed", "Closed"],
+  ["deleted", "Deleted"],
+];
+
+/** A survey with no response yet is ordered by its last edit, so that a new one is at the top. */
+function getActivityTime({ lastResponse, updatedAt }: SurveyOverview): number {
+  return Date.parse(lastResponse?.receivedAt ?? updatedAt);
+}
+
+const COMPARATORS: Record<SortColumn, (first: SurveyOverview, second: SurveyOverview) => number> = {
+  title: (first, second) => first.title.localeCompare(second.title),
+  responses: (first, second) => second.responseCount - first.responseCount,
+  activity: (first, second) => getActivityTime(second) - getActivityTime(first),
+};
+
+function filterByStatus(surveys: SurveyOverview[], filter: StatusFilter): SurveyOverview[] {
+  return surveys.filter((survey) =>
+    filter === "all" ? survey.deletedAt === null : getSurveyStatus(survey) === filter,
+  );
+}
+
+export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNode {
+  const [chosenFilter, setChosenFilter] = useState<StatusFilter>("all");
+  const [query, setQuery] = useState("");
+  const [sortColumn, setSortColumn] = useState<SortColumn>("activity");
+  const filters = FILTER_LABELS.map(([value, label]) => ({
+    value,
+    label,
+    count: filterByStatus(surveys, value).length,
+  })).filter(({ value, count }) => value !== "deleted" || count > 0);
+  const filter = filters.some(({ value }) => value === chosenFilter) ? chosenFilter : "all";
+  const rows = filterByStatus(surveys, filter)
+    .filter(({ title }) => title.toLowerCase().includes(query.trim().toLowerCase()))
+    .toSorted(COMPARATORS[sortColumn]);
+
+  function renderSortHeading(column: SortColumn, label: string, cellProps?: TableThProps): ReactNode {
+    const isSorted = column === sortColumn;
+    const [direction, Arrow] =
+      column === "title" ? (["ascending", IoArrowUp] as const) : (["descending", IoArrowDown] as const);
+    return (
+      <Table.Th {...cellProps} aria-sort={isSorted ? direction : undefined}>
+        <UnstyledButton className={classes.sortButton} onClick={() => setSortColumn(column)}>
+          {label}
+          {isSorted && <Arrow aria-hidden />}
+        </UnstyledButton>
+      </Table.Th>
+    );
+  }
+
+  return (
+    <Panel>
+      <PanelSection>
+        <Group justify="space-between" gap="sm">
+          <SegmentedControl
+            aria-label="Status"
+            className={classes.filters}
+            withItemsBorders={false}
+            value={filter}
+            onChange={setChosenFilter}
+            data={filters.map(({ value, label, count }) => ({
+              value,
+              label: (
+                <>
+                  {label}{" "}
+                  <Text span inherit fw={400} ml={2}>
+                    {count}
+                  </Text>
+                </>
+              ),
+            }))}
+          />
+          <TextInput
+            aria-label="Search surveys"
+            placeholder="Search surveys"
+            leftSection={<IoSearchOutline size={16} aria-hidden />}
+            w={{ base: "100%", sm: 260 }}
+            value={query}
+            onChange={(event) => setQuery(event.target.value)}
+          />
+        </Group>
+      </PanelSection>
+      {rows.length === 0 ? (
+        <StateMessage
+          icon={IoSearchOutline}
+          tone="neutral"
+          title="No surveys here"
+          message={
+            query
+              ? "Check the spelling, or choose another status."
+              : "Choose another status to see the others."
+          }
+        />
+      ) : (
+        <Table className={classes.table} highlightOnHover highlightOnHoverColor="var(--cf-tinted-background)">
+          <Table.Thead>
+            <Table.Tr>
+              {renderSortHeading("title", "Survey")}
+              {renderSortHeading("responses", "Responses", { visibleFrom: "xs", ta: "right" })}
+              <Table.Th visibleFrom="lg" pl="xl">
+                Last 30 days
+              </Table.Th>
+              <Table.Th>Status</Table.Th>
+              <Table.Th visibleFrom="sm">Access</Table.Th>
+              {renderSortHeading("activity", "Last response", { visibleFrom: "sm" })}
+              <Table.Th>
+                <VisuallyHidden>Actions</VisuallyHidden>
+              </Table.Th>
+            </Table.Tr>
+          </Table.Thead>
+          <Table.Tbody>
+            {rows.map((survey) => (
+              <SurveyRow key={survey.id} survey={survey} />
+            ))}
+          </Table.Tbody>
+        </Table>
+      )}
+    </Panel>
+  );
+}
