@@ -60,8 +60,43 @@ export async function signIn(credentials: Schemas["Credentials"]): Promise<void>
   await storeSession(advanceSession(user));
 }
 
-export async function signOut(): Promise<void> {
-  await readReply(client.DELETE("/auth/session"));
+/** Resolves to the identity provider's authorization URL. */
+export async function startSsoSignIn(request: Schemas["SingleSignOnRequest"]): Promise<string> {
+  return (await readReply(client.POST("/auth/sso/start", { body: request }))).authorizationUrl;
+}
+
+export async function signInWithSsoCode(exchange: Schemas["SingleSignOnCodeExchange"]): Promise<void> {
+  const { user } = await readReply(client.POST("/auth/session/sso", { body: exchange }));
+  await storeSession(advanceSession(user));
+}
+
+/** Signs out of a session that the server has already ended. */
+export async function forgetSession(): Promise<void> {
   await storeSession({ status: "signedOut" });
   removeUserQueries();
+}
+
+export async function signOut(): Promise<void> {
+  await readReply(client.DELETE("/auth/session"));
+  await forgetSession();
+}
+
+export async function changePassword(change: Schemas["PasswordChange"]): Promise<void> {
+  await readReply(client.PUT("/account/password", { body: change }));
+}
+
+/** Static, because using the link invalidates it while its page is still open. */
+export function getPasswordLinkQuery(token: string): ApiQuery<Schemas["PasswordLinkDetails"]> {
+  return {
+    queryKey: ["password-link", token],
+    queryFn: () => readReply(client.POST("/auth/password-link", { body: { token } })),
+    staleTime: "static",
+  };
+}
+
+/** Also signs the link's user in. */
+export async function redeemPasswordLink(redemption: Schemas["PasswordLinkRedemption"]): Promise<User> {
+  const { user } = await readReply(client.POST("/auth/password-link/redeem", { body: redemption }));
+  await storeSession(advanceSession(user));
+  return user;
 }

@@ -16,3 +16,8 @@
   display: grid;
   flex: 1;
 }
+
+.chevrons {
+  flex: none;
+  rotate: 90deg;
+}

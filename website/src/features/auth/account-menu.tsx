@@ -2,8 +2,7 @@ import { Avatar, Menu, Text, UnstyledButton, useMantineColorScheme } from "@mant
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import {
-  IoCheckmark,
-  IoChevronUp,
+  IoCodeOutline,
   IoDesktopOutline,
   IoLogOutOutline,
   IoMoonOutline,
@@ -40,7 +39,7 @@ export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactN
               {ROLE_LABELS[user.role]}
             </Text>
           </span>
-          <IoChevronUp size={16} aria-hidden />
+          <IoCodeOutline size={14} className={classes.chevrons} aria-hidden />
         </UnstyledButton>
       </Menu.Target>
       <Menu.Dropdown>
@@ -55,15 +54,15 @@ export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactN
         <Menu.Divider />
         <Menu.Label>Appearance</Menu.Label>
         {COLOR_SCHEMES.map(({ value, label, icon: Icon }) => (
-          <Menu.Item
+          <Menu.RadioItem
             key={value}
-            aria-current={value === colorScheme}
-            leftSection={<Icon size={16} aria-hidden />}
-            rightSection={value === colorScheme && <IoCheckmark size={16} aria-hidden />}
-            onClick={() => setColorScheme(value)}
+            value={value}
+            checked={value === colorScheme}
+            rightSection={<Icon size={16} aria-hidden />}
+            onChange={() => setColorScheme(value)}
           >
             {label}
-          </Menu.Item>
+          </Menu.RadioItem>
         ))}
         <Menu.Divider />
         <Menu.Item

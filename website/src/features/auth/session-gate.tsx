@@ -1,8 +1,11 @@
+import { modals } from "@mantine/modals";
+import { notifications } from "@mantine/notifications";
 import { useQuery } from "@tanstack/react-query";
 import { createContext, use, useEffect, type ReactNode } from "react";
 import { Navigate, useLocation } from "react-router";
 import { sessionQuery, watchSession, type User } from "~/api/session";
 import { QueryState } from "~/components/query-state";
+import { ExpiredSessionDialog } from "./expired-session-dialog";
 
 const UserContext = createContext<User | null>(null);
 
@@ -12,11 +15,19 @@ export function useCurrentUser(): User {
   return user;
 }
 
+/** Dialogs and toasts are mounted above the gate, so they would outlast their user. */
+function closeOverlays(): void {
+  modals.closeAll();
+  notifications.clean();
+}
+
 /** `children` stay mounted while the session is expired, and are remounted when the user changes. */
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const query = useQuery(sessionQuery);
   const { pathname, search, hash } = useLocation();
-  useEffect(watchSession, []);
+  const userId = query.data?.user?.id;
+  useEffect(() => watchSession(), []);
+  useEffect(() => (userId === undefined ? undefined : closeOverlays), [userId]);
 
   return (
     <QueryState query={query}>
@@ -28,6 +39,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
         return (
           <UserContext key={user.id} value={user}>
             {children}
+            <ExpiredSessionDialog email={user.email} isOpen={status === "expired"} />
           </UserContext>
         );
       }}

@@ -1,0 +1,86 @@
+.layout {
+  display: grid;
+  grid-template-columns: minmax(0, 5fr) minmax(0, 6fr);
+  min-height: 100dvh;
+}
+
+.hero {
+  position: relative;
+  isolation: isolate;
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  gap: 48px;
+  padding: 48px 56px 56px;
+  overflow: hidden;
+  background: var(--cf-brand-gradient);
+  color: var(--mantine-color-white);
+}
+
+.contours {
+  position: absolute;
+  z-index: -1;
+  top: 27%;
+  left: 72%;
+}
+
+.introduction {
+  display: grid;
+  gap: 10px;
+  max-width: 440px;
+}
+
+.tagline {
+  margin: 0 0 18px;
+  font-size: 2.5rem;
+  font-weight: 700;
+  line-height: 1.12;
+  letter-spacing: -0.02em;
+}
+
+.feature {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+  padding: 12px 14px;
+  border: 1px solid color-mix(in srgb, currentColor 20%, transparent);
+  border-radius: var(--mantine-radius-lg);
+  background: color-mix(in srgb, currentColor 10%, transparent);
+}
+
+.featureIcon {
+  flex: none;
+  width: 38px;
+  height: 38px;
+  padding: 9px;
+  border-radius: 50%;
+  background: var(--mantine-color-white);
+  color: var(--mantine-color-primary-6);
+}
+
+.main {
+  display: grid;
+  grid-template-columns: minmax(0, 380px);
+  place-content: center;
+  padding: 40px 20px;
+}
+
+@media (width < 56em) {
+  .layout {
+    grid-template: auto 1fr / minmax(0, 1fr);
+  }
+
+  .hero {
+    align-items: center;
+    padding: 36px 20px;
+  }
+
+  .introduction {
+    display: none;
+  }
+
+  .main {
+    align-content: start;
+    padding-top: 28px;
+  }
+}

@@ -1,0 +1,50 @@
+import { ActionIcon, Group, Text } from "@mantine/core";
+import { useState, type ReactNode } from "react";
+import { IoChevronBack, IoChevronForward } from "react-icons/io5";
+import { formatNumber } from "~/text/quantities";
+
+const PAGE_SIZE = 50;
+
+interface Paging<Item> {
+  pageItems: Item[];
+  itemCount: number;
+  startIndex: number;
+  setStartIndex: (startIndex: number) => void;
+}
+
+/** Renders a long list one page at a time. A list that shrinks past the page shows its last one. */
+export function usePaging<Item>(items: Item[]): Paging<Item> {
+  const [requestedIndex, setStartIndex] = useState(0);
+  const lastPageStartIndex = Math.max(0, Math.ceil(items.length / PAGE_SIZE) - 1) * PAGE_SIZE;
+  const startIndex = Math.min(requestedIndex, lastPageStartIndex);
+  const pageItems = items.slice(startIndex, startIndex + PAGE_SIZE);
+  return { pageItems, itemCount: items.length, startIndex, setStartIndex };
+}
+
+export function PageControls({ paging }: { paging: Paging<unknown> }): ReactNode {
+  const { pageItems, itemCount, startIndex, setStartIndex } = paging;
+  if (itemCount <= PAGE_SIZE) return null;
+  const endIndex = startIndex + pageItems.length;
+
+  return (
+    <Group justify="flex-end" gap={4} px="sm" py={6}>
+      <Text size="sm" c="dimmed" mr="xs" role="status">
+        {formatNumber(startIndex + 1)}–{formatNumber(endIndex)} of {formatNumber(itemCount)}
+      </Text>
+      <ActionIcon
+        aria-label="Previous page"
+        disabled={startIndex === 0}
+        onClick={() => setStartIndex(startIndex - PAGE_SIZE)}
+      >
+        <IoChevronBack size={18} aria-hidden />
+      </ActionIcon>
+      <ActionIcon
+        aria-label="Next page"
+        disabled={endIndex === itemCount}
+        onClick={() => setStartIndex(endIndex)}
+      >
+        <IoChevronForward size={18} aria-hidden />
+      </ActionIcon>
+    </Group>
+  );
+}
