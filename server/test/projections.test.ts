@@ -52,6 +52,7 @@ describe("GET /projections/:wkid", () => {
     { wkid: 102718, epsgCode: 2263, units: "US survey foot" },
     { wkid: 54030, epsgCode: null, units: "metre" },
     { wkid: 4326, epsgCode: 4326, units: "degree" },
+    { wkid: 10592, epsgCode: 10592, units: "metre" },
     { wkid: 7405, epsgCode: 7405, units: "metre" },
   ])("gives $wkid the EPSG code $epsgCode and its units", async (projection, { admin }) => {
     const reply = await admin.get(`/projections/${projection.wkid}`);
