@@ -1,8 +1,7 @@
 import type { Geopoint } from "@cairnfield/form-engine";
+import { formatAccuracy, formatDistance } from "@cairnfield/form-text";
 import { useTranslation } from "react-i18next";
 import { usePreferences } from "@/contexts/preferences-context";
-import { formatAccuracy } from "@/lib/i18n/location-text";
-import { formatDistance } from "@/lib/i18n/quantity-text";
 
 interface AccuracyRules {
   thresholdText: string;

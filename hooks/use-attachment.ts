@@ -1,8 +1,8 @@
 import type { AnswerValue, AttachmentKind, QuestionPath } from "@cairnfield/form-engine";
+import { getScalarText } from "@cairnfield/form-text";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { Attachment } from "@/lib/db/repositories/attachment-repository";
-import { getScalarText } from "@/lib/i18n/form-text";
 import { AttachmentTooLargeError } from "@/lib/services/attachment-service";
 import { selectIsCapturing, selectWorkingResponse } from "@/store/form-slice";
 import type { AppThunk } from "@/store/store";

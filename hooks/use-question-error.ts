@@ -1,7 +1,7 @@
 import { getQuestionState, type QuestionPath } from "@cairnfield/form-engine";
+import { describeValidationError, isErrorVisible } from "@cairnfield/form-text";
 import { useDebounce } from "use-debounce";
-import { describeValidationError } from "@/lib/i18n/form-text";
-import { isErrorVisible, useFormSelector } from "./use-form-selector";
+import { useFormSelector } from "./use-form-selector";
 
 const TYPING_PAUSE_MS = 700;
 

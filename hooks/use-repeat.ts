@@ -1,4 +1,5 @@
 import { getQuestion, hasRowCapacity, listRepeatRowIds, type QuestionPath } from "@cairnfield/form-engine";
+import { hasFixedRows } from "@cairnfield/form-text";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useFormSelector } from "./use-form-selector";
 
@@ -9,9 +10,9 @@ interface RepeatState {
 }
 
 export function useRepeat(path: QuestionPath): RepeatState {
-  const { readOnly, repeatCount } = getQuestion(useCompiledSurvey(), path.name);
+  const repeat = getQuestion(useCompiledSurvey(), path.name);
   const rowIds = useFormSelector(({ formState }) => listRepeatRowIds(formState, path));
   const hasCapacity = useFormSelector(({ survey, formState }) => hasRowCapacity(survey, formState, path));
-  const hasFixedRows = readOnly === true || Boolean(repeatCount?.trim());
-  return { rowIds, canAddRow: !hasFixedRows && hasCapacity, canDeleteRow: !hasFixedRows };
+  const canDeleteRow = !hasFixedRows(repeat);
+  return { rowIds, canAddRow: canDeleteRow && hasCapacity, canDeleteRow };
 }

@@ -1,3 +1,4 @@
+import { FORM_TRANSLATIONS } from "@cairnfield/form-text";
 import en from "./en.json";
 import es from "./es.json";
 
@@ -8,6 +9,9 @@ function extractPlaceholders(translations) {
   return JSON.parse(JSON.stringify(translations, replaceString));
 }
 
-test("Spanish has every English key, with the same placeholders", () => {
-  expect(extractPlaceholders(es)).toEqual(extractPlaceholders(en));
+test.each([
+  ["app", { en, es }],
+  ["form", FORM_TRANSLATIONS],
+])("Spanish has every English %s key, with the same placeholders", (_name, translations) => {
+  expect(extractPlaceholders(translations.es)).toEqual(extractPlaceholders(translations.en));
 });

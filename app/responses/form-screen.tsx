@@ -1,3 +1,4 @@
+import { getLanguageDirection } from "@cairnfield/form-text";
 import { useMemo, type ReactNode } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
@@ -12,7 +13,6 @@ import { TextDirectionContext } from "@/contexts/text-direction-context";
 import { useOpenForm } from "@/hooks/use-open-form";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { createI18n } from "@/lib/i18n/create-i18n";
-import { getLanguageDirection } from "@/lib/i18n/text-direction";
 
 /** Where the user can choose the survey's language, the form's own buttons and messages follow that choice. */
 function FormLanguageProvider({ children }: { children: ReactNode }): ReactNode {

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from "@cairnfield/form-text";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
@@ -13,7 +14,6 @@ import { SurveyOverview } from "@/components/survey-list/survey-overview";
 import { Button } from "@/components/ui/button";
 import { SearchField } from "@/components/ui/search-field";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { normalizeSearchText } from "@/lib/i18n/search-text";
 import {
   countQueuedResponses,
   countUnsentResponses,

@@ -1,3 +1,4 @@
+import { describeErrorWithLabel } from "@cairnfield/form-text";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard } from "react-native";
@@ -10,7 +11,6 @@ import { useFormNavigation } from "@/hooks/use-form-navigation";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { useToast } from "@/hooks/use-toast";
-import { describeErrorWithLabel } from "@/lib/i18n/form-text";
 import { discardForm, finishFormAsDraft, finishFormWithoutSaving, submitForm } from "@/store/form-thunks";
 import { FormFooter } from "./form-footer";
 import { FormHeader } from "./form-header";

@@ -1,3 +1,4 @@
+import { getLanguageAbbreviation, getLanguageName } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -14,7 +15,6 @@ import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useFormLanguage } from "@/hooks/use-survey-text";
-import { getLanguageAbbreviation, getLanguageName } from "@/lib/i18n/languages";
 import { SaveStatusMark } from "./save-status-mark";
 
 interface FormHeaderProps {

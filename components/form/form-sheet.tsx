@@ -1,4 +1,5 @@
 import type { QuestionPath } from "@cairnfield/form-engine";
+import { getLanguageName } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "@/components/shared/confirmation";
@@ -9,7 +10,6 @@ import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
 import { useToast } from "@/hooks/use-toast";
-import { getLanguageName } from "@/lib/i18n/languages";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { changeFormLanguage } from "@/store/form-thunks";
 import { FormMenu } from "./form-menu";

@@ -1,4 +1,5 @@
 import type { QuestionPath } from "@cairnfield/form-engine";
+import { getQuestionLabel } from "@cairnfield/form-text";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,6 @@ import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useAppSelector } from "@/hooks/use-store";
-import { getQuestionLabel } from "@/lib/i18n/form-text";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { summarizePage, type PageStatus } from "./page-summary";
 

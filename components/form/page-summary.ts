@@ -1,6 +1,5 @@
 import { getQuestion, listQuestionErrors, type FormPage, type QuestionPath } from "@cairnfield/form-engine";
-import { isErrorVisible, type FormView } from "@/hooks/use-form-selector";
-import { describeValidationError, formatAnswer } from "@/lib/i18n/form-text";
+import { describeValidationError, formatAnswer, isErrorVisible, type FormView } from "@cairnfield/form-text";
 
 export type PageStatus = "answered" | "invalid" | "unanswered" | "informational";
 

@@ -1,10 +1,10 @@
+import { formatDegrees } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import type { LatLon } from "@/lib/geo/web-mercator";
-import { formatDegrees } from "@/lib/i18n/location-text";
 
 const AXES = ["lat", "lon"] as const;
 

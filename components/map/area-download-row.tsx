@@ -1,3 +1,4 @@
+import { formatByteCount } from "@cairnfield/form-text";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { useColors } from "@/contexts/theme-context";
 import { useAction } from "@/hooks/use-action";
 import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
 import type { Bounds } from "@/lib/geo/web-mercator";
-import { formatByteCount } from "@/lib/i18n/quantity-text";
 import type { AreaEstimate } from "@/lib/services/offline-area-service";
 import { useEstimateAreaQuery } from "@/store/location-api";
 

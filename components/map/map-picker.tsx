@@ -1,4 +1,5 @@
 import type { Geopoint } from "@cairnfield/form-engine";
+import { formatPosition } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -20,7 +21,6 @@ import { useLocation } from "@/hooks/use-location";
 import { usePickedPoint } from "@/hooks/use-picked-point";
 import { useResponseLocations } from "@/hooks/use-response-locations";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
-import { formatPosition } from "@/lib/i18n/location-text";
 import { isLayerVisible, RESPONSE_LAYER } from "@/lib/services/map-layers";
 import { MapControls } from "./map-controls";
 import { MapLayout } from "./map-layout";

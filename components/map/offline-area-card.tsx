@@ -1,3 +1,4 @@
+import { formatByteCount } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
@@ -14,7 +15,6 @@ import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useFailureText } from "@/hooks/use-failure-text";
 import { useAppDispatch } from "@/hooks/use-store";
-import { formatByteCount } from "@/lib/i18n/quantity-text";
 import type { OfflineArea } from "@/lib/services/offline-area-service";
 import { deleteOfflineArea, pauseOfflineArea, resumeOfflineArea } from "@/store/offline-area-thunks";
 

@@ -1,3 +1,4 @@
+import { formatDuration } from "@cairnfield/form-text";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -11,7 +12,6 @@ import { useColors } from "@/contexts/theme-context";
 import { useAppSelector } from "@/hooks/use-store";
 import { useToast } from "@/hooks/use-toast";
 import type { AudioPlayer, PlaybackStatus } from "@/lib/device/audio-player";
-import { formatDuration } from "@/lib/i18n/quantity-text";
 
 interface PlaybackBarProps {
   /** Fixed while mounted. */

@@ -1,3 +1,4 @@
+import { formatDuration } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +9,6 @@ import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { formatDuration } from "@/lib/i18n/quantity-text";
 import { MAX_RECORDING_DURATION_MS } from "@/lib/services/capture-service";
 
 export const METER_BAR_COUNT = 48;

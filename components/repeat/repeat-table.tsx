@@ -5,6 +5,7 @@ import {
   type Question,
   type QuestionType,
 } from "@cairnfield/form-engine";
+import { findRowErrorText, formatAnswer } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -19,9 +20,7 @@ import { useColors } from "@/contexts/theme-context";
 import { useFontScale } from "@/hooks/use-font-scale";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useFormLanguage } from "@/hooks/use-survey-text";
-import { formatAnswer } from "@/lib/i18n/form-text";
 import { RowChevron, type RepeatRowProps } from "./row-card";
-import { findRowErrorText } from "./row-summary";
 
 const MAX_COLUMN_COUNT = 12;
 const NUMERIC_TYPES: QuestionType[] = ["integer", "decimal", "range", "calculate"];

@@ -1,3 +1,4 @@
+import { summarizeRow } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/icon";
@@ -8,7 +9,6 @@ import { Text } from "@/components/ui/text";
 import { useTextDirection } from "@/contexts/text-direction-context";
 import { useColors } from "@/contexts/theme-context";
 import { useFormSelector } from "@/hooks/use-form-selector";
-import { summarizeRow } from "./row-summary";
 
 export interface RepeatRowProps {
   rowId: string;

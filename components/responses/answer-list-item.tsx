@@ -1,3 +1,4 @@
+import { getDirectionMark, type TextDirection } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,6 @@ import { useAttachmentUri } from "@/hooks/use-attachment-uri";
 import type { Attachment } from "@/lib/db/repositories/attachment-repository";
 import type { ResponseIdentity } from "@/lib/db/repositories/response-repository";
 import type { AnswerEntry } from "@/lib/i18n/answer-entries";
-import { getDirectionMark, type TextDirection } from "@/lib/i18n/text-direction";
 import type { WorkingResponse } from "@/lib/services/working-response";
 
 interface AttachmentAnswerProps {

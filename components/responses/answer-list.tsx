@@ -1,4 +1,5 @@
 import { findFirstGeopoint, getSubmissionAnswers } from "@cairnfield/form-engine";
+import { getLanguageDirection } from "@cairnfield/form-text";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
@@ -11,7 +12,6 @@ import { useAppDispatch } from "@/hooks/use-store";
 import { useStoredSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { listAnswerEntries } from "@/lib/i18n/answer-entries";
-import { getLanguageDirection } from "@/lib/i18n/text-direction";
 import type { OpenedResponse } from "@/lib/services/response-loader";
 import { loadResponseForViewing } from "@/store/service-thunks";
 import { AnswerListItem } from "./answer-list-item";

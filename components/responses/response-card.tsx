@@ -1,3 +1,4 @@
+import { formatByteCount } from "@cairnfield/form-text";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,6 @@ import { size, spacing } from "@/constants/design-tokens";
 import { useAction } from "@/hooks/use-action";
 import { useAppDispatch } from "@/hooks/use-store";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
-import { formatByteCount } from "@/lib/i18n/quantity-text";
 import { RETRY_DELAYS_MS } from "@/lib/services/retry-policy";
 import { discardResponse } from "@/store/service-thunks";
 import type { FailureActionsProps } from "./failure-actions";

@@ -1,4 +1,5 @@
 import { getRangeScale } from "@cairnfield/form-engine";
+import { formatDistance } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RangeSlider } from "@/components/survey/range-slider";
@@ -7,7 +8,6 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { usePreferences } from "@/contexts/preferences-context";
 import { usePreferenceUpdater } from "@/hooks/use-preference-updater";
-import { formatDistance } from "@/lib/i18n/quantity-text";
 import { MAX_ACCURACY_THRESHOLD_M, MIN_ACCURACY_THRESHOLD_M } from "@/lib/services/preferences";
 import { SettingRow } from "./setting-row";
 

@@ -1,10 +1,10 @@
+import { formatByteCount } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmationSheet } from "@/components/shared/confirmation";
 import { useAction } from "@/hooks/use-action";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { useToast } from "@/hooks/use-toast";
-import { formatByteCount } from "@/lib/i18n/quantity-text";
 import { selectAccount } from "@/store/auth-slice";
 import { useMeasureDownloadedDataQuery } from "@/store/local-data-api";
 import { clearDownloadedData } from "@/store/service-thunks";

@@ -1,10 +1,10 @@
+import { getLanguageName } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Section } from "@/components/ui/section";
 import { COLOR_SCHEME_NAMES, COLOR_SCHEMES } from "@/constants/color-scheme-options";
 import { usePreferences } from "@/contexts/preferences-context";
 import { usePreferenceUpdater } from "@/hooks/use-preference-updater";
-import { getLanguageName } from "@/lib/i18n/languages";
 import { APP_LANGUAGES, TEXT_SCALES, THEMES } from "@/lib/services/preferences";
 import { OptionSetting } from "./option-setting";
 

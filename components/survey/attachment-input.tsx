@@ -1,4 +1,5 @@
 import type { AttachmentKind } from "@cairnfield/form-engine";
+import { formatByteCount } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AttachmentPreview } from "@/components/media/attachment-preview";
@@ -7,7 +8,6 @@ import { CapturedCard } from "@/components/media/captured-card";
 import { MissingFileNotice } from "@/components/media/missing-file-notice";
 import type { AttachmentState } from "@/hooks/use-attachment";
 import { useTimestampFormatter } from "@/hooks/use-timestamp-formatter";
-import { formatByteCount } from "@/lib/i18n/quantity-text";
 import type { QuestionInputProps } from "./question-input-props";
 
 interface AttachmentInputProps extends QuestionInputProps, AttachmentState {

@@ -1,3 +1,4 @@
+import { getScalarText } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -16,7 +17,6 @@ import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useModalFocus } from "@/hooks/use-modal-focus";
 import { usePermission } from "@/hooks/use-permission";
-import { getScalarText } from "@/lib/i18n/form-text";
 import type { QuestionInputProps } from "./question-input-props";
 
 function CodePreview({ code, onEdit }: { code: string; onEdit?: () => void }): ReactNode {

@@ -1,4 +1,5 @@
 import { getQuestion, type QuestionPath } from "@cairnfield/form-engine";
+import { formatAnswer, getPlainText } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +14,6 @@ import { useColors } from "@/contexts/theme-context";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useQuestionError } from "@/hooks/use-question-error";
 import { useSurveyText } from "@/hooks/use-survey-text";
-import { formatAnswer, getPlainText } from "@/lib/i18n/form-text";
 import { RichText } from "./rich-text";
 
 const MAX_FIGURE_LENGTH = 12;

@@ -1,4 +1,5 @@
 import type { Choice } from "@cairnfield/form-engine";
+import { createSearchIndex, type FindMatches } from "@cairnfield/form-text";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { SearchField } from "@/components/ui/search-field";
 import { spacing } from "@/constants/design-tokens";
-import { createSearchIndex, type FindMatches } from "@/lib/i18n/search-index";
 
 // FlashList lays out every item that it is given, so the matches reach it a page at a time.
 const PAGE_SIZE = 200;

@@ -1,3 +1,4 @@
+import { formatCalendarDate, formatClockTime, splitDatetime } from "@cairnfield/form-text";
 import { formatISO, isMatch } from "date-fns";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { Row } from "@/components/ui/row";
 import { radius } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
 import { useColors } from "@/contexts/theme-context";
-import { formatCalendarDate, formatClockTime, splitDatetime } from "@/lib/i18n/date-text";
 
 const MODES = {
   date: { icon: "calendar-outline", pattern: "yyyy-MM-dd", formatValue: formatCalendarDate },

@@ -1,8 +1,7 @@
+import { getScalarText, splitDatetime } from "@cairnfield/form-text";
 import { formatISO, isValid, parseISO } from "date-fns";
 import type { ReactNode } from "react";
 import { useDeviceServices } from "@/contexts/services-context";
-import { splitDatetime } from "@/lib/i18n/date-text";
-import { getScalarText } from "@/lib/i18n/form-text";
 import { ClearAnswerButton } from "./clear-answer-button";
 import { DateTimeField } from "./date-time-field";
 import type { QuestionInputProps } from "./question-input-props";

@@ -1,4 +1,5 @@
 import { getQuestion, getQuestionState, type QuestionPath, type QuestionType } from "@cairnfield/form-engine";
+import { getPlainText } from "@cairnfield/form-text";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +11,6 @@ import { useFormSelector } from "@/hooks/use-form-selector";
 import { useQuestionError } from "@/hooks/use-question-error";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useSurveyText } from "@/hooks/use-survey-text";
-import { getPlainText } from "@/lib/i18n/form-text";
 import { changeAnswer } from "@/store/answer-thunks";
 import { AudioQuestion } from "./audio-question";
 import { BarcodeQuestion } from "./barcode-question";

@@ -1,3 +1,4 @@
+import { getScalarText, toggleSign } from "@cairnfield/form-text";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
@@ -7,16 +8,10 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { getScalarText } from "@/lib/i18n/form-text";
 import type { QuestionInputProps } from "./question-input-props";
 
 // A pointer takes the focus from the field before its press on a key is complete.
 const KEY_HIDE_DELAY_MS = 300;
-
-function toggleSign(text: string): string {
-  const unsignedText = text.replace(/^\s*[-+\u2212]?/, "");
-  return /^\s*[-\u2212]/.test(text) ? unsignedText : `-${unsignedText}`;
-}
 
 function appendSeparator(text: string, separator: string): string {
   return /[.,\u066B]/.test(text) ? text : text + separator;

@@ -1,8 +1,8 @@
 import { getRangeScale, hasAppearance } from "@cairnfield/form-engine";
+import { getScalarText } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeviceServices } from "@/contexts/services-context";
-import { getScalarText } from "@/lib/i18n/form-text";
 import { ClearAnswerButton } from "./clear-answer-button";
 import type { QuestionInputProps } from "./question-input-props";
 import { RangeSlider } from "./range-slider";

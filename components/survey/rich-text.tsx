@@ -1,10 +1,9 @@
 import type { TextSegment } from "@cairnfield/form-engine";
+import { getDirectionMark, getPlainText } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 import { Text, type TextProps } from "@/components/ui/text";
 import { useTextDirection } from "@/contexts/text-direction-context";
-import { getPlainText } from "@/lib/i18n/form-text";
-import { getDirectionMark } from "@/lib/i18n/text-direction";
 
 interface RichTextProps extends TextProps {
   segments: TextSegment[];

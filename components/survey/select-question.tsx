@@ -1,4 +1,5 @@
 import { getLocalizedText, hasAppearance, listChoices, type Choice } from "@cairnfield/form-engine";
+import { formatAnswer, getDirectionMark, getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -12,15 +13,11 @@ import { useTextDirection } from "@/contexts/text-direction-context";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useAppSelector } from "@/hooks/use-store";
 import { useFormLanguage } from "@/hooks/use-survey-text";
-import { formatAnswer, getSelectedValues } from "@/lib/i18n/form-text";
-import { getDirectionMark } from "@/lib/i18n/text-direction";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { ChoiceSheet } from "./choice-sheet";
 import { ClearAnswerButton } from "./clear-answer-button";
 import type { QuestionInputProps } from "./question-input-props";
 
-const MAX_INLINE_CHOICE_COUNT = 10;
-const SHEET_APPEARANCES = ["minimal", "autocomplete", "search"];
 // Long enough to see the selection, and for the second tap of a double tap to stay on this page.
 const QUICK_ADVANCE_DELAY_MS = 300;
 
@@ -39,9 +36,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isMultiple = question.type === "select_multiple";
   const selectedValues = getSelectedValues(value);
-  const usesSheet =
-    choices.length > MAX_INLINE_CHOICE_COUNT ||
-    SHEET_APPEARANCES.some((appearance) => hasAppearance(question, appearance));
+  const usesSheet = usesChoiceSearch(question, choices.length);
 
   function getChoiceLabel(choice: Choice): string {
     return getLocalizedText(survey, choice.labels, language) || choice.value;

@@ -1,8 +1,8 @@
 import { hasAppearance } from "@cairnfield/form-engine";
+import { getScalarText } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/text-field";
-import { getScalarText } from "@/lib/i18n/form-text";
 import type { QuestionInputProps } from "./question-input-props";
 
 export function TextQuestion({

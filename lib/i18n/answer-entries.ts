@@ -7,7 +7,7 @@ import {
   listRowQuestionPaths,
   type QuestionPath,
 } from "@cairnfield/form-engine";
-import { formatAnswer, getQuestionLabel, getScalarText, type FormTextContext } from "./form-text";
+import { formatAnswer, getQuestionLabel, getScalarText, type FormTextContext } from "@cairnfield/form-text";
 
 export interface AnswerEntry {
   key: string;

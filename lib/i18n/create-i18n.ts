@@ -1,11 +1,14 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import "intl-pluralrules";
+import { findBestLanguage, FORM_TRANSLATIONS, isSameLanguage } from "@cairnfield/form-text";
 import { createInstance, type i18n } from "i18next";
 import en from "@/locales/en.json";
 import es from "@/locales/es.json";
-import { findBestLanguage, isSameLanguage } from "./languages";
 
-const RESOURCES = { en: { translation: en }, es: { translation: es } };
+const RESOURCES = {
+  en: { translation: { ...FORM_TRANSLATIONS.en, ...en } },
+  es: { translation: { ...FORM_TRANSLATIONS.es, ...es } },
+};
 const FALLBACK_LANGUAGE = "en";
 
 declare module "i18next" {

@@ -1,5 +1,5 @@
+import { findLanguageCode, getLanguageName } from "@cairnfield/form-text";
 import { createI18n } from "./create-i18n";
-import { findLanguageCode, getLanguageName } from "./languages";
 
 test.each(["es", "ES", "es-MX", "Spanish", "Español", "Español (es)"])("reads %j as Spanish", (language) => {
   expect(findLanguageCode(language)).toBe("es");

@@ -1,4 +1,4 @@
-import { createSearchIndex } from "./search-index";
+import { createSearchIndex } from "@cairnfield/form-text";
 
 const findTrees = createSearchIndex(["Árbol de Judas", "English oak", "Holm oak", ""], String);
 const findVillages = createSearchIndex(

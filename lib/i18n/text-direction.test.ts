@@ -1,6 +1,6 @@
+import { getDirectionMark, getLanguageDirection } from "@cairnfield/form-text";
 import { buildDefinition } from "@/dev/demo/survey-builder";
 import { ARABIC_SURVEY, BILINGUAL_SURVEY } from "@/test/surveys";
-import { getDirectionMark, getLanguageDirection } from "./text-direction";
 
 test.each([
   ["ar", "rtl", ARABIC_SURVEY],

@@ -9,12 +9,12 @@ import {
   type CompiledSurvey,
   type Geopoint,
 } from "@cairnfield/form-engine";
+import { getPlainText } from "@cairnfield/form-text";
 import { addMilliseconds } from "date-fns";
 import type { HeldCapture, QuickCaptureRepository } from "@/lib/db/repositories/quick-capture-repository";
 import type { ResponseRepository } from "@/lib/db/repositories/response-repository";
 import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
 import type { Clock } from "@/lib/device/clock";
-import { getPlainText } from "@/lib/i18n/form-text";
 import type { ResponseLoader } from "./response-loader";
 import type { ServiceEvents } from "./service-events";
 import type { SyncService } from "./sync-service";

@@ -1,3 +1,4 @@
+import { listBaseRevisionIds } from "@cairnfield/form-text";
 import {
   getDraftAnswers,
   getSubmissionAnswers,
@@ -21,7 +22,6 @@ import type { SyncService } from "./sync-service";
 import {
   buildResponseContent,
   buildSubmission,
-  listBaseRevisionIds,
   refreshFormTime,
   type WorkingResponse,
 } from "./working-response";

@@ -1,4 +1,5 @@
 import { compileSurvey, getLocalizedText, type CompiledSurvey } from "@cairnfield/form-engine";
+import { findBestLanguage } from "@cairnfield/form-text";
 import { fetchSurveys, fetchSurveyVersion } from "@/lib/api/surveys";
 import type { Survey, SurveyKey, SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type {
@@ -6,7 +7,6 @@ import type {
   SurveyVersionRepository,
 } from "@/lib/db/repositories/survey-version-repository";
 import type { Clock } from "@/lib/device/clock";
-import { findBestLanguage } from "@/lib/i18n/languages";
 import type { AuthService } from "./auth-service";
 import type { PreferenceService } from "./preference-service";
 import type { ServiceEvents } from "./service-events";

@@ -9,6 +9,7 @@ import {
   type FormState,
   type Geopoint,
 } from "@cairnfield/form-engine";
+import { declareAttachments, listBaseRevisionIds } from "@cairnfield/form-text";
 import { formatRFC3339 } from "date-fns";
 import type { ResponseSubmission } from "@/lib/api/responses";
 import type { Attachment } from "@/lib/db/repositories/attachment-repository";
@@ -87,22 +88,6 @@ export function buildResponseContent(
   };
 }
 
-function declareAttachments(
-  survey: CompiledSurvey,
-  { draftAnswers, attachments }: ResponseContent,
-): ResponseSubmission["attachments"] {
-  const attachmentAnswers = listAttachmentAnswers(survey, draftAnswers);
-  return attachments.flatMap(({ id, mime, sizeBytes, sha256 }) => {
-    const answer = attachmentAnswers.find((candidate) => candidate.id === id);
-    return answer ? [{ ...answer, mime, sizeBytes, sha256 }] : [];
-  });
-}
-
-/** An earlier revision may have arrived although its reply did not, so the next one names them all. */
-export function listBaseRevisionIds(earlier: ResponseSubmission): string[] {
-  return [...(earlier.baseRevisionIds ?? []), earlier.revisionId];
-}
-
 export function buildSubmission(
   survey: CompiledSurvey,
   content: ResponseContent,
@@ -120,6 +105,6 @@ export function buildSubmission(
     createdAt: content.createdAt,
     submittedAt: context.now,
     deviceId: context.deviceId,
-    attachments: declareAttachments(survey, content),
+    attachments: declareAttachments(survey, content.draftAnswers, content.attachments),
   };
 }

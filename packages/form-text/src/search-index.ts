@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "./search-text";
+import { normalizeSearchText } from "./search-text.ts";
 
 const CHUNK_SIZE = 1000;
 // PostgreSQL's jsonb cannot hold this character, so no label contains it.

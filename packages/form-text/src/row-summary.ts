@@ -1,6 +1,11 @@
 import { listQuestionErrors, listRowQuestionPaths } from "@cairnfield/form-engine";
-import { isErrorVisible, type FormView } from "@/hooks/use-form-selector";
-import { describeErrorWithLabel, formatAnswer, getQuestionLabel } from "@/lib/i18n/form-text";
+import {
+  describeErrorWithLabel,
+  formatAnswer,
+  getQuestionLabel,
+  isErrorVisible,
+  type FormView,
+} from "./form-text.ts";
 
 const MAX_SUMMARY_ANSWER_COUNT = 4;
 

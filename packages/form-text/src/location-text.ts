@@ -1,6 +1,6 @@
+import type { Geopoint } from "@cairnfield/form-engine";
 import type { TFunction } from "i18next";
-import type { LatLon } from "@/lib/geo/web-mercator";
-import { formatDistance } from "./quantity-text";
+import { formatDistance } from "./quantity-text.ts";
 
 // About 1 m.
 const DISPLAYED_DECIMAL_COUNT = 5;
@@ -11,7 +11,7 @@ export function formatDegrees(degrees: number): string {
   return degrees < 0 && Number(magnitude) > 0 ? `\u2212${magnitude}` : magnitude;
 }
 
-export function formatPosition({ lat, lon }: LatLon): string {
+export function formatPosition({ lat, lon }: Pick<Geopoint, "lat" | "lon">): string {
   // The isolate keeps the order and the signs inside right-to-left text.
   return `\u2066${formatDegrees(lat)}, ${formatDegrees(lon)}\u2069`;
 }

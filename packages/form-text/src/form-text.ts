@@ -15,14 +15,23 @@ import {
   type ValidationError,
 } from "@cairnfield/form-engine";
 import type { TFunction } from "i18next";
-import { formatCalendarDate, formatClockTime, splitDatetime } from "./date-text";
-import { formatPosition } from "./location-text";
+import { formatCalendarDate, formatClockTime, splitDatetime } from "./date-text.ts";
+import { formatPosition } from "./location-text.ts";
 
 export interface FormTextContext {
   t: TFunction;
   survey: CompiledSurvey;
   formState: FormState;
   language: string;
+}
+
+export interface FormView extends FormTextContext {
+  isSubmitAttempted: boolean;
+}
+
+/** Before a refused Submit, an unanswered question shows no error. */
+export function isErrorVisible({ isSubmitAttempted }: FormView, error: ValidationError): boolean {
+  return isSubmitAttempted || error.code !== "required";
 }
 
 /** The text of a scalar answer, and "" for any other. */
