@@ -1,0 +1,103 @@
+import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { ActionIcon, Group, SegmentedControl, Title, Tooltip } from "@mantine/core";
+import { useDebouncedValue, useElementSize } from "@mantine/hooks";
+import { useMemo, useState, type ReactNode } from "react";
+import type { IconType } from "react-icons";
+import {
+  IoConstructOutline,
+  IoPhonePortraitOutline,
+  IoRefresh,
+  IoTabletPortraitOutline,
+} from "react-icons/io5";
+import { Notice } from "~/components/notice";
+import { StateMessage } from "~/components/state-message";
+import classes from "./preview/preview.module.css";
+import { RunningPreview } from "./preview/running-preview";
+import { compileDraft } from "./preview/trial-answers";
+
+const COMPILE_DELAY_MS = 150;
+const TABLET_WIDTH_PX = 640;
+
+function buildDeviceOption(value: string, Icon: IconType): { value: string; label: ReactNode } {
+  return {
+    value,
+    label: (
+      <Group gap={4} wrap="nowrap">
+        <Icon size={15} aria-hidden />
+        {value}
+      </Group>
+    ),
+  };
+}
+
+const DEVICE_OPTIONS = [
+  buildDeviceOption("Phone", IoPhonePortraitOutline),
+  buildDeviceOption("Tablet", IoTabletPortraitOutline),
+];
+
+interface FormPreviewProps {
+  /** May be invalid, in which case the last valid one stays on screen. */
+  definition: SurveyDefinition;
+  surveyId: string;
+  selectedQuestionName: string | undefined;
+  onSelectQuestion: (name: string) => void;
+}
+
+/** The designer's preview pane. It fills its parent's height. */
+export function FormPreview({ definition, ...props }: FormPreviewProps): ReactNode {
+  const [settledDefinition] = useDebouncedValue(definition, COMPILE_DELAY_MS);
+  const compiledSurvey = useMemo(() => compileDraft(settledDefinition), [settledDefinition]);
+  const [survey, setSurvey] = useState(compiledSurvey);
+  if (compiledSurvey && compiledSurvey !== survey) setSurvey(compiledSurvey);
+  const [restartCount, setRestartCount] = useState(0);
+  const [device, setDevice] = useState("Phone");
+  const { ref: stageRef, width: stageWidth } = useElementSize();
+  const tabletStyle = { maxWidth: TABLET_WIDTH_PX, zoom: Math.min(stageWidth / TABLET_WIDTH_PX, 1) };
+
+  return (
+    <section className={classes.pane} aria-label="Live preview">
+      <Group gap={6}>
+        <Title order={2} fz={15} flex={1}>
+          Live preview
+        </Title>
+        <Tooltip label="Restart preview">
+          <ActionIcon aria-label="Restart preview" onClick={() => setRestartCount(restartCount + 1)}>
+            <IoRefresh size={18} aria-hidden />
+          </ActionIcon>
+        </Tooltip>
+        <SegmentedControl
+          size="xs"
+          radius="xl"
+          aria-label="Preview size"
+          data={DEVICE_OPTIONS}
+          value={device}
+          onChange={setDevice}
+        />
+      </Group>
+      {survey && !compiledSurvey && (
+        <Notice tone="warning">
+          Showing the last version that worked. Fix the survey’s errors to see your changes.
+        </Notice>
+      )}
+      <div ref={stageRef} className={classes.stage}>
+        <div className={classes.frame} style={device === "Tablet" ? tabletStyle : undefined}>
+          {survey ? (
+            <RunningPreview
+              key={restartCount}
+              {...props}
+              survey={survey}
+              startsAtSelection={restartCount === 0}
+            />
+          ) : (
+            <StateMessage
+              icon={IoConstructOutline}
+              tone="warning"
+              title="Nothing to preview yet"
+              message="Fix the survey’s errors, and the form appears here."
+            />
+          )}
+        </div>
+      </div>
+    </section>
+  );
+}

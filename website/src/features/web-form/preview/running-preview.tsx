@@ -1,0 +1,56 @@
+import type { CompiledSurvey } from "@cairnfield/form-engine";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { client, readReply } from "~/api/client";
+import { FormProvider } from "../state/form-context";
+import { createFormStore } from "../state/form-store";
+import { PreviewScreen } from "./preview-screen";
+import { revealQuestion } from "./selected-question";
+import { replaceSurvey } from "./trial-answers";
+
+interface RunningPreviewProps {
+  survey: CompiledSurvey;
+  surveyId: string;
+  selectedQuestionName: string | undefined;
+  /** False after a restart, which begins on the first page. */
+  startsAtSelection: boolean;
+  onSelectQuestion: (name: string) => void;
+}
+
+/** One trial response, which follows the survey and the selection as they change. */
+export function RunningPreview({
+  survey,
+  surveyId,
+  selectedQuestionName,
+  startsAtSelection,
+  onSelectQuestion,
+}: RunningPreviewProps): ReactNode {
+  const [store] = useState(() => createFormStore({ survey, language: survey.definition.defaultLang }));
+  // The selection that needs no navigation, such as one made by a click in the preview.
+  const settledNameRef = useRef(startsAtSelection ? undefined : selectedQuestionName);
+  const { data: surveyMap } = useQuery({
+    queryKey: ["form-preview-map", surveyId],
+    queryFn: () => readReply(client.GET("/surveys/{id}/web-map", { params: { path: { id: surveyId } } })),
+    staleTime: 0,
+  });
+
+  useEffect(() => {
+    const isSettled = survey === store.getState().survey && selectedQuestionName === settledNameRef.current;
+    replaceSurvey(store, survey);
+    store.setState({ markedQuestionName: selectedQuestionName });
+    if (!isSettled && selectedQuestionName !== undefined) revealQuestion(store, selectedQuestionName);
+    settledNameRef.current = selectedQuestionName;
+  }, [store, survey, selectedQuestionName]);
+
+  function selectQuestion(name: string): void {
+    if (name === selectedQuestionName) return;
+    settledNameRef.current = name;
+    onSelectQuestion(name);
+  }
+
+  return (
+    <FormProvider store={store} surveyMap={surveyMap}>
+      <PreviewScreen onSelectQuestion={selectQuestion} />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,179 @@
+.question {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  outline: none;
+}
+
+.question:empty {
+  display: none;
+}
+
+.question[data-type="group"]:not([data-marked], :has(+ [data-marked])) {
+  margin-bottom: -12px;
+}
+
+.question[data-marked]::before {
+  content: "";
+  position: absolute;
+  inset: -14px -10px -10px;
+  border: 1px dashed var(--cf-brand);
+  border-radius: var(--mantine-radius-lg);
+  pointer-events: none;
+}
+
+.question[data-marked] {
+  margin-top: 10px;
+}
+
+.mark {
+  position: absolute;
+  top: -24px;
+  padding: 1px 10px;
+  border-radius: 10px;
+  background: var(--cf-brand);
+  color: var(--cf-on-brand);
+  font-size: 0.6875rem;
+  font-weight: 700;
+}
+
+.heading {
+  display: flex;
+  align-items: flex-start;
+  justify-content: space-between;
+  gap: 8px;
+}
+
+.label {
+  min-width: 0;
+  font-size: var(--question-label-size, 1.0625rem);
+  font-weight: var(--question-label-weight, 600);
+  line-height: 1.35;
+}
+
+.required {
+  flex: none;
+  padding: 2px 10px;
+  border-radius: 12px;
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.hint {
+  margin-top: -4px;
+  color: var(--cf-secondary-text);
+  font-size: 0.9375rem;
+}
+
+.groupLabel {
+  margin: 0;
+  color: var(--cf-primary);
+  font-size: 0.9375rem;
+  font-weight: 700;
+}
+
+.calculation {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+  padding: 16px;
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-lg);
+  background: linear-gradient(
+    120deg,
+    var(--cf-primary-container),
+    var(--cf-tinted-background) 60%,
+    var(--cf-info-container)
+  );
+  font-variant-numeric: tabular-nums;
+}
+
+.calculationIcon {
+  display: grid;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border-radius: var(--mantine-radius-md);
+  background: var(--cf-background);
+  color: var(--cf-brand);
+}
+
+.signKey {
+  composes: fieldAction from "../controls/controls.module.css";
+  border: 0;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+  font-size: 1.25rem;
+}
+
+:not(:focus-within) > .signKey {
+  display: none;
+}
+
+@media (pointer: fine) {
+  .signKey {
+    display: none !important;
+  }
+}
+
+.star {
+  position: relative;
+  display: grid;
+  place-items: center;
+  width: 52px;
+  height: 52px;
+  border-radius: var(--mantine-radius-md);
+  color: var(--cf-outline);
+}
+
+.star:is([data-filled], :hover) {
+  color: var(--cf-brand);
+}
+
+.star:has(:focus-visible) {
+  outline: 2px solid var(--cf-brand);
+}
+
+.star input {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  opacity: 0;
+  cursor: pointer;
+}
+
+.slider {
+  composes: card from "../controls/controls.module.css";
+  padding: 12px 16px;
+}
+
+.slider input {
+  display: block;
+  width: 100%;
+  height: 48px;
+  margin: 0;
+  accent-color: var(--cf-outline);
+  cursor: pointer;
+}
+
+.slider[data-answered] input {
+  accent-color: var(--cf-brand);
+}
+
+.sliderValue {
+  color: var(--cf-secondary-text);
+  line-height: 2.25rem;
+  text-align: center;
+}
+
+.slider[data-answered] .sliderValue {
+  color: var(--cf-primary);
+  font-size: 1.75rem;
+  font-weight: 800;
+}

@@ -1,0 +1,97 @@
+.rowCard {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 56px;
+  padding: 12px;
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--cf-surface);
+  color: inherit;
+  text-align: start;
+  cursor: pointer;
+}
+
+.rowCard:is(:hover, :active) {
+  border-color: var(--cf-outline);
+}
+
+.rowCard[data-invalid] {
+  border-color: var(--cf-error);
+}
+
+.rowNumber {
+  display: grid;
+  flex: none;
+  place-items: center;
+  min-width: 32px;
+  height: 32px;
+  border-radius: 16px;
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+
+.tableScroller {
+  position: relative;
+  overflow-x: auto;
+}
+
+.table {
+  width: 100%;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+
+.table :is(th, td) {
+  padding: 8px 10px;
+  text-align: start;
+}
+
+.table [data-numeric] {
+  text-align: end;
+}
+
+.table thead {
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+  font-size: 0.8125rem;
+  line-height: 1.3;
+}
+
+.table tbody {
+  border-block: 1px solid var(--cf-border);
+  background: var(--cf-background);
+  cursor: pointer;
+}
+
+.table tbody:is(:hover, :active) {
+  background: var(--cf-tinted-background);
+}
+
+.table tbody[data-invalid] {
+  background: var(--cf-error-container);
+}
+
+.table tbody th {
+  color: var(--cf-secondary-text);
+  font-size: 0.8125rem;
+}
+
+.table .actionCell {
+  width: 48px;
+  padding: 4px 0;
+}
+
+.actionCell button {
+  display: grid;
+  place-items: center;
+  width: 48px;
+  height: 48px;
+  border: 0;
+  outline-offset: -4px;
+  background: none;
+  color: var(--cf-secondary-text);
+  cursor: inherit;
+}

@@ -1,0 +1,63 @@
+import {
+  createFormState,
+  type Answers,
+  type CompiledSurvey,
+  type FormContext,
+  type FormState,
+} from "@cairnfield/form-engine";
+import { formatRFC3339 } from "date-fns";
+import { createStore, type StoreApi } from "zustand";
+
+export interface Attachment {
+  id: string;
+  blob: Blob;
+  mime: string;
+  sizeBytes: number;
+  sha256: string;
+}
+
+/** Asks the page to scroll to a question, or to its top when `questionName` is absent. */
+export interface ScrollRequest {
+  questionName?: string;
+  movesFocus: boolean;
+}
+
+/** One response that is being filled in. */
+export interface FormSession {
+  survey: CompiledSurvey;
+  formState: FormState;
+  language: string;
+  attachments: Record<string, Attachment>;
+  pageName?: string;
+  /** The repeat row that is open in place of the page. */
+  openRowId?: string;
+  scrollRequest?: ScrollRequest;
+  /** The question that the designer is editing. */
+  markedQuestionName?: string;
+  isSubmitAttempted: boolean;
+  /** The files that are being recorded or processed. The user cannot leave the page until it is 0. */
+  pendingCaptureCount: number;
+}
+
+export type FormStore = StoreApi<FormSession>;
+
+interface FormStoreOptions extends Partial<Pick<FormSession, "attachments" | "pageName" | "openRowId">> {
+  survey: CompiledSurvey;
+  language: string;
+  /** Undefined starts a new response with its defaults. */
+  answers?: Answers;
+}
+
+export function createFormContext(): FormContext {
+  return { now: formatRFC3339(new Date(), { fractionDigits: 3 }) };
+}
+
+export function createFormStore({ answers, attachments = {}, ...options }: FormStoreOptions): FormStore {
+  return createStore<FormSession>(() => ({
+    ...options,
+    attachments,
+    formState: createFormState(options.survey, answers, createFormContext()),
+    isSubmitAttempted: false,
+    pendingCaptureCount: 0,
+  }));
+}
