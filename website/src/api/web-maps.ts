@@ -9,6 +9,13 @@ export const webMapListQuery: ApiQuery<WebMap[]> = {
   queryFn: async () => (await readReply(client.GET("/web-maps"))).items,
 };
 
+/** The operator's base layer, which a map without its own shows. */
+export const defaultLayerQuery: ApiQuery<Schemas["MapLayer"] | null> = {
+  queryKey: ["default-layer"],
+  queryFn: async () => (await readReply(client.GET("/default-layer"))).layer,
+  staleTime: "static",
+};
+
 export function getWebMapQuery(id: string): ApiQuery<WebMap> {
   return {
     queryKey: ["web-maps", id],

@@ -14,9 +14,11 @@ export type MapLayer = Schemas["MapLayer"];
 const SYMBOL_MARGIN_RATIO = 0.125;
 const TILE_GRID = createXYZ();
 
+export type TileResult = { status: "drawn" | "empty" } | { status: "failed"; error: unknown };
+
 interface TileLayerOptions {
   publicCode?: string;
-  onTileError?: (error: unknown) => void;
+  onTileResult?: (result: TileResult) => void;
 }
 
 /** OpenLayers assigns an attribution to `innerHTML`. */
@@ -47,22 +49,24 @@ function hasTile({ minZoom, bounds }: MapLayer, tileCoord: TileCoord): boolean {
 }
 
 /** Leaves the tile transparent on status 204, which an `<img>` would report as an error. */
-async function drawServerTile(context: CanvasRenderingContext2D, url: string): Promise<void> {
+async function drawServerTile(context: CanvasRenderingContext2D, url: string): Promise<TileResult> {
   const response = await fetch(url).catch((cause: unknown) => {
     throw new ApiError(undefined, undefined, { cause });
   });
-  if (response.status === 204) return;
+  if (response.status === 204) return { status: "empty" };
   if (!response.ok) {
     const isProblem = response.headers.get("Content-Type")?.includes("problem+json");
-    throw new ApiError(response.status, isProblem ? await response.json() : undefined);
+    const problem: Promise<Schemas["Problem"]> | undefined = isProblem ? response.json() : undefined;
+    throw new ApiError(response.status, await problem);
   }
   const image = await createImageBitmap(await response.blob());
   context.drawImage(image, 0, 0, TILE_SIZE_PIXELS, TILE_SIZE_PIXELS);
   image.close();
+  return { status: "drawn" };
 }
 
 /** Beyond `maxZoom` the last level's tiles are enlarged. */
-export function createTileLayer(layer: MapLayer, { publicCode, onTileError }: TileLayerOptions): TileLayer {
+export function createTileLayer(layer: MapLayer, { publicCode, onTileResult }: TileLayerOptions): TileLayer {
   const query = new URLSearchParams({ revision: layer.revision, ...(publicCode && { publicCode }) });
   const source = createCanvasTileSource(
     {
@@ -71,11 +75,14 @@ export function createTileLayer(layer: MapLayer, { publicCode, onTileError }: Ti
       tileUrlFunction: (tileCoord) =>
         hasTile(layer, tileCoord) ? `/layers/${layer.id}/tiles/${tileCoord.join("/")}?${query}` : undefined,
     },
-    (context, url) =>
-      drawServerTile(context, url).catch((error: unknown) => {
-        onTileError?.(error);
-        throw error;
-      }),
+    async (context, url) => {
+      const result = await drawServerTile(context, url).catch((error: unknown): TileResult => ({
+        status: "failed",
+        error,
+      }));
+      onTileResult?.(result);
+      if (result.status === "failed") throw result.error;
+    },
   );
   return new TileLayer({ source, visible: layer.visible, opacity: layer.opacity });
 }

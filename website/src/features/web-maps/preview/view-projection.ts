@@ -1,0 +1,95 @@
+import { equals, type Coordinate } from "ol/coordinate";
+import { boundingExtent, getCenter, type Extent } from "ol/extent";
+import { addCoordinateTransforms, fromLonLat, toLonLat, transform } from "ol/proj";
+import ViewProjection from "ol/proj/Projection";
+import proj4 from "proj4";
+import type { Schemas } from "~/api/client";
+import type { Projection } from "~/api/projections";
+
+export type Bounds = Schemas["Bounds"];
+
+export const WORLD_BOUNDS: Bounds = { west: -180, south: -85, east: 180, north: 85 };
+
+/** The server accepts positions this far beyond a projection's area of use. */
+const AREA_MARGIN_DEGREES = 20;
+const SAMPLE_FRACTIONS = Array.from({ length: 17 }, (_, index) => index / 16);
+
+/** The east edge exceeds 180 across the antimeridian. */
+export function toDegreeExtent({ west, south, east, north }: Bounds): Extent {
+  return [west, south, west > east ? east + 360 : east, north];
+}
+
+function addAreaMargin(bounds: Bounds): Extent {
+  const [west = 0, south = 0, east = 0, north = 0] = toDegreeExtent(bounds);
+  const isWorldWide = east - west + 2 * AREA_MARGIN_DEGREES >= 360;
+  return [
+    isWorldWide ? -180 : west - AREA_MARGIN_DEGREES,
+    Math.max(south - AREA_MARGIN_DEGREES, WORLD_BOUNDS.south),
+    isWorldWide ? 180 : east + AREA_MARGIN_DEGREES,
+    Math.min(north + AREA_MARGIN_DEGREES, WORLD_BOUNDS.north),
+  ];
+}
+
+/** Samples the interior too, since a pole or the antimeridian can put an extreme there. */
+export function projectExtent(degreeExtent: Extent, projection: ViewProjection): Extent {
+  const [west = 0, south = 0, east = 0, north = 0] = degreeExtent;
+  const points = SAMPLE_FRACTIONS.flatMap((x) =>
+    SAMPLE_FRACTIONS.map((y) =>
+      transform([west + x * (east - west), south + y * (north - south)], "EPSG:4326", projection),
+    ),
+  );
+  return boundingExtent(points.filter((point) => point.every(Number.isFinite)));
+}
+
+/** proj4 throws outside a projection's domain, where OpenLayers expects NaN. */
+function mapErrorsToNaN(convert: (point: Coordinate) => Coordinate): (point: Coordinate) => Coordinate {
+  return (point) => {
+    try {
+      return convert(point);
+    } catch {
+      return [NaN, NaN];
+    }
+  };
+}
+
+function roundPoint(point: Coordinate): Coordinate {
+  return point.map((value) => Math.round(value * 100));
+}
+
+function defineProjection(code: string, definition: string, bounds: Bounds): ViewProjection | undefined {
+  proj4.defs(code, definition);
+  const { projName, to_meter: metersPerUnit = 1 } = proj4.defs(code);
+  const converter = proj4("EPSG:4326", code);
+  // The second argument applies `+axis`, as the server does for a westing or a southing.
+  const project = mapErrorsToNaN((point) => converter.forward(point, true));
+  const unproject = mapErrorsToNaN((point) => converter.inverse(point, true));
+  const areaCentre = toLonLat(fromLonLat(getCenter(toDegreeExtent(bounds))));
+  if (!equals(roundPoint(unproject(project(areaCentre))), roundPoint(areaCentre))) return undefined;
+
+  const projection = new ViewProjection(
+    projName === "longlat" ? { code, units: "degrees" } : { code, units: "m", metersPerUnit },
+  );
+  addCoordinateTransforms("EPSG:4326", projection, project, unproject);
+  addCoordinateTransforms(
+    "EPSG:3857",
+    projection,
+    (point) => project(toLonLat(point)),
+    (point) => fromLonLat(unproject(point)),
+  );
+  projection.setExtent(projectExtent(addAreaMargin(bounds), projection));
+  return projection;
+}
+
+/** Returns undefined for a projection that proj4js cannot compute. */
+export function findViewProjection(projection: Projection): ViewProjection | string | undefined {
+  const { wkid, epsgCode, units, areaOfUse, proj4: definition } = projection;
+  if (epsgCode === 3857 || epsgCode === 4326) return `EPSG:${epsgCode}`;
+  // proj4js takes every angle in degrees.
+  if (definition === null || units === "grad") return undefined;
+  try {
+    return defineProjection(`WKID:${wkid}`, definition, areaOfUse?.bounds ?? WORLD_BOUNDS);
+  } catch {
+    // proj4js throws for a projection method that it lacks.
+    return undefined;
+  }
+}
