@@ -8,12 +8,14 @@ import type { AppDependencies } from "../src/dependencies.ts";
 import { runServer } from "../src/server.ts";
 import { DEFAULT_DATABASE_URL, provisionDatabase } from "./databases.ts";
 import { createIdentityProvider, IDENTITY_PROVIDER_PATH } from "./identity-provider/provider.ts";
+import { createViteProxy } from "./vite-proxy.ts";
 
 const DEFAULT_METRO_PORT = 8081;
 const PREVIEW_REDIRECT_URI = `http://localhost:${process.env.METRO_PORT ?? DEFAULT_METRO_PORT}/sso-return.html`;
 
 function createDevelopmentApp(dependencies: AppDependencies): Express {
-  const { config, outboundPolicy, ssoRedirectUris } = dependencies;
+  const { config, outboundPolicy, ssoRedirectUris, website, websiteUrls } = dependencies;
+  const { VITE_URL } = process.env;
   const app = createApp({
     ...dependencies,
     // The demo identity provider, at the server's own address, and the demo tile source are private and have no TLS.
@@ -26,12 +28,15 @@ function createDevelopmentApp(dependencies: AppDependencies): Express {
       allowsPlainHttp: true,
     },
     ssoRedirectUris: [...ssoRedirectUris, PREVIEW_REDIRECT_URI],
+    website: VITE_URL ? createViteProxy(VITE_URL) : website,
+    websiteUrls: [...websiteUrls, `http://localhost:${config.PORT}`],
   });
   const identityProvider = createIdentityProvider(
     config.PUBLIC_URL + IDENTITY_PROVIDER_PATH,
     config.PUBLIC_URL,
   );
   // The app's browser preview runs on Metro's origin, so development alone allows cross-origin requests.
+  // They carry no cookie, since credentials stay disallowed, and the session's origin check still applies.
   return express()
     .use(IDENTITY_PROVIDER_PATH, identityProvider)
     .use(cors({ exposedHeaders: ["Retry-After"] }), app);

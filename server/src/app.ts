@@ -6,9 +6,10 @@ import { createProxyWarning } from "./http/proxy-warning.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import { routes } from "./routes.ts";
 import { createServices } from "./services.ts";
+import { WEBSITE_PATH } from "./website/paths.ts";
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { config, logger } = dependencies;
+  const { config, logger, website } = dependencies;
   const services = createServices(dependencies);
   const app = express();
 
@@ -26,6 +27,11 @@ export function createApp(dependencies: AppDependencies): Express {
     });
   }
 
+  // An expression, because Express would also match the string with a trailing slash.
+  app.get(["/", new RegExp(`^${WEBSITE_PATH}$`)], (_request, response) =>
+    response.redirect(`${WEBSITE_PATH}/`),
+  );
+  app.use(website);
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { CommandError } from "./cli/command.ts";
 import { DEFAULT_MAX_ZOOM, MAX_ZOOM, tileTemplateSchema } from "./modules/layers/schemas.ts";
-import { DEFAULT_MEDIA_DIRECTORY } from "./paths.ts";
+import { DEFAULT_MEDIA_DIRECTORY, DEFAULT_WEBSITE_DIRECTORY } from "./paths.ts";
 
 export const DEFAULT_PORT = 4000;
 const MAX_PORT = 65_535;
@@ -57,6 +57,7 @@ const serverConfigSchema = databaseConfigSchema.extend({
     .max(MAX_PORT)
     .default(DEFAULT_PORT),
   MEDIA_DIRECTORY: z.string().default(DEFAULT_MEDIA_DIRECTORY),
+  WEBSITE_DIRECTORY: z.string().default(DEFAULT_WEBSITE_DIRECTORY),
   LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
   TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)).default([]),
   OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema.pipe(z.array(outboundHostSchema)).default([]),

@@ -1,3 +1,4 @@
+import type { RequestHandler } from "express";
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Clock } from "./clock.ts";
@@ -6,15 +7,22 @@ import type { OutboundPolicy } from "./http/outbound-client.ts";
 import type { FileStorage } from "./storage/file-storage.ts";
 import type { Workers } from "./workers/worker-process.ts";
 
-/** What an entry point or a test passes to `createApp`. */
-export interface AppDependencies {
-  config: MapConfig & Pick<ServerConfig, "PUBLIC_URL" | "TRUSTED_PROXIES">;
+export interface ServiceDependencies {
+  config: MapConfig & Pick<ServerConfig, "PUBLIC_URL" | "PORT" | "TRUSTED_PROXIES">;
   pool: Pool;
   storage: FileStorage;
   workers: Workers;
   clock: Clock;
   logger: Logger;
   outboundPolicy: OutboundPolicy;
-  /** The only URIs that a single sign-on code may be sent to. */
+  /** The only URIs, besides the website's, that a single sign-on code may be sent to. */
   ssoRedirectUris: string[];
+  /** The server's own URLs, at which a browser may use the session cookie. */
+  websiteUrls: string[];
+}
+
+/** What an entry point or a test passes to `createApp`. */
+export interface AppDependencies extends ServiceDependencies {
+  /** Serves the website's pages and assets. */
+  website: RequestHandler;
 }

@@ -1,5 +1,5 @@
 import type { Database } from "./db/database.ts";
-import type { AppDependencies } from "./dependencies.ts";
+import type { ServiceDependencies } from "./dependencies.ts";
 import { BYTES_PER_MEGABYTE } from "./http/json-body.ts";
 import type { OutboundClient } from "./http/outbound-client.ts";
 import { AddressService } from "./modules/addresses/service.ts";
@@ -24,7 +24,7 @@ export interface MapServices {
 }
 
 export function createMapServices(
-  { config, workers, clock, logger }: AppDependencies,
+  { config, workers, clock, logger }: ServiceDependencies,
   database: Database,
   outboundClient: OutboundClient,
 ): MapServices {

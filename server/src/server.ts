@@ -9,6 +9,7 @@ import { createHttpServer } from "./http/http-server.ts";
 import { createLogger, describeError } from "./logger.ts";
 import { APP_REDIRECT_URI } from "./modules/sso/schemas.ts";
 import { openDirectoryStorage } from "./storage/directory-storage.ts";
+import { createStaticWebsite } from "./website/static-website.ts";
 import { Workers } from "./workers/worker-process.ts";
 
 const DRAIN_TIMEOUT_MS = 8_000;
@@ -56,6 +57,8 @@ export async function runServer(
     logger,
     outboundPolicy: { allowedPrivateHosts: config.OUTBOUND_ALLOWED_HOSTS, allowsPlainHttp: false },
     ssoRedirectUris: [APP_REDIRECT_URI],
+    website: createStaticWebsite(config.WEBSITE_DIRECTORY),
+    websiteUrls: [config.PUBLIC_URL],
   });
   const server = createHttpServer(requestListener);
   const shutdownSignal = waitForShutdownSignal();

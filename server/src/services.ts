@@ -1,13 +1,16 @@
 import { createDatabase } from "./db/database.ts";
-import type { AppDependencies } from "./dependencies.ts";
+import type { ServiceDependencies } from "./dependencies.ts";
 import { OutboundClient } from "./http/outbound-client.ts";
+import { SessionCookie } from "./http/session-cookie.ts";
 import { createMapServices, type MapServices } from "./map-services.ts";
 import { AttachmentService } from "./modules/attachments/service.ts";
 import { LoginRateLimiter } from "./modules/auth/login-rate-limiter.ts";
 import { AuthService } from "./modules/auth/service.ts";
+import { DraftService } from "./modules/drafts/service.ts";
 import { GroupService } from "./modules/groups/service.ts";
 import { HealthService } from "./modules/health/service.ts";
 import { OrganizationService } from "./modules/organizations/service.ts";
+import { PasswordLinkService } from "./modules/password-links/service.ts";
 import { PublicSurveyService } from "./modules/public-surveys/service.ts";
 import { AddressRateLimiter } from "./modules/rate-limits/address-rate-limiter.ts";
 import { ResponseService } from "./modules/responses/service.ts";
@@ -15,32 +18,41 @@ import { SubmissionService } from "./modules/responses/submission-service.ts";
 import { SsoLoginService } from "./modules/sso/login-service.ts";
 import { OidcClient } from "./modules/sso/oidc-client.ts";
 import { SsoSettingsService } from "./modules/sso/settings-service.ts";
+import { SurveyOverviewService } from "./modules/survey-overviews/service.ts";
 import { SurveyService } from "./modules/surveys/service.ts";
+import { MemberService } from "./modules/users/member-service.ts";
 import { UserService } from "./modules/users/service.ts";
 import { VersionService } from "./modules/versions/service.ts";
+import { WEBSITE_SSO_PATH } from "./website/paths.ts";
 
 export interface Services extends MapServices {
   addressRateLimiter: AddressRateLimiter;
   attachmentService: AttachmentService;
   authService: AuthService;
+  draftService: DraftService;
   groupService: GroupService;
   healthService: HealthService;
+  memberService: MemberService;
   organizationService: OrganizationService;
+  passwordLinkService: PasswordLinkService;
   publicSurveyService: PublicSurveyService;
   responseService: ResponseService;
+  sessionCookie: SessionCookie;
   ssoLoginService: SsoLoginService;
   ssoSettingsService: SsoSettingsService;
   submissionService: SubmissionService;
+  surveyOverviewService: SurveyOverviewService;
   surveyService: SurveyService;
   userService: UserService;
   versionService: VersionService;
 }
 
-export function createServices(dependencies: AppDependencies): Services {
-  const { config, pool, storage, clock, logger, outboundPolicy, ssoRedirectUris } = dependencies;
+export function createServices(dependencies: ServiceDependencies): Services {
+  const { config, pool, storage, clock, logger, outboundPolicy, ssoRedirectUris, websiteUrls } = dependencies;
   const database = createDatabase(pool);
   const addressRateLimiter = new AddressRateLimiter(pool);
   const authService = new AuthService(database, clock, new LoginRateLimiter(pool));
+  const memberService = new MemberService(database, clock);
   const outboundClient = new OutboundClient(outboundPolicy);
   const oidcClient = new OidcClient(outboundClient, config.PUBLIC_URL);
   const mapServices = createMapServices(dependencies, database, outboundClient);
@@ -50,16 +62,22 @@ export function createServices(dependencies: AppDependencies): Services {
     addressRateLimiter,
     attachmentService: new AttachmentService(database, clock, storage),
     authService,
+    draftService: new DraftService(database, clock),
     groupService: new GroupService(database, clock),
     healthService: new HealthService(database),
+    memberService,
     organizationService: new OrganizationService(database),
-    publicSurveyService: new PublicSurveyService(
+    passwordLinkService: new PasswordLinkService(
       database,
+      clock,
+      authService,
+      memberService,
       addressRateLimiter,
-      surveyMapService,
       config.PUBLIC_URL,
     ),
+    publicSurveyService: new PublicSurveyService(database, addressRateLimiter, surveyMapService),
     responseService: new ResponseService(database),
+    sessionCookie: new SessionCookie(config.PUBLIC_URL, websiteUrls),
     ssoLoginService: new SsoLoginService(
       database,
       clock,
@@ -67,10 +85,11 @@ export function createServices(dependencies: AppDependencies): Services {
       oidcClient,
       authService,
       addressRateLimiter,
-      ssoRedirectUris,
+      [...ssoRedirectUris, ...websiteUrls.map((url) => url + WEBSITE_SSO_PATH)],
     ),
     ssoSettingsService: new SsoSettingsService(database, oidcClient),
     submissionService: new SubmissionService(database, clock),
+    surveyOverviewService: new SurveyOverviewService(database, clock, config.PUBLIC_URL),
     surveyService: new SurveyService(database, clock, surveyMapService),
     userService: new UserService(database),
     versionService: new VersionService(database),

@@ -8,7 +8,7 @@ import { PROBLEM_CATALOGUE, ProblemError } from "./problem.ts";
 const MAX_DISCARDED_BODY_BYTES = 64 * BYTES_PER_MEGABYTE;
 
 export function rejectUnknownRoute(request: Request): never {
-  throw new ProblemError("not_found", `no route matches ${request.method} ${request.path}`);
+  throw new ProblemError("not_found", `no route matches ${request.method} ${request.baseUrl}${request.path}`);
 }
 
 function toProblemError(error: unknown): ProblemError {
@@ -34,7 +34,7 @@ function sendEarlyReply(request: Request, response: Response, json: string): voi
 }
 
 /** Sets the status and the headers that go with it. */
-export function setProblemHeaders(response: Response, { code, options }: ProblemError): void {
+function setProblemHeaders(response: Response, { code, options }: ProblemError): void {
   const { status } = PROBLEM_CATALOGUE[code];
   if (options.retryAfterSeconds !== undefined) response.set("Retry-After", String(options.retryAfterSeconds));
   if (status === 401) response.set("WWW-Authenticate", "Bearer");

@@ -1,21 +1,17 @@
 import { buffer } from "node:stream/consumers";
 import { z } from "zod";
-import type { RateLimitName } from "../modules/rate-limits/address-rate-limiter.ts";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
+import {
+  authorizeCaller,
+  getIpAddress,
+  identifyOptionalCaller,
+  type AnonymousAccess,
+} from "./authentication.ts";
 import { sendFile, type DownloadableFile } from "./file-response.ts";
 import { BYTES_PER_MEGABYTE } from "./json-body.ts";
 import { FILE_PART_NAME, openMultipartBody } from "./multipart-body.ts";
-import {
-  authenticateOptionalToken,
-  authorizeCaller,
-  getBearerToken,
-  getIpAddress,
-  parseRequest,
-  type Route,
-  type RouteContract,
-  type RouteHandler,
-} from "./route.ts";
+import { parseRequest, type Route, type RouteContract, type RouteHandler } from "./route.ts";
 import { parseRequestInput } from "./validation.ts";
 
 const MAX_IMPORT_BYTES = 25 * BYTES_PER_MEGABYTE;
@@ -37,28 +33,28 @@ export function defineUploadRoute<Input, Fields, Status extends number, Body>({
   handle,
   fields,
   maxFileBytes,
-  anonymousRateLimit,
   ...contract
-}: RouteContract<Input, Status, Body> & {
-  /** A `z.object` of the text parts. */
-  fields: z.ZodType<Fields> & { shape: z.ZodRawShape };
-  maxFileBytes: number;
-  anonymousRateLimit: RateLimitName;
-  handle: RouteHandler<Input & { user: User | undefined; upload: Upload<Fields> }, Status, Body>;
-}): Route {
+}: RouteContract<Input, Status, Body> &
+  AnonymousAccess<Input> & {
+    /** A `z.object` of the text parts. */
+    fields: z.ZodType<Fields> & { shape: z.ZodRawShape };
+    maxFileBytes: number;
+    handle: RouteHandler<Input & { user: User | undefined; upload: Upload<Fields> }, Status, Body>;
+  }): Route {
   return {
     ...contract,
     access: "optional_token",
     multipartBody: z.object({ ...fields.shape, [FILE_PART_NAME]: z.file().max(maxFileBytes) }),
     async handleRequest(request, response, services) {
-      const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
-      const input = await parseRequest(contract, request, response);
+      const input = await identifyOptionalCaller(request, services, contract, () =>
+        parseRequest(contract, request, response),
+      );
       const multipartBody = openMultipartBody(request, maxFileBytes);
       const upload: Upload<Fields> = {
         content: multipartBody.content,
         parseFields: () => parseRequestInput(fields, Object.fromEntries(multipartBody.fields)),
       };
-      const { status, body } = await handle({ ...input, user, upload }, services);
+      const { status, body } = await handle({ ...input, upload }, services);
       response.status(status).json(body);
     },
   };
@@ -83,7 +79,7 @@ export function defineDownloadRoute<Input>({
     },
     problems: [...problems, "range_not_satisfiable"],
     async handleRequest(request, response, services) {
-      const user = await services.authService.authenticateToken(getBearerToken(request));
+      const { user } = await authorizeCaller(request, services, { ...contract, access: "authenticated" });
       const input = await parseRequest(contract, request, response);
       await sendFile(request, response, await handle({ ...input, user }, services));
     },
@@ -104,7 +100,7 @@ export function defineImportRoute<Input, Status extends number, Body>({
     multipartBody: z.object({ [FILE_PART_NAME]: z.file().max(MAX_IMPORT_BYTES) }),
     problems: [...problems, "invalid_file"],
     async handleRequest(request, response, services) {
-      const user = await authorizeCaller(request, services, { ...contract, access: "admin" });
+      const { user } = await authorizeCaller(request, services, { ...contract, access: "admin" });
       const input = await parseRequest(contract, request, response);
       const file = await buffer(openMultipartBody(request, MAX_IMPORT_BYTES).content);
       const { status, body } = await handle({ ...input, user, file }, services);
@@ -116,15 +112,14 @@ export function defineImportRoute<Input, Status extends number, Body>({
 /** Defines a GET route that answers with an image, or 204 for null. A token is optional, but must be valid. */
 export function defineImageRoute<Input>({
   handle,
-  anonymousRateLimit,
   ...contract
-}: Omit<RouteContract<Input>, "method" | "response"> & {
-  anonymousRateLimit: RateLimitName;
-  handle: (
-    input: Input & { user: User | undefined; ipAddress: string },
-    services: Services,
-  ) => Promise<EncodedImage | null>;
-}): Route {
+}: Omit<RouteContract<Input>, "method" | "response"> &
+  AnonymousAccess<Input> & {
+    handle: (
+      input: Input & { user: User | undefined; ipAddress: string },
+      services: Services,
+    ) => Promise<EncodedImage | null>;
+  }): Route {
   return {
     ...contract,
     method: "get",
@@ -135,10 +130,13 @@ export function defineImageRoute<Input>({
       statuses: { 200: "The image", 204: "Nothing to draw" },
     },
     async handleRequest(request, response, services) {
-      const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
-      const input = await parseRequest(contract, request, response);
-      const image = await handle({ ...input, user, ipAddress: getIpAddress(request) }, services);
-      response.set("Cache-Control", `private, max-age=${IMAGE_MAX_AGE_SECONDS}`).vary("Authorization");
+      const input = await identifyOptionalCaller(request, services, contract, () =>
+        parseRequest(contract, request, response),
+      );
+      const image = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
+      response
+        .set("Cache-Control", `private, max-age=${IMAGE_MAX_AGE_SECONDS}`)
+        .vary("Authorization, Cookie");
       if (image) response.type(image.mediaType).send(image.content);
       else response.status(204).end();
     },

@@ -7,12 +7,14 @@ import {
 import packageManifest from "../../package.json" with { type: "json" };
 import { PROBLEM_CATALOGUE, problemSchema, type ProblemCode } from "./problem.ts";
 import type { Route } from "./route.ts";
+import { SECURE_COOKIE_NAME } from "./session-cookie.ts";
 
 function listProblemCodes(route: Route): ProblemCode[] {
   const { params, query, body } = route.request.shape;
   const codes: ProblemCode[] = ["internal_error"];
   if (route.access !== "public") codes.push("unauthenticated");
   if (route.access === "admin") codes.push("forbidden");
+  if (route.access !== "public" && route.method !== "get") codes.push("origin_not_allowed");
   if (params ?? query ?? body) codes.push("malformed_request", "invalid_request");
   if (body ?? route.multipartBody) codes.push("payload_too_large", "unsupported_media_type");
   return [...codes, ...(route.problems ?? [])];
@@ -48,11 +50,11 @@ function describeSecurity({ access }: Route): ZodOpenApiOperationObject["securit
     case "public":
       return [];
     case "optional_token":
-      return [{ bearerToken: [] }, {}];
+      return [{ bearerToken: [] }, { sessionCookie: [] }, {}];
     case "authenticated":
-      return [{ bearerToken: [] }];
+      return [{ bearerToken: [] }, { sessionCookie: [] }];
     case "admin":
-      return [{ bearerToken: ["admin"] }];
+      return [{ bearerToken: ["admin"] }, { sessionCookie: ["admin"] }];
   }
 }
 
@@ -85,7 +87,15 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     info: { title: "Cairnfield API", version: packageManifest.version },
     paths,
     components: {
-      securitySchemes: { bearerToken: { type: "http", scheme: "bearer" } },
+      securitySchemes: {
+        bearerToken: { type: "http", scheme: "bearer" },
+        sessionCookie: {
+          type: "apiKey",
+          in: "cookie",
+          name: SECURE_COOKIE_NAME,
+          description: "The website's session. A write also needs the server's own `Origin`.",
+        },
+      },
     },
   });
 }

@@ -3,9 +3,7 @@ import { z } from "zod";
 import { PAGE_CONTENT_SECURITY_POLICY, renderDocument, type Page } from "../pages/document.ts";
 import { PAGE_LANGUAGES } from "../pages/translations.ts";
 import type { Services } from "../services.ts";
-import { setProblemHeaders } from "./error-handler.ts";
-import { ProblemError, type ProblemCode } from "./problem.ts";
-import { getIpAddress, parseRequest, type Route, type RouteContract } from "./route.ts";
+import { parseRequest, type Route, type RouteContract } from "./route.ts";
 
 type PageResult<Status> = { status: Status; page: Page } | { status: Status; redirectUrl: string };
 
@@ -25,13 +23,10 @@ function sendRedirect(response: Response, redirectUrl: string): void {
 export function definePageRoute<Input, Status extends number>({
   handle,
   statuses,
-  problemPages = {},
   ...contract
 }: Omit<RouteContract<Input>, "method" | "response"> & {
   statuses: Record<Status, string>;
-  /** The page to send, in place of problem JSON, when the handler throws that code. */
-  problemPages?: Partial<Record<ProblemCode, Page>>;
-  handle: (input: Input & { ipAddress: string }, services: Services) => Promise<PageResult<NoInfer<Status>>>;
+  handle: (input: Input, services: Services) => Promise<PageResult<NoInfer<Status>>>;
 }): Route {
   return {
     ...contract,
@@ -40,18 +35,10 @@ export function definePageRoute<Input, Status extends number>({
     response: { mediaType: "text/html", schema: z.string(), statuses },
     async handleRequest(request, response, services) {
       const input = await parseRequest(contract, request, response);
-      try {
-        const result = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
-        response.status(result.status);
-        if ("page" in result) sendPage(request, response, result.page);
-        else sendRedirect(response, result.redirectUrl);
-      } catch (error) {
-        if (!(error instanceof ProblemError)) throw error;
-        const page = problemPages[error.code];
-        if (!page) throw error;
-        setProblemHeaders(response, error);
-        sendPage(request, response, page);
-      }
+      const result = await handle(input, services);
+      response.status(result.status);
+      if ("page" in result) sendPage(request, response, result.page);
+      else sendRedirect(response, result.redirectUrl);
     },
   };
 }

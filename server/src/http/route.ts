@@ -1,10 +1,15 @@
 import type { Request, Response } from "express";
 import type { z } from "zod";
-import type { RateLimitName } from "../modules/rate-limits/address-rate-limiter.ts";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
+import {
+  authorizeCaller,
+  getIpAddress,
+  identifyOptionalCaller,
+  type AnonymousAccess,
+} from "./authentication.ts";
 import { BYTES_PER_MEGABYTE, readJsonBody } from "./json-body.ts";
-import { ProblemError, type ProblemCode } from "./problem.ts";
+import type { ProblemCode } from "./problem.ts";
 import { parseRequestInput } from "./validation.ts";
 
 const DEFAULT_MAX_BODY_BYTES = BYTES_PER_MEGABYTE;
@@ -30,10 +35,12 @@ export interface RouteContract<Input = unknown, Status extends number = number, 
   problems?: ProblemCode[];
 }
 
+export type Awaitable<Value> = Value | Promise<Value>;
+
 export type RouteHandler<Input, Status, Body> = (
   input: Input,
   services: Services,
-) => Promise<{ status: NoInfer<Status>; body: NoInfer<Body> }>;
+) => Awaitable<{ status: NoInfer<Status>; body: NoInfer<Body> }>;
 
 export interface Route extends RouteContract {
   access: "public" | "optional_token" | "authenticated" | "admin";
@@ -53,55 +60,23 @@ export async function parseRequest<Input>(
   return parseRequestInput(contract.request, { params: request.params, query: request.query, body });
 }
 
-export function getBearerToken(request: Request): string {
-  const token = /^Bearer +(\S+)$/i.exec(request.get("Authorization") ?? "")?.[1];
-  if (!token) throw new ProblemError("unauthenticated", "Authorization header has no Bearer token");
-  return token;
-}
-
-export function getIpAddress(request: Request): string {
-  return request.ip ?? "unknown";
-}
-
-/** Authenticates a request that has an Authorization header. One without counts against the rate limit. */
-export async function authenticateOptionalToken(
-  request: Request,
-  { authService, addressRateLimiter }: Services,
-  anonymousRateLimit: RateLimitName,
-): Promise<User | undefined> {
-  if (request.get("Authorization") !== undefined)
-    return authService.authenticateToken(getBearerToken(request));
-  await addressRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
-  return undefined;
-}
-
-/** Authenticates the request's token and checks the role that the route requires. */
-export async function authorizeCaller(
-  request: Request,
-  { authService }: Services,
-  { access, operationId }: Pick<Route, "access" | "operationId">,
-): Promise<User> {
-  const user = await authService.authenticateToken(getBearerToken(request));
-  if (access === "admin" && user.role !== "admin") {
-    throw new ProblemError("forbidden", `${operationId} requires role admin, not ${user.role}`);
-  }
-  return user;
-}
-
 /** Defines a route that needs a token. The caller is checked before the body is read. */
 export function defineRoute<Input, Status extends number, Body = undefined>({
   handle,
   ...contract
 }: RouteContract<Input, Status, Body> & {
   access: "authenticated" | "admin";
-  handle: RouteHandler<Input & { user: User; token: string }, Status, Body>;
+  handle: RouteHandler<Input & { user: User; token: string; ipAddress: string }, Status, Body>;
 }): Route {
   return {
     ...contract,
     async handleRequest(request, response, services) {
-      const user = await authorizeCaller(request, services, contract);
+      const session = await authorizeCaller(request, services, contract);
       const input = await parseRequest(contract, request, response);
-      const { status, body } = await handle({ ...input, user, token: getBearerToken(request) }, services);
+      const { status, body } = await handle(
+        { ...input, ...session, ipAddress: getIpAddress(request) },
+        services,
+      );
       response.status(status).json(body);
     },
   };
@@ -110,19 +85,19 @@ export function defineRoute<Input, Status extends number, Body = undefined>({
 /** Defines a route whose token is optional, but must be valid if sent. */
 export function defineOptionalTokenRoute<Input, Status extends number, Body>({
   handle,
-  anonymousRateLimit,
   ...contract
-}: RouteContract<Input, Status, Body> & {
-  anonymousRateLimit: RateLimitName;
-  handle: RouteHandler<Input & { user: User | undefined; ipAddress: string }, Status, Body>;
-}): Route {
+}: RouteContract<Input, Status, Body> &
+  AnonymousAccess<Input> & {
+    handle: RouteHandler<Input & { user: User | undefined; ipAddress: string }, Status, Body>;
+  }): Route {
   return {
     ...contract,
     access: "optional_token",
     async handleRequest(request, response, services) {
-      const user = await authenticateOptionalToken(request, services, anonymousRateLimit);
-      const input = await parseRequest(contract, request, response);
-      const { status, body } = await handle({ ...input, user, ipAddress: getIpAddress(request) }, services);
+      const input = await identifyOptionalCaller(request, services, contract, () =>
+        parseRequest(contract, request, response),
+      );
+      const { status, body } = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
       response.status(status).json(body);
     },
   };

@@ -1,5 +1,6 @@
-import { getIpAddress, parseRequest, type Route, type RouteContract } from "./route.ts";
 import type { Services } from "../services.ts";
+import { getIpAddress } from "./authentication.ts";
+import { parseRequest, type Awaitable, type Route, type RouteContract } from "./route.ts";
 
 interface SessionResult<Status, Body> {
   status: Status;
@@ -17,7 +18,7 @@ export function defineSessionRoute<Input, Status extends number, Body = undefine
   handle: (
     input: Input & { ipAddress: string; sessionToken: string | undefined },
     services: Services,
-  ) => Promise<SessionResult<NoInfer<Status>, NoInfer<Body>>>;
+  ) => Awaitable<SessionResult<NoInfer<Status>, NoInfer<Body>>>;
 }): Route {
   return {
     ...contract,

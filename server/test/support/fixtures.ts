@@ -1,5 +1,6 @@
 import { rm } from "node:fs/promises";
 import type { Server } from "node:http";
+import { fileURLToPath } from "node:url";
 import type { Pool } from "pg";
 import supertest from "supertest";
 import { test as baseTest } from "vitest";
@@ -15,12 +16,14 @@ import { OrganizationService } from "../../src/modules/organizations/service.ts"
 import { APP_REDIRECT_URI } from "../../src/modules/sso/schemas.ts";
 import type { User } from "../../src/modules/users/schemas.ts";
 import { openDirectoryStorage } from "../../src/storage/directory-storage.ts";
+import { createStaticWebsite } from "../../src/website/static-website.ts";
 import { Workers } from "../../src/workers/worker-process.ts";
 import { buildNewUser, PASSWORD } from "./factories.ts";
 import { FakeClock } from "./fake-clock.ts";
 import { getBaseUrl, listenOnLoopback, LOOPBACK_POLICY } from "./loopback-server.ts";
 
 export const PUBLIC_URL = "https://surveys.example.org";
+export const WEBSITE_DIRECTORY = fileURLToPath(new URL("website", import.meta.url));
 
 /** An HTTP client that sends its user's token. */
 export type Client = supertest.Agent & { user: User; token: string; baseUrl: string };
@@ -118,13 +121,23 @@ export const test = baseTest.extend<Fixtures>({
     provide,
   ) => {
     const config = {
-      ...parseServerConfig({ DATABASE_URL: databaseUrl, PUBLIC_URL, ...settings }),
+      ...parseServerConfig({ DATABASE_URL: databaseUrl, PUBLIC_URL, WEBSITE_DIRECTORY, ...settings }),
       TRUSTED_PROXIES: trustedProxies,
     };
     const logger = createLogger("trace", { write: (line) => logLines.push(line) });
     const storage = await openDirectoryStorage(mediaDirectory);
-    const ssoRedirectUris = [APP_REDIRECT_URI];
-    const app = createApp({ config, pool, storage, workers, clock, logger, outboundPolicy, ssoRedirectUris });
+    const app = createApp({
+      config,
+      pool,
+      storage,
+      workers,
+      clock,
+      logger,
+      outboundPolicy,
+      ssoRedirectUris: [APP_REDIRECT_URI],
+      website: createStaticWebsite(config.WEBSITE_DIRECTORY),
+      websiteUrls: [config.PUBLIC_URL],
+    });
     const server = await listenOnLoopback(createHttpServer(app));
     await provide(server);
     server.close().closeAllConnections();

@@ -12,7 +12,7 @@ import { PUBLIC_URL, type Client } from "./fixtures.ts";
 import { getBaseUrl, startLoopbackServer } from "./loopback-server.ts";
 
 // The example pair in RFC 7636, appendix B.
-const CODE_VERIFIER = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk";
+export const CODE_VERIFIER = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk";
 export const CODE_CHALLENGE = "E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM";
 
 interface TestProvider {

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -31,7 +32,11 @@ export const users = pgTable(
     email: text().notNull().unique(),
     displayName: text().notNull(),
     role: userRole().notNull(),
-    passwordHash: text().notNull(),
+    /** Null until an invited user sets a password. */
+    passwordHash: text(),
+    /** Null until the first login. It outlives the user's tokens. */
+    lastActiveAt: timestamp(TIMESTAMP_OPTIONS),
+    isActive: boolean().notNull().default(true),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),
   },
   (table) => [
@@ -78,6 +83,15 @@ export const authTokens = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** A user has at most one link, so a new one replaces the last. */
+export const passwordLinks = pgTable("password_links", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  tokenHash: text().notNull().unique("password_links_token_hash_unique"),
+  expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+});
 
 /** Read and written by rate-limiter-flexible, which fixes the columns' names and order. */
 export const rateLimits = pgTable("rate_limits", {

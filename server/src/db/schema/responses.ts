@@ -55,6 +55,7 @@ export const responses = pgTable(
       foreignColumns: [surveyVersions.surveyId, surveyVersions.version],
     }),
     index().on(table.surveyId, table.receivedAt, table.id),
+    index().on(table.surveyId, table.surveyVersion),
     index().on(table.surveyId, table.userId, table.receivedAt, table.id),
   ],
 );

@@ -1,4 +1,5 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { isNull, sql } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -39,17 +40,46 @@ export const surveys = pgTable(
     webMapId: uuid().references(() => webMaps.id, { onDelete: "set null" }),
     /** Null while the survey is open. */
     closedAt: timestamp(TIMESTAMP_OPTIONS),
+    deletedAt: timestamp(TIMESTAMP_OPTIONS),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),
   },
   (table) => [index().on(table.orgId)],
 );
 
+/** Every query of `surveys` includes this, except those that list or restore deleted ones. */
+export const IS_SURVEY_UNDELETED = isNull(surveys.deletedAt);
+
+// The text of jsonb is canonical, so equal definitions have equal hashes.
+const DEFINITION_HASH = sql`md5(definition::text)`;
+
+/** The generated columns let an overview describe a draft without reading its definition. */
 export const surveyDrafts = pgTable("survey_drafts", {
   surveyId: uuid()
     .primaryKey()
     .references(() => surveys.id, { onDelete: "cascade" }),
   definition: jsonb().$type<SurveyDefinition>().notNull(),
+  revision: integer().notNull().default(1),
   updatedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+  updatedBy: uuid().references(() => users.id),
+  definitionHash: text().notNull().generatedAlwaysAs(DEFINITION_HASH),
+  title: text()
+    .notNull()
+    .generatedAlwaysAs(sql`definition ->> 'title'`),
+  defaultLang: text()
+    .notNull()
+    .generatedAlwaysAs(sql`definition ->> 'defaultLang'`),
+  languages: jsonb()
+    .$type<string[]>()
+    .notNull()
+    .generatedAlwaysAs(sql`definition -> 'languages'`),
+  questionCount: integer()
+    .notNull()
+    .generatedAlwaysAs(
+      sql`jsonb_array_length(jsonb_path_query_array(definition, '$.questions[*].type ? (@ != "group")'))`,
+    ),
+  hasQuickCapture: boolean()
+    .notNull()
+    .generatedAlwaysAs(sql`definition ->> 'quickCaptureFieldId' is not null`),
 });
 
 /** Every column but `isRetired` is immutable. */
@@ -61,6 +91,7 @@ export const surveyVersions = pgTable(
       .references(() => surveys.id, { onDelete: "cascade" }),
     version: integer().notNull(),
     definition: jsonb().$type<SurveyDefinition>().notNull(),
+    definitionHash: text().notNull().generatedAlwaysAs(DEFINITION_HASH),
     publishedBy: uuid()
       .notNull()
       .references(() => users.id),

@@ -2,7 +2,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
-import { surveys } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import { isResponseVisibleTo } from "../responses/queries.ts";
 import type { User } from "../users/schemas.ts";
 import type { AttachmentDeclaration } from "./schemas.ts";
@@ -31,7 +31,7 @@ export async function findUploadTarget(
     })
     .from(responses)
     .innerJoin(surveys, eq(surveys.id, responses.surveyId))
-    .where(eq(responses.id, responseId));
+    .where(and(eq(responses.id, responseId), IS_SURVEY_UNDELETED));
   return target;
 }
 

@@ -14,6 +14,7 @@ export const attachmentRoutes = [
     fields: uploadFieldsSchema,
     maxFileBytes: MAX_ATTACHMENT_BYTES,
     anonymousRateLimit: "anonymousUpload",
+    isAnonymous: ({ params }, { attachmentService }) => attachmentService.isAnonymousResponse(params.id),
     response: {
       schema: attachmentReceiptSchema,
       statuses: { 200: "A replay: the file was already stored", 201: "The file is stored" },

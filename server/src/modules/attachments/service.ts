@@ -60,6 +60,11 @@ export class AttachmentService {
     return this.recordFile(file);
   }
 
+  async isAnonymousResponse(responseId: string): Promise<boolean> {
+    const target = await findUploadTarget(this.database, responseId);
+    return target?.userId === null;
+  }
+
   /** Also finds a file that only a replaced revision declares. */
   async getAttachment(user: User, responseId: string, attachmentId: string): Promise<DownloadableFile> {
     const file = await findVisibleFile(this.database, user, responseId, attachmentId);

@@ -11,8 +11,8 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Does the same work without a `passwordHash`, so that timing does not reveal which accounts exist. */
-export async function verifyPassword(password: string, passwordHash: string | undefined): Promise<boolean> {
-  if (passwordHash === undefined) {
+export async function verifyPassword(password: string, passwordHash: string | null): Promise<boolean> {
+  if (passwordHash === null) {
     await hashPassword(password);
     return false;
   }

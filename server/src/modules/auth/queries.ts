@@ -1,18 +1,19 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { authTokens, organizations, users } from "../../db/schema/accounts.ts";
 import { userColumns } from "../users/queries.ts";
 import type { User } from "../users/schemas.ts";
 
+/** Returns undefined for a deactivated user too. */
 export async function findAccountByEmail(
   database: Database,
   email: string,
-): Promise<{ user: User; passwordHash: string } | undefined> {
+): Promise<{ user: User; passwordHash: string | null } | undefined> {
   const [account] = await database
     .select({ user: userColumns, passwordHash: users.passwordHash })
     .from(users)
     .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(eq(users.email, email));
+    .where(and(eq(users.email, email), eq(users.isActive, true)));
   return account;
 }
 
@@ -25,7 +26,7 @@ export function prepareFindToken(database: Database): FindToken {
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(eq(authTokens.tokenHash, sql.placeholder("tokenHash")))
+    .where(and(eq(authTokens.tokenHash, sql.placeholder("tokenHash")), eq(users.isActive, true)))
     .prepare("find_token");
   return async (tokenHash) => {
     const [storedToken] = await statement.execute({ tokenHash });
@@ -47,4 +48,13 @@ export async function updateTokenLastUsedAt(
 
 export async function deleteToken(database: Database, tokenHash: string): Promise<void> {
   await database.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash));
+}
+
+export async function deleteUserTokens(
+  database: Database,
+  userId: string,
+  keptTokenHash?: string,
+): Promise<void> {
+  const isNotKept = keptTokenHash === undefined ? undefined : ne(authTokens.tokenHash, keptTokenHash);
+  await database.delete(authTokens).where(and(eq(authTokens.userId, userId), isNotKept));
 }

@@ -75,7 +75,7 @@ export const authRoutes = [
     summary: "Revoke and clear the session cookie",
     request: z.object({}),
     response: { statuses: { 204: "The browser is signed out" } },
-    handle: () => Promise.resolve({ status: 204, body: undefined, sessionToken: null }),
+    handle: () => ({ status: 204, body: undefined, sessionToken: null }),
   }),
 
   defineRoute({

@@ -1,21 +1,24 @@
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
+import { deleteUserLink } from "../password-links/queries.ts";
+import { updateUser } from "../users/queries.ts";
 import type { User } from "../users/schemas.ts";
 import type { LoginRateLimiter } from "./login-rate-limiter.ts";
-import { verifyPassword } from "./passwords.ts";
+import { hashPassword, verifyPassword } from "./passwords.ts";
 import {
   deleteToken,
+  deleteUserTokens,
   findAccountByEmail,
   insertToken,
   prepareFindToken,
   updateTokenLastUsedAt,
   type FindToken,
 } from "./queries.ts";
-import type { Credentials, Session } from "./schemas.ts";
+import type { Credentials, PasswordChange, Session } from "./schemas.ts";
 import { generateSecret, hashSecret } from "./secrets.ts";
 
-const TOKEN_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
+export const TOKEN_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
 // lastUsedAt is written at most this often, so that most requests authenticate with one read.
 const LAST_USED_RESOLUTION_MS = 60 * 60 * 1000;
 
@@ -30,41 +33,72 @@ export class AuthService {
     this.findToken = prepareFindToken(database);
   }
 
-  async createSession({ email, password }: Credentials, ipAddress: string): Promise<Session> {
-    await this.rateLimiter.assertNotBlocked({ email, ipAddress });
-    const account = await findAccountByEmail(this.database, email);
-    const isPasswordValid = await verifyPassword(password, account?.passwordHash);
-    await this.rateLimiter.recordOutcome({ email, ipAddress }, isPasswordValid ? "success" : "failure");
-    if (!account || !isPasswordValid)
-      throw new ProblemError("invalid_credentials", "email or password is incorrect");
-
-    return this.issueToken(account.user);
+  async createSession(credentials: Credentials, ipAddress: string): Promise<Session> {
+    const user = await this.verifyCredentials(credentials, ipAddress);
+    if (!user) throw new ProblemError("invalid_credentials", "email or password is incorrect");
+    return this.issueToken(user);
   }
 
   /** The caller has already authenticated `user`. */
   async issueToken(user: User): Promise<Session> {
     const token = generateSecret();
-    await insertToken(this.database, {
-      tokenHash: hashSecret(token),
-      userId: user.id,
-      lastUsedAt: this.clock.getCurrentTime(),
-    });
+    const now = this.clock.getCurrentTime();
+    await insertToken(this.database, { tokenHash: hashSecret(token), userId: user.id, lastUsedAt: now });
+    await updateUser(this.database, user.id, { lastActiveAt: now });
     return { token, user };
   }
 
-  async authenticateToken(token: string): Promise<User> {
+  /** Returns undefined for a token that is unknown, revoked or expired. */
+  async findTokenUser(token: string): Promise<User | undefined> {
     const tokenHash = hashSecret(token);
     const storedToken = await this.findToken(tokenHash);
-    if (!storedToken) throw new ProblemError("unauthenticated", "token is unknown or revoked");
+    if (!storedToken) return undefined;
 
     const now = this.clock.getCurrentTime();
     const idleMs = now.getTime() - storedToken.lastUsedAt.getTime();
-    if (idleMs >= TOKEN_IDLE_TIMEOUT_MS) throw new ProblemError("unauthenticated", "token has expired");
-    if (idleMs >= LAST_USED_RESOLUTION_MS) await updateTokenLastUsedAt(this.database, tokenHash, now);
+    if (idleMs >= TOKEN_IDLE_TIMEOUT_MS) return undefined;
+    if (idleMs >= LAST_USED_RESOLUTION_MS) {
+      await updateTokenLastUsedAt(this.database, tokenHash, now);
+      await updateUser(this.database, storedToken.user.id, { lastActiveAt: now });
+    }
     return storedToken.user;
+  }
+
+  async authenticateToken(token: string): Promise<User> {
+    const user = await this.findTokenUser(token);
+    if (!user) throw new ProblemError("unauthenticated", "token is unknown, revoked or expired");
+    return user;
   }
 
   revokeToken(token: string): Promise<void> {
     return deleteToken(this.database, hashSecret(token));
+  }
+
+  async changePassword(
+    { user, token }: Session,
+    { currentPassword, newPassword }: PasswordChange,
+    ipAddress: string,
+  ): Promise<void> {
+    if (!(await this.verifyCredentials({ email: user.email, password: currentPassword }, ipAddress)))
+      throw new ProblemError("wrong_password", "body.currentPassword is incorrect");
+
+    const passwordHash = await hashPassword(newPassword);
+    await this.database.transaction(async (transaction) => {
+      await deleteUserLink(transaction, user.id);
+      await updateUser(transaction, user.id, { passwordHash });
+      await deleteUserTokens(transaction, user.id, hashSecret(token));
+    });
+  }
+
+  /** Returns undefined for wrong credentials, and counts the failure against the rate limit. */
+  private async verifyCredentials(
+    { email, password }: Credentials,
+    ipAddress: string,
+  ): Promise<User | undefined> {
+    await this.rateLimiter.assertNotBlocked({ email, ipAddress });
+    const account = await findAccountByEmail(this.database, email);
+    const isPasswordValid = await verifyPassword(password, account?.passwordHash ?? null);
+    await this.rateLimiter.recordOutcome({ email, ipAddress }, isPasswordValid ? "success" : "failure");
+    return isPasswordValid ? account?.user : undefined;
   }
 }

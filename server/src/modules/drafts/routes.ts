@@ -21,7 +21,7 @@ export const draftRoutes = [
     request: z.object({ params: idParamsSchema }),
     response: { schema: surveyDraftSchema, statuses: { 200: "The draft" } },
     problems: ["not_found"],
-    handle: async ({ user, params }, { surveyService: draftService }) => ({
+    handle: async ({ user, params }, { draftService }) => ({
       status: 200,
       body: await draftService.getDraft(user, params.id),
     }),
@@ -37,8 +37,8 @@ export const draftRoutes = [
     maxBodyBytes: MAX_DEFINITION_BYTES,
     response: { schema: savedDraftSchema, statuses: { 200: "The stored draft" } },
     problems: ["not_found", "draft_conflict"],
-    handle: async ({ user, params, query, body }, { surveyService: draftService }) => {
-      const state = await draftService.replaceDraft(user, params.id, body.definition);
+    handle: async ({ user, params, query, body }, { draftService }) => {
+      const state = await draftService.replaceDraft(user, params.id, body);
       return {
         status: 200,
         body: query.return === "minimal" ? state : { ...state, definition: body.definition },
@@ -55,7 +55,7 @@ export const draftRoutes = [
     request: z.object({ params: idParamsSchema, query: publishQuerySchema }),
     response: { schema: publishedVersionSchema, statuses: { 201: "The new version" } },
     problems: ["not_found", "draft_conflict", "invalid_definition"],
-    handle: async ({ user, params, query }, { surveyService: draftService }) => ({
+    handle: async ({ user, params, query }, { draftService }) => ({
       status: 201,
       body: { version: await draftService.publishDraft(user, params.id, query.draftRevision) },
     }),

@@ -72,10 +72,9 @@ export const layerRoutes = [
     access: "admin",
     request: z.object({}),
     response: { schema: defaultLayerSchema, statuses: { 200: "The layer, or null" } },
-    handle: ({ user }, { surveyMapService }) =>
-      Promise.resolve({
-        status: 200,
-        body: { layer: surveyMapService.findDefaultMapLayer(user.orgId) ?? null },
-      }),
+    handle: ({ user }, { surveyMapService }) => ({
+      status: 200,
+      body: { layer: surveyMapService.findDefaultMapLayer(user.orgId) ?? null },
+    }),
   }),
 ];

@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { organizations } from "../../db/schema/accounts.ts";
-import { surveys } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import { IS_SURVEY_CLOSED } from "../surveys/queries.ts";
 import type { PublicSurveySummary } from "./schemas.ts";
 
@@ -28,7 +28,7 @@ export async function findPublicSurvey(
     })
     .from(surveys)
     .innerJoin(organizations, eq(organizations.id, surveys.orgId))
-    .where(and(eq(surveys.publicCode, publicCode), eq(surveys.access, "public")));
+    .where(and(eq(surveys.publicCode, publicCode), eq(surveys.access, "public"), IS_SURVEY_UNDELETED));
   if (!survey || survey.version === null) return undefined;
   return { ...survey, publicCode, version: survey.version };
 }

@@ -1,8 +1,5 @@
 import { z } from "zod";
-import { definePageRoute } from "../../http/page-route.ts";
 import { definePublicRoute } from "../../http/route.ts";
-import { createNoticePage } from "../../pages/notice-page.ts";
-import { createPublicSurveyPage } from "../../pages/public-survey-page.ts";
 import { surveyMapSchema } from "../web-maps/schemas.ts";
 import { publicCodeParamsSchema, publicSurveySchema } from "./schemas.ts";
 
@@ -32,23 +29,6 @@ export const publicSurveyRoutes = [
     handle: async ({ params, ipAddress }, { publicSurveyService }) => ({
       status: 200,
       body: await publicSurveyService.getSurveyMap(params.code, ipAddress),
-    }),
-  }),
-
-  definePageRoute({
-    path: "/s/:code",
-    operationId: "getPublicSurveyPage",
-    summary: "Show the page that opens a public survey in the app",
-    request: z.object({ params: publicCodeParamsSchema }),
-    statuses: { 200: "The survey's link and code", 404: "Unknown code", 409: "Closed", 429: "Rate limited" },
-    problemPages: {
-      not_found: createNoticePage("surveyNotFound"),
-      survey_closed: createNoticePage("surveyClosed"),
-      rate_limited: createNoticePage("rateLimited"),
-    },
-    handle: async ({ params, ipAddress }, { publicSurveyService }) => ({
-      status: 200,
-      page: createPublicSurveyPage(await publicSurveyService.getLink(params.code, ipAddress)),
     }),
   }),
 ];

@@ -26,4 +26,3 @@ export const publicSurveySchema = z
 
 export type PublicSurvey = z.output<typeof publicSurveySchema>;
 export type PublicSurveySummary = Omit<PublicSurvey, "definition" | "webMap">;
-export type PublicSurveyLink = PublicSurveySummary & { serverUrl: string };

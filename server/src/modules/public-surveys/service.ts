@@ -9,7 +9,7 @@ import type { MapViewer } from "../web-maps/map-viewer.ts";
 import type { SurveyMap } from "../web-maps/schemas.ts";
 import type { SurveyMapService } from "../web-maps/survey-map-service.ts";
 import { findPublicSurvey, type PublicSurveyRow } from "./queries.ts";
-import type { PublicSurvey, PublicSurveyLink, PublicSurveySummary } from "./schemas.ts";
+import type { PublicSurvey, PublicSurveySummary } from "./schemas.ts";
 
 function toSummary({ id, publicCode, orgName, title, version }: PublicSurveyRow): PublicSurveySummary {
   return { id, publicCode, orgName, title, version };
@@ -24,7 +24,6 @@ export class PublicSurveyService {
     private readonly database: Database,
     private readonly rateLimiter: AddressRateLimiter,
     private readonly surveyMapService: SurveyMapService,
-    private readonly publicUrl: string,
   ) {}
 
   async getSurvey(code: string, ipAddress: string): Promise<PublicSurvey> {
@@ -38,10 +37,6 @@ export class PublicSurveyService {
   async getSurveyMap(code: string, ipAddress: string): Promise<SurveyMap> {
     const survey = await this.lookUpSurvey(code, ipAddress);
     return this.surveyMapService.getSurveyMap(toMapViewer(survey), survey.webMapId);
-  }
-
-  async getLink(code: string, ipAddress: string): Promise<PublicSurveyLink> {
-    return { ...toSummary(await this.lookUpSurvey(code, ipAddress)), serverUrl: this.publicUrl };
   }
 
   /** Identifies the caller of a route that takes a token or a public code. The route counts the request. */

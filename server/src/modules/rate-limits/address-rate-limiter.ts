@@ -12,6 +12,7 @@ const RATE_LIMITS = {
   anonymousUpload: { maxCount: 20_000, windowSeconds: HOUR_SECONDS },
   anonymousTile: { maxCount: 200_000, windowSeconds: HOUR_SECONDS },
   anonymousSearch: { maxCount: 1_000, windowSeconds: DEFAULT_WINDOW_SECONDS },
+  passwordLink: { maxCount: 200, windowSeconds: DEFAULT_WINDOW_SECONDS },
   ssoStart: { maxCount: 200, windowSeconds: DEFAULT_WINDOW_SECONDS },
 };
 

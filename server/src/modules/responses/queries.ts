@@ -3,7 +3,7 @@ import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
 import { responses } from "../../db/schema/responses.ts";
-import { surveys } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import type { AttachmentDeclaration } from "../attachments/schemas.ts";
 import type { User } from "../users/schemas.ts";
 import type { PageQuery, SurveyResponse } from "./schemas.ts";
@@ -13,7 +13,7 @@ const NEWEST_FIRST = [desc(responses.receivedAt), desc(responses.id)];
 
 /** An admin reads the organization's responses; a member, their own. */
 export function isResponseVisibleTo(user: User): SQL | undefined {
-  const isInOrganization = eq(surveys.orgId, user.orgId);
+  const isInOrganization = and(eq(surveys.orgId, user.orgId), IS_SURVEY_UNDELETED);
   return user.role === "admin" ? isInOrganization : and(isInOrganization, eq(responses.userId, user.id));
 }
 

@@ -3,7 +3,7 @@ import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { formerGrants } from "../../db/schema/sharing.ts";
-import { surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { markResponseComplete, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 
@@ -84,7 +84,7 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
         eq(responseRevisions.revisionId, sql.placeholder("revisionId")),
       ),
     )
-    .where(and(isInScope, eq(surveys.id, sql.placeholder("surveyId"))))
+    .where(and(isInScope, eq(surveys.id, sql.placeholder("surveyId")), IS_SURVEY_UNDELETED))
     .prepare("find_submission_state");
   return async (lookup) => {
     const [state] = await statement.execute(lookup);

@@ -1,7 +1,8 @@
 import { and, eq, isNotNull, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { formerGrants, surveyGrants, surveyGroupShares, surveyUserShares } from "../../db/schema/sharing.ts";
-import { surveys } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
+import type { User } from "../users/schemas.ts";
 import type { Sharing } from "./schemas.ts";
 
 /** A condition on the enclosing query's `surveys` row. */
@@ -30,7 +31,7 @@ export async function findSharing(
       groupIds: sql<string[]>`array${groupIds}`,
     })
     .from(surveys)
-    .where(and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId)));
+    .where(and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId), IS_SURVEY_UNDELETED));
   return sharing;
 }
 
@@ -50,24 +51,47 @@ export async function replaceSharing(
   }
 }
 
-async function recordGrants(transaction: Database, grantFilter: SQL, heldUntil: Date): Promise<void> {
+function buildHeldUntilColumn(heldUntil: Date): SQL.Aliased {
+  return sql`${heldUntil.toISOString()}::timestamptz`.as("held_until");
+}
+
+/** `grants` selects the columns of `formerGrants`, in their order. */
+async function upsertFormerGrants(transaction: Database, grants: SQL): Promise<void> {
+  await transaction
+    .insert(formerGrants)
+    .select(grants)
+    .onConflictDoUpdate({
+      target: [formerGrants.surveyId, formerGrants.userId],
+      set: { latestVersion: sql`excluded.latest_version`, heldUntil: sql`excluded.held_until` },
+    });
+}
+
+function recordGrants(transaction: Database, grantFilter: SQL, heldUntil: Date): Promise<void> {
   const currentGrants = transaction
     .selectDistinct({
       surveyId: surveyGrants.surveyId,
       userId: surveyGrants.userId,
       latestVersion: surveys.latestVersion,
-      heldUntil: sql`${heldUntil.toISOString()}::timestamptz`.as("held_until"),
+      heldUntil: buildHeldUntilColumn(heldUntil),
     })
     .from(surveyGrants)
     .innerJoin(surveys, eq(surveys.id, surveyGrants.surveyId))
     .where(and(grantFilter, isNotNull(surveys.latestVersion)));
-  await transaction
-    .insert(formerGrants)
-    .select(currentGrants)
-    .onConflictDoUpdate({
-      target: [formerGrants.surveyId, formerGrants.userId],
-      set: { latestVersion: sql`excluded.latest_version`, heldUntil },
-    });
+  return upsertFormerGrants(transaction, currentGrants.getSQL());
+}
+
+/** Call before demoting an admin, who could answer every survey, so that responses already started stay acceptable. */
+export function recordAdminGrants(transaction: Database, admin: User, heldUntil: Date): Promise<void> {
+  const publishedSurveys = transaction
+    .select({
+      surveyId: surveys.id,
+      userId: sql`${admin.id}::uuid`.as("user_id"),
+      latestVersion: surveys.latestVersion,
+      heldUntil: buildHeldUntilColumn(heldUntil),
+    })
+    .from(surveys)
+    .where(and(eq(surveys.orgId, admin.orgId), isNotNull(surveys.latestVersion)));
+  return upsertFormerGrants(transaction, publishedSurveys.getSQL());
 }
 
 /** Call before changing a survey's sharing, so that responses already started stay acceptable. */

@@ -8,7 +8,7 @@ import type { Session } from "../auth/schemas.ts";
 import { generateSecret, hashSecret } from "../auth/secrets.ts";
 import type { AuthService } from "../auth/service.ts";
 import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
-import { findUser } from "../users/queries.ts";
+import { findActiveUser } from "../users/queries.ts";
 import { getProviderErrorCode, type OidcClient } from "./oidc-client.ts";
 import {
   consumeAttempt,
@@ -92,7 +92,7 @@ export class SsoLoginService {
     const storedCode = await consumeCode(this.database, hashSecret(code));
     const isValid =
       storedCode?.codeChallenge === hash("sha256", codeVerifier, "base64url") && !this.isExpired(storedCode);
-    const user = isValid && (await findUser(this.database, storedCode.orgId, storedCode.userId));
+    const user = isValid && (await findActiveUser(this.database, storedCode.orgId, storedCode.userId));
     if (!user) {
       throw new ProblemError(
         "invalid_sso_code",
@@ -109,7 +109,7 @@ export class SsoLoginService {
   ): Promise<SsoError | undefined> {
     if (query.error === "access_denied") return "access_denied";
     const provider = await findProvider(this.database, orgId);
-    const user = await findUser(this.database, orgId, userId);
+    const user = await findActiveUser(this.database, orgId, userId);
     if (!provider || !user) return "unknown_account";
 
     try {

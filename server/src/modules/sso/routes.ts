@@ -115,6 +115,7 @@ export const ssoRoutes = [
     access: "admin",
     request: z.object({}),
     response: { statuses: { 204: "The organization has no identity provider" } },
+    problems: ["last_admin"],
     handle: async ({ user }, { ssoSettingsService }) => {
       await ssoSettingsService.deleteProvider(user);
       return { status: 204, body: undefined };

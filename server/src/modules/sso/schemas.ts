@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { identifierSchema, idSchema } from "../../http/schemas.ts";
+import { WEBSITE_SSO_PATH } from "../../website/paths.ts";
 import { credentialsSchema } from "../auth/schemas.ts";
 
 export const APP_REDIRECT_URI = "cairnfield://sso";
-export const WEBSITE_REDIRECT_PATH = "/admin/sso";
 /** An organization's id follows it. */
 export const SSO_CALLBACK_PATH_PREFIX = "/auth/sso/callback/";
 const MAX_URL_LENGTH = 2000;
@@ -19,7 +19,7 @@ export const ssoRequestSchema = z
     redirectUri: z
       .string()
       .max(MAX_URL_LENGTH)
-      .describe(`${APP_REDIRECT_URI} for the app, or PUBLIC_URL${WEBSITE_REDIRECT_PATH} for the website.`),
+      .describe(`${APP_REDIRECT_URI} for the app, or PUBLIC_URL${WEBSITE_SSO_PATH} for the website.`),
   })
   .meta({ id: "SingleSignOnRequest" });
 

@@ -1,5 +1,7 @@
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
+import { lockOrganization } from "../organizations/queries.ts";
+import { assertAdminRemains } from "../users/member-queries.ts";
 import type { User } from "../users/schemas.ts";
 import type { OidcClient } from "./oidc-client.ts";
 import { deleteProvider, findProvider, upsertProvider } from "./queries.ts";
@@ -29,7 +31,11 @@ export class SsoSettingsService {
   }
 
   deleteProvider(user: User): Promise<void> {
-    return deleteProvider(this.database, user.orgId);
+    return this.database.transaction(async (transaction) => {
+      await lockOrganization(transaction, user.orgId);
+      await deleteProvider(transaction, user.orgId);
+      await assertAdminRemains(transaction, user.orgId);
+    });
   }
 
   /** A secret is never reused for another issuer, which would receive it. */

@@ -1,23 +1,14 @@
+import { IANAZone } from "luxon";
 import { z } from "zod";
 import { timestampSchema } from "../../http/schemas.ts";
 import { surveySummarySchema } from "../surveys/schemas.ts";
 
 export const DAILY_COUNT_DAYS = 30;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat("en", { timeZone });
-    return true;
-  } catch (error) {
-    if (error instanceof RangeError) return false;
-    throw error;
-  }
-}
-
 export const overviewQuerySchema = z.object({
   timeZone: z
     .string()
-    .refine(isTimeZone, "expected an IANA time zone, such as America/Lima")
+    .refine((timeZone) => IANAZone.isValidZone(timeZone), "expected an IANA time zone, such as America/Lima")
     .default("UTC")
     .describe("The IANA time zone whose days `dailyResponseCounts` follows."),
 });

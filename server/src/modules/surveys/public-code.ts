@@ -16,8 +16,3 @@ export function parsePublicCode(input: string): string | undefined {
   const publicCode = input.replaceAll(/[\s\p{Dash}]/gu, "").toUpperCase();
   return PUBLIC_CODE_PATTERN.test(publicCode) ? publicCode : undefined;
 }
-
-export function formatPublicCode(publicCode: string): string {
-  const groupLength = PUBLIC_CODE_LENGTH / 2;
-  return `${publicCode.slice(0, groupLength)}-${publicCode.slice(groupLength)}`;
-}

@@ -1,16 +1,18 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, isNotNull, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { surveyDrafts, surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 import type { User } from "../users/schemas.ts";
-import type { Survey, SurveyDraft, SurveySummary } from "./schemas.ts";
+import type { Survey, SurveySummary } from "./schemas.ts";
+
+const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 type SurveyRow = typeof surveys.$inferSelect;
 
 export const IS_SURVEY_CLOSED = sql<boolean>`${surveys.closedAt} is not null`;
 
-const summaryColumns = {
+export const summaryColumns = {
   id: surveys.id,
   orgId: surveys.orgId,
   title: surveys.title,
@@ -25,9 +27,22 @@ const summaryColumns = {
   webMapId: surveys.webMapId,
 };
 
+/** The columns of `surveys` that repeat a definition. */
+export function getSummaryFields({
+  title,
+  defaultLang,
+  languages,
+}: SurveyDefinition): Pick<SurveyRow, "title" | "defaultLang" | "languages"> {
+  return { title, defaultLang, languages };
+}
+
+export function isOrganizationSurvey(orgId: string, surveyId: string): SQL | undefined {
+  return and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId), IS_SURVEY_UNDELETED);
+}
+
 /** An admin sees the organization's surveys; a member, the published ones that are shared with them. */
 export function isSurveyVisibleTo(user: User): SQL | undefined {
-  const isInOrganization = eq(surveys.orgId, user.orgId);
+  const isInOrganization = and(eq(surveys.orgId, user.orgId), IS_SURVEY_UNDELETED);
   if (user.role === "admin") return isInOrganization;
   return and(isInOrganization, isNotNull(surveys.latestVersion), isSharedWithUser(user.id));
 }
@@ -69,7 +84,7 @@ export async function findVisibleSummary(
 }
 
 export async function hasSurvey(database: Database, orgId: string, surveyId: string): Promise<boolean> {
-  return (await database.$count(surveys, and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId)))) > 0;
+  return (await database.$count(surveys, isOrganizationSurvey(orgId, surveyId))) > 0;
 }
 
 /** Locks the survey's row until the transaction ends. */
@@ -81,7 +96,7 @@ export async function findSurveyForUpdate(
   const [survey] = await transaction
     .select()
     .from(surveys)
-    .where(and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId)))
+    .where(isOrganizationSurvey(orgId, surveyId))
     .for("no key update");
   return survey;
 }
@@ -98,30 +113,23 @@ export async function updateSurvey(
   await database.update(surveys).set(changes).where(eq(surveys.id, surveyId));
 }
 
-export async function findDraft(
+/** A condition that also matches a deleted survey, while it can be restored. */
+export function isSurveyRetained(now: Date): SQL | undefined {
+  return or(IS_SURVEY_UNDELETED, gt(surveys.deletedAt, new Date(now.getTime() - RESTORE_PERIOD_MS)));
+}
+
+/** Keeps the time of an earlier deletion. Returns false if the organization retains no such survey. */
+export async function setSurveyDeleted(
   database: Database,
   orgId: string,
   surveyId: string,
-): Promise<SurveyDraft | undefined> {
-  const [draft] = await database
-    .select({ definition: surveyDrafts.definition, updatedAt: surveyDrafts.updatedAt })
-    .from(surveyDrafts)
-    .innerJoin(surveys, eq(surveys.id, surveyDrafts.surveyId))
-    .where(and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId)));
-  return draft && { ...draft, updatedAt: draft.updatedAt.toISOString() };
-}
-
-export async function upsertDraft(
-  database: Database,
-  draft: typeof surveyDrafts.$inferInsert,
-): Promise<void> {
-  await database
-    .insert(surveyDrafts)
-    .values(draft)
-    .onConflictDoUpdate({
-      target: surveyDrafts.surveyId,
-      set: { definition: sql`excluded.definition`, updatedAt: draft.updatedAt },
-    });
+  { isDeleted, now }: { isDeleted: boolean; now: Date },
+): Promise<boolean> {
+  const { rowCount } = await database
+    .update(surveys)
+    .set({ deletedAt: isDeleted ? sql`coalesce(${surveys.deletedAt}, ${now})` : null })
+    .where(and(eq(surveys.orgId, orgId), eq(surveys.id, surveyId), isSurveyRetained(now)));
+  return rowCount === 1;
 }
 
 export async function insertVersion(

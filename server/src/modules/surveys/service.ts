@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { validateDefinition, type SurveyDefinition } from "@cairnfield/form-engine";
+import type { SurveyDefinition } from "@cairnfield/form-engine";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { assertIdsExist, createNotFoundError, ProblemError } from "../../http/problem.ts";
+import { findDraft, upsertDraft } from "../drafts/queries.ts";
 import { selectExistingGroupIds } from "../groups/queries.ts";
 import { lockOrganization } from "../organizations/queries.ts";
 import { findSharing, recordSurveyGrants, replaceSharing } from "../sharing/queries.ts";
@@ -14,23 +15,16 @@ import type { SurveyMap } from "../web-maps/schemas.ts";
 import type { SurveyMapService } from "../web-maps/survey-map-service.ts";
 import { generatePublicCode } from "./public-code.ts";
 import {
-  findDraft,
   findSurveyForUpdate,
   findVisibleSummary,
   findVisibleSurvey,
+  getSummaryFields,
   insertSurvey,
-  insertVersion,
   selectVisibleSurveys,
+  setSurveyDeleted,
   updateSurvey,
-  upsertDraft,
 } from "./queries.ts";
-import type { Survey, SurveyDraft, SurveySummary, SurveyUpdate } from "./schemas.ts";
-
-type SummaryFields = Pick<SurveyDefinition, "title" | "defaultLang" | "languages">;
-
-function getSummaryFields({ title, defaultLang, languages }: SurveyDefinition): SummaryFields {
-  return { title, defaultLang, languages };
-}
+import type { Survey, SurveySummary, SurveyUpdate } from "./schemas.ts";
 
 export class SurveyService {
   constructor(
@@ -59,11 +53,25 @@ export class SurveyService {
     return this.surveyMapService.getSurveyMap({ type: "member", orgId: user.orgId }, survey.webMapId);
   }
 
-  async createSurvey(user: User, definition: SurveyDefinition): Promise<Survey> {
+  async createSurvey(
+    user: User,
+    definition: SurveyDefinition,
+    webMapId: string | null = null,
+  ): Promise<Survey> {
     const surveyId = randomUUID();
     await this.database.transaction(async (transaction) => {
-      await insertSurvey(transaction, { id: surveyId, orgId: user.orgId, ...getSummaryFields(definition) });
-      await upsertDraft(transaction, { surveyId, definition, updatedAt: this.clock.getCurrentTime() });
+      await insertSurvey(transaction, {
+        id: surveyId,
+        orgId: user.orgId,
+        webMapId,
+        ...getSummaryFields(definition),
+      });
+      await upsertDraft(transaction, {
+        surveyId,
+        definition,
+        updatedAt: this.clock.getCurrentTime(),
+        updatedBy: user.id,
+      });
     });
     return this.getSurvey(user, surveyId);
   }
@@ -94,44 +102,35 @@ export class SurveyService {
     return sharing;
   }
 
-  async getDraft(user: User, surveyId: string): Promise<SurveyDraft> {
+  async duplicateSurvey(user: User, surveyId: string, title: string): Promise<Survey> {
+    const original = await findVisibleSummary(this.database, user, surveyId);
     const draft = await findDraft(this.database, user.orgId, surveyId);
-    if (!draft) throw createNotFoundError("survey", surveyId);
-    return draft;
+    if (!original || !draft) throw createNotFoundError("survey", surveyId);
+    return this.createSurvey(user, { ...draft.definition, title }, original.webMapId);
   }
 
-  replaceDraft(user: User, surveyId: string, definition: SurveyDefinition): Promise<SurveyDraft> {
+  deleteSurvey(user: User, surveyId: string): Promise<void> {
+    return this.setDeleted(user, surveyId, true);
+  }
+
+  restoreSurvey(user: User, surveyId: string): Promise<void> {
+    return this.setDeleted(user, surveyId, false);
+  }
+
+  replacePublicCode(user: User, surveyId: string): Promise<SurveySummary> {
     return this.database.transaction(async (transaction) => {
       const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
-      if (!survey) throw createNotFoundError("survey", surveyId);
-
-      const updatedAt = this.clock.getCurrentTime();
-      await upsertDraft(transaction, { surveyId, definition, updatedAt });
-      if (survey.latestVersion === null)
-        await updateSurvey(transaction, surveyId, getSummaryFields(definition));
-      return { definition, updatedAt: updatedAt.toISOString() };
+      if (survey) await updateSurvey(transaction, surveyId, { publicCode: generatePublicCode() });
+      const summary = await findVisibleSummary(transaction, user, surveyId);
+      if (!summary) throw createNotFoundError("survey", surveyId);
+      return summary;
     });
   }
 
-  /** Copies the draft to a new version and returns that version's number. */
-  publishDraft(user: User, surveyId: string): Promise<number> {
-    return this.database.transaction(async (transaction) => {
-      const survey = await findSurveyForUpdate(transaction, user.orgId, surveyId);
-      const draft = await findDraft(transaction, user.orgId, surveyId);
-      if (!survey || !draft) throw createNotFoundError("survey", surveyId);
-
-      const { definition } = draft;
-      const issues = validateDefinition(definition);
-      if (issues.length > 0) {
-        throw new ProblemError("invalid_definition", `draft has ${issues.length} issue(s)`, { issues });
-      }
-
-      const version = (survey.latestVersion ?? 0) + 1;
-      const publishedAt = this.clock.getCurrentTime();
-      await insertVersion(transaction, { surveyId, version, definition, publishedBy: user.id, publishedAt });
-      await updateSurvey(transaction, surveyId, { latestVersion: version, ...getSummaryFields(definition) });
-      return version;
-    });
+  private async setDeleted(user: User, surveyId: string, isDeleted: boolean): Promise<void> {
+    const now = this.clock.getCurrentTime();
+    const isFound = await setSurveyDeleted(this.database, user.orgId, surveyId, { isDeleted, now });
+    if (!isFound) throw createNotFoundError("survey", surveyId);
   }
 
   private async setSharing(

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { organizations, users } from "../../db/schema/accounts.ts";
+import { ProblemError } from "../../http/problem.ts";
 import type { User } from "./schemas.ts";
 
 /** The columns of a `User`; the query must join `organizations`. */
@@ -13,21 +14,16 @@ export const userColumns = {
   orgName: organizations.name,
 };
 
-export async function selectUsers(database: Database, orgId: string): Promise<User[]> {
-  return database
-    .select(userColumns)
-    .from(users)
-    .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(eq(users.orgId, orgId))
-    .orderBy(users.displayName, users.id);
-}
-
-export async function findUser(database: Database, orgId: string, userId: string): Promise<User | undefined> {
+export async function findActiveUser(
+  database: Database,
+  orgId: string,
+  userId: string,
+): Promise<User | undefined> {
   const [user] = await database
     .select(userColumns)
     .from(users)
     .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(and(eq(users.orgId, orgId), eq(users.id, userId)));
+    .where(and(eq(users.orgId, orgId), eq(users.id, userId), eq(users.isActive, true)));
   return user;
 }
 
@@ -44,8 +40,15 @@ export async function selectExistingUserIds(
   return new Set(rows.map((row) => row.id));
 }
 
-/** Returns false if the e-mail address is already registered. */
-export async function insertUser(database: Database, user: typeof users.$inferInsert): Promise<boolean> {
+export async function insertUser(database: Database, user: typeof users.$inferInsert): Promise<void> {
   const { rowCount } = await database.insert(users).values(user).onConflictDoNothing({ target: users.email });
-  return rowCount === 1;
+  if (rowCount !== 1) throw new ProblemError("email_taken", `email ${user.email} is already registered`);
+}
+
+export async function updateUser(
+  database: Database,
+  userId: string,
+  changes: Partial<typeof users.$inferSelect>,
+): Promise<void> {
+  await database.update(users).set(changes).where(eq(users.id, userId));
 }

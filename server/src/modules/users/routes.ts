@@ -12,9 +12,9 @@ export const userRoutes = [
     access: "admin",
     request: z.object({}),
     response: { schema: userListSchema, statuses: { 200: "The users, by display name" } },
-    handle: async ({ user }, { userService }) => ({
+    handle: async ({ user }, { memberService }) => ({
       status: 200,
-      body: { items: await userService.listUsers(user.orgId) },
+      body: { items: await memberService.listMembers(user.orgId) },
     }),
   }),
 

@@ -1,24 +1,54 @@
-import { and, desc, eq, exists, or } from "drizzle-orm";
+import { and, desc, eq, exists, or, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { users } from "../../db/schema/accounts.ts";
 import { responses } from "../../db/schema/responses.ts";
-import { surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { isSurveyVisibleTo } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
-import type { SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
+import type { PublishedQuestion, SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
 
-const summaryColumns = {
-  version: surveyVersions.version,
-  isRetired: surveyVersions.isRetired,
-  publishedAt: surveyVersions.publishedAt,
-};
-
-export async function selectVersions(database: Database, surveyId: string): Promise<VersionSummary[]> {
+/** Returns the survey's versions, or only `version`. */
+export async function selectVersions(
+  database: Database,
+  surveyId: string,
+  version?: number,
+): Promise<VersionSummary[]> {
+  const isVersionResponse = and(
+    eq(responses.surveyId, surveyId),
+    eq(responses.surveyVersion, surveyVersions.version),
+  );
   const rows = await database
-    .select(summaryColumns)
+    .select({
+      version: surveyVersions.version,
+      isRetired: surveyVersions.isRetired,
+      publishedAt: surveyVersions.publishedAt,
+      publishedByName: users.displayName,
+      responseCount: database.$count(responses, isVersionResponse),
+    })
     .from(surveyVersions)
-    .where(eq(surveyVersions.surveyId, surveyId))
+    .innerJoin(users, eq(users.id, surveyVersions.publishedBy))
+    .where(
+      and(
+        eq(surveyVersions.surveyId, surveyId),
+        version === undefined ? undefined : eq(surveyVersions.version, version),
+      ),
+    )
     .orderBy(desc(surveyVersions.version));
   return rows.map((row) => ({ ...row, publishedAt: row.publishedAt.toISOString() }));
+}
+
+export async function selectPublishedQuestions(
+  database: Database,
+  surveyId: string,
+): Promise<PublishedQuestion[]> {
+  const { rows } = await database.execute<PublishedQuestion>(sql`
+    select question.name, question.type, max(${surveyVersions.version}) as version
+    from ${surveyVersions},
+      jsonb_to_recordset(${surveyVersions.definition} -> 'questions') as question(name text, type text)
+    where ${eq(surveyVersions.surveyId, surveyId)}
+    group by question.name, question.type
+    order by question.name, version desc`);
+  return rows;
 }
 
 /** A user who has a response in the survey can read its versions after it is unshared. */
@@ -44,23 +74,21 @@ export async function findVisibleVersion(
       and(
         eq(surveys.id, surveyId),
         eq(surveyVersions.version, version),
+        IS_SURVEY_UNDELETED,
         or(isSurveyVisibleTo(user), exists(ownResponses)),
       ),
     );
   return row;
 }
 
-/** Returns undefined if the survey has no such version. */
 export async function updateVersion(
   database: Database,
   surveyId: string,
   version: number,
   update: VersionUpdate,
-): Promise<VersionSummary | undefined> {
-  const [row] = await database
+): Promise<void> {
+  await database
     .update(surveyVersions)
     .set(update)
-    .where(and(eq(surveyVersions.surveyId, surveyId), eq(surveyVersions.version, version)))
-    .returning(summaryColumns);
-  return row && { ...row, publishedAt: row.publishedAt.toISOString() };
+    .where(and(eq(surveyVersions.surveyId, surveyId), eq(surveyVersions.version, version)));
 }

@@ -2,8 +2,8 @@ import type { Database } from "../../db/database.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import { findSurveyForUpdate, hasSurvey } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
-import { findVisibleVersion, selectVersions, updateVersion } from "./queries.ts";
-import type { SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
+import { findVisibleVersion, selectPublishedQuestions, selectVersions, updateVersion } from "./queries.ts";
+import type { PublishedQuestion, SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
 
 function createVersionNotFoundError(surveyId: string, version: number): ProblemError {
   return createNotFoundError(`version ${version} of survey`, surveyId);
@@ -16,6 +16,12 @@ export class VersionService {
     if (!(await hasSurvey(this.database, user.orgId, surveyId)))
       throw createNotFoundError("survey", surveyId);
     return selectVersions(this.database, surveyId);
+  }
+
+  async listPublishedQuestions(user: User, surveyId: string): Promise<PublishedQuestion[]> {
+    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
+      throw createNotFoundError("survey", surveyId);
+    return selectPublishedQuestions(this.database, surveyId);
   }
 
   async getVersion(user: User, surveyId: string, version: number): Promise<SurveyVersion> {
@@ -41,7 +47,8 @@ export class VersionService {
         );
       }
 
-      const summary = await updateVersion(transaction, surveyId, version, update);
+      await updateVersion(transaction, surveyId, version, update);
+      const [summary] = await selectVersions(transaction, surveyId, version);
       if (!summary) throw createVersionNotFoundError(surveyId, version);
       return summary;
     });

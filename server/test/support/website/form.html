@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Form page</title>
