@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { IoClipboardOutline, IoLanguageOutline } from "react-icons/io5";
 import { Pill } from "~/components/pill";
 import { FieldMessage, InlineButton, IssueMessages } from "~/features/designer-logic/field-parts";
-import { getChoices, listFieldIssues } from "~/features/designer-logic/question-lookup";
+import { getChoices } from "~/features/designer-logic/question-lookup";
 import { getEnglishLanguageName } from "~/text/language-names";
 import { formatNumber } from "~/text/quantities";
 import { CascadeEditor } from "./cascade-editor";
@@ -17,6 +17,7 @@ import { useChoiceActions } from "./use-choice-actions";
 interface ChoiceEditorProps {
   definition: SurveyDefinition;
   question: Question;
+  /** The issues of `question` and of its list. */
   issues: readonly DefinitionIssue[];
   publishedDefinition?: SurveyDefinition;
   onChange: (definition: SurveyDefinition) => void;
@@ -46,10 +47,7 @@ function ChoiceFields({
   // Undefined while the import dialog is closed.
   const [importText, setImportText] = useState<string>();
 
-  // The engine reports a list's own issues on the survey, and names the list in the message.
-  const listIssues = listFieldIssues(issues, undefined, "choiceLists").filter(({ message }) =>
-    message.includes(`choice list "${question.choiceListId}"`),
-  );
+  const listIssues = issues.filter(({ field }) => field === "choiceListId" || field === "choiceLists");
 
   return (
     <Stack role="group" aria-label="Choices" gap={8}>
@@ -80,10 +78,7 @@ function ChoiceFields({
         onPasteLines={setImportText}
       />
       {actions.message && <FieldMessage tone={actions.message.tone}>{actions.message.text}</FieldMessage>}
-      <IssueMessages
-        definition={definition}
-        issues={[...listFieldIssues(issues, question, "choiceListId"), ...listIssues]}
-      />
+      <IssueMessages definition={definition} issues={listIssues} />
       <Group gap={4} ml={22}>
         <InlineButton icon={IoClipboardOutline} onClick={() => setImportText("")}>
           Paste or import CSV

@@ -12,7 +12,7 @@ export function setQuestionField(
   const questions = definition.questions.map((question) => {
     if (question.id !== questionId) return question;
     const nextQuestion = { ...question, [field]: value };
-    if (value === undefined) delete nextQuestion[field];
+    if (value === undefined) Reflect.deleteProperty(nextQuestion, field);
     return nextQuestion;
   });
   return { ...definition, questions };

@@ -40,6 +40,7 @@ export function ChoiceTable({
   const [matchIndex, setMatchIndex] = useState<number>();
   const [draggedIndex, setDraggedIndex] = useState<number>();
   const sensors = useSensors(useSensor(PointerSensor, SENSOR_OPTIONS));
+  // eslint-disable-next-line react-hooks/incompatible-library -- The virtualizer is not passed to memoized code.
   const virtualizer = useVirtualizer({
     count: choices.length,
     getScrollElement: () => viewportRef.current,

@@ -71,18 +71,26 @@ export function isHeaderRow(row: readonly string[], target: ImportTarget): boole
 
 function guessRolesFromHeadings(headings: readonly string[], target: ImportTarget): ColumnRole[] {
   const slugs = headings.map(createSlug);
-  const valueIndex = VALUE_HEADINGS.map((slug) => slugs.indexOf(slug)).find((index) => index >= 0);
+  const labelRoles = headings.map((heading) => findLabelRole(heading, target));
+  const defaultLabelRole: ColumnRole = { kind: "label", language: target.defaultLang };
+  // "name" is XLSForm's stored value, but with no label beside it it is what people read.
+  const hasDefaultLabel = labelRoles.some(
+    (role) => role?.kind === "label" && role.language === target.defaultLang,
+  );
+  const labelIndex = hasDefaultLabel ? -1 : slugs.indexOf("name");
+  const valueIndex = VALUE_HEADINGS.map((slug) => slugs.indexOf(slug)).find(
+    (index) => index >= 0 && index !== labelIndex,
+  );
+
   const roles = headings.map((heading, index): ColumnRole => {
+    if (index === labelIndex) return defaultLabelRole;
     if (index === valueIndex) return { kind: "value" };
     if (slugs[index] === LIST_NAME_HEADING) return { kind: "ignored" };
-    return findLabelRole(heading, target) ?? createPropertyRole(heading, index, target);
+    return labelRoles[index] ?? createPropertyRole(heading, index, target);
   });
-  if (roles.some(({ kind }) => kind === "label")) return roles;
-  // With no label column, "name" is what people read.
-  const labelIndex = slugs.includes("name")
-    ? slugs.indexOf("name")
-    : roles.findIndex(({ kind }) => kind === "property");
-  return labelIndex < 0 ? roles : roles.with(labelIndex, { kind: "label", language: target.defaultLang });
+  const propertyIndex = roles.findIndex(({ kind }) => kind === "property");
+  const hasLabel = roles.some(({ kind }) => kind === "label");
+  return hasLabel || propertyIndex < 0 ? roles : roles.with(propertyIndex, defaultLabelRole);
 }
 
 function guessRolesFromCells(rows: readonly string[][], target: ImportTarget): ColumnRole[] {

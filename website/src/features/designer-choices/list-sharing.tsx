@@ -45,7 +45,10 @@ export function ReuseListButton({ definition, question, onChange }: ListSharingP
         ),
       );
     const choiceCount = getChoices(definition, question).length;
-    if (choiceCount === 0) return applyChange();
+    if (choiceCount === 0) {
+      applyChange();
+      return;
+    }
     confirmAction({
       title: `Use the choices of “${getQuestionLabel(definition, source)}”?`,
       message: `They replace this question’s ${formatCount(choiceCount, "choice")}. Check any rules about it afterwards.`,

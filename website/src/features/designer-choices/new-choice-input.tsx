@@ -25,6 +25,7 @@ export function NewChoiceInput({ ref, placeholder, onAdd, onPasteLines }: NewCho
       ml={30}
       mr={34}
       classNames={{ input: classes.newChoice }}
+      wrapperProps={{ "data-native-undo": text === "" ? undefined : true }}
       aria-label="New choice"
       autoComplete="off"
       dir="auto"

@@ -58,7 +58,8 @@ export function useChoiceActions(
     message,
     append: (label) => {
       if (countSurveyChoices(definition) >= MAX_CHOICE_COUNT) {
-        return setMessage({ tone: "error", text: CHOICE_LIMIT_MESSAGE });
+        setMessage({ tone: "error", text: CHOICE_LIMIT_MESSAGE });
+        return;
       }
       applyEdit(
         appendChoice(
@@ -71,7 +72,10 @@ export function useChoiceActions(
     setLabel: (index, language, label) => applyEdit(setChoiceLabel(scope, index, language, label)),
     setValue: (index, value) => {
       const error = findValueError(scope, index, value);
-      if (error) return setMessage({ tone: "error", text: `Choice ${index + 1} was not changed. ${error}` });
+      if (error) {
+        setMessage({ tone: "error", text: `Choice ${index + 1} was not changed. ${error}` });
+        return;
+      }
       const edited = setChoiceValue(scope, index, value);
       applyEdit(edited, describeValueChange(scope, edited, choices[index]?.value ?? ""));
     },
@@ -89,7 +93,10 @@ export function useChoiceActions(
       const nextChoices = choices.toSpliced(index, 1);
       const readers = listBrokenReaders(scope, nextChoices);
       const onConfirm = (): void => applyEdit(setChoices(definition, question, nextChoices));
-      if (!choice || readers.length === 0) return onConfirm();
+      if (!choice || readers.length === 0) {
+        onConfirm();
+        return;
+      }
       confirmAction({
         title: `Delete “${getChoiceLabel(definition, choice)}”?`,
         message: `This choice is used by ${formatNames(readers)}. A rule, default or filter that names it will no longer match.`,

@@ -10,6 +10,7 @@ import { IssueMessages } from "./field-parts";
 import { formatReference } from "./literals";
 import { isReadable, listFieldIssues, listQuestionsInFormOrder } from "./question-lookup";
 import { QuestionPickerButton } from "./question-picker-button";
+import { parseTree } from "./syntax-trees";
 import { useCodeEditor } from "./use-code-editor";
 
 const EXAMPLES_BY_FIELD: Record<ExpressionFieldName, string> = {
@@ -50,6 +51,8 @@ export function ExpressionField({
   const messagesId = useId();
   const fieldIssues = useMemo(() => listFieldIssues(issues, question, field), [issues, question, field]);
   const isInvalid = fieldIssues.length > 0;
+  // `issues` lags behind typing, so half-written text must not be called correct meanwhile.
+  const isConfirmed = !isInvalid && parseTree(value) !== undefined;
 
   const extension = useMemo(
     () => [
@@ -80,7 +83,7 @@ export function ExpressionField({
       )}
       <div className={classes.frame} data-invalid={isInvalid}>
         <div ref={containerRef} className={classes.editor} />
-        {!isInvalid && value.trim() !== "" && (
+        {isConfirmed && (
           <span className={classes.status}>
             <IoCheckmarkCircle size={16} aria-hidden />
             No errors

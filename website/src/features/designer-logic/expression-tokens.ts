@@ -11,7 +11,7 @@ export interface Token {
 
 const PATTERNS_BY_KIND: Record<Token["kind"], string> = {
   string: `'[^']*'?|"[^"]*"?|[‘’][^‘’']*[‘’']?|[“”][^“”"]*[“”"]?`,
-  reference: String.raw`\$\{(?:[^{}$]*\}|[^{}$\s]*)`,
+  reference: String.raw`\$\{(?:[^{}$]*\}|[\p{L}\p{M}\p{N}_.\-]*)`,
   number: String.raw`(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?`,
   path: String.raw`(?:current\(\)|\.\.?)(?:/(?:\.\.?(?!\d)|${NAME_PATTERN_SOURCE}))*`,
   keyword: String.raw`(?:or|and|not|div|mod)(?![\p{L}\p{N}_-])`,
