@@ -37,12 +37,32 @@ export class DesignerDriver {
     return this.editor.getByRole("textbox", { name, exact: true });
   }
 
-  selectQuestion(label: string) {
-    return this.getRow(label).click();
+  /** Does nothing in a window that is wide enough to show that pane all the time. */
+  async showPane(name: "Questions" | "Edit" | "Preview") {
+    const option = this.site.page.getByRole("radiogroup", { name: "View" }).getByText(name, { exact: true });
+    if (await option.isVisible()) await option.click();
   }
 
-  openSettings() {
-    return this.site.pressButton("Title and quick capture");
+  async selectQuestion(label: string) {
+    await this.showPane("Questions");
+    await this.getRow(label).click();
+  }
+
+  /** Drops `offsetY` pixels below the centre of the target row. */
+  async dragRow(label: string, targetLabel: string, { offsetY = 0 } = {}) {
+    const { mouse } = this.site.page;
+    const source = await this.getRow(label).boundingBox();
+    const target = await this.getRow(targetLabel).boundingBox();
+    const x = source.x + source.width / 2;
+    await mouse.move(x, source.y + source.height / 2);
+    await mouse.down();
+    await mouse.move(x, target.y + target.height / 2 + offsetY, { steps: 10 });
+    await mouse.up();
+  }
+
+  async openSettings() {
+    await this.showPane("Questions");
+    await this.site.pressButton("Title and quick capture");
   }
 
   /**
@@ -50,6 +70,7 @@ export class DesignerDriver {
    * With `isOutside` it goes after that container instead. Its name follows `label`: "Tree age" is `tree_age`.
    */
   async addQuestion(typeName: string, label: string, { isOutside = false } = {}) {
+    await this.showPane("Questions");
     await this.site.pressButton("Add question");
     if (isOutside)
       await this.site.page
@@ -62,6 +83,7 @@ export class DesignerDriver {
 
   /** Questions that are added next go inside it. */
   async addContainer(kind: "group" | "page" | "repeat", label: string) {
+    await this.showPane("Questions");
     await this.site.pressButton(`Add ${kind}`);
     await this.setLabel(label);
   }

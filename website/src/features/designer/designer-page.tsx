@@ -1,5 +1,58 @@
-import type { ReactNode } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState, type ReactNode } from "react";
+import { getDraft, getDraftQuery, putDraft } from "~/api/drafts";
+import { queryClient } from "~/api/query-client";
+import { surveyListQuery } from "~/api/surveys";
+import { QueryState } from "~/components/query-state";
+import { showToast } from "~/components/toasts";
+import { SurveyHeader } from "~/features/survey/survey-header";
+import { useSurvey } from "~/features/survey/survey-layout";
+import { DesignerPanes } from "./designer-panes";
+import { DesignerHeader } from "./header/designer-header";
+import { LeaveGuard } from "./saving/leave-guard";
+import { SaveNotice } from "./saving/save-notice";
+import { DesignerContext } from "./state/designer-context";
+import { createDesignerStore, type DesignerStore } from "./state/designer-store";
+import { DraftReviewProvider } from "./state/draft-review";
+import { DraftSaver, type Draft } from "./saving/draft-saver";
+
+function createSession(surveyId: string, draft: Draft): { store: DesignerStore; saver: DraftSaver } {
+  const store = createDesignerStore(draft.definition);
+  const saver = new DraftSaver(store, draft, {
+    getDraft: () => getDraft(surveyId),
+    putDraft: (definition, baseRevision) => putDraft(surveyId, definition, baseRevision),
+    onRemoteChange: () => showToast("This survey was also changed elsewhere. You now have those changes."),
+  });
+  return { store, saver };
+}
+
+/** The store is created from the first `draft`. Later ones reach it only through the saver. */
+function Designer({ draft }: { draft: Draft }): ReactNode {
+  const { id } = useSurvey();
+  const [{ store, saver }] = useState(() => createSession(id, draft));
+  useEffect(() => saver.startAutosave(), [saver]);
+  useEffect(() => saver.receiveDraft(draft), [saver, draft]);
+  // The other pages show the draft's title and question count.
+  useEffect(() => () => void queryClient.invalidateQueries({ queryKey: surveyListQuery.queryKey }), []);
+
+  return (
+    <DesignerContext value={store}>
+      <DraftReviewProvider>
+        <DesignerHeader saver={saver} />
+        <SaveNotice saver={saver} />
+        <DesignerPanes />
+        <LeaveGuard saver={saver} />
+      </DraftReviewProvider>
+    </DesignerContext>
+  );
+}
 
 export function DesignerPage(): ReactNode {
-  return null;
+  const query = useQuery(getDraftQuery(useSurvey().id));
+  return (
+    <>
+      {query.data === undefined && <SurveyHeader />}
+      <QueryState query={query}>{(draft) => <Designer draft={draft} />}</QueryState>
+    </>
+  );
 }

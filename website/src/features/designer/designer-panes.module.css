@@ -1,0 +1,78 @@
+.layout {
+  display: grid;
+  flex: 1;
+  grid-template: "outline editor preview" minmax(0, 1fr) / clamp(270px, 25%, 340px) minmax(0, 1fr) clamp(
+      340px,
+      33.3%,
+      520px
+    );
+  min-height: 420px;
+}
+
+.switcher {
+  display: none;
+  grid-area: switcher;
+  padding: 8px 16px;
+  border-bottom: 1px solid var(--cf-border);
+}
+
+.outline,
+.editor,
+.preview {
+  display: flex;
+  flex-direction: column;
+  min-width: 0;
+  min-height: 0;
+}
+
+.outline {
+  grid-area: outline;
+  border-right: 1px solid var(--cf-border);
+}
+
+.editor {
+  grid-area: editor;
+  container-type: inline-size;
+}
+
+.preview {
+  grid-area: preview;
+  border-left: 1px solid var(--cf-border);
+  background: var(--cf-surface);
+}
+
+@media (width < 80em) {
+  .layout {
+    grid-template: "outline switcher" auto "outline editor" minmax(0, 1fr) / 290px minmax(0, 1fr);
+  }
+
+  .switcher {
+    display: block;
+  }
+
+  .preview {
+    grid-area: editor;
+    border-left: 0;
+  }
+
+  .layout[data-pane="preview"] .editor,
+  .layout:not([data-pane="preview"]) .preview {
+    display: none;
+  }
+}
+
+@media (width < 48em) {
+  .layout {
+    grid-template: "switcher" auto "editor" minmax(0, 1fr) / minmax(0, 1fr);
+  }
+
+  .outline {
+    grid-area: editor;
+    border-right: 0;
+  }
+
+  .layout[data-pane="outline"] .editor,
+  .layout:not([data-pane="outline"]) .outline {
+    display: none;
+  }
+}

@@ -1,0 +1,77 @@
+import type { DefinitionIssue, LocalizedText, SurveyDefinition } from "@cairnfield/form-engine";
+import { Group, Textarea, Title } from "@mantine/core";
+import { useId, type ReactNode } from "react";
+import { FieldMessage, IssueMessages } from "~/features/designer-logic/field-parts";
+import { getEnglishLanguageName } from "~/text/language-names";
+import { FieldAnchor } from "./editor-parts";
+import classes from "./editor.module.css";
+
+const MAX_VISIBLE_LINE_COUNT = 8;
+
+interface LocalizedTextFieldProps {
+  definition: SurveyDefinition;
+  field: DefinitionIssue["field"];
+  title: string;
+  /** For the default language. */
+  placeholder: string;
+  value: LocalizedText | undefined;
+  issues: DefinitionIssue[];
+  /** At the right of the title. */
+  action?: ReactNode;
+  /** Receives undefined when every language is empty. */
+  onChange: (texts: LocalizedText | undefined) => void;
+}
+
+/** One input for each language, the default first. Each is named as in "Label in English". */
+export function LocalizedTextField(props: LocalizedTextFieldProps): ReactNode {
+  const { definition, field, title, value = {} } = props;
+  const { defaultLang } = definition;
+  const idPrefix = useId();
+  const languages = [defaultLang, ...definition.languages.filter((language) => language !== defaultLang)];
+  const hasDefaultText = Boolean(value[defaultLang]?.trim());
+
+  function setText(language: string, text: string): void {
+    const entries = Object.entries({ ...value, [language]: text }).filter(
+      ([, entryText]) => entryText !== "",
+    );
+    props.onChange(entries.length > 0 ? Object.fromEntries(entries) : undefined);
+  }
+
+  return (
+    <FieldAnchor fields={[field]}>
+      <Group justify="space-between" gap="xs" mih={24}>
+        <Title order={3}>{title}</Title>
+        {props.action}
+      </Group>
+      {languages.map((language, index) => {
+        const languageName = getEnglishLanguageName(language);
+        return (
+          <div key={language} className={languages.length > 1 ? classes.row : undefined}>
+            {languages.length > 1 && (
+              <label className={classes.rowLabel} htmlFor={`${idPrefix}-${index}`}>
+                {languageName}
+              </label>
+            )}
+            <Textarea
+              id={`${idPrefix}-${index}`}
+              aria-label={`${title} in ${languageName}`}
+              autosize
+              maxRows={MAX_VISIBLE_LINE_COUNT}
+              dir="auto"
+              placeholder={language === defaultLang ? props.placeholder : "Add a translation"}
+              value={value[language] ?? ""}
+              onChange={(event) => setText(language, event.target.value)}
+            />
+            {hasDefaultText && !value[language]?.trim() && (
+              <FieldMessage tone="warning">
+                Not translated. {languageName} readers will see the {getEnglishLanguageName(defaultLang)}{" "}
+                text.
+              </FieldMessage>
+            )}
+          </div>
+        );
+      })}
+      <IssueMessages definition={definition} issues={props.issues.filter((issue) => issue.field === field)} />
+    </FieldAnchor>
+  );
+}

@@ -1,0 +1,119 @@
+import type { DefinitionIssue, Question, SurveyDefinition } from "@cairnfield/form-engine";
+import { Button } from "@mantine/core";
+import { useCallback, useMemo, type ReactNode } from "react";
+import { Notice } from "~/components/notice";
+import { ChoiceEditor } from "~/features/designer-choices/choice-editor";
+import { describeIssue } from "~/features/publishing/issue-text";
+import { updateQuestion } from "../edits/question-edits";
+import { supportsField } from "../edits/question-kinds";
+import { useEditDefinition } from "../state/designer-context";
+import { useDraftReview } from "../state/draft-review";
+import { EditorSection, FieldAnchor, type QuestionSectionProps } from "./editor-parts";
+import classes from "./editor.module.css";
+import { IdentitySection } from "./identity-section";
+import { LabelSection } from "./label-section";
+import {
+  CalculationSection,
+  ConstraintSection,
+  RepeatCountSection,
+  SkipLogicSection,
+} from "./logic-sections";
+import { DefaultValueSection, OptionsSection } from "./options-section";
+import { QuestionHeader } from "./question-header";
+import { RangeSection } from "./range-section";
+
+const NOTICE_FIELDS: DefinitionIssue["field"][] = ["id", "required", "parentGroupId", "parentRepeatId"];
+
+function isWithoutControl({ field, code }: DefinitionIssue, { type }: Question): boolean {
+  const isChoiceLabelIssue = field === "choiceLists" && code === "unknown_name";
+  return isChoiceLabelIssue || NOTICE_FIELDS.includes(field) || !supportsField(type, field);
+}
+
+/** A field that this type cannot have is offered for removal. */
+function IssueNotices({ definition, question, issues, onChange }: QuestionSectionProps): ReactNode {
+  const noticeIssues = issues.filter((issue) => isWithoutControl(issue, question));
+  if (noticeIssues.length === 0) return null;
+  return (
+    <EditorSection>
+      {noticeIssues.map((issue) => (
+        <FieldAnchor key={issue.message} fields={[issue.field]}>
+          <Notice
+            tone="error"
+            action={
+              !supportsField(question.type, issue.field) && (
+                <Button variant="default" size="xs" onClick={() => onChange({ [issue.field]: undefined })}>
+                  Remove it
+                </Button>
+              )
+            }
+          >
+            {describeIssue(issue, definition)}
+          </Notice>
+        </FieldAnchor>
+      ))}
+    </EditorSection>
+  );
+}
+
+function ChoicesSection({ definition, question, issues }: QuestionSectionProps): ReactNode {
+  const { publishedDefinition } = useDraftReview();
+  const editDefinition = useEditDefinition();
+  return (
+    <EditorSection>
+      <FieldAnchor fields={["choiceListId", "choiceFilter", "choiceLists"]}>
+        <ChoiceEditor
+          definition={definition}
+          question={question}
+          issues={issues}
+          publishedDefinition={publishedDefinition}
+          onChange={(changedDefinition) => editDefinition(() => changedDefinition)}
+        />
+      </FieldAnchor>
+    </EditorSection>
+  );
+}
+
+export function QuestionEditor({
+  definition,
+  question,
+}: {
+  definition: SurveyDefinition;
+  question: Question;
+}): ReactNode {
+  const { id, name, type } = question;
+  const editDefinition = useEditDefinition();
+  const reviewedIssues = useDraftReview().issuesByQuestionId.get(id);
+  // The review lags behind typing, so its issues may carry an earlier name.
+  const issues = useMemo(
+    () =>
+      (reviewedIssues ?? []).map((issue) =>
+        issue.questionName === undefined ? issue : { ...issue, questionName: name },
+      ),
+    [reviewedIssues, name],
+  );
+  const onChange = useCallback(
+    (changes: Partial<Question>) => editDefinition((current) => updateQuestion(current, id, changes)),
+    [editDefinition, id],
+  );
+  const props = { definition, question, issues, onChange };
+
+  return (
+    <>
+      <QuestionHeader {...props} />
+      <div className={classes.body}>
+        <IssueNotices {...props} />
+        <IdentitySection {...props} />
+        <LabelSection {...props} />
+        {supportsField(type, "choiceListId") && <ChoicesSection {...props} />}
+        {type === "range" && <RangeSection {...props} />}
+        {type === "repeat" && <RepeatCountSection {...props} />}
+        {type === "calculate" && <CalculationSection {...props} />}
+        <SkipLogicSection {...props} />
+        {supportsField(type, "constraint") && <ConstraintSection {...props} />}
+        {supportsField(type, "defaultValue") && <DefaultValueSection {...props} />}
+        {type !== "calculate" && <CalculationSection {...props} />}
+        <OptionsSection {...props} />
+      </div>
+    </>
+  );
+}

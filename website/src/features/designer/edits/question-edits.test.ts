@@ -1,0 +1,113 @@
+import { describe, expect, test } from "vitest";
+import { buildSurvey } from "../test/definitions";
+import {
+  changeQuestionKind,
+  findQuestion,
+  renameQuestion,
+  setLabels,
+  toggleAppearance,
+} from "./question-edits";
+import { APPEARANCE_OPTIONS } from "./question-kinds";
+import { deriveName, findNameIssue } from "./question-names";
+
+const NO_NAMES = new Set<string>();
+
+describe("deriveName", () => {
+  test.each([
+    ["Crown dieback (%)", "crown_dieback"],
+    ["¿Cuántos años?", "cuantos_anos"],
+    ["3 largest stems", "q_3_largest_stems"],
+    ["पेड़ की ऊँचाई", "पेड़_की_ऊँचाई"],
+    ["Is there anything else that the office should know?", "is_there_anything_else_that_the"],
+    ["__proto__", "proto"],
+    ["?!", "question"],
+  ])("derives a name from %j", (label, expected) => {
+    expect(deriveName(label, "text")).toBe(expected);
+  });
+});
+
+describe("findNameIssue", () => {
+  test.each([
+    ["age", undefined],
+    ["height", "duplicate_value"],
+    ["tree age", "invalid_value"],
+    ["", "invalid_value"],
+  ])("checks the name %j", (name, expectedCode) => {
+    expect(findNameIssue(buildSurvey(["age", "height"]), "age", name)?.code).toBe(expectedCode);
+  });
+});
+
+describe("setLabels", () => {
+  test("makes a derived name and its references follow the label", () => {
+    const survey = buildSurvey(["age", "b"], { b: { relevant: "${age} > 1", hints: { en: "Aged ${age}" } } });
+
+    expect(setLabels(survey, "age", { en: "Tree age" }, NO_NAMES).questions).toMatchObject([
+      { name: "tree_age" },
+      { relevant: "${tree_age} > 1", hints: { en: "Aged ${tree_age}" } },
+    ]);
+  });
+
+  test.each([
+    { reason: "it was chosen by hand", fields: { labels: { en: "How old?" } }, publishedNames: NO_NAMES },
+    { reason: "it is published", fields: {}, publishedNames: new Set(["age"]) },
+    { reason: "the published names are loading", fields: {}, publishedNames: undefined },
+  ])("keeps the name when $reason", ({ fields, publishedNames }) => {
+    const survey = setLabels(buildSurvey(["age"], { age: fields }), "age", { en: "Years" }, publishedNames);
+
+    expect(findQuestion(survey, "age").name).toBe("age");
+  });
+
+  test.each([
+    { owner: "another question", survey: buildSurvey(["a", "age"]), publishedNames: NO_NAMES },
+    { owner: "a published question", survey: buildSurvey(["a"]), publishedNames: new Set(["age"]) },
+    {
+      owner: "a dangling reference",
+      survey: buildSurvey(["a", "b"], { b: { relevant: "${age} > 1" } }),
+      publishedNames: NO_NAMES,
+    },
+  ])("avoids the name of $owner", ({ survey, publishedNames }) => {
+    expect(findQuestion(setLabels(survey, "a", { en: "Age" }, publishedNames), "a").name).toBe("age_2");
+  });
+});
+
+describe("renameQuestion", () => {
+  test("leaves references with the other question that has the old name", () => {
+    const survey = buildSurvey(["age", "copy", "b"], {
+      copy: { name: "age" },
+      b: { relevant: "${age} > 1" },
+    });
+
+    expect(findQuestion(renameQuestion(survey, "copy", "years"), "b").relevant).toBe("${age} > 1");
+  });
+});
+
+describe("changeQuestionKind", () => {
+  test("drops what a text question cannot have", () => {
+    const fields = { appearance: "minimal", choiceFilter: "true()", defaultValue: "'yes'", required: true };
+    const survey = { ...buildSurvey(["a:select_one"], { a: fields }), quickCaptureFieldId: "a" };
+
+    expect(changeQuestionKind(survey, "a", "text")).toEqual(buildSurvey(["a"], { a: { required: true } }));
+  });
+
+  test("keeps the choices and the dropdown between choice types", () => {
+    const fields = { a: { appearance: "minimal" } };
+
+    expect(changeQuestionKind(buildSurvey(["a:select_one"], fields), "a", "select_multiple")).toEqual(
+      buildSurvey(["a:select_multiple"], fields),
+    );
+  });
+
+  test("relinks the children of a page that becomes a repeat", () => {
+    const survey = buildSurvey(["site:group", "  a"], { site: { appearance: "field-list" } });
+
+    expect(changeQuestionKind(survey, "site", "repeat")).toEqual(buildSurvey(["site:repeat", "  a"]));
+  });
+});
+
+describe("toggleAppearance", () => {
+  test("removes an option's synonyms and keeps unknown tokens", () => {
+    const [question] = buildSurvey(["a:select_one"], { a: { appearance: "autocomplete likert" } }).questions;
+
+    expect(toggleAppearance(question, APPEARANCE_OPTIONS.select_one[0], false)).toBe("likert");
+  });
+});

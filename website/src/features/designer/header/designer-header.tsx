@@ -1,0 +1,112 @@
+import { Button, Group, Text } from "@mantine/core";
+import { useState, type ReactNode } from "react";
+import { IoAlertCircle, IoArrowUpCircleOutline, IoLanguageOutline, IoTimeOutline } from "react-icons/io5";
+import { getSurveyStatus, StatusPill } from "~/features/survey/survey-appearance";
+import { SurveyHeader } from "~/features/survey/survey-header";
+import { useSurvey } from "~/features/survey/survey-layout";
+import { formatCount } from "~/text/quantities";
+import { IconButton } from "../icon-button";
+import type { DraftSaver } from "../saving/draft-saver";
+import { SaveStatus } from "../saving/save-status";
+import { useDesigner } from "../state/designer-context";
+import { useDraftReview } from "../state/draft-review";
+import { DesignerDialog, type DialogName } from "./designer-dialog";
+import { HistoryButtons } from "./history-buttons";
+
+const DIALOG_BUTTONS = [
+  { name: "languages", label: "Languages", icon: IoLanguageOutline },
+  { name: "versions", label: "Versions", icon: IoTimeOutline },
+] as const;
+
+function DraftStatus({ onShowIssues }: { onShowIssues: () => void }): ReactNode {
+  const survey = useSurvey();
+  const { definition, changeCount, issueCount } = useDraftReview();
+  const publishedText =
+    changeCount > 0
+      ? `${formatCount(changeCount, "change")} since version ${survey.version ?? 0}`
+      : `Version ${survey.version ?? 0}`;
+  return (
+    <>
+      <StatusPill status={changeCount > 0 ? "draft" : getSurveyStatus(survey)} />
+      <Text size="sm" c="dimmed">
+        {survey.version === null ? "Not published yet" : publishedText}
+      </Text>
+      {issueCount > 0 && definition.questions.length > 0 && (
+        <Button
+          variant="light"
+          color="error"
+          size="compact-xs"
+          h={24}
+          radius="xl"
+          leftSection={<IoAlertCircle size={14} aria-hidden />}
+          onClick={onShowIssues}
+        >
+          {formatCount(issueCount, "problem")}
+        </Button>
+      )}
+    </>
+  );
+}
+
+export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
+  const { version } = useSurvey();
+  const title = useDesigner((state) => state.definition.title);
+  const [dialog, setDialog] = useState<{ name: DialogName; opener: Element | null }>();
+  const publishLabel = `Publish version ${(version ?? 0) + 1}`;
+
+  function openDialog(name: DialogName): void {
+    setDialog({ name, opener: document.activeElement });
+  }
+
+  // A dialog that is unmounted, instead of closed, does not return the focus itself.
+  function closeDialog(): void {
+    setDialog(undefined);
+    if (dialog?.opener instanceof HTMLElement) dialog.opener.focus();
+  }
+
+  const actions = (
+    <>
+      <SaveStatus saver={saver} />
+      <HistoryButtons />
+      <Group gap="xs" visibleFrom="sm">
+        {DIALOG_BUTTONS.map(({ name, label, icon: Icon }) => (
+          <Button
+            key={name}
+            variant="default"
+            px="sm"
+            leftSection={<Icon size={16} aria-hidden />}
+            onClick={() => openDialog(name)}
+          >
+            {label}
+          </Button>
+        ))}
+        <Button
+          px="sm"
+          leftSection={<IoArrowUpCircleOutline size={18} aria-hidden />}
+          onClick={() => openDialog("publish")}
+        >
+          {publishLabel}
+        </Button>
+      </Group>
+      <Group gap={0} hiddenFrom="sm" ml={-10}>
+        {DIALOG_BUTTONS.map(({ name, label, icon }) => (
+          <IconButton key={name} label={label} icon={icon} onClick={() => openDialog(name)} />
+        ))}
+        <Button px="sm" ml={6} aria-label={publishLabel} onClick={() => openDialog("publish")}>
+          Publish
+        </Button>
+      </Group>
+    </>
+  );
+
+  return (
+    <>
+      <SurveyHeader
+        title={title}
+        status={<DraftStatus onShowIssues={() => openDialog("publish")} />}
+        actions={actions}
+      />
+      {dialog && <DesignerDialog name={dialog.name} saver={saver} onClose={closeDialog} />}
+    </>
+  );
+}
