@@ -20,6 +20,7 @@ import { OidcClient } from "./modules/sso/oidc-client.ts";
 import { SsoSettingsService } from "./modules/sso/settings-service.ts";
 import { SurveyOverviewService } from "./modules/survey-overviews/service.ts";
 import { SurveyService } from "./modules/surveys/service.ts";
+import { TableService } from "./modules/tables/service.ts";
 import { MemberService } from "./modules/users/member-service.ts";
 import { UserService } from "./modules/users/service.ts";
 import { VersionService } from "./modules/versions/service.ts";
@@ -43,6 +44,7 @@ export interface Services extends MapServices {
   submissionService: SubmissionService;
   surveyOverviewService: SurveyOverviewService;
   surveyService: SurveyService;
+  tableService: TableService;
   userService: UserService;
   versionService: VersionService;
 }
@@ -91,6 +93,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
     submissionService: new SubmissionService(database, clock),
     surveyOverviewService: new SurveyOverviewService(database, clock, config.PUBLIC_URL),
     surveyService: new SurveyService(database, clock, surveyMapService),
+    tableService: new TableService(dependencies.workers),
     userService: new UserService(database),
     versionService: new VersionService(database),
   };

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { createInvalidFileError, decodeTextFile } from "./text-file.ts";
 
-const DELIMITERS = [",", ";", "\t", "|"];
+export const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_HEADER_ROW_NUMBER = 20;
 const HEADER_SEARCH_LENGTH = 100_000;
 /** A spreadsheet's limit. Empty rows count. */
@@ -42,14 +42,33 @@ function trimCells(cells: string[]): string[] {
   return cells.slice(0, cellCount).map((cell) => cell.trim());
 }
 
+/** Also unifies line endings: the parser takes one for the whole file, and joined files mix them. */
+export function decodeCsvText(content: Uint8Array): string {
+  return decodeTextFile(content).replaceAll(/\r\n?/g, "\n");
+}
+
+/** The untrimmed records among which a header can be. */
+export function parseLeadingRecords(text: string, delimiter: string): string[][] {
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
+  return Papa.parse<string[]>(leadingText, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data;
+}
+
+/** The rows from `startIndex` on that are not empty. */
+export function parseCsvRows(text: string, delimiter: string, startIndex: number): CsvRow[] {
+  const { data: records, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
+  const [error] = errors;
+  if (error) throw createInvalidFileError(`row ${(error.row ?? 0) + 1}: ${error.message}`);
+  if (records.length > MAX_ROW_COUNT) throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`);
+
+  return records
+    .map((cells, index) => ({ rowNumber: index + 1, cells: trimCells(cells) }))
+    .filter(({ cells }, index) => index >= startIndex && cells.length > 0);
+}
+
 /** Finds the delimiter under which one of the first rows is the header. */
 function findHeader(text: string, rule: HeaderRule): Header {
-  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
-    const { data: records } = Papa.parse<string[]>(leadingText, {
-      delimiter,
-      preview: MAX_HEADER_ROW_NUMBER,
-    });
+    const records = parseLeadingRecords(text, delimiter);
     for (const [rowIndex, columnNames] of records.map(trimCells).entries()) {
       if (rule.matchesRow(columnNames)) return { delimiter, rowIndex, columnNames };
     }
@@ -73,17 +92,9 @@ function assertWithinColumns({ rowNumber, cells }: CsvRow, columnCount: number):
  * with `invalid_file`. Synchronous: call it in a worker process.
  */
 export function readCsvTable(content: Uint8Array, headerRule: HeaderRule): CsvTable {
-  // The parser takes one line ending for the whole file, and joined files mix them.
-  const text = decodeTextFile(content).replaceAll(/\r\n?/g, "\n");
-  const { delimiter, rowIndex: headerIndex, columnNames } = findHeader(text, headerRule);
-  const { data: records, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
-  const [error] = errors;
-  if (error) throw createInvalidFileError(`row ${(error.row ?? 0) + 1}: ${error.message}`);
-  if (records.length > MAX_ROW_COUNT) throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`);
-
-  const rows = records
-    .map((cells, index) => ({ rowNumber: index + 1, cells: trimCells(cells) }))
-    .filter(({ cells }, index) => index > headerIndex && cells.length > 0);
+  const text = decodeCsvText(content);
+  const { delimiter, rowIndex, columnNames } = findHeader(text, headerRule);
+  const rows = parseCsvRows(text, delimiter, rowIndex + 1);
   for (const row of rows) assertWithinColumns(row, columnNames.length);
   return { columnNames, rows };
 }

@@ -74,20 +74,23 @@ async function describeDefinition(definition: string): Promise<CoordinateSystem 
   };
 }
 
+export function getEsriAreaOfUse({
+  extent: [area] = [],
+}: EsriCoordinateSystem): CoordinateSystem["areaOfUse"] {
+  if (!area) return null;
+  // The catalogue writes the degree sign as a tilde.
+  const name = area.areaname.replaceAll("~", "°");
+  return { name, bounds: { west: area.llon, south: area.slat, east: area.rlon, north: area.nlat } };
+}
+
 /** For a code that is newer than GDAL's database. */
 async function describeEsriEntry(entry: EsriCoordinateSystem): Promise<CoordinateSystem | undefined> {
   const coordinateSystem = await describeDefinition(entry.wkt);
   if (!coordinateSystem) return undefined;
-  const [area] = entry.extent ?? [];
   return {
     ...coordinateSystem,
     epsgCode: entry.authority === "EPSG" ? entry.latestWkid : null,
-    areaOfUse: area
-      ? {
-          name: area.areaname,
-          bounds: { west: area.llon, south: area.slat, east: area.rlon, north: area.nlat },
-        }
-      : null,
+    areaOfUse: getEsriAreaOfUse(entry),
     // Esri's first WKT dialect has no axes.
     isNorthingFirst: /AXIS\["[^"]*",north,ORDER\[1\]\](?!.*ORDER\[1\])/.test(entry.wkt2 ?? ""),
   };

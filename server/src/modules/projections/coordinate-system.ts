@@ -8,7 +8,7 @@ export const WGS84_DEFINITION = `EPSG:${WGS84_WKID}`;
 // A national grid is often used beyond its official area: Norway spans five UTM zones and is mapped in one.
 const AREA_OF_USE_MARGIN_DEGREES = 20;
 
-export interface CoordinateSystem extends Omit<Projection, "wkid"> {
+export interface CoordinateSystem extends Omit<Projection, "wkid" | "proj4"> {
   /** What GDAL takes as an SRS: `EPSG:CODE`, `ESRI:WKID` or WKT. */
   definition: string;
   isGeographic: boolean;

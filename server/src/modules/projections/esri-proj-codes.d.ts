@@ -1,6 +1,10 @@
 declare module "@esri/proj-codes" {
   export interface EsriCoordinateSystem {
+    wkid: number;
     latestWkid: number;
+    description: string;
+    /** `codechange` marks an older WKID of `latestWkid`. */
+    deprecated: "no" | "yes" | "codechange";
     wkt: string;
     wkt2?: string;
     authority: string;

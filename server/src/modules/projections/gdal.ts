@@ -17,8 +17,8 @@ async function loadGdal(): ReturnType<typeof initializeGdal> {
   return initialize({ errorHandler: () => undefined });
 }
 
-/** Returns `gdalinfo -json` of a one-pixel raster in `definition`: gdal3.js has no `gdalsrsinfo`. */
-export async function readDefinitionInfo(definition: string): Promise<object> {
+/** Returns `gdalinfo -json OPTIONS` of a one-pixel raster in `definition`: gdal3.js has no `gdalsrsinfo`. */
+export async function readDefinitionInfo(definition: string, options?: string[]): Promise<object> {
   const gdal = await loadGdal();
   const directory = await mkdtemp(join(tmpdir(), "cairnfield-projection-"));
   try {
@@ -30,8 +30,9 @@ export async function readDefinitionInfo(definition: string): Promise<object> {
     );
     const [dataset] = (await gdal.open(path)).datasets;
     if (!dataset) throw new Error(`GDAL opened no dataset at ${path}`);
+    const info = options ? await gdal.gdalinfo(dataset, options) : dataset.info;
     await gdal.close(dataset);
-    return dataset.info;
+    return info;
   } finally {
     await rm(directory, { recursive: true });
   }

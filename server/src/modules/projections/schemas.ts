@@ -17,7 +17,9 @@ export const projectionSchema = z
     proj4: z
       .string()
       .nullable()
-      .describe("A definition for proj4js, with the datum shift; null if it has none."),
+      .describe(
+        "A definition for proj4js, with the datum shift. Null if proj4js cannot draw the projection, and in search results.",
+      ),
   })
   .meta({ id: "Projection" });
 

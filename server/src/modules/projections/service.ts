@@ -36,8 +36,13 @@ export class ProjectionService {
   }
 
   async getProjection(wkid: number): Promise<Projection> {
-    const { epsgCode, name, units, areaOfUse } = await this.getCoordinateSystem(wkid);
-    return { wkid, epsgCode, name, units, areaOfUse };
+    const { epsgCode, name, units, areaOfUse, definition } = await this.getCoordinateSystem(wkid);
+    const proj4 = await this.workers.maps.runTask("createProj4Definition", definition, areaOfUse?.bounds);
+    return { wkid, epsgCode, name, units, areaOfUse, proj4: proj4 ?? null };
+  }
+
+  searchProjections(query: string): Promise<Projection[]> {
+    return this.workers.maps.runTask("searchProjections", query);
   }
 
   /** Returns undefined when part of the extent is not on the Earth. */
