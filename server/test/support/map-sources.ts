@@ -3,7 +3,7 @@ import sharp from "sharp";
 import type { Extent, Point } from "../../src/modules/projections/geometry.ts";
 import { getBaseUrl, startLoopbackServer } from "./loopback-server.ts";
 
-export interface SourceReply {
+interface SourceReply {
   status?: number;
   headers?: Record<string, string>;
   body?: Buffer | string;
