@@ -86,7 +86,7 @@ test("logic and choice editors", async ({ site, admin, captureScreen }) => {
   );
   await captureScreen("choices-paste");
   await site.pressDialogButton("Continue");
-  await site.getButton("Back").last().waitFor();
+  await page.getByRole("table", { name: "Preview" }).waitFor();
   await captureScreen("choices-import-preview");
 
   await showSection("Trunk diameter", "Calculation");

@@ -1,7 +1,7 @@
 import { MAX_CHOICE_COUNT, type Choice } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
 import { buildChoice, buildScope, buildSurvey } from "~/features/designer-logic/testing/survey-builder";
-import { createImportTarget, guessImportSettings, planImport } from "./import-choices";
+import { createImportTarget, guessImportSettings, planImport, removeTitleRows } from "./import-choices";
 import { guessHasColumns } from "./pasted-text";
 
 interface ImportOptions {
@@ -19,8 +19,9 @@ function importLines(
     buildSurvey([{ name: "species", type, choiceListId: "list" }], { list: items }),
     "species",
   );
-  const table = { rows: lines.map((line) => line.split("|")), firstRowNumber: 1 };
-  return planImport(scope, table, { ...guessImportSettings(table, createImportTarget(scope)), mode });
+  const target = createImportTarget(scope);
+  const table = removeTitleRows({ rows: lines.map((line) => line.split("|")), firstRowNumber: 1 }, target);
+  return planImport(scope, table, { ...guessImportSettings(table, target), mode });
 }
 
 test.each([
@@ -42,6 +43,7 @@ test.each([
   [["|q1|Oak|"], buildChoice("q1", "Oak")],
   [["name|Tree family", "Red oak|Beech"], buildChoice("red_oak", "Red oak", { tree_family: "Beech" })],
   [["list_name|name|label|label::French (fr)", "trees|q1|Oak|Chêne"], buildChoice("q1", "Oak")],
+  [["Our trees|", "value|label", "q1|Oak"], buildChoice("q1", "Oak")],
   [["value", "Q1"], buildChoice("Q1")],
 ])("reads %j", (lines, expectedChoice) => {
   expect(importLines(lines).choices).toEqual([expectedChoice]);

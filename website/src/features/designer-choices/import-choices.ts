@@ -32,6 +32,14 @@ export function createImportTarget({ definition, question }: ChoiceScope): Impor
   return { defaultLang: definition.defaultLang, languages: definition.languages, columns: [...columns] };
 }
 
+/** Drops a title above the headings, which the server cannot tell from a short first row. */
+export function removeTitleRows(table: ParsedTable, target: ImportTarget): ParsedTable {
+  const { rows, firstRowNumber } = table;
+  const index = rows.findIndex((row) => row.filter((cell) => cell !== "").length > 1);
+  const hasTitle = index > 0 && isHeaderRow(rows[index] ?? [], target);
+  return hasTitle ? { rows: rows.slice(index), firstRowNumber: firstRowNumber + index } : table;
+}
+
 export function guessImportSettings({ rows }: ParsedTable, target: ImportTarget): ImportSettings {
   const hasHeader = isHeaderRow(rows[0] ?? [], target);
   return { hasHeader, roles: guessColumnRoles(rows, hasHeader, target), mode: "append" };

@@ -3,7 +3,6 @@ import { Button, Checkbox, FileButton, Group, Modal, Stack, Text, Textarea } fro
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { IoCloudUploadOutline } from "react-icons/io5";
-import { ApiError } from "~/api/client";
 import { describeError } from "~/api/error-text";
 import { parseTable } from "~/api/tables";
 import { Notice } from "~/components/notice";
@@ -15,10 +14,7 @@ import { ImportPreview } from "./import-preview";
 import { createPastedFile, guessHasColumns } from "./pasted-text";
 
 function describeReadError(error: Error): string {
-  const isUnreadable = error instanceof ApiError && error.status === 422;
-  return isUnreadable
-    ? `Save it as CSV (UTF-8) and try again. The server said: ${error.message}`
-    : describeError(error);
+  return describeError(error, { invalid_file: `Nothing was imported: ${error.message}.` });
 }
 
 interface ImportDialogProps {
@@ -45,7 +41,7 @@ export function ImportDialog({ scope, initialText, onChange, onClose }: ImportDi
       {parsing.data ? (
         <ImportPreview
           scope={scope}
-          table={parsing.data}
+          parsedTable={parsing.data}
           onBack={parsing.reset}
           onImport={(choices, importedCount) => {
             onChange(setChoices(scope.definition, scope.question, choices));

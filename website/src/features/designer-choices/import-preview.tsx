@@ -6,7 +6,7 @@ import { Notice } from "~/components/notice";
 import { getChoices } from "~/features/designer-logic/question-lookup";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { listBrokenReaders, type ChoiceScope } from "./choice-edits";
-import { createImportTarget, guessImportSettings, planImport } from "./import-choices";
+import { createImportTarget, guessImportSettings, planImport, removeTitleRows } from "./import-choices";
 import { guessColumnRoles } from "./import-columns";
 import { ImportTable } from "./import-table";
 import { formatNames } from "./value-references";
@@ -15,13 +15,14 @@ const MAX_LISTED_FAULT_COUNT = 8;
 
 interface ImportPreviewProps {
   scope: ChoiceScope;
-  table: ParsedTable;
+  parsedTable: ParsedTable;
   onBack: () => void;
   onImport: (choices: Choice[], importedCount: number) => void;
 }
 
-export function ImportPreview({ scope, table, onBack, onImport }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ scope, parsedTable, onBack, onImport }: ImportPreviewProps): ReactNode {
   const target = useMemo(() => createImportTarget(scope), [scope]);
+  const table = useMemo(() => removeTitleRows(parsedTable, target), [parsedTable, target]);
   const [settings, setSettings] = useState(() => guessImportSettings(table, target));
   const { choices, importedCount, faults } = useMemo(
     () => planImport(scope, table, settings),

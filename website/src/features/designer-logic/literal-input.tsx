@@ -61,7 +61,7 @@ export function LiteralInput({
       type={kind === "date" || kind === "time" ? kind : "text"}
       aria-label={label}
       autoComplete="off"
-      placeholder={placeholder ?? (kind === "integer" || kind === "decimal" ? "Number" : "Value")}
+      placeholder={placeholder ?? "Value"}
       value={text}
       error={findLiteralError(text, kind, choices) !== undefined}
       onChange={({ currentTarget }) => onChange(currentTarget.value)}

@@ -8,6 +8,8 @@ export interface RuleOperator {
   valueKind?: LiteralKind;
   /** Whether the value may be another question's answer. */
   acceptsReference?: boolean;
+  /** Set where the words do not make that obvious. */
+  isTrueWhenEmpty?: boolean;
   placeholder?: string;
   format: (subject: string, value: string) => string;
 }
@@ -17,6 +19,7 @@ function createComparisons(valueKind: LiteralKind, symbolsByLabel: Record<string
     label,
     valueKind,
     acceptsReference: valueKind !== "choice",
+    isTrueWhenEmpty: symbol === "!=",
     format: (subject, value) => `${subject} ${symbol} ${value}`,
   }));
 }
@@ -35,7 +38,12 @@ function createCall(label: string, functionName: string, valueKind: LiteralKind)
 }
 
 function createNegation(label: string, operator: RuleOperator): RuleOperator {
-  return { ...operator, label, format: (subject, value) => `not(${operator.format(subject, value)})` };
+  return {
+    ...operator,
+    label,
+    isTrueWhenEmpty: true,
+    format: (subject, value) => `not(${operator.format(subject, value)})`,
+  };
 }
 
 const EQUALITY = { is: "=", "is not": "!=" };

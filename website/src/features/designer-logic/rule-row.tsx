@@ -35,6 +35,7 @@ export function RuleRow({
 }: RuleRowProps): ReactNode {
   const subject = findSubject(rule.subjectName, scope);
   const operator = findOperator(rule, scope);
+  const isFinished = formatRule(rule, scope) !== undefined;
   const valueError =
     operator?.valueKind && rule.value.kind === "literal"
       ? findLiteralError(rule.value.text, operator.valueKind, getChoices(scope.definition, subject))
@@ -61,6 +62,7 @@ export function RuleRow({
               style={{ "--character-count": operator.label.length }}
               comboboxProps={{ width: 200, position: "bottom-start", shadow: "md", keepMounted: false }}
               maxDropdownHeight={480}
+              rightSectionWidth={26}
               data={listOperators(subject.type).map(({ label }) => label)}
               value={operator.label}
               onChange={(label) => label && onChange(setRuleOperator(rule, label, scope))}
@@ -84,7 +86,12 @@ export function RuleRow({
           <FieldMessage tone="error">{valueError}</FieldMessage>
         </div>
       )}
-      {!valueError && formatRule(rule, scope) === undefined && (
+      {!valueError && isFinished && field === "relevant" && operator?.isTrueWhenEmpty && (
+        <Text className={classes.message} size="xs" c="dimmed">
+          Also true while that question has no answer.
+        </Text>
+      )}
+      {!valueError && !isFinished && (
         <Text className={classes.message} size="xs" c="dimmed">
           This rule has no effect until it has {subject ? "a value" : "a question"}.
         </Text>

@@ -17,17 +17,17 @@
 }
 
 .subject {
-  flex: 3 1 136px;
+  flex: 3 1 134px;
 }
 
 .operator {
   /* As wide as its words, so that a short one leaves room for the value. */
-  flex: 0 1 calc(var(--character-count) * 0.43rem + 52px);
-  min-width: 72px;
+  flex: 0 1 calc(var(--character-count) * 0.42rem + 42px);
+  min-width: 68px;
 }
 
 .value {
-  flex: 2 1 100px;
+  flex: 2 1 88px;
 }
 
 .wideValue {

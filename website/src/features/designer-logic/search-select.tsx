@@ -60,7 +60,9 @@ export function SearchSelect({
           value={search ?? selectedOption?.label ?? ""}
           error={isInvalid}
           leftSection={Icon && <Icon size={16} aria-hidden />}
+          leftSectionWidth={32}
           leftSectionPointerEvents="none"
+          rightSectionWidth={rightSection ? undefined : 26}
           rightSection={rightSection ?? <Combobox.Chevron />}
           rightSectionPointerEvents={rightSection ? "all" : "none"}
           onChange={({ currentTarget }) => {
