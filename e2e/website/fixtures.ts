@@ -1,12 +1,18 @@
-import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { promisify } from "node:util";
 import { expect } from "@playwright/test";
 import { AdminClient } from "@/dev/admin-client";
 import { DEMO_ADMIN, DEMO_ORGANIZATION_NAME } from "@/dev/demo/logins";
+import { queryDatabase } from "@/dev/query-database";
 import { test as appTest } from "../support/fixtures";
 import { collectPageErrors } from "../support/page-errors";
 import { WebsiteDriver } from "../support/website-driver";
+
+// What `create-organization` does, without the seconds that it takes to start.
+const COPY_ORGANIZATION_SQL = `
+  with organization as (insert into organizations (id, name) values (gen_random_uuid(), $1) returning id)
+  insert into users (id, org_id, email, display_name, role, password_hash)
+  select gen_random_uuid(), organization.id, $2, display_name, role, password_hash
+  from organization, users where email = $3`;
 
 interface Fixtures {
   /** The first admin of a new, empty organization. `admin` and `member` belong to it too. */
@@ -22,18 +28,11 @@ export const test = appTest.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   adminLogin: async ({}, provide) => {
     const login = { ...DEMO_ADMIN, email: `admin.${randomUUID().slice(0, 6)}@alderbay.example` };
-    const options = [
-      "--name",
+    await queryDatabase(process.env.DATABASE_URL, COPY_ORGANIZATION_SQL, [
       DEMO_ORGANIZATION_NAME,
-      "--email",
       login.email,
-      "--display-name",
-      login.displayName,
-    ];
-    await promisify(execFile)("npm", ["run", "create-organization", "--", ...options], {
-      cwd: "server",
-      env: { ...process.env, ADMIN_PASSWORD: login.password },
-    });
+      DEMO_ADMIN.email,
+    ]);
     await provide(login);
   },
   admin: async ({ adminLogin }, provide) => {

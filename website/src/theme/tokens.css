@@ -1,4 +1,11 @@
+/* The build rewrites `light-dark()` for older browsers, which works only with a literal `color-scheme`. */
+:root[data-mantine-color-scheme="dark"] {
+  color-scheme: dark;
+}
+
 :root {
+  color-scheme: light;
+
   --cf-background: light-dark(#ffffff, #121212);
   --cf-tinted-background: light-dark(#fef6fb, #1a1116);
   --cf-surface: light-dark(#fafafa, #1e171b);

@@ -61,7 +61,7 @@ function VersionRow({
     onSuccess: () => setDetail(undefined),
   });
   const restoration = useMutation({
-    mutationFn: () => queryClient.fetchQuery(getVersionDefinitionQuery(survey.id, version)),
+    mutationFn: () => queryClient.query(getVersionDefinitionQuery(survey.id, version)),
     meta: { keepsQueries: true },
     onSuccess: (definition) => {
       onRestoreDefinition(definition);
