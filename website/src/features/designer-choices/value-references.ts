@@ -61,9 +61,10 @@ export function listValueReaders(
   values: ReadonlySet<string>,
 ): string[] {
   const ownerNames = collectOwnerNames(definition, question);
+  // Each keystroke in a label asks about one value, so most expressions need not be tokenized.
+  const [requiredText = ""] = values.size === 1 ? values : [];
   const sites = listExpressions(definition).filter((site) => {
-    if (!isOwnedSite(site, ownerNames) && ![...ownerNames].some((name) => site.source.includes(name)))
-      return false;
+    if (!site.source.includes(requiredText)) return false;
     const tokens = listTokens(site.source);
     const texts = tokens.flatMap((token) => readTokenText(token) ?? []);
     if (isAnswerSite(site, ownerNames)) {

@@ -17,10 +17,10 @@ interface ModeHeaderProps {
 /** A heading with the switch between guided controls and expression text. */
 export function ModeHeader({ title, guidedLabel, mode, onModeChange }: ModeHeaderProps): ReactNode {
   const expressionLabel = (
-    <Group component="span" gap={6} wrap="nowrap">
-      <IoCodeSlashOutline size={14} aria-hidden />
+    <>
+      <IoCodeSlashOutline size={14} aria-hidden style={{ marginRight: 6, verticalAlign: -3 }} />
       Expression
-    </Group>
+    </>
   );
   return (
     <Group justify="space-between" gap="xs">
