@@ -1,4 +1,4 @@
-import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { compileSurvey, type CompiledSurvey, type SurveyDefinition } from "@cairnfield/form-engine";
 import { ActionIcon, Group, SegmentedControl, Title, Tooltip } from "@mantine/core";
 import { useDebouncedValue, useElementSize } from "@mantine/hooks";
 import { useMemo, useState, type ReactNode } from "react";
@@ -13,7 +13,6 @@ import { Notice } from "~/components/notice";
 import { StateMessage } from "~/components/state-message";
 import classes from "./preview/preview.module.css";
 import { RunningPreview } from "./preview/running-preview";
-import { compileDraft } from "./preview/trial-answers";
 
 const COMPILE_DELAY_MS = 150;
 const TABLET_WIDTH_PX = 640;
@@ -34,6 +33,15 @@ const DEVICE_OPTIONS = [
   buildDeviceOption("Phone", IoPhonePortraitOutline),
   buildDeviceOption("Tablet", IoTabletPortraitOutline),
 ];
+
+/** Undefined for a definition that cannot be evaluated. The designer lists the reasons. */
+function compileDraft(definition: SurveyDefinition): CompiledSurvey | undefined {
+  try {
+    return compileSurvey(definition);
+  } catch {
+    return undefined;
+  }
+}
 
 interface FormPreviewProps {
   /** May be invalid, in which case the last valid one stays on screen. */

@@ -100,3 +100,14 @@ textarea.field[data-multiline] {
 [dir="rtl"] .directionalIcon {
   scale: -1 1;
 }
+
+.cardFooter {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 8px;
+  padding: 8px;
+  padding-inline-start: 14px;
+  border-top: 1px solid var(--cf-border);
+}

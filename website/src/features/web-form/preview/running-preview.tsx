@@ -4,9 +4,9 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { client, readReply } from "~/api/client";
 import { FormProvider } from "../state/form-context";
 import { createFormStore } from "../state/form-store";
+import { replaceSurvey } from "../state/replace-survey";
 import { PreviewScreen } from "./preview-screen";
 import { revealQuestion } from "./selected-question";
-import { replaceSurvey } from "./trial-answers";
 
 interface RunningPreviewProps {
   survey: CompiledSurvey;

@@ -9,6 +9,11 @@ import { useId, type ComponentType, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FieldError } from "../controls/field-error";
 import { RichText } from "../controls/rich-text";
+import { GeopointQuestion } from "../location/geopoint-question";
+import { AudioQuestion } from "../media/audio-question";
+import { BarcodeQuestion } from "../media/barcode-question";
+import { PhotoQuestion } from "../media/photo-question";
+import { SignatureQuestion } from "../media/signature-question";
 import { changeAnswer } from "../state/answer-actions";
 import { useFormHost, useFormSelector, useQuestionTexts } from "../state/form-context";
 import { DateQuestion } from "./date-question";
@@ -31,6 +36,11 @@ const INPUTS_BY_TYPE: Partial<Record<QuestionType, ComponentType<QuestionInputPr
   date: DateQuestion,
   time: DateQuestion,
   datetime: DateQuestion,
+  geopoint: GeopointQuestion,
+  photo: PhotoQuestion,
+  audio: AudioQuestion,
+  signature: SignatureQuestion,
+  barcode: BarcodeQuestion,
   repeat: RepeatQuestion,
 };
 

@@ -33,7 +33,9 @@ export function changeAttachment(
   const session = store.getState();
   if (!hasPath(session, path)) return;
   const replacedId = getScalarText(getQuestionState(session.formState, path).value);
-  const { [replacedId]: _replaced, ...attachments } = session.attachments;
+  const attachments = Object.fromEntries(
+    Object.entries(session.attachments).filter(([id]) => id !== replacedId),
+  );
   store.setState({
     attachments: attachment ? { ...attachments, [attachment.id]: attachment } : attachments,
     formState: setAnswer(session.survey, session.formState, path, attachment?.id),

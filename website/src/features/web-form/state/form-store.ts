@@ -10,7 +10,8 @@ import { createStore, type StoreApi } from "zustand";
 
 export interface Attachment {
   id: string;
-  blob: Blob;
+  /** Not a Blob, which Safari cannot store in a private window. */
+  bytes: Uint8Array<ArrayBuffer>;
   mime: string;
   sizeBytes: number;
   sha256: string;
@@ -34,6 +35,8 @@ export interface FormSession {
   scrollRequest?: ScrollRequest;
   /** The question that the designer is editing. */
   markedQuestionName?: string;
+  /** The time of the first Submit. An edit keeps it, because the server evaluates the answers at that time. */
+  submittedAt?: string;
   isSubmitAttempted: boolean;
   /** The files that are being recorded or processed. The user cannot leave the page until it is 0. */
   pendingCaptureCount: number;
@@ -41,22 +44,24 @@ export interface FormSession {
 
 export type FormStore = StoreApi<FormSession>;
 
-interface FormStoreOptions extends Partial<Pick<FormSession, "attachments" | "pageName" | "openRowId">> {
+interface FormStoreOptions extends Partial<
+  Pick<FormSession, "attachments" | "pageName" | "openRowId" | "submittedAt">
+> {
   survey: CompiledSurvey;
   language: string;
   /** Undefined starts a new response with its defaults. */
   answers?: Answers;
 }
 
-export function createFormContext(): FormContext {
-  return { now: formatRFC3339(new Date(), { fractionDigits: 3 }) };
+export function createFormContext(submittedAt?: string): FormContext {
+  return { now: submittedAt ?? formatRFC3339(new Date(), { fractionDigits: 3 }) };
 }
 
 export function createFormStore({ answers, attachments = {}, ...options }: FormStoreOptions): FormStore {
   return createStore<FormSession>(() => ({
     ...options,
     attachments,
-    formState: createFormState(options.survey, answers, createFormContext()),
+    formState: createFormState(options.survey, answers, createFormContext(options.submittedAt)),
     isSubmitAttempted: false,
     pendingCaptureCount: 0,
   }));

@@ -61,8 +61,8 @@ export function showQuestion(
 
 /** Evaluates the form at the current time, and shows its first error if it has one. */
 export function validateForm(store: FormStore): ValidationError[] {
-  const { survey, formState: staleState } = store.getState();
-  const formState = setFormContext(survey, staleState, createFormContext());
+  const { survey, formState: staleState, submittedAt } = store.getState();
+  const formState = setFormContext(survey, staleState, createFormContext(submittedAt));
   const errors = listValidationErrors(survey, formState);
   store.setState({ formState, isSubmitAttempted: errors.length > 0 });
   if (errors[0]) showQuestion(store, errors[0].path);

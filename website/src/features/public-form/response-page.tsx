@@ -1,0 +1,118 @@
+import { Button, Group, Text } from "@mantine/core";
+import { useDocumentTitle, useWindowEvent } from "@mantine/hooks";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IoCheckmarkDone, IoPhonePortraitOutline } from "react-icons/io5";
+import { useStore } from "zustand";
+import { Notice } from "~/components/notice";
+import { DeleteButton } from "~/features/web-form/controls/delete-button";
+import { FormButton } from "~/features/web-form/controls/form-button";
+import { FormDirection } from "~/features/web-form/layout/form-direction";
+import { LanguageSwitch } from "~/features/web-form/layout/language-switch";
+import { FormProvider } from "~/features/web-form/state/form-context";
+import { PageFrame } from "./page-frame";
+import classes from "./public-form.module.css";
+import { ResponseBody } from "./response-body";
+import type { PublicResponse } from "./response/public-response";
+
+interface ResponsePageProps {
+  response: PublicResponse;
+  /** Opens a blank response. */
+  onRestart: () => void;
+}
+
+function SaveFailureNotice({ response }: Pick<ResponsePageProps, "response">): ReactNode {
+  const { t } = useTranslation();
+  const hasFailed = useStore(response.autosave.statusStore, (status) => status === "failed");
+  useWindowEvent("beforeunload", (event) => {
+    const isUnsaved = ["pending", "failed"].includes(response.autosave.statusStore.getState());
+    if (isUnsaved || response.formStore.getState().pendingCaptureCount > 0) event.preventDefault();
+  });
+  if (!hasFailed) return null;
+  return (
+    <div className={classes.saveFailure}>
+      <Notice
+        tone="error"
+        title={t("form.saveFailed.title")}
+        action={
+          <FormButton color="error" variant="outline" onClick={() => void response.autosave.saveDraft()}>
+            {t("common.tryAgain")}
+          </FormButton>
+        }
+      >
+        {t("page.saveFailed")}
+      </Notice>
+    </div>
+  );
+}
+
+function EditingFooter({ response, onRestart }: ResponsePageProps): ReactNode {
+  const { t } = useTranslation();
+  const isSaving = useStore(response.autosave.statusStore, (status) => status !== "failed");
+  const deepLink = `cairnfield://s/${response.publicSurvey.publicCode}?server=${encodeURIComponent(location.origin)}`;
+  return (
+    <>
+      <Button
+        component="a"
+        href={deepLink}
+        variant="subtle"
+        h={48}
+        px="sm"
+        fz={15}
+        leftSection={<IoPhonePortraitOutline size={18} aria-hidden />}
+      >
+        {t("page.openApp")}
+      </Button>
+      <DeleteButton
+        isLabelVisible
+        label={t("page.startOver")}
+        confirmation={t("page.confirmStartOver")}
+        onDelete={() => void response.autosave.deleteDraft().then(onRestart)}
+      />
+      {isSaving && (
+        <Group w="100%" justify="center" gap={4} c="dimmed" fz="xs">
+          <IoCheckmarkDone size={14} aria-hidden />
+          {t("form.saveStatus.unchanged")}
+        </Group>
+      )}
+    </>
+  );
+}
+
+function ResponseFrame({ response, onRestart }: ResponsePageProps): ReactNode {
+  const { t } = useTranslation();
+  const phase = useStore(response.phaseStore);
+  const { definition, orgName } = response.publicSurvey;
+  useDocumentTitle(`${definition.title} · ${orgName}`);
+  const heading = (
+    <>
+      <h1 className={classes.title}>
+        <bdi>{definition.title}</bdi>
+      </h1>
+      <Text size="sm" mt={2}>
+        <bdi>{orgName}</bdi> · {t("page.noAccount")}
+      </Text>
+    </>
+  );
+  return (
+    <FormDirection>
+      <PageFrame
+        action={<LanguageSwitch />}
+        heading={heading}
+        footer={phase.status === "editing" && <EditingFooter response={response} onRestart={onRestart} />}
+      >
+        <SaveFailureNotice response={response} />
+        <ResponseBody response={response} phase={phase} onStartAnother={onRestart} />
+      </PageFrame>
+    </FormDirection>
+  );
+}
+
+export function ResponsePage(props: ResponsePageProps): ReactNode {
+  const { formStore, publicSurvey } = props.response;
+  return (
+    <FormProvider store={formStore} surveyMap={publicSurvey.webMap} publicCode={publicSurvey.publicCode}>
+      <ResponseFrame {...props} />
+    </FormProvider>
+  );
+}

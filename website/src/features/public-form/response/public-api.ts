@@ -1,0 +1,59 @@
+import { client, type Schemas } from "~/api/client";
+import type { Attachment } from "~/features/web-form/state/form-store";
+import { classifyRefusal, RequestFailure } from "./request-failure";
+
+export type PublicSurvey = Schemas["PublicSurvey"];
+export type Submission = Schemas["ResponseSubmission"];
+
+const REQUEST_TIMEOUT_MS = 60_000;
+// An admin's session cookie would make the response theirs.
+const ANONYMOUS = { credentials: "omit" } as const;
+
+/** `isExpected` tells the API's reply from any other JSON with a successful status. */
+async function readBody<Body>(
+  request: Promise<{ data?: Body; error?: Schemas["Problem"]; response: Response }>,
+  isExpected: (body: Body) => boolean,
+): Promise<Body> {
+  const { data, error, response } = await request;
+  if (!response.ok) throw classifyRefusal(response, error);
+  if (!data || !isExpected(data)) throw new RequestFailure("unexpectedReply");
+  return data;
+}
+
+export function fetchPublicSurvey(code: string): Promise<PublicSurvey> {
+  const request = client.GET("/public/{code}", {
+    ...ANONYMOUS,
+    params: { path: { code } },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  return readBody(request, (survey) => Object.hasOwn(survey, "definition"));
+}
+
+/** Resolves to the ids of the files that the server still lacks. */
+export async function postSubmission(surveyId: string, submission: Submission): Promise<string[]> {
+  const request = client.POST("/surveys/{id}/responses", {
+    ...ANONYMOUS,
+    params: { path: { id: surveyId } },
+    body: submission,
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  const receipt = await readBody(
+    request,
+    ({ remoteId, revisionId }) => remoteId === submission.id && revisionId === submission.revisionId,
+  );
+  return receipt.missingAttachmentIds;
+}
+
+/** Has no timeout, because `fetch` cannot tell a slow upload from a stalled one. */
+export async function postAttachment(responseId: string, { id, bytes, mime }: Attachment): Promise<string[]> {
+  const parts = new FormData();
+  parts.append("attachmentId", id);
+  parts.append("file", new Blob([bytes], { type: mime }), id);
+  const request = client.POST("/responses/{id}/attachments", {
+    ...ANONYMOUS,
+    params: { path: { id: responseId } },
+    body: { attachmentId: id, file: id },
+    bodySerializer: () => parts,
+  });
+  return (await readBody(request, ({ attachmentId }) => attachmentId === id)).missingAttachmentIds;
+}
