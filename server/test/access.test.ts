@@ -6,7 +6,7 @@ import openApiDocument from "../openapi.json" with { type: "json" };
 import type { ResponseSubmission } from "../src/modules/responses/schemas.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildEdit, buildNewUser, buildSharing, buildSubmission, PASSWORD } from "./support/factories.ts";
-import { test as baseTest, type Client } from "./support/fixtures.ts";
+import { PUBLIC_URL, test as baseTest, type Client } from "./support/fixtures.ts";
 import { DEFINITION } from "./support/public-surveys.ts";
 import {
   createGroup,
@@ -17,6 +17,7 @@ import {
 } from "./support/requests.ts";
 import {
   authenticateAtProvider,
+  CODE_VERIFIER,
   configureProvider,
   obtainSsoCode,
   sendCodeExchange,
@@ -31,6 +32,7 @@ import {
   uploadAddresses,
   uploadFeatures,
 } from "./support/web-maps.ts";
+import { createLinkToken, sendRedemption } from "./support/website-session.ts";
 
 /**
  * The statuses for an anonymous caller, another organization's admin, another member, the author and an admin.
@@ -40,7 +42,6 @@ const ACCESS_TABLE = [
   { statuses: [200, 200, 200, 200, 200], route: "GET /health" },
   { statuses: [200, 200, 200, 200, 200], route: "GET /portal" },
   { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}" },
-  { statuses: [200, 200, 200, 200, 200], route: "GET /s/{code}" },
   { statuses: [200, 200, 200, 200, 200], route: "POST /auth/login" },
   { statuses: [401, 204, 204, 204, 204], route: "POST /auth/logout" },
   { statuses: [200, 200, 200, 200, 200], route: "POST /auth/sso/start" },
@@ -51,6 +52,18 @@ const ACCESS_TABLE = [
   { statuses: [401, 204, 403, 403, 204], route: "DELETE /organization/sso" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /users" },
   { statuses: [401, 201, 403, 403, 201], route: "POST /users" },
+  { statuses: [200, 200, 200, 200, 200], route: "POST /auth/session" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /auth/session" },
+  { statuses: [204, 204, 204, 204, 204], route: "DELETE /auth/session" },
+  { statuses: [200, 200, 200, 200, 200], route: "POST /auth/session/sso" },
+  { statuses: [200, 200, 200, 200, 200], route: "POST /auth/password-link" },
+  { statuses: [200, 200, 200, 200, 200], route: "POST /auth/password-link/redeem" },
+  { statuses: [401, 204, 204, 204, 204], route: "PUT /account/password" },
+  { statuses: [401, 204, 403, 403, 204], route: "PATCH /organization" },
+  { statuses: [401, 201, 403, 403, 201], route: "POST /users/invitations" },
+  { statuses: [401, 404, 403, 403, 200], route: "PATCH /users/{id}" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /users/{id}/password-link" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /users/{id}/tokens" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /groups" },
   { statuses: [401, 201, 403, 403, 201], route: "POST /groups" },
   { statuses: [401, 404, 403, 403, 200], route: "PATCH /groups/{id}" },
@@ -59,6 +72,14 @@ const ACCESS_TABLE = [
   { statuses: [401, 201, 403, 403, 201], route: "POST /surveys" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}" },
   { statuses: [401, 404, 403, 403, 200], route: "PATCH /surveys/{id}" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /surveys/{id}" },
+  { statuses: [401, 404, 403, 403, 204], route: "POST /surveys/{id}/restore" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /surveys/{id}/duplicate" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/public-code" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /survey-overviews" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /survey-overviews/{id}" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/published-questions" },
+  { statuses: [401, 200, 403, 403, 200], route: "POST /tables/parse" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/sharing" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/draft" },
   { statuses: [401, 404, 403, 403, 200], route: "PUT /surveys/{id}/draft" },
@@ -75,6 +96,8 @@ const ACCESS_TABLE = [
   { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}/web-map" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}/web-map" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /projections/{wkid}" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /projections" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /default-layer" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /web-maps" },
   { statuses: [401, 201, 403, 403, 201], route: "POST /web-maps" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /web-maps/{id}" },
@@ -95,6 +118,7 @@ const ACCESS_TABLE = [
 const methodSchema = z.enum(["get", "post", "put", "patch", "delete"]);
 
 interface Scenario {
+  admin: Client;
   author: Client;
   groupId: string;
   surveyId: string;
@@ -108,6 +132,11 @@ interface Scenario {
 
 const REQUEST_BODIES: Record<string, object> = {
   "POST /auth/login": { email: "member@north.example", password: PASSWORD },
+  "POST /auth/session": { email: "member@north.example", password: PASSWORD },
+  "PUT /account/password": { currentPassword: PASSWORD, newPassword: PASSWORD },
+  "PATCH /organization": { name: "Renamed" },
+  "PATCH /users/{id}": { displayName: "Renamed" },
+  "POST /surveys/{id}/duplicate": { title: "Copy" },
   "POST /groups": { name: "Crew", memberIds: [] },
   "PATCH /groups/{id}": { name: "Renamed" },
   "POST /surveys": { definition: DEFINITION },
@@ -128,6 +157,24 @@ const REQUEST_SENDERS: Record<string, (caller: Agent, scenario: Scenario) => Pro
     caller.get(await authenticateAtProvider(caller, author.user.email)),
   "POST /auth/sso/token": async (caller, { author }) =>
     sendCodeExchange(caller, await obtainSsoCode(caller, author.user.email)),
+  "POST /auth/session/sso": async (caller, { author }) => {
+    const code = await obtainSsoCode(caller, author.user.email);
+    return caller
+      .post("/auth/session/sso")
+      .set("Origin", PUBLIC_URL)
+      .send({ code, codeVerifier: CODE_VERIFIER });
+  },
+  "POST /auth/password-link": async (caller, { admin, author }) => {
+    const token = await createLinkToken(admin, author.user.id);
+    return caller.post("/auth/password-link").send({ token });
+  },
+  "POST /auth/password-link/redeem": async (caller, { admin, author }) =>
+    sendRedemption(caller, await createLinkToken(admin, author.user.id)),
+  "POST /users/invitations": (caller) =>
+    caller.post("/users/invitations").send(buildNewUser({ email: `${randomUUID()}@example.org` })),
+  "POST /tables/parse": (caller) =>
+    caller.post("/tables/parse").attach("file", Buffer.from("Oak"), "list.csv"),
+  "GET /projections": (caller) => caller.get("/projections?q=27700"),
   "PUT /organization/sso": (caller, { providerSettings }) =>
     caller.put("/organization/sso").send(providerSettings),
   "POST /users": (caller) =>
@@ -151,6 +198,8 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
   const [method, pathTemplate] = route.split(" ");
   const path = pathTemplate
     .replace("/groups/{id}", `/groups/${scenario.groupId}`)
+    .replace("/users/{id}", `/users/${scenario.author.user.id}`)
+    .replace("/survey-overviews/{id}", `/survey-overviews/${scenario.surveyId}`)
     .replace("/surveys/{id}", `/surveys/${scenario.surveyId}`)
     .replace("/responses/{id}", `/responses/${scenario.response.id}`)
     .replace("/web-maps/{id}", `/web-maps/${scenario.webMapId}`)
@@ -160,7 +209,9 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
     .replace("{attachmentId}", PHOTO.id)
     .replace("{code}", scenario.publicCode)
     .replace("{version}", "1");
-  return caller[methodSchema.parse(method.toLowerCase())](path).send(REQUEST_BODIES[route]);
+  return caller[methodSchema.parse(method.toLowerCase())](path)
+    .set("Origin", PUBLIC_URL)
+    .send(REQUEST_BODIES[route]);
 }
 
 const test = baseTest.extend<{ scenario: Scenario }>({
@@ -176,6 +227,7 @@ const test = baseTest.extend<{ scenario: Scenario }>({
     const { id: layerId } = await createLayer(admin, webMapId, GEOJSON_SOURCE);
     await uploadAddresses(admin, buildAddressCsv("1 Mill Road")).expect(200);
     await provide({
+      admin,
       author: member,
       groupId,
       surveyId,

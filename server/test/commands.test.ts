@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { stat, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { createServer } from "node:net";
+import express from "express";
 import supertest from "supertest";
 import { describe, expect, onTestFinished } from "vitest";
 import { z } from "zod";
@@ -11,6 +12,7 @@ import { assertMigrationsApplied } from "../src/db/migrator.ts";
 import { organizations } from "../src/db/schema/accounts.ts";
 import { PASSWORD } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
+import { getBaseUrl, startLoopbackServer } from "./support/loopback-server.ts";
 import { sendSsoStart } from "./support/sso.ts";
 import { runInParallel } from "./support/requests.ts";
 
@@ -23,10 +25,10 @@ function reserveDatabaseUrl(): string {
   return databaseUrl;
 }
 
-function startServer(entryPoint: string, databaseUrl: string, mediaDirectory: string) {
+function startServer(entryPoint: string, databaseUrl: string, mediaDirectory: string, settings = {}) {
   const abortController = new AbortController();
   onTestFinished(() => abortController.abort());
-  const environment = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PUBLIC_URL };
+  const environment = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PUBLIC_URL, ...settings };
   return startServerProcess(entryPoint, environment, abortController.signal);
 }
 
@@ -182,6 +184,31 @@ describe("dev", () => {
       expect(reply.body.code).toBe(expectedCode);
     },
   );
+
+  test.for([
+    ["/admin/src/main.tsx?t=1", "/admin/src/main.tsx?t=1"],
+    ["/s/ABCDE23456", "/admin/form.html"],
+  ])("forwards %s to VITE_URL as %s", async ([path, expectedPath], { databaseUrl, mediaDirectory }) => {
+    const vite = await startLoopbackServer(express().use(({ url }, response) => response.json(url)));
+    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory, {
+      VITE_URL: getBaseUrl(vite),
+    });
+
+    const reply = await fetch(baseUrl + path);
+
+    expect(await reply.json()).toBe(expectedPath);
+  });
+
+  test("refuses a website sign-in from another origin", async ({ databaseUrl, mediaDirectory, admin }) => {
+    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory);
+
+    const reply = await supertest(baseUrl)
+      .post("/auth/session")
+      .set("Origin", "http://localhost:8081")
+      .send({ email: admin.user.email, password: PASSWORD });
+
+    expect(reply.body.code).toBe("origin_not_allowed");
+  });
 
   test("lets another origin read replies and their Retry-After header", async ({
     databaseUrl,

@@ -20,6 +20,21 @@ test("is the only layer of a survey with no web map", async ({ admin, surveyId }
   });
 });
 
+test("is described to an admin without the operator's key", async ({ admin }) => {
+  const reply = await admin.get("/default-layer");
+
+  expect(reply.body.layer).toMatchObject({ id: "default", attribution: "© Survey Office" });
+  expect(reply.text).not.toContain("operator-secret");
+});
+
+describe("with no BASE_LAYER_URL", () => {
+  test.override({ settings: {} });
+
+  test("is null", async ({ admin }) => {
+    expect((await admin.get("/default-layer")).body).toEqual({ layer: null });
+  });
+});
+
 test("is below a web map's overlays", async ({ admin, surveyId, webMapId }) => {
   const { id } = await createLayer(admin, webMapId, GEOJSON_SOURCE);
 

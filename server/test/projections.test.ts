@@ -1,3 +1,4 @@
+import proj4 from "proj4";
 import { describe, expect } from "vitest";
 import { getRingBounds } from "../src/modules/projections/geometry.ts";
 import { test } from "./support/fixtures.ts";
@@ -44,6 +45,7 @@ describe("GET /projections/:wkid", () => {
         name: expect.stringContaining("Netherlands"),
         bounds: { west: 3.2, south: 50.75, east: 7.22, north: 53.7 },
       },
+      proj4: expect.stringContaining("+proj=sterea"),
     });
   });
 
@@ -58,6 +60,49 @@ describe("GET /projections/:wkid", () => {
     const reply = await admin.get(`/projections/${projection.wkid}`);
 
     expect(reply.body).toMatchObject(projection);
+  });
+});
+
+describe("a projection's proj4 definition", () => {
+  // GDAL shifts the datum of 23030 differently in each country, which one definition cannot follow.
+  test.for(CONTROL_POINTS.filter(({ wkid }) => wkid !== 23030))(
+    "agrees with GDAL within 2 units in $wkid",
+    async ({ wkid, lon, lat, x, y }, { admin }) => {
+      const { body: projection } = await admin.get(`/projections/${wkid}`);
+
+      const [easting, northing] = proj4("EPSG:4326", projection.proj4, [lon, lat]);
+
+      expect(Math.hypot(easting - x, northing - y)).toBeLessThan(2);
+    },
+  );
+
+  test("is null for a method that proj4js lacks", async ({ admin }) => {
+    expect((await admin.get("/projections/54052")).body.proj4).toBeNull();
+  });
+});
+
+describe("GET /projections", () => {
+  test.for([
+    { q: "27700", wkid: 27700 },
+    { q: "epsg:2263", wkid: 2263 },
+    { q: "102100", wkid: 102100 },
+    { q: "british nat", wkid: 27700 },
+    { q: "Netherlands", wkid: 28992 },
+    { q: "United Kingdom", wkid: 27700 },
+    { q: "utm 33n", wkid: 32633 },
+    { q: "WGS84 UTM 33N", wkid: 32633 },
+  ])("puts $wkid first for $q", async ({ q, wkid }, { admin }) => {
+    const reply = await admin.get("/projections").query({ q });
+
+    expect(reply.body.items[0].wkid).toBe(wkid);
+  });
+
+  test.for([
+    { q: "utm", count: 20 },
+    { q: "atlantis grid", count: 0 },
+    { q: "104905", count: 0 },
+  ])("returns $count projections for $q", async ({ q, count }, { admin }) => {
+    expect((await admin.get("/projections").query({ q })).body.items).toHaveLength(count);
   });
 });
 

@@ -3,7 +3,7 @@ import { describe, expect } from "vitest";
 import { DEMO_CLIENT } from "../dev/identity-provider/provider.ts";
 import { PUBLIC_URL, test, type Client } from "./support/fixtures.ts";
 import { getBaseUrl, LOOPBACK_POLICY, startLoopbackServer } from "./support/loopback-server.ts";
-import { authenticateAtProvider, configureProvider, startProvider } from "./support/sso.ts";
+import { authenticateAtProvider, configureProvider, obtainSsoCode, startProvider } from "./support/sso.ts";
 
 const NO_PROVIDER = { issuerUrl: null, clientId: null };
 const UNAVAILABLE_REPLY = { status: 502, body: { code: "sso_provider_unavailable" } };
@@ -72,6 +72,26 @@ describe("PUT /organization/sso", () => {
       clientId: "renamed",
       callbackUrl: getCallbackUrl(admin),
     });
+  });
+
+  test("keeps the stored secret when clientSecret is omitted", async ({ admin, anonymous }) => {
+    const { settings } = await configureProvider(admin);
+
+    await admin
+      .put("/organization/sso")
+      .send({ ...settings, clientSecret: undefined })
+      .expect(200);
+
+    await expect(obtainSsoCode(anonymous, admin.user.email)).resolves.toEqual(expect.any(String));
+  });
+
+  test("requires clientSecret for another issuer", async ({ admin }) => {
+    await configureProvider(admin);
+    const { settings } = await startProvider();
+
+    const reply = await admin.put("/organization/sso").send({ ...settings, clientSecret: undefined });
+
+    expect(reply).toMatchObject({ status: 422, body: { detail: expect.stringContaining("clientSecret") } });
   });
 
   describe.for([{ allowedPrivateHosts: [] }, { allowsPlainHttp: false }])(

@@ -186,7 +186,12 @@ describe("PUT /surveys/:id/draft", () => {
     await admin.put(`/surveys/${surveyId}/draft`).send({ definition: INVALID_DEFINITION });
 
     const reply = await admin.get(`/surveys/${surveyId}/draft`);
-    expect(reply.body).toEqual({ definition: INVALID_DEFINITION, updatedAt: START_TIME });
+    expect(reply.body).toEqual({
+      definition: INVALID_DEFINITION,
+      revision: 2,
+      updatedAt: START_TIME,
+      updatedByName: "Admin",
+    });
   });
 
   test("retitles an unpublished survey", async ({ admin }) => {

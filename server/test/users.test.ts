@@ -2,19 +2,24 @@ import { eq } from "drizzle-orm";
 import { describe, expect } from "vitest";
 import { users } from "../src/db/schema/accounts.ts";
 import { buildNewUser } from "./support/factories.ts";
+import { START_TIME } from "./support/fake-clock.ts";
 import { test } from "./support/fixtures.ts";
 
 describe("GET /users", () => {
   test("omits another organization's users", async ({ admin, otherOrgAdmin }) => {
     const reply = await admin.get("/users");
 
-    expect(reply.body.items).not.toContainEqual(otherOrgAdmin.user);
+    expect(reply.body.items).not.toContainEqual(expect.objectContaining(otherOrgAdmin.user));
   });
 
   test("lists the organization's users by display name", async ({ admin, member }) => {
     const reply = await admin.get("/users");
 
-    expect(reply.body).toEqual({ items: [admin.user, member.user] });
+    const activity = { status: "active", deviceCount: 1, lastActiveAt: START_TIME };
+    expect(reply.body.items).toEqual([
+      { ...admin.user, ...activity },
+      { ...member.user, ...activity },
+    ]);
   });
 });
 

@@ -48,18 +48,19 @@ function listCurrentProjections(): Projection[] {
     .map(toProjection);
 }
 
-/** Ranks a national grid above the many local grids within it. */
-function getAreaBoost(wkid: number): number {
-  const bounds = projectionsByWkid.get(wkid)?.areaOfUse?.bounds;
+/** Ranks a national grid above the many local grids within it, and WGS 84 above older datums. */
+function getRankBoost(wkid: number): number {
+  const { name = "", areaOfUse } = projectionsByWkid.get(wkid) ?? {};
+  const bounds = areaOfUse?.bounds;
   const squareDegrees = bounds ? getLongitudeSpan(bounds) * (bounds.north - bounds.south) : 0;
-  return 1 + Math.log10(1 + squareDegrees);
+  return (1 + Math.log10(1 + squareDegrees)) * (/^WGS 1984|National Grid/.test(name) ? 1.5 : 1);
 }
 
 function createSearchIndex(): MiniSearch {
   const index = new MiniSearch({
     idField: "wkid",
     fields: ["name", "area"],
-    searchOptions: { prefix: true, combineWith: "AND", boost: { name: 2 }, boostDocument: getAreaBoost },
+    searchOptions: { prefix: true, combineWith: "AND", boost: { name: 2 }, boostDocument: getRankBoost },
   });
   for (const projection of listCurrentProjections()) {
     projectionsByWkid.set(projection.wkid, projection);
