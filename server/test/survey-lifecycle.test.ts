@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
-import { PHOTO, uploadFile } from "./support/attachments.ts";
-import { buildDefinition, buildSharing, buildSubmission } from "./support/factories.ts";
+import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
+import { buildDefinition, buildEdit, buildSharing, buildSubmission } from "./support/factories.ts";
 import { DAY_MS, START_TIME } from "./support/fake-clock.ts";
 import { test } from "./support/public-surveys.ts";
 import { createResponse, sendSubmission, updateSurvey } from "./support/requests.ts";
@@ -65,6 +65,20 @@ describe("a deleted survey", () => {
     expect((await anonymous.get(`/public/${publicCode}`)).status).toBe(404);
     expect((await anonymous.get("/geocode").query({ q: "mill", publicCode })).status).toBe(404);
     expect((await sendSubmission(anonymous, surveyId, buildSubmission({ publicCode }))).status).toBe(404);
+  });
+
+  test("refuses edits and files with survey_deleted, which a phone can retry", async ({
+    admin,
+    member,
+    surveyId,
+  }) => {
+    const response = await createResponse(member, surveyId, declareFiles(PHOTO));
+    await admin.delete(`/surveys/${surveyId}`).expect(204);
+
+    const editReply = await member.put(`/responses/${response.id}`).send(buildEdit(response));
+    const uploadReply = await uploadFile(member, response.id, PHOTO);
+
+    expect([editReply.body.code, uploadReply.body.code]).toEqual(["survey_deleted", "survey_deleted"]);
   });
 
   test("accepts a refused response once it is restored", async ({ admin, member, surveyId }) => {

@@ -46,7 +46,7 @@ export const surveys = pgTable(
   (table) => [index().on(table.orgId)],
 );
 
-/** Every query of `surveys` includes this, except those that list or restore deleted ones. */
+/** A query that reads a survey, or its responses, for a client includes this. */
 export const IS_SURVEY_UNDELETED = isNull(surveys.deletedAt);
 
 // The text of jsonb is canonical, so equal definitions have equal hashes.

@@ -2,7 +2,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
-import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
+import { surveys } from "../../db/schema/surveys.ts";
 import { isResponseVisibleTo } from "../responses/queries.ts";
 import type { User } from "../users/schemas.ts";
 import type { AttachmentDeclaration } from "./schemas.ts";
@@ -12,6 +12,7 @@ export type AttachmentFile = typeof attachmentFiles.$inferSelect;
 export interface UploadTarget {
   orgId: string;
   surveyId: string;
+  surveyDeletedAt: Date | null;
   /** Null for an anonymous response. */
   userId: string | null;
   attachments: AttachmentDeclaration[];
@@ -26,12 +27,13 @@ export async function findUploadTarget(
     .select({
       orgId: surveys.orgId,
       surveyId: responses.surveyId,
+      surveyDeletedAt: surveys.deletedAt,
       userId: responses.userId,
       attachments: responses.attachments,
     })
     .from(responses)
     .innerJoin(surveys, eq(surveys.id, responses.surveyId))
-    .where(and(eq(responses.id, responseId), IS_SURVEY_UNDELETED));
+    .where(eq(responses.id, responseId));
   return target;
 }
 

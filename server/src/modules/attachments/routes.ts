@@ -19,7 +19,13 @@ export const attachmentRoutes = [
       schema: attachmentReceiptSchema,
       statuses: { 200: "A replay: the file was already stored", 201: "The file is stored" },
     },
-    problems: ["not_found", "attachment_not_declared", "attachment_mismatch", "rate_limited"],
+    problems: [
+      "not_found",
+      "survey_deleted",
+      "attachment_not_declared",
+      "attachment_mismatch",
+      "rate_limited",
+    ],
     handle: async ({ user, params, upload }, { attachmentService }) => {
       const { receipt, isReplay } = await attachmentService.uploadAttachment(user, params.id, upload);
       return { status: isReplay ? 200 : 201, body: receipt };

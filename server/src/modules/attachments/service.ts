@@ -4,6 +4,7 @@ import type { DownloadableFile } from "../../http/file-response.ts";
 import type { Upload } from "../../http/file-route.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import type { FileStorage } from "../../storage/file-storage.ts";
+import { createSurveyDeletedError } from "../surveys/errors.ts";
 import type { User } from "../users/schemas.ts";
 import { ContentVerifier } from "./content-verifier.ts";
 import {
@@ -55,6 +56,7 @@ export class AttachmentService {
     const target = await findUploadTarget(this.database, responseId);
     if (!target) throw createNotFoundError("response", responseId);
     assertCanUpload(user, responseId, target);
+    if (target.surveyDeletedAt) throw createSurveyDeletedError(target.surveyId);
 
     const file = await this.storeVerifiedFile(responseId, target, upload);
     return this.recordFile(file);

@@ -11,10 +11,14 @@ import type { PageQuery, SurveyResponse } from "./schemas.ts";
 /** The sort key is unique and no edit changes it, so pages neither overlap nor leave gaps. */
 const NEWEST_FIRST = [desc(responses.receivedAt), desc(responses.id)];
 
-/** An admin reads the organization's responses; a member, their own. */
-export function isResponseVisibleTo(user: User): SQL | undefined {
-  const isInOrganization = and(eq(surveys.orgId, user.orgId), IS_SURVEY_UNDELETED);
+/** An admin has the organization's responses; a member, their own. */
+function isResponseOwnedBy(user: User): SQL | undefined {
+  const isInOrganization = eq(surveys.orgId, user.orgId);
   return user.role === "admin" ? isInOrganization : and(isInOrganization, eq(responses.userId, user.id));
+}
+
+export function isResponseVisibleTo(user: User): SQL | undefined {
+  return and(isResponseOwnedBy(user), IS_SURVEY_UNDELETED);
 }
 
 function buildPageFilter(surveyId: string, cursor: PageQuery["cursor"]): SQL | undefined {
@@ -83,6 +87,7 @@ export async function findVisibleResponse(
   return response;
 }
 
+/** Also finds a deleted survey. */
 export async function findSurveyIdOfResponse(
   database: Database,
   user: User,
@@ -92,7 +97,7 @@ export async function findSurveyIdOfResponse(
     .select({ surveyId: responses.surveyId })
     .from(responses)
     .innerJoin(surveys, eq(surveys.id, responses.surveyId))
-    .where(and(isResponseVisibleTo(user), eq(responses.id, responseId)));
+    .where(and(isResponseOwnedBy(user), eq(responses.id, responseId)));
   return response?.surveyId;
 }
 

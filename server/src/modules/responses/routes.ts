@@ -22,6 +22,7 @@ const SUBMISSION_CONTRACT = {
 
 const REVISION_PROBLEMS: ProblemCode[] = [
   "not_found",
+  "survey_deleted",
   "response_already_received",
   "revision_conflict",
   "survey_version_unknown",

@@ -3,7 +3,7 @@ import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { formerGrants } from "../../db/schema/sharing.ts";
-import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { markResponseComplete, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 
@@ -20,6 +20,7 @@ export interface SubmissionState {
   /** Whether the survey is both public and published. */
   isPublic: boolean;
   closedAt: Date | null;
+  deletedAt: Date | null;
   isVersionRetired: boolean;
   isShared: boolean;
   formerGrant: { latestVersion: number; heldUntil: Date } | null;
@@ -53,6 +54,7 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
       allowEdit: surveys.allowEdit,
       isPublic: sql<boolean>`${surveys.access} = 'public' and ${surveys.latestVersion} is not null`,
       closedAt: surveys.closedAt,
+      deletedAt: surveys.deletedAt,
       isVersionRetired: sql<boolean>`${surveyVersions.isRetired} is true`,
       isShared: isSharedWithUser(userId),
       formerGrant: { latestVersion: formerGrants.latestVersion, heldUntil: formerGrants.heldUntil },
@@ -84,7 +86,7 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
         eq(responseRevisions.revisionId, sql.placeholder("revisionId")),
       ),
     )
-    .where(and(isInScope, eq(surveys.id, sql.placeholder("surveyId")), IS_SURVEY_UNDELETED))
+    .where(and(isInScope, eq(surveys.id, sql.placeholder("surveyId"))))
     .prepare("find_submission_state");
   return async (lookup) => {
     const [state] = await statement.execute(lookup);

@@ -1,5 +1,9 @@
 import { ProblemError } from "../../http/problem.ts";
-import { createSurveyClosedError, createUnknownCodeError } from "../surveys/errors.ts";
+import {
+  createSurveyClosedError,
+  createSurveyDeletedError,
+  createUnknownCodeError,
+} from "../surveys/errors.ts";
 import type { User } from "../users/schemas.ts";
 import type { ResponseSubmission } from "./schemas.ts";
 import type { StoredResponse, SubmissionState } from "./submission-queries.ts";
@@ -99,6 +103,7 @@ export function resolveSubmissionAction(
 ): SubmissionAction {
   const { surveyId, submission } = request;
   const { storedResponse } = state;
+  if (state.deletedAt) throw createSurveyDeletedError(surveyId);
   if (!storedResponse) {
     assertCanInsert(request, state);
     return { type: "insert" };

@@ -99,7 +99,7 @@ export class SubmissionService {
     };
   }
 
-  /** `submitResponse` for a stored response that the caller may read. */
+  /** `submitResponse` for a stored response, as its author or an admin. */
   async editResponse(
     user: User,
     responseId: string,

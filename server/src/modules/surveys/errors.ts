@@ -8,3 +8,8 @@ export function createUnknownCodeError(): ProblemError {
 export function createSurveyClosedError(surveyId: string): ProblemError {
   return new ProblemError("survey_closed", `survey ${surveyId} is closed`);
 }
+
+/** Not `not_found`, which tells a phone that its stored response is gone and that a retry cannot succeed. */
+export function createSurveyDeletedError(surveyId: string): ProblemError {
+  return new ProblemError("survey_deleted", `survey ${surveyId} is deleted; retry if an admin restores it`);
+}
