@@ -7,12 +7,12 @@ export function useAutomaticRetry(failure: RequestFailure, failureCount: number,
   useEffect(() => {
     const delayMs = getRetryDelayMs(failure, failureCount);
     if (delayMs === undefined) return undefined;
-    const listener = (): void => retryRequest();
-    const timeoutId = setTimeout(listener, delayMs);
-    if (failure.kind !== "rateLimited") window.addEventListener("online", listener);
+    const startRetry = (): void => retryRequest();
+    const timeoutId = setTimeout(startRetry, delayMs);
+    if (failure.kind !== "rateLimited") window.addEventListener("online", startRetry);
     return () => {
       clearTimeout(timeoutId);
-      window.removeEventListener("online", listener);
+      window.removeEventListener("online", startRetry);
     };
   }, [failure, failureCount]);
 }

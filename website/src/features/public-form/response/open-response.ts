@@ -1,4 +1,4 @@
-import { DraftStorage } from "./draft-storage";
+import { DraftStorage, type Draft } from "./draft-storage";
 import { fetchPublicSurvey } from "./public-api";
 import { PublicResponse } from "./public-response";
 import { classifyError, RequestFailure } from "./request-failure";
@@ -7,6 +7,16 @@ import { classifyError, RequestFailure } from "./request-failure";
 export function parsePublicCode(pathname: string): string {
   const [, , code = ""] = pathname.split("/");
   return code.replace(/%20|-/g, "").toUpperCase();
+}
+
+/** The first save shows the user that storage is unavailable. */
+async function findDraft(storage: DraftStorage): Promise<Draft | undefined> {
+  try {
+    return await storage.loadDraft();
+  } catch (error) {
+    console.warn("loading the draft failed", error);
+    return undefined;
+  }
 }
 
 /**
@@ -20,10 +30,7 @@ export async function openResponse(
   const storage = new DraftStorage(code);
   const [latestSurvey, draft] = await Promise.all([
     fetchPublicSurvey(code).catch(classifyError),
-    // The first save shows the user that storage is unavailable.
-    resumesDraft
-      ? storage.loadDraft().catch((error: unknown) => void console.warn("loading the draft failed", error))
-      : undefined,
+    resumesDraft ? findDraft(storage) : undefined,
   ]);
   const isFailure = latestSurvey instanceof RequestFailure;
   if (!draft) return isFailure ? latestSurvey : new PublicResponse(latestSurvey, storage);

@@ -36,7 +36,7 @@ export class PublicResponse {
     draft?: Draft,
   ) {
     const { languages, defaultLang } = publicSurvey.definition;
-    const { responseId, createdAt, submission }: ResponseIdentity = draft?.fields ?? createIdentity();
+    const { responseId, createdAt, submission } = draft?.fields ?? createIdentity();
     this.identity = { responseId, createdAt, submission };
     this.isTouched = draft !== undefined;
     this.phaseStore = createStore<ResponsePhase>(() => ({ status: "editing", notice: draft && "restored" }));
@@ -79,7 +79,7 @@ export class PublicResponse {
 
   /** Leaves what the server holds as it is, and adds these answers as a separate response. */
   submitAsNewResponse(): Promise<void> {
-    this.identity = createIdentity();
+    this.identity = { ...createIdentity(), createdAt: this.identity.createdAt };
     return this.submitAnswers();
   }
 
