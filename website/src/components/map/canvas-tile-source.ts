@@ -15,7 +15,10 @@ export function createCanvasTileSource(options: Options, drawTile: DrawTile): XY
       const canvas = document.createElement("canvas");
       canvas.width = canvas.height = TILE_SIZE_PIXELS * (options.tilePixelRatio ?? 1);
       const context = canvas.getContext("2d");
-      if (!context || !(tile instanceof ImageTile)) return tile.setState(TileState.ERROR);
+      if (!context || !(tile instanceof ImageTile)) {
+        tile.setState(TileState.ERROR);
+        return;
+      }
       drawTile(context, url, tile.getTileCoord()).then(
         () => tile.setImage(canvas),
         () => tile.setState(TileState.ERROR),

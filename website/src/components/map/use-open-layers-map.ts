@@ -2,6 +2,8 @@ import "ol/ol.css";
 import { useComputedColorScheme } from "@mantine/core";
 import Attribution from "ol/control/Attribution";
 import Zoom from "ol/control/Zoom";
+import { defaults as createDefaultInteractions } from "ol/interaction/defaults";
+import MouseWheelZoom from "ol/interaction/MouseWheelZoom";
 import OpenLayersMap from "ol/Map";
 import type View from "ol/View";
 import { useCallback, useEffect, useState, type RefCallback } from "react";
@@ -19,6 +21,8 @@ interface MapOptions {
   view: View;
   /** Accessible names, for a page that is not in English. */
   labels?: MapLabels;
+  /** For a map outside a scrolling page. Otherwise the wheel zooms only while the map has the focus. */
+  capturesWheel?: boolean;
 }
 
 interface MapHandle {
@@ -33,21 +37,30 @@ const ENGLISH_LABELS: MapLabels = {
   zoomOut: "Zoom out",
 };
 
-function createZoomControl(zoomIn: string, zoomOut: string): Zoom {
-  return new Zoom({ zoomInTipLabel: zoomIn, zoomOutTipLabel: zoomOut });
+/** OpenLayers' own defaults ignore a drag until the map has the focus. */
+function createMap(view: View, capturesWheel: boolean): OpenLayersMap {
+  const interactions = createDefaultInteractions({
+    mouseWheelZoom: false,
+    pinchRotate: false,
+    altShiftDragRotate: false,
+  });
+  interactions.push(new MouseWheelZoom({ onFocusOnly: !capturesWheel }));
+  return new OpenLayersMap({ view, interactions, controls: [new Attribution({ collapsible: false })] });
 }
 
 /** A themed, keyboard-operable map with no layers. `map` is the same instance for the component's life. */
-export function useOpenLayersMap({ view, labels = ENGLISH_LABELS }: MapOptions): MapHandle {
-  const [map] = useState(
-    () => new OpenLayersMap({ view, controls: [new Attribution({ collapsible: false })] }),
-  );
+export function useOpenLayersMap({
+  view,
+  labels = ENGLISH_LABELS,
+  capturesWheel = false,
+}: MapOptions): MapHandle {
+  const [map] = useState(() => createMap(view, capturesWheel));
   const colorScheme = useComputedColorScheme();
 
   useEffect(() => map.setView(view), [map, view]);
 
   useEffect(() => {
-    const zoomControl = createZoomControl(labels.zoomIn, labels.zoomOut);
+    const zoomControl = new Zoom({ zoomInTipLabel: labels.zoomIn, zoomOutTipLabel: labels.zoomOut });
     map.addControl(zoomControl);
     return () => void map.removeControl(zoomControl);
   }, [map, labels.zoomIn, labels.zoomOut]);

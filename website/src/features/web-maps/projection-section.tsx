@@ -24,7 +24,7 @@ function ProjectionForm({ webMap }: { webMap: WebMap }): ReactNode {
   const change = useMutation({
     mutationFn: async () => {
       // Loaded first, so that the editor stays on screen through the change.
-      await queryClient.ensureQueryData(getProjectionQuery(wkid));
+      await queryClient.query(getProjectionQuery(wkid));
       await updateWebMap(webMap.id, { projectionWkid: wkid });
     },
     meta: { showsError: true },

@@ -34,7 +34,7 @@ export function useBookmarks({ id, projectionWkid, bookmarks: loadedBookmarks }:
   const mutationOptions = { scope: { id }, meta: { showsError: true } };
 
   async function fetchBookmarks(expectedWkid: number): Promise<Schemas["NewBookmark"][]> {
-    const storedMap = await queryClient.fetchQuery(getWebMapQuery(id));
+    const storedMap = await queryClient.query(getWebMapQuery(id));
     if (storedMap.projectionWkid !== expectedWkid) {
       throw new StaleMapError(
         `web map has projectionWkid ${storedMap.projectionWkid}, expected ${expectedWkid}`,

@@ -50,7 +50,7 @@ function LayerEditor({ webMap, layer, onSaved, onClose, onEdit }: LayerFormProps
       const { field, text } = describeLayerRefusal(error);
       if (!field) return;
       form.setFieldError(field, text);
-      form.getInputNode(field)?.focus();
+      focusField(field);
     },
   });
   const refusal = save.isError ? describeLayerRefusal(save.error) : undefined;
@@ -65,8 +65,15 @@ function LayerEditor({ webMap, layer, onSaved, onClose, onEdit }: LayerFormProps
     form.clearErrors();
   }
 
+  function focusField(field: string): void {
+    const input = form.getInputNode(field);
+    input?.focus();
+    // Focusing alone can leave the field under the dialog's sticky header.
+    input?.scrollIntoView({ block: "center" });
+  }
+
   function focusFirstError(errors: FormErrors): void {
-    form.getInputNode(Object.keys(errors)[0] ?? "")?.focus();
+    focusField(Object.keys(errors)[0] ?? "");
   }
 
   return (

@@ -34,7 +34,7 @@ function SliderField({ label, valueText, description, children }: SliderFieldPro
   return (
     <Stack gap={6}>
       <Group justify="space-between">
-        <Text size="sm" fw={500}>
+        <Text size="sm" fw={600}>
           {label}
         </Text>
         <Text size="sm" c="dimmed">

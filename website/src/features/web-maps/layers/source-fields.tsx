@@ -123,7 +123,7 @@ export function SourceFields({ form, layer }: SourceFieldsProps): ReactNode {
       {sourceType === "wms" && (
         <TextInput
           label="Layer names"
-          description="Separated by commas. For a name that it lacks, the service’s own are listed."
+          description="Separated by commas. Enter any name to see those on offer."
           placeholder="parcels, roads"
           spellCheck={false}
           {...form.getInputProps("layerNames")}

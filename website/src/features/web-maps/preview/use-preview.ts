@@ -39,7 +39,7 @@ function getMetresPerUnit(view: View): number {
 function createView(projection: Projection): { view: View; isProjected: boolean } {
   const viewProjection = findViewProjection(projection);
   const limits = typeof viewProjection === "object" && {
-    extent: viewProjection.getExtent() ?? undefined,
+    extent: viewProjection.getExtent(),
     minResolution: MIN_METRES_PER_PIXEL / (viewProjection.getMetersPerUnit() ?? 1),
   };
   const view = new View({ projection: viewProjection, enableRotation: false, maxZoom: 22, ...limits });
@@ -51,7 +51,7 @@ function findViewExtent(view: View, bounds: Bounds): Extent | undefined {
   const projection = view.getProjection();
   const extent = projectExtent(toDegreeExtent(bounds), projection);
   const projectionExtent = projection.getExtent();
-  if (projection.canWrapX() || !projectionExtent) return extent;
+  if (projection.canWrapX()) return extent;
   return intersects(extent, projectionExtent) ? getIntersection(extent, projectionExtent) : undefined;
 }
 
@@ -68,7 +68,7 @@ export function usePreview(
   projection: Projection,
 ): { containerRef: RefCallback<HTMLElement>; preview: Preview } {
   const { view, isProjected } = useMemo(() => createView(projection), [projection]);
-  const { containerRef, map } = useOpenLayersMap({ view });
+  const { containerRef, map } = useOpenLayersMap({ view, capturesWheel: true });
   const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
   function fitBookmark({ xmin, ymin, xmax, ymax, bounds }: Bookmark, duration: number): void {
@@ -78,10 +78,10 @@ export function usePreview(
 
   const showHome = useEffectEvent(() => {
     const [bookmark] = webMap.bookmarks;
-    if (bookmark) return fitBookmark(bookmark, 0);
     const layerBounds = webMap.layers.findLast(({ bounds }) => bounds)?.bounds;
-    const showsLayer = layerBounds && fitBounds(view, layerBounds, 0);
-    if (!showsLayer) fitBounds(view, projection.areaOfUse?.bounds ?? WORLD_BOUNDS, 0);
+    if (bookmark) fitBookmark(bookmark, 0);
+    else if (layerBounds && findViewExtent(view, layerBounds)) fitBounds(view, layerBounds, 0);
+    else fitBounds(view, projection.areaOfUse?.bounds ?? WORLD_BOUNDS, 0);
   });
   useEffect(() => showHome(), [view]);
 

@@ -1,10 +1,10 @@
-import { equals, type Coordinate } from "ol/coordinate";
-import { boundingExtent, getCenter, type Extent } from "ol/extent";
+import type { Coordinate } from "ol/coordinate";
+import { boundingExtent, type Extent } from "ol/extent";
 import { addCoordinateTransforms, fromLonLat, toLonLat, transform } from "ol/proj";
 import ViewProjection from "ol/proj/Projection";
 import proj4 from "proj4";
 import type { Schemas } from "~/api/client";
-import type { Projection } from "~/api/projections";
+import { WEB_MERCATOR_WKID, WGS84_WKID, type Projection } from "~/api/projections";
 
 export type Bounds = Schemas["Bounds"];
 
@@ -52,19 +52,12 @@ function mapErrorsToNaN(convert: (point: Coordinate) => Coordinate): (point: Coo
   };
 }
 
-function roundPoint(point: Coordinate): Coordinate {
-  return point.map((value) => Math.round(value * 100));
-}
-
-function defineProjection(code: string, definition: string, bounds: Bounds): ViewProjection | undefined {
+function defineProjection(code: string, definition: string, bounds: Bounds): ViewProjection {
   proj4.defs(code, definition);
   const { projName, to_meter: metersPerUnit = 1 } = proj4.defs(code);
   const converter = proj4("EPSG:4326", code);
-  // The second argument applies `+axis`, as the server does for a westing or a southing.
-  const project = mapErrorsToNaN((point) => converter.forward(point, true));
-  const unproject = mapErrorsToNaN((point) => converter.inverse(point, true));
-  const areaCentre = toLonLat(fromLonLat(getCenter(toDegreeExtent(bounds))));
-  if (!equals(roundPoint(unproject(project(areaCentre))), roundPoint(areaCentre))) return undefined;
+  const project = mapErrorsToNaN((point) => converter.forward(point));
+  const unproject = mapErrorsToNaN((point) => converter.inverse(point));
 
   const projection = new ViewProjection(
     projName === "longlat" ? { code, units: "degrees" } : { code, units: "m", metersPerUnit },
@@ -80,16 +73,10 @@ function defineProjection(code: string, definition: string, bounds: Bounds): Vie
   return projection;
 }
 
-/** Returns undefined for a projection that proj4js cannot compute. */
+/** Returns undefined for a projection that has no proj4js definition, and a code for one that OpenLayers has. */
 export function findViewProjection(projection: Projection): ViewProjection | string | undefined {
-  const { wkid, epsgCode, units, areaOfUse, proj4: definition } = projection;
-  if (epsgCode === 3857 || epsgCode === 4326) return `EPSG:${epsgCode}`;
-  // proj4js takes every angle in degrees.
-  if (definition === null || units === "grad") return undefined;
-  try {
-    return defineProjection(`WKID:${wkid}`, definition, areaOfUse?.bounds ?? WORLD_BOUNDS);
-  } catch {
-    // proj4js throws for a projection method that it lacks.
-    return undefined;
-  }
+  const { wkid, epsgCode, areaOfUse, proj4: definition } = projection;
+  if (epsgCode === WEB_MERCATOR_WKID || epsgCode === WGS84_WKID) return `EPSG:${epsgCode}`;
+  if (definition === null) return undefined;
+  return defineProjection(`WKID:${wkid}`, definition, areaOfUse?.bounds ?? WORLD_BOUNDS);
 }
