@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ResponseLocation } from "@/lib/db/repositories/response-location-repository";
 import type { MapMarker } from "@/lib/device/map-view";
 import { getVisibleBounds } from "@/lib/geo/camera";
-import { indexClusters, type Cluster } from "@/lib/geo/clusters";
+import { listClusters, type Cluster } from "@/lib/geo/clusters";
 import { getListedStatus } from "@/lib/services/response-counts";
 import type { MapViewport } from "@/lib/services/tile-coverage";
 import { ClusterSymbol, StatusSymbol, SYMBOL_SIZE } from "./map-symbols";
@@ -15,6 +15,14 @@ function formatClusterCount(pointCount: number): string {
   return pointCount < 1000 ? String(pointCount) : `${Math.floor(pointCount / 1000)}k`;
 }
 
+function listNearbyClusters(
+  locations: ResponseLocation[],
+  { camera, size }: MapViewport,
+): Cluster<ResponseLocation>[] {
+  const sizeWithMargin = { width: size.width + 2 * VIEW_MARGIN_DP, height: size.height + 2 * VIEW_MARGIN_DP };
+  return listClusters(locations, getVisibleBounds(camera, sizeWithMargin), Math.floor(camera.zoom));
+}
+
 /** The clustered responses in and near the view. Without `onSelect` they are small and cannot be pressed. */
 export function useResponseMarkers(
   locations: ResponseLocation[] | undefined,
@@ -22,16 +30,15 @@ export function useResponseMarkers(
   onSelect?: (locations: ResponseLocation[]) => void,
 ): MapMarker[] {
   const { t } = useTranslation();
-  const zoom = viewport && Math.floor(viewport.camera.zoom);
-  const listClusters = useMemo(
-    () => (locations && zoom !== undefined ? indexClusters(locations, zoom) : undefined),
-    [locations, zoom],
+  const clusters = useMemo(
+    () => (locations && viewport ? listNearbyClusters(locations, viewport) : []),
+    [locations, viewport],
   );
-  if (!listClusters || !viewport) return [];
 
-  function createMarker({ position, pointCount, listPoints }: Cluster<ResponseLocation>): MapMarker {
-    const [response] = pointCount === 1 ? listPoints() : [];
-    const onPress = onSelect && (() => onSelect(listPoints()));
+  function createMarker({ position, points }: Cluster<ResponseLocation>): MapMarker {
+    const pointCount = points.length;
+    const [response] = pointCount === 1 ? points : [];
+    const onPress = onSelect && (() => onSelect(points));
     const marker = { position, anchor: "center", size: SYMBOL_SIZE, onPress } as const;
     if (!response) {
       return {
@@ -50,7 +57,5 @@ export function useResponseMarkers(
     };
   }
 
-  const { width, height } = viewport.size;
-  const sizeWithMargin = { width: width + 2 * VIEW_MARGIN_DP, height: height + 2 * VIEW_MARGIN_DP };
-  return listClusters(getVisibleBounds(viewport.camera, sizeWithMargin)).map(createMarker);
+  return clusters.map(createMarker);
 }
