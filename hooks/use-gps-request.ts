@@ -1,7 +1,11 @@
 import type { Geopoint } from "@cairnfield/form-engine";
 import { useEffect, useEffectEvent, useState } from "react";
+import { useDeviceServices } from "@/contexts/services-context";
 import { useAccuracy } from "./use-accuracy";
 import { useLocationTracker } from "./use-location";
+
+/** Long enough to allow location in the system settings. After it, the user may be somewhere else. */
+const MAX_BACKGROUND_DURATION_MS = 60_000;
 
 export interface GpsRequest {
   isWaiting: boolean;
@@ -14,6 +18,7 @@ export interface GpsRequest {
 /** What "Use GPS" does. `onFix` is called at most once for each request. */
 export function useGpsRequest(onFix: (geopoint: Geopoint) => void): GpsRequest {
   const tracker = useLocationTracker();
+  const { lifecycle, clock } = useDeviceServices();
   const { hasPoorAccuracy } = useAccuracy();
   const [isWaiting, setIsWaiting] = useState(false);
 
@@ -30,6 +35,16 @@ export function useGpsRequest(onFix: (geopoint: Geopoint) => void): GpsRequest {
     if (!isWaiting) return undefined;
     return tracker.addListener(() => acceptAccurateFix());
   }, [tracker, isWaiting]);
+
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    let expiresAtMs = Infinity;
+    return lifecycle.addForegroundListener((isInForeground) => {
+      const nowMs = clock.getCurrentTime().getTime();
+      if (nowMs > expiresAtMs) setIsWaiting(false);
+      expiresAtMs = isInForeground ? Infinity : nowMs + MAX_BACKGROUND_DURATION_MS;
+    });
+  }, [lifecycle, clock, isWaiting]);
 
   function requestFix(): void {
     const geopoint = tracker.findFreshGeopoint();

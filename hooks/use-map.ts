@@ -6,7 +6,7 @@ import type { Survey, SurveyKey } from "@/lib/db/repositories/survey-repository"
 import type { MapCamera, MapSize } from "@/lib/geo/camera";
 import { getTargetCamera, type MapTarget } from "@/lib/geo/map-target";
 import { listVisibleLayers } from "@/lib/services/map-layers";
-import type { MapViewport } from "@/lib/services/tile-coverage";
+import { getExtentFraction, type MapViewport } from "@/lib/services/tile-coverage";
 import { useMapTiles } from "./use-map-tiles";
 
 // Android's map never reports that it is ready on a device without Google Play services.
@@ -15,7 +15,7 @@ const READY_TIMEOUT_MS = 15_000;
 export interface MapController {
   survey: Survey;
   surveyKey: SurveyKey;
-  /** The visible ones. */
+  /** Those that are switched on and whose extent reaches the view. */
   layers: MapLayer[];
   tiles: ReturnType<typeof useMapTiles>;
   /** The last camera that the app asked for. Undefined until the view is measured, as is `viewport`. */
@@ -41,7 +41,10 @@ export function useMap(survey: Survey, initialTarget: MapTarget): MapController 
   const isUnavailable = MapView === undefined || status === "failed";
 
   const viewport = useMemo(() => camera && size && { camera, size }, [camera, size]);
-  const layers = useMemo(() => listVisibleLayers(survey), [survey]);
+  const layers = useMemo(
+    () => listVisibleLayers(survey).filter((layer) => !viewport || getExtentFraction(layer, viewport) > 0),
+    [survey, viewport],
+  );
   const surveyKey = { accountId: survey.accountId, surveyId: survey.id };
   const tiles = useMapTiles(surveyKey, layers, isUnavailable ? undefined : viewport);
 

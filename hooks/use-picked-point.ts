@@ -5,6 +5,7 @@ import { STREET_ZOOM, type MapCamera } from "@/lib/geo/camera";
 import type { Bounds } from "@/lib/geo/web-mercator";
 import { getHomeTarget } from "@/lib/services/map-layers";
 import { useGpsRequest, type GpsRequest } from "./use-gps-request";
+import { useKeepCentered } from "./use-keep-centered";
 import { useLocationTracker } from "./use-location";
 import { useMap, type MapController } from "./use-map";
 
@@ -17,6 +18,8 @@ interface PointPicker {
   map: MapController;
   /** Undefined while the map is too far out, or unavailable, and no point has been chosen another way. */
   geopoint: Geopoint | undefined;
+  /** The map is at the survey's default position, where neither the user nor a fix has put it. */
+  isAtDefault: boolean;
   gpsRequest: GpsRequest;
   /** Centres the map on an exact point, which keeps its source until the user moves the map. */
   selectGeopoint: (geopoint: Geopoint) => void;
@@ -48,10 +51,12 @@ export function usePickedPoint(survey: Survey, initialGeopoint: Geopoint | undef
   const [movingCamera, setMovingCamera] = useState<MapCamera>();
   const [awaitsFirstFix, setAwaitsFirstFix] = useState(initialCenter === undefined);
   const gpsRequest = useGpsRequest(selectGeopoint);
+  const { cancelRequest } = gpsRequest;
+  useKeepCentered(map, exactGeopoint);
 
   /** After any choice by the user, no later fix moves the map or the point. */
   function recordChoice(geopoint: Geopoint | undefined): void {
-    gpsRequest.cancelRequest();
+    cancelRequest();
     setAwaitsFirstFix(false);
     setExactGeopoint(geopoint);
   }
@@ -79,6 +84,7 @@ export function usePickedPoint(survey: Survey, initialGeopoint: Geopoint | undef
     geopoint:
       exactGeopoint ??
       (map.isUnavailable ? undefined : findCenterGeopoint(movingCamera ?? map.viewport?.camera)),
+    isAtDefault: awaitsFirstFix,
     gpsRequest,
     selectGeopoint,
     showBounds,

@@ -16,7 +16,7 @@ import {
   pressControl,
   runAndSettle,
 } from "@/test/render-app";
-import { QUICK_CAPTURE_SURVEY } from "@/test/surveys";
+import { LOCATION_SURVEY, QUICK_CAPTURE_SURVEY } from "@/test/surveys";
 
 const WARDS = { id: "wards", title: "Wards", isBaseLayer: false, visible: false };
 const HARBOUR = { name: "Harbour", xmin: 0, ymin: 0, xmax: 1, ymax: 1, bounds: buildBounds(DISTANT_CENTER) };
@@ -138,6 +138,52 @@ test("says that nothing is saved for an area that is opened offline", async () =
   await pressButton("Harbour");
 
   expect(screen.getByText("No map is saved for this area")).toBeOnTheScreen();
+});
+
+test("the platform's map shows outside the base layer's extent", async () => {
+  await renderFullMap({ layers: [buildLayer({ bounds: buildBounds(DISTANT_CENTER) })] });
+
+  expect(getMapProps().showsPlatformBaseMap).toBe(true);
+});
+
+test("a base layer that fills the view replaces the platform's map", async () => {
+  await renderFullMap();
+
+  expect(getMapProps().showsPlatformBaseMap).toBe(false);
+});
+
+test("says that nothing is saved offline outside every layer's extent", async () => {
+  const { network } = await renderFullMap({ layers: [buildLayer({ bounds: buildBounds(DISTANT_CENTER) })] });
+
+  await runAndSettle(() => network.setStatus("offline"));
+
+  expect(screen.getByText("No map is saved for this area")).toBeOnTheScreen();
+});
+
+test("the picker cannot confirm its default position on a blank map", async () => {
+  const fixture = await createMapFixture([buildLayer()], LOCATION_SURVEY);
+  fixture.api.server.maps.webMaps[0].bookmarks = [HARBOUR];
+  await fixture.refreshWebMap();
+  await openSurveyHome(fixture.device);
+  await runAndSettle(() => fixture.network.setStatus("offline"));
+  await pressButton("New response");
+
+  await pressButton("Map");
+  await layOutMaps();
+
+  expect(screen.getByText("No map is saved for this area")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+});
+
+test("a late fix does not move the map away from a bookmark", async () => {
+  const { location } = await renderFullMap();
+  await pressButton("Show my position");
+  await pressButton("Bookmarks");
+  await pressButton("Harbour");
+
+  await runAndSettle(() => location.emitFix());
+
+  expect(getMapProps().camera.center.lat).toBeCloseTo(DISTANT_CENTER.lat);
 });
 
 test("reports a layer whose source fails", async () => {

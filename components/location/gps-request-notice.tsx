@@ -24,9 +24,13 @@ export function GpsRequestNotice({ request, location, alternative }: GpsRequestN
       <Notice
         tone="info"
         icon="locate-outline"
-        title={t("location.improving.title", { accuracy: getAccuracyText(location.geopoint) })}
+        title={t("location.improving.title")}
         message={t("location.improving.message", { threshold: thresholdText })}
-        action={{ label: t("location.improving.action"), onPress: request.requestFix }}
+        // The accuracy changes every second, and a screen reader would speak each change of the title or message.
+        action={{
+          label: t("location.improving.action", { accuracy: getAccuracyText(location.geopoint) }),
+          onPress: request.requestFix,
+        }}
         secondaryAction={cancelAction}
       />
     );

@@ -7,6 +7,7 @@ import { useColors } from "@/contexts/theme-context";
 import type { MapController } from "@/hooks/use-map";
 import type { MapCircle, MapMarker } from "@/lib/device/map-view";
 import type { MapCamera } from "@/lib/geo/camera";
+import { getExtentFraction } from "@/lib/services/tile-coverage";
 
 export interface MapCanvasProps {
   map: MapController;
@@ -33,7 +34,9 @@ export function MapCanvas({
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const { requestedCamera, viewport, layers, tiles } = map;
-  const drawsBaseLayer = layers.some(({ isBaseLayer }) => isBaseLayer) && tiles.coverage !== "none";
+  const isFilledByBaseLayer =
+    tiles.coverage !== "none" &&
+    layers.some((layer) => layer.isBaseLayer && viewport && getExtentFraction(layer, viewport) === 1);
 
   function handleCameraChange(camera: MapCamera, isSettled: boolean): void {
     onCameraChange?.(camera);
@@ -57,7 +60,7 @@ export function MapCanvas({
             tileLayers={tiles.tileLayers}
             markers={markers}
             circles={circles}
-            showsPlatformBaseMap={!drawsBaseLayer}
+            showsPlatformBaseMap={!isFilledByBaseLayer}
             verticalInset={verticalInset}
             onReady={map.handleReady}
             onGestureStart={() => onGestureStart?.()}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ContentColumn } from "@/components/shared/screen";
 import { IconTile } from "@/components/ui/icon-tile";
 import { mapColors } from "@/constants/color-schemes";
-import { radius, spacing } from "@/constants/design-tokens";
+import { radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import type { LocationState } from "@/lib/services/location-tracker";
 import { MapAttribution } from "./map-attribution";
@@ -72,7 +72,7 @@ export function MapLayout({
             }
           />
           {map.isUnavailable ? (
-            <View style={styles.placeholder}>
+            <View style={[styles.placeholder, { top: insets.top + size.control }]}>
               <IconTile
                 icon="map-outline"
                 tone="neutral"
@@ -96,7 +96,7 @@ export function MapLayout({
         style={[
           styles.card,
           { backgroundColor: colors.background },
-          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+          { paddingBottom: insets.bottom + spacing.md, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.xs,
   },
-  actions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

@@ -26,6 +26,7 @@ import { MapControls } from "./map-controls";
 import { MapLayout } from "./map-layout";
 import { MapProblemNotice } from "./map-problem-notice";
 import { Crosshair } from "./map-symbols";
+import { useMapProblem } from "./use-map-problem";
 import { useResponseMarkers } from "./use-response-markers";
 
 interface MapPickerProps {
@@ -50,18 +51,17 @@ function MapPickerContent({
   const { hasPoorAccuracy, thresholdText } = useAccuracy();
   const location = useLocation();
   const picker = usePickedPoint(survey, initialGeopoint);
-  const { map, geopoint, gpsRequest } = picker;
+  const { map, gpsRequest } = picker;
+  const problem = useMapProblem(map);
+  const isBlank = problem === "unavailable" || problem === "notSaved";
+  // On a blank map, the user cannot see that the default position is not theirs.
+  const geopoint = isBlank && picker.isAtDefault ? undefined : picker.geopoint;
   const [isTyping, setIsTyping] = useState(false);
   const responseLocations = useResponseLocations(map.surveyKey);
   const markers = useResponseMarkers(
     isLayerVisible(survey, RESPONSE_LAYER) ? responseLocations : undefined,
     map.viewport,
   );
-  const typeAction = {
-    label: t("location.typeCoordinates"),
-    icon: "keypad-outline",
-    onPress: startTyping,
-  } as const;
 
   function startTyping(): void {
     gpsRequest.cancelRequest();
@@ -72,6 +72,12 @@ function MapPickerContent({
     setIsTyping(false);
     picker.selectGeopoint(typedGeopoint);
   }
+
+  const typeAction = {
+    label: t("location.typeCoordinates"),
+    icon: "keypad-outline",
+    onPress: startTyping,
+  } as const;
 
   function getInstruction(): string {
     if (geopoint && hasPoorAccuracy(geopoint))
@@ -123,7 +129,7 @@ function MapPickerContent({
           </Text>
           {geopoint && <GeopointPills geopoint={geopoint} />}
         </Row>
-        {!map.isUnavailable && (
+        {!isBlank && (
           <Text variant="secondary" isMuted>
             {getInstruction()}
           </Text>
@@ -145,7 +151,7 @@ function MapPickerContent({
         style={styles.coordinates}
       >
         <CoordinateFigures position={geopoint} />
-        <Icon name="pencil-outline" color={colors.secondaryText} />
+        <Icon name="create-outline" color={colors.secondaryText} />
       </Panel>
       {isTyping && (
         <CoordinateSheet

@@ -32,6 +32,7 @@ export function ResponseMapPanel({
   const { t } = useTranslation();
   const target = getResponsesTarget(survey, locations, MARKER_MARGIN_DP);
   const map = useMap(survey, target);
+  const isEmpty = map.isUnavailable && locations.length === 0;
   const markers = useResponseMarkers(locations, map.viewport, ([first, second]) =>
     first && !second ? onOpenResponse(first) : onOpenMap(),
   );
@@ -50,12 +51,14 @@ export function ResponseMapPanel({
         map={map}
         target={target}
         markers={markers}
-        onPress={onOpenMap}
-        style={map.isUnavailable && locations.length === 0 ? styles.emptyMap : styles.map}
+        onPress={isEmpty ? undefined : onOpenMap}
+        style={isEmpty ? styles.emptyMap : styles.map}
       >
-        <View style={styles.expandButton}>
-          <MapButton icon="expand-outline" label={t("map.responses.open")} onPress={onOpenMap} />
-        </View>
+        {!isEmpty && (
+          <View style={styles.expandButton}>
+            <MapButton icon="expand-outline" label={t("map.responses.open")} onPress={onOpenMap} />
+          </View>
+        )}
       </MapPreview>
     </Panel>
   );

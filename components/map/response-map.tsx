@@ -15,7 +15,7 @@ import type { Survey } from "@/lib/db/repositories/survey-repository";
 import type { MapMarker } from "@/lib/device/map-view";
 import { STREET_ZOOM } from "@/lib/geo/camera";
 import { findExpansionTarget } from "@/lib/geo/clusters";
-import type { LatLon } from "@/lib/geo/web-mercator";
+import type { Bounds, LatLon } from "@/lib/geo/web-mercator";
 import { getResponsesTarget } from "@/lib/services/map-layers";
 import { getListedStatus, LISTED_STATUSES } from "@/lib/services/response-counts";
 import { ClusterSheet } from "./cluster-sheet";
@@ -56,7 +56,8 @@ function StatusLegend({ locations }: { locations: ResponseLocation[] }): ReactNo
 /** A survey's located responses on a full-screen map. */
 export function ResponseMap({ survey, locations, onOpenResponse, onBack }: ResponseMapProps): ReactNode {
   const { t } = useTranslation();
-  const map = useMap(survey, getResponsesTarget(survey, locations, MARKER_MARGIN_DP));
+  const [initialTarget] = useState(() => getResponsesTarget(survey, locations, MARKER_MARGIN_DP));
+  const map = useMap(survey, initialTarget);
   const location = useLocation(useIsFocused());
   const gpsRequest = useGpsRequest(showPosition);
   const [searchPin, setSearchPin] = useState<MapMarker>();
@@ -71,6 +72,11 @@ export function ResponseMap({ survey, locations, onOpenResponse, onBack }: Respo
     gpsRequest.cancelRequest();
     setSearchPin(createPinMarker(position));
     showPosition(position);
+  }
+
+  function showBounds(bounds: Bounds): void {
+    gpsRequest.cancelRequest();
+    map.moveTo({ bounds });
   }
 
   function openResponse(selected: ResponseLocation): void {
@@ -97,7 +103,7 @@ export function ResponseMap({ survey, locations, onOpenResponse, onBack }: Respo
         <MapControls
           map={map}
           onSearchResult={showSearchResult}
-          onSelectBookmark={(bounds) => map.moveTo({ bounds })}
+          onSelectBookmark={showBounds}
           onBack={onBack}
         >
           <MapButton icon="locate-outline" label={t("map.showOwnPosition")} onPress={gpsRequest.requestFix} />

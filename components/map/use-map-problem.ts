@@ -9,7 +9,7 @@ export function useMapProblem({ isUnavailable, layers, tiles }: MapController): 
   const isOffline = useAppSelector(selectIsOffline);
   if (isUnavailable) return "unavailable";
   if (tiles.isStorageFull) return "storageFull";
-  // With no layer at all there is only the platform's base map, which needs a connection.
+  // With no layer in the view there is only the platform's base map, which needs a connection.
   if (isOffline) return tiles.coverage === "none" || layers.length === 0 ? "notSaved" : undefined;
   if (tiles.coverage === "none") return "notLoaded";
   return tiles.failure ? "layerFailed" : undefined;

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { GpsPill } from "@/components/location/gps-pill";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
 import { BottomBar, ScreenScrollView } from "@/components/shared/screen";
@@ -56,9 +56,9 @@ export function CapturePad({
       <ScreenScrollView hasBottomBar contentStyle={styles.content}>
         <Row gap="sm" justify="space-between" isWrapping>
           <GpsPill location={location} />
-          {outboxCount > 0 && (
+          <View aria-hidden={outboxCount === 0} style={outboxCount === 0 && styles.invisible}>
             <Pill {...STATUS_APPEARANCE.outbox} label={t("responses.count.outbox", { count: outboxCount })} />
-          )}
+          </View>
         </Row>
         <Grid columnCounts={[3, 2]} minColumnWidthDp={136} gapDp={spacing.md} fillsHeight>
           {choices.map((choice, index) => (
@@ -90,6 +90,8 @@ export function CapturePad({
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, paddingBottom: 0 },
+  // Keeps its space, because with large text it takes a second row and would move the buttons after a tap.
+  invisible: { opacity: 0 },
   // As tall as a toast or a two-line notice, so that the buttons do not move between taps.
   status: { minHeight: 92, justifyContent: "flex-end", paddingHorizontal: spacing.lg },
 });

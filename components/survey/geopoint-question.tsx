@@ -106,7 +106,9 @@ export function GeopointQuestion({
           survey={survey}
           geopoint={geopoint}
           onPressMap={isReadOnly ? undefined : () => startEntry("map")}
-          status={isPoor && location.status === "ready" && <GpsPill location={location} />}
+          status={
+            isPoor && location.status === "ready" && !gpsRequest.isWaiting && <GpsPill location={location} />
+          }
           action={!isReadOnly && deleteButton}
         />
       )}
@@ -137,18 +139,13 @@ export function GeopointQuestion({
               />
             )}
           </Row>
-          <Row gap="sm" justify="center" isWrapping>
-            {isPoor && location.status === "ready" && !gpsRequest.isWaiting && (
-              <GpsPill location={location} />
-            )}
-            <Button
-              {...buttonProps}
-              variant="plain"
-              label={t("location.typeCoordinates")}
-              icon="keypad-outline"
-              onPress={() => startEntry("typing")}
-            />
-          </Row>
+          <Button
+            variant="plain"
+            isCompact
+            label={t("location.typeCoordinates")}
+            icon="keypad-outline"
+            onPress={() => startEntry("typing")}
+          />
         </>
       )}
       {entryMode === "typing" && (

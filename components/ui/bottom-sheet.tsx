@@ -88,7 +88,11 @@ export function BottomSheet({
             {isFullHeight ? (
               <View style={[styles.content, styles.fill]}>{children}</View>
             ) : (
-              <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
             )}

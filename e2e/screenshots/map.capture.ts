@@ -8,6 +8,7 @@ const TREE_LOCATION_SURVEY = {
   responseTitle: undefined,
   questions: STREET_TREE_INVENTORY.questions.filter(({ type }) => type === "geopoint"),
 };
+const CLUSTER_POSITION = "52.7301, -4.0818";
 const DEFECT_POSITIONS = ["52.7312, -4.0838", "52.7290, -4.0835", "52.7318, -4.0795", "52.7284, -4.0812"];
 
 test("Location question", async ({ app, openNewResponse, captureScreen }) => {
@@ -28,9 +29,9 @@ test("Location question", async ({ app, openNewResponse, captureScreen }) => {
   await captureScreen("location-waiting");
   await app.setSwitch("Poor GPS accuracy", true);
   await app.setSwitch("No GPS signal", false);
-  await app.getText(t("location.improving.action")).waitFor();
+  await app.getText(t("location.improving.title")).waitFor();
   await captureScreen("location-improving");
-  await app.pressButton(t("location.improving.action"));
+  await app.pressButton(new RegExp(t("location.improving.action", { accuracy: ".+" })));
   await app.waitForMapTiles();
   await captureScreen("location-poor-accuracy");
 
@@ -145,7 +146,7 @@ test("Quick capture and the map of responses", async ({ app, page, openSurveyHom
   await captureScreen("quick-capture-ready");
 
   await captureDefects("52.7300, -4.0862", ["Debris"]);
-  await captureDefects("52.7301, -4.0818", ["Pothole", "Crack", "Debris"]);
+  await captureDefects(CLUSTER_POSITION, ["Pothole", "Crack", "Debris"]);
   await sendOutbox();
   await failRequests(page, "**/responses", 500, "internal_error");
   await captureDefects("52.7322, -4.0855", ["Blocked drain"]);
@@ -162,6 +163,8 @@ test("Quick capture and the map of responses", async ({ app, page, openSurveyHom
   await app.pressButton(t("map.responses.open"));
   await app.waitForMapTiles();
   await captureScreen("response-map");
+  await app.searchAddress(CLUSTER_POSITION);
+  await app.waitForMapTiles();
   await app
     .getMap()
     .getByRole("button", { name: t("map.responseCount", { count: 3 }) })

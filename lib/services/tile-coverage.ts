@@ -1,6 +1,13 @@
 import type { TileAddress } from "@/lib/device/tile-store";
 import { getVisibleBounds, type MapCamera, type MapSize } from "@/lib/geo/camera";
-import { getTileRangesWithin, listTiles, type TileExtent, type TileRange } from "@/lib/geo/tiles";
+import {
+  countTiles,
+  getTileRanges,
+  getTileRangesWithin,
+  listTiles,
+  type TileExtent,
+  type TileRange,
+} from "@/lib/geo/tiles";
 
 const MARGIN_DP = 64;
 const MAX_FALLBACK_LEVELS = 5;
@@ -24,6 +31,13 @@ export interface LayerLevel {
 
 export function getTargetLevel(layer: TileExtent, { camera }: MapViewport): number {
   return Math.min(Math.ceil(camera.zoom), layer.maxZoom);
+}
+
+/** The fraction of the visible tiles that are within the layer's bounds and zoom range, from 0 to 1. */
+export function getExtentFraction(layer: TileExtent, viewport: MapViewport): number {
+  const bounds = getVisibleBounds(viewport.camera, viewport.size);
+  const level = getTargetLevel(layer, viewport);
+  return countTiles(getTileRangesWithin(layer, bounds, level)) / countTiles(getTileRanges(bounds, level));
 }
 
 /** The target level, then those that can be scaled in its place. */
