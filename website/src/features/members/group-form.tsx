@@ -32,7 +32,6 @@ function GroupForm({ members, group }: { members: Member[]; group?: Group }): Re
   const save = useMutation({
     mutationFn: saveGroup,
     meta: { showsError: true },
-    onSuccess: () => modals.closeAll(),
   });
 
   return (
@@ -40,7 +39,7 @@ function GroupForm({ members, group }: { members: Member[]; group?: Group }): Re
       submitLabel={group ? "Save" : "Create group"}
       isPending={save.isPending}
       errorText={save.error && describeError(save.error)}
-      onSubmit={form.onSubmit(() => save.mutate())}
+      onSubmit={form.onSubmit(() => save.mutate(undefined, { onSuccess: () => modals.closeAll() }))}
     >
       <TextInput label="Group name" autoComplete="off" data-autofocus {...form.getInputProps("name")} />
       <MemberPicker

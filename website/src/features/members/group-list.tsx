@@ -1,6 +1,6 @@
 import { ActionIcon, Button, Menu } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { IoCreateOutline, IoEllipsisHorizontal, IoPeopleOutline, IoTrashOutline } from "react-icons/io5";
 import { deleteGroup, type Group } from "~/api/groups";
 import type { Member } from "~/api/members";
@@ -74,24 +74,27 @@ function GroupRow({ group, members }: { group: Group; members: Member[] }): Reac
 }
 
 export function GroupList({ groups, members }: { groups: Group[]; members: Member[] }): ReactNode {
+  const listRef = useRef<HTMLDivElement>(null);
   const paging = usePaging(groups);
   return (
-    <Panel>
-      {groups.length === 0 && (
-        <StateMessage
-          icon={IoPeopleOutline}
-          title="No groups yet"
-          message="Put a crew in a group and share surveys with the group. Whoever joins it gets those surveys too."
-        >
-          <Button variant="light" onClick={() => openGroupDialog(members)}>
-            Create your first group
-          </Button>
-        </StateMessage>
-      )}
-      {paging.pageItems.map((group) => (
-        <GroupRow key={group.id} group={group} members={members} />
-      ))}
-      <PageControls paging={paging} />
-    </Panel>
+    <div ref={listRef}>
+      <Panel>
+        {groups.length === 0 && (
+          <StateMessage
+            icon={IoPeopleOutline}
+            title="No groups yet"
+            message="Put a crew in a group and share surveys with the group. Whoever joins it gets those surveys too."
+          >
+            <Button variant="light" onClick={() => openGroupDialog(members)}>
+              Create your first group
+            </Button>
+          </StateMessage>
+        )}
+        {paging.pageItems.map((group) => (
+          <GroupRow key={group.id} group={group} members={members} />
+        ))}
+        <PageControls paging={paging} listRef={listRef} />
+      </Panel>
+    </div>
   );
 }

@@ -34,7 +34,6 @@ export function MemberForm({ member, isCurrentUser, isLastAdmin }: MemberFormPro
         role: form.isDirty("role") ? role : undefined,
       }),
     meta: { showsError: true },
-    onSuccess: () => modals.closeAll(),
   });
 
   return (
@@ -42,7 +41,7 @@ export function MemberForm({ member, isCurrentUser, isLastAdmin }: MemberFormPro
       submitLabel="Save"
       isPending={save.isPending}
       errorText={save.error && describeError(save.error, { last_admin: LAST_ADMIN_TEXT })}
-      onSubmit={form.onSubmit(() => save.mutate())}
+      onSubmit={form.onSubmit(() => save.mutate(undefined, { onSuccess: () => modals.closeAll() }))}
     >
       <TextInput
         label="Name"

@@ -35,7 +35,7 @@ function MemberRow({ member, groupNames, isLastAdmin }: MemberRowProps): ReactNo
                 </Text>
               )}
             </Text>
-            <Text size="xs" c="dimmed">
+            <Text size="xs" c="dimmed" truncate title={member.email}>
               {member.email}
             </Text>
             <Group gap={6} mt={6} hiddenFrom="sm">

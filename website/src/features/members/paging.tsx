@@ -1,5 +1,5 @@
 import { ActionIcon, Group, Text } from "@mantine/core";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactNode, type RefObject } from "react";
 import { IoChevronBack, IoChevronForward } from "react-icons/io5";
 import { formatNumber } from "~/text/quantities";
 
@@ -21,10 +21,21 @@ export function usePaging<Item>(items: Item[]): Paging<Item> {
   return { pageItems, itemCount: items.length, startIndex, setStartIndex };
 }
 
-export function PageControls({ paging }: { paging: Paging<unknown> }): ReactNode {
+interface PageControlsProps {
+  paging: Paging<unknown>;
+  /** Scrolled into view when the page changes. */
+  listRef?: RefObject<HTMLElement | null>;
+}
+
+export function PageControls({ paging, listRef }: PageControlsProps): ReactNode {
   const { pageItems, itemCount, startIndex, setStartIndex } = paging;
   if (itemCount <= PAGE_SIZE) return null;
   const endIndex = startIndex + pageItems.length;
+
+  function showPage(index: number): void {
+    setStartIndex(index);
+    listRef?.current?.scrollIntoView();
+  }
 
   return (
     <Group justify="flex-end" gap={4} px="sm" py={6}>
@@ -34,15 +45,11 @@ export function PageControls({ paging }: { paging: Paging<unknown> }): ReactNode
       <ActionIcon
         aria-label="Previous page"
         disabled={startIndex === 0}
-        onClick={() => setStartIndex(startIndex - PAGE_SIZE)}
+        onClick={() => showPage(startIndex - PAGE_SIZE)}
       >
         <IoChevronBack size={18} aria-hidden />
       </ActionIcon>
-      <ActionIcon
-        aria-label="Next page"
-        disabled={endIndex === itemCount}
-        onClick={() => setStartIndex(endIndex)}
-      >
+      <ActionIcon aria-label="Next page" disabled={endIndex === itemCount} onClick={() => showPage(endIndex)}>
         <IoChevronForward size={18} aria-hidden />
       </ActionIcon>
     </Group>
