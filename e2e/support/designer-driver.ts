@@ -1,3 +1,4 @@
+import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { expect } from "@playwright/test";
 import type { WebsiteDriver } from "./website-driver";
 
@@ -15,6 +16,16 @@ export class DesignerDriver {
 
   get saveStatus() {
     return this.site.page.getByRole("group", { name: "Save status" });
+  }
+
+  /** Creates an unpublished survey through the API, and resolves to its id. */
+  async createSurvey(definition: SurveyDefinition): Promise<string> {
+    const reply = await this.site.page.request.post(`${process.env.SERVER_URL}/surveys`, {
+      data: { definition },
+      headers: { Origin: process.env.SERVER_URL },
+    });
+    await expect(reply).toBeOK();
+    return (await reply.json()).id;
   }
 
   async openSurvey(surveyId: string) {

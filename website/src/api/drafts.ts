@@ -2,9 +2,12 @@ import { client, readReply, type Schemas } from "./client";
 import type { ApiQuery } from "./query-options";
 
 const POLL_INTERVAL_MS = 15_000;
+/** Saves run one at a time, so a request that hangs would block all later ones. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export function getDraft(id: string): Promise<Schemas["SurveyDraft"]> {
-  return readReply(client.GET("/surveys/{id}/draft", { params: { path: { id } } }));
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  return readReply(client.GET("/surveys/{id}/draft", { params: { path: { id } }, signal }));
 }
 
 /** Polls for other admins' changes. It is not kept between visits, because autosave does not update it. */
@@ -27,6 +30,7 @@ export async function putDraft(
   const request = client.PUT("/surveys/{id}/draft", {
     params: { path: { id }, query: { return: "minimal" } },
     body: { definition, baseRevision },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   return (await readReply(request)).revision;
 }

@@ -66,6 +66,23 @@
     grid-template: "switcher" auto "editor" minmax(0, 1fr) / minmax(0, 1fr);
   }
 
+  /* The page scrolls instead of the pane, so that the header leaves room for the keyboard. */
+  .layout[data-pane="editor"] {
+    flex: none;
+    grid-template-rows: auto auto;
+  }
+
+  .layout[data-pane="preview"] {
+    min-height: 680px;
+  }
+
+  .switcher {
+    position: sticky;
+    top: 0;
+    z-index: 3;
+    background: var(--cf-background);
+  }
+
   .outline {
     grid-area: editor;
     border-right: 0;

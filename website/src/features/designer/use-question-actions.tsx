@@ -14,6 +14,7 @@ import {
 } from "./edits/placement";
 import type { QuestionKind } from "./edits/question-kinds";
 import { addQuestion, deleteQuestion, moveQuestion } from "./edits/structure-edits";
+import { TREE_ELEMENT_ID } from "./outline/outline-rows";
 import { describeBrokenReferences, describePosition, getDisplayTitle } from "./question-text";
 import { useDesignerStore } from "./state/designer-context";
 import { getSelectedId, type DesignerStore, type Selection } from "./state/designer-store";
@@ -70,6 +71,8 @@ function deleteAndReport(store: DesignerStore, id: string): void {
   const selection: Selection = neighbour ? { kind: "question", id: neighbour.question.id } : { kind: "none" };
   const reducedDefinition = deleteQuestion(definition, id);
   applyEdit(reducedDefinition, { selection });
+  // The delete button is unmounted with the question's editor.
+  document.getElementById(TREE_ELEMENT_ID)?.focus();
 
   const title = getDisplayTitle(node.question, definition.defaultLang);
   const descendantCount = node.endIndex - node.index - 1;

@@ -1,6 +1,6 @@
 import type { DefinitionIssue, Question, SurveyDefinition } from "@cairnfield/form-engine";
 import { Box, Stack, Text, Title } from "@mantine/core";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import classes from "./editor.module.css";
 
 export interface QuestionSectionProps {
@@ -33,8 +33,8 @@ export function EditorHeader({ title, subtitle, children }: EditorHeaderProps): 
   );
 }
 
-export function EditorSection({ children }: { children: ReactNode }): ReactNode {
-  return <div className={classes.section}>{children}</div>;
+export function EditorSection(props: ComponentProps<"div">): ReactNode {
+  return <div {...props} className={classes.section} />;
 }
 
 /** Marks the controls of `fields`, so that going to an issue can focus them. */

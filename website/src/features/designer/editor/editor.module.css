@@ -30,6 +30,11 @@
   padding: 18px max(var(--gutter), 50% - 360px);
 }
 
+.section [data-fields] {
+  /* Clears the sticky pane switcher of a narrow window. */
+  scroll-margin-block: 64px 16px;
+}
+
 .section + .section {
   border-top: 1px solid var(--cf-border);
 }

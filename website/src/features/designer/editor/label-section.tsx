@@ -18,7 +18,17 @@ const LABEL_PLACEHOLDERS: Partial<Record<QuestionKind, string>> = {
   repeat: "For example: Household member",
 };
 
-export function LabelSection({ definition, question, issues, onChange }: QuestionSectionProps): ReactNode {
+interface LabelSectionProps extends QuestionSectionProps {
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function LabelSection({
+  definition,
+  question,
+  issues,
+  onChange,
+  onFocusChange,
+}: LabelSectionProps): ReactNode {
   const store = useDesignerStore();
   const editDefinition = useEditDefinition();
   const { publishedNames } = useDraftReview();
@@ -32,7 +42,7 @@ export function LabelSection({ definition, question, issues, onChange }: Questio
   }
 
   return (
-    <EditorSection>
+    <EditorSection onFocus={() => onFocusChange(true)} onBlur={() => onFocusChange(false)}>
       <LocalizedTextField
         definition={definition}
         field="labels"

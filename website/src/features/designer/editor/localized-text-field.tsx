@@ -7,6 +7,8 @@ import { FieldAnchor } from "./editor-parts";
 import classes from "./editor.module.css";
 
 const MAX_VISIBLE_LINE_COUNT = 8;
+/** One line is as tall as the other inputs. */
+const INPUT_STYLES = { input: { paddingBlock: 7, lineHeight: "20px" } };
 
 interface LocalizedTextFieldProps {
   definition: SurveyDefinition;
@@ -58,6 +60,7 @@ export function LocalizedTextField(props: LocalizedTextFieldProps): ReactNode {
               autosize
               maxRows={MAX_VISIBLE_LINE_COUNT}
               dir="auto"
+              styles={INPUT_STYLES}
               placeholder={language === defaultLang ? props.placeholder : "Add a translation"}
               value={value[language] ?? ""}
               onChange={(event) => setText(language, event.target.value)}

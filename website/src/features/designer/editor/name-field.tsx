@@ -44,7 +44,13 @@ export function NameField({ id, definition, question }: NameFieldProps): ReactNo
         spellCheck={false}
         autoComplete="off"
         autoCapitalize="none"
-        styles={{ input: { fontFamily: "var(--mantine-font-family-monospace)", fontSize: "0.8125rem" } }}
+        styles={{
+          input: {
+            fontFamily: "var(--mantine-font-family-monospace)",
+            fontSize: "0.8125rem",
+            textOverflow: "ellipsis",
+          },
+        }}
         value={typedName ?? question.name}
         error={issue && describeIssue(issue, definition)}
         description={isRenamingPublished && PUBLISHED_NAME_WARNING}

@@ -1,6 +1,6 @@
 import type { DefinitionIssue, Question, SurveyDefinition } from "@cairnfield/form-engine";
 import { Button } from "@mantine/core";
-import { useCallback, useMemo, type ReactNode } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { Notice } from "~/components/notice";
 import { ChoiceEditor } from "~/features/designer-choices/choice-editor";
 import { describeIssue } from "~/features/publishing/issue-text";
@@ -73,6 +73,25 @@ function ChoicesSection({ definition, question, issues }: QuestionSectionProps):
   );
 }
 
+function AnswerSections(props: QuestionSectionProps): ReactNode {
+  const { type } = props.question;
+  return (
+    <>
+      {supportsField(type, "choiceListId") && <ChoicesSection {...props} />}
+      {type === "range" && <RangeSection {...props} />}
+      {type === "repeat" && <RepeatCountSection {...props} />}
+      {type === "calculate" && <CalculationSection {...props} />}
+      <SkipLogicSection {...props} />
+      {supportsField(type, "constraint") && <ConstraintSection {...props} />}
+      {supportsField(type, "defaultValue") && <DefaultValueSection {...props} />}
+      {type !== "calculate" && <CalculationSection {...props} />}
+      <OptionsSection {...props} />
+    </>
+  );
+}
+
+const MemoizedAnswerSections = memo(AnswerSections);
+
 export function QuestionEditor({
   definition,
   question,
@@ -80,7 +99,7 @@ export function QuestionEditor({
   definition: SurveyDefinition;
   question: Question;
 }): ReactNode {
-  const { id, name, type } = question;
+  const { id, name } = question;
   const editDefinition = useEditDefinition();
   const reviewedIssues = useDraftReview().issuesByQuestionId.get(id);
   // The review lags behind typing, so its issues may carry an earlier name.
@@ -95,7 +114,13 @@ export function QuestionEditor({
     (changes: Partial<Question>) => editDefinition((current) => updateQuestion(current, id, changes)),
     [editDefinition, id],
   );
-  const props = { definition, question, issues, onChange };
+  const props = useMemo(
+    () => ({ definition, question, issues, onChange }),
+    [definition, question, issues, onChange],
+  );
+  // The other sections cannot be operated while a label has the focus, so they may then render later.
+  const [isLabelFocused, setIsLabelFocused] = useState(false);
+  const deferredProps = useDeferredValue(props);
 
   return (
     <>
@@ -103,16 +128,8 @@ export function QuestionEditor({
       <div className={classes.body}>
         <IssueNotices {...props} />
         <IdentitySection {...props} />
-        <LabelSection {...props} />
-        {supportsField(type, "choiceListId") && <ChoicesSection {...props} />}
-        {type === "range" && <RangeSection {...props} />}
-        {type === "repeat" && <RepeatCountSection {...props} />}
-        {type === "calculate" && <CalculationSection {...props} />}
-        <SkipLogicSection {...props} />
-        {supportsField(type, "constraint") && <ConstraintSection {...props} />}
-        {supportsField(type, "defaultValue") && <DefaultValueSection {...props} />}
-        {type !== "calculate" && <CalculationSection {...props} />}
-        <OptionsSection {...props} />
+        <LabelSection {...props} onFocusChange={setIsLabelFocused} />
+        <MemoizedAnswerSections {...(isLabelFocused ? deferredProps : props)} />
       </div>
     </>
   );

@@ -106,3 +106,10 @@ test("restores the choices of a question that is kept against a deletion", () =>
 
   expect(mergeEdits(local, deleteQuestion(base, "kind"), "local", base).merged).toEqual(local);
 });
+
+test("restores the question of choices that are kept against a deletion", () => {
+  const base = buildSurvey(["kind:select_one", "z"]);
+  const local = { ...base, choiceLists: [{ id: "kind", items: [{ value: "oak", labels: { en: "Oak" } }] }] };
+
+  expect(mergeEdits(local, deleteQuestion(base, "kind"), "local", base).merged).toEqual(local);
+});

@@ -1,4 +1,4 @@
-import { surveyDefinitionSchema, type SurveyDefinition } from "@cairnfield/form-engine";
+import { surveyDefinitionSchema, type Question, type SurveyDefinition } from "@cairnfield/form-engine";
 import isEqual from "fast-deep-equal";
 import { z } from "zod";
 import { getOutline } from "../edits/outline";
@@ -14,6 +14,8 @@ const indexedDefinitionSchema = surveyDefinitionSchema.extend({
   questions: z.record(z.string(), questionsSchema.element),
   choiceLists: z.record(z.string(), choiceListsSchema.element),
 });
+
+type IndexedDefinition = z.infer<typeof indexedDefinitionSchema>;
 
 /** The value as the server stores it, without undefined properties. */
 export function normalizeJson(value: unknown): unknown {
@@ -39,6 +41,23 @@ function chooseArrangement(versions: Versions<SurveyDefinition>, resolve: Confli
   return isEqual(remote, base) ? "local" : resolve({ path: [ARRANGEMENT_KEY], local, remote });
 }
 
+/** The questions that were deleted on one side only, where the other side's changes to their choices were kept. */
+function listOwnersOfKeptLists(
+  merged: IndexedDefinition,
+  { local, remote }: Versions<SurveyDefinition>,
+): Question[] {
+  const unusedListIds = new Set<string | undefined>(Object.keys(merged.choiceLists));
+  for (const { choiceListId } of Object.values(merged.questions)) unusedListIds.delete(choiceListId);
+  const localListIds = new Set(local.choiceLists.map(({ id }) => id));
+  const remoteListIds = new Set(remote.choiceLists.map(({ id }) => id));
+  return [...local.questions, ...remote.questions].filter(
+    ({ id, choiceListId = "" }) =>
+      !Object.hasOwn(merged.questions, id) &&
+      unusedListIds.has(choiceListId) &&
+      localListIds.has(choiceListId) !== remoteListIds.has(choiceListId),
+  );
+}
+
 /** Combines the changes that `local` and `remote` made to `base`. `resolve` decides each conflict. */
 export function mergeDefinitions(
   versions: Versions<SurveyDefinition>,
@@ -55,7 +74,7 @@ export function mergeDefinitions(
   const [primary, secondary] =
     chooseArrangement(versions, resolve) === "local" ? [local, remote] : [remote, local];
   const questions = arrangeQuestions(
-    Object.values(merged.questions),
+    [...Object.values(merged.questions), ...listOwnersOfKeptLists(merged, { base, local, remote })],
     getOutline(primary),
     getOutline(secondary),
   );

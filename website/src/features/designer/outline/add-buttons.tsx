@@ -73,7 +73,7 @@ export function AddButtons(): ReactNode {
   }
 
   return (
-    <Stack gap={6} px="md" pt="xs" pb="sm">
+    <Stack gap={6} px="md" py="sm" style={{ borderTop: "1px solid var(--cf-border)" }}>
       <Popover
         opened={isMenuOpen}
         onDismiss={closeMenu}

@@ -8,7 +8,6 @@ import {
   IoGitBranchOutline,
   IoMedical,
   IoReorderTwoOutline,
-  IoRepeatOutline,
 } from "react-icons/io5";
 import { Pill } from "~/components/pill";
 import { getQuestionKind, isContainerKind } from "../edits/question-kinds";
@@ -93,11 +92,7 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
       >
         {title}
       </span>
-      {kind === "repeat" && (
-        <Pill tone="info" icon={IoRepeatOutline}>
-          {kindLabel}
-        </Pill>
-      )}
+      {kind === "repeat" && <Pill tone="info">{kindLabel}</Pill>}
       {question.type === "group" && (
         <Text component="span" size="xs" c="dimmed" flex="none">
           {kindLabel}

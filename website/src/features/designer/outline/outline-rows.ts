@@ -8,6 +8,7 @@ import {
 import { isContainerKind } from "../edits/question-kinds";
 import { canMoveQuestion } from "../edits/structure-edits";
 
+export const TREE_ELEMENT_ID = "outline-tree";
 export const ROW_HEIGHT_PX = 34;
 export const INDENT_PX = 18;
 

@@ -8,7 +8,7 @@ import { useDesigner } from "../state/designer-context";
 import { getSelectedId } from "../state/designer-store";
 import { useDraftReview } from "../state/draft-review";
 import { getRowElementId, MemoizedOutlineRow } from "./outline-row";
-import { INDENT_PX, ROW_HEIGHT_PX } from "./outline-rows";
+import { INDENT_PX, ROW_HEIGHT_PX, TREE_ELEMENT_ID } from "./outline-rows";
 import classes from "./outline.module.css";
 import { useRowDrag } from "./use-row-drag";
 import { TREE_KEYBOARD_HELP, useTreeKeyboard } from "./use-tree-keyboard";
@@ -43,6 +43,7 @@ export function OutlineTree({ outline, rows, language, isFiltered }: OutlineTree
     return [...indexes].sort((left, right) => left - right);
   }
 
+  // eslint-disable-next-line react-hooks/incompatible-library -- The website is built without React Compiler.
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => treeRef.current,
@@ -86,6 +87,7 @@ export function OutlineTree({ outline, rows, language, isFiltered }: OutlineTree
     <DndContext {...contextProps}>
       <Box
         ref={treeRef}
+        id={TREE_ELEMENT_ID}
         role="tree"
         tabIndex={0}
         aria-label="Questions"

@@ -44,8 +44,9 @@ export function SaveNotice({ saver }: { saver: DraftSaver }): ReactNode {
           title="Your latest changes are not saved yet"
           action={retryButton}
         >
-          {describeError(state.error)}{" "}
-          {state.isRetrying && "Keep this page open and carry on: saving resumes by itself."}
+          {state.isRetrying
+            ? "Keep this page open. Saving resumes as soon as the server answers."
+            : describeError(state.error)}
         </Notice>
       )}
     </Box>
