@@ -24,7 +24,9 @@ const FORMAT_3_ROWS = [
   `insert into surveys values ('account', 'survey', 'Site visit', 'org', 1, 1, 'es', 1, 0, null)`,
   FORMAT_1_ROWS[2],
   `insert into responses (id, account_id, survey_id, survey_version, status, created_at, updated_at, draft_answers, submission)
-    values ('located', 'account', 'survey', 1, 'sent', '', '', '{}', '{"geometry":{"lat":51.5,"lon":0}}'),
+    values ('located', 'account', 'survey', 1, 'sent', '', '', '{}', '{"geometry":{"lat":51.5,"lon":0},"answers":{"site_name":"Weir"}}'),
+      ('answered', 'account', 'survey', 1, 'sent', '', '', '{}',
+        '{"geometry":{"lat":51.5,"lon":0},"answers":{"site_name":"Weir","site_location":{"lon":0,"lat":51.5}}}'),
       ('unlocated', 'account', 'survey', 1, 'outbox', '', '', '{}', '{"geometry":null}'),
       ('draft', 'account', 'survey', 1, 'draft', '', '', '{}', null)`,
 ];
@@ -83,6 +85,16 @@ test.each([
   const repository = new ResponseRepository(await upgradeFormat3Database());
 
   expect(await repository.findResponseById(responseId)).toMatchObject(expectedPosition);
+});
+
+test.each([
+  ["located", { lat: 51.5, lon: 0 }],
+  ["answered", null],
+  ["unlocated", null],
+])("the %s response of format 3 gets the capturedGeometry %j", async (responseId, expectedGeometry) => {
+  const repository = new ResponseRepository(await upgradeFormat3Database());
+
+  expect((await repository.findResponseById(responseId)).capturedGeometry).toEqual(expectedGeometry);
 });
 
 test("a survey of format 3 opens whole, with an empty web map", async () => {

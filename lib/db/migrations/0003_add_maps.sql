@@ -58,4 +58,5 @@ ALTER TABLE `responses` ADD `captured_geometry` text;--> statement-breakpoint
 CREATE INDEX `responses_by_location` ON `responses` (`account_id`,`survey_id`,`lat`,`lon`,`status`,`remote_id`,`id`);--> statement-breakpoint
 ALTER TABLE `surveys` ADD `web_map` text DEFAULT '{"id":null,"projectionWkid":3857,"layers":[],"bookmarks":[],"hasAddressSearch":false}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `surveys` ADD `layer_visibility` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
-UPDATE `responses` SET `lat` = json_extract(`submission`, '$.geometry.lat'), `lon` = json_extract(`submission`, '$.geometry.lon') WHERE json_type(`submission`, '$.geometry') = 'object';
+UPDATE `responses` SET `lat` = json_extract(`submission`, '$.geometry.lat'), `lon` = json_extract(`submission`, '$.geometry.lon') WHERE json_type(`submission`, '$.geometry') = 'object';--> statement-breakpoint
+UPDATE `responses` SET `captured_geometry` = json_extract(`submission`, '$.geometry') WHERE `lat` IS NOT NULL AND NOT EXISTS (SELECT 1 FROM json_each(`submission`, '$.answers') WHERE CASE `type` WHEN 'object' THEN json_extract(`value`, '$.lat') = `lat` AND json_extract(`value`, '$.lon') = `lon` END);
