@@ -9,7 +9,7 @@ import { flushPromises } from "./fake-clock";
 import { createServiceFixture, SURVEY_ID } from "./service-fixture";
 import { ONE_QUESTION_SURVEY } from "./surveys";
 
-export const WEB_MAP_ID = "town-map";
+const WEB_MAP_ID = "town-map";
 export const TOWN_CENTER = { lat: 50.72, lon: -3.53 };
 export const DISTANT_CENTER = { lat: 55.95, lon: -3.19 };
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];

@@ -40,7 +40,6 @@ export const surveyMapSchema = z.object({
 /** `revision` changes when the layer's pixels do. Tiles come from the account's portal, never from `url`. */
 export type MapLayer = z.infer<typeof mapLayerSchema>;
 /** The extent is in the map's projection, and `bounds` is the same in WGS 84. */
-export type MapBookmark = z.infer<typeof mapBookmarkSchema>;
 /** `layers` lists the bottom one first. */
 export type SurveyMap = z.infer<typeof surveyMapSchema>;
 

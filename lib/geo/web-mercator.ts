@@ -18,7 +18,7 @@ export interface WorldPoint {
   y: number;
 }
 
-export const MAX_LATITUDE = 85.051129;
+const MAX_LATITUDE = 85.051129;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -1,7 +1,7 @@
 import { convertDigitsToAscii } from "../utils/unicode.ts";
 
 export type CoordinateAxis = "lat" | "lon";
-export type CoordinateErrorCode = "empty" | "malformed" | "wrong_axis" | "out_of_range";
+type CoordinateErrorCode = "empty" | "malformed" | "wrong_axis" | "out_of_range";
 export type ParsedCoordinate =
   { degrees: number; errorCode?: undefined } | { degrees?: undefined; errorCode: CoordinateErrorCode };
 
