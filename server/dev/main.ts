@@ -15,7 +15,7 @@ const PREVIEW_REDIRECT_URI = `http://localhost:${process.env.METRO_PORT ?? DEFAU
 
 function createDevelopmentApp(dependencies: AppDependencies): Express {
   const { config, outboundPolicy, ssoRedirectUris, website, websiteUrls } = dependencies;
-  const { VITE_URL } = process.env;
+  const viteUrl = process.env.VITE_URL;
   const app = createApp({
     ...dependencies,
     // The demo identity provider, at the server's own address, and the demo tile source are private and have no TLS.
@@ -28,7 +28,7 @@ function createDevelopmentApp(dependencies: AppDependencies): Express {
       allowsPlainHttp: true,
     },
     ssoRedirectUris: [...ssoRedirectUris, PREVIEW_REDIRECT_URI],
-    website: VITE_URL ? createViteProxy(VITE_URL) : website,
+    website: viteUrl ? createViteProxy(viteUrl) : website,
     websiteUrls: [...websiteUrls, `http://localhost:${config.PORT}`],
   });
   const identityProvider = createIdentityProvider(

@@ -50,6 +50,7 @@ test("applies defaults to unset and empty settings", () => {
     MEDIA_DIRECTORY: DEFAULT_MEDIA_DIRECTORY,
     LOG_LEVEL: "info",
     TRUSTED_PROXIES: [],
+    WEBSITE_DIRECTORY: expect.stringMatching(/server.dist.website$/),
     OUTBOUND_ALLOWED_HOSTS: [],
   });
 });

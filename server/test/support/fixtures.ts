@@ -23,7 +23,7 @@ import { FakeClock } from "./fake-clock.ts";
 import { getBaseUrl, listenOnLoopback, LOOPBACK_POLICY } from "./loopback-server.ts";
 
 export const PUBLIC_URL = "https://surveys.example.org";
-export const WEBSITE_DIRECTORY = fileURLToPath(new URL("website", import.meta.url));
+const WEBSITE_DIRECTORY = fileURLToPath(new URL("website", import.meta.url));
 
 /** An HTTP client that sends its user's token. */
 export type Client = supertest.Agent & { user: User; token: string; baseUrl: string };

@@ -34,13 +34,11 @@ function toProjection(entry: EsriCoordinateSystem): Projection {
 
 /** Searches Esri's catalogue, which includes EPSG's: gdal3.js can look a code up, but cannot list them. */
 function listCurrentProjections(): Projection[] {
-  const require = createRequire(import.meta.url);
-  const projected: {
-    ProjectedCoordinateSystems: EsriCoordinateSystem[];
-  } = require("@esri/proj-codes/pe_list_projcs.json");
-  const geographic: {
-    GeographicCoordinateSystems: EsriCoordinateSystem[];
-  } = require("@esri/proj-codes/pe_list_geogcs.json");
+  const loadList: <Name extends string>(path: string) => Record<Name, EsriCoordinateSystem[]> = createRequire(
+    import.meta.url,
+  );
+  const projected = loadList<"ProjectedCoordinateSystems">("@esri/proj-codes/pe_list_projcs.json");
+  const geographic = loadList<"GeographicCoordinateSystems">("@esri/proj-codes/pe_list_geogcs.json");
   return [...projected.ProjectedCoordinateSystems, ...geographic.GeographicCoordinateSystems]
     .filter(
       ({ wkid, deprecated }) => deprecated === "no" && !EXTRATERRESTRIAL_WKID_PATTERN.test(String(wkid)),

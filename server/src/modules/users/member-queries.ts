@@ -7,7 +7,7 @@ import { TOKEN_IDLE_TIMEOUT_MS } from "../auth/service.ts";
 import { userColumns } from "./queries.ts";
 import type { Member } from "./schemas.ts";
 
-export const MEMBER_STATUS = sql<Member["status"]>`case
+const MEMBER_STATUS = sql<Member["status"]>`case
   when not ${users.isActive} then 'deactivated'
   when ${users.passwordHash} is null and ${users.lastActiveAt} is null then 'invited'
   else 'active' end`;
