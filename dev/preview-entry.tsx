@@ -43,6 +43,8 @@ function updateNetworkStatus(): void {
 
 async function openPreviewConnection(): Promise<SqliteConnection> {
   const connection = await openExpoSqliteConnection();
+  // Lets a benchmark insert thousands of rows in one statement.
+  Object.assign(globalThis, { previewConnection: connection });
   // The browser's SQLite has no shared memory, so it can use the write-ahead log only with this lock.
   await connection.executeStatement("PRAGMA locking_mode = EXCLUSIVE", []);
   return disk.wrapConnection(connection);
