@@ -66,7 +66,10 @@ test("logic and choice editors", async ({ site, admin, captureScreen }) => {
     await designer.editor
       .getByText(title, { exact: true })
       .last()
-      .evaluate((heading) => heading.scrollIntoView());
+      .evaluate((heading) => {
+        heading.style.scrollMarginTop = "120px";
+        heading.scrollIntoView();
+      });
   }
 
   await showSection("Crown dieback (%)", "Show only when");

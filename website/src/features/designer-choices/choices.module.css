@@ -4,7 +4,7 @@
 }
 
 .content {
-  min-width: calc(var(--link-count) * 104px + 240px);
+  min-width: calc(var(--link-count) * 104px + 220px);
 }
 
 .viewport {
@@ -64,7 +64,7 @@
 .valueInput {
   color: var(--cf-secondary-text);
   font-family: var(--mantine-font-family-monospace);
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
   text-overflow: ellipsis;
 }
 

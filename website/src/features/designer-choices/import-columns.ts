@@ -28,7 +28,9 @@ function listLanguageNames(language: string): string[] {
 
 /** Reads "es", "Spanish", "Español" or "Spanish (es)". */
 function findLanguage(text: string, languages: readonly string[]): string | undefined {
-  const names = [text, ...text.split("(").reverse()].map(createSlug).filter((name) => name !== "");
+  const names = [text, ...text.normalize("NFKC").split("(").reverse()]
+    .map(createSlug)
+    .filter((name) => name !== "");
   return names.flatMap((name) =>
     languages.filter((language) => listLanguageNames(language).includes(name)),
   )[0];

@@ -43,6 +43,10 @@
 }
 
 @container (max-width: 360px) {
+  .row + .row {
+    margin-top: 8px;
+  }
+
   .footer {
     padding-left: 0;
   }
