@@ -2,7 +2,13 @@ import { execSync } from "node:child_process";
 import { isDeepStrictEqual } from "node:util";
 import type { components } from "@cairnfield/api-types";
 import { AdminClient } from "./admin-client";
-import { DEMO_ADMIN, DEMO_FIELD_WORKER, DEMO_NEW_MEMBER, DEMO_ORGANIZATION_NAME } from "./demo/logins";
+import {
+  getDemoIdentityProvider,
+  DEMO_ADMIN,
+  DEMO_FIELD_WORKER,
+  DEMO_NEW_MEMBER,
+  DEMO_ORGANIZATION_NAME,
+} from "./demo/logins";
 import { DEMO_SURVEYS } from "./demo/surveys";
 import type { TileSource } from "./fake-tile-source/http-server";
 import { seedDemoMap } from "./seed-demo-map";
@@ -32,11 +38,7 @@ export async function seedDemoOrganization(addresses: ServerAddresses): Promise<
   const admin =
     (await AdminClient.signIn(addresses.serverUrl, DEMO_ADMIN)) ?? (await createDemoOrganization(addresses));
   // The development server runs this provider. It is set every time, because `publicUrl` can change.
-  await admin.setIdentityProvider({
-    issuerUrl: `${addresses.publicUrl}/dev-identity`,
-    clientId: "cairnfield",
-    clientSecret: "cairnfield-demo",
-  });
+  await admin.setIdentityProvider(getDemoIdentityProvider(addresses.publicUrl));
   return admin;
 }
 

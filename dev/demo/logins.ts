@@ -16,3 +16,10 @@ export const DEMO_NEW_MEMBER = {
   displayName: "New Member",
   password: DEMO_PASSWORD,
 };
+
+/** The provider that the development server at `publicUrl` runs. */
+export function getDemoIdentityProvider(
+  publicUrl: string,
+): Record<"issuerUrl" | "clientId" | "clientSecret", string> {
+  return { issuerUrl: `${publicUrl}/dev-identity`, clientId: "cairnfield", clientSecret: "cairnfield-demo" };
+}

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { components, paths } from "@cairnfield/api-types";
 import type { Page } from "@playwright/test";
 import createClient from "openapi-fetch";
+import { getDemoIdentityProvider } from "@/dev/demo/logins";
 import { queryDatabase } from "@/dev/query-database";
 
 type Schemas = components["schemas"];
@@ -43,8 +44,7 @@ export async function insertMembers(adminEmail: string, memberCount: number) {
 }
 
 export function getDevelopmentProvider() {
-  const issuerUrl = `${process.env.SERVER_URL}/dev-identity`;
-  return { issuerUrl, clientId: "cairnfield", clientSecret: "cairnfield-demo" };
+  return getDemoIdentityProvider(process.env.SERVER_URL);
 }
 
 export async function signInAtProvider(page: Page, email: string) {

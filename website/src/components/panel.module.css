@@ -30,3 +30,10 @@
   flex: 1;
   min-width: 0;
 }
+
+@media (width < 36em) {
+  .section,
+  .row {
+    padding-inline: 12px;
+  }
+}

@@ -49,6 +49,10 @@ body {
   --switch-bg: var(--cf-outline);
 }
 
+.mantine-Modal-content {
+  border: 1px solid var(--cf-border);
+}
+
 .mantine-Modal-title,
 .mantine-Drawer-title {
   font-size: 1.125rem;
@@ -63,4 +67,8 @@ body {
 
 .mantine-Table-th {
   font-weight: 600;
+}
+
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled, [data-indeterminate]) {
+  border-color: var(--cf-outline);
 }

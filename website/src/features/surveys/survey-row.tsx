@@ -71,7 +71,7 @@ export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
       <Table.Td visibleFrom="lg" pl="xl">
         <DailyCounts counts={survey.dailyResponseCounts} />
       </Table.Td>
-      <Table.Td>
+      <Table.Td miw={118}>
         <StatusPill status={status} />
         <Caption>{describeVersion(survey)}</Caption>
       </Table.Td>

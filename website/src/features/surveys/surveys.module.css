@@ -89,3 +89,13 @@
   box-shadow: inset 0 0 0 1px var(--cf-brand);
   background: var(--cf-tinted-background);
 }
+
+@media (width < 36em) {
+  .table :is(td, th):first-child {
+    padding-left: 12px;
+  }
+
+  .filters label {
+    padding-inline: 7px;
+  }
+}

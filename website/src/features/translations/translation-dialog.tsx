@@ -99,7 +99,7 @@ export function TranslationDialog({ definition, onChange, onClose }: Translation
     <Modal
       opened
       size={1040}
-      xOffset="sm"
+      xOffset={8}
       title="Languages"
       classNames={{ body: classes.body }}
       onClose={onClose}
