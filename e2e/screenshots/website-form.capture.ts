@@ -39,15 +39,15 @@ test("a short public form", async ({ form, page }) => {
   await form.openSurvey({ title: "Park feedback", languages: ["en", "es"], questions });
   await form.getText("Good").click();
   await form.pressButton("Address");
-  await form.fillField("Search for an address", "12 Market Street");
+  await form.fillField("Search for an address", "High Street");
   await page.keyboard.press("Enter");
   await form
-    .getButton(/Market Street/)
+    .getButton(/High Street/)
     .first()
     .waitFor();
   await capturePage(page, "address-search");
   await form
-    .getButton(/Market Street/)
+    .getButton(/High Street/)
     .first()
     .click();
   await form.fillField("What could be better?", "More benches near the pond, please.");
@@ -123,6 +123,6 @@ test("the designer's preview", async ({ form, page, adminLogin }) => {
     .fill("150");
   await page.getByRole("alert").getByText("Width must be less than 120.").waitFor();
   await capturePage(page, "preview");
-  await form.getText("Tablet").click();
+  await page.locator("label", { hasText: "Tablet" }).click();
   await capturePage(page, "preview-tablet");
 });

@@ -35,11 +35,13 @@ test("sends no cookie from a browser that is signed in", async ({ form, page, ad
 test("sends a photo from a plain-http origin", async ({ form, page }) => {
   const plainOrigin = "http://survey.alderbay.example";
   await page.route(`${plainOrigin}/**`, async (route) => {
-    await route.fulfill({
-      response: await route.fetch({
-        url: route.request().url().replace(plainOrigin, process.env.SERVER_URL),
-      }),
+    const response = await route.fetch({
+      url: route.request().url().replace(plainOrigin, process.env.SERVER_URL),
     });
+    // Chromium logs an error for this header on an insecure origin.
+    const headers = response.headers();
+    delete headers["cross-origin-opener-policy"];
+    await route.fulfill({ response, headers });
   });
   await form.publishSurvey({ questions: buildPage("page", [REMARK, PHOTO]) });
   await page.goto(form.url.replace(process.env.SERVER_URL, plainOrigin));

@@ -149,10 +149,10 @@ test("stores the point that the map is dragged to", async ({ form, page }) => {
 test("stores an address that was searched for", async ({ form, page }) => {
   await form.openSurvey({ questions: [LOCATION] });
   await form.pressButton("Address");
-  await form.fillField("Search for an address", "Market Street");
+  await form.fillField("Search for an address", "High Street");
   await page.keyboard.press("Enter");
   await form
-    .getButton(/Market Street/)
+    .getButton(/High Street/)
     .first()
     .click();
 

@@ -21,8 +21,8 @@ function buildDeviceOption(value: string, Icon: IconType): { value: string; labe
   return {
     value,
     label: (
-      <Group gap={4} wrap="nowrap">
-        <Icon size={15} aria-hidden />
+      <Group gap={4} px={4} wrap="nowrap">
+        <Icon size={15} style={{ flex: "none" }} aria-hidden />
         {value}
       </Group>
     ),

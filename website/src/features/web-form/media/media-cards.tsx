@@ -63,7 +63,7 @@ export function CapturedCard({
         </Text>
         {!isReadOnly && (
           <Group gap={8} wrap="nowrap">
-            <FormButton icon={icon} loading={isBusy} onClick={onCapture}>
+            <FormButton icon={kind === "photo" ? icon : undefined} loading={isBusy} onClick={onCapture}>
               {t(`media.${kind}.replace`)}
             </FormButton>
             <DeleteButton

@@ -17,6 +17,12 @@ interface RunningPreviewProps {
   onSelectQuestion: (name: string) => void;
 }
 
+/** A question keeps its id when it is renamed, which typing a new question's label does on every key. */
+function listNewNames(source: CompiledSurvey, target: CompiledSurvey): Map<string, string> {
+  const namesById = new Map(target.definition.questions.map(({ id, name }) => [id, name]));
+  return new Map(source.definition.questions.map(({ id, name }) => [name, namesById.get(id) ?? name]));
+}
+
 /** One trial response, which follows the survey and the selection as they change. */
 export function RunningPreview({
   survey,
@@ -36,7 +42,7 @@ export function RunningPreview({
 
   useEffect(() => {
     const isSettled = survey === store.getState().survey && selectedQuestionName === settledNameRef.current;
-    replaceSurvey(store, survey);
+    replaceSurvey(store, survey, listNewNames(store.getState().survey, survey));
     store.setState({ markedQuestionName: selectedQuestionName });
     if (!isSettled && selectedQuestionName !== undefined) revealQuestion(store, selectedQuestionName);
     settledNameRef.current = selectedQuestionName;

@@ -35,3 +35,11 @@ test("falls back to the default language when the chosen one is removed", () => 
 
   expect(store.getState().language).toBe("en");
 });
+
+test("keeps the answer of a renamed question", () => {
+  const store = createFormStore({ survey: compileHeightSurvey(), language: "en", answers: { height: 7 } });
+
+  replaceSurvey(store, compileHeightSurvey({ name: "height_m" }), new Map([["height", "height_m"]]));
+
+  expect(getDraftAnswers(store.getState().survey, store.getState().formState)).toEqual({ height_m: 7 });
+});
