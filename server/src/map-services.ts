@@ -3,10 +3,12 @@ import type { ServiceDependencies } from "./dependencies.ts";
 import { BYTES_PER_MEGABYTE } from "./http/json-body.ts";
 import type { OutboundClient } from "./http/outbound-client.ts";
 import { AddressService } from "./modules/addresses/service.ts";
+import type { AuthService } from "./modules/auth/service.ts";
 import { GeocodingService } from "./modules/geocoding/service.ts";
 import { LayerService } from "./modules/layers/service.ts";
 import { SourceResolver } from "./modules/layers/source-resolver.ts";
 import { ProjectionService } from "./modules/projections/service.ts";
+import { TileAccessService } from "./modules/tiles/access-service.ts";
 import { TileCache } from "./modules/tiles/cache.ts";
 import { TileRenderer } from "./modules/tiles/renderer.ts";
 import { TileService } from "./modules/tiles/service.ts";
@@ -19,6 +21,7 @@ export interface MapServices {
   layerService: LayerService;
   projectionService: ProjectionService;
   surveyMapService: SurveyMapService;
+  tileAccessService: TileAccessService;
   tileService: TileService;
   webMapService: WebMapService;
 }
@@ -27,6 +30,7 @@ export function createMapServices(
   { config, workers, clock, logger }: ServiceDependencies,
   database: Database,
   outboundClient: OutboundClient,
+  authService: AuthService,
 ): MapServices {
   const projectionService = new ProjectionService(workers);
   const addressService = new AddressService(database, clock, workers, projectionService);
@@ -40,7 +44,8 @@ export function createMapServices(
     layerService: new LayerService(database, workers, sourceResolver, config.PUBLIC_URL),
     projectionService,
     surveyMapService: new SurveyMapService(database, config, geocodingService),
-    tileService: new TileService(database, config, logger, tileCache, tileRenderer),
+    tileAccessService: new TileAccessService(database, config, authService),
+    tileService: new TileService(logger, tileCache, tileRenderer),
     webMapService: new WebMapService(database, projectionService, config.PUBLIC_URL),
   };
 }

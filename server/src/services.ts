@@ -57,7 +57,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
   const memberService = new MemberService(database, clock);
   const outboundClient = new OutboundClient(outboundPolicy);
   const oidcClient = new OidcClient(outboundClient, config.PUBLIC_URL);
-  const mapServices = createMapServices(dependencies, database, outboundClient);
+  const mapServices = createMapServices(dependencies, database, outboundClient, authService);
   const { surveyMapService } = mapServices;
   return {
     ...mapServices,

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { parseAddressFile } from "../src/modules/addresses/address-file.ts";
+import { findCoordinateSystem } from "../src/modules/projections/catalogue.ts";
 
 const HEADER = "number,street,city,lat,lon";
 const ROW = "4,Anchor Street,Alder Bay,52.732888,-4.083007";
@@ -51,5 +52,13 @@ describe("an address file", () => {
     ["not UTF-8", Buffer.from(`${HEADER}\n4,Rue Émile,Paris,48.8,2.3`, "latin1")],
   ])("is refused with: %s", async (cause, csv) => {
     await expect(readAddresses(csv)).rejects.toThrow(cause);
+  });
+
+  test("in degrees is refused with a projected wkid", async () => {
+    const content = Buffer.from("label,x,y\nHarbour,-4.08,52.73");
+
+    await expect(parseAddressFile(content, await findCoordinateSystem(27700))).rejects.toThrow(
+      "look like degrees",
+    );
   });
 });

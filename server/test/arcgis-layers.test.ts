@@ -61,6 +61,14 @@ describe("saving an ArcGIS layer", () => {
     });
   });
 
+  test("refuses a cache with more than 100 levels", async ({ admin, webMapId }) => {
+    const source = await startCachedArcgisSource({ ...GRID_CACHE, resolutions: Array(101).fill(1) });
+
+    const reply = await sendNewLayer(admin, webMapId, buildArcgisSource(source));
+
+    expect(reply.body.code).toBe("invalid_layer_source");
+  });
+
   test("converts the service's full extent to bounds", async ({ admin, webMapId }) => {
     const source = await startDynamicArcgisSource(TOWN_MERCATOR_POINT);
 
@@ -127,5 +135,12 @@ describe("an ArcGIS tile", () => {
     );
 
     expect((await requestTile(admin, id, locatePosition(TOWN_POSITION, 8).tilePath)).status).toBe(204);
+  });
+
+  test("is empty when the joined tiles would exceed 2048 by 2048 pixels", async ({ admin, webMapId }) => {
+    const source = await startCachedArcgisSource({ ...GRID_CACHE, tileSize: 1024, resolutions: [0.25] });
+    const { id } = await createLayer(admin, webMapId, buildArcgisSource(source));
+
+    expect((await requestTile(admin, id, locatePosition(TOWN_POSITION, 15).tilePath)).status).toBe(204);
   });
 });

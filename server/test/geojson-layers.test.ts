@@ -69,6 +69,11 @@ describe("a GeoJSON file", () => {
       document: { ...buildPoint(), crs: { type: "link", properties: { href: "a.prj" } } },
       cause: "names no EPSG code",
     },
+    {
+      document: { ...buildPoint(), crs: { properties: { name: "EPSG:27700" } } },
+      cause: "look like degrees",
+    },
+    { document: { type: "LineString", coordinates: Array(200_000).fill(1) }, cause: "not valid GeoJSON" },
   ])("is refused with: $cause", async ({ document, cause }) => {
     await expect(parseDocument(document)).rejects.toThrow(cause);
   });
@@ -91,6 +96,21 @@ describe("a GeoJSON file", () => {
     const { bounds } = await parseDocument(buildCollection(buildPoint([179, -17]), buildPoint([-179, -16])));
 
     expect(bounds).toEqual({ west: 179, south: -17, east: -179, north: -16 });
+  });
+
+  test("keeps a projected line short across the antimeridian", async () => {
+    const coordinates = [
+      [2_122_000, 4_043_771],
+      [2_144_030, 4_043_771],
+    ];
+
+    const { bounds } = await parseDocument({
+      type: "LineString",
+      coordinates,
+      crs: { properties: { name: "EPSG:3460" } },
+    });
+
+    expect(bounds).toMatchObject({ west: expect.closeTo(179.9, 1), east: expect.closeTo(-179.9, 1) });
   });
 });
 
@@ -153,6 +173,13 @@ describe("a GeoJSON tile", () => {
     const { body: image } = await requestTile(admin, layer.id, "1/0/0");
 
     expect(await readPixel(image, 255, 255)).toEqual(LAYER_COLOR);
+  });
+
+  test("puts a projected point east of the antimeridian within a pixel", async ({ admin, layer }) => {
+    const crs = { properties: { name: "EPSG:3460" } };
+    await uploadFeatures(admin, layer.id, { ...buildPoint([2144030.458, 4043771.215]), crs });
+
+    expect(await measureMarkerError(admin, layer.id, [-179.9, -16.6], 9)).toBeLessThan(1);
   });
 
   test("fills a polygon lightly, with no outline where the tile cuts it", async ({ admin, layer }) => {

@@ -113,6 +113,21 @@ describe("a WMS tile", () => {
     expect((await sharp(reply.body).stats()).isOpaque).toBe(true);
   });
 
+  test.for(["exceptions=application/vnd.ogc.se_inimage", "srs=EPSG:4326"])(
+    "is requested without the pasted URL's %s",
+    async (parameter, { admin, webMapId }) => {
+      const source = await startWmsSource(TOWN_WMS);
+      const { id } = await createLayer(admin, webMapId, {
+        ...buildWmsSource(source),
+        url: `${source.baseUrl}/?${parameter}`,
+      });
+
+      await requestTile(admin, id, locatePosition(TOWN_POSITION, 15).tilePath).expect(200);
+
+      expect(decodeURIComponent(source.requests[1].url.search)).not.toContain(parameter);
+    },
+  );
+
   test("is empty outside the area of its coordinate system", async ({ admin, webMapId }) => {
     const { id } = await createLayer(admin, webMapId, buildWmsSource(await startWmsSource(TOWN_WMS)));
     const sydney: Point = [151.2, -33.9];

@@ -18,6 +18,9 @@ export interface AnonymousAccess<Input> {
   isAnonymous?: (input: Input, services: Services) => boolean | Promise<boolean>;
 }
 
+/** Returns undefined for a token that is unknown, revoked or expired. */
+type FindCaller<Caller> = (token: string) => Promise<Caller | undefined>;
+
 function hasPublicCode(input: unknown): boolean {
   return publicInputSchema.validate(input);
 }
@@ -41,6 +44,16 @@ function getToken(request: Request, { sessionCookie }: Services): string {
   return bearerToken;
 }
 
+async function authenticateToken<Caller>(token: string, findCaller: FindCaller<Caller>): Promise<Caller> {
+  const caller = await findCaller(token);
+  if (!caller) throw new ProblemError("unauthenticated", "token is unknown, revoked or expired");
+  return caller;
+}
+
+function createUserFinder({ authService }: Services): FindCaller<User> {
+  return (token) => authService.findTokenUser(token);
+}
+
 /** Authenticates the Bearer token, or else the session cookie, and checks the role that the route requires. */
 export async function authorizeCaller(
   request: Request,
@@ -48,7 +61,7 @@ export async function authorizeCaller(
   { access, operationId }: { access: "authenticated" | "admin"; operationId: string },
 ): Promise<Session> {
   const token = getToken(request, services);
-  const user = await services.authService.authenticateToken(token);
+  const user = await authenticateToken(token, createUserFinder(services));
   if (access === "admin" && user.role !== "admin") {
     throw new ProblemError("forbidden", `${operationId} requires role admin, not ${user.role}`);
   }
@@ -59,20 +72,21 @@ export async function authorizeCaller(
  * Returns the input and the caller of a route that anyone may call. A Bearer token must be valid, but a
  * stale cookie is ignored, since a browser sends it unasked. An anonymous caller is rate-limited.
  */
-export async function identifyOptionalCaller<Input>(
+export async function identifyCaller<Input, Caller>(
   request: Request,
   services: Services,
   { anonymousRateLimit, isAnonymous = hasPublicCode }: AnonymousAccess<Input>,
-  parseInput: () => Promise<Input>,
-): Promise<Input & { user: User | undefined }> {
-  const { authService, addressRateLimiter, sessionCookie } = services;
+  parseInput: () => Input | Promise<Input>,
+  findCaller: FindCaller<Caller>,
+): Promise<Input & { user: Caller | undefined }> {
+  const { addressRateLimiter, sessionCookie } = services;
   if (hasAuthorizationHeader(request)) {
-    const user = await authService.authenticateToken(getToken(request, services));
+    const user = await authenticateToken(getToken(request, services), findCaller);
     return { ...(await parseInput()), user };
   }
 
   const cookieToken = sessionCookie.findToken(request);
-  const user = cookieToken && (await authService.findTokenUser(cookieToken));
+  const user = cookieToken && (await findCaller(cookieToken));
   if (!user) {
     await addressRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
     return { ...(await parseInput()), user: undefined };
@@ -85,4 +99,14 @@ export async function identifyOptionalCaller<Input>(
   }
   sessionCookie.assertOrigin(request);
   return { ...input, user };
+}
+
+/** `identifyCaller` for a route that needs only the token's user. */
+export function identifyOptionalCaller<Input>(
+  request: Request,
+  services: Services,
+  access: AnonymousAccess<Input>,
+  parseInput: () => Promise<Input>,
+): Promise<Input & { user: User | undefined }> {
+  return identifyCaller(request, services, access, parseInput, createUserFinder(services));
 }

@@ -5,6 +5,7 @@ import type { Services } from "../services.ts";
 import {
   authorizeCaller,
   getIpAddress,
+  identifyCaller,
   identifyOptionalCaller,
   type AnonymousAccess,
 } from "./authentication.ts";
@@ -110,13 +111,16 @@ export function defineImportRoute<Input, Status extends number, Body>({
 }
 
 /** Defines a GET route that answers with an image, or 204 for null. A token is optional, but must be valid. */
-export function defineImageRoute<Input>({
+export function defineImageRoute<Input, Caller>({
+  findCaller,
   handle,
   ...contract
 }: Omit<RouteContract<Input>, "method" | "response"> &
   AnonymousAccess<Input> & {
+    /** Takes the input, so that one query can verify the token and read what it gives access to. */
+    findCaller: (token: string, input: Input, services: Services) => Promise<Caller | undefined>;
     handle: (
-      input: Input & { user: User | undefined; ipAddress: string },
+      input: Input & { user: Caller | undefined; ipAddress: string },
       services: Services,
     ) => Promise<EncodedImage | null>;
   }): Route {
@@ -130,8 +134,13 @@ export function defineImageRoute<Input>({
       statuses: { 200: "The image", 204: "Nothing to draw" },
     },
     async handleRequest(request, response, services) {
-      const input = await identifyOptionalCaller(request, services, contract, () =>
-        parseRequest(contract, request, response),
+      const parsedInput = await parseRequest(contract, request, response);
+      const input = await identifyCaller(
+        request,
+        services,
+        contract,
+        () => parsedInput,
+        (token) => findCaller(token, parsedInput, services),
       );
       const image = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
       response

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { pool, type Pool } from "workerpool";
 import { z } from "zod";
 import { problemCodeSchema, ProblemError } from "../http/problem.ts";
@@ -5,7 +6,8 @@ import { SERVER_DIRECTORY, WORKER_ENTRY_PATH } from "../paths.ts";
 import type { WorkerTasks } from "./tasks.ts";
 
 const MAX_HEAP_MEGABYTES = 1536;
-const TASK_TIMEOUT_MS = 300_000;
+const TILE_TIMEOUT_MS = 60_000;
+const IMPORT_TIMEOUT_MS = 300_000;
 const TYPESCRIPT_NODE_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
 
 // An error crosses the process boundary as its properties, without its class.
@@ -27,12 +29,19 @@ class WorkerProcess {
     },
   });
 
+  /** Tasks wait here, because the pool does not resume its own queue after the process crashes. */
+  private readonly limit = pLimit(1);
+
+  constructor(private readonly timeoutMs: number) {}
+
   async runTask<Name extends keyof WorkerTasks>(
     name: Name,
     ...taskArguments: Parameters<WorkerTasks[Name]>
   ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
     try {
-      return await this.pool.exec<WorkerTasks[Name]>(name, taskArguments).timeout(TASK_TIMEOUT_MS);
+      return await this.limit(
+        async () => await this.pool.exec<WorkerTasks[Name]>(name, taskArguments).timeout(this.timeoutMs),
+      );
     } catch (error) {
       const problem = serializedProblemSchema.safeParse(error).data;
       throw problem ? new ProblemError(problem.code, problem.message) : error;
@@ -40,16 +49,18 @@ class WorkerProcess {
   }
 
   async terminate(): Promise<void> {
+    this.limit.clearQueue();
     await this.pool.terminate(true);
   }
 }
 
-/** Keeps GDAL and large files off the event loop. Imports have their own process, so tiles never wait for one. */
+/** Keeps GDAL and large files off the event loop, in three processes, so that no kind of task delays another. */
 export class Workers {
-  readonly maps = new WorkerProcess();
-  readonly imports = new WorkerProcess();
+  readonly maps = new WorkerProcess(TILE_TIMEOUT_MS);
+  readonly features = new WorkerProcess(TILE_TIMEOUT_MS);
+  readonly imports = new WorkerProcess(IMPORT_TIMEOUT_MS);
 
   async terminate(): Promise<void> {
-    await Promise.all([this.maps.terminate(), this.imports.terminate()]);
+    await Promise.all([this.maps.terminate(), this.features.terminate(), this.imports.terminate()]);
   }
 }

@@ -2,6 +2,7 @@ import { quoteCell, readCsvTable, type CsvRow } from "../../imports/csv-reader.t
 import { createInvalidFileError } from "../../imports/text-file.ts";
 import type { GeocodeResult } from "../geocoding/schemas.ts";
 import {
+  isMistakenForProjected,
   isUsablePosition,
   WGS84_DEFINITION,
   type CoordinateSystem,
@@ -91,6 +92,9 @@ async function transformRows(
   coordinateSystem: CoordinateSystem,
 ): Promise<GeocodeResult[]> {
   const points = rows.map(({ point }) => point);
+  if (isMistakenForProjected(coordinateSystem, points)) {
+    throw createInvalidFileError(`x and y look like degrees, not ${coordinateSystem.name}; omit wkid`);
+  }
   const positions = await transformPoints(points, coordinateSystem.definition, WGS84_DEFINITION);
   return rows.map(({ rowNumber, label, point: [x, y] }, index) => {
     const position = positions[index];

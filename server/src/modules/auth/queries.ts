@@ -17,7 +17,20 @@ export async function findAccountByEmail(
   return account;
 }
 
-export type FindToken = (tokenHash: string) => Promise<{ user: User; lastUsedAt: Date } | undefined>;
+export interface TokenRow {
+  user: Pick<User, "id">;
+  lastUsedAt: Date;
+}
+
+export type FindToken<Row extends TokenRow = TokenRow & { user: User }> = (
+  tokenHash: string,
+) => Promise<Row | undefined>;
+
+/** Has the placeholder `tokenHash`; the query must join `users`. */
+export const IS_ACTIVE_USER_TOKEN = and(
+  eq(authTokens.tokenHash, sql.placeholder("tokenHash")),
+  eq(users.isActive, true),
+);
 
 /** A prepared statement, because every authenticated request runs it. */
 export function prepareFindToken(database: Database): FindToken {
@@ -26,7 +39,7 @@ export function prepareFindToken(database: Database): FindToken {
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(and(eq(authTokens.tokenHash, sql.placeholder("tokenHash")), eq(users.isActive, true)))
+    .where(IS_ACTIVE_USER_TOKEN)
     .prepare("find_token");
   return async (tokenHash) => {
     const [storedToken] = await statement.execute({ tokenHash });

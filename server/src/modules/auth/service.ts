@@ -14,6 +14,7 @@ import {
   prepareFindToken,
   updateTokenLastUsedAt,
   type FindToken,
+  type TokenRow,
 } from "./queries.ts";
 import type { Credentials, PasswordChange, Session } from "./schemas.ts";
 import { generateSecret, hashSecret } from "./secrets.ts";
@@ -50,8 +51,16 @@ export class AuthService {
 
   /** Returns undefined for a token that is unknown, revoked or expired. */
   async findTokenUser(token: string): Promise<User | undefined> {
+    return (await this.verifyToken(token, this.findToken))?.user;
+  }
+
+  /** Returns the row that `findToken` reads, unless the token has expired, and records the token's use. */
+  async verifyToken<Row extends TokenRow>(
+    token: string,
+    findToken: FindToken<Row>,
+  ): Promise<Row | undefined> {
     const tokenHash = hashSecret(token);
-    const storedToken = await this.findToken(tokenHash);
+    const storedToken = await findToken(tokenHash);
     if (!storedToken) return undefined;
 
     const now = this.clock.getCurrentTime();
@@ -61,13 +70,7 @@ export class AuthService {
       await updateTokenLastUsedAt(this.database, tokenHash, now);
       await updateUser(this.database, storedToken.user.id, { lastActiveAt: now });
     }
-    return storedToken.user;
-  }
-
-  async authenticateToken(token: string): Promise<User> {
-    const user = await this.findTokenUser(token);
-    if (!user) throw new ProblemError("unauthenticated", "token is unknown, revoked or expired");
-    return user;
+    return storedToken;
   }
 
   revokeToken(token: string): Promise<void> {

@@ -10,11 +10,13 @@ import type { TileSource } from "../tiles/tile-source.ts";
 import { createInvalidSourceError, setQueryParameters, type SourceClient } from "./source-client.ts";
 
 const MAX_TILE_SIZE_PIXELS = 1024;
+const MAX_LEVEL_COUNT = 100;
+const MAX_WKT_LENGTH = 10_000;
 
 const spatialReferenceSchema = z.object({
   wkid: z.int32().optional(),
   latestWkid: z.int32().optional(),
-  wkt: z.string().optional(),
+  wkt: z.string().max(MAX_WKT_LENGTH).optional(),
 });
 
 const extentSchema = z.object({
@@ -40,7 +42,10 @@ const serviceSchema = z.object({
       cols: tileSizeSchema,
       origin: z.object({ x: z.number(), y: z.number() }),
       spatialReference: spatialReferenceSchema.optional(),
-      lods: z.array(z.object({ level: z.int(), resolution: z.number().positive() })).min(1),
+      lods: z
+        .array(z.object({ level: z.int(), resolution: z.number().positive() }))
+        .min(1)
+        .max(MAX_LEVEL_COUNT),
     })
     .nullish(),
 });
@@ -69,9 +74,10 @@ async function fetchService(url: string, sourceClient: SourceClient): Promise<Ma
       `source.url: ArcGIS answered with error ${errorCode} (498 and 499 ask for a valid token)`,
     );
   }
-  const { data: service } = serviceSchema.safeParse(reply);
-  if (!service) throw createInvalidSourceError("source.url: reply does not describe a map service");
-  return service;
+  // Unlike safeParse, validate does not collect an issue for each of millions of invalid levels.
+  if (!serviceSchema.validate(reply))
+    throw createInvalidSourceError("source.url: reply does not describe a map service");
+  return serviceSchema.parse(reply);
 }
 
 async function findCoordinateSystem(

@@ -16,6 +16,8 @@ function createBasicHeader(username: string, password: string): Record<string, s
 }
 
 function isSecretParameter(parameter: string): boolean {
+  // A parameter such as tilekey={z}/{x}/{y} belongs to the template.
+  if (/\{(z|x|-?y)\}/.test(parameter)) return false;
   return SECRET_PARAMETER_PATTERN.test(unescape(parameter.replace(/=.*/s, "")));
 }
 
@@ -71,4 +73,13 @@ export function applyCredentials(
     .filter(Boolean)
     .join("&");
   return { url: authorizedUrl.href, headers: credentials?.headers ?? {} };
+}
+
+export function removeQueryCredentials(url: URL, credentials: SourceCredentials | null): URL {
+  const result = new URL(url);
+  for (const [name, value] of new URLSearchParams(credentials?.queryParameters.join("&"))) {
+    // Deleting encodes the whole query again, which can invalidate a signed URL.
+    if (result.searchParams.has(name, value)) result.searchParams.delete(name, value);
+  }
+  return result;
 }

@@ -4,7 +4,9 @@ import { createInvalidFileError, decodeTextFile } from "../../imports/text-file.
 import { describeError } from "../../logger.ts";
 import { findCoordinateSystem } from "../projections/catalogue.ts";
 import {
+  isMistakenForProjected,
   isUsablePosition,
+  unwrapLongitude,
   WGS84_DEFINITION,
   WGS84_WKID,
   type CoordinateSystem,
@@ -61,6 +63,11 @@ function listPoints(geometries: Geometry[]): Point[] {
 
 /** Overwrites each point with its WGS 84 position. */
 async function transformToDegrees(points: Point[], coordinateSystem: CoordinateSystem): Promise<void> {
+  if (isMistakenForProjected(coordinateSystem, points)) {
+    throw createInvalidFileError(
+      `the coordinates look like degrees, not ${coordinateSystem.name}; remove the "crs" member`,
+    );
+  }
   const positions = await transformPoints(points, coordinateSystem.definition, WGS84_DEFINITION);
   for (const [index, point] of points.entries()) {
     const position = positions[index];
@@ -69,7 +76,7 @@ async function transformToDegrees(points: Point[], coordinateSystem: CoordinateS
         `position [${point.join(", ")}] is outside the area of crs ${coordinateSystem.name}`,
       );
     }
-    point[0] = Number(position[0].toFixed(DEGREE_DECIMAL_COUNT));
+    point[0] = Number(unwrapLongitude(coordinateSystem, position[0]).toFixed(DEGREE_DECIMAL_COUNT));
     point[1] = Number(position[1].toFixed(DEGREE_DECIMAL_COUNT));
   }
 }

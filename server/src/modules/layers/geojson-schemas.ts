@@ -3,6 +3,8 @@ import { createInvalidFileError } from "../../imports/text-file.ts";
 import type { Point } from "../projections/geometry.ts";
 
 const MAX_COLLECTION_DEPTH = 10;
+/** Locating an issue collects all of them, which for millions of invalid positions takes gigabytes. */
+const MAX_DESCRIBED_JSON_LENGTH = 200_000;
 
 // Heights and measures are dropped.
 const positionSchema = z.tuple([z.number(), z.number()], z.unknown()).transform(([x, y]): Point => [x, y]);
@@ -36,11 +38,11 @@ const foreignFormatSchema = z.union([
 export type Geometry = z.output<typeof geometrySchema>;
 
 function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, location: string): Output {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
+  if (schema.validate(value)) return schema.parse(value);
+  const isSmall = JSON.stringify([value]).length <= MAX_DESCRIBED_JSON_LENGTH;
+  const issue = isSmall ? schema.safeParse(value).error?.issues[0] : undefined;
   throw createInvalidFileError(
-    `${[location, ...(issue?.path ?? [])].join(".")}: ${issue?.message ?? "invalid"}`,
+    `${[location, ...(issue?.path ?? [])].join(".")}: ${issue?.message ?? "not valid GeoJSON"}`,
   );
 }
 

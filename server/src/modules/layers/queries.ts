@@ -3,7 +3,6 @@ import type { Database } from "../../db/database.ts";
 import { layerFeatures, layers } from "../../db/schema/web-maps.ts";
 
 export type LayerRow = typeof layers.$inferSelect;
-export type FindLayer = (orgId: string, layerId: string) => Promise<LayerRow | undefined>;
 
 /** Returns the maps' layers, bottom first. */
 export async function selectLayers(database: Database, webMapIds: string[]): Promise<LayerRow[]> {
@@ -14,14 +13,16 @@ export async function selectLayers(database: Database, webMapIds: string[]): Pro
     .orderBy(layers.drawingOrder);
 }
 
-/** Prepared, because every tile request runs it. */
-export function prepareFindLayer(database: Database): FindLayer {
-  const statement = database
+export async function findLayer(
+  database: Database,
+  orgId: string,
+  layerId: string,
+): Promise<LayerRow | undefined> {
+  const [layer] = await database
     .select()
     .from(layers)
-    .where(and(eq(layers.orgId, sql.placeholder("orgId")), eq(layers.id, sql.placeholder("layerId"))))
-    .prepare("find_layer");
-  return async (orgId, layerId) => (await statement.execute({ orgId, layerId }))[0];
+    .where(and(eq(layers.orgId, orgId), eq(layers.id, layerId)));
+  return layer;
 }
 
 export async function insertLayer(database: Database, layer: typeof layers.$inferInsert): Promise<void> {

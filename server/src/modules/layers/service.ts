@@ -9,8 +9,8 @@ import { getWebMapForUpdate, getWebMapRow } from "../web-maps/service.ts";
 import {
   deleteFeatures,
   deleteLayer,
+  findLayer,
   insertLayer,
-  prepareFindLayer,
   selectLayers,
   updateLayer,
   upsertFeatures,
@@ -39,7 +39,7 @@ function assertGeojsonLayer({ id, source }: LayerRow): void {
 }
 
 async function getLayerRow(database: Database, orgId: string, layerId: string): Promise<LayerRow> {
-  const layer = await prepareFindLayer(database)(orgId, layerId);
+  const layer = await findLayer(database, orgId, layerId);
   if (!layer) throw createNotFoundError("layer", layerId);
   return layer;
 }

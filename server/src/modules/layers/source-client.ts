@@ -1,10 +1,10 @@
 import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
 import { describeRequestFailure, type OutboundClient } from "../../http/outbound-client.ts";
 import { ProblemError } from "../../http/problem.ts";
-import { applyCredentials, type SourceCredentials } from "./credentials.ts";
+import { applyCredentials, removeQueryCredentials, type SourceCredentials } from "./credentials.ts";
 
 const MAX_REDIRECT_COUNT = 3;
-const MAX_BODY_BYTES = 16 * BYTES_PER_MEGABYTE;
+export const MAX_BODY_BYTES = 16 * BYTES_PER_MEGABYTE;
 const TIMEOUT_MS = 15_000;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
@@ -17,12 +17,15 @@ export function createInvalidSourceError(detail: string): ProblemError {
   return new ProblemError("invalid_layer_source", detail);
 }
 
-/** Replaces a URL's parameters of the same names in any letter case, which WMS ignores. */
-export function setQueryParameters(baseUrl: string | URL, parameters: Record<string, string>): URL {
+/** Replaces a URL's parameters of the same names in any letter case, which WMS ignores. Null removes one. */
+export function setQueryParameters(baseUrl: string | URL, parameters: Record<string, string | null>): URL {
   const url = new URL(baseUrl);
   const replacedNames = Object.keys(parameters).map((name) => name.toLowerCase());
   const keptEntries = [...url.searchParams].filter(([name]) => !replacedNames.includes(name.toLowerCase()));
-  url.search = new URLSearchParams([...keptEntries, ...Object.entries(parameters)]).toString();
+  url.search = new URLSearchParams(keptEntries).toString();
+  for (const [name, value] of Object.entries(parameters)) {
+    if (value !== null) url.searchParams.append(name, value);
+  }
   return url;
 }
 
@@ -34,12 +37,12 @@ export class SourceClient {
   ) {}
 
   async fetchContent(url: URL): Promise<Buffer> {
-    return this.readContent(await this.followRedirects(url));
+    return this.readContent(await this.followRedirects(url, MAX_BODY_BYTES));
   }
 
   /** Returns null where a tile cache has no tile. */
-  async fetchOptionalContent(url: URL): Promise<Buffer | null> {
-    const response = await this.followRedirects(url);
+  async fetchOptionalContent(url: URL, maxBodyBytes = MAX_BODY_BYTES): Promise<Buffer | null> {
+    const response = await this.followRedirects(url, maxBodyBytes);
     return response.status === 404 || response.status === 204 ? null : this.readContent(response);
   }
 
@@ -48,28 +51,32 @@ export class SourceClient {
     return Buffer.from(await response.arrayBuffer());
   }
 
-  private async followRedirects(sourceUrl: URL): Promise<Response> {
+  private async followRedirects(sourceUrl: URL, maxBodyBytes: number): Promise<Response> {
     let { url, headers } = applyCredentials(sourceUrl, this.credentials);
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
-      const response = await this.sendRequest(url, headers);
+      const response = await this.sendRequest(url, headers, maxBodyBytes);
       const location = response.headers.get("Location");
       if (!REDIRECT_STATUSES.includes(response.status) || location === null || !URL.canParse(location, url))
         return response;
       const target = new URL(location, url);
-      // Credentials are for the source's origin alone.
-      if (target.origin !== sourceUrl.origin) headers = {};
-      url = target.href;
+      if (target.origin === sourceUrl.origin) {
+        url = target.href;
+      } else {
+        // Credentials are for the source's origin alone, and a redirect often repeats the request's query.
+        url = removeQueryCredentials(target, this.credentials).href;
+        headers = {};
+      }
     }
     throw createSourceError(`redirected more than ${MAX_REDIRECT_COUNT} times`);
   }
 
-  private async sendRequest(url: string, headers: Record<string, string>): Promise<Response> {
+  private async sendRequest(
+    url: string,
+    headers: Record<string, string>,
+    maxBodyBytes: number,
+  ): Promise<Response> {
     try {
-      return await this.outboundClient.sendRequest(url, {
-        headers,
-        maxBodyBytes: MAX_BODY_BYTES,
-        timeoutMs: TIMEOUT_MS,
-      });
+      return await this.outboundClient.sendRequest(url, { headers, maxBodyBytes, timeoutMs: TIMEOUT_MS });
     } catch (error) {
       throw createSourceError(`request failed (${describeRequestFailure(error)})`);
     }

@@ -38,7 +38,7 @@ const boundingBoxSchema = z.union([
 ]);
 
 const rootElementSchema = z.object({
-  version: z.string(),
+  version: z.string().regex(/^\d\.\d\.\d$/),
   Capability: z.object({
     Request: z.object({ GetMap: z.object({ Format: z.array(z.string()) }).optional() }).optional(),
     Layer: z.array(z.unknown()),

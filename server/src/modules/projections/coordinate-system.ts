@@ -1,4 +1,12 @@
-import { containsPoint, getLongitudeSpan, normalizeBounds, unwrapEast, type Point } from "./geometry.ts";
+import {
+  containsPoint,
+  getCentreLongitude,
+  getLongitudeSpan,
+  normalizeBounds,
+  unwrapEast,
+  wrapLongitude,
+  type Point,
+} from "./geometry.ts";
 import type { Bounds, Projection } from "./schemas.ts";
 
 export const WGS84_WKID = 4326;
@@ -42,4 +50,15 @@ export function limitToUsableBounds(
   const usableBounds = getUsableBounds(coordinateSystem);
   if (!bounds || !usableBounds) return bounds ?? usableBounds;
   return getLongitudeSpan(bounds) > getLongitudeSpan(usableBounds) ? usableBounds : bounds;
+}
+
+/** Degrees that are read as projected coordinates all land within a few hundred metres of the false origin. */
+export function isMistakenForProjected(coordinateSystem: CoordinateSystem, points: Point[]): boolean {
+  return !coordinateSystem.isGeographic && points.every(([x, y]) => Math.abs(x) <= 180 && Math.abs(y) <= 90);
+}
+
+/** Goes beyond ±180 where the system's area crosses the antimeridian, so that a line there stays short. */
+export function unwrapLongitude({ areaOfUse }: CoordinateSystem, longitude: number): number {
+  const centre = areaOfUse ? getCentreLongitude(areaOfUse.bounds) : 0;
+  return centre + wrapLongitude(longitude - centre);
 }

@@ -29,6 +29,10 @@ export function getLongitudeSpan(bounds: Bounds): number {
   return unwrapEast(bounds) - bounds.west;
 }
 
+export function getCentreLongitude(bounds: Bounds): number {
+  return wrapLongitude(bounds.west + getLongitudeSpan(bounds) / 2);
+}
+
 /** Takes bounds with `west` <= `east`, which may lie beyond the antimeridian and the poles. */
 export function normalizeBounds({ west, south, east, north }: Bounds): Bounds {
   const isWorldWide = east - west >= 360;

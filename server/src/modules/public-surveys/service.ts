@@ -5,7 +5,7 @@ import { createSurveyClosedError, createUnknownCodeError } from "../surveys/erro
 import { parsePublicCode } from "../surveys/public-code.ts";
 import { findVersionDefinition } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
-import type { MapViewer } from "../web-maps/map-viewer.ts";
+import type { MapViewer, PublicMapViewer } from "../web-maps/map-viewer.ts";
 import type { SurveyMap } from "../web-maps/schemas.ts";
 import type { SurveyMapService } from "../web-maps/survey-map-service.ts";
 import { findPublicSurvey, type PublicSurveyRow } from "./queries.ts";
@@ -15,7 +15,7 @@ function toSummary({ id, publicCode, orgName, title, version }: PublicSurveyRow)
   return { id, publicCode, orgName, title, version };
 }
 
-function toMapViewer({ orgId, webMapId }: PublicSurveyRow): MapViewer {
+function toMapViewer({ orgId, webMapId }: PublicSurveyRow): PublicMapViewer {
   return { type: "public", orgId, webMapId };
 }
 
@@ -45,7 +45,10 @@ export class PublicSurveyService {
     code: string | undefined,
     ipAddress: string,
   ): Promise<MapViewer> {
-    if (user) return { type: "member", orgId: user.orgId };
+    return user ? { type: "member", orgId: user.orgId } : this.getPublicMapViewer(code, ipAddress);
+  }
+
+  async getPublicMapViewer(code: string | undefined, ipAddress: string): Promise<PublicMapViewer> {
     if (code === undefined) {
       throw new ProblemError("unauthenticated", "request has neither a Bearer token nor query.publicCode");
     }

@@ -1,8 +1,8 @@
 import sharp from "sharp";
-import { setQueryParameters, type SourceClient } from "../layers/source-client.ts";
+import { MAX_BODY_BYTES, setQueryParameters, type SourceClient } from "../layers/source-client.ts";
 import { WEB_MERCATOR_WKID } from "../projections/coordinate-system.ts";
 import type { Extent } from "../projections/geometry.ts";
-import { CHANNEL_COUNT, decodePixels } from "./images.ts";
+import { CHANNEL_COUNT, decodePixels, MAX_SOURCE_PIXEL_COUNT } from "./images.ts";
 import {
   getResolution,
   getTileExtent,
@@ -93,14 +93,16 @@ export async function fetchMosaic(
   const columns = getIndexRange((xmin - origin[0]) / resolution, (xmax - origin[0]) / resolution, tileWidth);
   const rows = getIndexRange((origin[1] - ymax) / resolution, (origin[1] - ymin) / resolution, tileHeight);
   const tileCount = columns.count * rows.count;
-  if (tileCount > MAX_MOSAIC_TILE_COUNT) return null;
+  const [width, height] = [columns.count * tileWidth, rows.count * tileHeight];
+  // The tiles share the limits of one source image, in pixels and in bytes.
+  if (tileCount > MAX_MOSAIC_TILE_COUNT || width * height > MAX_SOURCE_PIXEL_COUNT) return null;
 
   const raw = { width: tileWidth, height: tileHeight, channels: CHANNEL_COUNT } as const;
   const parts = await Promise.all(
     Array.from({ length: tileCount }, async (_, index) => {
       const [row, column] = [Math.floor(index / columns.count), index % columns.count];
       const url = createCachedTileUrl(source, level, rows.first + row, columns.first + column);
-      const content = await sourceClient.fetchOptionalContent(url);
+      const content = await sourceClient.fetchOptionalContent(url, Math.floor(MAX_BODY_BYTES / tileCount));
       if (!content) return [];
       const input = await decodePixels(content, tileWidth, tileHeight);
       return [{ input, raw, left: column * tileWidth, top: row * tileHeight }];
@@ -108,7 +110,6 @@ export async function fetchMosaic(
   );
   if (parts.flat().length === 0) return null;
 
-  const [width, height] = [columns.count * tileWidth, rows.count * tileHeight];
   const canvas = sharp({ create: { width, height, channels: CHANNEL_COUNT, background: "transparent" } });
   return {
     pixels: await canvas.composite(parts.flat()).raw().toBuffer(),

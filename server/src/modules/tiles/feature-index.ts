@@ -23,7 +23,7 @@ interface FeatureTileRequest {
   geojson?: string;
 }
 
-type FeatureTileResult = { type: "index_missing" } | { type: "empty" } | { type: "drawn"; svg: string };
+type FeatureTileResult = { type: "index_missing" } | { type: "empty" } | { type: "drawn"; png: Buffer };
 
 function buildIndex(indexKey: string, geojson: string): GeoJsonIndex {
   // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- parseFeatureFile wrote this text.
@@ -38,11 +38,18 @@ function buildIndex(indexKey: string, geojson: string): GeoJsonIndex {
 }
 
 /** Draws a tile from the worker process's index of the layer's features. */
-export function drawFeatureTile({ indexKey, tile, color, geojson }: FeatureTileRequest): FeatureTileResult {
+export async function drawFeatureTile({
+  indexKey,
+  tile,
+  color,
+  geojson,
+}: FeatureTileRequest): Promise<FeatureTileResult> {
   const index =
     indexCache.get(indexKey) ?? (geojson === undefined ? undefined : buildIndex(indexKey, geojson));
   if (!index) return { type: "index_missing" };
   const features = index.getTile(tile.z, tile.x, tile.y)?.features ?? [];
   if (index.tileCoords.length > MAX_INDEX_TILE_COUNT) indexCache.delete(indexKey);
-  return features.length > 0 ? { type: "drawn", svg: drawFeatures(features, color) } : { type: "empty" };
+  return features.length > 0
+    ? { type: "drawn", png: await drawFeatures(features, color) }
+    : { type: "empty" };
 }

@@ -1,4 +1,5 @@
 import type { LegacyFeature } from "geojson-vt";
+import sharp from "sharp";
 import type { Point } from "../projections/geometry.ts";
 import { TILE_SIZE_PIXELS } from "./tile-grid.ts";
 
@@ -37,7 +38,7 @@ function formatPoints(points: Point[]): string {
 }
 
 /** Draws polygons, then lines, then points. `color` is #RRGGBB. */
-export function drawFeatures(features: LegacyFeature[], color: string): string {
+function createSvg(features: LegacyFeature[], color: string): string {
   const points = features.flatMap((feature) => (feature.type === 1 ? feature.geometry : []));
   const lines = features.flatMap((feature) => (feature.type === 2 ? feature.geometry : []));
   const polygons = features.flatMap((feature) => (feature.type === 3 ? [feature.geometry] : []));
@@ -50,4 +51,12 @@ export function drawFeatures(features: LegacyFeature[], color: string): string {
     drawCasedPath(formatPoints(points), POINT_DIAMETER) +
     "</svg>"
   );
+}
+
+/** Returns a PNG. */
+export function drawFeatures(features: LegacyFeature[], color: string): Promise<Buffer> {
+  // The server writes the SVG itself, and a dense layer's exceeds the limits for untrusted input.
+  return sharp(Buffer.from(createSvg(features, color)), { unlimited: true })
+    .png()
+    .toBuffer();
 }

@@ -5,7 +5,9 @@ import { createSourceError } from "../layers/source-client.ts";
 import { TILE_SIZE_PIXELS } from "./tile-grid.ts";
 
 export const CHANNEL_COUNT = 4;
-const MAX_SOURCE_PIXEL_COUNT = 2048 * 2048;
+export const MAX_SOURCE_PIXEL_COUNT = 2048 * 2048;
+/** A tile's uncompressed size. A larger file carries more than its pixels, and phones would store it all. */
+const MAX_UNCHANGED_TILE_BYTES = TILE_SIZE_PIXELS * TILE_SIZE_PIXELS * CHANNEL_COUNT;
 const SERVED_MEDIA_TYPES = ["image/png", "image/jpeg"];
 const DECODED_MEDIA_TYPES = [...SERVED_MEDIA_TYPES, "image/webp", "image/gif", "image/avif", "image/tiff"];
 
@@ -51,18 +53,11 @@ export async function normalizeTile(content: Buffer): Promise<EncodedImage> {
   const mediaType = await getRasterMediaType(content);
   const pixels = await decodePixels(content, TILE_SIZE_PIXELS, TILE_SIZE_PIXELS);
   const { width, height } = await openImage(content).metadata();
-  const hasTileSize = width === TILE_SIZE_PIXELS && height === TILE_SIZE_PIXELS;
+  const hasTileSize =
+    width === TILE_SIZE_PIXELS && height === TILE_SIZE_PIXELS && content.length <= MAX_UNCHANGED_TILE_BYTES;
   if (hasTileSize && SERVED_MEDIA_TYPES.includes(mediaType)) return { mediaType, content };
   if (mediaType !== "image/jpeg") return encodeTile(pixels);
   // A photograph is several times larger as a PNG.
   const resizedImage = openImage(content).resize(TILE_SIZE_PIXELS, TILE_SIZE_PIXELS, { fit: "fill" });
   return { mediaType, content: await resizedImage.jpeg().toBuffer() };
-}
-
-export async function rasterizeSvg(svg: string): Promise<EncodedImage> {
-  // The server draws the SVG itself, and a dense layer's exceeds the limits for untrusted input.
-  return {
-    mediaType: "image/png",
-    content: await sharp(Buffer.from(svg), { unlimited: true }).png().toBuffer(),
-  };
 }

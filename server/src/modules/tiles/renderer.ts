@@ -4,20 +4,18 @@ import type { EncodedImage } from "../../http/file-route.ts";
 import type { OutboundClient } from "../../http/outbound-client.ts";
 import type { Workers } from "../../workers/worker-process.ts";
 import { findFeatures } from "../layers/queries.ts";
-import type { ServedLayer } from "../layers/representations.ts";
 import { SourceClient } from "../layers/source-client.ts";
 import { WGS84_DEFINITION } from "../projections/coordinate-system.ts";
 import type { Extent } from "../projections/geometry.ts";
+import type { TileLayer } from "./access-queries.ts";
 import { createExportUrl, fetchMosaic, findMatchingTileUrl } from "./arcgis-tiles.ts";
 import { ControlGrid, listControlPositions } from "./control-grid.ts";
-import { encodeTile, normalizeTile, rasterizeSvg } from "./images.ts";
+import { encodeTile, normalizeTile } from "./images.ts";
 import { getTileExtent, TILE_SIZE_PIXELS, type PixelWindow, type TileAddress } from "./tile-grid.ts";
 import { warpRaster, type SourceRaster } from "./warp.ts";
 import { createGetMapUrl, fetchWmsRaster } from "./wms-tiles.ts";
 
 const SUBDOMAINS = "abc";
-/** Half of libuv's threads, which also hash passwords and write files. */
-const MAX_CONCURRENT_FEATURE_TILE_COUNT = 2;
 
 type FetchRaster = (extent: Extent, resolution: number) => Promise<SourceRaster | null>;
 
@@ -39,7 +37,8 @@ async function fetchOptionalTile(sourceClient: SourceClient, url: URL): Promise<
 
 /** Makes a layer's Web Mercator tiles, with no caching. Null means that there is nothing to draw. */
 export class TileRenderer {
-  private readonly limitFeatureTiles = pLimit(MAX_CONCURRENT_FEATURE_TILE_COUNT);
+  /** One at a time, so that a layer's features are read from the database once. */
+  private readonly limitFeatureTiles = pLimit(1);
 
   constructor(
     private readonly database: Database,
@@ -47,7 +46,7 @@ export class TileRenderer {
     private readonly outboundClient: OutboundClient,
   ) {}
 
-  async renderTile(layer: ServedLayer, tile: TileAddress, window: PixelWindow): Promise<EncodedImage | null> {
+  async renderTile(layer: TileLayer, tile: TileAddress, window: PixelWindow): Promise<EncodedImage | null> {
     const source = layer.tileSource;
     const sourceClient = new SourceClient(this.outboundClient, layer.credentials);
     switch (source.type) {
@@ -96,16 +95,16 @@ export class TileRenderer {
   }
 
   private async drawFeatureTile(
-    layer: ServedLayer,
+    layer: TileLayer,
     tile: TileAddress,
     color: string,
   ): Promise<EncodedImage | null> {
     const request = { indexKey: `${layer.id}/${layer.revision}`, tile, color };
-    let result = await this.workers.maps.runTask("drawFeatureTile", request);
+    let result = await this.workers.features.runTask("drawFeatureTile", request);
     if (result.type === "index_missing") {
       const geojson = await findFeatures(this.database, layer.id);
-      result = await this.workers.maps.runTask("drawFeatureTile", { ...request, geojson });
+      result = await this.workers.features.runTask("drawFeatureTile", { ...request, geojson });
     }
-    return result.type === "drawn" ? rasterizeSvg(result.svg) : null;
+    return result.type === "drawn" ? { mediaType: "image/png", content: result.png } : null;
   }
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineImageRoute } from "../../http/file-route.ts";
+import { createNotFoundError } from "../../http/problem.ts";
 import { tileParamsSchema, tileQuerySchema } from "./schemas.ts";
 
 export const tileRoutes = [
@@ -10,10 +11,18 @@ export const tileRoutes = [
     request: z.object({ params: tileParamsSchema, query: tileQuerySchema }),
     anonymousRateLimit: "anonymousTile",
     problems: ["not_found", "survey_closed", "rate_limited", "layer_source_unavailable"],
-    handle: async ({ user, ipAddress, params, query }, { publicSurveyService, tileService }) => {
+    findCaller: (token, { params }, { tileAccessService }) => tileAccessService.findMember(token, params.id),
+    handle: async ({ user, ipAddress, params, query }, services) => {
+      const { publicSurveyService, tileAccessService, tileService } = services;
       const { id, ...tile } = params;
-      const viewer = await publicSurveyService.getMapViewer(user, query.publicCode, ipAddress);
-      return tileService.getTile(viewer, id, tile);
+      const layer = user
+        ? user.layer
+        : await tileAccessService.findPublicLayer(
+            await publicSurveyService.getPublicMapViewer(query.publicCode, ipAddress),
+            id,
+          );
+      if (!layer) throw createNotFoundError("layer", id);
+      return tileService.getTile(layer, tile);
     },
   }),
 ];

@@ -17,7 +17,10 @@ export function createGetMapUrl(source: WmsTileSource, extent: Extent, width: nu
     LAYERS: source.layerNames.join(","),
     // Required, and empty for the default styles unless the admin's URL names others.
     ...(/[?&]styles=/i.test(source.url) ? {} : { STYLES: "" }),
-    [source.version === "1.3.0" ? "CRS" : "SRS"]: source.crsName,
+    CRS: source.version === "1.3.0" ? source.crsName : null,
+    SRS: source.version === "1.3.0" ? null : source.crsName,
+    // The default is XML. A pasted URL may ask for errors as images, which would be cached as tiles.
+    EXCEPTIONS: null,
     BBOX: (source.isNorthingFirst ? [ymin, xmin, ymax, xmax] : [xmin, ymin, xmax, ymax]).join(","),
     WIDTH: String(width),
     HEIGHT: String(height),

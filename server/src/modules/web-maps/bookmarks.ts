@@ -1,13 +1,12 @@
 import { ProblemError } from "../../http/problem.ts";
 import { isUsablePosition, type CoordinateSystem } from "../projections/coordinate-system.ts";
-import { getLongitudeSpan } from "../projections/geometry.ts";
+import { getCentreLongitude } from "../projections/geometry.ts";
 import type { Bounds } from "../projections/schemas.ts";
 import type { ProjectionService } from "../projections/service.ts";
 import type { MapBookmark, NewBookmark } from "./schemas.ts";
 
 function isUsableCentre(bounds: Bounds, coordinateSystem: CoordinateSystem): boolean {
-  const longitude = bounds.west + getLongitudeSpan(bounds) / 2;
-  return isUsablePosition(coordinateSystem, [longitude, (bounds.south + bounds.north) / 2]);
+  return isUsablePosition(coordinateSystem, [getCentreLongitude(bounds), (bounds.south + bounds.north) / 2]);
 }
 
 function createOutsideAreaError(name: string, coordinateSystem: CoordinateSystem): ProblemError {

@@ -1,3 +1,9 @@
-/** Who reads layers and addresses: a member of the organization, or the holder of a public survey's code. */
-export type MapViewer =
-  { type: "member"; orgId: string } | { type: "public"; orgId: string; webMapId: string | null };
+/** The holder of a public survey's code. */
+export interface PublicMapViewer {
+  type: "public";
+  orgId: string;
+  webMapId: string | null;
+}
+
+/** Who reads layers and addresses. */
+export type MapViewer = { type: "member"; orgId: string } | PublicMapViewer;
