@@ -34,6 +34,17 @@ describe("a table", () => {
     { name: "a bare column of quoted cells", text: '"Smith,Ann"\n"Roy,Bo"', rows: ["Smith,Ann", "Roy,Bo"] },
     { name: "decimal commas", text: "a;1,5\nb;2,5", rows: ["a/1,5", "b/2,5"] },
     { name: "pasted cells whose first row is short", text: "Oak\t\nElm\tOlmo", rows: ["Oak/", "Elm/Olmo"] },
+    {
+      name: "a comma-separated file with a tab in one cell",
+      text: "value,label\noak,Red\toak\nash,Ash",
+      rows: ["value/label", "oak/Red\toak", "ash/Ash"],
+    },
+    {
+      name: "typed columns with a tab in one cell",
+      text: "oak, Red\toak\nash, Ash",
+      rows: ["oak/Red\toak", "ash/Ash"],
+    },
+    { name: "pasted cells with a comma in each row", text: "a\t1,5\nb\t2,5", rows: ["a/1,5", "b/2,5"] },
     { name: "an empty file", text: "", rows: [] },
   ])("keeps every cell of $name", ({ text, rows }) => {
     expect(parseRows(text)).toEqual(rows);
@@ -45,17 +56,17 @@ describe("a table", () => {
 });
 
 describe("POST /tables/parse", () => {
-  test("returns the rows and where they start", async ({ admin }) => {
+  test("returns the rows with their numbers in the file", async ({ admin }) => {
     const reply = await admin
       .post("/tables/parse")
-      .attach("file", Buffer.from("Species\n\nvalue,label\noak,Oak"), "list.csv");
+      .attach("file", Buffer.from("Species\n\nvalue,label\n\noak,Oak"), "list.csv");
 
     expect(reply.body).toEqual({
       rows: [
         ["value", "label"],
         ["oak", "Oak"],
       ],
-      firstRowNumber: 3,
+      rowNumbers: [3, 5],
     });
   });
 

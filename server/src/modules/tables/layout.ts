@@ -17,6 +17,10 @@ function hasUnspacedDelimiter(record: string[]): boolean {
   return record.slice(1).some((cell) => /^\S/.test(cell));
 }
 
+function countDelimitedRecords(records: string[][]): number {
+  return records.filter((record) => record.length > 1).length;
+}
+
 /** Pasted cells. A short first row is data, unless an empty row sets it apart as a title. */
 function findTabLayout(text: string): TableLayout | undefined {
   const records = parseLeadingRecords(text, TAB);
@@ -31,7 +35,7 @@ function findFileLayout(text: string, delimiter: string): (TableLayout & { rowCo
   const records = parseLeadingRecords(text, delimiter);
   const startIndex = records.findIndex(hasUnspacedDelimiter);
   if (startIndex < 0) return undefined;
-  const rowCount = records.slice(startIndex).filter((record) => record.length > 1).length;
+  const rowCount = countDelimitedRecords(records.slice(startIndex));
   const isMajority = 2 * rowCount > records.filter((record) => !isEmpty(record)).length;
   return isMajority ? { delimiter, startIndex, rowCount } : undefined;
 }
@@ -50,5 +54,10 @@ export function inferTableLayout(text: string): TableLayout {
     .flatMap((delimiter) => findFileLayout(text, delimiter) ?? [])
     .toSorted((first, second) => second.rowCount - first.rowCount);
   const typedDelimiter = delimiters.find((delimiter) => hasEqualRows(text, delimiter));
-  return findTabLayout(text) ?? fileLayout ?? { delimiter: typedDelimiter ?? TAB, startIndex: 0 };
+  const layout = fileLayout ?? { delimiter: typedDelimiter ?? TAB, startIndex: 0 };
+  // Pasted cells have a tab in every row, whereas a stray tab in a cell splits only its own.
+  const hasStrayTabs =
+    countDelimitedRecords(parseLeadingRecords(text, TAB)) <
+    countDelimitedRecords(parseLeadingRecords(text, layout.delimiter));
+  return hasStrayTabs ? layout : (findTabLayout(text) ?? layout);
 }

@@ -7,7 +7,7 @@ export const parsedTableSchema = z
       .describe(
         "Trimmed cells, in rows of equal length. A header, if any, is first. Empty rows are left out.",
       ),
-    firstRowNumber: z.int().describe("The position of `rows[0]` in the file, from 1."),
+    rowNumbers: z.array(z.int()).describe("The position of each of `rows` in the file, from 1."),
   })
   .meta({ id: "ParsedTable" });
 

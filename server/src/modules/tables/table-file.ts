@@ -21,6 +21,6 @@ export function parseTableFile(content: Uint8Array): ParsedTable {
 
   return {
     rows: rows.map(({ cells }) => Array.from({ length: columnCount }, (_, index) => cells[index] ?? "")),
-    firstRowNumber: rows[0]?.rowNumber ?? 1,
+    rowNumbers: rows.map(({ rowNumber }) => rowNumber),
   };
 }

@@ -10,7 +10,7 @@ interface ImportOptions {
   mode?: "append" | "replace";
 }
 
-/** Each line is a row, with `|` between its cells. */
+/** Each line is a row, with `|` between its cells. An empty line is left out, as the server does. */
 function importLines(
   lines: string[],
   { items = [], type = "select_one", mode = "append" }: ImportOptions = {},
@@ -20,7 +20,9 @@ function importLines(
     "species",
   );
   const target = createImportTarget(scope);
-  const table = removeTitleRows({ rows: lines.map((line) => line.split("|")), firstRowNumber: 1 }, target);
+  const rows = lines.filter((line) => line !== "").map((line) => line.split("|"));
+  const rowNumbers = lines.flatMap((line, index) => (line === "" ? [] : index + 1));
+  const table = removeTitleRows({ rows, rowNumbers }, target);
   return planImport(scope, table, { ...guessImportSettings(table, target), mode });
 }
 
@@ -68,6 +70,11 @@ test("accepts one value under two parents", () => {
 
 test.each([
   [["value|label", "a|Ash", "a|Alder"], {}, "Row 3: “Alder” repeats the stored value “a” of row 2."],
+  [
+    ["Our trees|", "value|label", "", "a|Ash", "", "a|Alder"],
+    {},
+    "Row 6: “Alder” repeats the stored value “a” of row 4.",
+  ],
   [
     ["Oak"],
     { items: [buildChoice("1", "Oak")] },

@@ -34,10 +34,10 @@ export function createImportTarget({ definition, question }: ChoiceScope): Impor
 
 /** Drops a title above the headings, which the server cannot tell from a short first row. */
 export function removeTitleRows(table: ParsedTable, target: ImportTarget): ParsedTable {
-  const { rows, firstRowNumber } = table;
+  const { rows, rowNumbers } = table;
   const index = rows.findIndex((row) => row.filter((cell) => cell !== "").length > 1);
   const hasTitle = index > 0 && isHeaderRow(rows[index] ?? [], target);
-  return hasTitle ? { rows: rows.slice(index), firstRowNumber: firstRowNumber + index } : table;
+  return hasTitle ? { rows: rows.slice(index), rowNumbers: rowNumbers.slice(index) } : table;
 }
 
 export function guessImportSettings({ rows }: ParsedTable, target: ImportTarget): ImportSettings {
@@ -93,7 +93,7 @@ function listRowFaults(
   scope: ChoiceScope,
   choices: Choice[],
   retainedChoices: Choice[],
-  firstRowNumber: number,
+  rowNumbers: number[],
 ): string[] {
   const retainedKeys = new Set(retainedChoices.map(getChoiceKey));
   const rowNumbersByKey = new Map<string, number>();
@@ -117,9 +117,10 @@ function listRowFaults(
     return undefined;
   }
 
-  return choices.flatMap((choice, index) => {
-    const fault = findFault(choice, firstRowNumber + index);
-    return fault === undefined ? [] : `Row ${formatNumber(firstRowNumber + index)}: ${fault}`;
+  return rowNumbers.flatMap((rowNumber, index) => {
+    const choice = choices[index];
+    const fault = choice && findFault(choice, rowNumber);
+    return fault === undefined ? [] : `Row ${formatNumber(rowNumber)}: ${fault}`;
   });
 }
 
@@ -138,15 +139,15 @@ export function planImport(
     return { ...refusal, faults: ["Choose the column that holds the labels."] };
   }
 
-  const firstRowNumber = table.firstRowNumber + headerRowCount;
+  const rowNumbers = table.rowNumbers.slice(headerRowCount);
   const retainedChoices = mode === "append" ? currentChoices : [];
   const capacity =
     MAX_CHOICE_COUNT - (countSurveyChoices(definition) - currentChoices.length + retainedChoices.length);
-  if (rows.length > capacity) {
-    const rowNumber = formatNumber(firstRowNumber + Math.max(capacity, 0));
+  const excessRowNumber = rowNumbers[Math.max(capacity, 0)];
+  if (excessRowNumber !== undefined) {
     return {
       ...refusal,
-      faults: [`Row ${rowNumber} and those after it do not fit. ${CHOICE_LIMIT_MESSAGE}`],
+      faults: [`Row ${formatNumber(excessRowNumber)} and those after it do not fit. ${CHOICE_LIMIT_MESSAGE}`],
     };
   }
 
@@ -156,6 +157,6 @@ export function planImport(
   return {
     choices: [...retainedChoices, ...importedChoices],
     importedCount: rows.length,
-    faults: listRowFaults(scope, importedChoices, retainedChoices, firstRowNumber),
+    faults: listRowFaults(scope, importedChoices, retainedChoices, rowNumbers),
   };
 }
