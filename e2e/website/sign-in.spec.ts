@@ -154,6 +154,21 @@ test.describe("an expired session", () => {
     await expect.poll(() => popup.isClosed()).toBe(true);
   });
 
+  test("keeps a dialog's input when Escape is pressed", async ({ site, adminLogin, page }) => {
+    await site.openPage("/members");
+    await site.pressButton("New group");
+    await site.fillField("Group name", "Unsaved name");
+    await page.context().clearCookies();
+    await site.pressDialogButton("Create group");
+    await site.fillField("Password", adminLogin.password);
+
+    await page.keyboard.press("Escape");
+    await site.pressButton("Sign in");
+
+    await expect(site.getText("Your sign-in has expired")).toBeHidden();
+    await expect(page.getByLabel("Group name")).toHaveValue("Unsaved name");
+  });
+
   test("loads the refused page after sign-in", async ({ site, adminLogin, page }) => {
     await site.openPage("/account");
     await expect(site.getButton("Change password")).toBeVisible();

@@ -1,4 +1,3 @@
-import { ModalsProvider } from "@mantine/modals";
 import { createBrowserRouter, Navigate, Outlet, type RouteObject } from "react-router";
 import { NotFoundState } from "~/components/query-state";
 import { LoadingState } from "~/components/state-message";
@@ -9,6 +8,7 @@ import { SsoReturnPage } from "~/features/auth/sso-return-page";
 import { SurveyLayout } from "~/features/survey/survey-layout";
 import { SurveyListPage } from "~/features/surveys/survey-list-page";
 import { AdminLayout, AdminOnly } from "./admin-layout";
+import { DialogProvider } from "./dialog-provider";
 import { RouteErrorPage } from "./route-error-page";
 
 const SURVEY_ROUTES: RouteObject[] = [
@@ -66,9 +66,9 @@ export const router = createBrowserRouter(
   [
     {
       element: (
-        <ModalsProvider>
+        <DialogProvider>
           <Outlet />
-        </ModalsProvider>
+        </DialogProvider>
       ),
       ErrorBoundary: RouteErrorPage,
       HydrateFallback: LoadingState,
