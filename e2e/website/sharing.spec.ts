@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Route } from "@playwright/test";
 import jsQR from "jsqr";
 import sharp from "sharp";
 import { AdminClient } from "@/dev/admin-client";
@@ -63,6 +63,39 @@ test("every member gets a survey that is shared with the organization", async ({
   await page.getByRole("switch", { name: /^Share with everyone/ }).check({ force: true });
 
   await expect.poll(countMemberSurveys).toBe(1);
+});
+
+test("a change made before the previous one is saved keeps both", async ({
+  site,
+  page,
+  member,
+  surveyId,
+}) => {
+  await site.openPage(`/surveys/${surveyId}/share`);
+  const pendingRoute = new Promise<Route>(
+    (resolve) => void page.route(`**/surveys/${surveyId}`, resolve, { times: 1 }),
+  );
+
+  await site.chooseOption("Add a member or group", /^Field Worker/);
+  await page.getByRole("switch", { name: /^Share with everyone/ }).check({ force: true });
+  await (await pendingRoute).continue();
+
+  await expect
+    .poll(async () =>
+      (await page.request.get(`${process.env.SERVER_URL}/surveys/${surveyId}/sharing`)).json(),
+    )
+    .toMatchObject({ isOrganizationWide: true, userIds: [member.id] });
+});
+
+test("a change does not wait for the sidebar's survey list", async ({ site, page, surveyId }) => {
+  await page.route("**/survey-overviews?*", () => undefined);
+  await makePublic(site, surveyId);
+  await site.pressButton("Reset link and code");
+
+  await site.pressDialogButton("Reset");
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(site.getButton("Reset link and code")).toBeEnabled();
 });
 
 test("the public link opens the web form", async ({ site, page, surveyId }) => {

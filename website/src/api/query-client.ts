@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryClient, type Query } from "@tanstack/react-query";
 import { showErrorToast } from "~/components/toasts";
 import { ApiError } from "./client";
 import { describeError, type TextsByProblemCode } from "./error-text";
@@ -7,6 +7,10 @@ const MAX_RETRY_COUNT = 2;
 
 declare module "@tanstack/react-query" {
   interface Register {
+    queryMeta: {
+      /** Set by a component, such as the sidebar, whose copy of the data may lag behind a mutation. */
+      isBackground?: boolean;
+    };
     mutationMeta: {
       /** Set when the caller shows the failure itself. Otherwise it is shown as a toast. */
       showsError?: boolean;
@@ -21,8 +25,18 @@ function isTransient(error: Error): boolean {
   return error instanceof ApiError && (error.status === undefined || error.status >= 500);
 }
 
-/** Every mutation refetches the queries on screen and stays pending until they have arrived. */
-export const queryClient: QueryClient = new QueryClient({
+function isBackgroundQuery({ observers }: Query): boolean {
+  return observers.every(({ options }) => options.meta?.isBackground);
+}
+
+/** Refetches the queries on screen, and resolves once the page's own have arrived. */
+function refetchQueries(): Promise<void> {
+  void queryClient.invalidateQueries({ predicate: isBackgroundQuery });
+  return queryClient.invalidateQueries({ predicate: (query) => !isBackgroundQuery(query) });
+}
+
+/** Every mutation stays pending until the page shows its result. */
+export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: "always",
@@ -32,8 +46,7 @@ export const queryClient: QueryClient = new QueryClient({
     mutations: { networkMode: "always" },
   },
   mutationCache: new MutationCache({
-    onSuccess: (_data, _variables, _context, { meta }) =>
-      meta?.keepsQueries ? undefined : queryClient.invalidateQueries(),
+    onSuccess: (_data, _variables, _context, { meta }) => (meta?.keepsQueries ? undefined : refetchQueries()),
     onError: (error, _variables, _context, { meta }) => {
       if (!meta?.showsError) showErrorToast(describeError(error, meta?.errorTexts));
     },

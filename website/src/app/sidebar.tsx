@@ -22,7 +22,7 @@ interface SidebarProps {
 }
 
 function AdminLinks({ onNavigate }: SidebarProps): ReactNode {
-  const { data: surveys = [] } = useQuery(surveyListQuery);
+  const { data: surveys = [] } = useQuery({ ...surveyListQuery, meta: { isBackground: true } });
   const recentSurveys = surveys
     .filter(({ deletedAt }) => deletedAt === null)
     .toSorted((first, second) => second.updatedAt.localeCompare(first.updatedAt))
