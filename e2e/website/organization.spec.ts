@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { queryDatabase } from "@/dev/query-database";
 import { MARKUP_TEXT } from "../support/website-driver";
 import { getDevelopmentProvider, signInAtProvider } from "./account-helpers";
 import { test } from "./fixtures";
@@ -95,4 +96,17 @@ test("removes the provider", async ({ site, admin, page }) => {
 
   await expect(site.getText("Not set up")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Issuer address" })).toBeEmpty();
+});
+
+test("explains why the provider stays while no admin has a password", async ({ site, admin, adminLogin }) => {
+  await admin.setIdentityProvider(getDevelopmentProvider());
+  await queryDatabase(process.env.DATABASE_URL, "update users set password_hash = null where email = $1", [
+    adminLogin.email,
+  ]);
+  await site.openPage("/organization");
+
+  await site.pressButton("Remove single sign-on");
+  await site.pressDialogButton("Remove");
+
+  await expect(site.getText(/^No administrator has a password/)).toBeVisible();
 });

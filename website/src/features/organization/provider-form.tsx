@@ -14,6 +14,8 @@ const EMPTY_VALUES = { issuerUrl: "", clientId: "", clientSecret: "" };
 const ERROR_TEXTS = {
   sso_provider_unavailable:
     "No identity provider answered at that issuer address. It must match the provider's own exactly and start with https://. If the provider is on a private network, ask whoever runs this server to allow it.",
+  last_admin:
+    "No administrator has a password, so nobody could sign in. Under Members, choose “Reset password” beside your name and use the link first.",
 };
 
 /** The server keeps the stored secret only while the issuer is unchanged. */
@@ -55,6 +57,7 @@ export function ProviderForm({ settings }: { settings: SsoSettings }): ReactNode
   });
   const removal = useMutation({
     mutationFn: deleteIdentityProvider,
+    meta: { errorTexts: ERROR_TEXTS },
     onSuccess: () => {
       form.setValues(EMPTY_VALUES);
       save.reset();

@@ -48,7 +48,7 @@ function EditorBody({ webMap, projection }: { webMap: WebMap; projection: Projec
         <EditorSection title="Used by">
           <MapSurveyLinks
             webMapId={webMap.id}
-            emptyText="No survey yet. Choose this map on a survey’s Share tab."
+            emptyText="No survey yet. Choose this map on a survey’s Settings tab."
           />
         </EditorSection>
       </div>
