@@ -54,6 +54,24 @@ test("a new default language takes its missing texts from the previous one", asy
   });
 });
 
+test("confirming a removal keeps a change that arrived while the question was open", async ({
+  site,
+  page,
+  admin,
+  openLanguages,
+}) => {
+  const readDraft = await openLanguages(BILINGUAL_SURVEY);
+  await site.chooseMenuItem("Actions for Spanish", "Remove");
+  const [{ id }] = await admin.listSurveys();
+  await admin.saveDraft(id, { ...(await readDraft()), title: "Renamed elsewhere" });
+  await page.evaluate(() => window.dispatchEvent(new Event("visibilitychange")));
+  await site.getText(/also changed elsewhere/).waitFor();
+
+  await site.pressButton("Remove language");
+
+  await expect.poll(readDraft).toMatchObject({ title: "Renamed elsewhere", languages: ["en"] });
+});
+
 test("a language can be removed", async ({ site, openLanguages }) => {
   const readDraft = await openLanguages(BILINGUAL_SURVEY);
 

@@ -1,7 +1,7 @@
 import { client, readReply, type Schemas } from "./client";
 import type { ApiQuery } from "./query-options";
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 /** Saves run one at a time, so a request that hangs would block all later ones. */
 const REQUEST_TIMEOUT_MS = 120_000;
 

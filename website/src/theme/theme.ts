@@ -6,7 +6,7 @@ import {
 } from "@mantine/core";
 
 /** Each has `--cf-TONE` and `--cf-TONE-container` in `tokens.css`, and is a valid Mantine `color`. */
-export const TONES = ["primary", "neutral", "success", "warning", "error", "info"] as const;
+const TONES = ["primary", "neutral", "success", "warning", "error", "info"] as const;
 export type Tone = (typeof TONES)[number];
 
 const resolveVariantColors: VariantColorsResolver = (input) => {

@@ -49,8 +49,12 @@ function hasTile({ minZoom, bounds }: MapLayer, tileCoord: TileCoord): boolean {
 }
 
 /** Leaves the tile transparent on status 204, which an `<img>` would report as an error. */
-async function drawServerTile(context: CanvasRenderingContext2D, url: string): Promise<TileResult> {
-  const response = await fetch(url).catch((cause: unknown) => {
+async function drawServerTile(
+  context: CanvasRenderingContext2D,
+  url: string,
+  credentials: RequestCredentials,
+): Promise<TileResult> {
+  const response = await fetch(url, { credentials }).catch((cause: unknown) => {
     throw new ApiError(undefined, undefined, { cause });
   });
   if (response.status === 204) return { status: "empty" };
@@ -76,7 +80,11 @@ export function createTileLayer(layer: MapLayer, { publicCode, onTileResult }: T
         hasTile(layer, tileCoord) ? `/layers/${layer.id}/tiles/${tileCoord.join("/")}?${query}` : undefined,
     },
     async (context, url) => {
-      const result = await drawServerTile(context, url).catch((error: unknown): TileResult => ({
+      const result = await drawServerTile(
+        context,
+        url,
+        publicCode === undefined ? "same-origin" : "omit",
+      ).catch((error: unknown): TileResult => ({
         status: "failed",
         error,
       }));

@@ -1,4 +1,4 @@
-import { describeFileError, type DetailRule } from "~/components/map/refusal-text";
+import { describeFileError, type DetailRule } from "~/api/refusal-text";
 
 const ADDRESS_FILE_RULES: DetailRule[] = [
   [

@@ -1,15 +1,13 @@
 import type { Choice } from "@cairnfield/form-engine";
+import { listPlainWords } from "~/text/words";
 
 const MAX_DERIVED_CHARACTER_COUNT = 48;
-const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g;
-const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 /** Words that mean something else in a choice filter. */
 const RESERVED_COLUMN_NAMES = ["name", "null", "not"];
 
 /** "Árbol caído" gives "arbol_caido". */
 export function createSlug(text: string): string {
-  const plainText = text.normalize("NFD").replace(LATIN_ACCENT_PATTERN, "").normalize("NFC").toLowerCase();
-  const slug = plainText.match(WORD_PATTERN)?.join("_") ?? "";
+  const slug = listPlainWords(text).join("_");
   return Array.from(slug).slice(0, MAX_DERIVED_CHARACTER_COUNT).join("");
 }
 

@@ -57,7 +57,7 @@ const TODAY = {
   "is after today": ">",
 };
 
-export const PRESENCE_OPERATORS: RuleOperator[] = [
+const PRESENCE_OPERATORS: RuleOperator[] = [
   { label: "is answered", format: (subject) => `${subject} != ''` },
   { label: "is empty", format: (subject) => `${subject} = ''` },
 ];

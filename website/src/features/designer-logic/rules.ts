@@ -31,7 +31,7 @@ export interface RuleScope {
   question: Question;
 }
 
-export const EMPTY_VALUE: RuleValue = { kind: "literal", text: "" };
+const EMPTY_VALUE: RuleValue = { kind: "literal", text: "" };
 
 export function findSubject(subjectName: string, { definition, question }: RuleScope): Question | undefined {
   return subjectName === CURRENT_ANSWER ? question : findQuestionByName(definition, subjectName);

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
-import { getDraft, getDraftQuery, putDraft } from "~/api/drafts";
+import { getDraft, getDraftQuery, POLL_INTERVAL_MS, putDraft } from "~/api/drafts";
 import { queryClient } from "~/api/query-client";
-import { surveyListQuery } from "~/api/surveys";
+import { getSurveyQuery, surveyListQuery } from "~/api/surveys";
 import { QueryState } from "~/components/query-state";
 import { showToast } from "~/components/toasts";
 import { SurveyHeader } from "~/features/survey/survey-header";
@@ -48,7 +48,10 @@ function Designer({ draft }: { draft: Draft }): ReactNode {
 }
 
 export function DesignerPage(): ReactNode {
-  const query = useQuery(getDraftQuery(useSurvey().id));
+  const { id } = useSurvey();
+  const query = useQuery(getDraftQuery(id));
+  // Another admin may publish, after which names and stored values must stop following their labels.
+  useQuery({ ...getSurveyQuery(id), refetchInterval: POLL_INTERVAL_MS });
   return (
     <>
       {query.data === undefined && <SurveyHeader />}

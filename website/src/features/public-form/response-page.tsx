@@ -67,7 +67,7 @@ function EditingFooter({ response, onRestart }: ResponsePageProps): ReactNode {
         isLabelVisible
         label={t("page.startOver")}
         confirmation={t("page.confirmStartOver")}
-        onDelete={() => void response.autosave.deleteDraft().then(onRestart)}
+        onDelete={() => void response.discardResponse().then(onRestart)}
       />
       {isSaving && (
         <Group w="100%" justify="center" gap={4} c="dimmed" fz="xs">

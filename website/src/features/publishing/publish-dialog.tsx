@@ -17,16 +17,17 @@ import { ChangeList } from "./change-list";
 import { IssueList } from "./issue-list";
 import { usePublishingState } from "./use-publishing-state";
 
+const CONFLICT_TEXT =
+  "Someone else has just changed this survey. Close this, look over their changes and publish again.";
 const ERROR_TEXTS = {
   invalid_definition: "The server found a problem that this page did not. Reload the page to see it.",
-  draft_conflict:
-    "Someone else has just changed this survey. Close this, look over their changes and publish again.",
+  draft_conflict: CONFLICT_TEXT,
 };
 
 interface PublishDialogProps {
   definition: SurveyDefinition;
-  /** Writes any unsaved change and resolves to the draft's revision. */
-  saveDraft: () => Promise<number>;
+  /** Writes any unsaved change. Resolves to the draft's revision, or to undefined if that merged other changes. */
+  saveDraft: () => Promise<number | undefined>;
   onGoToIssue: (issue: DefinitionIssue) => void;
   onClose: () => void;
 }
@@ -87,7 +88,10 @@ export function PublishDialog({
   const survey = useSurvey();
   const { issues, changes, publishedDefinition } = usePublishingState(definition);
   const publication = useMutation({
-    mutationFn: async () => publishDraft(survey.id, await saveDraft()),
+    mutationFn: async () => {
+      const revision = await saveDraft();
+      return revision === undefined ? null : publishDraft(survey.id, revision);
+    },
     meta: { showsError: true },
   });
   const { error } = publication;
@@ -116,6 +120,11 @@ export function PublishDialog({
             {warning}
           </Notice>
         ))}
+        {publication.data === null && (
+          <Notice tone="error" title="Not published">
+            {CONFLICT_TEXT}
+          </Notice>
+        )}
         {error && (
           <Notice tone="error" title="Not published">
             {describeError(error, ERROR_TEXTS)}
@@ -125,7 +134,7 @@ export function PublishDialog({
     );
   }
 
-  if (publication.isSuccess) {
+  if (publication.data) {
     return (
       <Modal opened size="lg" title="Published" onClose={onClose}>
         <PublishedMessage version={publication.data} onClose={onClose} />

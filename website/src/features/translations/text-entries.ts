@@ -8,7 +8,7 @@ export type TextEntry =
   | { questionIndex: number; field: (typeof QUESTION_TEXT_FIELDS)[number] }
   | { questionIndex: number; field: "choice"; listIndex: number; choiceIndex: number };
 
-export function findTexts(
+function findTexts(
   { questions, choiceLists }: SurveyDefinition,
   entry: TextEntry,
 ): LocalizedText | undefined {

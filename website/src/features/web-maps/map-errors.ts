@@ -1,5 +1,5 @@
 import { describeError } from "~/api/error-text";
-import { matchProblemDetail, type DetailRule } from "~/components/map/refusal-text";
+import { matchProblemDetail, type DetailRule } from "~/api/refusal-text";
 
 /** The stored bookmarks or projection differ from those that the page showed. */
 export class StaleMapError extends Error {}

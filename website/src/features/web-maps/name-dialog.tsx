@@ -2,7 +2,7 @@ import { Stack, TextInput } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { modals } from "@mantine/modals";
 import type { ReactNode } from "react";
-import { DialogActions } from "~/components/map/dialog-actions";
+import { DialogActions } from "~/components/dialog-actions";
 import { describeMapError } from "./map-errors";
 
 export const MAX_NAME_LENGTH = 200;

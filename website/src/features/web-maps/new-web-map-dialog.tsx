@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useNavigate } from "react-router";
 import { WEB_MERCATOR_WKID } from "~/api/projections";
 import { createWebMap } from "~/api/web-maps";
-import { DialogActions } from "~/components/map/dialog-actions";
+import { DialogActions } from "~/components/dialog-actions";
 import { ProjectionSelect } from "~/components/map/projection-select";
 import { Notice } from "~/components/notice";
 import { describeMapError } from "./map-errors";

@@ -6,7 +6,7 @@ import { IoGlobeOutline } from "react-icons/io5";
 import { formatProjectionCode, getProjectionQuery, type Projection } from "~/api/projections";
 import { updateWebMap, type WebMap } from "~/api/web-maps";
 import { IconTile } from "~/components/icon-tile";
-import { DialogActions } from "~/components/map/dialog-actions";
+import { DialogActions } from "~/components/dialog-actions";
 import { ProjectionSelect } from "~/components/map/projection-select";
 import { Notice } from "~/components/notice";
 import { EditorSection } from "./editor-section";

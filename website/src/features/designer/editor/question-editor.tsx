@@ -4,9 +4,10 @@ import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode 
 import { Notice } from "~/components/notice";
 import { ChoiceEditor } from "~/features/designer-choices/choice-editor";
 import { describeIssue } from "~/features/publishing/issue-text";
+import { useSurvey } from "~/features/survey/survey-layout";
 import { updateQuestion } from "../edits/question-edits";
 import { supportsField } from "../edits/question-kinds";
-import { useEditDefinition } from "../state/designer-context";
+import { useApplyDefinition, useEditDefinition } from "../state/designer-context";
 import { useDraftReview } from "../state/draft-review";
 import { EditorSection, FieldAnchor, type QuestionSectionProps } from "./editor-parts";
 import classes from "./editor.module.css";
@@ -56,8 +57,11 @@ function IssueNotices({ definition, question, issues, onChange }: QuestionSectio
 }
 
 function ChoicesSection({ definition, question, issues }: QuestionSectionProps): ReactNode {
-  const { publishedDefinition } = useDraftReview();
-  const editDefinition = useEditDefinition();
+  const { version } = useSurvey();
+  const review = useDraftReview();
+  // Until the latest version has loaded, every stored value counts as published.
+  const publishedDefinition = version === null ? undefined : (review.publishedDefinition ?? definition);
+  const applyDefinition = useApplyDefinition(definition);
   return (
     <EditorSection>
       <FieldAnchor fields={["choiceListId", "choiceFilter", "choiceLists"]}>
@@ -66,7 +70,7 @@ function ChoicesSection({ definition, question, issues }: QuestionSectionProps):
           question={question}
           issues={issues}
           publishedDefinition={publishedDefinition}
-          onChange={(changedDefinition) => editDefinition(() => changedDefinition)}
+          onChange={applyDefinition}
         />
       </FieldAnchor>
     </EditorSection>

@@ -4,18 +4,16 @@ import {
   type Question,
   type SurveyDefinition,
 } from "@cairnfield/form-engine";
+import { listPlainWords } from "~/text/words";
 import { isContainerKind, type QuestionKind } from "./question-kinds";
 import { collectReferencedNames } from "./references";
 
 const MAX_DERIVED_NAME_LENGTH = 32;
-const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g;
-const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 const NUMERIC_SUFFIX_PATTERN = /_\d{1,3}$/;
 
 /** "Crown dieback (%)" gives "crown_dieback". Words are kept whole while they fit. */
 export function deriveName(label: string, kind: QuestionKind): string {
-  const plainLabel = label.normalize("NFD").replace(LATIN_ACCENT_PATTERN, "").normalize("NFC");
-  const [firstWord, ...otherWords] = plainLabel.toLowerCase().match(WORD_PATTERN) ?? [];
+  const [firstWord, ...otherWords] = listPlainWords(label);
   if (firstWord === undefined) return isContainerKind(kind) ? "group" : "question";
 
   let name = Array.from(firstWord).slice(0, MAX_DERIVED_NAME_LENGTH).join("");

@@ -20,7 +20,7 @@ function listSourceTexts(source: Question | ChoiceList): string[] {
 }
 
 /** The question names that `source` mentions in its expressions and texts. */
-export function listReferences(source: Question | ChoiceList): string[] {
+function listReferences(source: Question | ChoiceList): string[] {
   return getOrCreateValue(namesBySource, source, () =>
     listTextReferences(listSourceTexts(source).join("\n")),
   );

@@ -4,7 +4,7 @@ import { PublishDialog } from "~/features/publishing/publish-dialog";
 import { VersionDialog } from "~/features/publishing/version-dialog";
 import { TranslationDialog } from "~/features/translations/translation-dialog";
 import type { DraftSaver } from "../saving/draft-saver";
-import { useDesigner, useDesignerStore, useEditDefinition } from "../state/designer-context";
+import { useApplyDefinition, useDesigner, useDesignerStore } from "../state/designer-context";
 import { indexIssues } from "../state/issue-index";
 
 export type DialogName = "languages" | "versions" | "publish";
@@ -16,9 +16,10 @@ interface DesignerDialogProps {
 }
 
 export function DesignerDialog({ name, saver, onClose }: DesignerDialogProps): ReactNode {
-  const { applyEdit, openEditor } = useDesignerStore().getState();
+  const store = useDesignerStore();
+  const { applyEdit, openEditor } = store.getState();
   const definition = useDesigner((state) => state.definition);
-  const editDefinition = useEditDefinition();
+  const applyDefinition = useApplyDefinition(definition);
 
   function goToIssue(issue: DefinitionIssue): void {
     const [id] = indexIssues(definition, [issue]).issuesByQuestionId.keys();
@@ -27,22 +28,21 @@ export function DesignerDialog({ name, saver, onClose }: DesignerDialogProps): R
     else openEditor({ kind: issue.field === "questions" ? "none" : "settings" }, issue.field);
   }
 
+  async function saveReviewedDraft(): Promise<number | undefined> {
+    const revision = await saver.saveNow();
+    return store.getState().definition === definition ? revision : undefined;
+  }
+
   switch (name) {
     case "languages":
-      return (
-        <TranslationDialog
-          definition={definition}
-          onChange={(changedDefinition) => editDefinition(() => changedDefinition)}
-          onClose={onClose}
-        />
-      );
+      return <TranslationDialog definition={definition} onChange={applyDefinition} onClose={onClose} />;
     case "versions":
       return <VersionDialog onRestoreDefinition={applyEdit} onClose={onClose} />;
     case "publish":
       return (
         <PublishDialog
           definition={definition}
-          saveDraft={() => saver.saveNow()}
+          saveDraft={saveReviewedDraft}
           onGoToIssue={goToIssue}
           onClose={onClose}
         />

@@ -1,6 +1,7 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { createContext, use, useCallback } from "react";
 import { useStore } from "zustand";
+import { mergeDefinitions } from "../merge/merge-definitions";
 import type { DesignerState, DesignerStore } from "./designer-store";
 
 export const DesignerContext = createContext<DesignerStore | null>(null);
@@ -33,4 +34,13 @@ export function useEditDefinition(): (update: DefinitionUpdate) => void {
     },
     [store],
   );
+}
+
+/** Returns the function that applies an edited copy of `base`. Changes received since `base` are kept. */
+export function useApplyDefinition(base: SurveyDefinition): (edited: SurveyDefinition) => void {
+  const editDefinition = useEditDefinition();
+  return (edited) =>
+    editDefinition((current) =>
+      current === base ? edited : mergeDefinitions({ base, local: edited, remote: current }, () => "remote"),
+    );
 }

@@ -5,7 +5,7 @@ import type { Attachment } from "~/features/web-form/state/form-store";
 import type { PublicSurvey } from "./public-api";
 import type { ResponseIdentity } from "./submission";
 
-export interface DraftFields extends ResponseIdentity {
+interface DraftFields extends ResponseIdentity {
   answers: Answers;
   language: string;
   pageName?: string;

@@ -27,6 +27,7 @@ export class PublicResponse {
   readonly formStore: FormStore;
   readonly phaseStore: StoreApi<ResponsePhase>;
   readonly autosave: DraftAutosave;
+  private readonly stopAutosave: () => void;
   private identity: ResponseIdentity;
   private isTouched: boolean;
 
@@ -51,7 +52,7 @@ export class PublicResponse {
       submittedAt: submission?.submittedAt,
       attachments: Object.fromEntries(draft?.attachments.map((file) => [file.id, file]) ?? []),
     });
-    this.formStore.subscribe((session, previous) => {
+    this.stopAutosave = this.formStore.subscribe((session, previous) => {
       // An untouched response leaves no draft.
       this.isTouched ||= session.formState !== previous.formState;
       if (this.isTouched && this.phaseStore.getState().status === "editing") void this.autosave.saveDraft();
@@ -67,6 +68,12 @@ export class PublicResponse {
     this.formStore.setState({ submittedAt: submission.submittedAt });
     await this.autosave.saveDraft();
     await this.attemptSend(0);
+  }
+
+  /** Deletes the local copy. A capture that settles afterwards does not write it again. */
+  discardResponse(): Promise<void> {
+    this.stopAutosave();
+    return this.autosave.deleteDraft();
   }
 
   /** Sends the stored revision again. */

@@ -20,6 +20,7 @@ const FINAL_RETRY_DELAY_MS = 600_000;
 const TRANSIENT_KINDS: FailureKind[] = ["offline", "unexpectedReply", "serverError", "rateLimited"];
 const KINDS_BY_CODE: Partial<Record<Schemas["ProblemCode"], FailureKind>> = {
   not_found: "unknown",
+  survey_deleted: "unknown",
   survey_closed: "closed",
   survey_version_retired: "retired",
   survey_version_unknown: "retired",

@@ -3,7 +3,7 @@ import { useForm, type FormErrors } from "@mantine/form";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import type { Layer, WebMap } from "~/api/web-maps";
-import { DialogActions } from "~/components/map/dialog-actions";
+import { DialogActions } from "~/components/dialog-actions";
 import { Notice } from "~/components/notice";
 import { MAX_NAME_LENGTH } from "../name-dialog";
 import { describeLayerRefusal } from "./layer-errors";

@@ -1,6 +1,6 @@
 import { ApiError, hasProblemCode } from "~/api/client";
 import { describeError } from "~/api/error-text";
-import { describeFileError, matchProblemDetail, type DetailRule } from "~/components/map/refusal-text";
+import { describeFileError, matchProblemDetail, type DetailRule } from "~/api/refusal-text";
 import type { LayerValues } from "./layer-values";
 
 const SOURCE_FAILURE_RULES: DetailRule[] = [

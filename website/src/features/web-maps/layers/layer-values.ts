@@ -2,7 +2,7 @@ import type { FormErrors, UseFormReturnType } from "@mantine/form";
 import isEqual from "fast-deep-equal";
 import type { Schemas } from "~/api/client";
 import type { Layer } from "~/api/web-maps";
-import { findFileSizeError } from "~/components/map/refusal-text";
+import { findFileSizeError } from "~/api/refusal-text";
 import type { SourceType } from "./source-types";
 
 export const MAX_ZOOM = 22;

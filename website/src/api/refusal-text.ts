@@ -1,5 +1,5 @@
-import { ApiError } from "~/api/client";
-import { describeError } from "~/api/error-text";
+import { ApiError } from "./client";
+import { describeError } from "./error-text";
 
 const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 
