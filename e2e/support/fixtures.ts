@@ -34,7 +34,7 @@ export const test = baseTest.extend<Fixtures, { bundledPreview: undefined }>({
     },
     { scope: "worker", timeout: FIRST_BUNDLE_TIMEOUT_MS },
   ],
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Naming a fixture runs it first.
+  // Naming `bundledPreview` runs it first.
   app: async ({ page, locale, bundledPreview }, provide) => {
     const pageErrors = collectPageErrors(page);
     await provide(new AppDriver(page, locale));
