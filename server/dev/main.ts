@@ -13,10 +13,10 @@ import { createViteProxy } from "./vite-proxy.ts";
 const DEFAULT_METRO_PORT = 8081;
 const PREVIEW_REDIRECT_URI = `http://localhost:${process.env.METRO_PORT ?? DEFAULT_METRO_PORT}/sso-return.html`;
 
-function createDevelopmentApp(dependencies: AppDependencies): Express {
+function addDevelopmentDependencies(dependencies: AppDependencies): AppDependencies {
   const { config, outboundPolicy, ssoRedirectUris, website, websiteUrls } = dependencies;
   const viteUrl = process.env.VITE_URL;
-  const app = createApp({
+  return {
     ...dependencies,
     // The demo identity provider, at the server's own address, and the demo tile source are private and have no TLS.
     outboundPolicy: {
@@ -30,7 +30,11 @@ function createDevelopmentApp(dependencies: AppDependencies): Express {
     ssoRedirectUris: [...ssoRedirectUris, PREVIEW_REDIRECT_URI],
     website: viteUrl ? createViteProxy(viteUrl) : website,
     websiteUrls: [...websiteUrls, `http://localhost:${config.PORT}`],
-  });
+  };
+}
+
+function createDevelopmentApp(dependencies: AppDependencies): Express {
+  const { config } = dependencies;
   const identityProvider = createIdentityProvider(
     config.PUBLIC_URL + IDENTITY_PROVIDER_PATH,
     config.PUBLIC_URL,
@@ -39,7 +43,7 @@ function createDevelopmentApp(dependencies: AppDependencies): Express {
   // They carry no cookie, since credentials stay disallowed, and the session's origin check still applies.
   return express()
     .use(IDENTITY_PROVIDER_PATH, identityProvider)
-    .use(cors({ exposedHeaders: ["Retry-After"] }), app);
+    .use(cors({ exposedHeaders: ["Retry-After"] }), createApp(dependencies));
 }
 
 await runCommand(async () => {
@@ -52,5 +56,5 @@ await runCommand(async () => {
     ...process.env,
   });
   await provisionDatabase(config.DATABASE_URL);
-  await runServer(config, createDevelopmentApp);
+  await runServer(config, createDevelopmentApp, addDevelopmentDependencies);
 });

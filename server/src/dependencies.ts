@@ -8,7 +8,7 @@ import type { FileStorage } from "./storage/file-storage.ts";
 import type { Workers } from "./workers/worker-process.ts";
 
 export interface ServiceDependencies {
-  config: MapConfig & Pick<ServerConfig, "PUBLIC_URL" | "PORT" | "TRUSTED_PROXIES">;
+  config: MapConfig & Pick<ServerConfig, "DATABASE_URL" | "PUBLIC_URL" | "PORT" | "TRUSTED_PROXIES">;
   pool: Pool;
   storage: FileStorage;
   workers: Workers;

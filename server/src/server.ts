@@ -6,6 +6,7 @@ import type { ServerConfig } from "./config.ts";
 import { createPool } from "./db/database.ts";
 import type { AppDependencies } from "./dependencies.ts";
 import { createHttpServer } from "./http/http-server.ts";
+import { startJobRunners } from "./jobs/runner.ts";
 import { createLogger, describeError } from "./logger.ts";
 import { APP_REDIRECT_URI } from "./modules/sso/schemas.ts";
 import { openDirectoryStorage } from "./storage/directory-storage.ts";
@@ -39,16 +40,17 @@ async function drainConnections(server: Server): Promise<void> {
   clearInterval(idleCheck);
 }
 
-/** Serves until SIGTERM or SIGINT, then finishes the requests in progress and closes the pool. */
+/** Serves and runs jobs until SIGTERM or SIGINT, then finishes the requests in progress and closes the pool. */
 export async function runServer(
   config: ServerConfig,
   createRequestListener: (dependencies: AppDependencies) => RequestListener,
+  adaptDependencies = (dependencies: AppDependencies): AppDependencies => dependencies,
 ): Promise<void> {
   const logger = createLogger(config.LOG_LEVEL);
   const storage = await openDirectoryStorage(config.MEDIA_DIRECTORY);
   const pool = createPool(config.DATABASE_URL, logger);
   const workers = new Workers();
-  const requestListener = createRequestListener({
+  const dependencies = adaptDependencies({
     config,
     pool,
     storage,
@@ -60,10 +62,11 @@ export async function runServer(
     website: createStaticWebsite(config.WEBSITE_DIRECTORY),
     websiteUrls: [config.PUBLIC_URL],
   });
-  const server = createHttpServer(requestListener);
+  const server = createHttpServer(createRequestListener(dependencies));
   const shutdownSignal = waitForShutdownSignal();
 
   await startListening(server, config);
+  const stopJobRunners = await startJobRunners(dependencies);
   logger.info({ address: server.address(), publicUrl: config.PUBLIC_URL }, "server listening");
 
   logger.info({ signal: await shutdownSignal }, "server stopping");
@@ -71,7 +74,7 @@ export async function runServer(
     logger.error(`shutdown exceeded SHUTDOWN_TIMEOUT_MS ${SHUTDOWN_TIMEOUT_MS}`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
-  await drainConnections(server);
+  await Promise.all([drainConnections(server), stopJobRunners()]);
   await workers.terminate();
   await pool.end();
   logger.info("server stopped");

@@ -1,3 +1,4 @@
+import { createDataServices, type DataServices } from "./data-services.ts";
 import { createDatabase } from "./db/database.ts";
 import type { ServiceDependencies } from "./dependencies.ts";
 import { OutboundClient } from "./http/outbound-client.ts";
@@ -26,7 +27,7 @@ import { UserService } from "./modules/users/service.ts";
 import { VersionService } from "./modules/versions/service.ts";
 import { WEBSITE_SSO_PATH } from "./website/paths.ts";
 
-export interface Services extends MapServices {
+export interface Services extends MapServices, DataServices {
   addressRateLimiter: AddressRateLimiter;
   attachmentService: AttachmentService;
   authService: AuthService;
@@ -61,6 +62,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
   const { surveyMapService } = mapServices;
   return {
     ...mapServices,
+    ...createDataServices({ ...dependencies, ...mapServices, database, outboundClient }),
     addressRateLimiter,
     attachmentService: new AttachmentService(database, clock, storage),
     authService,

@@ -93,6 +93,7 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 404, 201, 201], route: "PUT /responses/{id}" },
   { statuses: [404, 404, 404, 200, 200], route: "POST /responses/{id}/attachments" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /responses/{id}/attachments/{attachmentId}" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/dataset" },
   { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}/web-map" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}/web-map" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /projections/{wkid}" },

@@ -53,8 +53,15 @@ export { compileSurvey, validateDefinition } from "./survey/compile-survey.ts";
 export { getQuestion } from "./survey/compiled-survey.ts";
 export type { CompiledSurvey, FormPage } from "./survey/compiled-survey.ts";
 export { findChoice } from "./survey/lookup-tables.ts";
+export { listNumericQuestionNames } from "./survey/numeric-questions.ts";
 export { listChoices } from "./view/choices.ts";
-export { getAnswerText, getGenericLabel, getResponseTitle, resolveText } from "./view/display-text.ts";
+export {
+  getAnswerText,
+  getGenericLabel,
+  getGenericText,
+  getResponseTitle,
+  resolveText,
+} from "./view/display-text.ts";
 export type { TextSegment } from "./view/display-text.ts";
 export { listEnclosingGroups, listPages, listRowQuestionPaths, listRowQuestions } from "./view/pages.ts";
 export { getQuestionState, listQuestionErrors, listRepeatRowIds } from "./view/question-selectors.ts";

@@ -1,7 +1,10 @@
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { runMigrations } from "graphile-worker";
 import { CommandError } from "../cli/command.ts";
+import { createQueueLogger } from "../jobs/queue-logger.ts";
+import { createLogger } from "../logger.ts";
 import { MIGRATIONS_DIRECTORY } from "../paths.ts";
 import { runWithConnection, type Database } from "./database.ts";
 
@@ -12,6 +15,7 @@ export async function applyMigrations(databaseUrl: string): Promise<void> {
     // Drizzle's migrator takes no lock. This one is released when the connection closes.
     await database.execute(sql`select pg_advisory_lock(hashtext('cairnfield.migrations'))`);
     await migrate(database, MIGRATION_CONFIG);
+    await runMigrations({ connectionString: databaseUrl, logger: createQueueLogger(createLogger("error")) });
   });
 }
 

@@ -45,6 +45,10 @@ class DirectoryStorage implements FileStorage {
     return handle.createReadStream(range);
   }
 
+  deleteFile(key: string): Promise<void> {
+    return rm(join(this.rootDirectory, key), { force: true });
+  }
+
   private async commitFile(stagedPath: string, key: string): Promise<void> {
     const path = join(this.rootDirectory, key);
     await syncPath(stagedPath, "r+");

@@ -20,4 +20,6 @@ export interface FileStorage {
   stageFile(content: AsyncIterable<Buffer>): Promise<StagedFile>;
   /** Rejects if no file has that key. */
   openFile(key: string, range?: ByteRange): Promise<Readable>;
+  /** Does nothing if no file has that key. */
+  deleteFile(key: string): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { rm } from "node:fs/promises";
 import type { Server } from "node:http";
 import { fileURLToPath } from "node:url";
+import { runOnce } from "graphile-worker";
 import type { Pool } from "pg";
 import supertest from "supertest";
 import { test as baseTest } from "vitest";
@@ -9,12 +10,16 @@ import { generateTemporaryMediaDirectory } from "../../dev/media-directory.ts";
 import { createApp } from "../../src/app.ts";
 import { parseServerConfig } from "../../src/config.ts";
 import { createDatabase, createPool, type Database } from "../../src/db/database.ts";
+import type { AppDependencies } from "../../src/dependencies.ts";
 import { createHttpServer } from "../../src/http/http-server.ts";
 import type { OutboundPolicy } from "../../src/http/outbound-client.ts";
+import { createQueueLogger } from "../../src/jobs/queue-logger.ts";
+import { listJobGroups } from "../../src/jobs/runner.ts";
 import { createLogger } from "../../src/logger.ts";
 import { OrganizationService } from "../../src/modules/organizations/service.ts";
 import { APP_REDIRECT_URI } from "../../src/modules/sso/schemas.ts";
 import type { User } from "../../src/modules/users/schemas.ts";
+import { createServices } from "../../src/services.ts";
 import { openDirectoryStorage } from "../../src/storage/directory-storage.ts";
 import { createStaticWebsite } from "../../src/website/static-website.ts";
 import { Workers } from "../../src/workers/worker-process.ts";
@@ -40,6 +45,9 @@ interface Fixtures {
   database: Database;
   clock: FakeClock;
   logLines: string[];
+  dependencies: AppDependencies;
+  /** Runs the jobs that are due, until none is. */
+  runJobs: () => Promise<void>;
   server: Server;
   anonymous: supertest.Agent;
   admin: Client;
@@ -111,12 +119,14 @@ export const test = baseTest.extend<Fixtures>({
   /* eslint-enable no-empty-pattern */
   pool: async ({ databaseUrl }, provide) => {
     const pool = createPool(databaseUrl, createLogger("silent"));
-    await pool.query("truncate organizations, rate_limits, cached_tiles cascade");
+    await pool.query(
+      "truncate organizations, rate_limits, cached_tiles, graphile_worker._private_jobs cascade",
+    );
     await provide(pool);
     if (!pool.ended) await pool.end();
   },
   database: ({ pool }, provide) => provide(createDatabase(pool)),
-  server: async (
+  dependencies: async (
     { databaseUrl, settings, workers, pool, mediaDirectory, clock, logLines, trustedProxies, outboundPolicy },
     provide,
   ) => {
@@ -126,7 +136,7 @@ export const test = baseTest.extend<Fixtures>({
     };
     const logger = createLogger("trace", { write: (line) => logLines.push(line) });
     const storage = await openDirectoryStorage(mediaDirectory);
-    const app = createApp({
+    await provide({
       config,
       pool,
       storage,
@@ -138,7 +148,17 @@ export const test = baseTest.extend<Fixtures>({
       website: createStaticWebsite(config.WEBSITE_DIRECTORY),
       websiteUrls: [config.PUBLIC_URL],
     });
-    const server = await listenOnLoopback(createHttpServer(app));
+  },
+  runJobs: async ({ dependencies, pool }, provide) => {
+    const taskLists = listJobGroups(createServices(dependencies)).map(({ taskList }) => taskList);
+    const logger = createQueueLogger(dependencies.logger);
+    await provide(async () => {
+      for (const taskList of taskLists)
+        await runOnce({ pgPool: pool, logger, noHandleSignals: true, taskList });
+    });
+  },
+  server: async ({ dependencies }, provide) => {
+    const server = await listenOnLoopback(createHttpServer(createApp(dependencies)));
     await provide(server);
     server.close().closeAllConnections();
   },

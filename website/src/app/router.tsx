@@ -18,6 +18,24 @@ const SURVEY_ROUTES: RouteObject[] = [
     lazy: async () => ({ Component: (await import("~/features/designer/designer-page")).DesignerPage }),
   },
   {
+    path: "overview",
+    lazy: async () => ({ Component: (await import("~/features/overview/overview-page")).OverviewPage }),
+  },
+  {
+    path: "responses",
+    lazy: async () => ({ Component: (await import("~/features/responses/responses-page")).ResponsesPage }),
+  },
+  {
+    path: "reports",
+    lazy: async () => ({ Component: (await import("~/features/reports/reports-page")).ReportsPage }),
+  },
+  {
+    path: "integrations",
+    lazy: async () => ({
+      Component: (await import("~/features/integrations/integrations-page")).IntegrationsPage,
+    }),
+  },
+  {
     path: "share",
     lazy: async () => ({ Component: (await import("~/features/sharing/share-page")).SharePage }),
   },

@@ -50,11 +50,15 @@ export function getAnswerText(
   return scope ? formatAnswer({ survey, state, scopeId: scope.id, language }, path.name) : "";
 }
 
-/** A label for many rows at once, such as a column heading: each reference becomes an ellipsis. */
-export function getGenericLabel(survey: CompiledSurvey, questionName: string, language: string): string {
-  return parseTextTemplate(getLocalizedText(survey, getQuestion(survey, questionName).labels, language))
+/** Text for many rows at once, such as a column heading: markup is dropped and a reference is an ellipsis. */
+export function getGenericText(survey: CompiledSurvey, texts: LocalizedText, language: string): string {
+  return parseTextTemplate(getLocalizedText(survey, texts, language))
     .map((part) => (part.kind === "reference" ? "…" : part.text))
     .join("");
+}
+
+export function getGenericLabel(survey: CompiledSurvey, questionName: string, language: string): string {
+  return getGenericText(survey, getQuestion(survey, questionName).labels, language);
 }
 
 /** The survey's `responseTitle`, or else the first text or choice answer outside every repeat. */

@@ -1,5 +1,5 @@
 import type { Answers, Geopoint } from "@cairnfield/form-engine";
-import { sql } from "drizzle-orm";
+import { isNull, sql } from "drizzle-orm";
 import {
   foreignKey,
   index,
@@ -42,6 +42,8 @@ export const responses = pgTable(
     receivedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     /** When the response first had every file that it declared; null until then. No edit resets it. */
     completedAt: timestamp(TIMESTAMP_OPTIONS),
+    deletedAt: timestamp(TIMESTAMP_OPTIONS),
+    deletedBy: uuid().references(() => users.id),
     ...revisionColumns,
     /** Lets a list limit its size before it reads any answers. */
     answersBytes: integer()
@@ -59,6 +61,9 @@ export const responses = pgTable(
     index().on(table.surveyId, table.userId, table.receivedAt, table.id),
   ],
 );
+
+/** A query that reads or counts responses for a client includes this. */
+export const IS_RESPONSE_UNDELETED = isNull(responses.deletedAt);
 
 /** The revisions that edits have replaced. */
 export const responseRevisions = pgTable(

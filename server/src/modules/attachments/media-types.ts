@@ -7,6 +7,17 @@ export const ALLOWED_MIMES_BY_KIND: Record<AttachmentKind, string[]> = {
   audio: ["audio/mp4", "audio/webm", "audio/ogg", "audio/mpeg", "audio/wav"],
 };
 
+const FILE_EXTENSION_BY_MIME = new Map([
+  ["image/jpeg", "jpg"],
+  ["audio/mp4", "m4a"],
+  ["audio/mpeg", "mp3"],
+]);
+
+/** For the allowed types that are not listed, the subtype is the extension. */
+export function getFileExtension(mime: string): string {
+  return FILE_EXTENSION_BY_MIME.get(mime) ?? mime.slice(mime.indexOf("/") + 1);
+}
+
 // Leading bytes identify a container, not its tracks, so file-type calls some recordings video.
 const DECLARED_MIME_BY_DETECTED_MIME = new Map([
   // Brand "M4A ", from iOS.

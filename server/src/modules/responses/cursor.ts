@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema } from "../../http/schemas.ts";
 
 /** The sort key of a page's last response. */
-interface ResponseCursor {
+export interface ResponseCursor {
   receivedAt: Date;
   id: string;
 }

@@ -9,8 +9,12 @@ import classes from "./survey-header.module.css";
 import { useSurvey } from "./survey-layout";
 
 const TABS = [
+  { path: "overview", label: "Overview" },
   { path: "design", label: "Design" },
+  { path: "responses", label: "Responses" },
+  { path: "reports", label: "Reports" },
   { path: "share", label: "Share" },
+  { path: "integrations", label: "Integrations" },
   { path: "settings", label: "Settings" },
 ];
 

@@ -6,8 +6,14 @@ import { SurveyHeader } from "./survey-header";
 import { useSurvey } from "./survey-layout";
 import { SurveyMenu } from "./survey-menu";
 
+interface SurveyTabProps {
+  /** Fills the page's width and remaining height. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
 /** A survey's header above one column of panels. */
-export function SurveyTab({ children }: { children: ReactNode }): ReactNode {
+export function SurveyTab({ isWide = false, children }: SurveyTabProps): ReactNode {
   const survey = useSurvey();
   const actions = (
     <>
@@ -28,7 +34,14 @@ export function SurveyTab({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <SurveyHeader actions={actions} />
-      <Stack gap="md" px={{ base: "md", sm: 24 }} py="lg" maw={860} w="100%">
+      <Stack
+        gap="md"
+        px={{ base: "md", sm: 24 }}
+        py={isWide ? "md" : "lg"}
+        maw={isWide ? undefined : 860}
+        w="100%"
+        flex={1}
+      >
         {children}
       </Stack>
     </>

@@ -1,0 +1,48 @@
+import type { Database } from "./db/database.ts";
+import type { ServiceDependencies } from "./dependencies.ts";
+import type { OutboundClient } from "./http/outbound-client.ts";
+import type { MapServices } from "./map-services.ts";
+import { DashboardService } from "./modules/dashboards/service.ts";
+import { DatasetService } from "./modules/datasets/service.ts";
+import { ExportService } from "./modules/exports/service.ts";
+import { FeedService } from "./modules/feeds/service.ts";
+import { ReportService } from "./modules/reports/service.ts";
+import { ResponseHistoryService } from "./modules/response-history/service.ts";
+import { ResponseMapService } from "./modules/response-map/service.ts";
+import { ResponseTableService } from "./modules/response-table/service.ts";
+import { WebhookService } from "./modules/webhooks/service.ts";
+
+export interface DataDependencies extends ServiceDependencies, MapServices {
+  database: Database;
+  outboundClient: OutboundClient;
+  datasetService: DatasetService;
+}
+
+/** The services that take responses out: to the website, files, webhooks and feeds. */
+export interface DataServices {
+  dashboardService: DashboardService;
+  datasetService: DatasetService;
+  exportService: ExportService;
+  feedService: FeedService;
+  reportService: ReportService;
+  responseHistoryService: ResponseHistoryService;
+  responseMapService: ResponseMapService;
+  responseTableService: ResponseTableService;
+  webhookService: WebhookService;
+}
+
+export function createDataServices(baseDependencies: Omit<DataDependencies, "datasetService">): DataServices {
+  const datasetService = new DatasetService(baseDependencies.database);
+  const dependencies = { ...baseDependencies, datasetService };
+  return {
+    dashboardService: new DashboardService(dependencies),
+    datasetService,
+    exportService: new ExportService(dependencies),
+    feedService: new FeedService(dependencies),
+    reportService: new ReportService(dependencies),
+    responseHistoryService: new ResponseHistoryService(dependencies),
+    responseMapService: new ResponseMapService(dependencies),
+    responseTableService: new ResponseTableService(dependencies),
+    webhookService: new WebhookService(dependencies),
+  };
+}

@@ -1,0 +1,53 @@
+import { createFormState, getAnswerText, type CompiledSurvey, type FormState } from "@cairnfield/form-engine";
+import type { DatasetResponse } from "./queries.ts";
+import { getLabelsByChoiceValue } from "./questions.ts";
+
+const LABEL_SEPARATOR = ", ";
+
+/** Labels a response's choices as its own version did. */
+export class ChoiceLabeler {
+  private readonly labelMapsByList = new Map<string | undefined, Map<string, string[]>>();
+  private readonly statesByResponse = new WeakMap<DatasetResponse, FormState>();
+
+  constructor(
+    private readonly survey: CompiledSurvey,
+    private readonly language: string,
+  ) {}
+
+  /** `repeatRowId` is the id in the answers, and is undefined outside a repeat. */
+  getLabel(
+    response: DatasetResponse,
+    name: string,
+    repeatRowId: string | undefined,
+    values: string[],
+  ): string {
+    const labelsByValue = this.getLabelMap(name);
+    const labels = values.flatMap((value) => labelsByValue.get(value) ?? value);
+    if (labels.length === values.length) return labels.join(LABEL_SEPARATOR);
+    // A cascade repeats one of the values, so only the response's other answers tell which label it has.
+    return getAnswerText(this.survey, this.getState(response), { name, rowId: repeatRowId }, this.language);
+  }
+
+  private getLabelMap(name: string): Map<string, string[]> {
+    const listId = this.survey.questionsByName.get(name)?.definition.choiceListId;
+    const labelMap =
+      this.labelMapsByList.get(listId) ?? getLabelsByChoiceValue(this.survey, name, this.language);
+    this.labelMapsByList.set(listId, labelMap);
+    return labelMap;
+  }
+
+  private getState(response: DatasetResponse): FormState {
+    const state = this.statesByResponse.get(response) ?? restoreFormState(this.survey, response);
+    this.statesByResponse.set(response, state);
+    return state;
+  }
+}
+
+/** The form as the server validated it. */
+export function restoreFormState(survey: CompiledSurvey, response: DatasetResponse): FormState {
+  return createFormState(survey, response.answers, {
+    now: response.submittedAt,
+    username: response.userEmail ?? undefined,
+    deviceId: response.deviceId ?? undefined,
+  });
+}
