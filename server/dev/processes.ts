@@ -8,6 +8,7 @@ type Environment = Record<string, string>;
 
 interface ServerProcess {
   baseUrl: string;
+  pid: number;
   /** Sends SIGTERM and resolves once the server has logged that it is stopping. */
   beginShutdown(): Promise<void>;
   exitCode: Promise<number | null>;
@@ -58,6 +59,7 @@ export async function startServerProcess(
   );
   return {
     baseUrl: `http://127.0.0.1:${address.port}`,
+    pid: z.int().parse(child.pid),
     exitCode,
     async beginShutdown() {
       child.kill("SIGTERM");
