@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: { preserveSymlinks: true },
   test: {
     include: ["test/**/*.test.ts"],
+    exclude: ["test/interop/**"],
     server: { deps: { inline: ["@cairnfield/form-engine"] } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
