@@ -80,7 +80,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
       config.PUBLIC_URL,
     ),
     publicSurveyService: new PublicSurveyService(database, addressRateLimiter, surveyMapService),
-    responseService: new ResponseService(database),
+    responseService: new ResponseService(database, clock),
     sessionCookie: new SessionCookie(config.PUBLIC_URL, websiteUrls),
     ssoLoginService: new SsoLoginService(
       database,

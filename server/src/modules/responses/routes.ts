@@ -4,8 +4,10 @@ import type { ProblemCode } from "../../http/problem.ts";
 import { defineOptionalTokenRoute, defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import {
+  changedCountSchema,
   pageQuerySchema,
   responsePageSchema,
+  responseSelectionSchema,
   responseSubmissionSchema,
   submissionReceiptSchema,
   surveyResponseSchema,
@@ -97,6 +99,36 @@ export const responseRoutes = [
     handle: async ({ user, params }, { responseService }) => ({
       status: 200,
       body: await responseService.getResponse(user, params.id),
+    }),
+  }),
+
+  defineRoute({
+    method: "post",
+    path: "/surveys/:id/responses/delete",
+    operationId: "deleteResponses",
+    summary: "Delete responses, which can be restored for 30 days",
+    access: "admin",
+    request: z.object({ params: idParamsSchema, body: responseSelectionSchema }),
+    response: { schema: changedCountSchema, statuses: { 200: "The responses are deleted" } },
+    problems: ["not_found"],
+    handle: async ({ user, params, body }, { responseService }) => ({
+      status: 200,
+      body: { changedCount: await responseService.deleteResponses(user, params.id, body.responseIds) },
+    }),
+  }),
+
+  defineRoute({
+    method: "post",
+    path: "/surveys/:id/responses/restore",
+    operationId: "restoreResponses",
+    summary: "Restore responses that were deleted in the last 30 days",
+    access: "admin",
+    request: z.object({ params: idParamsSchema, body: responseSelectionSchema }),
+    response: { schema: changedCountSchema, statuses: { 200: "The responses are restored" } },
+    problems: ["not_found"],
+    handle: async ({ user, params, body }, { responseService }) => ({
+      status: 200,
+      body: { changedCount: await responseService.restoreResponses(user, params.id, body.responseIds) },
     }),
   }),
 ];

@@ -80,6 +80,14 @@ export const responsePageSchema = z
   .object({ items: z.array(surveyResponseSchema), nextCursor: z.string().nullable() })
   .meta({ id: "ResponsePage" });
 
+export const responseSelectionSchema = z
+  .object({ responseIds: idListSchema })
+  .meta({ id: "ResponseSelection" });
+
+export const changedCountSchema = z
+  .object({ changedCount: z.int().describe("Excludes unknown ids and responses already in that state.") })
+  .meta({ id: "ChangedCount" });
+
 export type ResponseSubmission = z.output<typeof responseSubmissionSchema>;
 export type SubmissionReceipt = z.output<typeof submissionReceiptSchema>;
 export type SurveyResponse = z.output<typeof surveyResponseSchema>;

@@ -1,9 +1,11 @@
 import { MAX_RESPONSE_BYTES } from "@cairnfield/form-engine";
+import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/problem.ts";
 import { hasSurvey } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
 import { encodeCursor } from "./cursor.ts";
+import { markResponsesDeleted, markResponsesRestored } from "./deletion-queries.ts";
 import { findVisibleResponse, selectAnswersSizes, selectSurveyResponses } from "./queries.ts";
 import type { PageQuery, ResponsePage, SurveyResponse } from "./schemas.ts";
 
@@ -21,13 +23,14 @@ function getPageItemCount(answersSizes: number[], limit: number): number {
 }
 
 export class ResponseService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
 
   /** A member can still list their own responses after the survey is unshared. */
   async listResponses(user: User, surveyId: string, { limit, cursor }: PageQuery): Promise<ResponsePage> {
-    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
-      throw createNotFoundError("survey", surveyId);
-
+    await this.assertSurveyExists(user, surveyId);
     const answersSizes = await selectAnswersSizes(this.database, user, surveyId, { limit, cursor });
     const itemCount = getPageItemCount(answersSizes, limit);
     // The extra row shows whether another page follows.
@@ -45,5 +48,21 @@ export class ResponseService {
     const response = await findVisibleResponse(this.database, user, responseId);
     if (!response) throw createNotFoundError("response", responseId);
     return response;
+  }
+
+  async deleteResponses(user: User, surveyId: string, responseIds: string[]): Promise<number> {
+    await this.assertSurveyExists(user, surveyId);
+    const deletion = { deletedAt: this.clock.getCurrentTime(), deletedBy: user.id };
+    return markResponsesDeleted(this.database, surveyId, responseIds, deletion);
+  }
+
+  async restoreResponses(user: User, surveyId: string, responseIds: string[]): Promise<number> {
+    await this.assertSurveyExists(user, surveyId);
+    return markResponsesRestored(this.database, surveyId, responseIds, this.clock.getCurrentTime());
+  }
+
+  private async assertSurveyExists(user: User, surveyId: string): Promise<void> {
+    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
+      throw createNotFoundError("survey", surveyId);
   }
 }

@@ -6,7 +6,7 @@ import { isSharedWithUser } from "../sharing/queries.ts";
 import type { User } from "../users/schemas.ts";
 import type { Survey, SurveySummary } from "./schemas.ts";
 
-const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+export const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 type SurveyRow = typeof surveys.$inferSelect;
 
