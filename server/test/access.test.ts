@@ -96,6 +96,10 @@ const ACCESS_TABLE = [
   { statuses: [404, 404, 404, 200, 200], route: "POST /responses/{id}/attachments" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /responses/{id}/attachments/{attachmentId}" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/dataset" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-count" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-rows" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/response-authors" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/choice-search" },
   { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}/web-map" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}/web-map" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /projections/{wkid}" },
@@ -153,6 +157,13 @@ const REQUEST_BODIES: Record<string, object> = {
   "POST /web-maps/{id}/layers": { title: "Wards", source: GEOJSON_SOURCE },
   "PATCH /layers/{id}": { title: "Renamed" },
   "PATCH /addresses": { isPublic: true },
+  "POST /surveys/{id}/response-count": { filter: {} },
+  "POST /surveys/{id}/response-rows": { filter: {}, columnNames: [] },
+  "POST /surveys/{id}/choice-search": {
+    questionName: DEFINITION.questions[0].name,
+    search: "",
+    selectedValues: [],
+  },
 };
 
 /** The routes whose valid request is not a constant. */

@@ -59,6 +59,9 @@ export const responses = pgTable(
     index().on(table.surveyId, table.receivedAt, table.id),
     index().on(table.surveyId, table.surveyVersion),
     index().on(table.surveyId, table.userId, table.receivedAt, table.id),
+    index("responses_deleted_index")
+      .on(table.surveyId, table.receivedAt, table.id)
+      .where(sql`${table.deletedAt} is not null`),
   ],
 );
 

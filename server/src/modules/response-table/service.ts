@@ -1,5 +1,76 @@
 import type { DataDependencies } from "../../data-services.ts";
+import { ProblemError } from "../../http/problem.ts";
+import type { DatasetChoice } from "../datasets/dataset.ts";
+import { countResponses, selectResponsePage, type ResponseOrder } from "../datasets/queries.ts";
+import type { ResponseFilter } from "../datasets/schemas.ts";
+import { encodeCursor } from "../responses/cursor.ts";
+import { hasAnonymousResponse, selectAuthors } from "./queries.ts";
+import { createRowBuilder } from "./row-builder.ts";
+import type { AuthorList, ChoiceSearch, ResponseRow, RowPage, RowPageRequest } from "./schemas.ts";
+
+const MAX_MATCHING_CHOICE_COUNT = 100;
+
+const REVERSED_ORDERS: Record<ResponseOrder, ResponseOrder> = {
+  newest_first: "oldest_first",
+  oldest_first: "newest_first",
+};
+
+function encodeRowCursor(row: ResponseRow | undefined): string | null {
+  return row ? encodeCursor({ receivedAt: new Date(row.receivedAt), id: row.id }) : null;
+}
 
 export class ResponseTableService {
   constructor(private readonly dependencies: DataDependencies) {}
+
+  async countResponses(orgId: string, surveyId: string, filter: ResponseFilter): Promise<number> {
+    const { database, datasetService } = this.dependencies;
+    return countResponses(database, await datasetService.getDataset(orgId, surveyId), filter);
+  }
+
+  async getRowPage(orgId: string, surveyId: string, request: RowPageRequest): Promise<RowPage> {
+    const { database, datasetService } = this.dependencies;
+    const { filter, order = "newest_first", direction, cursor, limit } = request;
+    const dataset = await datasetService.getDataset(orgId, surveyId);
+    const buildRow = createRowBuilder(dataset, request);
+    const isBackward = direction === "backward";
+    const page = await selectResponsePage(database, dataset, filter, {
+      order: isBackward ? REVERSED_ORDERS[order] : order,
+      cursor,
+      limit,
+    });
+    const rows = page.responses.map(buildRow);
+    const returnCursor = cursor ? encodeRowCursor(rows[0]) : null;
+    const onwardCursor = page.nextCursor ? encodeCursor(page.nextCursor) : null;
+    return isBackward
+      ? { rows: rows.toReversed(), previousCursor: onwardCursor, nextCursor: returnCursor }
+      : { rows, previousCursor: returnCursor, nextCursor: onwardCursor };
+  }
+
+  async listAuthors(orgId: string, surveyId: string): Promise<AuthorList> {
+    const { database, datasetService } = this.dependencies;
+    const dataset = await datasetService.getDataset(orgId, surveyId);
+    return {
+      members: await selectAuthors(database, orgId, dataset.surveyId),
+      hasAnonymous: await hasAnonymousResponse(database, dataset.surveyId),
+    };
+  }
+
+  async searchChoices(orgId: string, surveyId: string, request: ChoiceSearch): Promise<DatasetChoice[]> {
+    const { tables } = await this.dependencies.datasetService.getDataset(orgId, surveyId);
+    const { questionName, search, selectedValues } = request;
+    const question = tables.flatMap(({ questions }) => questions).find(({ name }) => name === questionName);
+    if (!question) {
+      throw new ProblemError("invalid_request", `questionName: no version has a question "${questionName}"`);
+    }
+    const selectedValueSet = new Set(selectedValues);
+    const lowercaseSearch = search.trim().toLowerCase();
+    const matchingChoices = question.choices.filter(
+      ({ value, label }) =>
+        !selectedValueSet.has(value) && `${label}\n${value}`.toLowerCase().includes(lowercaseSearch),
+    );
+    return [
+      ...question.choices.filter(({ value }) => selectedValueSet.has(value)),
+      ...matchingChoices.slice(0, MAX_MATCHING_CHOICE_COUNT),
+    ];
+  }
 }

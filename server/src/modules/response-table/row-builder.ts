@@ -1,0 +1,52 @@
+import { getResponseTitle } from "@cairnfield/form-engine";
+import { ProblemError } from "../../http/problem.ts";
+import { restoreFormState } from "../datasets/choice-labels.ts";
+import type { Dataset } from "../datasets/dataset.ts";
+import type { DatasetResponse } from "../datasets/queries.ts";
+import { createResponseConverter, type ConvertResponse } from "../datasets/rows.ts";
+import type { ResponseRow, RowPageRequest } from "./schemas.ts";
+
+/** A converter indexes each choice list on first use, which is too slow to repeat for every page. */
+const convertersByDataset = new WeakMap<Dataset, ConvertResponse>();
+
+function getConverter(dataset: Dataset): ConvertResponse {
+  const converter = convertersByDataset.get(dataset) ?? createResponseConverter(dataset, "labels");
+  convertersByDataset.set(dataset, converter);
+  return converter;
+}
+
+function getColumnIndex({ rootTable }: Dataset, columnName: string): number {
+  const index = rootTable.columns.findIndex(({ name }) => name === columnName);
+  if (index >= 0) return index;
+  throw new ProblemError("invalid_request", `columnNames: no version has a column "${columnName}"`);
+}
+
+function findTitle({ surveysByVersion, language }: Dataset, response: DatasetResponse): string | undefined {
+  const survey = surveysByVersion.get(response.surveyVersion);
+  return survey && getResponseTitle(survey, restoreFormState(survey, response), language);
+}
+
+/** Throws `invalid_request` if the request names an unknown column. */
+export function createRowBuilder(
+  dataset: Dataset,
+  { columnNames, colorQuestionName }: RowPageRequest,
+): (response: DatasetResponse) => ResponseRow {
+  const columnIndexes = columnNames.map((name) => getColumnIndex(dataset, name));
+  const convertResponse = getConverter(dataset);
+  return (response) => {
+    const [{ cells }] = convertResponse(response);
+    const { answers, geometry } = response;
+    const colorAnswer = colorQuestionName === undefined ? undefined : answers[colorQuestionName];
+    return {
+      id: response.id,
+      title: findTitle(dataset, response) ?? null,
+      authorName: response.userDisplayName,
+      receivedAt: response.receivedAt,
+      position: geometry && { lat: geometry.lat, lon: geometry.lon },
+      missingFileCount: response.missingFileIds.length,
+      isEdited: response.editedAt !== null,
+      colorValue: typeof colorAnswer === "string" ? colorAnswer : null,
+      cells: columnIndexes.map((index) => cells[index] ?? null),
+    };
+  };
+}
