@@ -53,6 +53,10 @@ export class AdminClient {
     return readReply(this.client.POST("/groups", { body: group }));
   }
 
+  async setGroupMembers(id: string, memberIds: string[]): Promise<void> {
+    await readReply(this.client.PATCH("/groups/{id}", { params: { path: { id } }, body: { memberIds } }));
+  }
+
   async listSurveys(): Promise<Schemas["SurveySummary"][]> {
     return (await readReply(this.client.GET("/surveys"))).items;
   }
@@ -67,6 +71,23 @@ export class AdminClient {
 
   async listResponses(id: string): Promise<Schemas["SurveyResponse"][]> {
     return (await readReply(this.client.GET("/surveys/{id}/responses", { params: { path: { id } } }))).items;
+  }
+
+  async submitResponse(surveyId: string, submission: Schemas["ResponseSubmission"]): Promise<void> {
+    const params = { path: { id: surveyId } };
+    await readReply(this.client.POST("/surveys/{id}/responses", { params, body: submission }));
+  }
+
+  async uploadAttachment(id: string, attachmentId: string, content: Buffer): Promise<void> {
+    const parts = new FormData();
+    parts.append("attachmentId", attachmentId);
+    parts.append("file", new Blob([new Uint8Array(content)]), attachmentId);
+    const request = this.client.POST("/responses/{id}/attachments", {
+      params: { path: { id } },
+      body: { attachmentId, file: attachmentId },
+      bodySerializer: () => parts,
+    });
+    await readReply(request);
   }
 
   async downloadAttachment(id: string, attachmentId: string): Promise<Buffer> {

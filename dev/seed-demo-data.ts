@@ -12,6 +12,7 @@ import {
 import { DEMO_SURVEYS } from "./demo/surveys";
 import type { TileSource } from "./fake-tile-source/http-server";
 import { seedDemoMap } from "./seed-demo-map";
+import { seedDemoResponses } from "./seed-demo-responses";
 
 const CREW_GROUP_NAME = "Field crew";
 
@@ -69,5 +70,6 @@ export async function seedDemoData(
     const survey = await admin.updateSurvey(surveyId, { ...settings, webMapId });
     if (!isDeepStrictEqual(survey.definition, definition)) await admin.publishVersion(surveyId, definition);
   }
+  await seedDemoResponses(admin, crew, addresses);
   return admin.listSurveys();
 }

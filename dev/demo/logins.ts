@@ -17,6 +17,15 @@ export const DEMO_NEW_MEMBER = {
   password: DEMO_PASSWORD,
 };
 
+/** The authors of the demo responses. */
+export const DEMO_CREW = ["Priya Nair", "Tomos Evans", "Grace Okafor", "Owen Hughes", "Lena Kowalski"].map(
+  (displayName) => ({
+    email: `${displayName.toLowerCase().replace(" ", ".")}@alderbay.example`,
+    displayName,
+    password: DEMO_PASSWORD,
+  }),
+);
+
 /** The provider that the development server at `publicUrl` runs. */
 export function getDemoIdentityProvider(
   publicUrl: string,
