@@ -96,6 +96,8 @@ const ACCESS_TABLE = [
   { statuses: [404, 404, 404, 200, 200], route: "POST /responses/{id}/attachments" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /responses/{id}/attachments/{attachmentId}" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/dataset" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/map-summary" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/map-points" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-count" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-rows" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/response-authors" },
@@ -157,6 +159,8 @@ const REQUEST_BODIES: Record<string, object> = {
   "POST /web-maps/{id}/layers": { title: "Wards", source: GEOJSON_SOURCE },
   "PATCH /layers/{id}": { title: "Renamed" },
   "PATCH /addresses": { isPublic: true },
+  "POST /surveys/{id}/map-summary": {},
+  "POST /surveys/{id}/map-points": { area: { west: 0, south: 0, east: 1, north: 1 }, zoom: 5 },
   "POST /surveys/{id}/response-count": { filter: {} },
   "POST /surveys/{id}/response-rows": { filter: {}, columnNames: [] },
   "POST /surveys/{id}/choice-search": {

@@ -1,6 +1,7 @@
 import type { Answers, Geopoint } from "@cairnfield/form-engine";
 import { isNull, sql } from "drizzle-orm";
 import {
+  doublePrecision,
   foreignKey,
   index,
   integer,
@@ -49,6 +50,9 @@ export const responses = pgTable(
     answersBytes: integer()
       .notNull()
       .generatedAlwaysAs(sql`octet_length(answers::text)`),
+    /** Let a map or an area filter scan positions without converting them from jsonb. */
+    latitude: doublePrecision().generatedAlwaysAs(sql`(geometry ->> 'lat')::float8`),
+    longitude: doublePrecision().generatedAlwaysAs(sql`(geometry ->> 'lon')::float8`),
   },
   (table) => [
     foreignKey({

@@ -5,9 +5,6 @@ import { buildAnswerCondition, buildSearchCondition } from "./answer-filter.ts";
 import type { Dataset } from "./dataset.ts";
 import type { BoundingBox, ResponseFilter } from "./schemas.ts";
 
-export const RESPONSE_LATITUDE = sql<number | null>`(${responses.geometry} -> 'lat')::float8`;
-export const RESPONSE_LONGITUDE = sql<number | null>`(${responses.geometry} -> 'lon')::float8`;
-
 /** The ids of the current revision's files that have not arrived. */
 export const MISSING_FILE_IDS = sql<string[]>`case when ${responses.attachments} = '[]' then '{}' else array(
   select declared.id from jsonb_to_recordset(${responses.attachments}) as declared(id uuid)
@@ -21,9 +18,9 @@ export function getDateColumn({
 }
 
 function buildAreaCondition({ west, south, east, north }: BoundingBox): SQL | undefined {
-  const longitudeBounds = [gte(RESPONSE_LONGITUDE, west), lte(RESPONSE_LONGITUDE, east)];
+  const longitudeBounds = [gte(responses.longitude, west), lte(responses.longitude, east)];
   const isInLongitudes = west <= east ? and(...longitudeBounds) : or(...longitudeBounds);
-  return and(between(RESPONSE_LATITUDE, south, north), isInLongitudes);
+  return and(between(responses.latitude, south, north), isInLongitudes);
 }
 
 function buildAuthorCondition(userIds: (string | null)[]): SQL | undefined {

@@ -7,7 +7,10 @@ import { surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { markResponseComplete, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 
-type ResponseRow = Omit<typeof responses.$inferSelect, "answersBytes" | "deletedAt" | "deletedBy">;
+type ResponseRow = Omit<
+  typeof responses.$inferSelect,
+  "answersBytes" | "latitude" | "longitude" | "deletedAt" | "deletedBy"
+>;
 export type Revision = Omit<typeof responseRevisions.$inferSelect, "responseId">;
 export type StoredResponse = Pick<
   ResponseRow,
