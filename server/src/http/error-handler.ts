@@ -1,6 +1,7 @@
 import { finished } from "node:stream";
 import type { ErrorRequestHandler, Request, Response } from "express";
 import type { Logger } from "pino";
+import { redactFeedSecret } from "./feed-path.ts";
 import { BYTES_PER_MEGABYTE } from "./json-body.ts";
 import { PROBLEM_CATALOGUE, ProblemError } from "./problem.ts";
 
@@ -47,7 +48,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const problemError = toProblemError(error);
     const problem = problemError.toProblem();
     if (problem.status >= 500) {
-      logger.error({ error, method: request.method, path: request.path }, "request failed");
+      logger.error({ error, method: request.method, path: redactFeedSecret(request.path) }, "request failed");
     }
     if (response.headersSent) {
       next(problemError);

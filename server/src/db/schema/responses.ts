@@ -62,6 +62,9 @@ export const responses = pgTable(
     }),
     index().on(table.surveyId, table.receivedAt, table.id),
     index().on(table.surveyId, table.surveyVersion),
+    // A feed pages through a bounding box in the order of the first, and reads its extent from both.
+    index().on(table.surveyId, table.latitude, table.longitude, table.id),
+    index().on(table.surveyId, table.longitude),
     index().on(table.surveyId, table.userId, table.receivedAt, table.id),
     index("responses_deleted_index")
       .on(table.surveyId, table.receivedAt, table.id)
