@@ -3,6 +3,11 @@ import { z } from "zod";
 import type { ResponseFilter } from "~/api/datasets";
 
 export const FILTER_PARAMETER = "filter";
+export const SEARCH_DEBOUNCE_MS = 300;
+
+/** The API's limits. */
+export const MAX_FILTER_TEXT_LENGTH = 200;
+export const MAX_CONDITION_COUNT = 20;
 
 const valueSchema = z.union([z.string(), z.number()]);
 

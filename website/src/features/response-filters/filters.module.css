@@ -1,0 +1,72 @@
+.dropdown.dropdown {
+  width: 312px;
+  max-width: calc(100vw - 24px);
+  max-height: calc(100dvh - 24px);
+  padding: 12px;
+  overflow-y: auto;
+  border-color: var(--cf-border);
+  background: var(--cf-background);
+}
+
+.chip {
+  display: inline-flex;
+  align-items: center;
+  max-width: min(100%, 380px);
+  height: 36px;
+  padding-right: 4px;
+  border-radius: var(--mantine-radius-md);
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+}
+
+.chipText.chipText {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  min-width: 0;
+  height: 100%;
+  padding-inline: 14px 2px;
+  border-radius: inherit;
+  font-size: 0.875rem;
+  font-weight: 500;
+  white-space: nowrap;
+}
+
+.chipText > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.chipText > b {
+  flex: none;
+  max-width: 170px;
+}
+
+.list {
+  max-height: min(300px, 40dvh);
+  margin-inline: -6px;
+  overflow-y: auto;
+}
+
+.option.option {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  width: 100%;
+  min-height: 36px;
+  padding: 4px 8px;
+  border-radius: var(--mantine-radius-sm);
+  font-size: 0.875rem;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+  outline-offset: -2px;
+}
+
+.option > svg {
+  flex: none;
+  color: var(--cf-secondary-text);
+}
+
+.option:hover {
+  background: var(--cf-tinted-background);
+}
