@@ -1,6 +1,23 @@
-import type { ReactNode } from "react";
-import type { Schemas } from "~/api/client";
+import { ActionIcon, Button, Loader, Tooltip } from "@mantine/core";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import LayerGroup from "ol/layer/Group";
+import View from "ol/View";
+import { useEffect, useState, type ReactNode } from "react";
+import { IoScanOutline } from "react-icons/io5";
 import type { DatasetQuestion, ResponseFilter } from "~/api/datasets";
+import { getMapPointsQuery, getMapSummaryQuery, type BoundingBox, type MapWindow } from "~/api/response-map";
+import { getSurveyMapQuery } from "~/api/surveys";
+import { createMapLayers } from "~/components/map/map-layers";
+import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
+import { useSurvey } from "~/features/survey/survey-layout";
+import { MapLegend } from "./map-legend";
+import classes from "./response-map.module.css";
+import { SelectionMarker } from "./selection-marker";
+import { fitMapToArea, useMapWindow } from "./use-map-window";
+import { usePointLayer } from "./use-point-layer";
+
+const WORLD_WINDOW: MapWindow = { area: { west: -180, south: -90, east: 180, north: 90 }, zoom: 0 };
+const VIEW_OPTIONS = { center: [0, 0], zoom: 1, maxZoom: 20, multiWorld: true, enableRotation: false };
 
 export interface MapSelection {
   lat: number;
@@ -9,19 +26,87 @@ export interface MapSelection {
 }
 
 interface ResponseMapProps {
-  /** Its `area` is ignored, so that filtering by the map does not change the map. */
+  /** Its `area` only sets the first view, so that filtering by the map does not change the map. */
   filter: ResponseFilter;
   colorQuestion: DatasetQuestion | undefined;
   /** Ringed, labelled and brought into view. */
   selection?: MapSelection;
   onSelect: (responseId: string) => void;
   /** Called with the visible area after each move. */
-  onAreaChange?: (area: Schemas["BoundingBox"]) => void;
+  onAreaChange?: (area: BoundingBox) => void;
   /** Controls to show beside the zoom buttons. */
   children?: ReactNode;
 }
 
 /** Fills its parent, which sets the height. */
-export function ResponseMap({ children }: ResponseMapProps): ReactNode {
-  return children;
+export function ResponseMap(props: ResponseMapProps): ReactNode {
+  const { filter, colorQuestion, selection, onSelect, onAreaChange, children } = props;
+  const { id: surveyId } = useSurvey();
+  const [view] = useState(() => new View(VIEW_OPTIONS));
+  const { containerRef, map } = useOpenLayersMap({ view });
+
+  const request = { filter: { ...filter, area: undefined }, colorQuestionName: colorQuestion?.name };
+  const surveyMapQuery = useQuery(getSurveyMapQuery(surveyId));
+  const summaryQuery = useQuery({
+    ...getMapSummaryQuery(surveyId, request),
+    placeholderData: keepPreviousData,
+  });
+  const summary = summaryQuery.data;
+  const mapWindow = useMapWindow(map, filter.area ?? summary?.bounds ?? undefined, onAreaChange);
+  const pointsQuery = useQuery({
+    ...getMapPointsQuery(surveyId, { ...request, ...(mapWindow ?? WORLD_WINDOW) }),
+    enabled: mapWindow !== undefined,
+    placeholderData: keepPreviousData,
+  });
+  usePointLayer(map, pointsQuery.data, colorQuestion, onSelect);
+
+  const layers = surveyMapQuery.data?.layers;
+  useEffect(() => {
+    if (!layers) return;
+    const group = new LayerGroup({ layers: createMapLayers(layers) });
+    map.addLayer(group);
+    return () => void map.removeLayer(group);
+  }, [map, layers]);
+
+  const queries = [surveyMapQuery, summaryQuery, pointsQuery];
+  const failedQueries = queries.filter(({ isError }) => isError);
+  const bounds = summary?.bounds;
+  return (
+    <div className={classes.frame}>
+      <div ref={containerRef} className={classes.map} />
+      <div className={classes.controls}>{children}</div>
+      <div className={classes.actions}>
+        {queries.some(({ isFetching }) => isFetching) && <Loader size="xs" aria-hidden />}
+        {bounds && (
+          <Tooltip label="Show all locations">
+            <ActionIcon
+              variant="default"
+              size={36}
+              aria-label="Show all locations"
+              onClick={() => fitMapToArea(map, bounds)}
+            >
+              <IoScanOutline size={18} aria-hidden />
+            </ActionIcon>
+          </Tooltip>
+        )}
+      </div>
+      {selection && mapWindow && <SelectionMarker map={map} {...selection} pansIntoView={!filter.area} />}
+      {failedQueries.length > 0 && (
+        <div className={classes.message} role="alert">
+          The map could not be loaded.
+          <Button
+            size="compact-sm"
+            variant="light"
+            onClick={() => failedQueries.forEach(({ refetch }) => void refetch())}
+          >
+            Try again
+          </Button>
+        </div>
+      )}
+      {failedQueries.length === 0 && bounds === null && (
+        <div className={classes.message}>None of these responses has a location.</div>
+      )}
+      {summary && bounds && colorQuestion && <MapLegend summary={summary} question={colorQuestion} />}
+    </div>
+  );
 }

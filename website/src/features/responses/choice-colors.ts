@@ -1,24 +1,25 @@
 import type { DatasetQuestion } from "~/api/datasets";
 
+// A ramp, so that a scale from good to bad reads as one. A shorter list skips colours from the ramp.
 const CHOICE_COLORS = [
-  "#2FA56D",
-  "#EDAE2D",
-  "#B93111",
-  "#6544C9",
-  "#1C8FB5",
-  "#B8147C",
-  "#8A6A3B",
-  "#4A5670",
+  { color: "#3B6FD4", minChoiceCount: 8 },
+  { color: "#14859E", minChoiceCount: 5 },
+  { color: "#2FA56D", minChoiceCount: 1 },
+  { color: "#EDAE2D", minChoiceCount: 2 },
+  { color: "#E8742A", minChoiceCount: 6 },
+  { color: "#B92D16", minChoiceCount: 3 },
+  { color: "#8B4BC9", minChoiceCount: 7 },
+  { color: "#55495C", minChoiceCount: 4 },
 ];
 
 /** For no answer, and for a choice past the last colour. */
-export const NEUTRAL_CHOICE_COLOR = "#9A8F98";
+export const NEUTRAL_CHOICE_COLOR = "#B3A9B1";
 
 /** A choice has one colour on the map, in the table and in charts. */
 export function getChoiceColor(question: DatasetQuestion, value: string | null): string {
-  return (
-    CHOICE_COLORS[question.choices.findIndex((choice) => choice.value === value)] ?? NEUTRAL_CHOICE_COLOR
-  );
+  const colors = CHOICE_COLORS.filter(({ minChoiceCount }) => minChoiceCount <= question.choiceCount);
+  const choiceIndex = question.choices.findIndex((choice) => choice.value === value);
+  return colors[choiceIndex]?.color ?? NEUTRAL_CHOICE_COLOR;
 }
 
 /** The question that colours the map at first: the first single choice whose list fits the colours. */
