@@ -15,7 +15,7 @@ import {
   test,
   uploadFile,
 } from "./support/attachments.ts";
-import { buildDefinition, buildQuestion } from "./support/factories.ts";
+import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
 import { DAY_MS, MINUTE_MS } from "./support/fake-clock.ts";
 import {
   buildFileContent,
@@ -235,4 +235,19 @@ describe("storing", () => {
     const missingCounts = replies.map((reply) => reply.body.missingAttachmentIds.length);
     expect(new Set(missingCounts)).toEqual(new Set(files.keys()));
   });
+});
+
+test("stores a late file that an admin's edit has removed from the answers", async ({
+  admin,
+  member,
+  photoResponse,
+}) => {
+  await admin
+    .put(`/responses/${photoResponse.id}`)
+    .send(buildEdit(photoResponse, declareFiles()))
+    .expect(201);
+
+  const reply = await uploadFile(member, photoResponse.id, PHOTO);
+
+  expect(reply).toMatchObject({ status: 201, body: { missingAttachmentIds: [] } });
 });

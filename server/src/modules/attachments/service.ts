@@ -13,6 +13,7 @@ import {
   insertAttachmentFile,
   lockDeclarations,
   markResponseComplete,
+  selectAllDeclarations,
   selectMissingAttachmentIds,
   type AttachmentFile,
   type UploadTarget,
@@ -29,15 +30,6 @@ function assertCanUpload(user: User | undefined, responseId: string, target: Upl
   if (target.userId === null) return;
   const isAdmin = user?.role === "admin" && user.orgId === target.orgId;
   if (user?.id !== target.userId && !isAdmin) throw createNotFoundError("response", responseId);
-}
-
-function getDeclaration(declarations: AttachmentDeclaration[], attachmentId: string): AttachmentDeclaration {
-  const declaration = declarations.find(({ id }) => id === attachmentId);
-  if (declaration) return declaration;
-  throw new ProblemError(
-    "attachment_not_declared",
-    `the current revision does not declare attachment ${attachmentId}`,
-  );
 }
 
 export class AttachmentService {
@@ -74,6 +66,19 @@ export class AttachmentService {
     return { ...file, openContent: (range) => this.storage.openFile(file.storageKey, range) };
   }
 
+  /** Searches replaced revisions too, since an admin can replace a file that a phone has yet to upload. */
+  private async getDeclaration(
+    responseId: string,
+    currentDeclarations: AttachmentDeclaration[],
+    attachmentId: string,
+  ): Promise<AttachmentDeclaration> {
+    const hasId = ({ id }: AttachmentDeclaration): boolean => id === attachmentId;
+    const declaration =
+      currentDeclarations.find(hasId) ?? (await selectAllDeclarations(this.database, responseId)).find(hasId);
+    if (declaration) return declaration;
+    throw new ProblemError("attachment_not_declared", `no revision declares attachment ${attachmentId}`);
+  }
+
   private async storeVerifiedFile(
     responseId: string,
     { surveyId, attachments }: UploadTarget,
@@ -82,7 +87,11 @@ export class AttachmentService {
     const verifier = new ContentVerifier();
     const stagedFile = await this.storage.stageFile(verifier.measureContent(upload.content));
     try {
-      const declaration = getDeclaration(attachments, upload.parseFields().attachmentId);
+      const declaration = await this.getDeclaration(
+        responseId,
+        attachments,
+        upload.parseFields().attachmentId,
+      );
       await verifier.assertMatchesDeclaration(declaration);
 
       const { id: attachmentId, mime, sizeBytes, sha256 } = declaration;
@@ -104,7 +113,8 @@ export class AttachmentService {
       const declarations = await lockDeclarations(transaction, responseId);
       const isInserted = await insertAttachmentFile(transaction, file);
       const missingAttachmentIds = await selectMissingAttachmentIds(transaction, responseId, declarations);
-      if (isInserted && missingAttachmentIds.length === 0) {
+      const isCurrentFile = declarations.some(({ id }) => id === attachmentId);
+      if (isInserted && isCurrentFile && missingAttachmentIds.length === 0) {
         await markResponseComplete(transaction, responseId, receivedAt);
       }
       return {

@@ -4,10 +4,13 @@ import { getLabelsByChoiceValue } from "./questions.ts";
 
 const LABEL_SEPARATOR = ", ";
 
+/** One revision's answers, with the context that they were validated in. */
+export type StoredAnswers = Pick<DatasetResponse, "answers" | "submittedAt" | "userEmail" | "deviceId">;
+
 /** Labels a response's choices as its own version did. */
 export class ChoiceLabeler {
   private readonly labelMapsByList = new Map<string | undefined, Map<string, string[]>>();
-  private readonly statesByResponse = new WeakMap<DatasetResponse, FormState>();
+  private readonly statesByResponse = new WeakMap<StoredAnswers, FormState>();
 
   constructor(
     private readonly survey: CompiledSurvey,
@@ -15,12 +18,7 @@ export class ChoiceLabeler {
   ) {}
 
   /** `repeatRowId` is the id in the answers, and is undefined outside a repeat. */
-  getLabel(
-    response: DatasetResponse,
-    name: string,
-    repeatRowId: string | undefined,
-    values: string[],
-  ): string {
+  getLabel(response: StoredAnswers, name: string, repeatRowId: string | undefined, values: string[]): string {
     const labelsByValue = this.getLabelMap(name);
     const labels = values.flatMap((value) => labelsByValue.get(value) ?? value);
     if (labels.length === values.length) return labels.join(LABEL_SEPARATOR);
@@ -36,7 +34,7 @@ export class ChoiceLabeler {
     return labelMap;
   }
 
-  private getState(response: DatasetResponse): FormState {
+  private getState(response: StoredAnswers): FormState {
     const state = this.statesByResponse.get(response) ?? restoreFormState(this.survey, response);
     this.statesByResponse.set(response, state);
     return state;
@@ -44,7 +42,7 @@ export class ChoiceLabeler {
 }
 
 /** The form as the server validated it. */
-export function restoreFormState(survey: CompiledSurvey, response: DatasetResponse): FormState {
+export function restoreFormState(survey: CompiledSurvey, response: StoredAnswers): FormState {
   return createFormState(survey, response.answers, {
     now: response.submittedAt,
     username: response.userEmail ?? undefined,

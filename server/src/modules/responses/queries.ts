@@ -1,8 +1,8 @@
-import { and, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
-import { responses } from "../../db/schema/responses.ts";
+import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import type { AttachmentDeclaration } from "../attachments/schemas.ts";
 import type { User } from "../users/schemas.ts";
@@ -17,14 +17,22 @@ function isResponseOwnedBy(user: User): SQL | undefined {
   return user.role === "admin" ? isInOrganization : and(isInOrganization, eq(responses.userId, user.id));
 }
 
+/** Matches a deleted response too: an admin restores it, and its author can resend it as a new one. */
 export function isResponseVisibleTo(user: User): SQL | undefined {
   return and(isResponseOwnedBy(user), IS_SURVEY_UNDELETED);
+}
+
+/** Subtracts the deleted ones, because testing each row's `deletedAt` would rule out an index-only scan. */
+export function buildUndeletedCount(condition: SQL | undefined): SQL<number> {
+  return sql<number>`(
+    (select count(*) from ${responses} where ${condition})
+    - (select count(*) from ${responses} where ${and(condition, isNotNull(responses.deletedAt))}))::integer`;
 }
 
 function buildPageFilter(surveyId: string, cursor: PageQuery["cursor"]): SQL | undefined {
   const isAfterCursor =
     cursor && sql`(${responses.receivedAt}, ${responses.id}) < (${cursor.receivedAt}, ${cursor.id})`;
-  return and(eq(responses.surveyId, surveyId), isAfterCursor);
+  return and(eq(responses.surveyId, surveyId), IS_RESPONSE_UNDELETED, isAfterCursor);
 }
 
 function markReceivedAttachments(
@@ -62,6 +70,7 @@ async function selectVisibleResponses(
       submittedAt: responses.submittedAt,
       receivedAt: responses.receivedAt,
       revisedAt: responses.revisedAt,
+      deletedAt: responses.deletedAt,
     })
     .from(responses)
     .innerJoin(surveys, eq(surveys.id, responses.surveyId))
@@ -75,6 +84,7 @@ async function selectVisibleResponses(
     createdAt: row.createdAt.toISOString(),
     receivedAt: row.receivedAt.toISOString(),
     revisedAt: row.revisedAt.toISOString(),
+    deletedAt: row.deletedAt?.toISOString(),
   }));
 }
 

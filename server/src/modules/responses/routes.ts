@@ -25,6 +25,7 @@ const SUBMISSION_CONTRACT = {
 const REVISION_PROBLEMS: ProblemCode[] = [
   "not_found",
   "survey_deleted",
+  "response_id_taken",
   "response_already_received",
   "revision_conflict",
   "survey_version_unknown",
@@ -41,13 +42,7 @@ export const responseRoutes = [
     summary: "Store a response, or a new revision of it, exactly once; `publicCode` can replace the token",
     anonymousRateLimit: "anonymousSubmission",
     ...SUBMISSION_CONTRACT,
-    problems: [
-      ...REVISION_PROBLEMS,
-      "survey_not_shared",
-      "survey_closed",
-      "response_id_taken",
-      "rate_limited",
-    ],
+    problems: [...REVISION_PROBLEMS, "survey_not_shared", "survey_closed", "rate_limited"],
     handle: async ({ user, params, body }, { submissionService }) => {
       const { receipt, isReplay } = await submissionService.submitResponse({
         user,
@@ -91,7 +86,7 @@ export const responseRoutes = [
     method: "get",
     path: "/responses/:id",
     operationId: "getResponse",
-    summary: "Get a response, as its author or an admin",
+    summary: "Get a response, even a deleted one, as its author or an admin",
     access: "authenticated",
     request: z.object({ params: idParamsSchema }),
     response: { schema: surveyResponseSchema, statuses: { 200: "The response's current revision" } },

@@ -68,6 +68,7 @@ export const surveyResponseSchema = z
     submittedAt: timestampSchema.describe("As sent, with the device's offset."),
     receivedAt: timestampSchema.describe("When the server stored the first revision."),
     revisedAt: timestampSchema.describe("When the server stored the current revision."),
+    deletedAt: timestampSchema.optional().describe("Present only while it is deleted, when no list has it."),
   })
   .meta({ id: "SurveyResponse" });
 

@@ -13,8 +13,15 @@ type ResponseRow = Omit<
 >;
 export type Revision = Omit<typeof responseRevisions.$inferSelect, "responseId">;
 export type StoredResponse = Pick<
-  ResponseRow,
-  "surveyId" | "userId" | "revisionId" | "surveyVersion" | "submittedAt" | "attachments" | "completedAt"
+  typeof responses.$inferSelect,
+  | "surveyId"
+  | "userId"
+  | "revisionId"
+  | "surveyVersion"
+  | "submittedAt"
+  | "attachments"
+  | "completedAt"
+  | "deletedAt"
 >;
 
 /** Everything that decides a submission's outcome, read in one snapshot. */
@@ -69,6 +76,7 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
         submittedAt: responses.submittedAt,
         attachments: responses.attachments,
         completedAt: responses.completedAt,
+        deletedAt: responses.deletedAt,
       },
       isReplacedRevision: sql<boolean>`${responseRevisions.revisionId} is not null`,
     })
@@ -141,7 +149,7 @@ export async function findAuthorEmail(database: Database, responseId: string): P
 
 /**
  * Archives the current revision, stores the new one and returns the ids of its missing files. Returns
- * undefined if the response was edited or completed after `base` was read.
+ * undefined if the response was edited, deleted or completed after `base` was read.
  */
 export function replaceRevision(
   database: Database,
@@ -155,7 +163,7 @@ export function replaceRevision(
       .from(responses)
       .where(eq(responses.id, responseId))
       .for("no key update");
-    if (current?.revisionId !== base.revisionId) return undefined;
+    if (current?.revisionId !== base.revisionId || current.deletedAt) return undefined;
     if (current.completedAt && !base.completedAt) return undefined;
 
     await transaction.insert(responseRevisions).values({ ...current, responseId });

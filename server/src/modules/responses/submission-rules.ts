@@ -77,6 +77,10 @@ function assertCanRevise(
   storedResponse: StoredResponse,
 ): void {
   const { user, submission } = request;
+  // An accepted edit would be hidden and then purged. For this code a client offers to send it with a new id.
+  if (storedResponse.deletedAt) {
+    throw new ProblemError("response_id_taken", `response ${submission.id} is deleted and takes no revision`);
+  }
   const canEdit = user !== undefined && (user.role === "admin" || state.allowEdit);
   // Until its last file arrives a response is not received, so its author can still replace a lost file.
   if (storedResponse.completedAt && !canEdit) {

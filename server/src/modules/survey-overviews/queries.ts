@@ -1,9 +1,10 @@
 import { and, countDistinct, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
-import { responses } from "../../db/schema/responses.ts";
+import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
 import { surveyGrants, surveyGroupShares, surveyUserShares } from "../../db/schema/sharing.ts";
 import { surveyDrafts, surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { buildUndeletedCount } from "../responses/queries.ts";
 import { isSurveyRetained, summaryColumns } from "../surveys/queries.ts";
 import type { SurveyOverview } from "./schemas.ts";
 
@@ -20,12 +21,10 @@ interface OverviewFilter {
 function buildDailyCountsColumn(dayStarts: Date[]): SQL<number[]> {
   const starts = sql`${sql.param(dayStarts)}::timestamptz[]`;
   const ends = sql`${sql.param([...dayStarts.slice(1), "infinity"])}::timestamptz[]`;
+  const isInDay = sql`${responses.surveyId} = ${surveys.id}
+    and ${responses.receivedAt} >= day.start_time and ${responses.receivedAt} < day.end_time`;
   return sql<number[]>`array(
-    select (
-      select count(*)::integer from ${responses}
-      where ${responses.surveyId} = ${surveys.id}
-        and ${responses.receivedAt} >= day.start_time and ${responses.receivedAt} < day.end_time
-    )
+    select ${buildUndeletedCount(isInDay)}
     from unnest(${starts}, ${ends}) as day(start_time, end_time)
     order by day.start_time)`;
 }
@@ -46,7 +45,7 @@ export async function selectOverviews(
   const lastResponse = database
     .select({ receivedAt: responses.receivedAt, userId: responses.userId })
     .from(responses)
-    .where(eq(responses.surveyId, surveys.id))
+    .where(and(eq(responses.surveyId, surveys.id), IS_RESPONSE_UNDELETED))
     .orderBy(desc(responses.receivedAt), desc(responses.id))
     .limit(1)
     .as("last_response");
@@ -61,7 +60,7 @@ export async function selectOverviews(
       hasUnpublishedChanges: sql<boolean>`${surveyDrafts.definitionHash} is distinct from ${surveyVersions.definitionHash}`,
       updatedAt: surveyDrafts.updatedAt,
       deletedAt: surveys.deletedAt,
-      responseCount: database.$count(responses, eq(responses.surveyId, surveys.id)),
+      responseCount: buildUndeletedCount(eq(responses.surveyId, surveys.id)),
       dailyResponseCounts: buildDailyCountsColumn(dayStarts),
       lastReceivedAt: lastResponse.receivedAt,
       lastAuthorName: users.displayName,

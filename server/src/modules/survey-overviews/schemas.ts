@@ -1,14 +1,11 @@
-import { IANAZone } from "luxon";
 import { z } from "zod";
-import { timestampSchema } from "../../http/schemas.ts";
+import { timestampSchema, timeZoneSchema } from "../../http/schemas.ts";
 import { surveySummarySchema } from "../surveys/schemas.ts";
 
 export const DAILY_COUNT_DAYS = 30;
 
 export const overviewQuerySchema = z.object({
-  timeZone: z
-    .string()
-    .refine((timeZone) => IANAZone.isValidZone(timeZone), "expected an IANA time zone, such as America/Lima")
+  timeZone: timeZoneSchema
     .default("UTC")
     .describe("The IANA time zone whose days `dailyResponseCounts` follows."),
 });

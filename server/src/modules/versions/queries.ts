@@ -3,6 +3,7 @@ import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { responses } from "../../db/schema/responses.ts";
 import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { buildUndeletedCount } from "../responses/queries.ts";
 import { isSurveyVisibleTo } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
 import type { PublishedQuestion, SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
@@ -23,7 +24,7 @@ export async function selectVersions(
       isRetired: surveyVersions.isRetired,
       publishedAt: surveyVersions.publishedAt,
       publishedByName: users.displayName,
-      responseCount: database.$count(responses, isVersionResponse),
+      responseCount: buildUndeletedCount(isVersionResponse),
     })
     .from(surveyVersions)
     .innerJoin(users, eq(users.id, surveyVersions.publishedBy))
