@@ -25,7 +25,7 @@ function buildWebsite(): void {
 
 async function buildServer(): Promise<void> {
   await build({
-    entryPoints: ["src/main.ts", "src/worker.ts"],
+    entryPoints: ["src/main.ts", "src/worker.ts", "src/export-worker.ts"],
     outdir: "dist",
     bundle: true,
     platform: "node",

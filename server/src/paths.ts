@@ -7,3 +7,6 @@ export const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL("../media", import.
 export const DEFAULT_WEBSITE_DIRECTORY = fileURLToPath(new URL("../dist/website", import.meta.url));
 export const SERVER_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
 export const WORKER_ENTRY_PATH = fileURLToPath(new URL(`worker${extname(import.meta.url)}`, import.meta.url));
+export const EXPORT_WORKER_ENTRY_PATH = fileURLToPath(
+  new URL(`export-worker${extname(import.meta.url)}`, import.meta.url),
+);

@@ -5,6 +5,8 @@ import type { ByteRange } from "../storage/file-storage.ts";
 import { ProblemError } from "./problem.ts";
 
 export interface DownloadableFile {
+  /** If given, a browser saves the file under this name instead of showing it. */
+  fileName?: string;
   mime: string;
   sizeBytes: number;
   sha256: string;
@@ -28,7 +30,7 @@ function parseRange(
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-async function streamContent(content: Readable, response: Response): Promise<void> {
+export async function streamContent(content: Readable, response: Response): Promise<void> {
   try {
     await pipeline(content, response);
   } catch (error) {
@@ -39,7 +41,7 @@ async function streamContent(content: Readable, response: Response): Promise<voi
   }
 }
 
-/** Sends a file that a client uploaded, honouring If-None-Match, Range and If-Range. */
+/** Sends a stored file, honouring If-None-Match, Range and If-Range. */
 export async function sendFile(request: Request, response: Response, file: DownloadableFile): Promise<void> {
   const etag = `"${file.sha256}"`;
   // With no-cache a client revalidates its copy, so access is checked on every use.
@@ -58,6 +60,7 @@ export async function sendFile(request: Request, response: Response, file: Downl
 
   const content = await file.openContent(range);
   if (range) response.status(206).set("Content-Range", `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
+  if (file.fileName !== undefined) response.attachment(file.fileName);
   response.set({
     "Accept-Ranges": "bytes",
     "Content-Type": file.mime,

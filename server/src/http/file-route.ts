@@ -64,15 +64,17 @@ export function defineUploadRoute<Input, Fields, Status extends number, Body>({
 /** Defines a GET route that needs a token and answers with a file's bytes. */
 export function defineDownloadRoute<Input>({
   handle,
+  access = "authenticated",
   problems = [],
   ...contract
 }: Omit<RouteContract<Input>, "method" | "response"> & {
+  access?: "authenticated" | "admin";
   handle: (input: Input & { user: User }, services: Services) => Promise<DownloadableFile>;
 }): Route {
   return {
     ...contract,
     method: "get",
-    access: "authenticated",
+    access,
     response: {
       mediaType: "*/*",
       schema: z.file(),
@@ -80,7 +82,7 @@ export function defineDownloadRoute<Input>({
     },
     problems: [...problems, "range_not_satisfiable"],
     async handleRequest(request, response, services) {
-      const { user } = await authorizeCaller(request, services, { ...contract, access: "authenticated" });
+      const { user } = await authorizeCaller(request, services, { ...contract, access });
       const input = await parseRequest(contract, request, response);
       await sendFile(request, response, await handle({ ...input, user }, services));
     },

@@ -1,3 +1,4 @@
+import type { ForkOptions } from "node:child_process";
 import pLimit from "p-limit";
 import { pool, type Pool } from "workerpool";
 import { z } from "zod";
@@ -13,20 +14,24 @@ const TYPESCRIPT_NODE_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
 // An error crosses the process boundary as its properties, without its class.
 const serializedProblemSchema = z.object({ code: problemCodeSchema, message: z.string() });
 
+export function buildForkOptions(maxHeapMegabytes: number): ForkOptions {
+  return {
+    // gdal3.js finds its files relative to the working directory.
+    cwd: SERVER_DIRECTORY,
+    serialization: "advanced",
+    execArgv: [
+      `--max-old-space-size=${maxHeapMegabytes}`,
+      ...(WORKER_ENTRY_PATH.endsWith(".ts") ? TYPESCRIPT_NODE_ARGUMENTS : []),
+    ],
+  };
+}
+
 /** A child process that runs one task at a time. It starts on first use and again after a crash or timeout. */
 class WorkerProcess {
   private readonly pool: Pool = pool(WORKER_ENTRY_PATH, {
     workerType: "process",
     maxWorkers: 1,
-    forkOpts: {
-      // gdal3.js finds its files relative to the working directory.
-      cwd: SERVER_DIRECTORY,
-      serialization: "advanced",
-      execArgv: [
-        `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
-        ...(WORKER_ENTRY_PATH.endsWith(".ts") ? TYPESCRIPT_NODE_ARGUMENTS : []),
-      ],
-    },
+    forkOpts: buildForkOptions(MAX_HEAP_MEGABYTES),
   });
 
   /** Tasks wait here, because the pool does not resume its own queue after the process crashes. */

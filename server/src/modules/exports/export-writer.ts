@@ -1,6 +1,8 @@
+import type { Services } from "../../services.ts";
 import type { Dataset } from "../datasets/dataset.ts";
 import type { DatasetResponse } from "../datasets/queries.ts";
 import type { ChoiceFormat } from "../datasets/rows.ts";
+import type { ResponseFilter } from "../datasets/schemas.ts";
 
 /** Something that differs from what was submitted, in a sentence for the user. */
 export interface ExportNotice {
@@ -26,3 +28,15 @@ export interface ExportContext {
 }
 
 export type ExportWriter = (context: ExportContext) => Promise<void>;
+
+/**
+ * Reports need storage and map tiles, so they are written in the server's process, and hand long computations
+ * to a worker. Taking a batch throws once the export is cancelled.
+ */
+export interface ReportExportContext extends ExportContext {
+  orgId: string;
+  userId: string;
+  filter: ResponseFilter;
+  signal: AbortSignal;
+  services: Services;
+}

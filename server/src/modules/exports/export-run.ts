@@ -1,0 +1,143 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { DataDependencies } from "../../data-services.ts";
+import type { Services } from "../../services.ts";
+import type { Dataset } from "../datasets/dataset.ts";
+import { countResponses } from "../datasets/queries.ts";
+import { WGS84_WKID } from "../projections/coordinate-system.ts";
+import { writeReports } from "../reports/report-export.ts";
+import { getExportStorageKey, storeExportFile, type StoredExportFile } from "./export-file.ts";
+import { runExportProcess } from "./export-process.ts";
+import { enqueueExportRun } from "./export-queue.ts";
+import { ExportSource, type ExportOutcome } from "./export-source.ts";
+import type { ReportExportContext } from "./export-writer.ts";
+import { classifyFailure } from "./failures.ts";
+import { updateExport, type ExportJob, type ExportJobUpdate } from "./queries.ts";
+import {
+  createWorkDirectory,
+  deleteDirectory,
+  touchWorkDirectory,
+  type WorkDirectory,
+} from "./work-directory.ts";
+
+const HEARTBEAT_INTERVAL_MS = 500;
+// Below the 4 hours after which the queue gives a locked job to another server.
+const EXPORT_TIMEOUT_MS = 3 * 60 * 60 * 1000;
+
+/** Takes one claimed export to "completed" or "failed", or back to "queued" if the server stops. */
+export class ExportRun {
+  private readonly abortController = new AbortController();
+  private processedCount = 0;
+  private isTimedOut = false;
+
+  constructor(
+    private readonly dependencies: DataDependencies,
+    private readonly services: Services,
+    private readonly job: ExportJob,
+  ) {}
+
+  async execute(shutdownSignal: AbortSignal): Promise<void> {
+    const abort = (): void => this.abortController.abort();
+    shutdownSignal.addEventListener("abort", abort);
+    const timeout = setTimeout(() => {
+      this.isTimedOut = true;
+      abort();
+    }, EXPORT_TIMEOUT_MS);
+    try {
+      await this.complete(await this.produceFile());
+    } catch (error) {
+      await (shutdownSignal.aborted ? this.requeue() : this.fail(error));
+    } finally {
+      clearTimeout(timeout);
+      shutdownSignal.removeEventListener("abort", abort);
+    }
+  }
+
+  private async produceFile(): Promise<ExportOutcome & StoredExportFile> {
+    const { database, storage, datasetService } = this.dependencies;
+    const { id, orgId, surveyId, request } = this.job;
+    const { signal } = this.abortController;
+    const directory = await createWorkDirectory(id);
+    const heartbeats = this.sendHeartbeats(directory);
+    try {
+      const dataset = await datasetService.getDataset(orgId, surveyId, request.language);
+      await this.update({ responseCount: await countResponses(database, dataset, request.filter) });
+      const outcome = await this.writeOutput(dataset, directory);
+      await deleteDirectory(directory.scratchDirectory);
+      return { ...outcome, ...(await storeExportFile(storage, this.job, dataset.title, directory, signal)) };
+    } finally {
+      this.abortController.abort();
+      await heartbeats;
+      await deleteDirectory(directory.path);
+    }
+  }
+
+  private async writeOutput(dataset: Dataset, directory: WorkDirectory): Promise<ExportOutcome> {
+    const { database, config } = this.dependencies;
+    const { orgId, userId, surveyId, request } = this.job;
+    const { signal } = this.abortController;
+    const onProgress = (processedCount: number): void => {
+      signal.throwIfAborted();
+      this.processedCount = processedCount;
+    };
+    if (request.format !== "report") {
+      const task = { databaseUrl: config.DATABASE_URL, orgId, surveyId, request, directory };
+      return runExportProcess(task, signal, (processedCount) => (this.processedCount = processedCount));
+    }
+    const { filter, templateId } = request;
+    const source = new ExportSource(database, dataset, filter, onProgress);
+    const context: ReportExportContext = {
+      ...source.createContext(directory, { choiceFormat: "labels", wkid: WGS84_WKID }),
+      orgId,
+      userId,
+      filter,
+      signal,
+      services: this.services,
+    };
+    await writeReports(context, templateId);
+    return source.getOutcome();
+  }
+
+  /** Stores the progress until the run ends, and aborts it once the export is deleted or taken for dead. */
+  private async sendHeartbeats(directory: WorkDirectory): Promise<void> {
+    const { clock, logger } = this.dependencies;
+    const { signal } = this.abortController;
+    while (await sleep(HEARTBEAT_INTERVAL_MS, true, { signal }).catch(() => false)) {
+      try {
+        const heartbeat = { heartbeatAt: clock.getCurrentTime(), processedCount: this.processedCount };
+        if (!(await this.update(heartbeat))) this.abortController.abort();
+        await touchWorkDirectory(directory);
+      } catch (error) {
+        logger.warn({ error, exportId: this.job.id }, "export heartbeat failed");
+      }
+    }
+  }
+
+  private async complete(result: ExportOutcome & StoredExportFile): Promise<void> {
+    const isStored = await this.update({
+      ...result,
+      status: "completed",
+      responseCount: result.processedCount,
+    });
+    if (!isStored) await this.dependencies.storage.deleteFile(getExportStorageKey(this.job.id));
+  }
+
+  private async fail(error: unknown): Promise<void> {
+    const failure = this.isTimedOut ? "timed_out" : classifyFailure(error);
+    if (await this.update({ status: "failed", failure })) {
+      this.dependencies.logger.error({ error, exportId: this.job.id, failure }, "export failed");
+    }
+  }
+
+  private requeue(): Promise<void> {
+    const { id } = this.job;
+    return this.dependencies.database.transaction(async (transaction) => {
+      if (await updateExport(transaction, id, "running", { status: "queued", processedCount: 0 })) {
+        await enqueueExportRun(transaction, id);
+      }
+    });
+  }
+
+  private update(update: ExportJobUpdate): Promise<boolean> {
+    return updateExport(this.dependencies.database, this.job.id, "running", update);
+  }
+}
