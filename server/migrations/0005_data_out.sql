@@ -1,5 +1,24 @@
 CREATE TYPE "public"."webhook_delivery_event" AS ENUM('add', 'edit', 'test');--> statement-breakpoint
 CREATE TYPE "public"."webhook_delivery_status" AS ENUM('pending', 'succeeded', 'failed');--> statement-breakpoint
+CREATE TABLE "export_jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"survey_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"request" jsonb NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"failure" text,
+	"response_count" integer,
+	"processed_count" integer DEFAULT 0 NOT NULL,
+	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"file_name" text,
+	"mime" text,
+	"size_bytes" bigint,
+	"sha256" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feed_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"survey_id" uuid NOT NULL,
@@ -53,11 +72,15 @@ ALTER TABLE "responses" ADD COLUMN "deleted_at" timestamp (3) with time zone;-->
 ALTER TABLE "responses" ADD COLUMN "deleted_by" uuid;--> statement-breakpoint
 ALTER TABLE "responses" ADD COLUMN "latitude" double precision GENERATED ALWAYS AS ((geometry ->> 'lat')::float8) STORED;--> statement-breakpoint
 ALTER TABLE "responses" ADD COLUMN "longitude" double precision GENERATED ALWAYS AS ((geometry ->> 'lon')::float8) STORED;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_keys" ADD CONSTRAINT "feed_keys_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_templates" ADD CONSTRAINT "report_templates_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_webhook_id_webhooks_id_fk" FOREIGN KEY ("webhook_id") REFERENCES "public"."webhooks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_response_id_responses_id_fk" FOREIGN KEY ("response_id") REFERENCES "public"."responses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "export_jobs_survey_id_created_at_index" ON "export_jobs" USING btree ("survey_id","created_at");--> statement-breakpoint
+CREATE INDEX "export_jobs_expires_at_index" ON "export_jobs" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "feed_keys_survey_id_index" ON "feed_keys" USING btree ("survey_id");--> statement-breakpoint
 CREATE INDEX "report_templates_survey_id_index" ON "report_templates" USING btree ("survey_id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_webhook_id_created_at_id_index" ON "webhook_deliveries" USING btree ("webhook_id","created_at","id");--> statement-breakpoint
