@@ -1,3 +1,4 @@
+import { IANAZone } from "luxon";
 import { z } from "zod";
 
 const MAX_NAME_LENGTH = 200;
@@ -21,3 +22,7 @@ export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .refine((timestamp) => !/\.\d{10}/.test(timestamp), "expected at most 9 fractional digits");
+
+export const timeZoneSchema = z
+  .string()
+  .refine((timeZone) => IANAZone.isValidZone(timeZone), "expected an IANA time zone, such as America/Lima");

@@ -10,9 +10,14 @@ import type { AnswerCondition } from "./schemas.ts";
 // A JSON string or number is also a jsonpath literal, so JSON.stringify keeps users' text as text.
 const quote = JSON.stringify;
 
+/** The jsonpath that yields the answers object of each of a table's rows. */
+export function getRowPath(table: DatasetTable): string {
+  return `$${table.repeatPath.map((name) => `.${quote(name)}.answers`).join("")}`;
+}
+
 /** The jsonpath of a question's answers. In lax mode it yields each row's, and each chosen value. */
 export function getAnswerPath(table: DatasetTable, questionName: string): string {
-  return `$${table.repeatPath.map((name) => `.${quote(name)}.answers`).join("")}.${quote(questionName)}`;
+  return `${getRowPath(table)}.${quote(questionName)}`;
 }
 
 function matchAnyPredicate(predicates: string[]): SQL {

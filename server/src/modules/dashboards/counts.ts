@@ -1,0 +1,3 @@
+export function sumCounts(items: { count: number }[]): number {
+  return items.reduce((total, { count }) => total + count, 0);
+}
