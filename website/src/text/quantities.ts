@@ -23,3 +23,9 @@ export function formatTimeAgo(timestamp: string): string {
   if (differenceInDays(now, timestamp) >= MAX_RELATIVE_DAY_COUNT) return formatDate(timestamp);
   return formatDistanceStrict(timestamp, now, { addSuffix: true });
 }
+
+/** Such as "840 kB" or "1.2 MB". */
+export function formatFileSize(sizeBytes: number): string {
+  const [unit, unitBytes] = sizeBytes >= 1e9 ? ["GB", 1e9] : sizeBytes >= 1e6 ? ["MB", 1e6] : ["kB", 1e3];
+  return `${Math.max(sizeBytes / unitBytes, 0.1).toLocaleString("en", { maximumFractionDigits: 1 })} ${unit}`;
+}
