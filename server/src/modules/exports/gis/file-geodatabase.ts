@@ -1,5 +1,44 @@
+import { join } from "node:path";
 import type { ExportContext } from "../export-writer.ts";
+import { Converter } from "./converter.ts";
+import { planDatabaseLayers, UTC_DATETIME_FORMAT, type DatabaseFormat } from "./database-layers.ts";
+import { GEODATABASE_FIELD_NAME_RULES, GEODATABASE_TABLE_NAME_RULES } from "./names.ts";
+import { writeFieldMapping } from "./side-files.ts";
+import { writeStagingFile } from "./staging.ts";
+import { spoolTables } from "./table-spool.ts";
 
-export function writeFileGeodatabase(_context: ExportContext): Promise<void> {
-  return Promise.reject(new Error("writeFileGeodatabase is not implemented"));
+/** ArcGIS's default. A text field takes only the space of its values. */
+const MIN_TEXT_WIDTH = 255;
+const MAX_INT32 = 2 ** 31 - 1;
+
+const FORMAT: DatabaseFormat = {
+  tableNameRules: GEODATABASE_TABLE_NAME_RULES,
+  fieldNameRules: GEODATABASE_FIELD_NAME_RULES,
+  getTextFormat: ({ statistics }) => ({
+    type: "text",
+    width: Math.max(statistics.maxTextBytes, MIN_TEXT_WIDTH),
+  }),
+  // This GDAL writes no 64-bit integers. A double holds every integer answer exactly.
+  getIntegerFormat: ({ statistics: { minNumber, maxNumber } }) => ({
+    type: Math.max(-minNumber, maxNumber) > MAX_INT32 ? "real" : "int32",
+  }),
+  // Every date field has a time, so a date is its midnight.
+  dateFormat: UTC_DATETIME_FORMAT,
+  // GDAL keeps only the low 16 bits of a code point, such as an emoji's, in an alias.
+  sanitizeAlias: (label) => label.replace(/[\u{10000}-\u{10FFFF}]/gu, ""),
+};
+
+export async function writeFileGeodatabase(context: ExportContext): Promise<void> {
+  const converter = await Converter.create(context);
+  const layers = planDatabaseLayers(context, await spoolTables(context, converter.definition), FORMAT);
+  const stagingPath = join(context.scratchDirectory, "staging.gpkg");
+  await writeStagingFile(stagingPath, layers);
+  await converter.convert({
+    sourcePath: stagingPath,
+    targetPath: join(context.outputDirectory, `${context.baseName}.gdb`),
+    driver: "OpenFileGDB",
+    options: ["-lco", "FID=OBJECTID", "-lco", "GEOMETRY_NAME=SHAPE", "-lco", "TIME_IN_UTC=YES"],
+    layers,
+  });
+  await writeFieldMapping(context, layers);
 }
