@@ -181,6 +181,12 @@ describe("a survey stored under migration 0000", () => {
     });
   });
 
+  test("has its located response on the map", async ({ administrator }) => {
+    const reply = await administrator.post(`/surveys/${SURVEY_ID}/map-summary`).send({});
+
+    expect(reply.body).toMatchObject({ locatedCount: 1, bounds: { west: -123.37, south: 48.42 } });
+  });
+
   test("accepts a new response", async ({ author }) => {
     const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(buildSubmission());
 

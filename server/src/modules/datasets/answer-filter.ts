@@ -1,33 +1,40 @@
-import { isAttachmentType } from "@cairnfield/form-engine";
-import { and, inArray, not, or, sql, type SQL } from "drizzle-orm";
-import { QueryBuilder } from "drizzle-orm/pg-core";
-import { users } from "../../db/schema/accounts.ts";
+import { not, sql, type SQL } from "drizzle-orm";
 import { responses } from "../../db/schema/responses.ts";
 import { ProblemError } from "../../http/problem.ts";
 import type { Dataset, DatasetQuestion, DatasetTable } from "./dataset.ts";
 import type { AnswerCondition } from "./schemas.ts";
 
-// A JSON string or number is also a jsonpath literal, so JSON.stringify keeps users' text as text.
-const quote = JSON.stringify;
+// PostgreSQL recurses once for each `||`, so a longer path could exceed its stack.
+const MAX_PREDICATES_PER_PATH = 200;
+
+/** A JSON string or number is also a jsonpath literal, so this keeps users' text as text. */
+export function formatLiteral(value: string | number): string {
+  return JSON.stringify(value);
+}
 
 /** The jsonpath that yields the answers object of each of a table's rows. */
 export function getRowPath(table: DatasetTable): string {
-  return `$${table.repeatPath.map((name) => `.${quote(name)}.answers`).join("")}`;
+  return `$${table.repeatPath.map((name) => `.${formatLiteral(name)}.answers`).join("")}`;
 }
 
 /** The jsonpath of a question's answers. In lax mode it yields each row's, and each chosen value. */
 export function getAnswerPath(table: DatasetTable, questionName: string): string {
-  return `${getRowPath(table)}.${quote(questionName)}`;
+  return `${getRowPath(table)}.${formatLiteral(questionName)}`;
 }
 
-function matchAnyPredicate(predicates: string[]): SQL {
-  if (predicates.length === 0) return sql`false`;
-  // A comparison of different types is unknown, which counts as no match.
-  return sql`(${responses.answers} @@ ${predicates.join(" || ")}::jsonpath) is true`;
+/** Whether the response's answers meet any of the jsonpath predicates. */
+export function matchAnyPredicate(predicates: string[]): SQL {
+  const matches = [sql`false`];
+  for (let index = 0; index < predicates.length; index += MAX_PREDICATES_PER_PATH) {
+    const path = predicates.slice(index, index + MAX_PREDICATES_PER_PATH).join(" || ");
+    // A comparison of different types is unknown, which counts as no match.
+    matches.push(sql`(${responses.answers} @@ ${path}::jsonpath) is true`);
+  }
+  return sql`(${sql.join(matches, sql` or `)})`;
 }
 
-function buildContainsPredicate(path: string, text: string): string {
-  return `${path} like_regex ${quote(text)} flag "iq"`;
+export function buildContainsPredicate(path: string, text: string): string {
+  return `${path} like_regex ${formatLiteral(text)} flag "iq"`;
 }
 
 /** The predicate of the condition or, for a negative operator, of its opposite. */
@@ -35,13 +42,13 @@ function buildPredicate(path: string, question: DatasetQuestion, condition: Answ
   switch (condition.operator) {
     case "is_any_of":
     case "is_none_of":
-      return condition.values.map((value) => `${path} == ${quote(value)}`).join(" || ");
+      return condition.values.map((value) => `${path} == ${formatLiteral(value)}`).join(" || ");
     case "at_least":
-      return `${path} >= ${quote(condition.value)}`;
+      return `${path} >= ${formatLiteral(condition.value)}`;
     case "at_most": {
-      const isAtMost = `${path} <= ${quote(condition.value)}`;
+      const isAtMost = `${path} <= ${formatLiteral(condition.value)}`;
       // A date as the bound of a datetime includes that whole day.
-      const isOnDay = `${path} starts with ${quote(String(condition.value))}`;
+      const isOnDay = `${path} starts with ${formatLiteral(String(condition.value))}`;
       return question.columnType === "datetime" ? `${isAtMost} || ${isOnDay}` : isAtMost;
     }
     case "contains":
@@ -63,37 +70,5 @@ export function buildAnswerCondition(dataset: Dataset, condition: AnswerConditio
     throw new ProblemError("invalid_request", `filter.answers: no version has a question "${questionName}"`);
   }
   const isMatch = matchAnyPredicate(predicates);
-  return operator === "is_none_of" || operator === "is_unanswered" ? not(sql`(${isMatch})`) : isMatch;
-}
-
-function listSearchPredicates(path: string, question: DatasetQuestion, word: string): string[] {
-  if (question.type === "geopoint" || isAttachmentType(question.type)) return [];
-  const lowercaseWord = word.toLowerCase();
-  const labelledValues = question.choices
-    .filter(({ label }) => label.toLowerCase().includes(lowercaseWord))
-    .map(({ value }) => value);
-  const number = Number(word);
-  return [
-    ...(["integer", "decimal"].includes(question.columnType) ? [] : [buildContainsPredicate(path, word)]),
-    ...(Number.isFinite(number) ? [`${path} == ${quote(number)}`] : []),
-    ...labelledValues.map((value) => `${path} == ${quote(value)}`),
-  ];
-}
-
-function buildWordCondition(dataset: Dataset, word: string): SQL | undefined {
-  const predicates = dataset.tables.flatMap((table) =>
-    table.questions.flatMap((question) =>
-      listSearchPredicates(getAnswerPath(table, question.name), question, word),
-    ),
-  );
-  const authors = new QueryBuilder({ casing: "snake_case" })
-    .select({ id: users.id })
-    .from(users)
-    .where(sql`strpos(lower(${users.displayName}), lower(${word})) > 0`);
-  return or(inArray(responses.userId, authors), matchAnyPredicate(predicates));
-}
-
-export function buildSearchCondition(dataset: Dataset, search: string): SQL | undefined {
-  const words = new Set(search.split(/\s+/).filter((word) => word !== ""));
-  return and(...[...words].map((word) => buildWordCondition(dataset, word)));
+  return operator === "is_none_of" || operator === "is_unanswered" ? not(isMatch) : isMatch;
 }

@@ -1,6 +1,6 @@
 import { createFormState, getAnswerText, type CompiledSurvey, type FormState } from "@cairnfield/form-engine";
+import { getLabelsByValue } from "./choice-lists.ts";
 import type { DatasetResponse } from "./queries.ts";
-import { getLabelsByChoiceValue } from "./questions.ts";
 
 const LABEL_SEPARATOR = ", ";
 
@@ -9,7 +9,6 @@ export type StoredAnswers = Pick<DatasetResponse, "answers" | "submittedAt" | "u
 
 /** Labels a response's choices as its own version did. */
 export class ChoiceLabeler {
-  private readonly labelMapsByList = new Map<string | undefined, Map<string, string[]>>();
   private readonly statesByResponse = new WeakMap<StoredAnswers, FormState>();
 
   constructor(
@@ -19,19 +18,11 @@ export class ChoiceLabeler {
 
   /** `repeatRowId` is the id in the answers, and is undefined outside a repeat. */
   getLabel(response: StoredAnswers, name: string, repeatRowId: string | undefined, values: string[]): string {
-    const labelsByValue = this.getLabelMap(name);
+    const labelsByValue = getLabelsByValue(this.survey, name, this.language);
     const labels = values.flatMap((value) => labelsByValue.get(value) ?? value);
     if (labels.length === values.length) return labels.join(LABEL_SEPARATOR);
     // A cascade repeats one of the values, so only the response's other answers tell which label it has.
     return getAnswerText(this.survey, this.getState(response), { name, rowId: repeatRowId }, this.language);
-  }
-
-  private getLabelMap(name: string): Map<string, string[]> {
-    const listId = this.survey.questionsByName.get(name)?.definition.choiceListId;
-    const labelMap =
-      this.labelMapsByList.get(listId) ?? getLabelsByChoiceValue(this.survey, name, this.language);
-    this.labelMapsByList.set(listId, labelMap);
-    return labelMap;
   }
 
   private getState(response: StoredAnswers): FormState {

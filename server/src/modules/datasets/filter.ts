@@ -1,9 +1,10 @@
 import { and, between, eq, gte, inArray, isNotNull, isNull, lt, lte, or, sql, type SQL } from "drizzle-orm";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
 import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
-import { buildAnswerCondition, buildSearchCondition } from "./answer-filter.ts";
+import { buildAnswerCondition } from "./answer-filter.ts";
 import type { Dataset } from "./dataset.ts";
 import type { BoundingBox, ResponseFilter } from "./schemas.ts";
+import { buildSearchCondition } from "./search-filter.ts";
 
 /** The ids of the current revision's files that have not arrived. */
 export const MISSING_FILE_IDS = sql<string[]>`case when ${responses.attachments} = '[]' then '{}' else array(

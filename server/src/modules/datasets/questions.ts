@@ -1,10 +1,10 @@
 import {
   getGenericLabel,
-  getGenericText,
   getQuestion,
   type CompiledSurvey,
   type QuestionType,
 } from "@cairnfield/form-engine";
+import { mergeChoices } from "./choice-lists.ts";
 import type { ColumnType, DatasetChoice, DatasetQuestion } from "./dataset.ts";
 
 const COLUMN_TYPE_BY_QUESTION_TYPE: Partial<Record<QuestionType, ColumnType>> = {
@@ -20,34 +20,6 @@ const NUMERIC_COLUMN_TYPES: ColumnType[] = ["integer", "decimal"];
 export interface QuestionUse {
   survey: CompiledSurvey;
   isNumeric: boolean;
-}
-
-/** A value has several labels when a cascade repeats it under different parents. */
-export function getLabelsByChoiceValue(
-  survey: CompiledSurvey,
-  questionName: string,
-  language: string,
-): Map<string, string[]> {
-  const { choiceListId } = getQuestion(survey, questionName);
-  const choices = survey.definition.choiceLists.find(({ id }) => id === choiceListId)?.items ?? [];
-  const labelsByValue = new Map<string, string[]>();
-  for (const { value, labels } of choices) {
-    const label = getGenericText(survey, labels, language) || value;
-    const earlierLabels = labelsByValue.get(value);
-    if (!earlierLabels) labelsByValue.set(value, [label]);
-    else if (!earlierLabels.includes(label)) earlierLabels.push(label);
-  }
-  return labelsByValue;
-}
-
-function mergeChoices(name: string, uses: QuestionUse[], language: string): DatasetChoice[] {
-  const choicesByValue = new Map<string, DatasetChoice>();
-  for (const { survey } of uses) {
-    for (const [value, labels] of getLabelsByChoiceValue(survey, name, language)) {
-      if (!choicesByValue.has(value)) choicesByValue.set(value, { value, label: labels.join(" / ") });
-    }
-  }
-  return [...choicesByValue.values()];
 }
 
 function mergeColumnTypes(name: string, uses: QuestionUse[]): ColumnType {
@@ -75,9 +47,13 @@ export function mergeQuestionUses(
     label: getGenericLabel(survey, name, language).trim() || name,
     type: getQuestion(survey, name).type,
     columnType: mergeColumnTypes(name, uses),
-    // Merged on first use, because many questions can share a list of 200,000 choices.
+    // Merged on first use, because a list can have 200,000 choices.
     get choices() {
-      return (choices ??= mergeChoices(name, uses, language));
+      return (choices ??= mergeChoices(
+        uses.map((use) => use.survey),
+        name,
+        language,
+      ));
     },
     isInLatestVersion: survey === latestSurvey,
   };
