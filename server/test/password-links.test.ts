@@ -129,3 +129,16 @@ describe("a password link", () => {
     expect((await sendRedemption(anonymous, invitationToken)).status).toBe(429);
   });
 });
+
+test.for([{ isActive: false }, { role: "member" }])(
+  "refuses a link once its issuer is changed to %o",
+  async (update, { admin, member, otherMember, anonymous }) => {
+    await admin.patch(`/users/${member.user.id}`).send({ role: "admin" }).expect(200);
+    const token = await createLinkToken(member, otherMember.user.id);
+    await admin.patch(`/users/${member.user.id}`).send(update).expect(200);
+
+    const reply = await sendRedemption(anonymous, token);
+
+    expect(reply.body.code).toBe("password_link_invalid");
+  },
+);

@@ -91,6 +91,8 @@ export const passwordLinks = pgTable("password_links", {
     .references(() => users.id, { onDelete: "cascade" }),
   tokenHash: text().notNull().unique("password_links_token_hash_unique"),
   expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+  /** The admin who was shown the link. Null for one from before this column. */
+  issuedBy: uuid().references(() => users.id, { onDelete: "cascade" }),
 });
 
 /** Read and written by rate-limiter-flexible, which fixes the columns' names and order. */

@@ -42,3 +42,7 @@ export async function consumeLink(database: Database, tokenHash: string): Promis
 export async function deleteUserLink(database: Database, userId: string): Promise<void> {
   await database.delete(passwordLinks).where(eq(passwordLinks.userId, userId));
 }
+
+export async function deleteIssuedLinks(database: Database, issuerId: string): Promise<void> {
+  await database.delete(passwordLinks).where(eq(passwordLinks.issuedBy, issuerId));
+}

@@ -24,7 +24,7 @@ export const passwordLinkRoutes = [
     problems: ["email_taken"],
     handle: async ({ user, body }, { passwordLinkService }) => ({
       status: 201,
-      body: await passwordLinkService.inviteUser(user.orgId, body),
+      body: await passwordLinkService.inviteUser(user, body),
     }),
   }),
 
@@ -39,7 +39,7 @@ export const passwordLinkRoutes = [
     problems: ["not_found"],
     handle: async ({ user, params }, { passwordLinkService }) => ({
       status: 200,
-      body: await passwordLinkService.createLink(user.orgId, params.id),
+      body: await passwordLinkService.createLink(user, params.id),
     }),
   }),
 

@@ -11,6 +11,7 @@ import type { AuthService } from "../auth/service.ts";
 import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
 import type { MemberService } from "../users/member-service.ts";
 import { insertUser, updateUser } from "../users/queries.ts";
+import type { User } from "../users/schemas.ts";
 import { consumeLink, findLinkAccount, upsertLink, type LinkAccount } from "./queries.ts";
 import type {
   Invitation,
@@ -37,18 +38,18 @@ export class PasswordLinkService {
     private readonly publicUrl: string,
   ) {}
 
-  async inviteUser(orgId: string, invitation: NewInvitation): Promise<Invitation> {
+  async inviteUser({ id: issuerId, orgId }: User, invitation: NewInvitation): Promise<Invitation> {
     const userId = randomUUID();
     const link = await this.database.transaction(async (transaction) => {
       await insertUser(transaction, { id: userId, orgId, ...invitation });
-      return this.issueLink(transaction, userId);
+      return this.issueLink(transaction, userId, issuerId);
     });
     return { member: await this.memberService.getMember(orgId, userId), link };
   }
 
-  async createLink(orgId: string, userId: string): Promise<PasswordLink> {
+  async createLink({ id: issuerId, orgId }: User, userId: string): Promise<PasswordLink> {
     const member = await this.memberService.getMember(orgId, userId);
-    return this.issueLink(this.database, member.id);
+    return this.issueLink(this.database, member.id, issuerId);
   }
 
   async describeLink(token: string, ipAddress: string): Promise<PasswordLinkDetails> {
@@ -68,10 +69,10 @@ export class PasswordLinkService {
     return this.authService.issueToken(user);
   }
 
-  private async issueLink(database: Database, userId: string): Promise<PasswordLink> {
+  private async issueLink(database: Database, userId: string, issuedBy: string): Promise<PasswordLink> {
     const token = generateSecret();
     const expiresAt = new Date(this.clock.getCurrentTime().getTime() + LINK_LIFETIME_MS);
-    await upsertLink(database, { userId, tokenHash: hashSecret(token), expiresAt });
+    await upsertLink(database, { userId, tokenHash: hashSecret(token), expiresAt, issuedBy });
     // A browser never sends the fragment, so the token reaches no proxy's log.
     return { url: `${this.publicUrl}${SET_PASSWORD_PATH}#${token}`, expiresAt: expiresAt.toISOString() };
   }

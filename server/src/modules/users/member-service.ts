@@ -5,7 +5,7 @@ import { deleteUserTokens } from "../auth/queries.ts";
 import type { Session } from "../auth/schemas.ts";
 import { hashSecret } from "../auth/secrets.ts";
 import { lockOrganization } from "../organizations/queries.ts";
-import { deleteUserLink } from "../password-links/queries.ts";
+import { deleteIssuedLinks, deleteUserLink } from "../password-links/queries.ts";
 import { recordAdminGrants } from "../sharing/queries.ts";
 import { assertAdminRemains, selectMembers } from "./member-queries.ts";
 import { updateUser } from "./queries.ts";
@@ -39,6 +39,8 @@ export class MemberService {
         await deleteUserLink(transaction, userId);
         await deleteUserTokens(transaction, userId);
       }
+      // A former admin could otherwise sign in as anyone whose link they had kept.
+      if (update.isActive === false || update.role === "member") await deleteIssuedLinks(transaction, userId);
       if (member.role === "admin" && update.role === "member")
         await recordAdminGrants(transaction, member, this.clock.getCurrentTime());
       await updateUser(transaction, userId, update);
