@@ -5,11 +5,14 @@ import type { MapServices } from "./map-services.ts";
 import { DashboardService } from "./modules/dashboards/service.ts";
 import { DatasetService } from "./modules/datasets/service.ts";
 import { ExportService } from "./modules/exports/service.ts";
+import { FeedKeyService } from "./modules/feeds/key-service.ts";
 import { FeedService } from "./modules/feeds/service.ts";
 import { ReportService } from "./modules/reports/service.ts";
 import { ResponseHistoryService } from "./modules/response-history/service.ts";
 import { ResponseMapService } from "./modules/response-map/service.ts";
 import { ResponseTableService } from "./modules/response-table/service.ts";
+import { WebhookDeliveryService } from "./modules/webhooks/delivery-service.ts";
+import { WebhookDispatcher } from "./modules/webhooks/dispatcher.ts";
 import { WebhookService } from "./modules/webhooks/service.ts";
 
 export interface DataDependencies extends ServiceDependencies, MapServices {
@@ -23,26 +26,33 @@ export interface DataServices {
   dashboardService: DashboardService;
   datasetService: DatasetService;
   exportService: ExportService;
+  feedKeyService: FeedKeyService;
   feedService: FeedService;
   reportService: ReportService;
   responseHistoryService: ResponseHistoryService;
   responseMapService: ResponseMapService;
   responseTableService: ResponseTableService;
+  webhookDeliveryService: WebhookDeliveryService;
+  webhookDispatcher: WebhookDispatcher;
   webhookService: WebhookService;
 }
 
 export function createDataServices(baseDependencies: Omit<DataDependencies, "datasetService">): DataServices {
   const datasetService = new DatasetService(baseDependencies.database);
   const dependencies = { ...baseDependencies, datasetService };
+  const webhookService = new WebhookService(dependencies);
   return {
     dashboardService: new DashboardService(dependencies),
     datasetService,
     exportService: new ExportService(dependencies),
+    feedKeyService: new FeedKeyService(dependencies),
     feedService: new FeedService(dependencies),
     reportService: new ReportService(dependencies),
     responseHistoryService: new ResponseHistoryService(dependencies),
     responseMapService: new ResponseMapService(dependencies),
     responseTableService: new ResponseTableService(dependencies),
-    webhookService: new WebhookService(dependencies),
+    webhookDeliveryService: new WebhookDeliveryService(dependencies, webhookService),
+    webhookDispatcher: new WebhookDispatcher(dependencies),
+    webhookService,
   };
 }

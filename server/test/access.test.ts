@@ -6,6 +6,7 @@ import openApiDocument from "../openapi.json" with { type: "json" };
 import type { ResponseSubmission } from "../src/modules/responses/schemas.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildEdit, buildNewUser, buildSharing, buildSubmission, PASSWORD } from "./support/factories.ts";
+import { createFeed, type TestFeed } from "./support/feeds.ts";
 import { PUBLIC_URL, test as baseTest, type Client } from "./support/fixtures.ts";
 import { DEFINITION } from "./support/public-surveys.ts";
 import {
@@ -105,6 +106,26 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-rows" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/response-authors" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/choice-search" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/feed-keys" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /surveys/{id}/feed-keys" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /surveys/{id}/feed-keys/{keyId}" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/api" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/conformance" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/collections" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/collections/{collectionId}" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/collections/{collectionId}/schema" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/collections/{collectionId}/schema.xsd" },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/collections/{collectionId}/items" },
+  {
+    statuses: [200, 200, 200, 200, 200],
+    route: "GET /feeds/{key}/collections/{collectionId}/items/{featureId}",
+  },
+  { statuses: [200, 200, 200, 200, 200], route: "GET /feeds/{key}/tables/{tableName}.csv" },
+  {
+    statuses: [200, 200, 200, 200, 200],
+    route: "GET /feeds/{key}/attachments/{responseId}/{attachmentId}.{extension}",
+  },
   { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}/web-map" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}/web-map" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /projections/{wkid}" },
@@ -135,6 +156,7 @@ interface Scenario {
   groupId: string;
   surveyId: string;
   publicCode: string;
+  feed: TestFeed;
   webMapId: string;
   layerId: string;
   /** The author's response, whose `PHOTO` is received. */
@@ -147,6 +169,7 @@ const REQUEST_BODIES: Record<string, object> = {
   "POST /auth/session": { email: "member@north.example", password: PASSWORD },
   "PUT /account/password": { currentPassword: PASSWORD, newPassword: PASSWORD },
   "PATCH /organization": { name: "Renamed" },
+  "POST /surveys/{id}/feed-keys": { name: "GIS office" },
   "PATCH /users/{id}": { displayName: "Renamed" },
   "POST /surveys/{id}/duplicate": { title: "Copy" },
   "POST /surveys/{id}/responses/delete": { responseIds: [] },
@@ -231,6 +254,11 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
     .replace("/layers/{id}", `/layers/${scenario.layerId}`)
     .replace("{z}/{x}/{y}", "0/0/0")
     .replace("{wkid}", "27700")
+    .replace("/feed-keys/{keyId}", `/feed-keys/${scenario.feed.keyId}`)
+    .replace("/feeds/{key}", scenario.feed.path)
+    .replace(/\{(collectionId|tableName)\}/, "responses")
+    .replace(/\{(featureId|responseId)\}/, scenario.response.id)
+    .replace("{extension}", "jpg")
     .replace("{attachmentId}", PHOTO.id)
     .replace("{code}", scenario.publicCode)
     .replace("{version}", "1");
@@ -257,6 +285,7 @@ const test = baseTest.extend<{ scenario: Scenario }>({
       groupId,
       surveyId,
       publicCode,
+      feed: await createFeed(admin, surveyId),
       webMapId,
       layerId,
       response,

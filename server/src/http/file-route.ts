@@ -18,6 +18,13 @@ import { parseRequestInput } from "./validation.ts";
 const MAX_IMPORT_BYTES = 25 * BYTES_PER_MEGABYTE;
 const IMAGE_MAX_AGE_SECONDS = 300;
 
+/** What `sendFile` answers with. */
+export const FILE_RESPONSE_CONTRACT = {
+  mediaType: "*/*",
+  schema: z.file(),
+  statuses: { 200: "The file", 206: "The bytes in `Range`", 304: "`If-None-Match` has the file's ETag" },
+};
+
 export interface EncodedImage {
   mediaType: string;
   content: Buffer;
@@ -75,11 +82,7 @@ export function defineDownloadRoute<Input>({
     ...contract,
     method: "get",
     access,
-    response: {
-      mediaType: "*/*",
-      schema: z.file(),
-      statuses: { 200: "The file", 206: "The bytes in `Range`", 304: "`If-None-Match` has the file's ETag" },
-    },
+    response: FILE_RESPONSE_CONTRACT,
     problems: [...problems, "range_not_satisfiable"],
     async handleRequest(request, response, services) {
       const { user } = await authorizeCaller(request, services, { ...contract, access });
