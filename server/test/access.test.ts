@@ -5,6 +5,7 @@ import { z } from "zod";
 import openApiDocument from "../openapi.json" with { type: "json" };
 import type { ResponseSubmission } from "../src/modules/responses/schemas.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
+import { createExport } from "./support/exports.ts";
 import { buildEdit, buildNewUser, buildSharing, buildSubmission, PASSWORD } from "./support/factories.ts";
 import { createFeed, type TestFeed } from "./support/feeds.ts";
 import { PUBLIC_URL, test as baseTest, type Client } from "./support/fixtures.ts";
@@ -98,6 +99,13 @@ const ACCESS_TABLE = [
   { statuses: [404, 404, 404, 200, 200], route: "POST /responses/{id}/attachments" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /responses/{id}/attachments/{attachmentId}" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/dataset" },
+  { statuses: [401, 404, 403, 403, 202], route: "POST /surveys/{id}/exports" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/exports" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /exports/{id}" },
+  // The scenario's export is still queued, so the one caller who may use it gets a conflict.
+  { statuses: [401, 404, 403, 403, 409], route: "GET /exports/{id}/file" },
+  { statuses: [401, 404, 403, 403, 409], route: "POST /exports/{id}/retry" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /exports/{id}" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-totals" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/question-summaries" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/map-summary" },
@@ -159,6 +167,7 @@ interface Scenario {
   feed: TestFeed;
   webMapId: string;
   layerId: string;
+  exportId: string;
   /** The author's response, whose `PHOTO` is received. */
   response: ResponseSubmission;
   providerSettings: object;
@@ -184,6 +193,7 @@ const REQUEST_BODIES: Record<string, object> = {
   "PATCH /web-maps/{id}": { title: "Renamed" },
   "POST /web-maps/{id}/layers": { title: "Wards", source: GEOJSON_SOURCE },
   "PATCH /layers/{id}": { title: "Renamed" },
+  "POST /surveys/{id}/exports": { format: "csv" },
   "PATCH /addresses": { isPublic: true },
   "POST /surveys/{id}/response-totals": {},
   "POST /surveys/{id}/question-summaries": { questions: [] },
@@ -252,6 +262,7 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
     .replace("/responses/{id}", `/responses/${scenario.response.id}`)
     .replace("/web-maps/{id}", `/web-maps/${scenario.webMapId}`)
     .replace("/layers/{id}", `/layers/${scenario.layerId}`)
+    .replace("/exports/{id}", `/exports/${scenario.exportId}`)
     .replace("{z}/{x}/{y}", "0/0/0")
     .replace("{wkid}", "27700")
     .replace("/feed-keys/{keyId}", `/feed-keys/${scenario.feed.keyId}`)
@@ -288,6 +299,7 @@ const test = baseTest.extend<{ scenario: Scenario }>({
       feed: await createFeed(admin, surveyId),
       webMapId,
       layerId,
+      exportId: await createExport(admin, surveyId),
       response,
       providerSettings,
     });
