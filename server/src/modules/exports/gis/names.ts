@@ -1,4 +1,5 @@
 import anyAscii from "any-ascii";
+import { allocateCaseInsensitiveName } from "../file-names.ts";
 
 export interface NameRules {
   maxLength: number;
@@ -90,12 +91,6 @@ export class NameAllocator {
     const { maxLength, sanitizeName, reservedNames } = this.rules;
     const abbreviation = abbreviateName(sanitizeName(preferredName), maxLength);
     const stem = reservedNames.includes(abbreviation.toLowerCase()) ? `${abbreviation}_` : abbreviation;
-    let name = stem;
-    for (let number = 2; this.usedNames.has(name.toLowerCase()); number++) {
-      const suffix = `_${number}`;
-      name = stem.slice(0, maxLength - suffix.length) + suffix;
-    }
-    this.usedNames.add(name.toLowerCase());
-    return name;
+    return allocateCaseInsensitiveName(stem, this.usedNames, maxLength);
   }
 }

@@ -1,11 +1,11 @@
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { Cell, DatasetColumn, DatasetTable } from "../../datasets/dataset.ts";
+import type { Cell, DatasetColumn, DatasetRow, DatasetTable } from "../../datasets/dataset.ts";
 import type { Point } from "../../projections/geometry.ts";
 import type { ExportContext } from "../export-writer.ts";
+import { writeTables, type TableWriter } from "../table-batches.ts";
 import { ColumnStatistics } from "./column-statistics.ts";
 import { projectGeopoints } from "./projection.ts";
-import { streamTableRows } from "./table-rows.ts";
 
 interface SpooledRow {
   cells: Cell[];
@@ -26,15 +26,17 @@ export interface SpooledColumn {
 }
 
 /** A table's rows on disk, one file a batch. Field types and widths depend on every row, so writers read twice. */
-export class TableSpool {
+export class TableSpool implements TableWriter {
   readonly columns: SpooledColumn[];
   readonly hasGeometry: boolean;
   rowCount = 0;
+  unprojectableCount = 0;
   private readonly batchRanges: RowRange[] = [];
 
   constructor(
     readonly table: DatasetTable,
     private readonly pathPrefix: string,
+    private readonly definition: string,
   ) {
     this.columns = table.columns.map((column, cellIndex) => ({
       column,
@@ -44,12 +46,18 @@ export class TableSpool {
     this.hasGeometry = !table.parent || table.columns.some(({ source }) => source.kind === "geopoint");
   }
 
-  async appendRows(rows: SpooledRow[]): Promise<void> {
-    for (const { cells } of rows) {
+  async appendRows(rows: DatasetRow[]): Promise<void> {
+    const geopoints = rows.map(({ geometry }) => geometry);
+    const points = await projectGeopoints(geopoints, this.definition);
+    const spooledRows: SpooledRow[] = [];
+    for (const [index, { cells, geometry }] of rows.entries()) {
+      const point = points[index] ?? null;
+      if (geometry && !point) this.unprojectableCount++;
       for (const { cellIndex, statistics } of this.columns) statistics.addCell(cells[cellIndex] ?? null);
+      spooledRows.push({ cells, point });
     }
     const range = { start: this.rowCount, end: this.rowCount + rows.length };
-    await writeFile(this.getBatchPath(range), JSON.stringify(rows));
+    await writeFile(this.getBatchPath(range), JSON.stringify(spooledRows));
     this.batchRanges.push(range);
     this.rowCount = range.end;
   }
@@ -70,19 +78,10 @@ export class TableSpool {
 /** Consumes the export's responses. A row that `definition` cannot show is kept with no point, and reported. */
 export async function spoolTables(context: ExportContext, definition: string): Promise<TableSpool[]> {
   const spools = context.dataset.tables.map(
-    (table, index) => new TableSpool(table, join(context.scratchDirectory, `table-${index}`)),
+    (table, index) => new TableSpool(table, join(context.scratchDirectory, `table-${index}`), definition),
   );
-  let unprojectableCount = 0;
-  for await (const rowsByTable of streamTableRows(context)) {
-    for (const spool of spools) {
-      const rows = rowsByTable.get(spool.table);
-      if (!rows) continue;
-      const geopoints = rows.map(({ geometry }) => geometry);
-      const points = await projectGeopoints(geopoints, definition);
-      unprojectableCount += geopoints.filter((geopoint, index) => geopoint && !points[index]).length;
-      await spool.appendRows(rows.map(({ cells }, index) => ({ cells, point: points[index] ?? null })));
-    }
-  }
+  await writeTables(context, new Map(spools.map((spool) => [spool.table, spool])));
+  const unprojectableCount = spools.reduce((total, spool) => total + spool.unprojectableCount, 0);
   if (unprojectableCount > 0) {
     context.addNotice({
       kind: "changed",
