@@ -5,14 +5,14 @@ import { SessionGate } from "~/features/auth/session-gate";
 import { SetPasswordPage } from "~/features/auth/set-password-page";
 import { SignInPage } from "~/features/auth/sign-in-page";
 import { SsoReturnPage } from "~/features/auth/sso-return-page";
-import { SurveyLayout } from "~/features/survey/survey-layout";
+import { SurveyIndex, SurveyLayout } from "~/features/survey/survey-layout";
 import { SurveyListPage } from "~/features/surveys/survey-list-page";
 import { AdminLayout, AdminOnly } from "./admin-layout";
 import { DialogProvider } from "./dialog-provider";
 import { RouteErrorPage } from "./route-error-page";
 
 const SURVEY_ROUTES: RouteObject[] = [
-  { index: true, element: <Navigate to="design" replace /> },
+  { index: true, Component: SurveyIndex },
   {
     path: "design",
     lazy: async () => ({ Component: (await import("~/features/designer/designer-page")).DesignerPage }),

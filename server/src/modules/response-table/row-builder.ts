@@ -31,7 +31,7 @@ export function createRowBuilder(
   dataset: Dataset,
   { columnNames, colorQuestionName }: RowPageRequest,
 ): (response: DatasetResponse) => ResponseRow {
-  const columnIndexes = columnNames.map((name) => getColumnIndex(dataset, name));
+  const columns = columnNames.map((name) => ({ name, index: getColumnIndex(dataset, name) }));
   const convertResponse = getConverter(dataset);
   return (response) => {
     const [{ cells }] = convertResponse(response);
@@ -46,7 +46,7 @@ export function createRowBuilder(
       missingFileCount: response.missingFileIds.length,
       isEdited: response.editedAt !== null,
       colorValue: typeof colorAnswer === "string" ? colorAnswer : null,
-      cells: columnIndexes.map((index) => cells[index] ?? null),
+      cells: Object.fromEntries(columns.map(({ name, index }) => [name, cells[index] ?? null])),
     };
   };
 }

@@ -36,7 +36,7 @@ const responseRowSchema = z
     isEdited: z.boolean(),
     colorValue: z.string().nullable(),
     cells: z
-      .array(z.union([z.string(), z.number()]).nullable())
+      .record(z.string(), z.union([z.string(), z.number()]).nullable())
       .describe("One for each of `columnNames`. A choice is its label."),
   })
   .meta({ id: "ResponseRow" });

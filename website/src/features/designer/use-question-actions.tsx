@@ -1,8 +1,8 @@
 import { MAX_NESTING_DEPTH, MAX_QUESTION_COUNT, type SurveyDefinition } from "@cairnfield/form-engine";
-import { Button, Group, Text } from "@mantine/core";
 import { notifications } from "@mantine/notifications";
 import { v4 as createUuid } from "uuid";
 import { showErrorToast } from "~/components/toasts";
+import { UNDO_TOAST_DURATION_MS, UndoMessage } from "~/components/undo-message";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { duplicateQuestion } from "./edits/duplicate-question";
 import { getOutline } from "./edits/outline";
@@ -20,7 +20,6 @@ import { useDesignerStore } from "./state/designer-context";
 import { getSelectedId, type DesignerStore, type Selection } from "./state/designer-store";
 import { useDraftReview } from "./state/draft-review";
 
-const UNDO_TOAST_DURATION_MS = 10_000;
 const LIMIT_TEXT = `A survey can have ${formatNumber(MAX_QUESTION_COUNT)} questions, in groups and repeats up to ${MAX_NESTING_DEPTH} deep.`;
 
 interface QuestionActions {
@@ -43,22 +42,7 @@ function showUndoToast(store: DesignerStore, text: string, hasWarning: boolean):
     withBorder: true,
     autoClose: UNDO_TOAST_DURATION_MS,
     onClose: unsubscribe,
-    message: (
-      <Group justify="space-between" wrap="nowrap" gap="xs">
-        <Text size="sm" miw={0}>
-          {text}
-        </Text>
-        <Button
-          variant="light"
-          size="xs"
-          flex="none"
-          aria-label="Undo delete"
-          onClick={store.getState().undoEdit}
-        >
-          Undo
-        </Button>
-      </Group>
-    ),
+    message: <UndoMessage text={text} onUndo={store.getState().undoEdit} />,
   });
 }
 

@@ -1,12 +1,12 @@
-import { isAttachmentType, isSelectType } from "@cairnfield/form-engine";
+import { isAttachmentType } from "@cairnfield/form-engine";
 import type { Dataset, DatasetQuestion } from "~/api/datasets";
-import { formatDay } from "./period-text";
 import type { AnswerCondition } from "./filter-state";
+import { formatDay } from "./period-text";
 
-export type Operator = AnswerCondition["operator"];
+type Operator = AnswerCondition["operator"];
 
 /** What a question's answer is compared with. `none` can only be answered or unanswered. */
-export type ValueKind = "choice" | "number" | "date" | "datetime" | "time" | "text" | "none";
+type ValueKind = "choice" | "number" | "date" | "datetime" | "time" | "text" | "none";
 
 export interface FilterQuestion extends DatasetQuestion {
   /** The label of the enclosing repeat. */
@@ -53,7 +53,7 @@ export function listFilterQuestions({ tables }: Dataset): FilterQuestion[] {
 }
 
 export function getValueKind({ type, columnType }: DatasetQuestion): ValueKind {
-  if (isSelectType(type)) return "choice";
+  if (type === "select_one" || type === "select_multiple") return "choice";
   if (type === "geopoint" || isAttachmentType(type)) return "none";
   return columnType === "integer" || columnType === "decimal" ? "number" : columnType;
 }

@@ -2,7 +2,6 @@ import { addDays, parseISO, startOfDay, subDays } from "date-fns";
 import { z } from "zod";
 import type { ResponseFilter } from "~/api/datasets";
 
-export const FILTER_PARAMETER = "filter";
 export const SEARCH_DEBOUNCE_MS = 300;
 
 /** The API's limits. */

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useSearchParams } from "react-router";
 import type { ResponseFilter } from "~/api/datasets";
+import { FILTER_PARAMETER } from "./filter-parameter";
 import {
   buildResponseFilter,
-  FILTER_PARAMETER,
   parseFilterState,
   serializeFilterState,
   type FilterState,

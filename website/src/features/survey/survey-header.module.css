@@ -9,9 +9,14 @@
   gap: 26px;
   margin-top: 8px;
   overflow-x: auto;
+  scrollbar-width: thin;
 }
 
 .tabs a {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 6px;
   padding-block: 10px 8px;
   border-bottom: 2px solid transparent;
   color: var(--cf-secondary-text);
@@ -27,8 +32,28 @@
   font-weight: 600;
 }
 
+.count {
+  padding-inline: 7px;
+  border-radius: 10px;
+  background: var(--cf-neutral-container);
+  font-size: 0.75rem;
+  font-weight: 600;
+  line-height: 20px;
+}
+
+[aria-current] > .count {
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+}
+
 @media (width < 48em) {
   .header {
+    padding-inline: 16px;
+  }
+
+  .tabs {
+    gap: 20px;
+    margin-inline: -16px;
     padding-inline: 16px;
   }
 }

@@ -1,22 +1,12 @@
 import { Group, Text, Title } from "@mantine/core";
 import type { ReactNode } from "react";
 import { IoGlobeOutline } from "react-icons/io5";
-import { NavLink } from "react-router";
 import { DocumentTitle } from "~/components/page";
 import { Pill } from "~/components/pill";
 import { getSurveyStatus, StatusPill } from "./survey-appearance";
 import classes from "./survey-header.module.css";
 import { useSurvey } from "./survey-layout";
-
-const TABS = [
-  { path: "overview", label: "Overview" },
-  { path: "design", label: "Design" },
-  { path: "responses", label: "Responses" },
-  { path: "reports", label: "Reports" },
-  { path: "share", label: "Share" },
-  { path: "integrations", label: "Integrations" },
-  { path: "settings", label: "Settings" },
-];
+import { SurveyTabLinks } from "./survey-tab-links";
 
 interface SurveyHeaderProps {
   /** These two replace the stored survey's, for a page that is editing the draft. */
@@ -57,13 +47,7 @@ export function SurveyHeader({ title, status, actions }: SurveyHeaderProps): Rea
         </Group>
         <Group gap="xs">{actions}</Group>
       </Group>
-      <nav className={classes.tabs} aria-label="Survey">
-        {TABS.map(({ path, label }) => (
-          <NavLink key={path} to={`/surveys/${survey.id}/${path}`}>
-            {label}
-          </NavLink>
-        ))}
-      </nav>
+      <SurveyTabLinks />
     </div>
   );
 }

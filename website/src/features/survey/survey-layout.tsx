@@ -2,7 +2,7 @@ import { Button } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoTrashOutline } from "react-icons/io5";
-import { Outlet, useOutletContext, useParams } from "react-router";
+import { Navigate, Outlet, useOutletContext, useParams } from "react-router";
 import { getSurveyQuery, type SurveyOverview } from "~/api/surveys";
 import { QueryState } from "~/components/query-state";
 import { StateMessage } from "~/components/state-message";
@@ -27,6 +27,11 @@ function DeletedSurvey({ survey }: { survey: SurveyOverview }): ReactNode {
       </Button>
     </StateMessage>
   );
+}
+
+/** Opens a published survey on its results, and any other in the designer. */
+export function SurveyIndex(): ReactNode {
+  return <Navigate to={useSurvey().version === null ? "design" : "overview"} replace />;
 }
 
 export function SurveyLayout(): ReactNode {

@@ -1,0 +1,220 @@
+.page {
+  --detail-width: 376px;
+
+  position: relative;
+  display: flex;
+  flex: 1;
+  min-height: 0;
+}
+
+.page:has(.detailPane) {
+  padding-right: var(--detail-width);
+}
+
+.scrollArea {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  overflow-y: auto;
+}
+
+/* Positioned against `.page`, so it spans the header and does not scroll with it. */
+.detailPane {
+  position: absolute;
+  inset: 0 0 0 auto;
+  width: var(--detail-width);
+  border-left: 1px solid var(--cf-border);
+  background: var(--cf-background);
+  box-shadow: -8px 0 24px rgb(34 20 29 / 8%);
+}
+
+.card {
+  position: relative;
+  display: flex;
+  flex: 1 1 0;
+  flex-direction: column;
+  min-height: 520px;
+  margin-bottom: 8px;
+  overflow: hidden;
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-lg);
+}
+
+.card > * + * {
+  border-top: 1px solid var(--cf-border);
+}
+
+.map {
+  position: relative;
+  flex: 0 0 44%;
+  min-height: 260px;
+}
+
+.mapControl,
+.colorSelect.colorSelect {
+  height: 32px;
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-background);
+  box-shadow: var(--mantine-shadow-sm);
+  font-size: 0.8125rem;
+  font-weight: 500;
+  text-overflow: ellipsis;
+}
+
+.colorSelect.colorSelect:focus {
+  border-color: var(--cf-brand);
+}
+
+.mapControl {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding-inline: 10px;
+  cursor: pointer;
+}
+
+.rows {
+  display: flex;
+  flex: 1 1 0;
+  flex-direction: column;
+  overflow: auto;
+  scroll-padding-top: 36px;
+}
+
+.rows[aria-busy="true"] tbody {
+  opacity: 0.55;
+  transition: opacity 150ms 150ms;
+}
+
+.table.table {
+  border-collapse: separate;
+  border-spacing: 0;
+  font-size: 0.8125rem;
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}
+
+.table thead {
+  position: sticky;
+  z-index: 2;
+  top: 0;
+}
+
+.table :is(th, td) {
+  height: 37px;
+  padding: 0 10px;
+  border-bottom: 1px solid var(--cf-border);
+  background: var(--row-background, var(--cf-surface));
+}
+
+.row {
+  --row-background: var(--cf-background);
+
+  cursor: pointer;
+}
+
+.row:is(:hover, :has(:checked)) {
+  --row-background: var(--cf-tinted-background);
+}
+
+.row.row[aria-current="true"] {
+  --row-background: var(--cf-primary-container);
+}
+
+.row[aria-current="true"] > :first-child {
+  box-shadow: inset 3px 0 var(--cf-brand);
+}
+
+.table .checkboxCell {
+  width: 42px;
+  padding: 0;
+}
+
+.checkboxCell > label {
+  display: flex;
+  align-items: center;
+  height: 36px;
+  padding-inline: 18px 8px;
+  cursor: pointer;
+}
+
+.receivedCell {
+  width: 1px;
+  color: var(--cf-secondary-text);
+}
+
+.openButton.openButton {
+  min-width: 24px;
+  min-height: 24px;
+  font: inherit;
+  font-weight: 600;
+}
+
+.row[aria-current="true"] .openButton {
+  color: var(--cf-primary);
+}
+
+.sortButton.sortButton {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  min-height: 24px;
+  color: var(--cf-text);
+  font: inherit;
+}
+
+.cellContent {
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  vertical-align: middle;
+}
+
+.cellText,
+.headingText {
+  max-width: 220px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.headingText {
+  display: inline-block;
+  max-width: 130px;
+  vertical-align: middle;
+}
+
+.secondaryText {
+  color: var(--cf-secondary-text);
+}
+
+.dot {
+  flex: none;
+  width: 10px;
+  height: 10px;
+  border-radius: 50%;
+}
+
+/* The time and the marks stay in view while the answers scroll sideways. */
+@media (width >= 48em) {
+  .receivedCell {
+    position: sticky;
+    z-index: 1;
+    right: 0;
+  }
+}
+
+@media (width < 48em) {
+  .card {
+    min-height: 700px;
+  }
+
+  .map {
+    flex-basis: 280px;
+  }
+
+  .table td {
+    height: 44px;
+  }
+}

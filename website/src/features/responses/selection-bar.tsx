@@ -1,0 +1,75 @@
+import { Button, Group, Text } from "@mantine/core";
+import { notifications } from "@mantine/notifications";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { IoArrowUndoOutline, IoTrashOutline } from "react-icons/io5";
+import { deleteResponses, restoreResponses } from "~/api/responses";
+import { showToast } from "~/components/toasts";
+import { UNDO_TOAST_DURATION_MS, UndoMessage } from "~/components/undo-message";
+import { useSurvey } from "~/features/survey/survey-layout";
+import { formatCount, formatNumber } from "~/text/quantities";
+import type { RowSelection } from "./use-row-selection";
+
+function showUndoToast(text: string, onUndo: () => void): void {
+  const toastId = notifications.show({
+    role: "status",
+    color: "var(--cf-success)",
+    withBorder: true,
+    autoClose: UNDO_TOAST_DURATION_MS,
+    message: <UndoMessage text={text} onUndo={undoOnce} />,
+  });
+
+  function undoOnce(): void {
+    notifications.hide(toastId);
+    onUndo();
+  }
+}
+
+interface SelectionBarProps {
+  selection: RowSelection;
+  isDeletedView: boolean;
+}
+
+/** The actions on the selected rows. It shows nothing while there are none. */
+export function SelectionBar({ selection, isDeletedView }: SelectionBarProps): ReactNode {
+  const { id: surveyId } = useSurvey();
+  const restoration = useMutation({
+    mutationFn: (responseIds: string[]) => restoreResponses(surveyId, responseIds),
+    onSuccess: (count, responseIds) => {
+      selection.setSelected(responseIds, false);
+      showToast(`${formatCount(count, "response")} restored.`);
+    },
+  });
+  const deletion = useMutation({
+    mutationFn: (responseIds: string[]) => deleteResponses(surveyId, responseIds),
+    onSuccess: (count, responseIds) => {
+      selection.setSelected(responseIds, false);
+      showUndoToast(`${formatCount(count, "response")} deleted.`, () => restoration.mutate(responseIds));
+    },
+  });
+  const action = isDeletedView
+    ? { label: "Restore", color: "primary", icon: IoArrowUndoOutline, mutation: restoration }
+    : { label: "Delete", color: "error", icon: IoTrashOutline, mutation: deletion };
+
+  if (selection.ids.length === 0) return null;
+  return (
+    <Group role="group" aria-label="Selection" gap={4} pl="md" pr={8} py={6} bg="var(--cf-tinted-background)">
+      <Text role="status" fz={13} flex={1}>
+        <b>{formatNumber(selection.ids.length)} selected.</b> Export takes only these.
+      </Text>
+      <Button variant="subtle" color="neutral" size="xs" px="xs" onClick={selection.clear}>
+        Clear
+      </Button>
+      <Button
+        variant="light"
+        color={action.color}
+        size="xs"
+        leftSection={<action.icon size={16} aria-hidden />}
+        loading={action.mutation.isPending}
+        onClick={() => action.mutation.mutate(selection.ids)}
+      >
+        {action.label}
+      </Button>
+    </Group>
+  );
+}

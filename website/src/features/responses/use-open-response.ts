@@ -1,0 +1,53 @@
+import { useQuery } from "@tanstack/react-query";
+import { useSearchParams } from "react-router";
+import { getRowPageQuery, type ResponseRow } from "~/api/response-table";
+import { useSurvey } from "~/features/survey/survey-layout";
+import type { RowPages } from "./use-row-pages";
+
+const RESPONSE_PARAMETER = "response";
+
+export interface OpenResponse {
+  id: string | undefined;
+  /** Also for a response that is not on the current page, unless it is deleted. */
+  row: ResponseRow | undefined;
+  /** Undefined closes it. */
+  setId: (responseId: string | undefined) => void;
+  openPrevious: (() => void) | undefined;
+  openNext: (() => void) | undefined;
+}
+
+/** The response in the detail panel, which is kept in the address. */
+export function useOpenResponse({ query, links, showPage }: RowPages): OpenResponse {
+  const [searchParams, setSearchParams] = useSearchParams();
+  const id = searchParams.get(RESPONSE_PARAMETER) ?? undefined;
+  const rows = query.data?.rows ?? [];
+  const rowIndex = rows.findIndex((row) => row.id === id);
+  const { data: offPageResult } = useQuery({
+    ...getRowPageQuery(useSurvey().id, { filter: { responseIds: id ? [id] : [] }, columnNames: [] }),
+    enabled: id !== undefined && query.isSuccess && rowIndex < 0,
+  });
+
+  function setId(responseId: string | undefined): void {
+    const nextParams = new URLSearchParams(searchParams);
+    if (responseId === undefined) nextParams.delete(RESPONSE_PARAMETER);
+    else nextParams.set(RESPONSE_PARAMETER, responseId);
+    // Only opening the panel adds to the history, so that Back closes it.
+    setSearchParams(nextParams, { replace: id !== undefined });
+  }
+
+  function getNeighborOpener(step: 1 | -1): (() => void) | undefined {
+    if (rowIndex < 0) return undefined;
+    const neighbor = rows[rowIndex + step];
+    if (neighbor) return () => setId(neighbor.id);
+    const [position, edgeRowIndex] = step > 0 ? [links?.next, 0] : [links?.previous, -1];
+    return position && (() => showPage(position, (page) => setId(page.rows.at(edgeRowIndex)?.id ?? id)));
+  }
+
+  return {
+    id,
+    row: rows[rowIndex] ?? offPageResult?.rows[0],
+    setId,
+    openPrevious: getNeighborOpener(-1),
+    openNext: getNeighborOpener(1),
+  };
+}
