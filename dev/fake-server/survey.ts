@@ -96,7 +96,7 @@ export class FakeSurvey {
   }
 
   getDetail(): Omit<Schemas["Survey"], "webMap"> {
-    return { ...this.getSummary(), definition: this.latestDefinition };
+    return { ...this.getSummary(), definition: this.latestDefinition, webhookIds: [] };
   }
 
   getPublicDetail(): Omit<Schemas["PublicSurvey"], "webMap"> {

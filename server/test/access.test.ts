@@ -34,6 +34,7 @@ import {
   uploadAddresses,
   uploadFeatures,
 } from "./support/web-maps.ts";
+import { createWebhook, listDeliveries, Receiver } from "./support/webhooks.ts";
 import { createLinkToken, sendRedemption } from "./support/website-session.ts";
 
 /**
@@ -134,6 +135,17 @@ const ACCESS_TABLE = [
     statuses: [200, 200, 200, 200, 200],
     route: "GET /feeds/{key}/attachments/{responseId}/{attachmentId}.{extension}",
   },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/webhooks" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /surveys/{id}/webhooks" },
+  { statuses: [401, 404, 403, 403, 200], route: "PATCH /webhooks/{id}" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /webhooks/{id}" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /webhooks/{id}/secret" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /webhooks/{id}/secret" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /webhooks/{id}/test" },
+  { statuses: [401, 404, 403, 403, 200], route: "POST /webhooks/{id}/retry" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /webhooks/{id}/deliveries" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /webhooks/{id}/deliveries/{deliveryId}" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /webhooks/{id}/deliveries/{deliveryId}/attempts" },
   { statuses: [200, 200, 200, 200, 200], route: "GET /public/{code}/web-map" },
   { statuses: [401, 404, 404, 200, 200], route: "GET /surveys/{id}/web-map" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /projections/{wkid}" },
@@ -167,6 +179,8 @@ interface Scenario {
   feed: TestFeed;
   webMapId: string;
   layerId: string;
+  webhookId: string;
+  deliveryId: string;
   exportId: string;
   /** The author's response, whose `PHOTO` is received. */
   response: ResponseSubmission;
@@ -194,6 +208,8 @@ const REQUEST_BODIES: Record<string, object> = {
   "POST /web-maps/{id}/layers": { title: "Wards", source: GEOJSON_SOURCE },
   "PATCH /layers/{id}": { title: "Renamed" },
   "POST /surveys/{id}/exports": { format: "csv" },
+  "POST /surveys/{id}/webhooks": { url: "https://hooks.example.org", events: ["add"] },
+  "PATCH /webhooks/{id}": { isPaused: true },
   "PATCH /addresses": { isPublic: true },
   "POST /surveys/{id}/response-totals": {},
   "POST /surveys/{id}/question-summaries": { questions: [] },
@@ -263,6 +279,8 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
     .replace("/web-maps/{id}", `/web-maps/${scenario.webMapId}`)
     .replace("/layers/{id}", `/layers/${scenario.layerId}`)
     .replace("/exports/{id}", `/exports/${scenario.exportId}`)
+    .replace("/webhooks/{id}", `/webhooks/${scenario.webhookId}`)
+    .replace("{deliveryId}", scenario.deliveryId)
     .replace("{z}/{x}/{y}", "0/0/0")
     .replace("{wkid}", "27700")
     .replace("/feed-keys/{keyId}", `/feed-keys/${scenario.feed.keyId}`)
@@ -284,7 +302,9 @@ const test = baseTest.extend<{ scenario: Scenario }>({
     const surveyId = await createPublishedSurvey(admin, { definition: DEFINITION, allowEdit: true, sharing });
     const publicCode = await enablePublicAccess(admin, surveyId);
     const response = await createResponse(member, surveyId, declareFiles(PHOTO));
+    const { id: webhookId } = await createWebhook(admin, surveyId, { url: (await Receiver.start()).url });
     await uploadFile(member, response.id, PHOTO).expect(201);
+    const [{ id: deliveryId }] = await listDeliveries(admin, webhookId);
     const groupId = await createGroup(admin);
     const { settings: providerSettings } = await configureProvider(admin);
     const webMapId = await createWebMap(admin);
@@ -299,6 +319,8 @@ const test = baseTest.extend<{ scenario: Scenario }>({
       feed: await createFeed(admin, surveyId),
       webMapId,
       layerId,
+      webhookId,
+      deliveryId,
       exportId: await createExport(admin, surveyId),
       response,
       providerSettings,

@@ -21,6 +21,8 @@ interface OutboundRequest {
   body?: unknown;
   maxBodyBytes?: number;
   timeoutMs?: number;
+  /** Replaces `timeoutMs`. */
+  signal?: AbortSignal;
 }
 
 interface Agents {
@@ -69,6 +71,7 @@ export class OutboundClient {
       body,
       maxBodyBytes = MAX_RESPONSE_BODY_BYTES,
       timeoutMs = REQUEST_TIMEOUT_MS,
+      signal = AbortSignal.timeout(timeoutMs),
     } = request;
     const { protocol, hostname, href } = new URL(url);
     if (protocol !== "https:" && !(protocol === "http:" && this.policy.allowsPlainHttp)) {
@@ -84,7 +87,7 @@ export class OutboundClient {
       proxy: false,
       maxRedirects: 0,
       maxContentLength: maxBodyBytes,
-      signal: AbortSignal.timeout(timeoutMs),
+      signal,
       responseType: "arraybuffer",
       validateStatus: null,
     });

@@ -1,4 +1,4 @@
-import { run, type TaskList } from "graphile-worker";
+import { run, type ParsedCronItem, type TaskList } from "graphile-worker";
 import { createPool } from "../db/database.ts";
 import type { ServiceDependencies } from "../dependencies.ts";
 import { createExportJobGroup } from "../modules/exports/jobs.ts";
@@ -12,6 +12,8 @@ const ABORT_DELAY_MS = 3_000;
 export interface JobGroup {
   concurrency: number;
   taskList: TaskList;
+  /** Tasks that run on a schedule, on one of the servers. */
+  parsedCronItems?: ParsedCronItem[];
 }
 
 export function listJobGroups(services: Services): JobGroup[] {
@@ -31,10 +33,16 @@ export async function startJobRunners(dependencies: ServiceDependencies): Promis
     gracefulShutdownAbortTimeout: ABORT_DELAY_MS,
     parsedCronItems: [],
   };
-  const jobGroups = listJobGroups(createServices({ ...dependencies, pool }));
+  const services = createServices({ ...dependencies, pool });
+  const jobGroups = listJobGroups(services);
   const runners = await Promise.all(jobGroups.map((jobGroup) => run({ ...options, ...jobGroup })));
+  const { webhookDispatcher } = services;
+  webhookDispatcher.startPolling();
   return async () => {
-    await Promise.all(runners.map((runner) => runner.stop()));
+    await Promise.all([
+      webhookDispatcher.stopPolling(ABORT_DELAY_MS),
+      ...runners.map((runner) => runner.stop()),
+    ]);
     await pool.end();
   };
 }

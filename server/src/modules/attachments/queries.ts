@@ -5,6 +5,7 @@ import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { surveys } from "../../db/schema/surveys.ts";
 import { isResponseVisibleTo } from "../responses/queries.ts";
 import type { User } from "../users/schemas.ts";
+import { enqueueEvent } from "../webhooks/event-queries.ts";
 import type { AttachmentDeclaration } from "./schemas.ts";
 
 export type AttachmentFile = typeof attachmentFiles.$inferSelect;
@@ -88,16 +89,20 @@ export async function insertAttachmentFile(database: Database, file: AttachmentF
   return rowCount === 1;
 }
 
-/** Keeps the time of an earlier completion. */
-export async function markResponseComplete(
-  database: Database,
+/**
+ * Call this once for a revision, in the transaction that leaves it with no missing file. The first such revision
+ * completes the response and is the webhooks' `add` event; each later one is an `edit`.
+ */
+export async function recordCompleteRevision(
+  transaction: Database,
   responseId: string,
   completedAt: Date,
 ): Promise<void> {
-  await database
+  const { rowCount } = await transaction
     .update(responses)
     .set({ completedAt })
     .where(and(eq(responses.id, responseId), isNull(responses.completedAt)));
+  await enqueueEvent(transaction, responseId, rowCount === 1 ? "add" : "edit", completedAt);
 }
 
 export async function findVisibleFile(

@@ -12,7 +12,7 @@ import {
   findVisibleFile,
   insertAttachmentFile,
   lockDeclarations,
-  markResponseComplete,
+  recordCompleteRevision,
   selectAllDeclarations,
   selectMissingAttachmentIds,
   type AttachmentFile,
@@ -115,7 +115,7 @@ export class AttachmentService {
       const missingAttachmentIds = await selectMissingAttachmentIds(transaction, responseId, declarations);
       const isCurrentFile = declarations.some(({ id }) => id === attachmentId);
       if (isInserted && isCurrentFile && missingAttachmentIds.length === 0) {
-        await markResponseComplete(transaction, responseId, receivedAt);
+        await recordCompleteRevision(transaction, responseId, receivedAt);
       }
       return {
         receipt: { attachmentId, remoteKey: storageKey, missingAttachmentIds },

@@ -4,8 +4,9 @@ import { users } from "../../db/schema/accounts.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
 import { formerGrants } from "../../db/schema/sharing.ts";
 import { surveys, surveyVersions } from "../../db/schema/surveys.ts";
-import { markResponseComplete, selectMissingAttachmentIds } from "../attachments/queries.ts";
+import { recordCompleteRevision, selectMissingAttachmentIds } from "../attachments/queries.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
+import { buildEnqueueStatement, HAS_WEBHOOKS } from "../webhooks/event-queries.ts";
 
 type ResponseRow = Omit<
   typeof responses.$inferSelect,
@@ -33,6 +34,7 @@ export interface SubmissionState {
   deletedAt: Date | null;
   isVersionRetired: boolean;
   isShared: boolean;
+  hasWebhooks: boolean;
   formerGrant: { latestVersion: number; heldUntil: Date } | null;
   /** The response with the submitted id, in any organization: ids are unique across the server. */
   storedResponse: StoredResponse | null;
@@ -67,6 +69,7 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
       deletedAt: surveys.deletedAt,
       isVersionRetired: sql<boolean>`${surveyVersions.isRetired} is true`,
       isShared: isSharedWithUser(userId),
+      hasWebhooks: HAS_WEBHOOKS,
       formerGrant: { latestVersion: formerGrants.latestVersion, heldUntil: formerGrants.heldUntil },
       storedResponse: {
         surveyId: responses.surveyId,
@@ -105,11 +108,11 @@ export function prepareFindSubmissionState(database: Database): FindSubmissionSt
   };
 }
 
-export type InsertResponse = (response: ResponseRow) => Promise<boolean>;
+export type InsertResponse = (response: ResponseRow, hasWebhooks: boolean) => Promise<boolean>;
 
-/** The statement returns false if a response with that id exists. */
+/** Returns false if a response with that id exists. The same statement enqueues a complete response's event. */
 export function prepareInsertResponse(database: Database): InsertResponse {
-  const statement = database
+  const insertion = database
     .insert(responses)
     .values({
       id: sql.placeholder("id"),
@@ -130,9 +133,21 @@ export function prepareInsertResponse(database: Database): InsertResponse {
       revisedBy: sql.placeholder("revisedBy"),
       revisedAt: sql.placeholder("revisedAt"),
     })
-    .onConflictDoNothing({ target: responses.id })
-    .prepare("insert_response");
-  return async (response) => {
+    .onConflictDoNothing({ target: responses.id });
+  const inserted = database
+    .$with("inserted", {})
+    .as(sql`${insertion.getSQL()} returning id, survey_id, revision_id`);
+  const enqueued = database
+    .$with("enqueued", {})
+    .as(buildEnqueueStatement(sql`inserted`, "add", sql.placeholder("completedAt")));
+  const statement = insertion.prepare("insert_response");
+  const statementWithEvent = database
+    .with(inserted, enqueued)
+    .select({ id: sql`id` })
+    .from(sql`inserted`)
+    .prepare("insert_response_with_event");
+  return async (response, hasWebhooks) => {
+    if (hasWebhooks && response.completedAt) return (await statementWithEvent.execute(response)).length === 1;
     const { rowCount } = await statement.execute(response);
     return rowCount === 1;
   };
@@ -169,9 +184,7 @@ export function replaceRevision(
     await transaction.insert(responseRevisions).values({ ...current, responseId });
     await transaction.update(responses).set(revision).where(eq(responses.id, responseId));
     const missingIds = await selectMissingAttachmentIds(transaction, responseId, revision.attachments);
-    if (!current.completedAt && missingIds.length === 0) {
-      await markResponseComplete(transaction, responseId, revision.revisedAt);
-    }
+    if (missingIds.length === 0) await recordCompleteRevision(transaction, responseId, revision.revisedAt);
     return missingIds;
   });
 }

@@ -90,7 +90,7 @@ export class SubmissionService {
     if (!state) throw user ? createNotFoundError("survey", surveyId) : createUnknownCodeError();
 
     const action = resolveSubmissionAction(request, state);
-    const missingAttachmentIds = await this.applyAction(action, request);
+    const missingAttachmentIds = await this.applyAction(action, request, state.hasWebhooks);
     // A parallel request wrote this response first, so decide again from what it stored.
     if (!missingAttachmentIds) return this.submitResponse(request);
     return {
@@ -114,10 +114,14 @@ export class SubmissionService {
   }
 
   /** Returns the ids of the current revision's missing files, or undefined if a parallel request wrote first. */
-  private applyAction(action: SubmissionAction, request: SubmissionRequest): Promise<string[] | undefined> {
+  private applyAction(
+    action: SubmissionAction,
+    request: SubmissionRequest,
+    hasWebhooks: boolean,
+  ): Promise<string[] | undefined> {
     switch (action.type) {
       case "insert":
-        return this.storeFirstRevision(request);
+        return this.storeFirstRevision(request, hasWebhooks);
       case "revise":
         return this.storeNextRevision(request, action.storedResponse);
       case "replay":
@@ -129,12 +133,15 @@ export class SubmissionService {
     }
   }
 
-  private async storeFirstRevision(request: SubmissionRequest): Promise<string[] | undefined> {
+  private async storeFirstRevision(
+    request: SubmissionRequest,
+    hasWebhooks: boolean,
+  ): Promise<string[] | undefined> {
     const { user, surveyId, submission } = request;
     const revision = await this.buildValidRevision(request, submission.submittedAt, user?.email);
     if (!user) assertWithinAnonymousLimit(revision.attachments);
     const missingIds = revision.attachments.map(({ id }) => id);
-    const isInserted = await this.insertResponse({
+    const response = {
       id: submission.id,
       surveyId,
       userId: user?.id ?? null,
@@ -142,7 +149,8 @@ export class SubmissionService {
       receivedAt: revision.revisedAt,
       completedAt: missingIds.length === 0 ? revision.revisedAt : null,
       ...revision,
-    });
+    };
+    const isInserted = await this.insertResponse(response, hasWebhooks);
     return isInserted ? missingIds : undefined;
   }
 

@@ -4,6 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 import type { User } from "../users/schemas.ts";
+import { WEBHOOK_IDS } from "../webhooks/event-queries.ts";
 import type { Survey, SurveySummary } from "./schemas.ts";
 
 export const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
@@ -61,7 +62,7 @@ export async function findVisibleSurvey(
   surveyId: string,
 ): Promise<Omit<Survey, "webMap"> | undefined> {
   const [survey] = await database
-    .select({ ...summaryColumns, definition: surveyVersions.definition })
+    .select({ ...summaryColumns, definition: surveyVersions.definition, webhookIds: WEBHOOK_IDS })
     .from(surveys)
     .leftJoin(
       surveyVersions,

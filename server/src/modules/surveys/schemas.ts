@@ -36,6 +36,9 @@ export const surveySchema = surveySummarySchema
       .nullable()
       .describe("The definition of `version`; null until published."),
     webMap: surveyMapSchema,
+    webhookIds: z
+      .array(idSchema)
+      .describe("Only the server calls webhooks, so no URL or secret is included."),
   })
   .meta({ id: "Survey" });
 
