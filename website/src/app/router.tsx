@@ -26,6 +26,12 @@ const SURVEY_ROUTES: RouteObject[] = [
     lazy: async () => ({ Component: (await import("~/features/responses/responses-page")).ResponsesPage }),
   },
   {
+    path: "responses/:responseId/edit",
+    lazy: async () => ({
+      Component: (await import("~/features/response-detail/edit/edit-page")).EditResponsePage,
+    }),
+  },
+  {
     path: "reports",
     lazy: async () => ({ Component: (await import("~/features/reports/reports-page")).ReportsPage }),
   },
@@ -80,6 +86,16 @@ const SIGNED_IN_ROUTES: RouteObject[] = [
   { path: "*", Component: NotFoundState },
 ];
 
+/** Pages without the sidebar. */
+const PRINT_ROUTES: RouteObject[] = [
+  {
+    path: "surveys/:surveyId/responses/:responseId/print",
+    lazy: async () => ({
+      Component: (await import("~/features/response-detail/print/print-page")).PrintResponsePage,
+    }),
+  },
+];
+
 export const router = createBrowserRouter(
   [
     {
@@ -101,6 +117,14 @@ export const router = createBrowserRouter(
             </SessionGate>
           ),
           children: [{ ErrorBoundary: RouteErrorPage, children: SIGNED_IN_ROUTES }],
+        },
+        {
+          element: (
+            <SessionGate>
+              <AdminOnly />
+            </SessionGate>
+          ),
+          children: PRINT_ROUTES,
         },
       ],
     },

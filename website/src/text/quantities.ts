@@ -1,4 +1,4 @@
-import { differenceInDays, format, formatDistanceStrict, isSameYear } from "date-fns";
+import { differenceInDays, format, formatDistanceStrict, isSameYear, isToday, parseISO } from "date-fns";
 
 const MAX_RELATIVE_DAY_COUNT = 7;
 const JUST_NOW_MS = 60_000;
@@ -14,6 +14,12 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 export function formatDate(timestamp: string | Date): string {
   return format(timestamp, isSameYear(timestamp, new Date()) ? "d MMM" : "d MMM yyyy");
+}
+
+/** Such as "Today 10:38" or "15 Oct 16:40". */
+export function formatTimestamp(timestamp: string): string {
+  const time = parseISO(timestamp);
+  return `${isToday(time) ? "Today" : formatDate(time)} ${format(time, "HH:mm")}`;
 }
 
 /** "4 minutes ago" within a week, and otherwise the date. */

@@ -1,4 +1,5 @@
 import { client, type Schemas } from "~/api/client";
+import { buildAttachmentBody } from "~/api/responses";
 import type { Attachment } from "~/features/web-form/state/form-store";
 import { classifyRefusal, RequestFailure } from "./request-failure";
 
@@ -45,15 +46,11 @@ export async function postSubmission(surveyId: string, submission: Submission): 
 }
 
 /** Has no timeout, because `fetch` cannot tell a slow upload from a stalled one. */
-export async function postAttachment(responseId: string, { id, bytes, mime }: Attachment): Promise<string[]> {
-  const parts = new FormData();
-  parts.append("attachmentId", id);
-  parts.append("file", new Blob([bytes], { type: mime }), id);
+export async function postAttachment(responseId: string, attachment: Attachment): Promise<string[]> {
   const request = client.POST("/responses/{id}/attachments", {
     ...ANONYMOUS,
     params: { path: { id: responseId } },
-    body: { attachmentId: id, file: id },
-    bodySerializer: () => parts,
+    ...buildAttachmentBody(attachment),
   });
-  return (await readBody(request, ({ attachmentId }) => attachmentId === id)).missingAttachmentIds;
+  return (await readBody(request, ({ attachmentId }) => attachmentId === attachment.id)).missingAttachmentIds;
 }

@@ -111,15 +111,24 @@ interface FormFooterProps {
   onSubmit: () => void;
 }
 
-export function FormFooter({ onSubmit }: FormFooterProps): ReactNode {
+/** `children` are the page's buttons, which an open row replaces with its own. */
+export function FormFooterFrame({ children }: { children: ReactNode }): ReactNode {
   const openRow = useFormSelector((form) => getPosition(form).openRow);
   const isCapturing = useFormSelector((form) => form.pendingCaptureCount > 0);
   return (
     <fieldset className={classes.footer} disabled={isCapturing}>
       <ErrorSummary />
       <Group gap="xs" wrap="nowrap">
-        {openRow ? <RowButtons row={openRow} /> : <PageButtons onSubmit={onSubmit} />}
+        {openRow ? <RowButtons row={openRow} /> : children}
       </Group>
     </fieldset>
+  );
+}
+
+export function FormFooter({ onSubmit }: FormFooterProps): ReactNode {
+  return (
+    <FormFooterFrame>
+      <PageButtons onSubmit={onSubmit} />
+    </FormFooterFrame>
   );
 }

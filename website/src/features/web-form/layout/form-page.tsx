@@ -108,7 +108,7 @@ export function FormPage({ onScrollTo }: FormPageProps): ReactNode {
       }
       tabIndex={-1}
       className={classes.page}
-      data-single-question={(!openRow && !page.groupPath) || undefined}
+      data-single-question={(!openRow && !page.groupPath && page.questionPaths.length === 1) || undefined}
     >
       {openRow && <RowHeading row={openRow} />}
       {paths.map((path) => (

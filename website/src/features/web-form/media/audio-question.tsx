@@ -99,7 +99,7 @@ export function AudioQuestion(props: QuestionInputProps): ReactNode {
         <CapturedCard
           {...captureProps}
           kind="audio"
-          sizeBytes={attachment.sizeBytes}
+          file={attachment}
           onDelete={() => setAttachment(undefined)}
         >
           <audio ref={sourceRef} className={classes.player} controls aria-label={label} />

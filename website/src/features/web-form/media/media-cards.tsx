@@ -4,10 +4,11 @@ import { Group, Loader, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { IconType } from "react-icons";
-import { IoCheckmarkCircle } from "react-icons/io5";
+import { IoCheckmarkCircle, IoCloudOfflineOutline } from "react-icons/io5";
 import controls from "../controls/controls.module.css";
 import { DeleteButton } from "../controls/delete-button";
 import { FormButton } from "../controls/form-button";
+import type { Attachment, StoredFile } from "../state/form-store";
 import classes from "./media.module.css";
 
 interface CaptureProps {
@@ -31,7 +32,7 @@ export function CaptureTarget({ kind, icon: Icon, isReadOnly, isBusy, onCapture 
 }
 
 interface CapturedCardProps extends CaptureProps {
-  sizeBytes: number;
+  file: Attachment | StoredFile;
   onDelete: () => void;
   /** The preview. */
   children: ReactNode;
@@ -43,22 +44,30 @@ export function CapturedCard({
   isReadOnly,
   isBusy,
   onCapture,
-  sizeBytes,
+  file,
   onDelete,
   children,
 }: CapturedCardProps): ReactNode {
   const { t } = useTranslation();
+  const isMissing = "url" in file && file.url === undefined;
+  const StatusIcon = isMissing ? IoCloudOfflineOutline : IoCheckmarkCircle;
   return (
     <div className={controls.card}>
-      {children}
+      {!isMissing && children}
       <div className={controls.cardFooter}>
         <Text component="div" flex="1 1 auto" role="status">
-          <Group gap={4} wrap="nowrap" c="var(--cf-success)" fz="sm" fw={600}>
-            <IoCheckmarkCircle size={16} aria-hidden />
-            {t(`media.${kind}.added`)}
+          <Group
+            gap={4}
+            wrap="nowrap"
+            c={isMissing ? "var(--cf-warning)" : "var(--cf-success)"}
+            fz="sm"
+            fw={600}
+          >
+            <StatusIcon size={16} aria-hidden />
+            {t(isMissing ? "web.fileMissing" : `media.${kind}.added`)}
           </Group>
           <Text size="xs" c="dimmed">
-            {formatByteCount(t, sizeBytes)}
+            {formatByteCount(t, file.sizeBytes)}
           </Text>
         </Text>
         {!isReadOnly && (

@@ -44,7 +44,7 @@ export function PhotoQuestion(props: QuestionInputProps): ReactNode {
         <CapturedCard
           {...captureProps}
           kind="photo"
-          sizeBytes={attachment.sizeBytes}
+          file={attachment}
           onDelete={() => setAttachment(undefined)}
         >
           <img ref={sourceRef} className={classes.photo} alt={label} />

@@ -20,7 +20,7 @@ export function SignatureQuestion(props: QuestionInputProps): ReactNode {
         <CapturedCard
           {...captureProps}
           kind="signature"
-          sizeBytes={attachment.sizeBytes}
+          file={attachment}
           onDelete={() => setAttachment(undefined)}
         >
           <img ref={sourceRef} className={classes.signature} alt={label} />

@@ -6,10 +6,10 @@ import { useStore } from "zustand";
 import type { QuestionInputProps } from "../questions/question-input-props";
 import { changeAttachment } from "../state/answer-actions";
 import { useFormHost } from "../state/form-context";
-import type { Attachment } from "../state/form-store";
+import type { Attachment, StoredFile } from "../state/form-store";
 
 interface AttachmentAnswer {
-  attachment: Attachment | undefined;
+  attachment: Attachment | StoredFile | undefined;
   /** Gives an `img` or `audio` element the file as its source. */
   sourceRef: RefCallback<HTMLImageElement | HTMLAudioElement>;
   setAttachment: (attachment: Attachment | undefined) => void;
@@ -20,12 +20,20 @@ interface AttachmentAnswer {
 export function useAttachment({ path, value }: QuestionInputProps): AttachmentAnswer {
   const { t } = useTranslation();
   const { store } = useFormHost();
-  const attachment = useStore(store, ({ attachments }) => attachments[getScalarText(value)]);
+  const fileId = getScalarText(value);
+  const attachment = useStore(
+    store,
+    ({ attachments, storedFiles }) => attachments[fileId] ?? storedFiles?.[fileId],
+  );
   const [failureText, setFailureText] = useState<string>();
 
   const sourceRef = useCallback(
     (element: HTMLImageElement | HTMLAudioElement | null) => {
       if (!element || !attachment) return undefined;
+      if ("url" in attachment) {
+        element.src = attachment.url ?? "";
+        return undefined;
+      }
       const url = URL.createObjectURL(new Blob([attachment.bytes], { type: attachment.mime }));
       element.src = url;
       return () => URL.revokeObjectURL(url);

@@ -8,7 +8,7 @@ import type { Schemas } from "~/api/client";
 import { createFormI18n } from "../form-i18n";
 import type { FormSession, FormStore } from "./form-store";
 
-/** What the public page and the designer's preview each give the renderer. */
+/** What the public page, the designer's preview and the response editor each give the renderer. */
 export interface FormHost {
   store: FormStore;
   /** Undefined while it loads. */

@@ -17,6 +17,12 @@ export interface Attachment {
   sha256: string;
 }
 
+/** A file of a response that is being edited. Its bytes stay on the server. */
+export interface StoredFile extends Omit<Attachment, "bytes"> {
+  /** Undefined until the server has received it. */
+  url: string | undefined;
+}
+
 /** Asks the page to scroll to a question, or to its top when `questionName` is absent. */
 export interface ScrollRequest {
   questionName?: string;
@@ -29,6 +35,9 @@ export interface FormSession {
   formState: FormState;
   language: string;
   attachments: Record<string, Attachment>;
+  storedFiles?: Record<string, StoredFile>;
+  /** Shows every top-level question on one page. */
+  isSinglePage?: boolean;
   pageName?: string;
   /** The repeat row that is open in place of the page. */
   openRowId?: string;
@@ -45,23 +54,33 @@ export interface FormSession {
 export type FormStore = StoreApi<FormSession>;
 
 interface FormStoreOptions extends Partial<
-  Pick<FormSession, "attachments" | "pageName" | "openRowId" | "submittedAt">
+  Pick<FormSession, "attachments" | "storedFiles" | "isSinglePage" | "pageName" | "openRowId" | "submittedAt">
 > {
   survey: CompiledSurvey;
   language: string;
   /** Undefined starts a new response with its defaults. */
   answers?: Answers;
+  /** What expressions read about the author of a response that is being edited. */
+  author?: Omit<FormContext, "now">;
 }
 
 export function createFormContext(submittedAt?: string): FormContext {
   return { now: submittedAt ?? formatRFC3339(new Date(), { fractionDigits: 3 }) };
 }
 
-export function createFormStore({ answers, attachments = {}, ...options }: FormStoreOptions): FormStore {
+export function createFormStore({
+  answers,
+  author,
+  attachments = {},
+  ...options
+}: FormStoreOptions): FormStore {
   return createStore<FormSession>(() => ({
     ...options,
     attachments,
-    formState: createFormState(options.survey, answers, createFormContext(options.submittedAt)),
+    formState: createFormState(options.survey, answers, {
+      ...author,
+      ...createFormContext(options.submittedAt),
+    }),
     isSubmitAttempted: false,
     pendingCaptureCount: 0,
   }));

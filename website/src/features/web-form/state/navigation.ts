@@ -18,8 +18,14 @@ interface FormPosition {
   openRow: RowPosition | undefined;
 }
 
-export function getPosition({ survey, formState, pageName, openRowId }: FormSession): FormPosition {
+function listSessionPages({ survey, formState, isSinglePage }: FormSession): readonly FormPage[] {
   const pages = listPages(survey, formState);
+  return isSinglePage ? [{ name: "", questionPaths: pages.flatMap((page) => page.questionPaths) }] : pages;
+}
+
+export function getPosition(session: FormSession): FormPosition {
+  const { survey, formState, pageName, openRowId } = session;
+  const pages = listSessionPages(session);
   const pageIndex = Math.max(
     pages.findIndex((page) => page.name === pageName),
     0,
@@ -30,7 +36,7 @@ export function getPosition({ survey, formState, pageName, openRowId }: FormSess
 
 export function movePage(store: FormStore, offset: 1 | -1): void {
   const session = store.getState();
-  const page = listPages(session.survey, session.formState)[getPosition(session).pageIndex + offset];
+  const page = listSessionPages(session)[getPosition(session).pageIndex + offset];
   if (page)
     store.setState({ pageName: page.name, openRowId: undefined, scrollRequest: { movesFocus: true } });
 }
@@ -62,7 +68,10 @@ export function showQuestion(
 /** Evaluates the form at the current time, and shows its first error if it has one. */
 export function validateForm(store: FormStore): ValidationError[] {
   const { survey, formState: staleState, submittedAt } = store.getState();
-  const formState = setFormContext(survey, staleState, createFormContext(submittedAt));
+  const formState = setFormContext(survey, staleState, {
+    ...staleState.context,
+    ...createFormContext(submittedAt),
+  });
   const errors = listValidationErrors(survey, formState);
   store.setState({ formState, isSubmitAttempted: errors.length > 0 });
   if (errors[0]) showQuestion(store, errors[0].path);

@@ -1,0 +1,201 @@
+.entry {
+  display: grid;
+  grid-template-columns: minmax(0, 5fr) minmax(0, 6fr);
+  gap: 4px 12px;
+  margin: 0;
+  padding-block: 5px;
+  font-size: 0.8125rem;
+  line-height: 1.4;
+  break-inside: avoid;
+}
+
+.entry[data-full-width] {
+  display: block;
+  break-inside: auto;
+}
+
+.entry[data-full-width] > dt {
+  margin-bottom: 4px;
+  break-after: avoid;
+}
+
+.entry > dt {
+  color: var(--cf-secondary-text);
+  font-weight: 400;
+}
+
+.entry > dd {
+  margin: 0;
+  font-weight: 600;
+}
+
+.entry[data-full-width] > dd {
+  font-weight: 400;
+}
+
+.heading {
+  margin-block: 12px 2px;
+  font-size: 0.8125rem;
+  font-weight: 700;
+  break-after: avoid;
+}
+
+.text {
+  white-space: pre-wrap;
+}
+
+.remark {
+  color: var(--cf-secondary-text);
+  font-weight: 400;
+}
+
+.dot {
+  display: inline-block;
+  width: 10px;
+  height: 10px;
+  margin-inline-end: 8px;
+  border-radius: 50%;
+}
+
+.card,
+.tableFrame {
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-sm);
+  overflow: clip;
+}
+
+.tableFrame tr {
+  break-inside: avoid;
+}
+
+.card {
+  padding: 0 10px 4px;
+  break-inside: avoid;
+}
+
+.card + .card {
+  margin-top: 8px;
+}
+
+.cardTitle {
+  margin: 0 -10px 4px;
+  padding: 6px 10px;
+  border-bottom: 1px solid var(--cf-border);
+  background: var(--cf-surface);
+  color: var(--cf-secondary-text);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.missingFile {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  max-width: 240px;
+  padding: 8px 10px;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-warning-container);
+  color: var(--cf-warning);
+}
+
+.missingFile > svg {
+  flex: none;
+}
+
+/* The ink is dark in every colour scheme. */
+.signature {
+  display: block;
+  width: 100%;
+  max-width: 240px;
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-sm);
+  background: white;
+}
+
+.player {
+  display: block;
+  width: 100%;
+  height: 40px;
+}
+
+.printedPhoto {
+  display: block;
+  max-width: 100%;
+  max-height: 75mm;
+  border-radius: var(--mantine-radius-xs);
+}
+
+.photo {
+  position: relative;
+  display: block;
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  padding: 0;
+  border: 0;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-neutral-container);
+  overflow: hidden;
+  cursor: zoom-in;
+}
+
+.photo[data-cover] {
+  aspect-ratio: 16 / 9;
+  border-radius: var(--mantine-radius-md);
+}
+
+.photo:focus-visible {
+  outline: 2px solid var(--cf-brand);
+  outline-offset: 2px;
+}
+
+.photo > img {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.enlargeMark {
+  position: absolute;
+  top: 8px;
+  right: 8px;
+  display: grid;
+  place-items: center;
+  width: 30px;
+  height: 30px;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-background);
+  color: var(--cf-text);
+}
+
+.photo:hover .enlargeMark {
+  background: var(--cf-primary-container);
+  color: var(--cf-primary);
+}
+
+.caption {
+  position: absolute;
+  bottom: 8px;
+  left: 8px;
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  max-width: calc(100% - 16px);
+  padding: 3px 10px;
+  border-radius: var(--mantine-radius-md);
+  background: rgb(34 20 29 / 80%);
+  color: white;
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.caption > svg {
+  flex: none;
+}
+
+.caption > bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}

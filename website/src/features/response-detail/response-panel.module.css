@@ -1,0 +1,110 @@
+.panel {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  min-height: 0;
+  background: var(--cf-background);
+}
+
+.header {
+  padding: 18px 20px 10px;
+}
+
+.header .stepButton:disabled {
+  background: transparent;
+  opacity: 0.4;
+}
+
+.body {
+  flex: 1;
+  min-height: 0;
+  overflow-y: auto;
+  overscroll-behavior: contain;
+}
+
+.body:focus-visible {
+  outline: 2px solid var(--cf-brand);
+  outline-offset: -2px;
+}
+
+.section {
+  padding: 4px 20px 12px;
+}
+
+.section + .section {
+  padding-top: 0;
+  border-top: 1px solid var(--cf-border);
+}
+
+.sectionTitle {
+  margin: 16px 0 6px;
+  color: var(--cf-secondary-text);
+  font-size: 0.6875rem;
+  font-weight: 700;
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
+}
+
+.footer {
+  padding: 14px 20px;
+  border-top: 1px solid var(--cf-border);
+  background: var(--cf-surface);
+}
+
+.timeline,
+.changes {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.timeline {
+  padding-top: 4px;
+}
+
+.event {
+  position: relative;
+  display: grid;
+  grid-template: auto 1fr / auto minmax(0, 1fr) auto;
+  column-gap: 10px;
+  min-height: 46px;
+  padding-bottom: 10px;
+}
+
+.event > :first-child {
+  grid-row: span 2;
+}
+
+.event:not(:last-child)::before {
+  content: "";
+  position: absolute;
+  top: 30px;
+  bottom: 4px;
+  left: 12.5px;
+  border-left: 1px solid var(--cf-control-border);
+}
+
+.eventDetail {
+  grid-column: 2 / -1;
+  min-width: 0;
+  color: var(--cf-secondary-text);
+  font-size: 0.75rem;
+}
+
+.changes > li + li {
+  margin-top: 4px;
+}
+
+.changes b {
+  color: var(--cf-text);
+  font-weight: 500;
+  white-space: pre-wrap;
+}
+
+@media (width < 36em) {
+  .header,
+  .section,
+  .footer {
+    padding-inline: 16px;
+  }
+}

@@ -1,0 +1,31 @@
+import { compileSurvey } from "@cairnfield/form-engine";
+import { t } from "i18next";
+import type { SurveyResponse } from "~/api/responses";
+import { buildSurvey } from "~/features/designer-logic/testing/survey-builder";
+import { buildResponseRecord, type ResponseRecord } from "../response-record";
+
+const TIMESTAMP = "2026-03-02T12:00:00.000Z";
+
+export function buildRecord(
+  questions: Parameters<typeof buildSurvey>[0],
+  overrides: Partial<SurveyResponse>,
+): ResponseRecord {
+  return buildResponseRecord(t, compileSurvey(buildSurvey(questions)), {
+    id: "response-id",
+    surveyId: "survey-id",
+    surveyVersion: 1,
+    revisionId: "base-revision-id",
+    userId: "user-id",
+    userDisplayName: "Field Worker",
+    userEmail: "worker@north.example",
+    answers: {},
+    attachments: [],
+    geometry: null,
+    deviceId: "device-id",
+    createdAt: TIMESTAMP,
+    submittedAt: TIMESTAMP,
+    receivedAt: TIMESTAMP,
+    revisedAt: TIMESTAMP,
+    ...overrides,
+  });
+}
