@@ -8,6 +8,7 @@ import { ExportService } from "./modules/exports/service.ts";
 import { FeedKeyService } from "./modules/feeds/key-service.ts";
 import { FeedService } from "./modules/feeds/service.ts";
 import { ReportService } from "./modules/reports/service.ts";
+import { ReportTemplateService } from "./modules/reports/template-service.ts";
 import { ResponseHistoryService } from "./modules/response-history/service.ts";
 import { ResponseMapService } from "./modules/response-map/service.ts";
 import { ResponseTableService } from "./modules/response-table/service.ts";
@@ -29,6 +30,7 @@ export interface DataServices {
   feedKeyService: FeedKeyService;
   feedService: FeedService;
   reportService: ReportService;
+  reportTemplateService: ReportTemplateService;
   responseHistoryService: ResponseHistoryService;
   responseMapService: ResponseMapService;
   responseTableService: ResponseTableService;
@@ -40,14 +42,17 @@ export interface DataServices {
 export function createDataServices(baseDependencies: Omit<DataDependencies, "datasetService">): DataServices {
   const datasetService = new DatasetService(baseDependencies.database);
   const dependencies = { ...baseDependencies, datasetService };
+  const exportService = new ExportService(dependencies);
+  const reportTemplateService = new ReportTemplateService(dependencies);
   const webhookService = new WebhookService(dependencies);
   return {
     dashboardService: new DashboardService(dependencies),
     datasetService,
-    exportService: new ExportService(dependencies),
+    exportService,
     feedKeyService: new FeedKeyService(dependencies),
     feedService: new FeedService(dependencies),
-    reportService: new ReportService(dependencies),
+    reportService: new ReportService(dependencies, reportTemplateService, exportService),
+    reportTemplateService,
     responseHistoryService: new ResponseHistoryService(dependencies),
     responseMapService: new ResponseMapService(dependencies),
     responseTableService: new ResponseTableService(dependencies),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { templateIssueSchema } from "../modules/reports/template-issue.ts";
 import { definitionIssueSchema, validationErrorSchema } from "./engine-schemas.ts";
 
 // A detail can quote a client's keys, which may be megabytes long.
@@ -39,6 +40,8 @@ export const problemCodeSchema = z
     "attachment_not_declared",
     "attachment_mismatch",
     "invalid_file",
+    "invalid_template",
+    "report_too_large",
     "invalid_layer_source",
     "unknown_projection",
     "rate_limited",
@@ -88,6 +91,8 @@ export const PROBLEM_CATALOGUE: Record<ProblemCode, { status: number; title: str
   attachment_not_declared: { status: 422, title: "Attachment not declared" },
   attachment_mismatch: { status: 422, title: "File does not match its declaration" },
   invalid_file: { status: 422, title: "File cannot be imported" },
+  invalid_template: { status: 422, title: "Invalid placeholders in a report template" },
+  report_too_large: { status: 422, title: "Report or batch exceeds a limit" },
   invalid_layer_source: { status: 422, title: "Invalid layer source" },
   unknown_projection: { status: 422, title: "Unknown projection" },
   rate_limited: { status: 429, title: "Rate limit exceeded" },
@@ -108,12 +113,13 @@ export const problemSchema = z
     detail: z.string().describe("Technical English; clients show their own text for `code`."),
     issues: z.array(definitionIssueSchema).optional().describe("Present with `invalid_definition`."),
     errors: z.array(validationErrorSchema).optional().describe("Present with `invalid_answers`."),
+    templateIssues: z.array(templateIssueSchema).optional().describe("Present with `invalid_template`."),
   })
   .meta({ id: "Problem", description: "RFC 9457 problem details." });
 
 type Problem = z.output<typeof problemSchema>;
 
-interface ProblemOptions extends Pick<Problem, "issues" | "errors">, ErrorOptions {
+interface ProblemOptions extends Pick<Problem, "issues" | "errors" | "templateIssues">, ErrorOptions {
   retryAfterSeconds?: number;
 }
 
@@ -135,6 +141,7 @@ export class ProblemError extends Error {
       detail: this.message.slice(0, MAX_DETAIL_LENGTH).toWellFormed(),
       issues: this.options.issues,
       errors: this.options.errors,
+      templateIssues: this.options.templateIssues,
     };
   }
 }

@@ -9,6 +9,7 @@ import type { WorkerTasks } from "./tasks.ts";
 const MAX_HEAP_MEGABYTES = 1536;
 const TILE_TIMEOUT_MS = 60_000;
 const IMPORT_TIMEOUT_MS = 300_000;
+const REPORT_TIMEOUT_MS = 300_000;
 const TYPESCRIPT_NODE_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
 
 // An error crosses the process boundary as its properties, without its class.
@@ -59,13 +60,16 @@ class WorkerProcess {
   }
 }
 
-/** Keeps GDAL and large files off the event loop, in three processes, so that no kind of task delays another. */
+/** Keeps GDAL and large files off the event loop, in four processes, so that no kind of task delays another. */
 export class Workers {
   readonly maps = new WorkerProcess(TILE_TIMEOUT_MS);
   readonly features = new WorkerProcess(TILE_TIMEOUT_MS);
   readonly imports = new WorkerProcess(IMPORT_TIMEOUT_MS);
+  readonly reports = new WorkerProcess(REPORT_TIMEOUT_MS);
 
   async terminate(): Promise<void> {
-    await Promise.all([this.maps.terminate(), this.features.terminate(), this.imports.terminate()]);
+    await Promise.all(
+      [this.maps, this.features, this.imports, this.reports].map((worker) => worker.terminate()),
+    );
   }
 }

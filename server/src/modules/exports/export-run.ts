@@ -73,7 +73,7 @@ export class ExportRun {
 
   private async writeOutput(dataset: Dataset, directory: WorkDirectory): Promise<ExportOutcome> {
     const { database, config } = this.dependencies;
-    const { orgId, userId, surveyId, request } = this.job;
+    const { orgId, surveyId, request } = this.job;
     const { signal } = this.abortController;
     const onProgress = (processedCount: number): void => {
       signal.throwIfAborted();
@@ -83,18 +83,16 @@ export class ExportRun {
       const task = { databaseUrl: config.DATABASE_URL, orgId, surveyId, request, directory };
       return runExportProcess(task, signal, (processedCount) => (this.processedCount = processedCount));
     }
-    const { filter, templateId } = request;
+    const { filter } = request;
     const source = new ExportSource(database, dataset, filter, onProgress);
     const context: ReportExportContext = {
       ...source.createContext(directory, { choiceFormat: "labels", wkid: WGS84_WKID }),
-      orgId,
-      userId,
       filter,
-      signal,
+      onProgress,
       services: this.services,
     };
-    await writeReports(context, templateId);
-    return source.getOutcome();
+    await writeReports(context, request);
+    return { ...source.getOutcome(), processedCount: this.processedCount };
   }
 
   /** Stores the progress until the run ends, and aborts it once the export is deleted or taken for dead. */

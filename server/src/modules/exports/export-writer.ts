@@ -34,9 +34,8 @@ export type ExportWriter = (context: ExportContext) => Promise<void>;
  * to a worker. Taking a batch throws once the export is cancelled.
  */
 export interface ReportExportContext extends ExportContext {
-  orgId: string;
-  userId: string;
   filter: ResponseFilter;
-  signal: AbortSignal;
+  /** Also throws once the export is cancelled. */
+  onProgress(processedCount: number): void;
   services: Services;
 }

@@ -3,6 +3,7 @@ import type { ExportFailure } from "./schemas.ts";
 
 const FAILURES_BY_ERROR_CODE = new Map<string, ExportFailure>([
   ["not_found", "source_deleted"],
+  ["report_too_large", "out_of_memory"],
   ["ENOSPC", "disk_full"],
   ["EDQUOT", "disk_full"],
   // V8 aborts a process that reaches its heap limit.

@@ -58,6 +58,7 @@ export type DataExportRequest = z.output<typeof dataExportRequestSchema>;
 export interface ReportExportRequest extends Pick<DataExportRequest, "filter" | "language"> {
   format: "report";
   templateId: string;
+  timeZone: string;
 }
 
 export type ExportRequest = DataExportRequest | ReportExportRequest;

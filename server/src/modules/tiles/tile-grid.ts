@@ -39,7 +39,7 @@ export function convertPixelToPosition({ z, x, y }: TileAddress, [column, row]: 
   return [worldX * 360 - 180, Math.atan(Math.sinh(Math.PI * (1 - 2 * worldY))) / RADIANS_PER_DEGREE];
 }
 
-function convertPositionToPixel({ z, x, y }: TileAddress, [longitude, latitude]: Point): Point {
+export function convertPositionToPixel({ z, x, y }: TileAddress, [longitude, latitude]: Point): Point {
   const worldX = (longitude + 180) / 360;
   const worldY = (1 - Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE)) / Math.PI) / 2;
   return [(worldX * 2 ** z - x) * TILE_SIZE_PIXELS, (worldY * 2 ** z - y) * TILE_SIZE_PIXELS];

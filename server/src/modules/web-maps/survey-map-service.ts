@@ -22,12 +22,18 @@ export class SurveyMapService {
     return layer && toMapLayer(layer, this.config.PUBLIC_URL);
   }
 
-  async getSurveyMap(viewer: MapViewer, webMapId: string | null): Promise<SurveyMap> {
-    const webMap = webMapId === null ? undefined : await findWebMap(this.database, viewer.orgId, webMapId);
-    const allLayers = webMap ? await selectLayers(this.database, [webMap.id]) : [];
+  /** Bottom first. The caller has checked that the viewer's organization has the web map. */
+  async listLayers(viewer: MapViewer, webMapId: string | null): Promise<ServedLayer[]> {
+    const allLayers = webMapId === null ? [] : await selectLayers(this.database, [webMapId]);
     const layers: ServedLayer[] = allLayers.filter(({ isPublic }) => viewer.type === "member" || isPublic);
     const defaultLayer = findDefaultLayer(this.config, viewer);
     if (defaultLayer && !layers.some(({ isBaseLayer }) => isBaseLayer)) layers.unshift(defaultLayer);
+    return layers;
+  }
+
+  async getSurveyMap(viewer: MapViewer, webMapId: string | null): Promise<SurveyMap> {
+    const webMap = webMapId === null ? undefined : await findWebMap(this.database, viewer.orgId, webMapId);
+    const layers = await this.listLayers(viewer, webMap?.id ?? null);
     return {
       id: webMap?.id ?? null,
       projectionWkid: webMap?.projectionWkid ?? WEB_MERCATOR_WKID,
