@@ -3,7 +3,7 @@ import type { ApiQuery } from "./query-options";
 
 export type SurveyOverview = Schemas["SurveyOverview"];
 
-function getTimeZone(): string {
+export function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 

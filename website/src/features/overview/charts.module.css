@@ -1,0 +1,219 @@
+.barList,
+.legend,
+.histogram {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.barList,
+.legend {
+  display: grid;
+  column-gap: 8px;
+}
+
+.barList {
+  grid-template-columns: fit-content(52%) minmax(0, 1fr) auto;
+  margin-inline: -6px;
+}
+
+.legend {
+  flex: 1;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  column-gap: 6px;
+  min-width: 0;
+  max-width: 200px;
+  margin-right: -6px;
+}
+
+.item,
+.row.row {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: subgrid;
+}
+
+.row.row {
+  align-items: center;
+  height: 29px;
+  padding-inline: 6px;
+  border-radius: var(--mantine-radius-xs);
+  font-size: 0.8125rem;
+}
+
+button.row:hover,
+button.row[aria-pressed="true"] {
+  background: var(--cf-primary-container);
+}
+
+.label {
+  max-width: 100%;
+  overflow: hidden;
+  text-align: left;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.count {
+  font-weight: 700;
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+}
+
+.bar {
+  min-width: 2px;
+  height: 14px;
+  border-radius: 2px 4px 4px 2px;
+  background: var(--bar-color);
+}
+
+.column {
+  position: relative;
+  width: 100%;
+  min-height: 2px;
+  border-radius: 4px 4px 0 0;
+  background: var(--bar-color);
+}
+
+:is(.bar, .column)[data-is-top],
+.histogram li:hover .column {
+  background: var(--cf-brand);
+}
+
+:is(.bar, .column)[data-is-empty] {
+  visibility: hidden;
+}
+
+.bar[data-is-rest] {
+  background: var(--cf-outline);
+}
+
+.histogram {
+  display: flex;
+  justify-content: center;
+  gap: 3px;
+  height: 128px;
+  margin-block: auto 22px;
+  padding-top: 20px;
+  box-sizing: content-box;
+  border-bottom: 1px solid var(--cf-control-border);
+  font-size: 0.75rem;
+}
+
+.histogram li {
+  position: relative;
+  display: flex;
+  flex: 1;
+  align-items: flex-end;
+  max-width: 72px;
+}
+
+.column b,
+.tick {
+  position: absolute;
+  left: 50%;
+  white-space: nowrap;
+  transform: translateX(-50%);
+}
+
+.column b {
+  bottom: calc(100% + 1px);
+}
+
+.tick {
+  top: calc(100% + 5px);
+  color: var(--cf-secondary-text);
+}
+
+.histogram[data-has-edge-ticks] .tick {
+  left: -1px;
+}
+
+.histogram[data-has-edge-ticks] li:first-child .tick {
+  transform: translateX(max(-50%, -12px));
+}
+
+.donut {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+}
+
+.ring {
+  position: relative;
+  flex: none;
+  pointer-events: none;
+}
+
+.ringText {
+  position: absolute;
+  inset: 24px;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  color: var(--cf-secondary-text);
+  font-size: 0.75rem;
+}
+
+.ringText b {
+  color: var(--cf-text);
+  font-size: 1.375rem;
+  line-height: 1.15;
+}
+
+.answerCount {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 10px;
+  color: var(--cf-secondary-text);
+  font-size: 0.875rem;
+}
+
+.answerCount b {
+  color: var(--cf-text);
+  font-size: 1.25rem;
+}
+
+.tableArea {
+  max-height: 280px;
+  margin-inline: -6px;
+  overflow-y: auto;
+}
+
+.statistics {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 4px 12px;
+  margin: 0 6px 8px;
+  font-size: 0.75rem;
+}
+
+.statistics dt {
+  color: var(--cf-secondary-text);
+}
+
+.statistics dd {
+  margin: 0;
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+
+.table.table {
+  font-size: 0.8125rem;
+  font-variant-numeric: tabular-nums;
+}
+
+.table td:first-child {
+  overflow-wrap: anywhere;
+}
+
+.table :is(th, td):not(:first-child) {
+  text-align: right;
+}

@@ -1,0 +1,63 @@
+import { Select, Title } from "@mantine/core";
+import { useId, useState, type ReactNode } from "react";
+import { useNavigate, useSearchParams } from "react-router";
+import type { DatasetQuestion } from "~/api/datasets";
+import { useResponseFilter } from "~/features/response-filters/use-response-filter";
+import { ResponseMap } from "~/features/response-map/response-map";
+import { findDefaultColorQuestion, listColorQuestions } from "~/features/responses/choice-colors";
+import { useSurvey } from "~/features/survey/survey-layout";
+import classes from "./overview.module.css";
+
+const MAX_SHOWN_QUESTION_COUNT = 100;
+
+/** `questions` are those outside every repeat. */
+export function LocationsCard({ questions }: { questions: DatasetQuestion[] }): ReactNode {
+  const titleId = useId();
+  const { id: surveyId } = useSurvey();
+  const { filter } = useResponseFilter();
+  const [searchParams] = useSearchParams();
+  const navigate = useNavigate();
+  const [chosenName, setChosenName] = useState<string | null>(null);
+  const colorQuestions = listColorQuestions(questions);
+  const colorQuestion =
+    colorQuestions.find(({ name }) => name === chosenName) ?? findDefaultColorQuestion(questions);
+
+  function openResponse(responseId: string): void {
+    const nextParams = new URLSearchParams(searchParams);
+    nextParams.set("response", responseId);
+    void navigate({ pathname: `/surveys/${surveyId}/responses`, search: nextParams.toString() });
+  }
+
+  return (
+    <section className={classes.locations} aria-labelledby={titleId}>
+      <div className={classes.cardHeader}>
+        <Title order={2} id={titleId} fz={15}>
+          Locations
+        </Title>
+        {colorQuestions.length > 0 && (
+          <Select
+            aria-label="Colour by"
+            classNames={{
+              root: classes.colorField,
+              input: classes.colorInput,
+              section: classes.colorSection,
+            }}
+            size="xs"
+            leftSection={<span aria-hidden>Colour by</span>}
+            leftSectionWidth={80}
+            leftSectionPointerEvents="none"
+            searchable={colorQuestions.length > MAX_SHOWN_QUESTION_COUNT}
+            limit={MAX_SHOWN_QUESTION_COUNT}
+            comboboxProps={{ shadow: "md" }}
+            data={colorQuestions.map(({ name, label }) => ({ value: name, label }))}
+            value={colorQuestion?.name ?? null}
+            onChange={setChosenName}
+          />
+        )}
+      </div>
+      <div className={classes.map}>
+        <ResponseMap filter={filter} colorQuestion={colorQuestion} onSelect={openResponse} />
+      </div>
+    </section>
+  );
+}
