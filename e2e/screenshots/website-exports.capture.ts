@@ -1,0 +1,43 @@
+import { AdminClient } from "@/dev/admin-client";
+import { DEMO_ADMIN } from "@/dev/demo/logins";
+import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
+import { test } from "./website-fixtures";
+
+const EXPORT_TIMEOUT_MS = 120_000;
+
+// These states pass too quickly, or too rarely, to be captured from a real export.
+const UNFINISHED_STATES = [
+  { format: "xlsx", status: "running", responseCount: 48_210, processedCount: 19_500 },
+  { format: "geopackage", status: "failed", failure: "interrupted" },
+];
+
+test("Exports", async ({ visitor, page, captureScreen }) => {
+  const demoAdmin = await AdminClient.signIn(process.env.SERVER_URL, DEMO_ADMIN);
+  const survey = (await demoAdmin.listSurveys()).find(({ title }) => title === STREET_TREE_INVENTORY.title);
+  await visitor.startSession(DEMO_ADMIN);
+  await visitor.openPage(`/surveys/${survey.id}/responses`);
+  await visitor.pressButton("Export");
+  await page.getByRole("menuitem", { name: "Shapefile" }).hover();
+  await captureScreen("export-menu");
+  await page.getByRole("menuitem", { name: "Shapefile" }).click();
+  await page.getByRole("radio", { name: "Labels" }).check();
+  await visitor.chooseOption("Projection", /3857/);
+  await captureScreen("export-options");
+
+  const download = page.waitForEvent("download", { timeout: EXPORT_TIMEOUT_MS });
+  await visitor.pressDialogButton("Export");
+  await download;
+  await page.getByRole("link", { name: "Download Shapefile" }).first().waitFor();
+  await captureScreen("export-completed");
+
+  await page.route("**/exports?kind=data", async (route) => {
+    const { items } = await (await route.fetch()).json();
+    const emptyExport = { ...items[0], sizeBytes: null, notices: [] };
+    const unfinished = UNFINISHED_STATES.map((state) => ({ ...emptyExport, ...state, id: state.format }));
+    await route.fulfill({ json: { items: [...unfinished, items[0]] } });
+  });
+  await page.reload();
+  await visitor.chooseMenuItem("Export", "Recent exports");
+  await visitor.getText("Try again").waitFor();
+  await captureScreen("export-list");
+});

@@ -1,0 +1,161 @@
+import { execFileSync } from "node:child_process";
+import { mkdir, readdir, rm, utimes } from "node:fs/promises";
+import { join } from "node:path";
+import type { Pool } from "pg";
+import { expect, vi } from "vitest";
+import { classifyFailure } from "../src/modules/exports/failures.ts";
+import { createServices } from "../src/services.ts";
+import {
+  declareFiles,
+  listStoredFileNames,
+  PHOTO,
+  test as baseTest,
+  uploadFile,
+} from "./support/attachments.ts";
+import { createExport, finishExport, getExport, runExport } from "./support/exports.ts";
+import { MINUTE_MS } from "./support/fake-clock.ts";
+import { createResponse } from "./support/requests.ts";
+
+const WAIT_OPTIONS = { timeout: 50_000, interval: 100 };
+
+interface BlockedExport {
+  id: string;
+  childPid: number;
+  shutdownController: AbortController;
+  /** Resolves when the server has finished with the export. */
+  completion: Promise<void>;
+  releaseLock(): Promise<void>;
+}
+
+function findExportProcessId(): number {
+  const options = ["-P", String(process.pid), "-f", "export-worker"];
+  return Number(execFileSync("pgrep", options, { encoding: "utf8" }));
+}
+
+async function countBlockedQueries(pool: Pool): Promise<number | null> {
+  const { rowCount } = await pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+async function listWorkDirectories(temporaryDirectory: string): Promise<string[]> {
+  return (await readdir(temporaryDirectory)).filter((name) => name.startsWith("cairnfield-export-"));
+}
+
+const test = baseTest.extend<{ temporaryDirectory: string; blockedExport: BlockedExport }>({
+  temporaryDirectory: async ({ mediaDirectory }, provide) => {
+    const directory = `${mediaDirectory}-temporary`;
+    await mkdir(directory);
+    vi.stubEnv("TMPDIR", directory);
+    await provide(directory);
+    vi.unstubAllEnvs();
+    await rm(directory, { recursive: true });
+  },
+  // Only the export's own process reads attachment_files, so a lock on it holds that process mid-export.
+  blockedExport: async (
+    { admin, photoResponse: _response, surveyId, pool, dependencies, temporaryDirectory: _directory },
+    provide,
+  ) => {
+    const connection = await pool.connect();
+    await connection.query("begin; lock table attachment_files");
+    const id = await createExport(admin, surveyId);
+    const services = createServices(dependencies);
+    const shutdownController = new AbortController();
+    const completion = services.exportService.runExport(id, services, shutdownController.signal);
+    await vi.waitUntil(() => countBlockedQueries(pool), WAIT_OPTIONS);
+    const releaseLock = async (): Promise<void> => void (await connection.query("rollback"));
+    await provide({ id, childPid: findExportProcessId(), shutdownController, completion, releaseLock });
+    await releaseLock();
+    connection.release();
+    await completion;
+  },
+});
+
+test("a running export reports its response count", async ({ admin, blockedExport }) => {
+  expect(await getExport(admin, blockedExport.id)).toMatchObject({
+    status: "running",
+    responseCount: 1,
+    processedCount: 0,
+  });
+});
+
+test("an export whose process is killed fails and leaves no files", async ({
+  admin,
+  blockedExport,
+  temporaryDirectory,
+}) => {
+  process.kill(blockedExport.childPid, "SIGKILL");
+  await blockedExport.completion;
+
+  expect(await getExport(admin, blockedExport.id)).toMatchObject({
+    status: "failed",
+    failure: "interrupted",
+  });
+  expect(await listWorkDirectories(temporaryDirectory)).toEqual([]);
+});
+
+test("cancelling a running export ends its process and leaves no files", async ({
+  admin,
+  blockedExport,
+  temporaryDirectory,
+  mediaDirectory,
+}) => {
+  await admin.delete(`/exports/${blockedExport.id}`).expect(204);
+  await blockedExport.completion;
+
+  expect(() => process.kill(blockedExport.childPid, 0)).toThrow("ESRCH");
+  expect(await listWorkDirectories(temporaryDirectory)).toEqual([]);
+  expect(await listStoredFileNames(mediaDirectory)).toEqual([]);
+});
+
+test("a server that stops returns its export to the queue", async ({ admin, runJobs, blockedExport }) => {
+  blockedExport.shutdownController.abort();
+  await blockedExport.completion;
+  await blockedExport.releaseLock();
+
+  expect((await getExport(admin, blockedExport.id)).status).toBe("queued");
+  expect((await finishExport(admin, runJobs, blockedExport.id)).responseCount).toBe(1);
+});
+
+test("an export fails if storage has lost an attachment", async ({
+  admin,
+  runJobs,
+  surveyId,
+  dependencies,
+  mediaDirectory,
+}) => {
+  const { id: responseId } = await createResponse(admin, surveyId, declareFiles(PHOTO));
+  const { body: receipt } = await uploadFile(admin, responseId, PHOTO).expect(201);
+  await dependencies.storage.deleteFile(receipt.remoteKey);
+  const id = await createExport(admin, surveyId, { includesAttachments: true });
+
+  await runJobs();
+
+  expect(await getExport(admin, id)).toMatchObject({ status: "failed", failure: "internal_error" });
+  expect(await listStoredFileNames(mediaDirectory)).toEqual([]);
+});
+
+test("an export deletes its own and a killed server's temporary files, but not another export's", async ({
+  admin,
+  runJobs,
+  surveyId,
+  temporaryDirectory,
+}) => {
+  const abandonedPath = join(temporaryDirectory, "cairnfield-export-abandoned");
+  await Promise.all([mkdir(abandonedPath), mkdir(join(temporaryDirectory, "cairnfield-export-active"))]);
+  const lastUseTime = new Date(Date.now() - 11 * MINUTE_MS);
+  await utimes(abandonedPath, lastUseTime, lastUseTime);
+
+  await runExport(admin, runJobs, surveyId);
+
+  expect(await listWorkDirectories(temporaryDirectory)).toEqual(["cairnfield-export-active"]);
+});
+
+test.for([
+  { code: "SIGABRT", failure: "out_of_memory" },
+  { code: "ENOSPC", failure: "disk_full" },
+  { code: undefined, failure: "internal_error" },
+])("an error with the code $code is the failure $failure", ({ code, failure }) => {
+  expect(classifyFailure(Object.assign(new Error("export failed"), { code }))).toBe(failure);
+});

@@ -1,0 +1,44 @@
+import { execFile } from "node:child_process";
+import { readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { pathToFileURL } from "node:url";
+import { promisify } from "node:util";
+import { expect } from "vitest";
+import { AWKWARD_SCALAR_ANSWERS, createAwkwardSurvey } from "../support/awkward-survey.ts";
+import { createTemporaryDirectory } from "../support/export-context.ts";
+import { readCsv, runExport } from "../support/exports.ts";
+import { test } from "../support/fixtures.ts";
+
+// Comma, double quote and UTF-8; quote every text cell; write cells as shown; one file for each sheet.
+const CSV_FILTER = "csv:Text - txt - csv (StarCalc):44,34,76,1,,0,true,true,true,false,false,-1";
+
+/** Returns a function that gives the CSV that LibreOffice makes of a sheet. */
+async function openInLibreOffice(content: Buffer): Promise<(sheetName: string) => Promise<string>> {
+  const directory = await createTemporaryDirectory();
+  await writeFile(join(directory, "export.xlsx"), content);
+  const profileOption = `-env:UserInstallation=${pathToFileURL(join(directory, "profile")).href}`;
+  const options = [profileOption, "--headless", "--convert-to", CSV_FILTER, "export.xlsx"];
+  await promisify(execFile)("soffice", options, { cwd: directory });
+  return (sheetName) => readFile(join(directory, `export-${sheetName}.csv`), "utf8");
+}
+
+test("LibreOffice shows every answer of a workbook", async ({ admin, runJobs }) => {
+  const { content } = await runExport(admin, runJobs, await createAwkwardSurvey(admin), { format: "xlsx" });
+
+  const readSheet = await openInLibreOffice(content);
+
+  const expectedAnswers = Object.entries(AWKWARD_SCALAR_ANSWERS).map(([name, value]) => [name, `${value}`]);
+  expect(readCsv(await readSheet("responses"))).toMatchObject([
+    {
+      ...Object.fromEntries(expectedAnswers),
+      // Calc has one kind of line break, and shows at most 15 digits.
+      remarks: AWKWARD_SCALAR_ANSWERS.remarks.replace("\r\n", "\n"),
+      depth: "-0.3",
+      checked_at: "2026-03-01 18:15:10 UTC",
+    },
+    { remarks: "no location" },
+  ]);
+  expect(await readSheet("responses")).toContain('"0012345678905",-84,');
+  expect(readCsv(await readSheet("stems"))).toMatchObject([{ girth: "1.25" }, { girth: "3" }]);
+  expect(readCsv(await readSheet("defects"))).toMatchObject([{ defect: "تجويف 🍄" }, { defect: "-split" }]);
+});
