@@ -87,7 +87,7 @@ export const itemsQuerySchema = formatQuerySchema.extend({
     .int()
     .min(0)
     .default(0)
-    .describe("For ArcGIS Pro, which ignores `next` links. A page's time grows with it."),
+    .describe("For ArcGIS Pro, which ignores `next` links. Fast only where the previous page ended."),
 });
 
 export type ItemsQuery = z.output<typeof itemsQuerySchema>;

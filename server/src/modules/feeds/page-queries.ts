@@ -133,7 +133,7 @@ async function selectRepeatKeys(
     .limit(limit);
 }
 
-export function selectRowKeys(
+function selectRowKeys(
   database: Database,
   dataset: Dataset,
   table: DatasetTable,
@@ -148,4 +148,16 @@ export function selectRowKeys(
   return area
     ? selectKeysByPosition(database, dataset, area, request)
     : selectKeysByArrival(database, dataset, request);
+}
+
+/** `nextCursor` is undefined on the last page. */
+export async function selectRowPage(
+  database: Database,
+  dataset: Dataset,
+  table: DatasetTable,
+  request: PageRequest,
+): Promise<{ keys: RowKey[]; nextCursor: RowKey | undefined }> {
+  const { limit } = request;
+  const keys = await selectRowKeys(database, dataset, table, { ...request, limit: limit + 1 });
+  return { keys: keys.slice(0, limit), nextCursor: keys.length > limit ? keys[limit - 1] : undefined };
 }

@@ -14,9 +14,10 @@ import { createFeatureFormatter, formatFeaturePage } from "./feature-text.ts";
 import type { Feed } from "./feed.ts";
 import { findCurrentFile } from "./file-queries.ts";
 import type { ItemsQuery } from "./items-query.ts";
-import { buildCollection, buildFeatureLinks, buildPageLinks } from "./ogc-documents.ts";
+import { buildCollection, buildFeatureLinks, buildPageLinks, getCollectionUrl } from "./ogc-documents.ts";
 import type { Collection } from "./ogc-schemas.ts";
-import { selectRowKeys } from "./page-queries.ts";
+import { OffsetCursorCache } from "./offset-cursor-cache.ts";
+import { selectRowPage } from "./page-queries.ts";
 import type { RowKey } from "./row-key.ts";
 
 // Well under the pool's size, so that submissions get a connection however many clients read feeds.
@@ -30,6 +31,7 @@ function createRowLister(feed: Feed, table: DatasetTable): (response: DatasetRes
 
 export class FeedService {
   private readonly limitQueries = pLimit(MAX_CONCURRENT_QUERY_COUNT);
+  private readonly offsetCursors = new OffsetCursorCache();
 
   constructor(private readonly dependencies: DataDependencies) {}
 
@@ -49,17 +51,15 @@ export class FeedService {
     { bbox, datetime = {}, cursor, offset, limit }: ItemsQuery,
     search: string,
   ): Promise<AsyncIterable<string>> {
-    const request = { area: bbox, period: datetime, cursor, offset, limit: limit + 1 };
-    const keys = await this.limitQueries(
-      selectRowKeys,
-      this.dependencies.database,
-      feed.dataset,
-      table,
-      request,
+    const request = { area: bbox, period: datetime, cursor, offset, limit };
+    const collectionUrl = getCollectionUrl(feed, table);
+    const resolvedRequest = this.offsetCursors.resolveOffset(collectionUrl, request);
+    const { keys, nextCursor } = await this.limitQueries(() =>
+      selectRowPage(this.dependencies.database, feed.dataset, table, resolvedRequest),
     );
-    const pageKeys = keys.slice(0, limit);
-    const links = buildPageLinks(feed, table, search, keys.length > limit ? pageKeys.at(-1) : undefined);
-    return formatFeaturePage(table, this.streamRows(feed, table, pageKeys), links);
+    if (nextCursor) this.offsetCursors.recordPageEnd(collectionUrl, request, nextCursor);
+    const links = buildPageLinks(feed, table, search, nextCursor);
+    return formatFeaturePage(table, this.streamRows(feed, table, keys), links);
   }
 
   async getFeatureText(feed: Feed, table: DatasetTable, rowId: string): Promise<string> {

@@ -1,0 +1,170 @@
+import { once } from "node:events";
+import { connect, type Socket } from "node:net";
+import { finished } from "node:stream/promises";
+import { parse } from "csv-parse/sync";
+import { describe, expect, onTestFinished, vi } from "vitest";
+import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
+import {
+  AWKWARD_DEFINITION,
+  AWKWARD_FILES,
+  AWKWARD_SCALAR_ANSWERS,
+  COMPLETE_SUBMISSION,
+  createAwkwardSurvey,
+  UNLOCATED_SUBMISSION,
+} from "./support/awkward-survey.ts";
+import { buildEdit } from "./support/factories.ts";
+import { createFeed } from "./support/feeds.ts";
+import { test as baseTest } from "./support/fixtures.ts";
+import { createPublishedSurvey, createResponse } from "./support/requests.ts";
+
+// 60 MB of CSV, far more than the sockets' buffers hold.
+const LARGE_RESPONSE_COUNT = 3_000;
+const LARGE_ANSWER = "x".repeat(20_000);
+const POLLING_OPTIONS = { timeout: 30_000 };
+
+function parseCsv(text: string): Record<string, string>[] {
+  return parse(text, { bom: true, columns: true });
+}
+
+interface Fixtures {
+  surveyId: string;
+  feedPath: string;
+  largeCsvPath: string;
+}
+
+const test = baseTest.extend<Fixtures>({
+  surveyId: async ({ admin }, provide) => provide(await createAwkwardSurvey(admin)),
+  feedPath: async ({ admin, surveyId }, provide) => provide((await createFeed(admin, surveyId)).path),
+  largeCsvPath: async ({ admin, pool }, provide) => {
+    const surveyId = await createPublishedSurvey(admin);
+    await createResponse(admin, surveyId, { answers: { species: LARGE_ANSWER } });
+    const columns = "survey_id, survey_version, answers, submitted_at, created_at, received_at, revised_at";
+    await pool.query(
+      `insert into responses (id, revision_id, ${columns})
+       select gen_random_uuid(), gen_random_uuid(), ${columns} from responses, generate_series(2, $1)`,
+      [LARGE_RESPONSE_COUNT],
+    );
+    await provide(`${(await createFeed(admin, surveyId)).path}/tables/responses.csv`);
+  },
+});
+
+/** Resolves when the reply has started, and leaves it unread. In HTTP/1.0 only a reset can signal a failure. */
+async function startDownload(baseUrl: string, path: string): Promise<Socket> {
+  const { hostname, port } = new URL(baseUrl);
+  const socket = connect(Number(port), hostname);
+  onTestFinished(() => void socket.destroy());
+  socket.write(`GET ${path} HTTP/1.0\r\n\r\n`);
+  await once(socket, "readable");
+  return socket;
+}
+
+describe("CSV", () => {
+  test("has every answer as submitted, with a formula neutralised", async ({ anonymous, feedPath }) => {
+    const expectedCells = Object.entries(AWKWARD_SCALAR_ANSWERS).map(([name, value]) => [
+      name,
+      String(value),
+    ]);
+
+    const { text } = await anonymous.get(`${feedPath}/tables/responses.csv`).expect(200);
+
+    expect(parseCsv(text)).toMatchObject([
+      { ...Object.fromEntries(expectedCells), formula: "'=1+1" },
+      { response_id: UNLOCATED_SUBMISSION.id, response_lat: "" },
+    ]);
+  });
+
+  test("declares UTF-8 in its media type and with a byte order mark", async ({ anonymous, feedPath }) => {
+    const reply = await anonymous.get(`${feedPath}/tables/responses.csv`);
+
+    expect(reply.get("Content-Type")).toBe("text/csv; charset=utf-8");
+    expect(reply.text).toMatch(/^\ufeffresponse_id,/);
+  });
+
+  test("has a repeat's rows with their response's id", async ({ anonymous, feedPath }) => {
+    const { text } = await anonymous.get(`${feedPath}/tables/stems.csv`).expect(200);
+
+    expect(parseCsv(text)).toMatchObject([
+      { response_id: COMPLETE_SUBMISSION.id, girth: "1.25" },
+      { response_id: COMPLETE_SUBMISSION.id, girth: "3" },
+    ]);
+  });
+
+  test("has each response of several batches once", async ({ anonymous, largeCsvPath }) => {
+    const { text } = await anonymous.get(largeCsvPath).expect(200);
+
+    const records = text.trimEnd().split("\r\n").slice(1);
+    expect(records).toHaveLength(LARGE_RESPONSE_COUNT);
+    expect(new Set(records.map((record) => record.split(",")[0])).size).toBe(LARGE_RESPONSE_COUNT);
+  });
+
+  test("holds no connection for a client that has stopped reading", async ({
+    admin,
+    pool,
+    logLines,
+    largeCsvPath,
+  }) => {
+    await startDownload(admin.baseUrl, largeCsvPath);
+
+    await vi.waitUntil(() => pool.idleCount === pool.totalCount, POLLING_OPTIONS);
+
+    expect(logLines.join("")).not.toContain("responses.csv");
+  });
+
+  test("resets the connection and logs the cause when a later query fails", async ({
+    admin,
+    pool,
+    logLines,
+    largeCsvPath,
+  }) => {
+    const socket = await startDownload(admin.baseUrl, largeCsvPath);
+
+    const [ending] = await Promise.allSettled([finished(socket.resume()), pool.end()]);
+
+    expect(ending).toMatchObject({ status: "rejected", reason: { code: "ECONNRESET" } });
+    await expect.poll(() => logLines.join(""), POLLING_OPTIONS).toContain("request failed");
+  });
+});
+
+describe("attachments", () => {
+  const PHOTO_PATH = `attachments/${COMPLETE_SUBMISSION.id}/${AWKWARD_FILES[0].id}.jpg`;
+
+  test("serves a file at the path in its cell", async ({ anonymous, feedPath }) => {
+    const { body: feature } = await anonymous.get(
+      `${feedPath}/collections/responses/items/${COMPLETE_SUBMISSION.id}`,
+    );
+
+    const { body } = await anonymous.get(`${feedPath}/${feature.properties.photo}`).expect(200);
+
+    expect(body).toEqual(AWKWARD_FILES[0].content);
+  });
+
+  test("refuses a file under another survey's key", async ({ admin, anonymous, feedPath }) => {
+    const otherFeed = await createFeed(admin, await createPublishedSurvey(admin));
+
+    const replies = await Promise.all(
+      [feedPath, otherFeed.path].map((path) => anonymous.get(`${path}/${PHOTO_PATH}`)),
+    );
+
+    expect(replies.map(({ status }) => status)).toEqual([200, 404]);
+  });
+
+  test("refuses a deleted response's file", async ({ admin, anonymous, surveyId, feedPath }) => {
+    const responseIds = [COMPLETE_SUBMISSION.id];
+    await admin.post(`/surveys/${surveyId}/responses/delete`).send({ responseIds }).expect(200);
+
+    expect((await anonymous.get(`${feedPath}/${PHOTO_PATH}`)).status).toBe(404);
+  });
+
+  test("refuses a file that an edit removed", async ({ admin, anonymous }) => {
+    const surveyId = await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION });
+    const response = await createResponse(admin, surveyId, declareFiles(PHOTO));
+    await uploadFile(admin, response.id, PHOTO).expect(201);
+    await admin
+      .put(`/responses/${response.id}`)
+      .send(buildEdit(response, { answers: {}, attachments: [] }))
+      .expect(201);
+    const { path } = await createFeed(admin, surveyId);
+
+    expect((await anonymous.get(`${path}/attachments/${response.id}/${PHOTO.id}.jpg`)).status).toBe(404);
+  });
+});
