@@ -1,0 +1,103 @@
+import { Button, CloseButton, Drawer, Group, Stack, Text } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { IoFlashOutline, IoListOutline, IoPaperPlaneOutline } from "react-icons/io5";
+import { retryFailedDeliveries, sendTestEvent, type Webhook } from "~/api/webhooks";
+import { IconTile } from "~/components/icon-tile";
+import { Notice } from "~/components/notice";
+import { PanelSection } from "~/components/panel";
+import { useSurvey } from "~/features/survey/survey-layout";
+import { formatCount, formatNumber, formatTimeAgo } from "~/text/quantities";
+import { AttemptNotice } from "./attempt-notice";
+import { DeliveryLog } from "./delivery-log";
+import { HealthPill } from "./status-pills";
+import { WebhookMenu } from "./webhook-menu";
+import { describeAttempt, describeEvents, formatEndpoint } from "./webhook-text";
+import classes from "./webhooks.module.css";
+
+/** Such as "Status 503 · 2 minutes ago · 4 waiting". */
+function describeActivity({ lastAttempt, pendingCount }: Webhook): string {
+  const parts = lastAttempt
+    ? [describeAttempt(lastAttempt), formatTimeAgo(lastAttempt.startedAt)]
+    : ["Nothing sent yet"];
+  if (pendingCount > 0) parts.push(`${formatNumber(pendingCount)} waiting`);
+  return parts.join(" · ");
+}
+
+function FailedDeliveriesNotice({ webhook }: { webhook: Webhook }): ReactNode {
+  const retry = useMutation({ mutationFn: () => retryFailedDeliveries(webhook.id) });
+  const retryButton = (
+    <Button variant="default" loading={retry.isPending} onClick={() => retry.mutate()}>
+      Retry failed
+    </Button>
+  );
+  return (
+    <Notice
+      tone="warning"
+      title={`${formatCount(webhook.failedCount, "event")} not delivered`}
+      action={retryButton}
+    >
+      Three days of retries did not succeed. Retry once the endpoint works again.
+    </Notice>
+  );
+}
+
+export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
+  const isPublished = useSurvey().version !== null;
+  const [isLogOpen, logDisclosure] = useDisclosure();
+  const testEvent = useMutation({ mutationFn: () => sendTestEvent(webhook.id) });
+  const testAttempt = testEvent.data?.attempts.at(-1);
+  const endpoint = formatEndpoint(webhook.url);
+
+  return (
+    <PanelSection>
+      <Group gap={12} wrap="nowrap" align="flex-start">
+        <IconTile icon={IoFlashOutline} tone={webhook.isPaused ? "neutral" : "primary"} />
+        <Group gap="xs" flex={1} miw={0} mih={36}>
+          <Stack gap={0} flex="1 1 200px" miw={0}>
+            <Text size="sm" fw={500} truncate>
+              {endpoint}
+            </Text>
+            <Text size="xs" c="dimmed">
+              {describeEvents(webhook)} · {describeActivity(webhook)}
+            </Text>
+          </Stack>
+          <HealthPill webhook={webhook} />
+        </Group>
+        <WebhookMenu webhook={webhook} />
+      </Group>
+      <Stack gap="sm" mt="sm" className={classes.rowBody} role="group" aria-label={endpoint}>
+        <Group gap="xs">
+          <Button
+            variant="default"
+            leftSection={<IoPaperPlaneOutline size={16} aria-hidden />}
+            disabled={!isPublished}
+            loading={testEvent.isPending}
+            onClick={() => testEvent.mutate()}
+          >
+            Send test
+          </Button>
+          <Button
+            variant="default"
+            leftSection={<IoListOutline size={16} aria-hidden />}
+            onClick={logDisclosure.open}
+          >
+            Deliveries
+          </Button>
+        </Group>
+        {testAttempt && (
+          <AttemptNotice
+            subject="Test event"
+            attempt={testAttempt}
+            action={<CloseButton aria-label="Dismiss the test’s result" onClick={() => testEvent.reset()} />}
+          />
+        )}
+        {webhook.failedCount > 0 && <FailedDeliveriesNotice webhook={webhook} />}
+      </Stack>
+      <Drawer opened={isLogOpen} onClose={logDisclosure.close} title="Deliveries" size={640}>
+        <DeliveryLog webhook={webhook} />
+      </Drawer>
+    </PanelSection>
+  );
+}

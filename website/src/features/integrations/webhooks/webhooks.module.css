@@ -1,0 +1,39 @@
+.code {
+  max-height: 320px;
+  margin: 0;
+  padding: 12px;
+  border: 1px solid var(--cf-border);
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-surface);
+  font-family: var(--mantine-font-family-monospace);
+  font-size: var(--mantine-font-size-xs);
+  overflow: auto;
+}
+
+.excerpt {
+  font-family: var(--mantine-font-family-monospace);
+  overflow-wrap: anywhere;
+}
+
+/* Lines up with the text beside the row's icon. */
+.rowBody {
+  padding-left: 48px;
+}
+
+@media (width < 36em) {
+  .rowBody {
+    padding-left: 0;
+  }
+}
+
+.delivery {
+  border-color: var(--cf-border);
+}
+
+.deliveryControl {
+  padding-inline: 8px;
+}
+
+.deliveryControl:hover {
+  background: var(--cf-tinted-background);
+}
