@@ -59,5 +59,5 @@ test.each([
     values,
   });
 
-  expect(description).toEqual({ subject: "Condition is not", value: expectedValue });
+  expect(description).toEqual({ subject: "Condition", operator: "is not", value: expectedValue });
 });

@@ -108,16 +108,16 @@ export function joinAlternatives(labels: string[]): string {
   return `${labels[0] ?? ""} or ${labels.length - 1} others`;
 }
 
-/** The two parts of a chip, such as "Condition is not" and "Good". */
+/** The parts of a chip, such as "Condition", "is not" and "Good". */
 export function describeCondition(
   question: DatasetQuestion,
   condition: AnswerCondition,
-): { subject: string; value: string } {
+): { subject: string; operator?: string; value: string } {
   const operatorLabel = getOperatorLabel(question, condition.operator) ?? "matches";
   if (!needsValue(condition.operator)) return { subject: question.label, value: operatorLabel };
   const isDay = ["date", "datetime"].includes(getValueKind(question));
   const labels = listConditionValues(condition).map((value) =>
     isDay ? formatDay(value) : (question.choices.find((choice) => choice.value === value)?.label ?? value),
   );
-  return { subject: `${question.label} ${operatorLabel}`, value: joinAlternatives(labels) };
+  return { subject: question.label, operator: operatorLabel, value: joinAlternatives(labels) };
 }

@@ -6,20 +6,24 @@ import classes from "./filters.module.css";
 
 interface FilterChipProps {
   subject: string;
+  /** Never shortened, since it can reverse the meaning. */
+  operator?: string;
   value: string;
   onRemove: () => void;
   /** The form that changes the filter, if it has anything to change. */
   renderForm?: (close: () => void) => ReactNode;
 }
 
-export function FilterChip({ subject, value, onRemove, renderForm }: FilterChipProps): ReactNode {
+export function FilterChip({ subject, operator, value, onRemove, renderForm }: FilterChipProps): ReactNode {
+  const fullText = [subject, operator, value].filter(Boolean).join(" ");
   const text = (
     <>
-      <span dir="auto">{subject}</span> <b dir="auto">{value}</b>
+      <span dir="auto">{subject}</span> {operator && <span className={classes.operator}>{operator}</span>}{" "}
+      <b dir="auto">{value}</b>
     </>
   );
   return (
-    <div className={classes.chip}>
+    <div className={classes.chip} title={fullText}>
       {renderForm ? (
         <FilterPopover
           renderTarget={(toggle) => (
@@ -33,12 +37,7 @@ export function FilterChip({ subject, value, onRemove, renderForm }: FilterChipP
       ) : (
         <div className={classes.chipText}>{text}</div>
       )}
-      <ActionIcon
-        color="primary"
-        size={28}
-        aria-label={`Remove filter: ${subject} ${value}`}
-        onClick={onRemove}
-      >
+      <ActionIcon color="primary" size={28} aria-label={`Remove filter: ${fullText}`} onClick={onRemove}>
         <IoClose size={16} aria-hidden />
       </ActionIcon>
     </div>

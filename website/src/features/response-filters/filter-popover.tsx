@@ -13,7 +13,15 @@ interface FilterPopoverProps {
 export function FilterPopover({ renderTarget, children }: FilterPopoverProps): ReactNode {
   const [isOpen, { toggle, close }] = useDisclosure();
   return (
-    <Popover opened={isOpen} position="bottom-start" shadow="md" trapFocus returnFocus onDismiss={close}>
+    <Popover
+      opened={isOpen}
+      width={312}
+      position="bottom-start"
+      shadow="md"
+      trapFocus
+      returnFocus
+      onDismiss={close}
+    >
       <Popover.Target>{renderTarget(toggle)}</Popover.Target>
       <Popover.Dropdown className={classes.dropdown}>{children(close)}</Popover.Dropdown>
     </Popover>

@@ -1,5 +1,4 @@
 .dropdown.dropdown {
-  width: 312px;
   max-width: calc(100vw - 24px);
   max-height: calc(100dvh - 24px);
   padding: 12px;
@@ -11,7 +10,7 @@
 .chip {
   display: inline-flex;
   align-items: center;
-  max-width: min(100%, 380px);
+  max-width: min(100%, 420px);
   height: 36px;
   padding-right: 4px;
   border-radius: var(--mantine-radius-md);
@@ -37,8 +36,12 @@
   text-overflow: ellipsis;
 }
 
-.chipText > b {
+.operator {
   flex: none;
+}
+
+.chipText > b {
+  flex-shrink: 0.2;
   max-width: 170px;
 }
 

@@ -69,6 +69,7 @@ function PeriodForm({ onDone }: { onDone: () => void }): ReactNode {
         mx="auto"
         allowSingleDateInRange
         hideOutsideDates
+        highlightToday
         weekendDays={[]}
         ariaLabels={CALENDAR_LABELS}
         defaultDate={days[0] ?? undefined}

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useSearchParams } from "react-router";
 import type { ResponseFilter } from "~/api/datasets";
+import { useSearchParameter } from "~/components/use-search-parameter";
 import { FILTER_PARAMETER } from "./filter-parameter";
 import {
   buildResponseFilter,
@@ -21,24 +21,18 @@ interface ResponseFilterControls {
 
 /** The filter of the Overview and Responses tabs, which is kept in the address. */
 export function useResponseFilter(): ResponseFilterControls {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const parameter = searchParams.get(FILTER_PARAMETER);
+  const [parameter, updateParameter] = useSearchParameter(FILTER_PARAMETER);
   const state = useMemo(() => parseFilterState(parameter), [parameter]);
   const filter = useMemo(() => buildResponseFilter(state, new Date()), [state]);
-
-  function setState(nextState: FilterState): void {
-    const nextParams = new URLSearchParams(searchParams);
-    const nextParameter = serializeFilterState(nextState);
-    if (nextParameter === undefined) nextParams.delete(FILTER_PARAMETER);
-    else nextParams.set(FILTER_PARAMETER, nextParameter);
-    setSearchParams(nextParams, { replace: true });
-  }
 
   return {
     filter,
     state,
     isFiltered: serializeFilterState({ ...state, dateField: undefined }) !== undefined,
-    updateFilter: (changes) => setState({ ...state, ...changes }),
-    clearFilter: () => setState({}),
+    updateFilter: (changes) =>
+      updateParameter((value) => serializeFilterState({ ...parseFilterState(value), ...changes }), {
+        replace: true,
+      }),
+    clearFilter: () => updateParameter(() => undefined, { replace: true }),
   };
 }

@@ -1,22 +1,17 @@
 import { isAttachmentType } from "@cairnfield/form-engine";
-import { format, isToday, parseISO } from "date-fns";
+import { ColorSwatch } from "@mantine/core";
 import type { ReactNode } from "react";
 import type { DatasetQuestion } from "~/api/datasets";
 import type { ResponseRow } from "~/api/response-table";
 import { UserAvatar } from "~/components/user-avatar";
 import { formatDay } from "~/features/response-filters/period-text";
 import { QUESTION_TYPES } from "~/features/survey/question-types";
-import { formatDate } from "~/text/quantities";
+import { formatTimestamp } from "~/text/quantities";
 import { getChoiceColor } from "./choice-colors";
 import classes from "./responses.module.css";
 import { AUTHOR_COLUMN_NAME, type TableColumn } from "./table-columns";
 
 const LOCAL_TIME_LENGTH = "YYYY-MM-DDTHH:mm".length;
-
-export function formatTimestamp(timestamp: string): string {
-  const time = parseISO(timestamp);
-  return `${isToday(time) ? "Today" : formatDate(time)} ${format(time, "HH:mm")}`;
-}
 
 function formatCell({ type, question }: TableColumn, cell: string | number): string {
   const text = String(cell);
@@ -56,7 +51,12 @@ export function CellContent({ column, row, colorQuestion }: CellContentProps): R
     return <DecoratedText decoration={<Icon size={16} aria-hidden />} text={label} />;
   }
   const dot = question && question === colorQuestion && (
-    <span className={classes.dot} style={{ background: getChoiceColor(question, row.colorValue) }} />
+    <ColorSwatch
+      component="span"
+      color={getChoiceColor(question, row.colorValue)}
+      size={10}
+      withShadow={false}
+    />
   );
   return <DecoratedText decoration={dot} text={formatCell(column, cell)} />;
 }

@@ -57,7 +57,7 @@ export function LinkedMap({
             aria-label="Colour by"
             classNames={{ input: classes.colorSelect }}
             size="xs"
-            w={176}
+            w={220}
             leftSection={<IoColorPaletteOutline size={16} aria-hidden />}
             searchable={colorQuestions.length > MAX_SHOWN_QUESTION_COUNT}
             limit={MAX_SHOWN_QUESTION_COUNT}

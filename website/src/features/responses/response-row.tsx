@@ -4,8 +4,8 @@ import type { IconType } from "react-icons";
 import { IoCloudOfflineOutline, IoCreateOutline } from "react-icons/io5";
 import type { DatasetQuestion } from "~/api/datasets";
 import type { ResponseRow } from "~/api/response-table";
-import { formatCount } from "~/text/quantities";
-import { CellContent, formatTimestamp } from "./cell-content";
+import { formatCount, formatTimestamp } from "~/text/quantities";
+import { CellContent } from "./cell-content";
 import classes from "./responses.module.css";
 import { isNumericColumn, type TableColumn } from "./table-columns";
 

@@ -181,19 +181,12 @@
 
 .headingText {
   display: inline-block;
-  max-width: 130px;
+  max-width: 170px;
   vertical-align: middle;
 }
 
 .secondaryText {
   color: var(--cf-secondary-text);
-}
-
-.dot {
-  flex: none;
-  width: 10px;
-  height: 10px;
-  border-radius: 50%;
 }
 
 /* The time and the marks stay in view while the answers scroll sideways. */
@@ -202,6 +195,7 @@
     position: sticky;
     z-index: 1;
     right: 0;
+    box-shadow: -6px 0 6px -2px var(--row-background, var(--cf-surface));
   }
 }
 

@@ -3,9 +3,9 @@ import type { Schemas } from "~/api/client";
 import type { DatasetQuestion } from "~/api/datasets";
 
 export const AUTHOR_COLUMN_NAME = "submitted_by";
-export const RECEIVED_COLUMN_NAME = "received_at";
+const RECEIVED_COLUMN_NAME = "received_at";
 export const MAX_COLUMN_COUNT = 50;
-const DEFAULT_QUESTION_COUNT = 5;
+const DEFAULT_QUESTION_COUNT = 4;
 
 export type TableColumn = Schemas["DatasetColumn"] & {
   question: DatasetQuestion | undefined;

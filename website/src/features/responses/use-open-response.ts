@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import { useSearchParams } from "react-router";
 import { getRowPageQuery, type ResponseRow } from "~/api/response-table";
+import { useSearchParameter } from "~/components/use-search-parameter";
 import { useSurvey } from "~/features/survey/survey-layout";
 import type { RowPages } from "./use-row-pages";
 
@@ -18,8 +18,8 @@ export interface OpenResponse {
 
 /** The response in the detail panel, which is kept in the address. */
 export function useOpenResponse({ query, links, showPage }: RowPages): OpenResponse {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const id = searchParams.get(RESPONSE_PARAMETER) ?? undefined;
+  const [parameter, updateParameter] = useSearchParameter(RESPONSE_PARAMETER);
+  const id = parameter ?? undefined;
   const rows = query.data?.rows ?? [];
   const rowIndex = rows.findIndex((row) => row.id === id);
   const { data: offPageResult } = useQuery({
@@ -28,11 +28,8 @@ export function useOpenResponse({ query, links, showPage }: RowPages): OpenRespo
   });
 
   function setId(responseId: string | undefined): void {
-    const nextParams = new URLSearchParams(searchParams);
-    if (responseId === undefined) nextParams.delete(RESPONSE_PARAMETER);
-    else nextParams.set(RESPONSE_PARAMETER, responseId);
     // Only opening the panel adds to the history, so that Back closes it.
-    setSearchParams(nextParams, { replace: id !== undefined });
+    updateParameter(() => responseId, { replace: id !== undefined });
   }
 
   function getNeighborOpener(step: 1 | -1): (() => void) | undefined {
