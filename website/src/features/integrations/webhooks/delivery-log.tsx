@@ -44,7 +44,11 @@ function DeliveryList({
       value={openId}
       onChange={setOpenId}
       transitionDuration={0}
-      classNames={{ item: classes.delivery, control: classes.deliveryControl }}
+      classNames={{
+        item: classes.delivery,
+        control: classes.deliveryControl,
+        content: classes.deliveryContent,
+      }}
     >
       {deliveries.map((delivery) => (
         <Accordion.Item key={delivery.id} value={delivery.id}>

@@ -60,7 +60,10 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
               {endpoint}
             </Text>
             <Text size="xs" c="dimmed">
-              {describeEvents(webhook)} · {describeActivity(webhook)}
+              {describeEvents(webhook)}
+            </Text>
+            <Text size="xs" c="dimmed">
+              {describeActivity(webhook)}
             </Text>
           </Stack>
           <HealthPill webhook={webhook} />

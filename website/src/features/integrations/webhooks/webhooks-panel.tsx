@@ -19,7 +19,7 @@ export function WebhooksPanel(): ReactNode {
       description="Send each response to another system as soon as it is added or edited."
       action={
         <Button
-          variant="light"
+          variant="default"
           leftSection={<IoAdd size={16} aria-hidden />}
           onClick={() => openWebhookDialog(id)}
         >

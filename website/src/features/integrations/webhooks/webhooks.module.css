@@ -30,7 +30,8 @@
   border-color: var(--cf-border);
 }
 
-.deliveryControl {
+.deliveryControl,
+.deliveryContent {
   padding-inline: 8px;
 }
 
