@@ -10,7 +10,6 @@ import {
   type Field,
   type FieldFormat,
   type Layer,
-  type LayerLimits,
   type TableFields,
 } from "./layers.ts";
 import { NameAllocator, type NameRules } from "./names.ts";
@@ -18,8 +17,6 @@ import { reportItems, reportLayout } from "./notices.ts";
 import type { SpooledColumn, TableSpool } from "./table-spool.ts";
 import { convertToSingleLine, truncateUtf8 } from "./text.ts";
 
-/** Both formats pass through SQLite, whose limit is 2,000 columns with the row id and the geometry. */
-const LAYER_LIMITS: LayerLimits = { maxFieldCount: 1_990, maxRecordBytes: Infinity, maxTableBytes: Infinity };
 /** A geodatabase's limit is 255 characters. The remainder is for a suffix that makes the alias unique. */
 const MAX_ALIAS_BYTES = 230;
 
@@ -31,6 +28,7 @@ export const UTC_DATETIME_FORMAT: FieldFormat = {
 export interface DatabaseFormat {
   tableNameRules: NameRules;
   fieldNameRules: NameRules;
+  maxFieldCount: number;
   getTextFormat: (column: SpooledColumn) => FieldFormat;
   getIntegerFormat: (column: SpooledColumn) => FieldFormat;
   dateFormat: FieldFormat;
@@ -130,7 +128,8 @@ export function planDatabaseLayers(
 ): Layer[] {
   const domains = context.choiceFormat === "values" ? new DomainRegistry(context.dataset) : undefined;
   const tables = spools.map((spool) => ({ spool, fields: buildTableFields(spool, format, domains) }));
-  const layers = planLayers(tables, format.tableNameRules, LAYER_LIMITS);
+  const limits = { maxFieldCount: format.maxFieldCount, maxRecordBytes: Infinity, maxTableBytes: Infinity };
+  const layers = planLayers(tables, format.tableNameRules, limits);
   reportLayout(context, layers);
   reportFieldChanges(context, tables, format, domains);
   return layers;

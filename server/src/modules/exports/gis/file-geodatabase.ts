@@ -14,6 +14,8 @@ const MAX_INT32 = 2 ** 31 - 1;
 const FORMAT: DatabaseFormat = {
   tableNameRules: GEODATABASE_TABLE_NAME_RULES,
   fieldNameRules: GEODATABASE_FIELD_NAME_RULES,
+  // GDAL rewrites a table's definition for each field that it adds, so 1,990 fields take minutes.
+  maxFieldCount: 500,
   getTextFormat: ({ statistics }) => ({
     type: "text",
     width: Math.max(statistics.maxTextBytes, MIN_TEXT_WIDTH),

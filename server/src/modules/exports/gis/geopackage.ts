@@ -11,6 +11,8 @@ import { spoolTables } from "./table-spool.ts";
 const FORMAT: DatabaseFormat = {
   tableNameRules: GEOPACKAGE_TABLE_NAME_RULES,
   fieldNameRules: GEOPACKAGE_FIELD_NAME_RULES,
+  // SQLite's limit is 2,000 columns, with the row id and the geometry.
+  maxFieldCount: 1_990,
   getTextFormat: () => ({ type: "text" }),
   getIntegerFormat: () => ({ type: "int64" }),
   dateFormat: { type: "date" },

@@ -1,0 +1,315 @@
+import { execFile, execFileSync } from "node:child_process";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { promisify } from "node:util";
+import { MAX_TEXT_ANSWER_LENGTH, type Geopoint } from "@cairnfield/form-engine";
+import type { Feature } from "geojson";
+import { describe, expect } from "vitest";
+import { getAttachmentPath } from "../../src/modules/datasets/rows.ts";
+import {
+  writeFileGeodatabase,
+  writeGeoPackage,
+  writeShapefile,
+} from "../../src/modules/exports/gis/writers.ts";
+import type { DataExportRequest } from "../../src/modules/exports/schemas.ts";
+import {
+  AWKWARD_DEFECT_ROWS,
+  AWKWARD_DEFINITION,
+  AWKWARD_LOCATION,
+  AWKWARD_SCALAR_ANSWERS,
+  AWKWARD_STEM_POINT,
+  AWKWARD_STEM_ROWS,
+  COMPLETE_SUBMISSION,
+  createAwkwardSurvey,
+  LONG_TEXT,
+  UNLOCATED_SUBMISSION,
+} from "../support/awkward-survey.ts";
+import { createExportContext, createTemporaryDirectory } from "../support/export-context.ts";
+import { readCsv, readZip, runExport } from "../support/exports.ts";
+import { buildDefinition, buildQuestion } from "../support/factories.ts";
+import { test as baseTest } from "../support/fixtures.ts";
+
+type Cells = Record<string, unknown>;
+type Row = { geometry: unknown; properties: Cells };
+type Tables = Record<"responses" | "stems" | "defects", Row[]>;
+
+const TABLE_NAMES = ["responses", "stems", "defects"] as const;
+const RESPONSE_ID = COMPLETE_SUBMISSION.id;
+const BRITISH_GRID_WKID = 27700;
+const UTC_CHECKED_AT = "2026-03-01T18:15:10.250Z";
+
+async function runGdal(program: string, ...args: string[]): Promise<string> {
+  const { stdout, stderr } = await promisify(execFile)(program, args);
+  expect(stderr).toBe("");
+  return stdout;
+}
+
+async function readFeatures(path: string, layerName: string, ...args: string[]): Promise<Feature[]> {
+  return JSON.parse(await runGdal("ogr2ogr", "-f", "GeoJSON", "/vsistdout/", path, layerName, ...args))
+    .features;
+}
+
+/** GDAL rounds this number to -0.3 whenever it prints it, so only a filter shows that it read every digit. */
+async function readExactDepth(path: string): Promise<number | undefined> {
+  const { depth } = AWKWARD_SCALAR_ANSWERS;
+  const matches = await readFeatures(path, "responses", "-where", `depth = ${depth} and depth < -0.3`);
+  return matches.length === 1 ? depth : undefined;
+}
+
+/** Reads the awkward survey's layers. A record of `mapping` renames a field to its column, unless it is an added one. */
+async function readTables(
+  getPath: (layerName: string) => string,
+  mapping: Record<string, string>[] = [],
+): Promise<Tables> {
+  const tables: Tables = { responses: [], stems: [], defects: [] };
+  for (const layerName of TABLE_NAMES) {
+    const renames = mapping.filter(({ layer, field }) => layer === layerName && !field?.endsWith("_local"));
+    const columnsByField = new Map(renames.map(({ field, column }) => [field, column]));
+    for (const { geometry, properties } of await readFeatures(getPath(layerName), layerName)) {
+      const cells = Object.entries(properties ?? {}).map(([field, cell]) => [
+        columnsByField.get(field) ?? field,
+        cell,
+      ]);
+      tables[layerName].push({ geometry, properties: Object.fromEntries(cells) });
+    }
+  }
+  Object.assign(tables.responses[0]?.properties ?? {}, { depth: await readExactDepth(getPath("responses")) });
+  return tables;
+}
+
+/** Where the system's gdaltransform puts `geopoint`, to within 5 mm. */
+function getExpectedPoint({ lon, lat }: Geopoint, srs?: string): object {
+  if (!srs) return { type: "Point", coordinates: [lon, lat] };
+  const args = ["-s_srs", "EPSG:4326", "-t_srs", srs, "-output_xy"];
+  const output = execFileSync("gdaltransform", args, { input: `${lon} ${lat}\n`, encoding: "utf8" });
+  return { type: "Point", coordinates: output.split(" ").map((text) => expect.closeTo(Number(text), 2)) };
+}
+
+function getGeopointCells(name: string, { lat, lon, accuracyM, source }: Geopoint): Cells {
+  return {
+    [`${name}_lat`]: lat,
+    [`${name}_lon`]: lon,
+    [`${name}_accuracy_m`]: accuracyM,
+    [`${name}_source`]: source,
+  };
+}
+
+function getExpectedTables(answers: Cells, srs?: string): Tables {
+  const [firstStemId, secondStemId] = AWKWARD_STEM_ROWS.map(({ id }) => `${RESPONSE_ID}_${id}`);
+  const filePaths = COMPLETE_SUBMISSION.attachments.map((file) => [
+    file.questionName,
+    getAttachmentPath(RESPONSE_ID, file),
+  ]);
+  const completeCells = {
+    ...answers,
+    ...Object.fromEntries(filePaths),
+    ...getGeopointCells("location", AWKWARD_LOCATION),
+    response_id: RESPONSE_ID,
+    hazards: "wires road",
+  };
+  return {
+    responses: [
+      { geometry: getExpectedPoint(AWKWARD_LOCATION, srs), properties: completeCells },
+      {
+        geometry: null,
+        properties: { ...UNLOCATED_SUBMISSION.answers, response_id: UNLOCATED_SUBMISSION.id, balance: null },
+      },
+    ],
+    stems: [
+      {
+        geometry: getExpectedPoint(AWKWARD_STEM_POINT, srs),
+        properties: {
+          row_id: firstStemId,
+          response_id: RESPONSE_ID,
+          girth: 1.25,
+          ...getGeopointCells("stem_point", AWKWARD_STEM_POINT),
+        },
+      },
+      { geometry: null, properties: { row_id: secondStemId, response_id: RESPONSE_ID, girth: 3 } },
+    ],
+    defects: AWKWARD_DEFECT_ROWS.map((row, index) => ({
+      geometry: null,
+      properties: { ...row.answers, parent_row_id: firstStemId, row_number: index + 1 },
+    })),
+  };
+}
+
+async function readCsvFile(directory: string, fileName: string): Promise<Record<string, string>[]> {
+  return readCsv(await readFile(join(directory, fileName)));
+}
+
+interface GisFixtures {
+  /** Exports the awkward survey through the API, and returns the directory of the unpacked download. */
+  exportSurvey: (options: Partial<DataExportRequest>) => Promise<string>;
+}
+
+const test = baseTest.extend<GisFixtures>({
+  exportSurvey: ({ admin, runJobs }, provide) =>
+    provide(async (options) => {
+      const { fileName, content } = await runExport(
+        admin,
+        runJobs,
+        await createAwkwardSurvey(admin),
+        options,
+      );
+      const files = fileName?.endsWith(".gpkg") ? { "survey.gpkg": content } : await readZip(content);
+      const directory = await createTemporaryDirectory();
+      for (const [path, fileContent] of Object.entries(files)) {
+        await mkdir(dirname(join(directory, path)), { recursive: true });
+        await writeFile(join(directory, path), fileContent);
+      }
+      return directory;
+    }),
+});
+
+describe("GDAL reads what was submitted from an exported", () => {
+  const srs = `EPSG:${BRITISH_GRID_WKID}`;
+  const { Owner, checked_at, ...otherAnswers } = AWKWARD_SCALAR_ANSWERS;
+
+  test("shapefile", async ({ exportSurvey }) => {
+    const directory = await exportSurvey({ format: "shapefile", wkid: BRITISH_GRID_WKID });
+
+    const tables = await readTables(() => directory, await readCsvFile(directory, "fields.csv"));
+
+    const answers = { ...AWKWARD_SCALAR_ANSWERS, long_text: LONG_TEXT.slice(0, 127) };
+    expect(tables).toMatchObject(getExpectedTables(answers, srs));
+    expect(await readCsvFile(directory, "full_text.csv")).toEqual([
+      { layer: "responses", id: RESPONSE_ID, field: "long_text", text: LONG_TEXT },
+    ]);
+  });
+
+  test("file geodatabase", async ({ exportSurvey }) => {
+    const directory = await exportSurvey({ format: "file_geodatabase", wkid: BRITISH_GRID_WKID });
+
+    const path = join(directory, "awkward_survey.gdb");
+    const tables = await readTables(() => path, await readCsvFile(directory, "fields.csv"));
+
+    const answers = {
+      ...AWKWARD_SCALAR_ANSWERS,
+      planted_on: "1987-10-16T00:00:00Z",
+      // Older versions of GDAL read whole seconds.
+      checked_at: expect.stringMatching(/^2026-03-01T18:15:10(\.250)?Z$/),
+      checked_at_local: checked_at,
+    };
+    expect(tables).toMatchObject(getExpectedTables(answers, srs));
+  });
+
+  test("GeoPackage", async ({ exportSurvey }) => {
+    const directory = await exportSurvey({ format: "geopackage", wkid: BRITISH_GRID_WKID });
+
+    const tables = await readTables(() => join(directory, "survey.gpkg"));
+
+    const answers = {
+      ...otherAnswers,
+      Owner_2: Owner,
+      checked_at: UTC_CHECKED_AT,
+      checked_at_local: checked_at,
+    };
+    expect(tables).toMatchObject(getExpectedTables(answers, srs));
+  });
+
+  test("GeoJSON file", async ({ exportSurvey }) => {
+    const directory = await exportSurvey({ format: "geojson" });
+
+    const tables = await readTables((layerName) => join(directory, `${layerName}.geojson`));
+
+    // GDAL takes "07:05" for a time, and prints it with seconds.
+    const answers = { ...AWKWARD_SCALAR_ANSWERS, visit_time: expect.stringMatching(/^07:05(:00)?$/) };
+    expect(tables).toMatchObject(getExpectedTables(answers));
+  });
+});
+
+describe.each([
+  { write: writeShapefile, fileName: "responses.shp" },
+  { write: writeFileGeodatabase, fileName: "survey.gdb" },
+  { write: writeGeoPackage, fileName: "survey.gpkg" },
+])("$fileName", ({ write, fileName }) => {
+  test.for([
+    { wkid: 28992, srs: "EPSG:28992", name: "Amersfoort / RD New" },
+    { wkid: 31467, srs: "EPSG:31467", name: "Gauss-Kruger zone 3" },
+    { wkid: 102100, srs: "EPSG:3857", name: "Pseudo-Mercator" },
+    { wkid: 54009, srs: "ESRI:54009", name: "World_Mollweide" },
+  ])("declares and applies projection $wkid", async ({ wkid, srs, name }) => {
+    const location: Geopoint = { lat: 53.1, lon: 7.1, accuracyM: null, source: "map" };
+    const context = await createExportContext(AWKWARD_DEFINITION, [{ location }], { wkid });
+
+    await write(context);
+
+    const path = join(context.outputDirectory, fileName);
+    expect(await runGdal("ogrinfo", "-so", path, "responses")).toContain(name);
+    expect(await readFeatures(path, "responses")).toMatchObject([
+      { geometry: getExpectedPoint(location, srs) },
+    ]);
+  });
+
+  test("is a point layer with its fields when no response matches", async () => {
+    const context = await createExportContext(AWKWARD_DEFINITION, []);
+
+    await write(context);
+
+    const summary = await runGdal("ogrinfo", "-so", join(context.outputDirectory, fileName), "responses");
+    expect(summary).toMatch(/Geometry: Point\nFeature Count: 0\n.*\nremarks: String/s);
+  });
+});
+
+describe.each([
+  { write: writeFileGeodatabase, fileName: "survey.gdb" },
+  { write: writeGeoPackage, fileName: "survey.gpkg" },
+])("$fileName", ({ write, fileName }) => {
+  test("gives a single choice a coded-value domain", async () => {
+    const context = await createExportContext(AWKWARD_DEFINITION, []);
+
+    await write(context);
+
+    const path = join(context.outputDirectory, fileName);
+    expect(await runGdal("ogrinfo", "-so", path, "responses")).toMatch(
+      /^species: String.*domain name=species$/m,
+    );
+    expect(await runGdal("ogrinfo", "-fielddomain", "species", path)).toMatch(
+      /007: Ash & elm\s+oak: English oak/,
+    );
+  });
+
+  test("keeps the longest text answer, and the first and last dates", async () => {
+    const answerSets = [
+      { remarks: "木".repeat(MAX_TEXT_ANSWER_LENGTH), planted_on: "0001-01-01" },
+      { remarks: " padded ", planted_on: "9999-12-31" },
+    ];
+    const context = await createExportContext(AWKWARD_DEFINITION, answerSets);
+
+    await write(context);
+
+    expect(await readFeatures(join(context.outputDirectory, fileName), "responses")).toMatchObject(
+      answerSets.map(({ remarks, planted_on }) => ({
+        properties: { remarks, planted_on: expect.stringContaining(planted_on) },
+      })),
+    );
+  });
+
+  test("has a table for a repeat with an Arabic name or a system table's name", async () => {
+    const questions = ["السيقان", "gpkg_contents"].flatMap((name, index) => [
+      buildQuestion(name, { type: "repeat" }),
+      buildQuestion(`girth${index}`, { parentRepeatId: name }),
+    ]);
+    const context = await createExportContext(buildDefinition({ questions }), []);
+
+    await write(context);
+
+    const summary = await runGdal("ogrinfo", join(context.outputDirectory, fileName));
+    expect(summary).toMatch(/السيقان \(None\).*x_gpkg_contents \(None\)/s);
+  });
+});
+
+test.for([
+  ['Depth <m> & "sign"', 'Depth <m> & "sign"'],
+  ["النوع\n🌳؟", "النوع ؟"],
+  ["a".repeat(300), "a".repeat(230)],
+])("a geodatabase has an alias for the label %j", async ([label = "", expectedAlias]) => {
+  const questions = [buildQuestion("depth", { labels: { en: label } })];
+  const context = await createExportContext(buildDefinition({ questions }), []);
+
+  await writeFileGeodatabase(context);
+
+  const summary = await runGdal("ogrinfo", "-so", join(context.outputDirectory, "survey.gdb"), "responses");
+  expect(summary).toContain(`depth: String (255.0), alternative name="${expectedAlias}"`);
+});
