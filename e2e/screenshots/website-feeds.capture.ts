@@ -11,7 +11,7 @@ test("Live feeds", async ({ admin, site, page, request, captureScreen }) => {
   await scrollToPanel();
   await captureScreen("feeds-empty");
 
-  await site.pressButton("Create key");
+  await site.pressButton("New key");
   await site.fillField("Name", "Planning office map");
   await page.getByRole("radio", { name: "Labels" }).check();
   await captureScreen("feeds-new-key");
@@ -20,7 +20,7 @@ test("Live feeds", async ({ admin, site, page, request, captureScreen }) => {
   await captureScreen("feeds-created");
 
   await request.get(await page.getByRole("textbox", { name: "Feed address" }).inputValue());
-  await site.pressButton("Create key");
+  await site.pressButton("New key");
   await site.fillField("Name", "Monthly canopy report for the parks committee");
   await site.pressDialogButton("Create key");
   await page.getByRole("tab", { name: "Excel" }).click();

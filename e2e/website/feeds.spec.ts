@@ -9,7 +9,7 @@ const test = baseTest.extend<{ feedUrl: string }>({
   feedUrl: async ({ admin, site, page }, provide) => {
     const surveyId = await admin.publishSurvey(buildDefinition(REPEAT_TABLE_SURVEY), {});
     await site.openPage(`/surveys/${surveyId}/integrations`);
-    await site.pressButton("Create key");
+    await site.pressButton("New key");
     await site.fillField("Name", MARKUP_TEXT);
     await site.pressDialogButton("Create key");
     await page.getByRole("dialog").waitFor({ state: "hidden" });

@@ -31,7 +31,7 @@ export function FeedsPanel({ dataset }: { dataset: Dataset }): ReactNode {
           leftSection={<IoAdd size={16} aria-hidden />}
           onClick={() => openKeyDialog({ surveyId, dataset, onCreate: setCreatedKey })}
         >
-          Create key
+          New key
         </Button>
       }
     >

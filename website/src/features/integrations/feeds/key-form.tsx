@@ -64,5 +64,5 @@ function KeyForm({ surveyId, dataset, onCreate }: KeyFormProps): ReactNode {
 }
 
 export function openKeyDialog(props: KeyFormProps): void {
-  openDialog("Create a feed key", <KeyForm {...props} />);
+  openDialog("New feed key", <KeyForm {...props} />);
 }
