@@ -1,4 +1,5 @@
 import type { Geopoint } from "@cairnfield/form-engine";
+import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 import { responses } from "../src/db/schema/responses.ts";
 import type { ResponseTotals, TotalsRequest } from "../src/modules/dashboards/schemas.ts";
@@ -172,4 +173,22 @@ test("an unknown time zone is refused", async ({ admin }) => {
   const reply = await admin.post(`/surveys/${surveyId}/response-totals`).send({ timeZone: "Moon/Base" });
 
   expect(reply).toMatchObject({ status: 422, body: { code: "invalid_request" } });
+});
+
+test("slow aggregates leave the pool's other connections to other requests", async ({ admin, database }) => {
+  const surveyId = await createPublishedSurvey(admin);
+  const countBlockedQueries = (): Promise<number> =>
+    database.$count(sql`pg_stat_activity`, sql`datname = current_database() and wait_event_type = 'Lock'`);
+
+  const pendingTotals = await database.transaction(async (transaction) => {
+    await transaction.execute(sql`lock table ${responses}`);
+    const requests = Array.from({ length: 12 }, () => getTotals(admin, surveyId));
+    await expect.poll(countBlockedQueries, { timeout: 30_000 }).toBeGreaterThanOrEqual(3);
+
+    await admin.get("/groups").expect(200);
+
+    expect(await countBlockedQueries()).toBe(3);
+    return requests;
+  });
+  await Promise.all(pendingTotals);
 });

@@ -6,9 +6,10 @@ import classes from "./charts.module.css";
 import type { SummaryRow } from "./summary-text";
 import { useChoiceFilter } from "./use-choice-filter";
 
+/** `rows` has the most frequent first. The row for the remaining answers has no bar, which would dwarf theirs. */
 export function BarList({ question, rows }: { question: DatasetQuestion; rows: SummaryRow[] }): ReactNode {
   const getChoiceFilter = useChoiceFilter(question);
-  const maxCount = Math.max(...rows.map(({ count }) => count));
+  const [maxCount = 0, secondCount = 0] = rows.map(({ count }) => count);
   return (
     <ul className={classes.barList}>
       {rows.map(({ label, count, value }, index) => (
@@ -19,9 +20,8 @@ export function BarList({ question, rows }: { question: DatasetQuestion; rows: S
           <span
             className={classes.bar}
             style={{ width: `${(100 * count) / maxCount}%` }}
-            data-is-empty={count === 0 || undefined}
-            data-is-top={index === 0 || undefined}
-            data-is-rest={value === undefined || undefined}
+            data-is-hidden={count === 0 || value === undefined || undefined}
+            data-is-top={(index === 0 && count > secondCount) || undefined}
           />
           <span className={classes.count}>{formatNumber(count)}</span>
         </AnswerRow>

@@ -35,7 +35,7 @@
 
 .row.row {
   align-items: center;
-  height: 29px;
+  min-height: 29px;
   padding-inline: 6px;
   border-radius: var(--mantine-radius-xs);
   font-size: 0.8125rem;
@@ -54,6 +54,15 @@ button.row[aria-pressed="true"] {
   white-space: nowrap;
 }
 
+.legend .label {
+  display: -webkit-box;
+  margin-block: 3px;
+  line-height: 1.2;
+  white-space: normal;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .count {
   font-weight: 700;
   font-variant-numeric: tabular-nums;
@@ -62,13 +71,15 @@ button.row[aria-pressed="true"] {
 
 .bar {
   min-width: 2px;
+  max-width: 100%;
   height: 14px;
   border-radius: 2px 4px 4px 2px;
   background: var(--bar-color);
 }
 
 .column {
-  position: relative;
+  position: absolute;
+  bottom: 0;
   width: 100%;
   min-height: 2px;
   border-radius: 4px 4px 0 0;
@@ -80,31 +91,25 @@ button.row[aria-pressed="true"] {
   background: var(--cf-brand);
 }
 
-:is(.bar, .column)[data-is-empty] {
+:is(.bar, .column)[data-is-hidden] {
   visibility: hidden;
-}
-
-.bar[data-is-rest] {
-  background: var(--cf-outline);
 }
 
 .histogram {
   display: flex;
+  flex: 1;
   justify-content: center;
   gap: 3px;
-  height: 128px;
-  margin-block: auto 22px;
+  min-height: 148px;
+  margin-bottom: 22px;
   padding-top: 20px;
-  box-sizing: content-box;
   border-bottom: 1px solid var(--cf-control-border);
   font-size: 0.75rem;
 }
 
 .histogram li {
   position: relative;
-  display: flex;
   flex: 1;
-  align-items: flex-end;
   max-width: 72px;
 }
 

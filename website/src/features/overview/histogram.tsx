@@ -43,7 +43,7 @@ export function Histogram({ bins, hasEdgeTicks }: HistogramProps): ReactNode {
               <span
                 className={classes.column}
                 style={{ height: `${(100 * count) / maxCount}%` }}
-                data-is-empty={count === 0 || undefined}
+                data-is-hidden={count === 0 || undefined}
                 data-is-top={isTop || undefined}
                 aria-hidden
               >

@@ -20,6 +20,7 @@ import { TimelineCard } from "./timeline-card";
 import { TotalsCard } from "./totals-card";
 
 function MatchCount({ totals: { days, matchingCount, totalCount } }: { totals: ResponseTotals }): ReactNode {
+  if (totalCount === 0) return null;
   return (
     <Text role="status" fz={13} c="dimmed">
       {matchingCount > 0 && days.length > 0 && `${describeDayRange(days)} · `}

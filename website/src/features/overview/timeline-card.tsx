@@ -32,7 +32,11 @@ function TimelineChart({ bars, title }: { bars: TimelineBar[]; title: string }):
       strokeDasharray="0"
       gridColor="var(--cf-neutral-container)"
       textColor="var(--cf-secondary-text)"
-      barChartProps={{ barCategoryGap: "15%", desc: `${title}. The arrow keys move between the bars.` }}
+      barChartProps={{
+        barCategoryGap: "15%",
+        margin: { top: 10 },
+        desc: `${title}. The arrow keys move between the bars.`,
+      }}
       barProps={{ radius: [4, 4, 0, 0], activeBar: { className: classes.activeBar } }}
       xAxisProps={{ minTickGap: 48, tickFormatter: (firstDay) => barsByFirstDay.get(firstDay)?.tick ?? "" }}
       yAxisProps={{ allowDecimals: false, width: 44, tickFormatter: formatCompactCount }}
