@@ -4,6 +4,7 @@ import { expect } from "vitest";
 import { z } from "zod";
 import openApiDocument from "../openapi.json" with { type: "json" };
 import type { ResponseSubmission } from "../src/modules/responses/schemas.ts";
+import { createTemplate, requestReport, TEMPLATE_FILE, uploadTemplate } from "./support/reports.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import { createExport } from "./support/exports.ts";
 import { buildEdit, buildNewUser, buildSharing, buildSubmission, PASSWORD } from "./support/factories.ts";
@@ -107,6 +108,15 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 403, 403, 409], route: "GET /exports/{id}/file" },
   { statuses: [401, 404, 403, 403, 409], route: "POST /exports/{id}/retry" },
   { statuses: [401, 404, 403, 403, 204], route: "DELETE /exports/{id}" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/report-placeholders" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/report-templates" },
+  { statuses: [401, 404, 403, 403, 201], route: "POST /surveys/{id}/report-templates" },
+  { statuses: [401, 404, 403, 403, 200], route: "PATCH /surveys/{id}/report-templates/{templateId}" },
+  { statuses: [401, 404, 403, 403, 204], route: "DELETE /surveys/{id}/report-templates/{templateId}" },
+  { statuses: [401, 404, 403, 403, 200], route: "PUT /surveys/{id}/report-templates/{templateId}/file" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/report-templates/{templateId}/file" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /responses/{id}/report" },
+  { statuses: [401, 404, 403, 403, 202], route: "POST /surveys/{id}/reports" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/response-totals" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/question-summaries" },
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/map-summary" },
@@ -182,6 +192,7 @@ interface Scenario {
   webhookId: string;
   deliveryId: string;
   exportId: string;
+  templateId: string;
   /** The author's response, whose `PHOTO` is received. */
   response: ResponseSubmission;
   providerSettings: object;
@@ -207,6 +218,8 @@ const REQUEST_BODIES: Record<string, object> = {
   "PATCH /web-maps/{id}": { title: "Renamed" },
   "POST /web-maps/{id}/layers": { title: "Wards", source: GEOJSON_SOURCE },
   "PATCH /layers/{id}": { title: "Renamed" },
+  "POST /surveys/{id}/reports": { templateId: "starter_summary" },
+  "PATCH /surveys/{id}/report-templates/{templateId}": { name: "Renamed" },
   "POST /surveys/{id}/exports": { format: "csv" },
   "POST /surveys/{id}/webhooks": { url: "https://hooks.example.org", events: ["add"] },
   "PATCH /webhooks/{id}": { isPaused: true },
@@ -259,6 +272,16 @@ const REQUEST_SENDERS: Record<string, (caller: Agent, scenario: Scenario) => Pro
   "PUT /layers/{id}/features": (caller, { layerId }) =>
     uploadFeatures(caller, layerId, { type: "Point", coordinates: TOWN_POSITION }),
   "PUT /addresses": (caller) => uploadAddresses(caller, buildAddressCsv("1 Mill Road")),
+  "GET /surveys/{id}/report-placeholders": (caller, { surveyId }) =>
+    caller.get(`/surveys/${surveyId}/report-placeholders?kind=response`),
+  "POST /surveys/{id}/report-templates": (caller, { surveyId }) =>
+    uploadTemplate(caller, surveyId, TEMPLATE_FILE),
+  "PUT /surveys/{id}/report-templates/{templateId}/file": (caller, { surveyId, templateId }) =>
+    caller
+      .put(`/surveys/${surveyId}/report-templates/${templateId}/file`)
+      .attach("file", TEMPLATE_FILE, "template.docx"),
+  "GET /responses/{id}/report": (caller, { response, templateId }) =>
+    requestReport(caller, response.id, { templateId }),
   "GET /geocode": (caller) => caller.get("/geocode?q=mill"),
   "PUT /responses/{id}": async (caller, { author, response }) => {
     const { body: current } = await author.get(`/responses/${response.id}`);
@@ -282,6 +305,7 @@ function sendRequest(route: string, caller: Agent, scenario: Scenario): Promise<
     .replace("/webhooks/{id}", `/webhooks/${scenario.webhookId}`)
     .replace("{deliveryId}", scenario.deliveryId)
     .replace("{z}/{x}/{y}", "0/0/0")
+    .replace("{templateId}", scenario.templateId)
     .replace("{wkid}", "27700")
     .replace("/feed-keys/{keyId}", `/feed-keys/${scenario.feed.keyId}`)
     .replace("/feeds/{key}", scenario.feed.path)
@@ -321,6 +345,7 @@ const test = baseTest.extend<{ scenario: Scenario }>({
       layerId,
       webhookId,
       deliveryId,
+      templateId: await createTemplate(admin, surveyId),
       exportId: await createExport(admin, surveyId),
       response,
       providerSettings,

@@ -1,24 +1,17 @@
-import { execFile } from "node:child_process";
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { pathToFileURL } from "node:url";
-import { promisify } from "node:util";
 import { expect } from "vitest";
 import { AWKWARD_SCALAR_ANSWERS, createAwkwardSurvey } from "../support/awkward-survey.ts";
-import { createTemporaryDirectory } from "../support/export-context.ts";
 import { readCsv, runExport } from "../support/exports.ts";
 import { test } from "../support/fixtures.ts";
+import { convertWithLibreOffice } from "../support/libre-office.ts";
 
 // Comma, double quote and UTF-8; quote every text cell; write cells as shown; one file for each sheet.
 const CSV_FILTER = "csv:Text - txt - csv (StarCalc):44,34,76,1,,0,true,true,true,false,false,-1";
 
 /** Returns a function that gives the CSV that LibreOffice makes of a sheet. */
 async function openInLibreOffice(content: Buffer): Promise<(sheetName: string) => Promise<string>> {
-  const directory = await createTemporaryDirectory();
-  await writeFile(join(directory, "export.xlsx"), content);
-  const profileOption = `-env:UserInstallation=${pathToFileURL(join(directory, "profile")).href}`;
-  const options = [profileOption, "--headless", "--convert-to", CSV_FILTER, "export.xlsx"];
-  await promisify(execFile)("soffice", options, { cwd: directory });
+  const directory = await convertWithLibreOffice(content, "export.xlsx", CSV_FILTER);
   return (sheetName) => readFile(join(directory, `export-${sheetName}.csv`), "utf8");
 }
 

@@ -10,19 +10,25 @@ interface CopyProps {
   value: string;
 }
 
-export function CopyButton({ label, value }: CopyProps): ReactNode {
+/** Tells the user if the browser refuses. */
+export function useCopying(): { copy: (text: string) => void; isCopied: boolean } {
   const { copy, copied, error } = useClipboard();
   useEffect(() => {
     if (error) showErrorToast("The browser did not allow copying. Select the text and copy it yourself.");
   }, [error]);
-  const text = copied ? "Copied" : "Copy";
+  return { copy, isCopied: copied };
+}
+
+export function CopyButton({ label, value }: CopyProps): ReactNode {
+  const { copy, isCopied } = useCopying();
+  const text = isCopied ? "Copied" : "Copy";
 
   return (
     <Button
       variant="default"
       flex="none"
       aria-label={`${text}: ${label}`}
-      leftSection={copied ? <IoCheckmark size={16} aria-hidden /> : <IoCopyOutline size={16} aria-hidden />}
+      leftSection={isCopied ? <IoCheckmark size={16} aria-hidden /> : <IoCopyOutline size={16} aria-hidden />}
       onClick={() => copy(value)}
     >
       {text}

@@ -23,7 +23,7 @@ export class ReportRenderer {
     private readonly dependencies: DataDependencies,
     readonly template: TemplateFile,
     private readonly nodes: BoundNode[],
-    private readonly context: FieldContext,
+    private readonly context: FieldContext & { imageSource: ReportImageSource },
   ) {
     this.buildRow = createRowBuilder(context.dataset);
   }

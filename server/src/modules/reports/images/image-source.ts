@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import type { Database } from "../../../db/database.ts";
 import type { FileStorage } from "../../../storage/file-storage.ts";
 import type { AttachmentDeclaration } from "../../attachments/schemas.ts";
+import type { ImageSource } from "../placeholders/fields.ts";
 import type { ReportImage } from "../placeholders/template-tree.ts";
 import { findStorageKey } from "../queries.ts";
 import type { MapPainter } from "./map-painter.ts";
@@ -10,7 +11,7 @@ import type { MapPosition } from "./map-viewport.ts";
 import { preparePicture } from "./pictures.ts";
 
 /** Supplies the images of one report or batch. A file that cannot be shown becomes a sentence that says so. */
-export class ReportImageSource {
+export class ReportImageSource implements ImageSource {
   unavailableFileCount = 0;
 
   constructor(

@@ -1,7 +1,7 @@
 import type { Geopoint } from "@cairnfield/form-engine";
 import type { Point } from "../../projections/geometry.ts";
 import { MAX_MERCATOR_LATITUDE } from "../../response-map/grid.ts";
-import { convertPixelToPosition, convertPositionToPixel, TILE_SIZE_PIXELS } from "../../tiles/tile-grid.ts";
+import { convertPixelToPosition, convertPositionToPixel } from "../../tiles/tile-grid.ts";
 
 export const MAP_WIDTH_PIXELS = 1024;
 export const MAP_HEIGHT_PIXELS = 480;
@@ -31,7 +31,7 @@ export function unprojectPixel({ zoom, left, top }: MapViewport, [x, y]: Point):
 /** The closest view, up to `maxZoom`, that shows all of `positions`, which is not empty. */
 export function fitViewport(positions: MapPosition[], maxZoom: number): MapViewport {
   const pixels = positions.map((position) => projectPosition({ zoom: 0, left: 0, top: 0 }, position));
-  let [minX, minY, maxX, maxY] = [TILE_SIZE_PIXELS, TILE_SIZE_PIXELS, 0, 0];
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [x, y] of pixels) {
     [minX, minY, maxX, maxY] = [Math.min(minX, x), Math.min(minY, y), Math.max(maxX, x), Math.max(maxY, y)];
   }

@@ -29,7 +29,7 @@ export class FieldScope {
   suggestField(name: string): Field | undefined {
     const fields = this.listFields();
     // A template that was written for a question's plain name may need a variant, such as "location:map".
-    const variant = fields.find((field) => foldCase(field.name).startsWith(`${foldCase(name)}:`));
+    const variant = fields.find((field) => `${foldCase(field.name)}:`.startsWith(`${foldCase(name)}:`));
     return (
       variant ??
       findClosest(name, fields, (field) => field.name) ??

@@ -1,6 +1,6 @@
+import type { AttachmentDeclaration } from "../../attachments/schemas.ts";
 import type { QuestionSummary, ResponseTotals } from "../../dashboards/schemas.ts";
 import type { Dataset, DatasetQuestion, DatasetTable } from "../../datasets/dataset.ts";
-import type { ReportImageSource } from "../images/image-source.ts";
 import type { MapPosition } from "../images/map-viewport.ts";
 import type { ReportRow } from "./report-rows.ts";
 import type { ReportImage } from "./template-tree.ts";
@@ -23,13 +23,24 @@ export interface AnswerCount {
   share: number;
 }
 
+/** Each method resolves to a sentence when the image cannot be shown. */
+export interface ImageSource {
+  loadAttachment(
+    responseId: string,
+    attachment: AttachmentDeclaration,
+    sizeCm: number,
+    description: string,
+  ): Promise<ReportImage | string>;
+  drawMap(positions: MapPosition[], widthCm: number): Promise<ReportImage | string>;
+}
+
 /** What a field reads. Each iteration of a loop extends the context that encloses it. */
 export interface FieldContext {
   dataset: Dataset;
   organizationName: string;
   generatedAt: string;
   timeZone: string;
-  imageSource: ReportImageSource;
+  imageSource: ImageSource;
   /** The current row of each table that is in scope. */
   rowsByTable: Map<DatasetTable, ReportRow>;
   summary?: SummaryData;
@@ -58,7 +69,6 @@ export interface ImageField extends FieldBase {
   type: "image";
   defaultSizeCm: number;
   hasImage(context: FieldContext): boolean;
-  /** Resolves to a sentence when the image cannot be shown. */
   readImage(context: FieldContext, sizeCm: number): Promise<ReportImage | string>;
 }
 

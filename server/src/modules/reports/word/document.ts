@@ -39,7 +39,7 @@ function acceptTrackedChanges(root: XmlNode): void {
 function unwrapContentControls(root: XmlNode): void {
   for (const control of findDescendants(root, ["w:sdt"])) {
     const content = control.childNodes?.find(({ nodeName }) => nodeName === "w:sdtContent");
-    if (content && xml.query.textContent(content).includes("{")) replaceNode(control, content.childNodes);
+    if (content && /[{}]/.test(xml.query.textContent(content))) replaceNode(control, content.childNodes);
   }
 }
 

@@ -3,7 +3,7 @@ import { ProblemError } from "../../../http/problem.ts";
 import { createInvalidFileError } from "../../../imports/text-file.ts";
 import type { ParsedTemplate, PlaceholderValues, TemplateNode } from "../placeholders/template-tree.ts";
 import { openDocument } from "./document.ts";
-import { assertReadablePackage, createDamagedFileError } from "./package-check.ts";
+import { assertReadablePackage, createDamagedFileError, createFileTypeError } from "./package-check.ts";
 import { scanTokens } from "./placeholder-scanner.ts";
 import { fillTemplate } from "./template-filler.ts";
 import { buildTemplateTree } from "./tree-builder.ts";
@@ -32,7 +32,7 @@ export async function parseTemplate(content: Buffer): Promise<ParsedTemplate> {
   const { docx, parts } = await openDocument(content);
   // Word refuses to open a .docx file whose content is that of a .dotx or .docm file.
   if (!(await docx.contentTypes.xmlString()).includes(MAIN_CONTENT_TYPE)) {
-    throw createInvalidFileError("file type is zip, expected docx");
+    throw createFileTypeError("zip");
   }
   const tokenLists = [...parts.map(({ root }) => root), ...(await readNoteRoots(docx))].map(scanTokens);
   const tokenCount = tokenLists.flat().length;

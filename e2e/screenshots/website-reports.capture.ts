@@ -1,0 +1,27 @@
+import { AdminClient } from "@/dev/admin-client";
+import { DEMO_ADMIN } from "@/dev/demo/logins";
+import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
+import { captureDownload, uploadTemplate } from "../website/report-fixtures";
+import { test } from "./website-fixtures";
+
+test("Reports", async ({ visitor, page, captureScreen }) => {
+  const demoAdmin = await AdminClient.signIn(process.env.SERVER_URL, DEMO_ADMIN);
+  const survey = (await demoAdmin.listSurveys()).find(({ title }) => title === STREET_TREE_INVENTORY.title);
+  await visitor.startSession(DEMO_ADMIN);
+  await visitor.openPage(`/surveys/${survey.id}/reports`);
+  await uploadTemplate(visitor, "{speceis}", "{#if @map}", "{{submitted_by}}");
+  await page.getByRole("list", { name: "Placeholders to correct" }).waitFor({ timeout: 60_000 });
+  await captureScreen("report-issues");
+  await visitor.pressDialogButton("Cancel");
+
+  await uploadTemplate(visitor, "{@survey}");
+  await visitor.getText(/is ready to use/).waitFor();
+  await visitor.chooseOption("Template", "Starter summary");
+  await captureDownload(visitor, () => visitor.pressButton("Create summary"));
+  await page.getByRole("link", { name: "Download Starter summary" }).first().waitFor();
+  await captureScreen("reports");
+
+  await visitor.getText("Conditions, loops and sizes").click();
+  await visitor.getText("{#repeat}…{/repeat}").scrollIntoViewIfNeeded();
+  await captureScreen("report-placeholders");
+});

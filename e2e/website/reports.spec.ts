@@ -1,0 +1,86 @@
+import { randomUUID } from "node:crypto";
+import { expect } from "@playwright/test";
+import { buildDefinition } from "@/dev/demo/survey-builder";
+import { test as baseTest } from "./fixtures";
+import { captureDownload, chooseTemplateFile, readParagraphs, uploadTemplate } from "./report-fixtures";
+import { buildQuestion } from "./web-form-surveys";
+
+// The first upload starts a worker process.
+const UPLOAD_TIMEOUT = { timeout: 60_000 };
+const DEFINITION = buildDefinition({
+  choiceLists: [],
+  questions: [buildQuestion("tag", "text", "Tree tag")],
+});
+
+const test = baseTest.extend<{ survey: { path: string; responseIds: string[] } }>({
+  survey: async ({ admin }, provide) => {
+    const surveyId = await admin.publishSurvey(DEFINITION, {});
+    const now = new Date().toISOString();
+    const responseIds = [randomUUID(), randomUUID()];
+    for (const [index, tag] of ["بلوط", "elm"].entries()) {
+      await admin.submitResponse(surveyId, {
+        id: responseIds[index],
+        revisionId: randomUUID(),
+        surveyVersion: 1,
+        answers: { tag },
+        createdAt: now,
+        submittedAt: now,
+        attachments: [],
+      });
+    }
+    await provide({ path: `/surveys/${surveyId}`, responseIds });
+  },
+});
+
+test("fills an uploaded template with the matching response", async ({ site, survey }) => {
+  await site.openPage(`${survey.path}/reports?filter=${JSON.stringify({ search: "elm" })}`);
+  await uploadTemplate(site, "Tree {tag}");
+  await expect(site.getText("“Site notice” is ready to use.")).toBeVisible(UPLOAD_TIMEOUT);
+  await expect(site.getText("1 matching response")).toBeVisible();
+
+  const download = await captureDownload(site, () => site.pressButton("Create reports"));
+
+  expect(await readParagraphs(download)).toEqual(["Tree elm"]);
+  await expect(site.page.getByRole("link", { name: "Download Site notice" })).toBeVisible();
+  expect(await site.listAccessibilityViolations()).toEqual([]);
+});
+
+test("lists every issue of a template with a suggestion", async ({ site, survey }) => {
+  await site.openPage(`${survey.path}/reports`);
+
+  await uploadTemplate(site, "{tga}", "{#if tag}");
+
+  await expect(
+    site.page.getByRole("list", { name: "Placeholders to correct" }).getByRole("listitem"),
+  ).toHaveText([/^\{#if tag\}.*Add \{\/if\}/, /^\{tga\}.*Did you mean \{tag\}\?/], UPLOAD_TIMEOUT);
+  expect(await site.listAccessibilityViolations()).toEqual([]);
+});
+
+test("says that a PDF is not a template", async ({ site, survey }) => {
+  await site.openPage(`${survey.path}/reports`);
+  await site.pressButton("Upload template");
+
+  await chooseTemplateFile(site, "notice.docx", Buffer.from("%PDF-1.7\n"));
+  await site.pressDialogButton("Upload");
+
+  await expect(site.getText(/^This is a PDF/)).toBeVisible(UPLOAD_TIMEOUT);
+});
+
+test("copies a placeholder that is found by its label", async ({ site, page, context, survey }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await site.openPage(`${survey.path}/reports`);
+
+  await page.getByRole("searchbox", { name: "Search placeholders" }).fill("tree");
+  await site.pressButton(/^Copy \{/);
+
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("{tag}");
+});
+
+test("downloads the open response's report under its title", async ({ site, survey }) => {
+  await site.openPage(`${survey.path}/responses?response=${survey.responseIds[0]}`);
+
+  const download = await captureDownload(site, () => site.pressButton("Create report"));
+
+  expect(download.suggestedFilename()).toMatch(/^بلوط \d{4}-\d\d-\d\d\.docx$/);
+  expect(await readParagraphs(download)).toEqual(expect.arrayContaining(["Tree tag", "بلوط"]));
+});

@@ -1,0 +1,85 @@
+import { buildFileBody, client, readReply, type Schemas } from "./client";
+import type { ApiQuery } from "./query-options";
+import { getTimeZone } from "./surveys";
+
+export type ReportTemplate = Schemas["ReportTemplate"];
+export type TemplateKind = Schemas["ReportTemplateKind"];
+export type TemplateIssue = Schemas["TemplateIssue"];
+export type Placeholder = Schemas["ReportPlaceholder"];
+
+const TEMPLATE_PATH = "/surveys/{id}/report-templates/{templateId}";
+
+export function getTemplateListQuery(id: string): ApiQuery<ReportTemplate[]> {
+  return {
+    queryKey: ["surveys", id, "report-templates"],
+    queryFn: async () =>
+      (await readReply(client.GET("/surveys/{id}/report-templates", { params: { path: { id } } }))).items,
+  };
+}
+
+/** Changes only when `latestVersion` does. */
+export function getPlaceholderListQuery(
+  id: string,
+  latestVersion: number | null,
+  kind: TemplateKind,
+): ApiQuery<Placeholder[]> {
+  const params = { path: { id }, query: { kind } };
+  return {
+    queryKey: ["surveys", id, "report-placeholders", latestVersion, kind],
+    queryFn: async () => (await readReply(client.GET("/surveys/{id}/report-placeholders", { params }))).items,
+    staleTime: "static",
+  };
+}
+
+/** `language` is that of a starter template's labels. */
+export function getTemplateFileUrl(id: string, templateId: string, language: string): string {
+  return `/surveys/${id}/report-templates/${templateId}/file?${new URLSearchParams({ language }).toString()}`;
+}
+
+export function createTemplate(
+  id: string,
+  name: string,
+  kind: TemplateKind,
+  file: File,
+): Promise<ReportTemplate> {
+  const params = { path: { id }, query: { name, kind } };
+  return readReply(client.POST("/surveys/{id}/report-templates", { params, ...buildFileBody(file) }));
+}
+
+export function replaceTemplateFile(id: string, templateId: string, file: File): Promise<ReportTemplate> {
+  const params = { path: { id, templateId } };
+  return readReply(client.PUT(`${TEMPLATE_PATH}/file`, { params, ...buildFileBody(file) }));
+}
+
+export function renameTemplate(id: string, templateId: string, name: string): Promise<ReportTemplate> {
+  return readReply(client.PATCH(TEMPLATE_PATH, { params: { path: { id, templateId } }, body: { name } }));
+}
+
+export async function deleteTemplate(id: string, templateId: string): Promise<void> {
+  await readReply(client.DELETE(TEMPLATE_PATH, { params: { path: { id, templateId } } }));
+}
+
+export function createReportExport(
+  id: string,
+  request: Omit<Schemas["NewReportExport"], "timeZone">,
+): Promise<Schemas["Export"]> {
+  const body = { ...request, timeZone: getTimeZone() };
+  return readReply(client.POST("/surveys/{id}/reports", { params: { path: { id } }, body }));
+}
+
+/** RFC 6266: the UTF-8 form is present only for a name that is not Latin-1. */
+function readFileName({ headers }: Response): string {
+  const disposition = headers.get("Content-Disposition") ?? "";
+  const encodedName = /filename\*=UTF-8''([^;]+)/.exec(disposition)?.[1];
+  return encodedName
+    ? decodeURIComponent(encodedName)
+    : (/filename="(.+)"/.exec(disposition)?.[1] ?? "Report.docx");
+}
+
+/** Fetched, and not linked to, so that the page can show the wait and a refusal. */
+export async function fetchResponseReport(id: string, templateId: string): Promise<File> {
+  const params = { path: { id }, query: { templateId, timeZone: getTimeZone() } };
+  const request = client.GET("/responses/{id}/report", { params, parseAs: "blob" });
+  const content = await readReply(request);
+  return new File([content], readFileName((await request).response), { type: content.type });
+}
