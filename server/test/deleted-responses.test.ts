@@ -33,13 +33,13 @@ async function listResponseIds(client: Client, surveyId: string): Promise<string
 describe("deleting", () => {
   test("removes only the named responses from their author's list", async ({ admin, member }) => {
     const surveyId = await createPublishedSurvey(admin);
-    const kept = await createResponse(member, surveyId);
+    const remaining = await createResponse(member, surveyId);
     const deleted = await createResponse(member, surveyId);
 
     const changedCount = await changeResponses(admin, "delete", surveyId, deleted.id, randomUUID());
 
     expect(changedCount).toBe(1);
-    expect(await listResponseIds(member, surveyId)).toEqual([kept.id]);
+    expect(await listResponseIds(member, surveyId)).toEqual([remaining.id]);
   });
 
   test("ignores a response of another organization", async ({ otherOrgAdmin, photoResponse }) => {

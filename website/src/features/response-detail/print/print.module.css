@@ -1,4 +1,4 @@
-@page response {
+@page {
   margin: 15mm 15mm 18mm;
 
   @bottom-right {
@@ -16,7 +16,6 @@ html:root:has(.page) {
   min-height: 100dvh;
   padding: 16px 12px 40px;
   background: var(--cf-neutral-container);
-  page: response;
   print-color-adjust: exact;
 }
 
