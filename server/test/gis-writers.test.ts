@@ -225,6 +225,17 @@ describe("writeGeoPackage", () => {
     ).toEqual([]);
   });
 
+  test("makes a numeric calculation text when a device sent text for it", async () => {
+    const questions = [buildQuestion("total", { type: "calculate", calculation: "once(random())" })];
+
+    const context = await writeSurvey(writeGeoPackage, questions, [{ total: 1.5 }, { total: "none" }]);
+
+    expect(queryGeoPackage(context, "select total from responses")).toEqual([
+      { total: "1.5" },
+      { total: "none" },
+    ]);
+  });
+
   test("numbers the aliases of questions with one label", async () => {
     const questions = ["a", "b"].map((name) => buildQuestion(name, { labels: { en: "Other" } }));
 

@@ -9,6 +9,11 @@ export class ColumnStatistics {
   /** The decimal places with which every number is read back exactly. */
   maxFractionLength = 0;
 
+  /** Also true of a numeric calculation for which a device sent text. */
+  get hasText(): boolean {
+    return this.maxTextBytes > 0;
+  }
+
   addCell(cell: Cell): void {
     if (typeof cell === "string") {
       this.maxTextBytes = Math.max(this.maxTextBytes, Buffer.byteLength(cell));

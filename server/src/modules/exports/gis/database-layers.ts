@@ -45,7 +45,8 @@ function getFieldFormat(spooledColumn: SpooledColumn, format: DatabaseFormat): F
     case "integer":
       return format.getIntegerFormat(spooledColumn);
     case "decimal":
-      return { type: "real" };
+      if (!spooledColumn.statistics.hasText) return { type: "real" };
+      return { ...format.getTextFormat(spooledColumn), convertCell: String };
     case "date":
       return format.dateFormat;
     case "datetime":

@@ -19,11 +19,19 @@ function getIntegerPartWidth({ minNumber, maxNumber }: ColumnStatistics): number
   return digitCount + (minNumber < 0 ? 1 : 0);
 }
 
+function getTextFormat({ maxTextBytes }: ColumnStatistics, minWidth: number): FieldFormat {
+  return {
+    type: "text",
+    width: Math.min(Math.max(maxTextBytes, minWidth), MAX_TEXT_BYTES),
+    convertCell: (cell) => truncateUtf8(String(cell), MAX_TEXT_BYTES),
+  };
+}
+
 function getDecimalFormat(statistics: ColumnStatistics): FieldFormat {
   // With no decimal place, readers would take the field as an integer.
   const precision = Math.max(statistics.maxFractionLength, 1);
   const width = Math.max(getIntegerPartWidth(statistics), INT32_WIDTH) + ".".length + precision;
-  if (width > MAX_NUMBER_WIDTH) return { type: "text", width: NUMBER_TEXT_WIDTH, convertCell: String };
+  if (width > MAX_NUMBER_WIDTH || statistics.hasText) return getTextFormat(statistics, NUMBER_TEXT_WIDTH);
   return { type: "real", width, precision };
 }
 
@@ -41,11 +49,7 @@ function getFieldFormat({ column, statistics }: SpooledColumn): FieldFormat {
     case "datetime":
     case "time":
     case "text":
-      return {
-        type: "text",
-        width: Math.min(Math.max(statistics.maxTextBytes, 1), MAX_TEXT_BYTES),
-        convertCell: (cell) => truncateUtf8(String(cell), MAX_TEXT_BYTES),
-      };
+      return getTextFormat(statistics, 1);
   }
 }
 

@@ -70,7 +70,7 @@ function reportFieldChanges(context: ExportContext, fields: Field[]): void {
   reportItems(
     context,
     "changed",
-    "These fields are text, because their numbers have too many digits for a shapefile",
+    "These fields are text, because some of their values do not fit a shapefile's numbers",
     fields.filter(({ column, type }) => column.type === "decimal" && type === "text").map(({ name }) => name),
   );
 }
