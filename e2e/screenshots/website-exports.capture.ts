@@ -30,12 +30,18 @@ test("Exports", async ({ visitor, page, captureScreen }) => {
   await page.getByRole("link", { name: "Download Shapefile" }).first().waitFor();
   await captureScreen("export-completed");
 
-  await page.route("**/exports?kind=data", async (route) => {
-    const { items } = await (await route.fetch()).json();
-    const emptyExport = { ...items[0], sizeBytes: null, notices: [] };
-    const unfinished = UNFINISHED_STATES.map((state) => ({ ...emptyExport, ...state, id: state.format }));
-    await route.fulfill({ json: { items: [...unfinished, items[0]] } });
-  });
+  const reply = await page.request.get(`${process.env.SERVER_URL}/surveys/${survey.id}/exports`);
+  const [completed] = (await reply.json()).items;
+  const unfinished = UNFINISHED_STATES.map((state) => ({
+    ...completed,
+    sizeBytes: null,
+    notices: [],
+    ...state,
+    id: state.format,
+  }));
+  await page.route("**/exports?kind=data", (route) =>
+    route.fulfill({ json: { items: [...unfinished, completed] } }),
+  );
   await page.reload();
   await visitor.chooseMenuItem("Export", "Recent exports");
   await visitor.getText("Try again").waitFor();

@@ -18,6 +18,7 @@ interface ExportMenuProps {
 }
 
 function describeScope({ filter, matchingCount }: Omit<ExportMenuProps, "dataset">): string {
+  if (filter.responseIds) return formatCount(filter.responseIds.length, "selected response");
   const isFiltered = Object.values<unknown>(filter).some((value) => value !== undefined);
   if (matchingCount === undefined) return isFiltered ? "matching responses" : "all responses";
   return formatCount(matchingCount, isFiltered ? "matching response" : "response");

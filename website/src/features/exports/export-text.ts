@@ -11,7 +11,7 @@ export const EXPORT_ERROR_TEXTS: TextsByProblemCode = {
 const FAILURE_TEXTS: Record<Schemas["ExportFailure"], string> = {
   interrupted: "The server was interrupted before the file was ready.",
   timed_out: "It took too long. Filter the responses and export them in parts.",
-  out_of_memory: "The server ran out of memory. Try another format.",
+  out_of_memory: "It was too large for the server’s memory. Filter the responses and export them in parts.",
   disk_full: "The server’s disk is full. Delete old exports, or tell whoever runs the server.",
   source_deleted: "What it was made from has been deleted.",
   internal_error: "The server could not write the file. Your responses are safe.",

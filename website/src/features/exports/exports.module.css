@@ -42,6 +42,7 @@
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-warning-container);
   font-size: var(--mantine-font-size-xs);
+  list-style: disc;
   overflow-wrap: anywhere;
 }
 

@@ -13,6 +13,9 @@ const DATA_DESCRIPTOR_FLAG = 1 << 3;
 const UTF8_NAME_FLAG = 1 << 11;
 const DEFLATE_METHOD = 8;
 const ZIP64_EXTRA_FIELD_ID = 1;
+// Some readers ignore the UTF-8 flag of an entry that MS-DOS made, and apply a Unix entry's file mode.
+const MADE_BY_UNIX = (3 << 8) | ZIP64_VERSION;
+const FILE_ATTRIBUTES = 0o100644 * 2 ** 16;
 const DOS_EPOCH_YEAR = 1980;
 
 // A field with its maximum value refers to the ZIP64 field.
@@ -94,12 +97,12 @@ export function encodeCentralHeader(header: EntryHeader, totals: EntryTotals): B
   ]);
   const fields = encodeFields([
     [4, CENTRAL_HEADER_SIGNATURE],
-    [2, ZIP64_VERSION], // Version made by
+    [2, MADE_BY_UNIX],
     ...listHeaderFields(header, totals, extraField),
     [2, 0], // Comment length
     [2, 0], // Disk number
     [2, 0], // Internal attributes
-    [4, 0], // External attributes
+    [4, FILE_ATTRIBUTES],
     [4, Math.min(header.offset, MAX_UINT32)],
   ]);
   return Buffer.concat([fields, header.name, extraField]);
@@ -110,7 +113,7 @@ export function encodeEndRecords(entryCount: number, offset: number, sizeBytes: 
   const zip64Fields: Field[] = [
     [4, ZIP64_END_SIGNATURE],
     [8, 44], // Size of the rest of this record
-    [2, ZIP64_VERSION], // Version made by
+    [2, MADE_BY_UNIX],
     [2, ZIP64_VERSION], // Version needed
     [4, 0], // Disk number
     [4, 0], // Disk of the central directory
