@@ -1,5 +1,5 @@
 import { isAttachmentType } from "@cairnfield/form-engine";
-import { formatCalendarDate, formatPosition } from "@cairnfield/form-text";
+import { formatCalendarDate, formatPosition, splitDatetime } from "@cairnfield/form-text";
 import { Anchor } from "@mantine/core";
 import { useState, type ReactNode } from "react";
 import type { Schemas } from "~/api/client";
@@ -49,6 +49,10 @@ function ChangedValue({
     );
   }
   if (change.questionType === "date") return <b>{formatCalendarDate(t, text)}</b>;
+  if (change.questionType === "datetime") {
+    const { date, time } = splitDatetime(text);
+    return <b>{`${formatCalendarDate(t, date)}, ${time}`}</b>;
+  }
   const isCut = !isExpanded && text.length > INITIAL_TEXT_LENGTH;
   return <b dir="auto">{isCut ? `${Array.from(text).slice(0, INITIAL_TEXT_LENGTH).join("")}…` : text}</b>;
 }

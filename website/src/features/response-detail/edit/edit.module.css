@@ -4,6 +4,11 @@
   margin-inline: auto;
 }
 
+.header {
+  padding: 20px max(20px, (100% - 680px) / 2) 16px;
+  border-bottom: 1px solid var(--cf-border);
+}
+
 .footer {
   position: sticky;
   bottom: 0;

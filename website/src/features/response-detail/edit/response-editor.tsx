@@ -72,7 +72,7 @@ export function ResponseEditor({
   if (save.isSuccess) return <Navigate to={returnPath} replace />;
   return (
     <FormProvider store={store} surveyMap={surveyMap}>
-      <Group className={classes.column} justify="space-between" wrap="nowrap" px={20} pt="lg">
+      <Group className={classes.header} justify="space-between" wrap="nowrap">
         <Text component="div" miw={0}>
           <Title order={1} lineClamp={2}>
             Edit “<bdi>{record.title}</bdi>”

@@ -111,3 +111,7 @@ textarea.field[data-multiline] {
   padding-inline-start: 14px;
   border-top: 1px solid var(--cf-border);
 }
+
+.cardFooter:first-child {
+  border-top: 0;
+}

@@ -28,6 +28,7 @@
 .signature {
   display: block;
   width: 100%;
+  background: white;
 }
 
 canvas.signature {
