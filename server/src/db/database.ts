@@ -6,6 +6,8 @@ import { CommandError } from "../cli/command.ts";
 
 const MAX_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// The planner overestimates a keyset range, and would spend a second compiling a statement that takes 10 ms.
+const DISABLE_JIT = "set jit = off";
 
 /** A pool, a single connection or a transaction: query functions accept any of them. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -19,6 +21,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionString: databaseUrl,
     max: MAX_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, which its type omits.
+    onConnect: (client) => client.query(DISABLE_JIT),
   });
   // An "error" event with no listener ends the process, and the pool listens only to idle clients.
   pool.on("connect", (client) => {
@@ -48,6 +52,7 @@ export async function runWithConnection<Result>(
     );
   }
   try {
+    await client.query(DISABLE_JIT);
     return await operation(createDatabase(client));
   } finally {
     await client.end();

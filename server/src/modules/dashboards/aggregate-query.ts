@@ -2,10 +2,9 @@ import { sql, type Assume, type SQL } from "drizzle-orm";
 import type { QueryResultRow } from "pg";
 import type { Database } from "../../db/database.ts";
 
-// The planner assumes that a jsonpath yields 1,000 rows, so it would compile even the smallest statement, and
-// cache a lateral join whose key never repeats. The default work_mem of 4 MB spills 20,000 groups to disk.
-const APPLY_AGGREGATE_SETTINGS = sql`select set_config('jit', 'off', true),
-  set_config('enable_memoize', 'off', true),
+// The planner assumes that a jsonpath yields 1,000 rows, so it would cache a lateral join whose key never
+// repeats. The default work_mem of 4 MB spills 20,000 groups to disk.
+const APPLY_AGGREGATE_SETTINGS = sql`select set_config('enable_memoize', 'off', true),
   set_config('work_mem', '32MB', true)`;
 
 /** Runs a statement that aggregates many responses, with planner settings that last for its transaction. */
