@@ -14,6 +14,7 @@ const OPEN_INTERVAL_ENDS = ["", ".."];
 const dateSchema = z.iso.date();
 const instantSchema = z.union([dateSchema, z.iso.datetime({ offset: true, local: true })]);
 
+/** Undefined if `text` is invalid. */
 function parseArea(text: string): BoundingBox | undefined {
   const numbers = text.split(",").map((field) => (field.trim() === "" ? Number.NaN : Number(field)));
   if (![4, 6].includes(numbers.length) || !numbers.every(Number.isFinite)) return undefined;
@@ -27,7 +28,7 @@ function formatBound(timeMs: number): string {
   return new Date(Math.min(Math.max(timeMs, MIN_TIME_MS), MAX_TIME_MS)).toISOString();
 }
 
-/** Both ends are inclusive, and a date stands for its whole day in UTC. */
+/** Both ends are inclusive, and a date stands for its whole day in UTC. Undefined if `text` is invalid. */
 function parsePeriod(text: string): PageRequest["period"] | undefined {
   // An offset's unescaped plus sign arrives as a space.
   const [start = "", end = start, ...extraParts] = text.replaceAll(" ", "+").split("/");
@@ -40,19 +41,6 @@ function parsePeriod(text: string): PageRequest["period"] | undefined {
   const fromMs = instants.includes(start) ? parseTime(start).toMillis() : MIN_TIME_MS;
   const beforeMs = instants.includes(end) ? parseTime(end).plus(endPrecision).toMillis() : MAX_TIME_MS;
   return fromMs < beforeMs ? { from: formatBound(fromMs), before: formatBound(beforeMs) } : undefined;
-}
-
-/** `parse` returns undefined for an invalid value. */
-function defineParsedParameter<Output>(
-  parse: (text: string) => Output | undefined,
-  message: string,
-): z.ZodType<Output, string> {
-  return z.string().transform((text, context) => {
-    const output = parse(text);
-    if (output !== undefined) return output;
-    context.addIssue({ code: "custom", message });
-    return z.NEVER;
-  });
 }
 
 /** Strict, because OGC API Features forbids ignoring a parameter. */
@@ -68,7 +56,10 @@ export const itemsQuerySchema = formatQuerySchema.extend({
     .overwrite((limit) => Math.min(limit, MAX_LIMIT))
     .default(DEFAULT_LIMIT)
     .meta({ maximum: MAX_LIMIT, description: "A value above the maximum counts as the maximum." }),
-  bbox: defineParsedParameter(parseArea, "expected west,south,east,north with south at most north")
+  bbox: z
+    .string()
+    .transform(parseArea)
+    .refine((area) => area !== undefined, "expected west,south,east,north with south at most north")
     .optional()
     .meta({
       type: "array",
@@ -78,7 +69,10 @@ export const itemsQuerySchema = formatQuerySchema.extend({
       param: { style: "form", explode: false },
       description: "West, south, east and north in WGS 84. A feature with no geometry always matches.",
     }),
-  datetime: defineParsedParameter(parsePeriod, "expected an RFC 3339 time or date, or START/END")
+  datetime: z
+    .string()
+    .transform(parsePeriod)
+    .refine((period) => period !== undefined, "expected an RFC 3339 time or date, or START/END")
     .optional()
     .describe("When the response was received: an instant, a date, or START/END with `..` for an open end."),
   cursor: rowCursorSchema.optional().describe("From a `next` link."),

@@ -89,7 +89,7 @@ export const PROGRAMS: [Program, ...Program[]] = [
     readsCsv: true,
     steps: [
       <>
-        Install the reader once, with <b>install.packages(c("readr", "curl"))</b>.
+        Install the reader once, with <b>install.packages(c(&quot;readr&quot;, &quot;curl&quot;))</b>.
       </>,
       <>Paste the line below into your script. Each run reads the latest responses.</>,
     ],
