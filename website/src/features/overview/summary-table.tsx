@@ -28,7 +28,7 @@ function listRows(summary: QuestionSummary): SummaryRow[] {
 export function SummaryTable({ label, summary }: { label: string; summary: QuestionSummary }): ReactNode {
   const statistics = listStatistics(summary);
   return (
-    // eslint-disable-next-line jsx-a11y/no-noninteractive-tabindex -- The keyboard must be able to scroll it.
+    // Focusable, so that the keyboard can scroll it.
     <div className={classes.tableArea} role="group" aria-label={`Table of ${label}`} tabIndex={0}>
       {statistics.length > 0 && (
         <dl className={classes.statistics}>
