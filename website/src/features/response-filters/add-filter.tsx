@@ -50,7 +50,7 @@ function NewFilterSteps({ dataset, onDone }: { dataset: Dataset; onDone: () => v
   if (subject) {
     return (
       <FocusTrap>
-        <div>{renderForm(subject)}</div>
+        <div tabIndex={-1}>{renderForm(subject)}</div>
       </FocusTrap>
     );
   }

@@ -16,12 +16,12 @@ export function DetailPane({
 }): ReactNode {
   const { id, setId, openPrevious, openNext } = openResponse;
   const isWide = useMediaQuery("(min-width: 75em)", false, { getInitialValueInEffect: false });
-  const close = (): void => setId(undefined);
+  const closePanel = (): void => setId(undefined);
   const panel = id !== undefined && (
     <ResponsePanel
       responseId={id}
       dataset={dataset}
-      onClose={close}
+      onClose={closePanel}
       onPrevious={openPrevious}
       onNext={openNext}
     />
@@ -29,7 +29,13 @@ export function DetailPane({
   if (isWide) return panel && <div className={classes.detailPane}>{panel}</div>;
   return (
     // Escape would also reach this drawer from a dialog that the panel opens, and discard its input.
-    <Drawer.Root opened={id !== undefined} position="right" size="md" closeOnEscape={false} onClose={close}>
+    <Drawer.Root
+      opened={id !== undefined}
+      position="right"
+      size="md"
+      closeOnEscape={false}
+      onClose={closePanel}
+    >
       <Drawer.Overlay />
       <Drawer.Content aria-label="Response">{panel}</Drawer.Content>
     </Drawer.Root>
