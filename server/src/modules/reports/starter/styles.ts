@@ -1,4 +1,11 @@
-import { AlignmentType, BorderStyle, TabStopType, type IBorderOptions, type IStylesOptions } from "docx";
+import {
+  AlignmentType,
+  BorderStyle,
+  LineRuleType,
+  TabStopType,
+  type IBorderOptions,
+  type IStylesOptions,
+} from "docx";
 
 /** Word measures lengths in twips, of which a point has 20, and fonts in half-points. */
 export const PAGE = { widthTwips: 11_906, heightTwips: 16_838, marginTwips: 1_134, topMarginTwips: 1_418 };
@@ -24,7 +31,10 @@ export const RIGHT_TAB_STOPS = [RIGHT_TAB_STOP];
 /** Named styles, so that whoever edits the template can restyle it in one place. */
 export const STYLES: IStylesOptions = {
   default: {
-    document: { run: { font: "Arial", size: 20, color: COLORS.text }, paragraph: { spacing: { line: 264 } } },
+    document: {
+      run: { font: "Arial", size: 20, color: COLORS.text },
+      paragraph: { spacing: { line: 264, lineRule: LineRuleType.AUTO } },
+    },
     title: { run: { size: 46, bold: true }, paragraph: { spacing: { after: 40 } } },
     heading1: {
       run: { size: 27, bold: true, color: COLORS.brand },
@@ -44,7 +54,7 @@ export const STYLES: IStylesOptions = {
       run: { size: 26, color: COLORS.secondaryText },
       paragraph: { spacing: { after: 240 } },
     },
-    { id: "Picture", name: "Picture", paragraph: { spacing: { before: 160, line: 240 } } },
+    { id: "Picture", name: "Picture", paragraph: { spacing: { before: 160 } } },
     { id: "Note", name: "Note", run: SMALL_RUN, paragraph: { spacing: { before: 100 } } },
     { id: "Marker", name: "Loop Marker", run: { ...SMALL_RUN, color: COLORS.brand } },
     { id: "Margin", name: "Header and Footer", run: SMALL_RUN },
