@@ -17,10 +17,10 @@ test("Response detail", async ({ site, page, admin, captureScreen }) => {
   await page.getByRole("link", { name: "Cancel" }).click();
   await site.pressDialogButton("Discard changes");
 
-  await site.pressButton("Delete");
-  await site.pressDialogButton("Delete response");
-  await site.getButton("Restore").waitFor();
   await site.pressButton("Show more");
+  await site.pressButton("Delete");
+  await site.pressButton("Delete response");
+  await site.getButton("Restore").waitFor();
   await site.getText("Survey version 1").scrollIntoViewIfNeeded();
   await captureScreen("detail-history");
 
