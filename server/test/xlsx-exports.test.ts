@@ -58,9 +58,15 @@ test("a workbook equals what was submitted, with typed cells", async ({ admin, r
     visit_time: "07:05",
     checked_at: "2026-03-01 18:15:10 UTC",
   });
+  expect(result.notices).toEqual([{ kind: "changed", message: expect.stringMatching(/checked_at.*UTC/) }]);
+});
+
+test("each repeat has a sheet", async ({ admin, runJobs }) => {
+  const { content } = await runExport(admin, runJobs, await createAwkwardSurvey(admin), { format: "xlsx" });
+
+  const workbook = read(content);
   expect(workbook.SheetNames).toEqual(["responses", "stems", "defects"]);
   expect(readRows(workbook, "stems")).toMatchObject([{ girth: 1.25 }, { girth: 3 }]);
-  expect(result.notices).toEqual([{ kind: "changed", message: expect.stringMatching(/checked_at.*UTC/) }]);
 });
 
 test.for(["=1+1", " padded ", "bell\u0007\u001b", "a\rb", "_x000D_", "_x0041\u0001", "<&>'\"", "\ufffe"])(

@@ -36,11 +36,11 @@ export class ExportRun {
   ) {}
 
   async execute(shutdownSignal: AbortSignal): Promise<void> {
-    const abort = (): void => this.abortController.abort();
-    shutdownSignal.addEventListener("abort", abort);
+    const abortRun = (): void => this.abortController.abort();
+    shutdownSignal.addEventListener("abort", abortRun);
     const timeout = setTimeout(() => {
       this.isTimedOut = true;
-      abort();
+      abortRun();
     }, EXPORT_TIMEOUT_MS);
     try {
       await this.complete(await this.produceFile());
@@ -48,7 +48,7 @@ export class ExportRun {
       await (shutdownSignal.aborted ? this.requeue() : this.fail(error));
     } finally {
       clearTimeout(timeout);
-      shutdownSignal.removeEventListener("abort", abort);
+      shutdownSignal.removeEventListener("abort", abortRun);
     }
   }
 

@@ -10,7 +10,6 @@ const MAX_DATE_MS = Date.UTC(10_000, 0, 1) - 1;
 const LETTER_COUNT = 26;
 
 // What XML 1.0 forbids, a carriage return, which parsers drop, and an underscore that would start an escape.
-// eslint-disable-next-line no-control-regex -- The pattern's purpose is to find control characters.
 const ESCAPED_CHARACTER_PATTERN = /[\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4})/g;
 
 /** "A" for 0, "AA" for 26. */
