@@ -104,6 +104,20 @@ describe("one response's report", () => {
     ]);
   });
 
+  test("has no heading for a group without a label", async ({ admin }) => {
+    const questions = [
+      buildQuestion("species"),
+      buildQuestion("page", { type: "group", labels: {} }),
+      buildQuestion("height", { parentGroupId: "page" }),
+    ];
+    const definition = buildDefinition({ questions });
+    const { id } = await createResponse(admin, await createPublishedSurvey(admin, { definition }));
+
+    const { tables } = await readReport(admin, id);
+
+    expect(tables.at(-1)?.map(([label]) => label)).toEqual(["species", "height"]);
+  });
+
   test("refuses a summary template", async ({ admin }) => {
     const { id } = await createResponse(admin, await createPublishedSurvey(admin));
 

@@ -32,7 +32,7 @@
 }
 
 .placeholders {
-  max-height: 420px;
+  max-height: 450px;
 }
 
 .placeholder {

@@ -14,8 +14,8 @@ const MAX_GRID_QUESTION_COUNT = 5;
 
 type CompiledQuestion = CompiledSurvey["rootQuestions"][number];
 
-/** Consecutive questions of one group, or one repeat. */
-type Section = { group: CompiledQuestion | undefined; questions: DatasetQuestion[] } | { repeatName: string };
+/** Consecutive questions under one group label, which can be empty, or one repeat. */
+type Section = { groupLabel: string; questions: DatasetQuestion[] } | { repeatName: string };
 
 /** The name of the field that shows a question's answer. */
 export function getAnswerFieldName(table: DatasetTable, question: DatasetQuestion): string {
@@ -37,10 +37,8 @@ class ResponseOutliner {
   outlineTable(table: DatasetTable): OutlineBlock[] {
     return this.listSections(table).flatMap((section, index) => {
       if ("repeatName" in section) return this.outlineRepeat(table, section.repeatName);
-      const { group, questions } = section;
-      const label =
-        group && this.survey && escapeText(getGenericLabel(this.survey, group.name, this.language)).trim();
-      const title = label || (index === 0 ? "Answers" : "More answers");
+      const { groupLabel, questions } = section;
+      const title = escapeText(groupLabel) || (index === 0 ? "Answers" : "More answers");
       const answers: OutlineBlock = { type: "answers", items: this.listAnswerRows(table, questions) };
       if (!table.parent) return [createParagraph("Heading1", title), answers];
       return index === 0 ? [answers] : [createParagraph("Heading2", title), answers];
@@ -61,15 +59,22 @@ class ResponseOutliner {
         sections.push({ repeatName: name });
         continue;
       }
-      const parent = this.survey?.questionsByName.get(name)?.parent;
-      const group = parent?.definition.type === "group" ? parent : undefined;
+      const groupLabel = this.getGroupLabel(this.survey?.questionsByName.get(name)?.parent);
       const section = sections.at(-1);
       const isContinued =
-        section && "group" in section && (section.group === group || !question.isInLatestVersion);
+        section &&
+        "groupLabel" in section &&
+        (section.groupLabel === groupLabel || !question.isInLatestVersion);
       if (isContinued) section.questions.push(question);
-      else sections.push({ group, questions: [question] });
+      else sections.push({ groupLabel, questions: [question] });
     }
     return sections;
+  }
+
+  /** That of the innermost labelled group within the same repeat. */
+  private getGroupLabel(group: CompiledQuestion | undefined): string {
+    if (!this.survey || group?.definition.type !== "group") return "";
+    return getGenericLabel(this.survey, group.name, this.language).trim() || this.getGroupLabel(group.parent);
   }
 
   /** A question that can be skipped has its row only when it is answered. One row always stays. */
@@ -107,11 +112,11 @@ class ResponseOutliner {
 
 function createRepeatGrid(table: DatasetTable, loopName: string): OutlineBlock {
   return createLoopGrid(loopName, [
-    { label: "No.", text: "{row_number}", widthWeight: 1.2 },
+    { label: "No.", text: "{row_number}", widthWeight: 2 },
     ...table.questions.map((question) => ({
       label: escapeText(question.label),
       text: `{${getAnswerFieldName(table, question)}}`,
-      widthWeight: 15.8 / table.questions.length,
+      widthWeight: 15 / table.questions.length,
     })),
   ]);
 }
