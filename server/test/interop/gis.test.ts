@@ -226,7 +226,8 @@ describe.each([
 ])("$fileName", ({ write, fileName }) => {
   test.for([
     { wkid: 28992, srs: "EPSG:28992", name: "Amersfoort / RD New" },
-    { wkid: 31467, srs: "EPSG:31467", name: "Gauss-Kruger zone 3" },
+    // Its authority puts the northing first.
+    { wkid: 3035, srs: "EPSG:3035", name: "LAEA Europe" },
     { wkid: 102100, srs: "EPSG:3857", name: "Pseudo-Mercator" },
     { wkid: 54009, srs: "ESRI:54009", name: "World_Mollweide" },
   ])("declares and applies projection $wkid", async ({ wkid, srs, name }) => {
