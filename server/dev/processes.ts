@@ -6,7 +6,7 @@ import { z } from "zod";
 
 type Environment = Record<string, string>;
 
-interface ServerProcess {
+export interface ServerProcess {
   baseUrl: string;
   pid: number;
   /** Sends SIGTERM and resolves once the server has logged that it is stopping. */
