@@ -62,6 +62,7 @@ describe("POST /surveys", () => {
       id: expect.any(String),
       orgId: admin.user.orgId,
       webMapId: null,
+      webhookIds: [],
       webMap: EMPTY_SURVEY_MAP,
       title: "Street trees",
       version: null,
