@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from "p-limit";
 import type { Database } from "./db/database.ts";
 import type { ServiceDependencies } from "./dependencies.ts";
 import type { OutboundClient } from "./http/outbound-client.ts";
@@ -16,10 +17,15 @@ import { WebhookDeliveryService } from "./modules/webhooks/delivery-service.ts";
 import { WebhookDispatcher } from "./modules/webhooks/dispatcher.ts";
 import { WebhookService } from "./modules/webhooks/service.ts";
 
+// A scan holds one of the pool's 10 connections for seconds, and submissions need the others.
+const MAX_ACTIVE_SCAN_COUNT = 3;
+
 export interface DataDependencies extends ServiceDependencies, MapServices {
   database: Database;
   outboundClient: OutboundClient;
   datasetService: DatasetService;
+  /** Wraps each query of a request that can read all of a survey's responses. */
+  limitScans: LimitFunction;
 }
 
 /** The services that take responses out: to the website, files, webhooks and feeds. */
@@ -39,9 +45,11 @@ export interface DataServices {
   webhookService: WebhookService;
 }
 
-export function createDataServices(baseDependencies: Omit<DataDependencies, "datasetService">): DataServices {
+export function createDataServices(
+  baseDependencies: Omit<DataDependencies, "datasetService" | "limitScans">,
+): DataServices {
   const datasetService = new DatasetService(baseDependencies.database);
-  const dependencies = { ...baseDependencies, datasetService };
+  const dependencies = { ...baseDependencies, datasetService, limitScans: pLimit(MAX_ACTIVE_SCAN_COUNT) };
   const exportService = new ExportService(dependencies);
   const reportTemplateService = new ReportTemplateService(dependencies);
   const webhookService = new WebhookService(dependencies);

@@ -1,14 +1,10 @@
 import { DateTime } from "luxon";
-import pLimit from "p-limit";
 import type { DataDependencies } from "../../data-services.ts";
 import { ProblemError } from "../../http/problem.ts";
 import type { Dataset, DatasetQuestion } from "../datasets/dataset.ts";
 import { summarizeQuestions } from "./question-summaries.ts";
 import type { QuestionSummary, ResponseTotals, SummariesRequest, TotalsRequest } from "./schemas.ts";
 import { computeTotals } from "./totals.ts";
-
-// Each holds one of the pool's 10 connections for seconds, and submissions need the others.
-const MAX_ACTIVE_AGGREGATION_COUNT = 3;
 
 function getQuestion(
   dataset: Dataset,
@@ -26,8 +22,6 @@ function getQuestion(
 }
 
 export class DashboardService {
-  private readonly limitAggregations = pLimit(MAX_ACTIVE_AGGREGATION_COUNT);
-
   constructor(private readonly dependencies: DataDependencies) {}
 
   async getTotals(
@@ -35,9 +29,9 @@ export class DashboardService {
     surveyId: string,
     { filter, timeZone }: TotalsRequest,
   ): Promise<ResponseTotals> {
-    const { database, datasetService, clock } = this.dependencies;
+    const { database, datasetService, clock, limitScans } = this.dependencies;
     const dataset = await datasetService.getDataset(orgId, surveyId);
-    return this.limitAggregations(() =>
+    return limitScans(() =>
       computeTotals(
         database,
         dataset,
@@ -52,9 +46,9 @@ export class DashboardService {
     surveyId: string,
     request: SummariesRequest,
   ): Promise<QuestionSummary[]> {
-    const { database, datasetService } = this.dependencies;
+    const { database, datasetService, limitScans } = this.dependencies;
     const dataset = await datasetService.getDataset(orgId, surveyId, request.language);
     const questions = request.questions.map((reference) => getQuestion(dataset, reference));
-    return this.limitAggregations(() => summarizeQuestions(database, dataset, request.filter, questions));
+    return limitScans(() => summarizeQuestions(database, dataset, request.filter, questions));
   }
 }

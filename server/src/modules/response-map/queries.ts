@@ -1,6 +1,7 @@
 import { and, count, desc, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { responses } from "../../db/schema/responses.ts";
+import { executeAggregate } from "../dashboards/aggregate-query.ts";
 import { MAX_MERCATOR_LATITUDE } from "./grid.ts";
 import type { MapPoint, MapSummary } from "./schemas.ts";
 
@@ -39,7 +40,7 @@ export async function selectMapSummary(
   return { bounds: { west, south, east, north }, locatedCount, legend };
 }
 
-export async function selectMapPoints(
+export function selectMapPoints(
   database: Database,
   condition: SQL | undefined,
   colorQuestionName: string | undefined,
@@ -47,7 +48,9 @@ export async function selectMapPoints(
 ): Promise<MapPoint[]> {
   const limit = sql`${MAX_MERCATOR_LATITUDE}::float8`;
   const mercatorY = sql`asinh(tan(radians(greatest(-${limit}, least(${limit}, ${latitude})))))`;
-  const { rows } = await database.execute<MapPoint>(sql`
+  return executeAggregate<MapPoint>(
+    database,
+    sql`
     select distinct on (x, y) lat, lon, sum(count) over (partition by x, y)::int as count, value, id as "responseId"
     from (
       select floor(radians(${longitude}) / ${cellSizeRadians}) as x, floor(${mercatorY} / ${cellSizeRadians}) as y,
@@ -55,6 +58,6 @@ export async function selectMapPoints(
         avg(${latitude}) as lat, avg(${longitude}) as lon, min(${responses.id}::text collate "C") as id
       from ${responses} where ${condition} group by 1, 2, 3
     ) as cell
-    order by x, y, cell.count desc, value`);
-  return rows;
+    order by x, y, cell.count desc, value`,
+  );
 }

@@ -11,7 +11,8 @@ export class ResponseMapService {
 
   async getSummary(orgId: string, surveyId: string, request: MapSummaryRequest): Promise<MapSummary> {
     const condition = await this.buildCondition(orgId, surveyId, request);
-    return selectMapSummary(this.dependencies.database, condition, request.colorQuestionName);
+    const { database, limitScans } = this.dependencies;
+    return limitScans(selectMapSummary, database, condition, request.colorQuestionName);
   }
 
   /** The request's `area` replaces the filter's. */
@@ -19,7 +20,8 @@ export class ResponseMapService {
     const { filter, colorQuestionName, area, zoom } = request;
     const condition = await this.buildCondition(orgId, surveyId, { ...request, filter: { ...filter, area } });
     const cellSizeRadians = getCellSizeRadians(area, zoom);
-    return selectMapPoints(this.dependencies.database, condition, colorQuestionName, cellSizeRadians);
+    const { database, limitScans } = this.dependencies;
+    return limitScans(selectMapPoints, database, condition, colorQuestionName, cellSizeRadians);
   }
 
   private async buildCondition(

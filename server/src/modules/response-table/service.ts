@@ -23,8 +23,8 @@ export class ResponseTableService {
   constructor(private readonly dependencies: DataDependencies) {}
 
   async countResponses(orgId: string, surveyId: string, filter: ResponseFilter): Promise<number> {
-    const { database, datasetService } = this.dependencies;
-    return countResponses(database, await datasetService.getDataset(orgId, surveyId), filter);
+    const { database, datasetService, limitScans } = this.dependencies;
+    return limitScans(countResponses, database, await datasetService.getDataset(orgId, surveyId), filter);
   }
 
   async getRowPage(orgId: string, surveyId: string, request: RowPageRequest): Promise<RowPage> {
