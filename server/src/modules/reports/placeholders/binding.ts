@@ -45,8 +45,11 @@ class TemplateBinder {
     return nodes.flatMap((node) => {
       if (this.issuesByKey.size >= MAX_ISSUE_COUNT) return [];
       const { syntax } = node;
-      const field = scope.findField(syntax.name) ?? this.reportUnknownField(node, scope);
-      if (!field) return [];
+      const field = scope.findField(syntax.name);
+      if (!field) {
+        this.reportUnknownField(node, scope);
+        return [];
+      }
       return syntax.type === "value"
         ? (this.bindValue(node, syntax, field) ?? [])
         : this.bindBlock(node, syntax, field, scope);
@@ -64,7 +67,7 @@ class TemplateBinder {
   }
 
   /** Checks a block's children as if it had the probable field, so that one mistake gives one issue. */
-  private reportUnknownField(node: TemplateNode, scope: FieldScope): undefined {
+  private reportUnknownField(node: TemplateNode, scope: FieldScope): void {
     const { syntax, children } = node;
     const name = syntax.name.slice(0, MAX_QUOTED_LENGTH);
     const loop = scope.findLoopContaining(name);

@@ -8,7 +8,7 @@ export type OutlineBlock =
   /** A header row, and one row of placeholders. */
   | { type: "grid"; columns: GridColumn[] };
 
-export type ParagraphStyle = "Title" | "Subtitle" | "Heading1" | "Heading2" | "Picture" | "Note" | "Marker";
+type ParagraphStyle = "Title" | "Subtitle" | "Heading1" | "Heading2" | "Picture" | "Note" | "Marker";
 
 export interface LabelledText {
   label: string;

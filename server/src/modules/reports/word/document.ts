@@ -4,12 +4,12 @@ import { Docx, xml, type OpenXmlPart, type XmlNode } from "easy-template-x";
 const TRANSPARENT_NODE_NAMES = ["w:ins", "w:moveTo", "w:smartTag", "w:customXml"];
 const DELETED_NODE_NAMES = ["w:del", "w:moveFrom", "w:smartTagPr", "w:customXmlPr"];
 
-export interface DocumentPart {
+interface DocumentPart {
   part: OpenXmlPart;
   root: XmlNode;
 }
 
-export interface WordDocument {
+interface WordDocument {
   docx: Docx;
   /** The body, the headers, the footers and the charts. */
   parts: DocumentPart[];
@@ -17,6 +17,11 @@ export interface WordDocument {
 
 export function findDescendants(root: XmlNode, nodeNames: string[]): XmlNode[] {
   return xml.query.descendants(root, ({ nodeName }) => nodeNames.includes(nodeName));
+}
+
+export function findAncestor({ parentNode }: XmlNode, nodeNames: string[]): XmlNode | undefined {
+  if (!parentNode) return undefined;
+  return nodeNames.includes(parentNode.nodeName) ? parentNode : findAncestor(parentNode, nodeNames);
 }
 
 function replaceNode(node: XmlNode, replacements: XmlNode[] = []): void {

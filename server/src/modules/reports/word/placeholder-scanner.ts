@@ -1,6 +1,6 @@
 import { officeMarkup, xml, type XmlNode } from "easy-template-x";
 import type { TemplateLocation } from "../template-issue.ts";
-import { findDescendants } from "./document.ts";
+import { findAncestor, findDescendants } from "./document.ts";
 
 /** A placeholder in doubled braces, a placeholder, or a lone brace with its word. */
 const TOKEN_PATTERN = /\{\{[^{}]*\}\}|\{[^{}]*\}|\{[^{}\s]{0,40}|[^{}\s]{0,40}\}/g;
@@ -26,8 +26,8 @@ export interface Token {
 function getLocation(root: XmlNode, node: XmlNode): TemplateLocation {
   if (node.nodeName === "wp:docPr") return "alt_text";
   if (node.nodeName === "a:p") return "chart";
-  const container = xml.query.findParent(node, ({ nodeName }) => LOCATION_BY_NODE_NAME.has(nodeName));
-  return LOCATION_BY_NODE_NAME.get(root.nodeName) ?? LOCATION_BY_NODE_NAME.get(container?.nodeName) ?? "body";
+  const container = findAncestor(node, [...LOCATION_BY_NODE_NAME.keys()]) ?? root;
+  return LOCATION_BY_NODE_NAME.get(root.nodeName) ?? LOCATION_BY_NODE_NAME.get(container.nodeName) ?? "body";
 }
 
 function readText(node: XmlNode): string {

@@ -69,7 +69,7 @@ function createCompiler(): TemplateCompiler {
 /** Word calls a document corrupt if a table has no rows, or a cell does not end with a paragraph. */
 function repairEmptyContainers(root: XmlNode): void {
   for (const table of findDescendants(root, ["w:tbl"])) {
-    if (!xml.query.findDescendant(table, ({ nodeName }) => nodeName === "w:tr")) xml.modify.remove(table);
+    if (findDescendants(table, ["w:tr"]).length === 0) xml.modify.remove(table);
   }
   for (const container of [root, ...findDescendants(root, PARAGRAPH_CONTAINER_NAMES)]) {
     const lastBlock = container.childNodes?.findLast(({ nodeName }) => /^w:(?:p|tbl|sdt)$/.test(nodeName));

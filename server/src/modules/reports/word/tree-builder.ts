@@ -1,4 +1,4 @@
-import { officeMarkup, type XmlNode } from "easy-template-x";
+import type { XmlNode } from "easy-template-x";
 import {
   formatBlockEnd,
   isMatchingEnd,
@@ -8,6 +8,7 @@ import {
 } from "../placeholders/syntax.ts";
 import type { ParsedTemplate, TemplateNode } from "../placeholders/template-tree.ts";
 import type { TemplateIssue, TemplateLocation } from "../template-issue.ts";
+import { findAncestor } from "./document.ts";
 import type { Token } from "./placeholder-scanner.ts";
 
 const UNSUPPORTED_LOCATIONS: TemplateLocation[] = ["footnote", "chart", "alt_text"];
@@ -29,12 +30,11 @@ function getColumnIndex(cell: XmlNode): number | undefined {
  */
 function isValidSpan(startParagraph: XmlNode, endParagraph: XmlNode): boolean {
   if (startParagraph.parentNode === endParagraph.parentNode) return true;
-  const { query } = officeMarkup;
-  const startCell = query.containingTableCellNode(startParagraph);
-  const endCell = query.containingTableCellNode(endParagraph);
+  const startCell = findAncestor(startParagraph, ["w:tc"]);
+  const endCell = findAncestor(endParagraph, ["w:tc"]);
   if (!startCell || !endCell) return false;
   return (
-    query.containingTableNode(startCell) === query.containingTableNode(endCell) &&
+    findAncestor(startCell, ["w:tbl"]) === findAncestor(endCell, ["w:tbl"]) &&
     getColumnIndex(startCell) !== getColumnIndex(endCell)
   );
 }
