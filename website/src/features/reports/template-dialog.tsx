@@ -51,6 +51,10 @@ function TemplateForm({ surveyId, template }: TemplateFormProps): ReactNode {
   });
   const issues = listTemplateIssues(upload.error);
 
+  function submitFile({ file }: TemplateValues): void {
+    if (file) upload.mutate(file);
+  }
+
   function chooseFile(file: File | null): void {
     form.setFieldValue("file", file);
     if (file && form.values.name === "") {
@@ -63,7 +67,7 @@ function TemplateForm({ surveyId, template }: TemplateFormProps): ReactNode {
       submitLabel="Upload"
       isPending={upload.isPending}
       errorText={null}
-      onSubmit={form.onSubmit(({ file }) => file && upload.mutate(file))}
+      onSubmit={form.onSubmit(submitFile)}
     >
       {issues.length > 0 && <IssueList issues={issues} />}
       <FileInput
