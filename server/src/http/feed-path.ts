@@ -1,4 +1,4 @@
-/** A feed's secret is the path segment after this, because QGIS and ArcGIS drop a query string. */
+/** A feed's secret is the path segment after this, because QGIS drops a query string. */
 export const FEED_PATH_PREFIX = "/feeds";
 
 // Express matches paths in any case.

@@ -24,7 +24,7 @@ export function FeedsPanel({ dataset }: { dataset: Dataset }): ReactNode {
   return (
     <Panel
       title="Live feeds"
-      description="Let QGIS, ArcGIS, Excel, Power BI or R read the latest responses. A key only reads, and only this survey."
+      description="Let QGIS, ArcGIS, Excel, Power BI or R read this survey’s latest responses, with a read-only key."
       action={
         <Button
           variant="default"
