@@ -44,7 +44,7 @@ export function useRowPages(request: RowPageRequest): RowPages {
   });
   const { mutate: fetchPage } = useMutation({
     mutationFn: (target: PagePosition) =>
-      queryClient.fetchQuery(getRowPageQuery(id, { ...request, ...target.request })),
+      queryClient.query(getRowPageQuery(id, { ...request, ...target.request })),
     meta: { keepsQueries: true },
   });
 
