@@ -14,7 +14,7 @@ import {
   STEM_QUESTIONS,
 } from "./web-form-surveys";
 
-export const INSPECTION = buildDefinition({
+const INSPECTION = buildDefinition({
   choiceLists: CHOICE_LISTS,
   questions: [
     buildQuestion("tag", "text", "Tree tag", { required: true }),

@@ -7,7 +7,7 @@ const PERIOD_DAYS = 50;
 const WEEKEND_WORK_PROBABILITY = 0.15;
 const KERB_OFFSET_DEGREES = 0.00007;
 
-export interface DemoFile {
+interface DemoFile {
   questionName: string;
   kind: AttachmentKind;
   mime: string;

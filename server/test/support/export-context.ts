@@ -25,7 +25,7 @@ export function buildTestDataset(...definitions: SurveyDefinition[]): Dataset {
 }
 
 /** A response to the dataset's first version. */
-export function buildDatasetResponse(dataset: Dataset, answers: Answers): DatasetResponse {
+function buildDatasetResponse(dataset: Dataset, answers: Answers): DatasetResponse {
   const survey = dataset.surveysByVersion.get(1);
   return {
     id: randomUUID(),

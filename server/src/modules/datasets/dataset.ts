@@ -38,7 +38,7 @@ export interface RowLocation {
   rowNumber: number;
 }
 
-export type ColumnSource =
+type ColumnSource =
   | { kind: "metadata"; readCell: (location: RowLocation) => Cell }
   | { kind: "answer"; question: DatasetQuestion }
   | { kind: "geopoint"; question: DatasetQuestion; property: keyof Geopoint };

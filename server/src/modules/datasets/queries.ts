@@ -10,6 +10,9 @@ import type { Dataset } from "./dataset.ts";
 import { buildFilterCondition, buildIndexedConditions, MISSING_FILE_IDS } from "./filter.ts";
 import type { ResponseFilter } from "./schemas.ts";
 
+const EDITED_AT: SQL<Date | null> = sql`nullif(${responses.revisedAt}, ${responses.receivedAt})`.mapWith(
+  responses.revisedAt,
+);
 const BATCH_RESPONSE_COUNT = 500;
 
 /** A response's current revision. Times are ISO 8601: `submittedAt` as sent, the others in UTC. */
@@ -72,9 +75,7 @@ export async function selectResponses(
       createdAt: responses.createdAt,
       submittedAt: responses.submittedAt,
       receivedAt: responses.receivedAt,
-      editedAt: sql<Date | null>`nullif(${responses.revisedAt}, ${responses.receivedAt})`.mapWith(
-        responses.revisedAt,
-      ),
+      editedAt: EDITED_AT,
       deletedAt: responses.deletedAt,
     })
     .from(responses)
@@ -85,7 +86,7 @@ export async function selectResponses(
     ...row,
     createdAt: row.createdAt.toISOString(),
     receivedAt: row.receivedAt.toISOString(),
-    editedAt: row.editedAt === null ? null : row.editedAt.toISOString(),
+    editedAt: row.editedAt?.toISOString() ?? null,
     deletedAt: row.deletedAt?.toISOString() ?? null,
   }));
 }

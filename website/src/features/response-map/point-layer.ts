@@ -14,7 +14,7 @@ const POINT_RADIUS_PX = 5;
 const MAX_RADIUS_PX = 8;
 const HIT_TOLERANCE_PX = 6;
 
-export function getPointColor(colorQuestion: DatasetQuestion | undefined, value: string | null): string {
+function getPointColor(colorQuestion: DatasetQuestion | undefined, value: string | null): string {
   return colorQuestion ? getChoiceColor(colorQuestion, value) : DEFAULT_COLOR;
 }
 

@@ -19,7 +19,7 @@ import { usePointLayer } from "./use-point-layer";
 const WORLD_WINDOW: MapWindow = { area: { west: -180, south: -90, east: 180, north: 90 }, zoom: 0 };
 const VIEW_OPTIONS = { center: [0, 0], zoom: 1, maxZoom: 20, multiWorld: true, enableRotation: false };
 
-export interface MapSelection {
+interface MapSelection {
   lat: number;
   lon: number;
   label: string;
