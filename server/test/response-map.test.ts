@@ -79,3 +79,19 @@ test("enlarges the cells when an area is too large for its zoom", () => {
 
   expect(columnCount).toBe(64);
 });
+
+test.for([
+  [undefined, false],
+  ["health", true],
+] as const)(
+  "a survey with no geopoint and quickCaptureFieldId %s has locations: %s",
+  async ([quickCaptureFieldId, hasLocations], { admin }) => {
+    const surveyId = await createPublishedSurvey(admin, {
+      definition: { ...DEFINITION, quickCaptureFieldId },
+    });
+
+    const reply = await admin.get(`/surveys/${surveyId}/dataset`);
+
+    expect(reply.body.hasLocations).toBe(hasLocations);
+  },
+);

@@ -104,6 +104,9 @@ export const datasetDescriptionSchema = z
     language: z.string(),
     languages: z.array(z.string()),
     versions: z.array(versionNumberSchema),
+    hasLocations: z
+      .boolean()
+      .describe("Whether a version has quick capture, or a geopoint outside every repeat."),
     tables: z.array(datasetTableSchema).describe("The responses' table, then one for each repeat."),
   })
   .meta({ id: "DatasetDescription" });

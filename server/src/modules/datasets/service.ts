@@ -36,6 +36,12 @@ function describeTable({
   };
 }
 
+/** A quick capture has a geometry even when the survey has no geopoint. */
+function capturesLocation({ definition, rootQuestions }: CompiledSurvey): boolean {
+  const hasGeopoint = rootQuestions.some((question) => question.definition.type === "geopoint");
+  return hasGeopoint || definition.quickCaptureFieldId !== undefined;
+}
+
 export class DatasetService {
   private readonly surveyCache: CompiledSurveyCache;
   /** A key names the latest version, so an entry is never stale. */
@@ -66,6 +72,7 @@ export class DatasetService {
       language: dataset.language,
       languages: dataset.languages,
       versions: [...dataset.surveysByVersion.keys()],
+      hasLocations: [...dataset.surveysByVersion.values()].some(capturesLocation),
       tables: dataset.tables.map(describeTable),
     };
   }

@@ -38,7 +38,7 @@ function Dashboard({ dataset }: { dataset: Dataset }): ReactNode {
   const query = useQuery({ ...getTotalsQuery(useSurvey().id, filter), placeholderData: keepPreviousData });
   const { data: totals, isPlaceholderData } = query;
   const rootQuestions = dataset.tables[0]?.questions ?? [];
-  const hasLocations = rootQuestions.some(({ type }) => type === "geopoint");
+  const { hasLocations } = dataset;
 
   function renderContent(): ReactNode {
     if (query.isError && !totals)

@@ -104,7 +104,7 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
         </div>
       )}
       {failedQueries.length === 0 && bounds === null && (
-        <div className={classes.message}>None of these responses has a location.</div>
+        <div className={classes.message}>No locations to show</div>
       )}
       {summary && bounds && colorQuestion && <MapLegend summary={summary} question={colorQuestion} />}
     </div>

@@ -46,7 +46,7 @@ export function ResponseBrowser({ dataset, table }: ResponseBrowserProps): React
   const hasSelection = selection.ids.length > 0;
   const hasRows = Boolean(pages.query.data?.rows.length);
   const isSurveyEmpty = !isFiltered && pages.rowCount === 0;
-  const hasMap = !isSurveyEmpty && table.questions.some(({ type }) => type === "geopoint");
+  const hasMap = !isSurveyEmpty && dataset.hasLocations;
   const rowsRef = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
