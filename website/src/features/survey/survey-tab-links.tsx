@@ -9,7 +9,7 @@ const TABS = [
   { path: "overview", label: "Overview", keepsFilter: true },
   { path: "design", label: "Design" },
   { path: "responses", label: "Responses", keepsFilter: true, hasCount: true },
-  { path: "reports", label: "Reports" },
+  { path: "reports", label: "Reports", keepsFilter: true },
   { path: "share", label: "Share" },
   { path: "integrations", label: "Integrations" },
   { path: "settings", label: "Settings" },
