@@ -15,7 +15,7 @@ export function ResponseMarks({ response }: { response: SurveyResponse }): React
       )}
       {missingCount > 0 && (
         <Pill tone="warning" icon={IoCloudOfflineOutline}>
-          {formatCount(missingCount, "file")} missing
+          {formatCount(missingCount, "file")} still to arrive
         </Pill>
       )}
       {response.deletedAt !== undefined && (
