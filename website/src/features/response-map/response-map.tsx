@@ -13,6 +13,7 @@ import { useSurvey } from "~/features/survey/survey-layout";
 import { MapLegend } from "./map-legend";
 import classes from "./response-map.module.css";
 import { SelectionMarker } from "./selection-marker";
+import { useIsLoadingTiles } from "./use-is-loading-tiles";
 import { fitMapToArea, useMapWindow } from "./use-map-window";
 import { usePointLayer } from "./use-point-layer";
 
@@ -26,7 +27,7 @@ interface MapSelection {
 }
 
 interface ResponseMapProps {
-  /** Its `area` only sets the first view, so that filtering by the map does not change the map. */
+  /** With `onAreaChange`, its `area` only sets the first view, so that the map can be panned beyond it. */
   filter: ResponseFilter;
   colorQuestion: DatasetQuestion | undefined;
   /** Ringed, labelled and brought into view. */
@@ -45,16 +46,18 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
   const [view] = useState(() => new View(VIEW_OPTIONS));
   const { containerRef, map } = useOpenLayersMap({ view });
 
-  const request = { filter: { ...filter, area: undefined }, colorQuestionName: colorQuestion?.name };
+  const fixedArea = onAreaChange ? undefined : filter.area;
+  const request = { filter: { ...filter, area: fixedArea }, colorQuestionName: colorQuestion?.name };
   const surveyMapQuery = useQuery(getSurveyMapQuery(surveyId));
   const summaryQuery = useQuery({
     ...getMapSummaryQuery(surveyId, request),
     placeholderData: keepPreviousData,
   });
   const summary = summaryQuery.data;
-  const mapWindow = useMapWindow(map, filter.area ?? summary?.bounds ?? undefined, onAreaChange);
+  const mapWindow = useMapWindow(map, filter.area, summary?.bounds ?? undefined, onAreaChange);
+  const { area, zoom } = mapWindow ?? WORLD_WINDOW;
   const pointsQuery = useQuery({
-    ...getMapPointsQuery(surveyId, { ...request, ...(mapWindow ?? WORLD_WINDOW) }),
+    ...getMapPointsQuery(surveyId, { ...request, area: fixedArea ?? area, zoom }),
     enabled: mapWindow !== undefined,
     placeholderData: keepPreviousData,
   });
@@ -68,15 +71,17 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
     return () => void map.removeLayer(group);
   }, [map, layers]);
 
+  const isLoadingTiles = useIsLoadingTiles(map);
   const queries = [surveyMapQuery, summaryQuery, pointsQuery];
+  const isLoading = isLoadingTiles || queries.some(({ isFetching }) => isFetching);
   const failedQueries = queries.filter(({ isError }) => isError);
   const bounds = summary?.bounds;
   return (
     <div className={classes.frame}>
-      <div ref={containerRef} className={classes.map} />
+      <div ref={containerRef} className={classes.map} aria-busy={isLoading} />
       <div className={classes.controls}>{children}</div>
       <div className={classes.actions}>
-        {queries.some(({ isFetching }) => isFetching) && <Loader size="xs" aria-hidden />}
+        {isLoading && <Loader size="xs" aria-hidden />}
         {bounds && (
           <Tooltip label="Show all locations">
             <ActionIcon

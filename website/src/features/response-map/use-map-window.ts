@@ -1,30 +1,37 @@
 import type OpenLayersMap from "ol/Map";
 import { unByKey } from "ol/Observable";
 import { transformExtent } from "ol/proj";
+import type { FitOptions } from "ol/View";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { BoundingBox, MapWindow } from "~/api/response-map";
 import { convertToArea, getMapWindow } from "./map-window";
 
-const FIT_OPTIONS = { padding: [32, 32, 56, 32], maxZoom: 17 };
+const PADDED_FIT_OPTIONS = { padding: [32, 32, 56, 32], maxZoom: 17 };
 
-export function fitMapToArea(map: OpenLayersMap, { west, south, east, north }: BoundingBox): void {
+export function fitMapToArea(
+  map: OpenLayersMap,
+  { west, south, east, north }: BoundingBox,
+  options: FitOptions = PADDED_FIT_OPTIONS,
+): void {
   const extent = [west, south, east < west ? east + 360 : east, north];
-  map
-    .getView()
-    .fit(transformExtent(extent, "EPSG:4326", "EPSG:3857"), { ...FIT_OPTIONS, size: map.getSize() });
+  map.getView().fit(transformExtent(extent, "EPSG:4326", "EPSG:3857"), { ...options, size: map.getSize() });
 }
 
-/** Fits the map to the first `initialArea` that is known, and from then on returns what it shows. */
+/** Fits the map once, to `filterArea` or else to `bounds`, and from then on returns what it shows. */
 export function useMapWindow(
   map: OpenLayersMap,
-  initialArea: BoundingBox | undefined,
+  filterArea: BoundingBox | undefined,
+  bounds: BoundingBox | undefined,
   onAreaChange: ((area: BoundingBox) => void) | undefined,
 ): MapWindow | undefined {
   const [mapWindow, setMapWindow] = useState<MapWindow>();
-  const hasInitialArea = initialArea !== undefined;
+  const hasInitialArea = filterArea !== undefined || bounds !== undefined;
 
   const fitInitialArea = useEffectEvent(() => {
-    if (initialArea && !mapWindow) fitMapToArea(map, initialArea);
+    if (mapWindow) return;
+    // Padding would widen the filter, which follows the visible area.
+    if (filterArea) fitMapToArea(map, filterArea, {});
+    else if (bounds) fitMapToArea(map, bounds);
   });
 
   const readView = useEffectEvent(() => {
