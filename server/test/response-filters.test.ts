@@ -101,6 +101,17 @@ test("refuses a condition on a question that no version has", async ({ listTags 
   await expect(listTags({ answers })).rejects.toMatchObject({ code: "invalid_request" });
 });
 
+test.for([{ from: "0000-01-01T00:00:00Z" }, { before: "9999-12-31T23:59:59-05:00" }])(
+  "refuses the filter %j, whose year in UTC is out of range",
+  async (filter, { admin }) => {
+    const surveyId = await createPublishedSurvey(admin);
+
+    const reply = await admin.post(`/surveys/${surveyId}/response-count`).send({ filter });
+
+    expect(reply.body).toMatchObject({ code: "invalid_request" });
+  },
+);
+
 test("searches a survey that has the largest number of questions and a long choice list", async ({
   admin,
 }) => {

@@ -8,7 +8,14 @@ import { CHOICE_FORMATS } from "./rows.ts";
 const MAX_CONDITION_COUNT = 20;
 const MAX_VALUE_COUNT = 1_000;
 const MAX_TEXT_LENGTH = 200;
+const MIN_YEAR = 1;
+const MAX_YEAR = 9999;
 
+// A bound is sent as `toISOString` writes it, which PostgreSQL parses only for these years.
+const filterTimestampSchema = timestampSchema.refine((timestamp) => {
+  const year = new Date(timestamp).getUTCFullYear();
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}, `expected a year from ${MIN_YEAR} to ${MAX_YEAR} in UTC`);
 const filterTextSchema = z.string().max(MAX_TEXT_LENGTH);
 const filterValueSchema = z.union([filterTextSchema, z.number()]);
 const longitudeSchema = z.number().min(-180).max(180);
@@ -45,8 +52,8 @@ export const responseFilterSchema = z
       .enum(["received", "started"])
       .optional()
       .describe("What `from` and `before` compare. By default, `received`."),
-    from: timestampSchema.optional().describe("Inclusive."),
-    before: timestampSchema.optional().describe("Exclusive."),
+    from: filterTimestampSchema.optional().describe("Inclusive."),
+    before: filterTimestampSchema.optional().describe("Exclusive."),
     userIds: z.array(idSchema.nullable()).max(MAX_VALUE_COUNT).optional().describe("Null is anonymous."),
     versions: z.array(versionNumberSchema).max(MAX_VALUE_COUNT).optional(),
     responseIds: idListSchema.optional(),
