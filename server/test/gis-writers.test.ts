@@ -236,6 +236,17 @@ describe("writeGeoPackage", () => {
     ]);
   });
 
+  test("keeps only the local text of a datetime that is past the year 9999 in UTC", async () => {
+    const questions = [buildQuestion("expiry", { type: "datetime" })];
+    const expiry = "9999-12-31T23:59:00-05:00";
+
+    const context = await writeSurvey(writeGeoPackage, questions, [{ expiry }]);
+
+    expect(queryGeoPackage(context, "select expiry, expiry_local from responses")).toEqual([
+      { expiry: null, expiry_local: expiry },
+    ]);
+  });
+
   test("numbers the aliases of questions with one label", async () => {
     const questions = ["a", "b"].map((name) => buildQuestion(name, { labels: { en: "Other" } }));
 

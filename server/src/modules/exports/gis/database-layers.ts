@@ -19,11 +19,15 @@ import { convertToSingleLine, truncateUtf8 } from "./text.ts";
 
 /** A geodatabase's limit is 255 characters. The remainder is for a suffix that makes the alias unique. */
 const MAX_ALIAS_BYTES = 230;
+const MAX_YEAR = 9999;
 
-export const UTC_DATETIME_FORMAT: FieldFormat = {
-  type: "datetime",
-  convertCell: (cell) => new Date(cell).toISOString(),
-};
+/** Null past `MAX_YEAR`, where GDAL would fail the conversion. The column's `_local` field keeps the value. */
+function convertToUtc(cell: string | number): string | null {
+  const time = new Date(cell);
+  return time.getUTCFullYear() > MAX_YEAR ? null : time.toISOString();
+}
+
+export const UTC_DATETIME_FORMAT: FieldFormat = { type: "datetime", convertCell: convertToUtc };
 
 export interface DatabaseFormat {
   tableNameRules: NameRules;
