@@ -164,3 +164,13 @@ describe("a CSV export", () => {
     ]);
   });
 });
+
+test("a repeat's file name is shortened to 200 bytes", async () => {
+  const repeat = buildQuestion("ዛ".repeat(100), { type: "repeat" });
+  const questions = [repeat, buildQuestion("girth", { parentRepeatId: repeat.id })];
+  const context = await createExportContext(buildDefinition({ questions }), []);
+
+  await writeCsv(context);
+
+  expect(await readdir(context.outputDirectory)).toContain(`survey_${"ዛ".repeat(64)}.csv`);
+});

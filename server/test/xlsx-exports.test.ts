@@ -139,6 +139,15 @@ test("columns past the limit continue on another sheet, with the key", async () 
   expect(readRows(workbook, "responses_2")).toEqual([{ response_id: responseId, remark: "a" }]);
 });
 
+test("a sheet's name is shortened between surrogate pairs", async () => {
+  const adlamLetter = "\u{1E900}";
+  const repeat = buildQuestion(adlamLetter.repeat(20), { type: "repeat" });
+
+  const { workbook } = await writeWorkbook([repeat, { ...REMARK, parentRepeatId: repeat.id }], []);
+
+  expect(workbook.SheetNames).toEqual(["responses", adlamLetter.repeat(15)]);
+});
+
 test("text that is longer than a cell is whole on the long_text sheet", async () => {
   const remark = "🌳".repeat(20_000);
 

@@ -4,9 +4,11 @@ import type { DatasetRow, DatasetTable } from "../datasets/dataset.ts";
 import { formatCsvHeader, formatCsvRows, isFormulaText } from "./csv-text.ts";
 import type { ExportContext, ExportNotice } from "./export-writer.ts";
 import { allocateCaseInsensitiveName } from "./file-names.ts";
+import { truncateUtf8 } from "./gis/text.ts";
 import { writeTables, type TableWriter } from "./table-batches.ts";
 
-const MAX_FILE_NAME_LENGTH = 200;
+// A file name holds 255 bytes. The remainder is for the extension and a number that makes the name unique.
+const MAX_FILE_NAME_BYTES = 200;
 
 class CsvFile implements TableWriter {
   private readonly formulaColumnIndexes = new Set<number>();
@@ -46,7 +48,8 @@ export async function writeCsv(context: ExportContext): Promise<void> {
   const filesByTable = new Map<DatasetTable, CsvFile>();
   for (const table of dataset.tables) {
     const preferredName = table.parent ? `${baseName}_${table.name}` : baseName;
-    const name = allocateCaseInsensitiveName(preferredName, usedNames, MAX_FILE_NAME_LENGTH);
+    const shortName = truncateUtf8(preferredName, MAX_FILE_NAME_BYTES);
+    const name = allocateCaseInsensitiveName(shortName, usedNames, Infinity);
     if (name !== preferredName) {
       context.addNotice({ kind: "renamed", message: `The repeat “${table.name}” is in ${name}.csv.` });
     }

@@ -26,16 +26,21 @@ export function getDownloadName(title: string, createdAt: Date, extension: strin
   return `${shortTitle || FALLBACK_NAME} ${createdAt.toISOString().slice(0, 10)}${extension}`;
 }
 
+/** Keeps at most `maxLength` code units, and never half of a surrogate pair. */
+function truncateUtf16(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, "");
+}
+
 /** Returns `preferredName`, cut to `maxLength` and numbered until it is unused in any case, and records it. */
 export function allocateCaseInsensitiveName(
   preferredName: string,
   usedLowercaseNames: Set<string>,
   maxLength: number,
 ): string {
-  let name = preferredName.slice(0, maxLength);
+  let name = truncateUtf16(preferredName, maxLength);
   for (let number = 2; usedLowercaseNames.has(name.toLowerCase()); number++) {
     const suffix = `_${number}`;
-    name = preferredName.slice(0, maxLength - suffix.length) + suffix;
+    name = truncateUtf16(preferredName, maxLength - suffix.length) + suffix;
   }
   usedLowercaseNames.add(name.toLowerCase());
   return name;
