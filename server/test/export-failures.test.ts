@@ -17,6 +17,7 @@ import { MINUTE_MS } from "./support/fake-clock.ts";
 import { createResponse } from "./support/requests.ts";
 
 const WAIT_OPTIONS = { timeout: 50_000, interval: 100 };
+const QUERY_CANCELED_SQLSTATE = "57014";
 
 interface BlockedExport {
   id: string;
@@ -107,6 +108,20 @@ test("cancelling a running export ends its process and leaves no files", async (
   expect(() => process.kill(blockedExport.childPid, 0)).toThrow("ESRCH");
   expect(await listWorkDirectories(temporaryDirectory)).toEqual([]);
   expect(await listStoredFileNames(mediaDirectory)).toEqual([]);
+});
+
+test("the log has the cause of a failure in the export's process", async ({
+  blockedExport,
+  pool,
+  logLines,
+}) => {
+  await pool.query(
+    "select pg_cancel_backend(pid) from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+
+  await blockedExport.completion;
+
+  expect(logLines.join()).toContain(`"code":"${QUERY_CANCELED_SQLSTATE}"`);
 });
 
 test("a server that stops returns its export to the queue", async ({ admin, runJobs, blockedExport }) => {

@@ -22,6 +22,11 @@ export type ExportProcessMessage =
   | { type: "completed"; outcome: ExportOutcome }
   | { type: "failed"; error: ReturnType<typeof describeError> };
 
+/** Each cause becomes an `Error` too, because the logger describes no other value. */
+function deserializeError({ cause, ...fields }: ReturnType<typeof describeError>): Error {
+  return Object.assign(new Error(), fields, { cause: cause && deserializeError(cause) });
+}
+
 /** Writes an export in a new process. Settles only when that has exited, so its files can be deleted. */
 export function runExportProcess(
   task: ExportTask,
@@ -37,7 +42,7 @@ export function runExportProcess(
     child.on("message", (message: ExportProcessMessage) => {
       if (message.type === "progress") onProgress(message.processedCount);
       else if (message.type === "completed") outcome = message.outcome;
-      else failure = Object.assign(new Error(), message.error);
+      else failure = deserializeError(message.error);
     });
     child.on("close", (exitCode, signalCode) => {
       const description = `export process ended with exitCode ${exitCode} and signalCode ${signalCode}`;
