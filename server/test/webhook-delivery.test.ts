@@ -195,6 +195,39 @@ test("a deleted survey sends nothing", async ({ admin, webhook, dispatcher, rece
   expect(receiver.requests).toEqual([]);
 });
 
+test("a deleted response's event is not sent with another response's", async ({
+  admin,
+  webhook,
+  dispatcher,
+  receiver,
+}) => {
+  const deletedResponse = await createResponse(admin, webhook.surveyId);
+  const otherResponse = await createResponse(admin, webhook.surveyId);
+  const selection = { responseIds: [deletedResponse.id] };
+  await admin.post(`/surveys/${webhook.surveyId}/responses/delete`).send(selection).expect(200);
+
+  await dispatcher.sendDueDeliveries();
+
+  expect(receiver.listPayloads()).toMatchObject([{ data: { id: otherResponse.id } }]);
+});
+
+test("a deleted response's event is sent once the response is restored", async ({
+  admin,
+  webhook,
+  dispatcher,
+  receiver,
+}) => {
+  const { id } = await createResponse(admin, webhook.surveyId);
+  const selection = { responseIds: [id] };
+  await admin.post(`/surveys/${webhook.surveyId}/responses/delete`).send(selection).expect(200);
+  await dispatcher.sendDueDeliveries();
+  await admin.post(`/surveys/${webhook.surveyId}/responses/restore`).send(selection).expect(200);
+
+  await dispatcher.sendDueDeliveries();
+
+  expect(receiver.listPayloads()).toMatchObject([{ data: { id } }]);
+});
+
 test("two servers send each event once", async ({
   admin,
   webhook,

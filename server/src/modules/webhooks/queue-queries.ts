@@ -1,5 +1,6 @@
-import { and, eq, exists, lte, not, sql } from "drizzle-orm";
+import { and, eq, exists, isNotNull, lte, not, notExists, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { responses } from "../../db/schema/responses.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import { webhookDeliveries, webhooks } from "../../db/schema/webhooks.ts";
 import type { DeliveryRow } from "./log-queries.ts";
@@ -13,11 +14,20 @@ export interface DueWebhook {
 
 export type DeliveryState = Pick<DeliveryRow, "status" | "nextAttemptAt" | "retryIndex">;
 
+/** A deleted response's deliveries stay pending, and are due again once it is restored. */
+function buildDueCondition(database: Database, now: Date): SQL | undefined {
+  const deletedResponse = database
+    .select({ id: responses.id })
+    .from(responses)
+    .where(and(eq(responses.id, webhookDeliveries.responseId), isNotNull(responses.deletedAt)));
+  return and(lte(webhookDeliveries.nextAttemptAt, now), notExists(deletedResponse));
+}
+
 export function selectDueWebhooks(database: Database, now: Date): Promise<DueWebhook[]> {
   const dueDeliveries = database
     .select({ id: webhookDeliveries.id })
     .from(webhookDeliveries)
-    .where(and(eq(webhookDeliveries.webhookId, webhooks.id), lte(webhookDeliveries.nextAttemptAt, now)));
+    .where(and(eq(webhookDeliveries.webhookId, webhooks.id), buildDueCondition(database, now)));
   return database
     .select({ id: webhooks.id, orgId: surveys.orgId })
     .from(webhooks)
@@ -34,7 +44,7 @@ export function leaseDueDeliveries(
   const dueIds = database
     .select({ id: webhookDeliveries.id })
     .from(webhookDeliveries)
-    .where(and(eq(webhookDeliveries.webhookId, webhookId), lte(webhookDeliveries.nextAttemptAt, now)))
+    .where(and(eq(webhookDeliveries.webhookId, webhookId), buildDueCondition(database, now)))
     .orderBy(webhookDeliveries.nextAttemptAt)
     .limit(limit)
     .for("no key update", { skipLocked: true });
