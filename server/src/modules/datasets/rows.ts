@@ -16,7 +16,7 @@ export const CHOICE_FORMATS = ["values", "labels"] as const;
 export type ChoiceFormat = (typeof CHOICE_FORMATS)[number];
 
 /** A response's own row, then the rows of its repeats, each before its children. */
-export type ConvertResponse = (response: DatasetResponse) => [DatasetRow, ...DatasetRow[]];
+type ConvertResponse = (response: DatasetResponse) => [DatasetRow, ...DatasetRow[]];
 
 interface RowSource extends RowLocation {
   survey: CompiledSurvey;
@@ -40,8 +40,8 @@ function readGeopoint(answers: Answers, name: string): Geopoint | undefined {
   return typeof answer === "object" && !Array.isArray(answer) ? answer : undefined;
 }
 
-function readRepeatRows(answers: Answers, name: string): RepeatRow[] {
-  const answer = readAnswer(answers, name);
+/** Empty unless `answer` is a repeat's. */
+export function listRepeatRows(answer: AnswerValue | undefined): RepeatRow[] {
   return Array.isArray(answer) ? answer.filter((item) => typeof item === "object") : [];
 }
 
@@ -92,7 +92,8 @@ function buildRow(table: DatasetTable, source: RowSource): DatasetRow {
 
 function appendChildRows(rows: DatasetRow[], table: DatasetTable, source: RowSource): void {
   for (const [repeatName, childTable] of table.childTablesByRepeatName) {
-    for (const [index, { id, answers }] of readRepeatRows(source.answers, repeatName).entries()) {
+    const repeatRows = listRepeatRows(readAnswer(source.answers, repeatName));
+    for (const [index, { id, answers }] of repeatRows.entries()) {
       const childSource: RowSource = {
         ...source,
         answers,

@@ -4,8 +4,8 @@ import type { DownloadableFile } from "../../http/file-response.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import type { Services } from "../../services.ts";
 import { buildFilterCondition } from "../datasets/filter.ts";
-import { findLatestVersion } from "../datasets/queries.ts";
 import { WGS84_WKID } from "../projections/coordinate-system.ts";
+import { hasSurvey } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
 import { getExportStorageKey } from "./export-file.ts";
 import { enqueueExportExpiry, enqueueExportRun } from "./export-queue.ts";
@@ -91,9 +91,7 @@ export class ExportService {
 
   async listExports(orgId: string, surveyId: string, kind: ExportKind): Promise<Export[]> {
     const { database, clock } = this.dependencies;
-    if ((await findLatestVersion(database, orgId, surveyId)) === undefined) {
-      throw createNotFoundError("survey", surveyId);
-    }
+    if (!(await hasSurvey(database, orgId, surveyId))) throw createNotFoundError("survey", surveyId);
     const now = clock.getCurrentTime();
     await failInterruptedExports(database, orgId, now);
     return (await selectRecentExports(database, orgId, surveyId, kind, now)).map(describeExport);

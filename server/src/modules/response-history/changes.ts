@@ -7,6 +7,7 @@ import {
   type RepeatRow,
 } from "@cairnfield/form-engine";
 import type { ChoiceLabeler, StoredAnswers } from "../datasets/choice-labels.ts";
+import { listRepeatRows } from "../datasets/rows.ts";
 import type { ChangedValue, ResponseChange } from "./schemas.ts";
 
 type RowPath = ResponseChange["rowPath"];
@@ -28,11 +29,6 @@ interface Scope {
 
 function createScope(revision: LabelledRevision, row: Partial<RepeatRow> | undefined): Scope {
   return { revision, rowId: row?.id, answers: new Map(Object.entries(row?.answers ?? {})) };
-}
-
-function listRows({ answers }: Scope, name: string): RepeatRow[] {
-  const answer = answers.get(name);
-  return Array.isArray(answer) ? answer.filter((item) => typeof item === "object") : [];
 }
 
 function getChangedValue({ revision, rowId, answers }: Scope, name: string): ChangedValue {
@@ -59,8 +55,8 @@ function* generateRowChanges(
   { name, label }: { name: string; label: string },
   parentPath: RowPath,
 ): Generator<ResponseChange> {
-  const earlierRows = listRows(before, name);
-  const laterRows = listRows(after, name);
+  const earlierRows = listRepeatRows(before.answers.get(name));
+  const laterRows = listRepeatRows(after.answers.get(name));
   const earlierRowsById = new Map(earlierRows.map((row) => [row.id, row]));
   const laterRowIds = new Set(laterRows.map(({ id }) => id));
 

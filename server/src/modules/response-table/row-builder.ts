@@ -3,17 +3,8 @@ import { ProblemError } from "../../http/problem.ts";
 import { restoreFormState } from "../datasets/choice-labels.ts";
 import type { Dataset } from "../datasets/dataset.ts";
 import type { DatasetResponse } from "../datasets/queries.ts";
-import { createResponseConverter, type ConvertResponse } from "../datasets/rows.ts";
+import { createResponseConverter } from "../datasets/rows.ts";
 import type { ResponseRow, RowPageRequest } from "./schemas.ts";
-
-/** A converter indexes each choice list on first use, which is too slow to repeat for every page. */
-const convertersByDataset = new WeakMap<Dataset, ConvertResponse>();
-
-function getConverter(dataset: Dataset): ConvertResponse {
-  const converter = convertersByDataset.get(dataset) ?? createResponseConverter(dataset, "labels");
-  convertersByDataset.set(dataset, converter);
-  return converter;
-}
 
 function getColumnIndex({ rootTable }: Dataset, columnName: string): number {
   const index = rootTable.columns.findIndex(({ name }) => name === columnName);
@@ -32,7 +23,7 @@ export function createRowBuilder(
   { columnNames, colorQuestionName }: RowPageRequest,
 ): (response: DatasetResponse) => ResponseRow {
   const columns = columnNames.map((name) => ({ name, index: getColumnIndex(dataset, name) }));
-  const convertResponse = getConverter(dataset);
+  const convertResponse = createResponseConverter(dataset, "labels");
   return (response) => {
     const [{ cells }] = convertResponse(response);
     const { answers, geometry } = response;
