@@ -36,7 +36,7 @@ async function submitDemoResponse(
   await author.submitResponse(survey.id, {
     id,
     revisionId: randomUUID(),
-    surveyVersion: survey.version,
+    surveyVersion: survey.version ?? 1,
     answers: {
       ...answers,
       ...Object.fromEntries(identifiedFiles.map((file) => [file.questionName, file.id])),

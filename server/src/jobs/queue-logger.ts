@@ -1,9 +1,9 @@
 import { Logger as QueueLogger } from "graphile-worker";
 import type { Logger } from "pino";
 
-/** The queue's own messages quote a failed task's error, which can hold answers, so only its kind is logged. */
+/** Drops the queue's own message, which quotes a failed task's error without redacting its SQL parameters. */
 export function createQueueLogger(logger: Logger): QueueLogger {
-  return new QueueLogger(({ taskIdentifier }) => (level, _message, meta) => {
-    if (String(level) === "error") logger.error({ taskIdentifier, error: meta?.error }, "job queue error");
+  return new QueueLogger(({ taskIdentifier }) => (level: string, _message, meta) => {
+    if (level === "error") logger.error({ taskIdentifier, error: meta?.error }, "job queue error");
   });
 }
