@@ -61,3 +61,11 @@ export function buildFilterCondition(dataset: Dataset, filter: ResponseFilter): 
       : sql`(cardinality(${MISSING_FILE_IDS}) > 0) = ${hasMissingFiles}`,
   );
 }
+
+/** Whether finding even one page of matches can read the whole survey. */
+export function hasUnindexedConditions(filter: ResponseFilter): boolean {
+  const { answers = [], search = "", area, hasMissingFiles, dateField } = filter;
+  return (
+    answers.length > 0 || search !== "" || !!area || hasMissingFiles !== undefined || dateField === "started"
+  );
+}

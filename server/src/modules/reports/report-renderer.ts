@@ -9,7 +9,7 @@ import { bindTemplate, listUsedFields, type BoundNode } from "./placeholders/bin
 import { listFields } from "./placeholders/catalogue.ts";
 import { evaluateTemplate } from "./placeholders/evaluation.ts";
 import type { FieldContext } from "./placeholders/fields.ts";
-import { createRowBuilder, type ReportRow } from "./placeholders/report-rows.ts";
+import { createReportRowBuilder, type ReportRow } from "./placeholders/report-rows.ts";
 import { enterRow, readResponseTitle } from "./placeholders/response-fields.ts";
 import { findSurveyDetails } from "./queries.ts";
 import { loadSummaryData } from "./summary-data.ts";
@@ -25,7 +25,7 @@ export class ReportRenderer {
     private readonly nodes: BoundNode[],
     private readonly context: FieldContext & { imageSource: ReportImageSource },
   ) {
-    this.buildRow = createRowBuilder(context.dataset);
+    this.buildRow = createReportRowBuilder(context.dataset);
   }
 
   static async create(

@@ -52,7 +52,12 @@ export class ReportService {
     const dataset = await datasetService.getDataset(user.orgId, surveyId, request.language);
     const { template } = await this.createRenderer(dataset, request);
     if (template.kind === "response") {
-      const responseCount = await countResponses(database, dataset, request.filter);
+      const responseCount = await this.dependencies.limitScans(
+        countResponses,
+        database,
+        dataset,
+        request.filter,
+      );
       if (responseCount === 0) throw new ProblemError("invalid_request", "body.filter: no response matches");
       if (responseCount > MAX_BATCH_REPORT_COUNT) {
         throw new ProblemError(

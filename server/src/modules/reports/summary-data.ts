@@ -12,7 +12,7 @@ import type { ResponseCursor } from "../responses/cursor.ts";
 import { describeFilter } from "./filter-description.ts";
 import { fitViewport, MAX_MAP_ZOOM, type MapPosition } from "./images/map-viewport.ts";
 import type { Field, FieldContext, SummaryData } from "./placeholders/fields.ts";
-import { createRowBuilder } from "./placeholders/report-rows.ts";
+import { createReportRowBuilder } from "./placeholders/report-rows.ts";
 import { MAX_LISTED_RESPONSE_COUNT, RESPONSES_LOOP_NAME } from "./placeholders/summary-fields.ts";
 
 /** A page ends at 5 MB of answers, so this bounds the memory that the listed responses take. */
@@ -73,7 +73,7 @@ export async function loadSummaryData(
     filterDescription: describeFilter(dataset, filter, timeZone),
     totals: await computeTotals(database, dataset, filter, DateTime.fromISO(generatedAt, { zone: timeZone })),
     summariesByQuestion: new Map(questions.map((question, index) => [question, summaries[index]])),
-    listedRows: listedResponses.map(createRowBuilder(dataset)),
+    listedRows: listedResponses.map(createReportRowBuilder(dataset)),
     mapPositions: usedNames.has("@map") ? await selectMapPositions(database, dataset, filter) : [],
   };
 }

@@ -1,6 +1,7 @@
 import type { DataDependencies } from "../../data-services.ts";
 import { ProblemError } from "../../http/problem.ts";
 import type { DatasetChoice } from "../datasets/dataset.ts";
+import { hasUnindexedConditions } from "../datasets/filter.ts";
 import { countResponses, selectResponsePage, type ResponseOrder } from "../datasets/queries.ts";
 import type { ResponseFilter } from "../datasets/schemas.ts";
 import { encodeCursor } from "../responses/cursor.ts";
@@ -28,16 +29,15 @@ export class ResponseTableService {
   }
 
   async getRowPage(orgId: string, surveyId: string, request: RowPageRequest): Promise<RowPage> {
-    const { database, datasetService } = this.dependencies;
+    const { database, datasetService, limitScans } = this.dependencies;
     const { filter, order = "newest_first", direction, cursor, limit } = request;
     const dataset = await datasetService.getDataset(orgId, surveyId);
     const buildRow = createRowBuilder(dataset, request);
     const isBackward = direction === "backward";
-    const page = await selectResponsePage(database, dataset, filter, {
-      order: isBackward ? REVERSED_ORDERS[order] : order,
-      cursor,
-      limit,
-    });
+    const pageRequest = { order: isBackward ? REVERSED_ORDERS[order] : order, cursor, limit };
+    const page = hasUnindexedConditions(filter)
+      ? await limitScans(selectResponsePage, database, dataset, filter, pageRequest)
+      : await selectResponsePage(database, dataset, filter, pageRequest);
     const rows = page.responses.map(buildRow);
     const returnCursor = cursor ? encodeRowCursor(rows[0]) : null;
     const onwardCursor = page.nextCursor ? encodeCursor(page.nextCursor) : null;

@@ -77,7 +77,7 @@ function assertCanRevise(
   storedResponse: StoredResponse,
 ): void {
   const { user, submission } = request;
-  // An accepted edit would be hidden and then purged. For this code a client offers to send it with a new id.
+  // An accepted edit would stay hidden. For this code a client offers to send it with a new id.
   if (storedResponse.deletedAt) {
     throw new ProblemError("response_id_taken", `response ${submission.id} is deleted and takes no revision`);
   }

@@ -12,7 +12,7 @@ export interface ReportRow {
 }
 
 /** The returned function gives a response's own row. */
-export function createRowBuilder(dataset: Dataset): (response: DatasetResponse) => ReportRow {
+export function createReportRowBuilder(dataset: Dataset): (response: DatasetResponse) => ReportRow {
   const convertToValues = createResponseConverter(dataset, "values");
   const convertToLabels = createResponseConverter(dataset, "labels");
   return (response) => {
