@@ -1,4 +1,4 @@
-import { Checkbox, Group, Radio, Select, Stack, Text } from "@mantine/core";
+import { Checkbox, Group, Text } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { modals } from "@mantine/modals";
 import { useMutation } from "@tanstack/react-query";
@@ -10,10 +10,10 @@ import { WGS84_WKID } from "~/api/projections";
 import { IconTile } from "~/components/icon-tile";
 import { ProjectionSelect } from "~/components/map/projection-select";
 import { DialogForm, openDialog } from "~/features/members/form-dialog";
-import { getEnglishLanguageName } from "~/text/language-names";
 import { downloadWhenReady } from "./export-download";
 import { FORMAT_DESCRIPTIONS } from "./export-formats";
 import { EXPORT_ERROR_TEXTS } from "./export-text";
+import { ChoiceFormatField, LabelLanguageField } from "./label-fields";
 import { openRecentExportsDialog } from "./recent-exports-dialog";
 
 interface ExportFormProps {
@@ -59,19 +59,8 @@ function ExportForm({ surveyId, dataset, request, scopeText }: ExportFormProps):
           </Text>
         </div>
       </Group>
-      <Radio.Group label="Write choices as" {...form.getInputProps("choiceFormat")}>
-        <Stack gap="xs" mt={4}>
-          <Radio value="values" label="Values" description="The same in every language. Best for analysis." />
-          <Radio value="labels" label="Labels" description="The words that people saw in the form." />
-        </Stack>
-      </Radio.Group>
-      {hasLabels && dataset.languages.length > 1 && (
-        <Select
-          label="Language of the labels"
-          data={dataset.languages.map((value) => ({ value, label: getEnglishLanguageName(value) }))}
-          {...form.getInputProps("language")}
-        />
-      )}
+      <ChoiceFormatField {...form.getInputProps("choiceFormat")} />
+      {hasLabels && <LabelLanguageField languages={dataset.languages} {...form.getInputProps("language")} />}
       {hasProjection && (
         <ProjectionSelect
           label="Projection"

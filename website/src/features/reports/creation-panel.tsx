@@ -7,10 +7,10 @@ import { getResponseCountQuery } from "~/api/response-table";
 import { Notice } from "~/components/notice";
 import { Panel, PanelSection } from "~/components/panel";
 import { downloadWhenReady } from "~/features/exports/export-download";
+import { LabelLanguageField } from "~/features/exports/label-fields";
 import { FilterBar } from "~/features/response-filters/filter-bar";
 import { useResponseFilter } from "~/features/response-filters/use-response-filter";
 import { useSurvey } from "~/features/survey/survey-layout";
-import { getEnglishLanguageName } from "~/text/language-names";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { describeReportError } from "./report-errors";
 import { KIND_DESCRIPTIONS, STARTER_TEMPLATES, TEMPLATE_KINDS, type TemplateOption } from "./template-kinds";
@@ -75,15 +75,12 @@ export function CreationPanel({
               onChange={setChosenId}
               flex="2 1 220px"
             />
-            {dataset.languages.length > 1 && (
-              <Select
-                label="Language of the labels"
-                data={dataset.languages.map((value) => ({ value, label: getEnglishLanguageName(value) }))}
-                value={language}
-                onChange={(value) => onLanguageChange(value ?? language)}
-                flex="1 1 160px"
-              />
-            )}
+            <LabelLanguageField
+              languages={dataset.languages}
+              value={language}
+              onChange={(value) => onLanguageChange(value ?? language)}
+              flex="1 1 160px"
+            />
           </Group>
           <FilterBar dataset={dataset} />
           {creation.isError && <Notice tone="error">{describeReportError(creation.error)}</Notice>}

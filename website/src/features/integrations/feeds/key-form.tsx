@@ -1,4 +1,4 @@
-import { Radio, Select, Stack, TextInput } from "@mantine/core";
+import { TextInput } from "@mantine/core";
 import { schemaResolver, useForm } from "@mantine/form";
 import { modals } from "@mantine/modals";
 import { useMutation } from "@tanstack/react-query";
@@ -9,8 +9,8 @@ import type { Dataset } from "~/api/datasets";
 import { describeError } from "~/api/error-text";
 import { createFeedKey, type CreatedFeedKey } from "~/api/feeds";
 import { nameSchema } from "~/features/auth/field-schemas";
+import { ChoiceFormatField, LabelLanguageField } from "~/features/exports/label-fields";
 import { DialogForm, openDialog } from "~/features/members/form-dialog";
-import { getEnglishLanguageName } from "~/text/language-names";
 
 const formSchema = z.object({ name: nameSchema });
 
@@ -46,19 +46,8 @@ function KeyForm({ surveyId, dataset, onCreate }: KeyFormProps): ReactNode {
         data-autofocus
         {...form.getInputProps("name")}
       />
-      <Radio.Group label="Write choices as" {...form.getInputProps("choiceFormat")}>
-        <Stack gap="xs" mt={4}>
-          <Radio value="values" label="Values" description="The same in every language. Best for analysis." />
-          <Radio value="labels" label="Labels" description="The words that people saw in the form." />
-        </Stack>
-      </Radio.Group>
-      {dataset.languages.length > 1 && (
-        <Select
-          label="Language of the labels"
-          data={dataset.languages.map((value) => ({ value, label: getEnglishLanguageName(value) }))}
-          {...form.getInputProps("language")}
-        />
-      )}
+      <ChoiceFormatField {...form.getInputProps("choiceFormat")} />
+      <LabelLanguageField languages={dataset.languages} {...form.getInputProps("language")} />
     </DialogForm>
   );
 }
