@@ -31,7 +31,8 @@ export function LinkedMap({
 
   function followArea(area: Schemas["BoundingBox"]): void {
     setVisibleArea(area);
-    if (filter.area) updateFilter({ area });
+    // The first call reports the initial view, which must not replace an area from the address.
+    if (filter.area && visibleArea) updateFilter({ area });
   }
 
   return (
