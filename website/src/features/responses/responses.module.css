@@ -201,11 +201,11 @@
 
 @media (width < 48em) {
   .card {
-    min-height: 700px;
+    min-height: 780px;
   }
 
   .map {
-    flex-basis: 280px;
+    flex-basis: 360px;
   }
 
   .table td {
