@@ -48,7 +48,7 @@ function buildLocation(lat: number, lon: number) {
   return { lat, lon, accuracyM: 4, source: "gps" } as const;
 }
 
-test("a filter on a long choice list lasts through Overview and a reload", async ({
+test("a filter on a long choice list lasts through Overview, Reports and a reload", async ({
   site,
   page,
   openResponses,
@@ -67,6 +67,8 @@ test("a filter on a long choice list lasts through Overview and a reload", async
   await site.getText("1–1 of 1 matching response").waitFor();
   await page.getByRole("link", { name: "Overview" }).click();
   await page.waitForURL(/overview\?/);
+  await page.getByRole("link", { name: "Reports" }).click();
+  await page.waitForURL(/reports\?/);
   await page.reload();
   await page.getByRole("link", { name: "Responses 2" }).click();
 
@@ -109,6 +111,22 @@ test("the table follows the map's area", async ({ site, page, openResponses }) =
   await expect(getTagCells(page)).toHaveText(["Middle"]);
 });
 
+test("a reload keeps the area of the map filter", async ({ site, page, openResponses }) => {
+  await openResponses([
+    { tag: "South", location: buildLocation(52, -4) },
+    { tag: "North", location: buildLocation(52.2, -4) },
+  ]);
+  const areaCheckbox = page.getByRole("checkbox", { name: "Filter by map area" });
+  await areaCheckbox.click();
+  await site.getText("1–2 of 2 matching responses").waitFor();
+  const expectedUrl = page.url();
+
+  await page.reload();
+
+  await expect(areaCheckbox).toBeEnabled();
+  expect(page.url()).toBe(expectedUrl);
+});
+
 test("deleting the selected rows can be undone", async ({ site, page, openResponses }) => {
   await openResponses([{ tag: "T-1" }, { tag: "T-2" }]);
   await page.getByRole("checkbox", { name: "Select this page" }).check();
@@ -118,6 +136,27 @@ test("deleting the selected rows can be undone", async ({ site, page, openRespon
   await site.pressButton("Undo delete");
 
   await expect(getTagCells(page)).toHaveText(["T-2", "T-1"]);
+});
+
+test("rows cannot be selected until a new filter's rows arrive", async ({ page, openResponses }) => {
+  await openResponses([{ tag: "oak" }, { tag: "elm" }]);
+  await page.route("**/response-rows", () => undefined);
+
+  await page.getByRole("searchbox").fill("oak");
+
+  await expect(page.getByRole("checkbox", { name: "Select this page" })).toBeDisabled();
+  await expect(page.getByRole("checkbox", { name: "Select elm" })).toBeDisabled();
+});
+
+test("a response deleted in its panel leaves the selection", async ({ site, page, openResponses }) => {
+  await openResponses([{ tag: "T-1" }, { tag: "T-2" }]);
+  await page.getByRole("checkbox", { name: "Select this page" }).check();
+  await site.pressButton("Open T-1");
+
+  await page.getByRole("region", { name: "Response" }).getByRole("button", { name: "Delete" }).click();
+  await site.pressDialogButton("Delete response");
+
+  await expect(page.getByRole("group", { name: "Selection" })).toContainText("1 selected.");
 });
 
 test("a deleted response is restored from the deleted view", async ({ site, page, openResponses }) => {

@@ -12,10 +12,20 @@ import { formatDate } from "~/text/quantities";
 
 const RESTORE_PERIOD_DAYS = 30;
 
-function RestoreAction({ response, deletedAt }: { response: SurveyResponse; deletedAt: string }): ReactNode {
+interface ActionProps {
+  response: SurveyResponse;
+  onDeletionChange: () => void;
+}
+
+function RestoreAction({
+  response,
+  deletedAt,
+  onDeletionChange,
+}: ActionProps & { deletedAt: string }): ReactNode {
   const restoration = useMutation({
     mutationFn: async () => {
       const restoredCount = await restoreResponses(response.surveyId, [response.id]);
+      onDeletionChange();
       if (restoredCount > 0) showToast("The response was restored.");
       else
         showErrorToast("Nothing was restored. Its 30 days have passed, or someone else restored it first.");
@@ -39,10 +49,11 @@ function RestoreAction({ response, deletedAt }: { response: SurveyResponse; dele
   );
 }
 
-function DeleteAction({ response }: { response: SurveyResponse }): ReactNode {
+function DeleteAction({ response, onDeletionChange }: ActionProps): ReactNode {
   const deletion = useMutation({
     mutationFn: async () => {
       await deleteResponses(response.surveyId, [response.id]);
+      onDeletionChange();
       showToast("The response was deleted.");
     },
   });
@@ -71,11 +82,11 @@ function DeleteAction({ response }: { response: SurveyResponse }): ReactNode {
   );
 }
 
-export function ResponseActions({ response }: { response: SurveyResponse }): ReactNode {
+export function ResponseActions(props: ActionProps): ReactNode {
+  const { response } = props;
   const { search } = useLocation();
   const responsePath = `/surveys/${response.surveyId}/responses/${response.id}`;
-  if (response.deletedAt !== undefined)
-    return <RestoreAction response={response} deletedAt={response.deletedAt} />;
+  if (response.deletedAt !== undefined) return <RestoreAction {...props} deletedAt={response.deletedAt} />;
   return (
     <Group gap={6}>
       {/* The editor returns to the table with the same `search`, which holds its filters. */}
@@ -100,7 +111,7 @@ export function ResponseActions({ response }: { response: SurveyResponse }): Rea
           <IoPrintOutline size={18} aria-hidden />
         </ActionIcon>
       </Tooltip>
-      <DeleteAction response={response} />
+      <DeleteAction {...props} />
     </Group>
   );
 }

@@ -19,6 +19,8 @@ interface ResponsePanelProps {
   /** Undefined disables the button. */
   onPrevious?: () => void;
   onNext?: () => void;
+  /** Called after the response is deleted or restored. */
+  onDeletionChange: () => void;
 }
 
 /** Fills its parent, which sets the width and the height. The header's buttons keep the focus between responses. */
@@ -28,6 +30,7 @@ export function ResponsePanel({
   onClose,
   onPrevious,
   onNext,
+  onDeletionChange,
 }: ResponsePanelProps): ReactNode {
   const { record, pendingQuery } = useResponseRecord(
     useQuery(getResponseQuery(responseId)),
@@ -73,7 +76,11 @@ export function ResponsePanel({
         <>
           <PanelBody key={responseId} record={record} dataset={dataset} />
           <div className={classes.footer}>
-            <ResponseActions key={responseId} response={record.response} />
+            <ResponseActions
+              key={responseId}
+              response={record.response}
+              onDeletionChange={onDeletionChange}
+            />
           </div>
         </>
       ) : (

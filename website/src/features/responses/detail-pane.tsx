@@ -6,14 +6,14 @@ import { ResponsePanel } from "~/features/response-detail/response-panel";
 import classes from "./responses.module.css";
 import type { OpenResponse } from "./use-open-response";
 
-/** Beside the page in a wide window. In a narrower one it covers the page, and on a phone all of it. */
-export function DetailPane({
-  dataset,
-  openResponse,
-}: {
+interface DetailPaneProps {
   dataset: Dataset;
   openResponse: OpenResponse;
-}): ReactNode {
+  onDeletionChange: (responseId: string) => void;
+}
+
+/** Beside the page in a wide window. In a narrower one it covers the page, and on a phone all of it. */
+export function DetailPane({ dataset, openResponse, onDeletionChange }: DetailPaneProps): ReactNode {
   const { id, setId, openPrevious, openNext } = openResponse;
   const isWide = useMediaQuery("(min-width: 75em)", false, { getInitialValueInEffect: false });
   const closePanel = (): void => setId(undefined);
@@ -24,6 +24,7 @@ export function DetailPane({
       onClose={closePanel}
       onPrevious={openPrevious}
       onNext={openNext}
+      onDeletionChange={() => onDeletionChange(id)}
     />
   );
   if (isWide) return panel && <div className={classes.detailPane}>{panel}</div>;

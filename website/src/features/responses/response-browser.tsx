@@ -80,6 +80,7 @@ export function ResponseBrowser({ dataset, table }: ResponseBrowserProps): React
                   columns={columns.shownColumns}
                   colorQuestion={hasMap ? colorQuestion : undefined}
                   selection={selection}
+                  isSelectable={!pages.query.isPlaceholderData}
                   openId={openResponse.id}
                   isOldestFirst={isOldestFirst}
                   onOpen={openResponse.setId}
@@ -98,7 +99,11 @@ export function ResponseBrowser({ dataset, table }: ResponseBrowserProps): React
           </TableFooter>
         )}
       </div>
-      <DetailPane dataset={dataset} openResponse={openResponse} />
+      <DetailPane
+        dataset={dataset}
+        openResponse={openResponse}
+        onDeletionChange={(responseId) => selection.setSelected([responseId], false)}
+      />
     </>
   );
 }

@@ -29,12 +29,13 @@ interface ResponseTableRowProps {
   colorQuestion: DatasetQuestion | undefined;
   isOpen: boolean;
   isSelected: boolean;
+  isSelectable: boolean;
   onOpen: () => void;
   onSelect: (isSelected: boolean) => void;
 }
 
 export function ResponseTableRow(props: ResponseTableRowProps): ReactNode {
-  const { row, columns, colorQuestion, isOpen, isSelected, onOpen, onSelect } = props;
+  const { row, columns, colorQuestion, isOpen, isSelected, isSelectable, onOpen, onSelect } = props;
   const rowRef = useRef<HTMLTableRowElement>(null);
   const title = getRowTitle(row);
 
@@ -59,6 +60,7 @@ export function ResponseTableRow(props: ResponseTableRowProps): ReactNode {
           <Checkbox
             size="xs"
             aria-label={`Select ${title}`}
+            disabled={!isSelectable}
             checked={isSelected}
             onChange={({ target }) => onSelect(target.checked)}
           />

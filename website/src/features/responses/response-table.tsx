@@ -13,6 +13,8 @@ interface ResponseTableProps {
   columns: TableColumn[];
   colorQuestion: DatasetQuestion | undefined;
   selection: RowSelection;
+  /** False while `rows` are placeholder data, which the current filter may exclude. */
+  isSelectable: boolean;
   openId: string | undefined;
   isOldestFirst: boolean;
   onOpen: (responseId: string) => void;
@@ -20,7 +22,17 @@ interface ResponseTableProps {
 }
 
 export function ResponseTable(props: ResponseTableProps): ReactNode {
-  const { rows, columns, colorQuestion, selection, openId, isOldestFirst, onOpen, onReverseOrder } = props;
+  const {
+    rows,
+    columns,
+    colorQuestion,
+    selection,
+    isSelectable,
+    openId,
+    isOldestFirst,
+    onOpen,
+    onReverseOrder,
+  } = props;
   const rowIds = rows.map(({ id }) => id);
   const selectedRowCount = rowIds.filter((id) => selection.ids.includes(id)).length;
   const Arrow = isOldestFirst ? IoArrowUp : IoArrowDown;
@@ -33,6 +45,7 @@ export function ResponseTable(props: ResponseTableProps): ReactNode {
               <Checkbox
                 size="xs"
                 aria-label="Select this page"
+                disabled={!isSelectable}
                 checked={selectedRowCount === rows.length}
                 indeterminate={selectedRowCount > 0 && selectedRowCount < rows.length}
                 onChange={({ target }) => selection.setSelected(rowIds, target.checked)}
@@ -63,6 +76,7 @@ export function ResponseTable(props: ResponseTableProps): ReactNode {
             colorQuestion={colorQuestion}
             isOpen={row.id === openId}
             isSelected={selection.ids.includes(row.id)}
+            isSelectable={isSelectable}
             onOpen={() => onOpen(row.id)}
             onSelect={(isSelected) => selection.setSelected([row.id], isSelected)}
           />
