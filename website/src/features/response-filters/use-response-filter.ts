@@ -1,3 +1,4 @@
+import { startOfToday } from "date-fns";
 import { useMemo } from "react";
 import type { ResponseFilter } from "~/api/datasets";
 import { useSearchParameter } from "~/components/use-search-parameter";
@@ -10,7 +11,7 @@ import {
 } from "./filter-state";
 
 interface ResponseFilterControls {
-  /** For the API. Its identity changes only when the state does. */
+  /** For the API. Its identity changes only with the state or the date. */
   filter: ResponseFilter;
   state: FilterState;
   isFiltered: boolean;
@@ -23,7 +24,8 @@ interface ResponseFilterControls {
 export function useResponseFilter(): ResponseFilterControls {
   const [parameter, updateParameter] = useSearchParameter(FILTER_PARAMETER);
   const state = useMemo(() => parseFilterState(parameter), [parameter]);
-  const filter = useMemo(() => buildResponseFilter(state, new Date()), [state]);
+  const todayMs = startOfToday().getTime();
+  const filter = useMemo(() => buildResponseFilter(state, new Date(todayMs)), [state, todayMs]);
 
   return {
     filter,
