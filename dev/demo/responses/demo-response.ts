@@ -41,7 +41,7 @@ export function pickWeighted(faker: Faker, weights: Record<string, number>): str
 }
 
 const STREET_POSITIONS = TOWN.roads.flatMap(({ kind, name, paths }) =>
-  name && kind !== "railway" ? paths.flat().map((position) => ({ ...position, street: name })) : [],
+  name && kind === "residential" ? paths.flat().map((position) => ({ ...position, street: name })) : [],
 );
 
 /** A GPS fix beside one of the demo town's streets. */

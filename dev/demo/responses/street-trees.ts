@@ -27,6 +27,11 @@ const REMARKS = [
   "Stake and tie can come off.",
 ];
 
+/** A sum of two draws, so that middling sizes are the most frequent. */
+function pickPitSizeM(faker: Faker, minDecimetres: number): number {
+  return (minDecimetres + faker.number.int(minDecimetres) + faker.number.int(minDecimetres)) / 10;
+}
+
 function buildStem(faker: Faker, age: number, isHealthy: boolean): RepeatRow {
   const diameter = Math.ceil(age * faker.number.float({ min: 0.7, max: 1.3 }));
   const height = Number((2 + Math.sqrt(diameter) * faker.number.float({ min: 1.2, max: 1.8 })).toFixed(1));
@@ -54,8 +59,8 @@ function buildAnswers(faker: Faker, condition: string, inspectedAt: Date, index:
     species: pickWeighted(faker, SPECIES_WEIGHTS),
     inspection_date: format(inspectedAt, "yyyy-MM-dd"),
     condition,
-    pit_length: faker.number.float({ min: 0.8, max: 2.4, fractionDigits: 1 }),
-    pit_width: faker.number.float({ min: 0.6, max: 1.6, fractionDigits: 1 }),
+    pit_length: pickPitSizeM(faker, 8),
+    pit_width: pickPitSizeM(faker, 5),
     age,
     pit_surface: pickWeighted(faker, { soil: 5, grass: 4, grille: 2, resin: 1 }),
     location: pickStreetLocation(faker).location,

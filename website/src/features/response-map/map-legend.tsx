@@ -1,5 +1,5 @@
 import { ColorSwatch } from "@mantine/core";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import type { DatasetQuestion } from "~/api/datasets";
 import type { MapSummary } from "~/api/response-map";
 import { getChoiceColor, NEUTRAL_CHOICE_COLOR } from "~/features/responses/choice-colors";
@@ -13,12 +13,13 @@ interface LegendEntry {
 }
 
 interface MapLegendProps {
+  ref: Ref<HTMLUListElement>;
   summary: MapSummary;
   question: DatasetQuestion;
 }
 
 /** The coloured choices in list order, then one entry for everything that is drawn in the neutral colour. */
-function listEntries({ summary, question }: MapLegendProps): LegendEntry[] {
+function listEntries(summary: MapSummary, question: DatasetQuestion): LegendEntry[] {
   const countsByValue = new Map(summary.legend.map(({ value, count }) => [value, count]));
   const entries = question.choices
     .filter(({ value }) => countsByValue.has(value))
@@ -33,10 +34,10 @@ function listEntries({ summary, question }: MapLegendProps): LegendEntry[] {
   return count === 0 ? entries : [...entries, { label, color: NEUTRAL_CHOICE_COLOR, count }];
 }
 
-export function MapLegend(props: MapLegendProps): ReactNode {
+export function MapLegend({ ref, summary, question }: MapLegendProps): ReactNode {
   return (
-    <ul className={classes.legend} aria-label={`Locations by ${props.question.label}`}>
-      {listEntries(props).map(({ label, color, count }) => (
+    <ul ref={ref} className={classes.legend} aria-label={`Locations by ${question.label}`}>
+      {listEntries(summary, question).map(({ label, color, count }) => (
         <li key={color} title={label}>
           <ColorSwatch color={color} size={10} withShadow={false} flex="none" />
           <span>{label}</span>

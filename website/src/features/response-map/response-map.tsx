@@ -2,7 +2,7 @@ import { ActionIcon, Button, Loader, Tooltip } from "@mantine/core";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import LayerGroup from "ol/layer/Group";
 import View from "ol/View";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { IoScanOutline } from "react-icons/io5";
 import type { DatasetQuestion, ResponseFilter } from "~/api/datasets";
 import { getMapPointsQuery, getMapSummaryQuery, type BoundingBox, type MapWindow } from "~/api/response-map";
@@ -17,6 +17,8 @@ import { useIsLoadingTiles } from "./use-is-loading-tiles";
 import { fitMapToArea, useMapWindow } from "./use-map-window";
 import { usePointLayer } from "./use-point-layer";
 
+const FIT_PADDING_PX = 36;
+const MAX_FIT_ZOOM = 17;
 const WORLD_WINDOW: MapWindow = { area: { west: -180, south: -90, east: 180, north: 90 }, zoom: 0 };
 const VIEW_OPTIONS = { center: [0, 0], zoom: 1, maxZoom: 20, multiWorld: true, enableRotation: false };
 
@@ -54,7 +56,16 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
     placeholderData: keepPreviousData,
   });
   const summary = summaryQuery.data;
-  const mapWindow = useMapWindow(map, filter.area, summary?.bounds ?? undefined, onAreaChange);
+  const bounds = summary?.bounds;
+  const legendRef = useRef<HTMLUListElement>(null);
+
+  function fitAllLocations(): void {
+    const bottomPadding = FIT_PADDING_PX + (legendRef.current?.offsetHeight ?? 0);
+    const padding = [FIT_PADDING_PX, FIT_PADDING_PX, bottomPadding, FIT_PADDING_PX];
+    if (bounds) fitMapToArea(map, bounds, { padding, maxZoom: MAX_FIT_ZOOM });
+  }
+
+  const mapWindow = useMapWindow(map, filter.area, bounds ? fitAllLocations : undefined, onAreaChange);
   const { area, zoom } = mapWindow ?? WORLD_WINDOW;
   const pointsQuery = useQuery({
     ...getMapPointsQuery(surveyId, { ...request, area: fixedArea ?? area, zoom }),
@@ -75,7 +86,6 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
   const queries = [surveyMapQuery, summaryQuery, pointsQuery];
   const isLoading = isLoadingTiles || queries.some(({ isFetching }) => isFetching);
   const failedQueries = queries.filter(({ isError }) => isError);
-  const bounds = summary?.bounds;
   return (
     <div className={classes.frame}>
       <div ref={containerRef} className={classes.map} aria-busy={isLoading} />
@@ -84,12 +94,7 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
         {isLoading && <Loader size="xs" aria-hidden />}
         {bounds && (
           <Tooltip label="Show all locations">
-            <ActionIcon
-              variant="default"
-              size={36}
-              aria-label="Show all locations"
-              onClick={() => fitMapToArea(map, bounds)}
-            >
+            <ActionIcon variant="default" size={36} aria-label="Show all locations" onClick={fitAllLocations}>
               <IoScanOutline size={18} aria-hidden />
             </ActionIcon>
           </Tooltip>
@@ -111,7 +116,9 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
       {failedQueries.length === 0 && bounds === null && (
         <div className={classes.message}>No locations to show</div>
       )}
-      {summary && bounds && colorQuestion && <MapLegend summary={summary} question={colorQuestion} />}
+      {summary && bounds && colorQuestion && (
+        <MapLegend ref={legendRef} summary={summary} question={colorQuestion} />
+      )}
     </div>
   );
 }

@@ -6,32 +6,30 @@ import { useEffect, useEffectEvent, useState } from "react";
 import type { BoundingBox, MapWindow } from "~/api/response-map";
 import { convertToArea, getMapWindow } from "./map-window";
 
-const PADDED_FIT_OPTIONS = { padding: [32, 32, 56, 32], maxZoom: 17 };
-
 export function fitMapToArea(
   map: OpenLayersMap,
   { west, south, east, north }: BoundingBox,
-  options: FitOptions = PADDED_FIT_OPTIONS,
+  options: FitOptions = {},
 ): void {
   const extent = [west, south, east < west ? east + 360 : east, north];
   map.getView().fit(transformExtent(extent, "EPSG:4326", "EPSG:3857"), { ...options, size: map.getSize() });
 }
 
-/** Fits the map once, to `filterArea` or else to `bounds`, and from then on returns what it shows. */
+/** Fits the map once, to `filterArea` or else with `fitAllLocations`, and from then on returns what it shows. */
 export function useMapWindow(
   map: OpenLayersMap,
   filterArea: BoundingBox | undefined,
-  bounds: BoundingBox | undefined,
+  fitAllLocations: (() => void) | undefined,
   onAreaChange: ((area: BoundingBox) => void) | undefined,
 ): MapWindow | undefined {
   const [mapWindow, setMapWindow] = useState<MapWindow>();
-  const hasInitialArea = filterArea !== undefined || bounds !== undefined;
+  const hasInitialArea = filterArea !== undefined || fitAllLocations !== undefined;
 
   const fitInitialArea = useEffectEvent(() => {
     if (mapWindow) return;
     // Padding would widen the filter, which follows the visible area.
-    if (filterArea) fitMapToArea(map, filterArea, {});
-    else if (bounds) fitMapToArea(map, bounds);
+    if (filterArea) fitMapToArea(map, filterArea);
+    else fitAllLocations?.();
   });
 
   const readView = useEffectEvent(() => {
