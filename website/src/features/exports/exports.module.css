@@ -47,8 +47,8 @@
 }
 
 .checkbox {
-  width: 16px;
-  height: 16px;
+  width: 1rem;
+  height: 1rem;
   margin-inline-end: var(--mantine-spacing-xs);
   border: 1px solid var(--cf-outline);
   border-radius: 5px;

@@ -22,7 +22,7 @@
   grid-template-columns: auto minmax(0, 1fr) auto;
   column-gap: 6px;
   min-width: 0;
-  max-width: 200px;
+  max-width: 12.5rem;
   margin-right: -6px;
 }
 
@@ -35,7 +35,7 @@
 
 .row.row {
   align-items: center;
-  min-height: 29px;
+  min-height: 1.8125rem;
   padding-inline: 6px;
   border-radius: var(--mantine-radius-xs);
   font-size: 0.8125rem;
@@ -100,7 +100,7 @@ button.row[aria-pressed="true"] {
   flex: 1;
   justify-content: center;
   gap: 3px;
-  min-height: 148px;
+  min-height: 9.25rem;
   margin-bottom: 22px;
   padding-top: 20px;
   border-bottom: 1px solid var(--cf-control-border);
@@ -110,7 +110,7 @@ button.row[aria-pressed="true"] {
 .histogram li {
   position: relative;
   flex: 1;
-  max-width: 72px;
+  max-width: 4.5rem;
 }
 
 .column b,

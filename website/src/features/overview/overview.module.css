@@ -67,7 +67,7 @@
   font-size: 1.75rem;
   font-weight: 800;
   font-variant-numeric: tabular-nums;
-  line-height: 36px;
+  line-height: 2.25rem;
   white-space: nowrap;
 }
 
@@ -78,9 +78,9 @@
 }
 
 .caption {
-  min-height: 18px;
+  min-height: 1.125rem;
   font-size: 0.75rem;
-  line-height: 18px;
+  line-height: 1.125rem;
 }
 
 .change {
@@ -102,7 +102,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 4px 8px;
-  min-height: 52px;
+  min-height: 3.25rem;
   padding: 8px 12px 8px 20px;
 }
 
@@ -140,18 +140,18 @@
 .map {
   display: grid;
   flex: 1;
-  min-height: 320px;
+  min-height: 20rem;
   border-top: 1px solid var(--cf-border);
 }
 
 .colorField {
-  flex: 0 1 300px;
+  flex: 0 1 18.75rem;
   min-width: 0;
   margin-left: auto;
 }
 
 .colorInput.colorInput {
-  height: 32px;
+  height: 2rem;
   font-size: 0.8125rem;
   font-weight: 600;
   text-overflow: ellipsis;
@@ -167,7 +167,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  min-height: 28px;
+  min-height: 1.75rem;
   margin-bottom: 6px;
 }
 
@@ -188,7 +188,7 @@
   display: flex;
   flex-direction: column;
   gap: 12px;
-  min-height: 256px;
+  min-height: 16rem;
   padding: 14px 20px 16px;
 }
 

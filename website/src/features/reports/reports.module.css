@@ -3,7 +3,7 @@
   grid-template-columns: repeat(auto-fit, minmax(min(440px, 100%), 1fr));
   gap: var(--mantine-spacing-md);
   align-items: start;
-  max-width: 1400px;
+  max-width: 87.5rem;
   overflow-wrap: anywhere;
 }
 

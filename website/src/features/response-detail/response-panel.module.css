@@ -67,7 +67,7 @@
   display: grid;
   grid-template: auto 1fr / auto minmax(0, 1fr) auto;
   column-gap: 10px;
-  min-height: 46px;
+  min-height: 2.875rem;
   padding-bottom: 10px;
 }
 

@@ -1,5 +1,5 @@
 .dropdown.dropdown {
-  max-width: calc(100vw - 24px);
+  max-width: calc(100vw - 1.5rem);
   max-height: calc(100dvh - 24px);
   padding: 12px;
   overflow-y: auto;
@@ -10,8 +10,8 @@
 .chip {
   display: inline-flex;
   align-items: center;
-  max-width: min(100%, 420px);
-  height: 36px;
+  max-width: min(100%, 26.25rem);
+  height: 2.25rem;
   padding-right: 4px;
   border-radius: var(--mantine-radius-md);
   background: var(--cf-primary-container);
@@ -42,7 +42,7 @@
 
 .chipText > b {
   flex-shrink: 0.2;
-  max-width: 170px;
+  max-width: 10.625rem;
 }
 
 .list {
@@ -56,7 +56,7 @@
   align-items: center;
   gap: 10px;
   width: 100%;
-  min-height: 36px;
+  min-height: 2.25rem;
   padding: 4px 8px;
   border-radius: var(--mantine-radius-sm);
   font-size: 0.875rem;

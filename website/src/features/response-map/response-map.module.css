@@ -51,10 +51,10 @@
 }
 
 .legend {
-  bottom: 26px;
+  bottom: 1.625rem;
   left: 12px;
   gap: 2px 14px;
-  max-width: calc(100% - 24px);
+  max-width: calc(100% - 1.5rem);
   margin: 0;
   list-style: none;
 }
@@ -78,15 +78,15 @@
   justify-content: center;
   gap: 8px;
   width: max-content;
-  max-width: calc(100% - 24px);
+  max-width: calc(100% - 1.5rem);
   font-size: var(--mantine-font-size-sm);
   transform: translate(-50%, -50%);
 }
 
 .selection {
   position: absolute;
-  width: 30px;
-  height: 30px;
+  width: 1.875rem;
+  height: 1.875rem;
   border: 2px solid #b8147c;
   border-radius: 50%;
   background: rgb(184 20 124 / 16%);
@@ -99,7 +99,7 @@
   position: absolute;
   bottom: calc(100% + 8px);
   left: 50%;
-  max-width: 240px;
+  max-width: 15rem;
   padding: 5px 10px;
   border-radius: var(--mantine-radius-sm);
   background: #22141d;

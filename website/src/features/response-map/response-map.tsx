@@ -57,11 +57,13 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
   });
   const summary = summaryQuery.data;
   const bounds = summary?.bounds;
+  const controlsRef = useRef<HTMLDivElement>(null);
   const legendRef = useRef<HTMLUListElement>(null);
 
   function fitAllLocations(): void {
     const bottomPadding = FIT_PADDING_PX + (legendRef.current?.offsetHeight ?? 0);
-    const padding = [FIT_PADDING_PX, FIT_PADDING_PX, bottomPadding, FIT_PADDING_PX];
+    const topPadding = FIT_PADDING_PX / 2 + (controlsRef.current?.offsetHeight ?? 0);
+    const padding = [topPadding, FIT_PADDING_PX, bottomPadding, FIT_PADDING_PX];
     if (bounds) fitMapToArea(map, bounds, { padding, maxZoom: MAX_FIT_ZOOM });
   }
 
@@ -89,7 +91,9 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
   return (
     <div className={classes.frame}>
       <div ref={containerRef} className={classes.map} aria-busy={isLoading} />
-      <div className={classes.controls}>{children}</div>
+      <div ref={controlsRef} className={classes.controls}>
+        {children}
+      </div>
       <div className={classes.actions}>
         {isLoading && <Loader size="xs" aria-hidden />}
         {bounds && (

@@ -7,8 +7,8 @@ import { createPortal } from "react-dom";
 import classes from "./response-map.module.css";
 
 const PAN_DURATION_MS = 250;
-/** Room for the label and the legend. */
-const MARGIN_PX = 70;
+/** Room for the label under the controls, and for the legend. */
+const MARGIN_PX = 100;
 
 interface SelectionMarkerProps {
   map: OpenLayersMap;

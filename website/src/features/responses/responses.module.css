@@ -34,7 +34,7 @@
   display: flex;
   flex: 1 1 0;
   flex-direction: column;
-  min-height: 520px;
+  min-height: 32.5rem;
   margin-bottom: 8px;
   overflow: hidden;
   border: 1px solid var(--cf-border);
@@ -48,12 +48,12 @@
 .map {
   position: relative;
   flex: 0 0 44%;
-  min-height: 260px;
+  min-height: 16.25rem;
 }
 
 .mapControl,
 .colorSelect.colorSelect {
-  height: 32px;
+  min-height: 2rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-background);
@@ -103,7 +103,7 @@
 }
 
 .table :is(th, td) {
-  height: 37px;
+  height: 2.3125rem;
   padding: 0 10px;
   border-bottom: 1px solid var(--cf-border);
   background: var(--row-background, var(--cf-surface));
@@ -128,14 +128,14 @@
 }
 
 .table .checkboxCell {
-  width: 42px;
+  width: 2.625rem;
   padding: 0;
 }
 
 .checkboxCell > label {
   display: flex;
   align-items: center;
-  height: 36px;
+  height: 2.25rem;
   padding-inline: 18px 8px;
   cursor: pointer;
 }
@@ -146,8 +146,8 @@
 }
 
 .openButton.openButton {
-  min-width: 24px;
-  min-height: 24px;
+  min-width: 1.5rem;
+  min-height: 1.5rem;
   font: inherit;
   font-weight: 600;
 }
@@ -160,7 +160,7 @@
   display: inline-flex;
   align-items: center;
   gap: 4px;
-  min-height: 24px;
+  min-height: 1.5rem;
   color: var(--cf-text);
   font: inherit;
 }
@@ -174,14 +174,14 @@
 
 .cellText,
 .headingText {
-  max-width: 220px;
+  max-width: 13.75rem;
   overflow: hidden;
   text-overflow: ellipsis;
 }
 
 .headingText {
   display: inline-block;
-  max-width: 170px;
+  max-width: 10.625rem;
   vertical-align: middle;
 }
 
@@ -201,14 +201,14 @@
 
 @media (width < 48em) {
   .card {
-    min-height: 780px;
+    min-height: 48.75rem;
   }
 
   .map {
-    flex-basis: 360px;
+    flex-basis: 22.5rem;
   }
 
   .table td {
-    height: 44px;
+    height: 2.75rem;
   }
 }

@@ -38,7 +38,7 @@
   background: var(--cf-neutral-container);
   font-size: 0.75rem;
   font-weight: 600;
-  line-height: 20px;
+  line-height: 1.25rem;
 }
 
 [aria-current] > .count {

@@ -91,7 +91,7 @@
   display: flex;
   align-items: center;
   gap: 8px;
-  max-width: 240px;
+  max-width: 15rem;
   padding: 8px 10px;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-warning-container);
@@ -106,7 +106,7 @@
 .signature {
   display: block;
   width: 100%;
-  max-width: 240px;
+  max-width: 15rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-sm);
   background: white;
@@ -115,7 +115,7 @@
 .player {
   display: block;
   width: 100%;
-  height: 40px;
+  height: 2.5rem;
 }
 
 .printedPhoto {
@@ -162,8 +162,8 @@
   right: 8px;
   display: grid;
   place-items: center;
-  width: 30px;
-  height: 30px;
+  width: 1.875rem;
+  height: 1.875rem;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-background);
   color: var(--cf-text);
@@ -181,7 +181,7 @@
   display: flex;
   align-items: center;
   gap: 4px;
-  max-width: calc(100% - 16px);
+  max-width: calc(100% - 1rem);
   padding: 3px 10px;
   border-radius: var(--mantine-radius-md);
   background: rgb(34 20 29 / 80%);

@@ -1,6 +1,6 @@
 .column {
   width: 100%;
-  max-width: 720px;
+  max-width: 45rem;
   margin-inline: auto;
 }
 
