@@ -16,7 +16,7 @@ export function SearchField(): ReactNode {
       aria-label="Search answers"
       placeholder="Search answers"
       leftSection={<IoSearchOutline size={16} aria-hidden />}
-      flex={{ base: "1 1 160px", xs: "0 0 176px" }}
+      flex={{ base: "1 1 10rem", xs: "0 0 11rem" }}
       maxLength={MAX_FILTER_TEXT_LENGTH}
       value={typedText ?? state.search ?? ""}
       onChange={({ target }) => {
