@@ -5,6 +5,7 @@ import type { DatasetQuestion } from "~/api/datasets";
 import { useResponseFilter } from "~/features/response-filters/use-response-filter";
 import { ResponseMap } from "~/features/response-map/response-map";
 import { findDefaultColorQuestion, listColorQuestions } from "~/features/responses/choice-colors";
+import { getResponsePath } from "~/features/responses/response-path";
 import { useSurvey } from "~/features/survey/survey-layout";
 import classes from "./overview.module.css";
 
@@ -23,9 +24,7 @@ export function LocationsCard({ questions }: { questions: DatasetQuestion[] }): 
     colorQuestions.find(({ name }) => name === chosenName) ?? findDefaultColorQuestion(questions);
 
   function openResponse(responseId: string): void {
-    const nextParams = new URLSearchParams(searchParams);
-    nextParams.set("response", responseId);
-    void navigate({ pathname: `/surveys/${surveyId}/responses`, search: nextParams.toString() });
+    void navigate(getResponsePath(surveyId, responseId, searchParams));
   }
 
   return (

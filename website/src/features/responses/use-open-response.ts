@@ -2,9 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { getRowPageQuery, type ResponseRow } from "~/api/response-table";
 import { useSearchParameter } from "~/components/use-search-parameter";
 import { useSurvey } from "~/features/survey/survey-layout";
+import { RESPONSE_PARAMETER } from "./response-path";
 import type { RowPages } from "./use-row-pages";
-
-const RESPONSE_PARAMETER = "response";
 
 export interface OpenResponse {
   id: string | undefined;

@@ -6,6 +6,7 @@ import { Link } from "react-router";
 import { getDeliveryPayloadQuery, resendDelivery, type DeliverySummary, type Webhook } from "~/api/webhooks";
 import { QueryState } from "~/components/query-state";
 import { showErrorToast, showToast } from "~/components/toasts";
+import { getResponsePath } from "~/features/responses/response-path";
 import { formatNumber } from "~/text/quantities";
 import { ReplyExcerpt } from "./attempt-notice";
 import { CodeBlock } from "./code-block";
@@ -78,7 +79,7 @@ export function DeliveryDetails({ webhook, delivery }: DeliveryDetailsProps): Re
         {responseId !== null && (
           <Button
             component={Link}
-            to={`/surveys/${webhook.surveyId}/responses?response=${responseId}`}
+            to={getResponsePath(webhook.surveyId, responseId)}
             variant="default"
             leftSection={<IoOpenOutline size={16} aria-hidden />}
           >

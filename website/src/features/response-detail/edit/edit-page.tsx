@@ -7,6 +7,7 @@ import { getResponseQuery } from "~/api/responses";
 import { DocumentTitle } from "~/components/page";
 import { QueryState } from "~/components/query-state";
 import { StateMessage } from "~/components/state-message";
+import { getResponsePath } from "~/features/responses/response-path";
 import { useResponseRecord } from "../use-response-record";
 import type { ConflictingEdit } from "./edit-session";
 import { ResponseEditor } from "./response-editor";
@@ -26,9 +27,7 @@ export function EditResponsePage(): ReactNode {
   if (!record) return <QueryState query={pendingQuery}>{() => null}</QueryState>;
 
   const { surveyId, revisionId, deletedAt } = record.response;
-  const returnParams = new URLSearchParams(searchParams);
-  returnParams.set("response", responseId);
-  const returnPath = `/surveys/${surveyId}/responses?${returnParams}`;
+  const returnPath = getResponsePath(surveyId, responseId, searchParams);
 
   /** The newer revision remounts the editor, which applies `edit` to it. */
   async function mergeWithCurrentRevision(edit: ConflictingEdit): Promise<void> {

@@ -8,6 +8,7 @@ import { getResponseQuery } from "~/api/responses";
 import { DocumentTitle } from "~/components/page";
 import { QueryState } from "~/components/query-state";
 import { useCurrentUser } from "~/features/auth/session-gate";
+import { getResponsePath } from "~/features/responses/response-path";
 import { AnswerDisplayContext } from "../answers/answer-display";
 import { listAnswerEntries } from "../answers/answer-entries";
 import { AnswerList } from "../answers/answer-list";
@@ -84,7 +85,7 @@ export function PrintResponsePage(): ReactNode {
       <div className={classes.toolbar}>
         <Button
           component={Link}
-          to={`/surveys/${surveyId}/responses?response=${responseId}`}
+          to={getResponsePath(surveyId, responseId)}
           variant="default"
           leftSection={<IoArrowBack size={16} aria-hidden />}
         >
