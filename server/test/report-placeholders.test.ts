@@ -9,7 +9,7 @@ import type { DatasetResponse } from "../src/modules/datasets/queries.ts";
 import { bindTemplate } from "../src/modules/reports/placeholders/binding.ts";
 import { listFields } from "../src/modules/reports/placeholders/catalogue.ts";
 import { evaluateTemplate } from "../src/modules/reports/placeholders/evaluation.ts";
-import { createRowBuilder } from "../src/modules/reports/placeholders/report-rows.ts";
+import { createReportRowBuilder } from "../src/modules/reports/placeholders/report-rows.ts";
 import type { TemplateKind } from "../src/modules/reports/schemas.ts";
 import type { TemplateIssue } from "../src/modules/reports/template-issue.ts";
 import { fillTemplate } from "../src/modules/reports/word/template-filler.ts";
@@ -56,7 +56,7 @@ async function fillFile(template: Buffer, answers: Answers = {}): Promise<WordCo
     generatedAt: "2026-03-03T12:00:00.000Z",
     timeZone: "America/Lima",
     imageSource: { loadAttachment: () => Promise.resolve("PICTURE"), drawMap: () => Promise.resolve("MAP") },
-    rowsByTable: new Map([[DATASET.rootTable, createRowBuilder(DATASET)(buildResponse(answers))]]),
+    rowsByTable: new Map([[DATASET.rootTable, createReportRowBuilder(DATASET)(buildResponse(answers))]]),
   });
   return readWordFile(await fillTemplate(template, values));
 }
