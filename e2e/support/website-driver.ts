@@ -42,6 +42,13 @@ export class WebsiteDriver {
     return this.page.getByRole("textbox", { name, exact: true }).fill(text);
   }
 
+  /** Unlike `check()`, waits for the state: a switch that shows a pending request changes one task after the click. */
+  async turnOnSwitch(name: string | RegExp) {
+    const control = this.page.getByRole("switch", { name });
+    await control.click({ force: true });
+    await expect(control).toBeChecked();
+  }
+
   async chooseMenuItem(menuName: string | RegExp, itemName: string | RegExp) {
     await this.pressButton(menuName);
     await this.page.getByRole("menuitem", { name: itemName, exact: true }).click();

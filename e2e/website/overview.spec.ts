@@ -69,13 +69,15 @@ test("pressing a choice filters every card by it, until it is pressed again", as
   await expect(getCard(overview, "Age")).toContainText("3 answered · median 20");
 });
 
-test("a point on the map opens its response", async ({ overview, page }) => {
+test("a point on the map opens its response", async ({ site, admin, page }) => {
+  const questions = TREE_QUESTIONS.filter(({ type }) => type === "geopoint");
+  await site.openPage(`/surveys/${await createSurvey(admin, questions, [{ location: LOCATION }])}/overview`);
   const card = page.getByRole("region", { name: "Locations" });
 
-  // The map centres on the only location once its points have arrived.
+  // With no legend, the map centres on the only location once its points have arrived.
   await expect(async () => {
     await card.locator(".ol-viewport").click({ timeout: 1_000 });
-    await expect(overview.page).toHaveURL(/\/responses\?response=/, { timeout: 1_000 });
+    await expect(page).toHaveURL(/\/responses\?response=/, { timeout: 1_000 });
   }).toPass();
 });
 

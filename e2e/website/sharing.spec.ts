@@ -18,7 +18,7 @@ const test = baseTest.extend<{ surveyId: string; countMemberSurveys: () => Promi
 
 async function makePublic(site, surveyId: string) {
   await site.openPage(`/surveys/${surveyId}/share`);
-  await site.page.getByRole("switch", { name: "Public access" }).check({ force: true });
+  await site.turnOnSwitch("Public access");
   return site.page.getByRole("textbox", { name: "Public link" });
 }
 
@@ -54,13 +54,12 @@ test("a group's members get a survey that is shared with it", async ({
 
 test("every member gets a survey that is shared with the organization", async ({
   site,
-  page,
   surveyId,
   countMemberSurveys,
 }) => {
   await site.openPage(`/surveys/${surveyId}/share`);
 
-  await page.getByRole("switch", { name: /^Share with everyone/ }).check({ force: true });
+  await site.turnOnSwitch(/^Share with everyone/);
 
   await expect.poll(countMemberSurveys).toBe(1);
 });
@@ -77,7 +76,7 @@ test("a change made before the previous one is saved keeps both", async ({
   );
 
   await site.chooseOption("Add a member or group", /^Field Worker/);
-  await page.getByRole("switch", { name: /^Share with everyone/ }).check({ force: true });
+  await site.turnOnSwitch(/^Share with everyone/);
   await (await pendingRoute).continue();
 
   await expect
@@ -131,10 +130,10 @@ test("resetting the code withdraws the earlier one", async ({ site, page, survey
   expect((await page.request.get(earlierLink.replace("/s/", "/public/"))).status()).toBe(404);
 });
 
-test("edits after sending can be allowed", async ({ site, page, admin, surveyId }) => {
+test("edits after sending can be allowed", async ({ site, admin, surveyId }) => {
   await site.openPage(`/surveys/${surveyId}/settings`);
 
-  await page.getByRole("switch", { name: "Allow edits after sending" }).check({ force: true });
+  await site.turnOnSwitch("Allow edits after sending");
 
   await expect.poll(() => admin.listSurveys()).toMatchObject([{ allowEdit: true }]);
 });

@@ -62,7 +62,7 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
 
   function fitAllLocations(): void {
     const bottomPadding = FIT_PADDING_PX + (legendRef.current?.offsetHeight ?? 0);
-    const topPadding = FIT_PADDING_PX / 2 + (controlsRef.current?.offsetHeight ?? 0);
+    const topPadding = FIT_PADDING_PX + (controlsRef.current?.offsetHeight ?? 0) / 2;
     const padding = [topPadding, FIT_PADDING_PX, bottomPadding, FIT_PADDING_PX];
     if (bounds) fitMapToArea(map, bounds, { padding, maxZoom: MAX_FIT_ZOOM });
   }
