@@ -72,13 +72,17 @@ test("pressing a choice filters every card by it, until it is pressed again", as
 test("a point on the map opens its response", async ({ site, admin, page }) => {
   const questions = TREE_QUESTIONS.filter(({ type }) => type === "geopoint");
   await site.openPage(`/surveys/${await createSurvey(admin, questions, [{ location: LOCATION }])}/overview`);
-  const card = page.getByRole("region", { name: "Locations" });
-
-  // With no legend, the map centres on the only location once its points have arrived.
+  const map = page.getByRole("region", { name: "Locations" }).locator(".ol-viewport");
+  // With no legend, the map centres on the only location. Its title changes once that is under the pointer.
   await expect(async () => {
-    await card.locator(".ol-viewport").click({ timeout: 1_000 });
-    await expect(page).toHaveURL(/\/responses\?response=/, { timeout: 1_000 });
+    await page.mouse.move(0, 0);
+    await map.hover();
+    await expect(map).toHaveAttribute("title", "1 response", { timeout: 1_000 });
   }).toPass();
+
+  await map.click();
+
+  await expect(page).toHaveURL(/\/responses\?response=/);
 });
 
 test("a long survey's later questions are loaded when they are scrolled to", async ({
