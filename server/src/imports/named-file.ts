@@ -1,0 +1,5 @@
+export interface NamedFile {
+  /** With its extension and without a directory. */
+  name: string;
+  content: Uint8Array;
+}
