@@ -29,6 +29,7 @@ import { userRoutes } from "./modules/users/routes.ts";
 import { versionRoutes } from "./modules/versions/routes.ts";
 import { webMapRoutes } from "./modules/web-maps/routes.ts";
 import { webhookRoutes } from "./modules/webhooks/routes.ts";
+import { xlsformRoutes } from "./modules/xlsforms/routes.ts";
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -43,6 +44,7 @@ export const routes: Route[] = [
   ...draftRoutes,
   ...tableRoutes,
   ...versionRoutes,
+  ...xlsformRoutes,
   ...publicSurveyRoutes,
   ...responseRoutes,
   ...attachmentRoutes,

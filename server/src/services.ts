@@ -25,6 +25,7 @@ import { TableService } from "./modules/tables/service.ts";
 import { MemberService } from "./modules/users/member-service.ts";
 import { UserService } from "./modules/users/service.ts";
 import { VersionService } from "./modules/versions/service.ts";
+import { XlsformService } from "./modules/xlsforms/service.ts";
 import { WEBSITE_SSO_PATH } from "./website/paths.ts";
 
 export interface Services extends MapServices, DataServices {
@@ -48,6 +49,7 @@ export interface Services extends MapServices, DataServices {
   tableService: TableService;
   userService: UserService;
   versionService: VersionService;
+  xlsformService: XlsformService;
 }
 
 export function createServices(dependencies: ServiceDependencies): Services {
@@ -55,6 +57,8 @@ export function createServices(dependencies: ServiceDependencies): Services {
   const database = createDatabase(pool);
   const addressRateLimiter = new AddressRateLimiter(pool);
   const authService = new AuthService(database, clock, new LoginRateLimiter(pool));
+  const draftService = new DraftService(database, clock);
+  const versionService = new VersionService(database);
   const memberService = new MemberService(database, clock);
   const outboundClient = new OutboundClient(outboundPolicy);
   const oidcClient = new OidcClient(outboundClient, config.PUBLIC_URL);
@@ -66,7 +70,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
     addressRateLimiter,
     attachmentService: new AttachmentService(database, clock, storage),
     authService,
-    draftService: new DraftService(database, clock),
+    draftService,
     groupService: new GroupService(database, clock),
     healthService: new HealthService(database),
     memberService,
@@ -97,6 +101,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
     surveyService: new SurveyService(database, clock, surveyMapService),
     tableService: new TableService(dependencies.workers),
     userService: new UserService(database),
-    versionService: new VersionService(database),
+    versionService,
+    xlsformService: new XlsformService(dependencies.workers, clock, draftService, versionService),
   };
 }

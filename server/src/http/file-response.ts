@@ -1,4 +1,5 @@
-import type { Readable } from "node:stream";
+import { hash } from "node:crypto";
+import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import type { Request, Response } from "express";
 import type { ByteRange } from "../storage/file-storage.ts";
@@ -11,6 +12,17 @@ export interface DownloadableFile {
   sizeBytes: number;
   sha256: string;
   openContent(range?: ByteRange): Promise<Readable>;
+}
+
+export function createBufferDownload(content: Buffer, fileName: string, mime: string): DownloadableFile {
+  return {
+    fileName,
+    mime,
+    sizeBytes: content.length,
+    sha256: hash("sha256", content),
+    openContent: (range) =>
+      Promise.resolve(Readable.from(range ? content.subarray(range.start, range.end + 1) : content)),
+  };
 }
 
 /** Returns undefined for the whole file, which also answers a malformed Range or one with several parts. */

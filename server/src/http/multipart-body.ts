@@ -1,6 +1,7 @@
-import { finished, PassThrough } from "node:stream";
+import { finished, PassThrough, type Readable } from "node:stream";
 import busboy, { type Busboy } from "busboy";
 import type { Request } from "express";
+import type { NamedFile } from "../imports/named-file.ts";
 import { describeError } from "../logger.ts";
 import { ProblemError } from "./problem.ts";
 
@@ -10,6 +11,12 @@ const MAX_OVERHEAD_BYTES = 64 * 1024;
 const MAX_FIELD_COUNT = 16;
 const MAX_FIELD_BYTES = 1024;
 
+interface MultipartLimits {
+  maxFileCount: number;
+  maxFileBytes: number;
+  maxTotalBytes: number;
+}
+
 interface MultipartBody {
   /** The file part. Ends when the whole body is parsed, and throws a ProblemError if the body is invalid. */
   content: AsyncIterable<Buffer>;
@@ -17,77 +24,137 @@ interface MultipartBody {
   fields: Map<string, string>;
 }
 
-function createTooLargeError(maxFileBytes: number): ProblemError {
-  return new ProblemError("payload_too_large", `upload exceeds the limit of ${maxFileBytes} bytes`);
+interface ParserListeners {
+  /** Must consume `part`. `fileName` has no directory. */
+  onFile: (part: Readable, fileName: string) => void;
+  onFinish: () => void;
+  onError: (error: ProblemError) => void;
+}
+
+function createTooLargeError(subject: string, maxBytes: number): ProblemError {
+  return new ProblemError("payload_too_large", `${subject} exceeds the limit of ${maxBytes} bytes`);
 }
 
 function createMalformedBodyError(cause: unknown): ProblemError {
   return new ProblemError("malformed_request", `invalid multipart body: ${describeError(cause).message}`);
 }
 
-function createFilePartError(): ProblemError {
-  return new ProblemError("invalid_request", `body: expected one file part, named "${FILE_PART_NAME}"`);
+function createFilePartError({ maxFileCount }: MultipartLimits): ProblemError {
+  const expectedParts = maxFileCount === 1 ? "one file part" : `1 to ${maxFileCount} file parts`;
+  return new ProblemError("invalid_request", `body: expected ${expectedParts}, named "${FILE_PART_NAME}"`);
 }
 
-function createParser(request: Request, maxFileBytes: number): Busboy {
-  // Busboy reports a file that reaches fileSize, not only one that exceeds it.
-  const limits = {
-    files: 1,
-    fileSize: maxFileBytes + 1,
-    fields: MAX_FIELD_COUNT,
-    fieldSize: MAX_FIELD_BYTES,
-  };
+/** Checks the request's headers, and reads nothing. */
+function createParser(request: Request, limits: MultipartLimits): Busboy {
+  if (!request.is("multipart/form-data")) {
+    throw new ProblemError("unsupported_media_type", "expected a body with Content-Type multipart/form-data");
+  }
+  if (Number(request.get("Content-Length")) > limits.maxTotalBytes + MAX_OVERHEAD_BYTES) {
+    throw createTooLargeError("upload", limits.maxTotalBytes);
+  }
   try {
-    return busboy({ headers: request.headers, limits });
+    return busboy({
+      headers: request.headers,
+      // Browsers send a file's name as UTF-8 without saying so.
+      defParamCharset: "utf8",
+      limits: {
+        files: limits.maxFileCount,
+        // Busboy reports a file that reaches fileSize, not only one that exceeds it.
+        fileSize: limits.maxFileBytes + 1,
+        fields: MAX_FIELD_COUNT,
+        fieldSize: MAX_FIELD_BYTES,
+      },
+    });
   } catch (error) {
     throw createMalformedBodyError(error);
   }
 }
 
-/** Turns the parser's events into one stream, which carries the file part and every failure. */
-function createFileStream(parser: Busboy, maxFileBytes: number): PassThrough {
-  const fileStream = new PassThrough();
+function addParserListeners(
+  parser: Busboy,
+  limits: MultipartLimits,
+  { onFile, onFinish, onError }: ParserListeners,
+): void {
   let hasFilePart = false;
-  parser.on("file", (partName, part) => {
-    hasFilePart = partName === FILE_PART_NAME;
-    part.on("error", (error) => fileStream.destroy(createMalformedBodyError(error)));
-    part.on("limit", () => fileStream.destroy(createTooLargeError(maxFileBytes)));
-    part.pipe(fileStream, { end: false });
+  // A part of type application/octet-stream is a file even without a filename.
+  parser.on("file", (partName, part, { filename = "" }: { filename?: string }) => {
+    hasFilePart = true;
+    part.on("error", (error) => onError(createMalformedBodyError(error)));
+    part.on("limit", () => onError(createTooLargeError(`file "${filename}"`, limits.maxFileBytes)));
+    if (partName === FILE_PART_NAME) onFile(part, filename);
+    else onError(createFilePartError(limits));
   });
-  parser.on("filesLimit", () => fileStream.destroy(createFilePartError()));
-  parser.on("error", (error) => fileStream.destroy(createMalformedBodyError(error)));
-  parser.on("finish", () => (hasFilePart ? fileStream.end() : fileStream.destroy(createFilePartError())));
-  return fileStream;
+  parser.on("filesLimit", () => onError(createFilePartError(limits)));
+  parser.on("error", (error) => onError(createMalformedBodyError(error)));
+  parser.on("finish", () => (hasFilePart ? onFinish() : onError(createFilePartError(limits))));
 }
 
-async function* readFilePart(request: Request, parser: Busboy, maxFileBytes: number): AsyncIterable<Buffer> {
-  const fileStream = createFileStream(parser, maxFileBytes);
+/** Pipes the request into the parser, and returns the function that disconnects them. */
+function startParsing(
+  request: Request,
+  parser: Busboy,
+  limits: MultipartLimits,
+  listeners: ParserListeners,
+): () => void {
   let bodyBytes = 0;
   function countBodyBytes(chunk: Buffer): void {
     bodyBytes += chunk.length;
-    if (bodyBytes > maxFileBytes + MAX_OVERHEAD_BYTES) fileStream.destroy(createTooLargeError(maxFileBytes));
+    if (bodyBytes > limits.maxTotalBytes + MAX_OVERHEAD_BYTES) {
+      listeners.onError(createTooLargeError("upload", limits.maxTotalBytes));
+    }
   }
+  addParserListeners(parser, limits, listeners);
   finished(request, (error) => {
-    if (error) fileStream.destroy(createMalformedBodyError(error));
+    if (error) listeners.onError(createMalformedBodyError(error));
+  });
+  // Not pipeline(): on a failure it would destroy the socket that the refusal is sent on.
+  request.on("data", countBodyBytes).pipe(parser);
+  return () => request.off("data", countBodyBytes).unpipe(parser);
+}
+
+async function* readFilePart(
+  request: Request,
+  parser: Busboy,
+  limits: MultipartLimits,
+): AsyncIterable<Buffer> {
+  const fileStream = new PassThrough();
+  const stopParsing = startParsing(request, parser, limits, {
+    onFile: (part) => part.pipe(fileStream, { end: false }),
+    onFinish: () => fileStream.end(),
+    onError: (error) => fileStream.destroy(error),
   });
   try {
-    // Not pipeline(): on a failure it would destroy the socket that the refusal is sent on.
-    request.on("data", countBodyBytes).pipe(parser);
     yield* fileStream;
   } finally {
-    request.off("data", countBodyBytes).unpipe(parser);
+    stopParsing();
   }
 }
 
 /** Checks the headers of a body that has one file part. Nothing is read until `content` is iterated. */
 export function openMultipartBody(request: Request, maxFileBytes: number): MultipartBody {
-  if (!request.is("multipart/form-data")) {
-    throw new ProblemError("unsupported_media_type", "expected a body with Content-Type multipart/form-data");
-  }
-  if (Number(request.get("Content-Length")) > maxFileBytes + MAX_OVERHEAD_BYTES) {
-    throw createTooLargeError(maxFileBytes);
-  }
+  const limits = { maxFileCount: 1, maxFileBytes, maxTotalBytes: maxFileBytes };
   const fields = new Map<string, string>();
-  const parser = createParser(request, maxFileBytes).on("field", (name, value) => fields.set(name, value));
-  return { content: readFilePart(request, parser, maxFileBytes), fields };
+  const parser = createParser(request, limits).on("field", (name, value) => fields.set(name, value));
+  return { content: readFilePart(request, parser, limits), fields };
+}
+
+/** Reads every file part into memory, in the order sent. */
+export async function readMultipartFiles(request: Request, limits: MultipartLimits): Promise<NamedFile[]> {
+  const parser = createParser(request, limits);
+  const parts: { name: string; chunks: Buffer[] }[] = [];
+  await new Promise<void>((resolve, reject) => {
+    const stopParsing = startParsing(request, parser, limits, {
+      onFile(part, name) {
+        const chunks: Buffer[] = [];
+        parts.push({ name, chunks });
+        part.on("data", (chunk: Buffer) => chunks.push(chunk));
+      },
+      onFinish: resolve,
+      onError(error) {
+        stopParsing();
+        reject(error);
+      },
+    });
+  });
+  return parts.map(({ name, chunks }) => ({ name, content: Buffer.concat(chunks) }));
 }

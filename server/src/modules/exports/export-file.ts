@@ -8,9 +8,11 @@ import type { ExportRequest } from "./schemas.ts";
 import type { WorkDirectory } from "./work-directory.ts";
 import { generateZip, listDirectoryEntries, type ZipEntry } from "./zip/zip-archive.ts";
 
+export const XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 const MIMES_BY_EXTENSION = new Map([
   [".csv", "text/csv; charset=utf-8"],
-  [".xlsx", "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"],
+  [".xlsx", XLSX_MIME],
   [".docx", "application/vnd.openxmlformats-officedocument.wordprocessingml.document"],
   [".gpkg", "application/geopackage+sqlite3"],
   [".geojson", "application/geo+json"],

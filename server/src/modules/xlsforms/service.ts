@@ -1,0 +1,34 @@
+import type { Clock } from "../../clock.ts";
+import { createBufferDownload, type DownloadableFile } from "../../http/file-response.ts";
+import type { NamedFile } from "../../imports/named-file.ts";
+import type { Workers } from "../../workers/worker-process.ts";
+import type { DraftService } from "../drafts/service.ts";
+import { XLSX_MIME } from "../exports/export-file.ts";
+import { getDownloadName } from "../exports/file-names.ts";
+import type { User } from "../users/schemas.ts";
+import type { VersionService } from "../versions/service.ts";
+import type { XlsformConversion } from "./schemas.ts";
+
+export class XlsformService {
+  constructor(
+    private readonly workers: Workers,
+    private readonly clock: Clock,
+    private readonly draftService: DraftService,
+    private readonly versionService: VersionService,
+  ) {}
+
+  convertXlsform(files: NamedFile[]): Promise<XlsformConversion> {
+    return this.workers.imports.runTask("convertXlsform", files);
+  }
+
+  /** Writes the draft if `version` is undefined. */
+  async createDownload(user: User, surveyId: string, version?: number): Promise<DownloadableFile> {
+    const { definition } =
+      version === undefined
+        ? await this.draftService.getDraft(user, surveyId)
+        : await this.versionService.getVersion(user, surveyId, version);
+    const content = await this.workers.imports.runTask("writeXlsform", definition);
+    const fileName = getDownloadName(definition.title, this.clock.getCurrentTime(), ".xlsx");
+    return createBufferDownload(Buffer.from(content), fileName, XLSX_MIME);
+  }
+}
