@@ -1,22 +1,17 @@
-import Papa from "papaparse";
-import { createInvalidFileError, decodeTextFile } from "./text-file.ts";
+// Reads CSV files as spreadsheets save them. Every function refuses with `invalid_file` and is synchronous:
+// call it in a worker process.
 
-export const DELIMITERS = [",", ";", "\t", "|"];
-const MAX_HEADER_ROW_NUMBER = 20;
-const HEADER_SEARCH_LENGTH = 100_000;
-/** A spreadsheet's limit. Empty rows count. */
-const MAX_ROW_COUNT = 1_048_576;
-const MAX_QUOTED_CELL_LENGTH = 100;
+import { findHeaderLayout, inferHeaderLayout, type TableLayout } from "./csv-layout.ts";
+import { decodeCsvText, MAX_HEADER_ROW_NUMBER, parseCsvRows, quoteCell, type CsvRow } from "./csv-records.ts";
+import { normalizeDecimalCommas } from "./decimal-commas.ts";
+import { createInvalidFileError } from "./text-file.ts";
 
-export interface CsvRow {
-  /** From 1, as a spreadsheet shows it. */
-  rowNumber: number;
-  /** Trimmed. A row can end before the last column. */
-  cells: string[];
-}
+export type { CsvRow };
 
 interface CsvTable {
   columnNames: string[];
+  headerRowNumber: number;
+  /** The rows below the header that are not empty. */
   rows: CsvRow[];
 }
 
@@ -24,58 +19,6 @@ interface HeaderRule {
   matchesRow(cells: string[]): boolean;
   /** Completes "expected a header row with …". */
   description: string;
-}
-
-interface Header {
-  delimiter: string;
-  rowIndex: number;
-  columnNames: string[];
-}
-
-/** Quotes a cell for an error's detail, shortened so that the cause after it is not cut off. */
-export function quoteCell(cell: string): string {
-  return `"${cell.slice(0, MAX_QUOTED_CELL_LENGTH)}"`;
-}
-
-function trimCells(cells: string[]): string[] {
-  const cellCount = cells.findLastIndex((cell) => cell.trim() !== "") + 1;
-  return cells.slice(0, cellCount).map((cell) => cell.trim());
-}
-
-/** Also unifies line endings: the parser takes one for the whole file, and joined files mix them. */
-export function decodeCsvText(content: Uint8Array): string {
-  return decodeTextFile(content).replaceAll(/\r\n?/g, "\n");
-}
-
-/** The untrimmed records among which a header can be. */
-export function parseLeadingRecords(text: string, delimiter: string): string[][] {
-  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
-  return Papa.parse<string[]>(leadingText, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data;
-}
-
-/** The rows from `startIndex` on that are not empty. */
-export function parseCsvRows(text: string, delimiter: string, startIndex: number): CsvRow[] {
-  const { data: records, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
-  const [error] = errors;
-  if (error) throw createInvalidFileError(`row ${(error.row ?? 0) + 1}: ${error.message}`);
-  if (records.length > MAX_ROW_COUNT) throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`);
-
-  return records
-    .map((cells, index) => ({ rowNumber: index + 1, cells: trimCells(cells) }))
-    .filter(({ cells }, index) => index >= startIndex && cells.length > 0);
-}
-
-/** Finds the delimiter under which one of the first rows is the header. */
-function findHeader(text: string, rule: HeaderRule): Header {
-  for (const delimiter of DELIMITERS) {
-    const records = parseLeadingRecords(text, delimiter);
-    for (const [rowIndex, columnNames] of records.map(trimCells).entries()) {
-      if (rule.matchesRow(columnNames)) return { delimiter, rowIndex, columnNames };
-    }
-  }
-  throw createInvalidFileError(
-    `rows 1 to ${MAX_HEADER_ROW_NUMBER}: expected a header row with ${rule.description}`,
-  );
 }
 
 function assertWithinColumns({ rowNumber, cells }: CsvRow, columnCount: number): void {
@@ -87,14 +30,38 @@ function assertWithinColumns({ rowNumber, cells }: CsvRow, columnCount: number):
   );
 }
 
-/**
- * Reads a CSV file as spreadsheets save it, skipping empty rows and any title above the header. Refuses
- * with `invalid_file`. Synchronous: call it in a worker process.
- */
+function parseTable(text: string, { delimiter, startIndex }: TableLayout): CsvTable {
+  const [header, ...rows] = parseCsvRows(text, delimiter, startIndex);
+  if (!header) throw createInvalidFileError("file is empty");
+  for (const row of rows) assertWithinColumns(row, header.cells.length);
+  return { columnNames: header.cells, headerRowNumber: header.rowNumber, rows };
+}
+
+/** Reads a file whose header must match `headerRule`, skipping any title above it. */
 export function readCsvTable(content: Uint8Array, headerRule: HeaderRule): CsvTable {
   const text = decodeCsvText(content);
-  const { delimiter, rowIndex, columnNames } = findHeader(text, headerRule);
-  const rows = parseCsvRows(text, delimiter, rowIndex + 1);
-  for (const row of rows) assertWithinColumns(row, columnNames.length);
-  return { columnNames, rows };
+  const layout = findHeaderLayout(text, (cells) => Number(headerRule.matchesRow(cells)));
+  if (layout) return parseTable(text, layout);
+  throw createInvalidFileError(
+    `rows 1 to ${MAX_HEADER_ROW_NUMBER}: expected a header row with ${headerRule.description}`,
+  );
+}
+
+/**
+ * Reads a file whose header can have any names, and gives its numbers decimal points. The header is the row
+ * that has the most of `expectedColumnNames`, in any letter case, or else the first row below any title.
+ */
+export function readDataFile(content: Uint8Array, expectedColumnNames: string[]): CsvTable {
+  const text = decodeCsvText(content);
+  const expectedNames = new Set(expectedColumnNames.map((name) => name.toLowerCase()));
+  const countExpectedNames = (cells: string[]): number =>
+    new Set(cells.map((cell) => cell.toLowerCase()).filter((name) => expectedNames.has(name))).size;
+  const table = parseTable(text, findHeaderLayout(text, countExpectedNames) ?? inferHeaderLayout(text));
+
+  const { rows, ambiguousCell } = normalizeDecimalCommas(table.rows);
+  if (!ambiguousCell) return { ...table, rows };
+  throw createInvalidFileError(
+    `row ${ambiguousCell.rowNumber}: ${quoteCell(ambiguousCell.text)} is ambiguous; ` +
+      "use decimal points and no thousands separators",
+  );
 }

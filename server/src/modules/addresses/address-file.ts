@@ -1,4 +1,5 @@
-import { quoteCell, readCsvTable, type CsvRow } from "../../imports/csv-reader.ts";
+import { readCsvTable } from "../../imports/csv-reader.ts";
+import { quoteCell, type CsvRow } from "../../imports/csv-records.ts";
 import { createInvalidFileError } from "../../imports/text-file.ts";
 import type { GeocodeResult } from "../geocoding/schemas.ts";
 import {

@@ -108,7 +108,7 @@ function getFeatureBounds(geometries: Geometry[]): Bounds {
 
 /** Reads a GeoJSON file into a WGS 84 FeatureCollection with no properties, which tiles do not show. */
 export async function parseFeatureFile(content: Uint8Array): Promise<FeatureImport> {
-  const document = parseJson(decodeTextFile(content));
+  const document = parseJson(decodeTextFile(content, "GeoJSON"));
   const geometriesByFeature = parseFeatureGeometries(document);
   const geometries = geometriesByFeature.flat();
   const points = listPoints(geometries);

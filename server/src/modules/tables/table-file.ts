@@ -1,7 +1,7 @@
 import { MAX_CHOICE_COUNT } from "@cairnfield/form-engine";
-import { decodeCsvText, parseCsvRows } from "../../imports/csv-reader.ts";
+import { inferTableLayout } from "../../imports/csv-layout.ts";
+import { decodeCsvText, parseCsvRows } from "../../imports/csv-records.ts";
 import { createInvalidFileError } from "../../imports/text-file.ts";
-import { inferTableLayout } from "./layout.ts";
 import type { ParsedTable } from "./schemas.ts";
 
 /** A survey's choices, and a header. */

@@ -1,9 +1,10 @@
 import type { Docx, XmlNode } from "easy-template-x";
 import { ProblemError } from "../../../http/problem.ts";
 import { createInvalidFileError } from "../../../imports/text-file.ts";
+import { createDamagedFileError } from "../../../imports/zip-check.ts";
 import type { ParsedTemplate, PlaceholderValues, TemplateNode } from "../placeholders/template-tree.ts";
 import { openDocument } from "./document.ts";
-import { assertReadablePackage, createDamagedFileError, createFileTypeError } from "./package-check.ts";
+import { assertReadablePackage, createFileTypeError } from "./package-check.ts";
 import { scanTokens } from "./placeholder-scanner.ts";
 import { fillTemplate } from "./template-filler.ts";
 import { buildTemplateTree } from "./tree-builder.ts";
@@ -48,11 +49,11 @@ export async function parseTemplate(content: Buffer): Promise<ParsedTemplate> {
 
 /** Parses a file that nothing has checked yet. Call it in a worker process. */
 export async function parseUploadedTemplate(content: Buffer): Promise<ParsedTemplate> {
-  await assertReadablePackage(content);
   try {
+    await assertReadablePackage(content);
     return await parseTemplate(content);
   } catch (error) {
-    throw error instanceof ProblemError ? error : createDamagedFileError(error);
+    throw error instanceof ProblemError ? error : createDamagedFileError("file", error);
   }
 }
 

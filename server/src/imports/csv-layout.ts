@@ -1,8 +1,10 @@
-import { DELIMITERS, parseLeadingRecords } from "../../imports/csv-reader.ts";
+import { parseLeadingRecords, trimCells } from "./csv-records.ts";
 
 const TAB = "\t";
+/** An earlier one wins a tie, so that commas in cells do not split them. */
+const DELIMITERS = [TAB, "|", ";", ","];
 
-interface TableLayout {
+export interface TableLayout {
   delimiter: string;
   /** The index of the first record below any title. */
   startIndex: number;
@@ -33,8 +35,11 @@ function findTabLayout(text: string): TableLayout | undefined {
 /** A saved file: from its first delimited row on, most of its rows have several cells. */
 function findFileLayout(text: string, delimiter: string): (TableLayout & { rowCount: number }) | undefined {
   const records = parseLeadingRecords(text, delimiter);
-  const startIndex = records.findIndex(hasUnspacedDelimiter);
-  if (startIndex < 0) return undefined;
+  const unspacedIndex = records.findIndex(hasUnspacedDelimiter);
+  if (unspacedIndex < 0) return undefined;
+  // The rows directly above it that are as wide were typed with spaces, as in "value, label".
+  const cellCounts = records.slice(0, unspacedIndex + 1).map((record) => trimCells(record).length);
+  const startIndex = cellCounts.findLastIndex((cellCount) => cellCount !== cellCounts.at(-1)) + 1;
   const rowCount = countDelimitedRecords(records.slice(startIndex));
   const isMajority = 2 * rowCount > records.filter((record) => !isEmpty(record)).length;
   return isMajority ? { delimiter, startIndex, rowCount } : undefined;
@@ -48,16 +53,41 @@ function hasEqualRows(text: string, delimiter: string): boolean {
 
 /** Infers the layout of a table that may have no header. Text with no consistent delimiter is one column. */
 export function inferTableLayout(text: string): TableLayout {
-  // Reversed, so that a semicolon wins a tie against decimal commas.
-  const delimiters = DELIMITERS.toReversed();
-  const [fileLayout] = delimiters
-    .flatMap((delimiter) => findFileLayout(text, delimiter) ?? [])
-    .toSorted((first, second) => second.rowCount - first.rowCount);
-  const typedDelimiter = delimiters.find((delimiter) => hasEqualRows(text, delimiter));
+  const [fileLayout] = DELIMITERS.flatMap((delimiter) => findFileLayout(text, delimiter) ?? []).toSorted(
+    (first, second) => second.rowCount - first.rowCount,
+  );
+  const typedDelimiter = DELIMITERS.find((delimiter) => hasEqualRows(text, delimiter));
   const layout = fileLayout ?? { delimiter: typedDelimiter ?? TAB, startIndex: 0 };
   // Pasted cells have a tab in every row, whereas a stray tab in a cell splits only its own.
   const hasStrayTabs =
     countDelimitedRecords(parseLeadingRecords(text, TAB)) <
     countDelimitedRecords(parseLeadingRecords(text, layout.delimiter));
   return hasStrayTabs ? layout : (findTabLayout(text) ?? layout);
+}
+
+/** Infers the layout of a table that has a header. A title fills at most half of the table's columns. */
+export function inferHeaderLayout(text: string): TableLayout {
+  const { delimiter, startIndex } = inferTableLayout(text);
+  const cellCounts = parseLeadingRecords(text, delimiter)
+    .slice(startIndex)
+    .map((record) => record.filter((cell) => cell.trim() !== "").length);
+  const columnCount = Math.max(...cellCounts);
+  const titleRowCount = cellCounts.findIndex((cellCount) => 2 * cellCount > columnCount);
+  return { delimiter, startIndex: startIndex + Math.max(titleRowCount, 0) };
+}
+
+/** Finds the leading row, under any delimiter, that has the highest score above 0 and then the most cells. */
+export function findHeaderLayout(
+  text: string,
+  scoreRow: (cells: string[]) => number,
+): TableLayout | undefined {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    parseLeadingRecords(text, delimiter).map((record, startIndex) => {
+      const cells = trimCells(record);
+      return { delimiter, startIndex, score: scoreRow(cells), cellCount: cells.length };
+    }),
+  );
+  return candidates
+    .filter(({ score }) => score > 0)
+    .toSorted((first, second) => second.score - first.score || second.cellCount - first.cellCount)[0];
 }
