@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import "intl-pluralrules";
-import { findBestLanguage, FORM_TRANSLATIONS, isSameLanguage } from "@cairnfield/form-text";
+import { isSameLanguage } from "@cairnfield/form-engine";
+import { findBestLanguage, FORM_TRANSLATIONS } from "@cairnfield/form-text";
 import { createInstance, type i18n } from "i18next";
 import en from "@/locales/en.json";
 import es from "@/locales/es.json";

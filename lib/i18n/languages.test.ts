@@ -1,4 +1,5 @@
-import { findLanguageCode, getLanguageName } from "@cairnfield/form-text";
+import { findLanguageCode } from "@cairnfield/form-engine";
+import { getLanguageName } from "@cairnfield/form-text";
 import { createI18n } from "./create-i18n";
 
 test.each(["es", "ES", "es-MX", "Spanish", "Español", "Español (es)"])("reads %j as Spanish", (language) => {

@@ -6,6 +6,7 @@ export { RESPONSE_TOO_LARGE_ERROR, VALIDATION_ERROR_CODES } from "./answers/vali
 export type { QuestionPath, ValidationError, ValidationErrorCode } from "./answers/validation-error.ts";
 export { DEFINITION_ISSUE_CODES } from "./definition/issue.ts";
 export type { DefinitionIssue } from "./definition/issue.ts";
+export { findLanguageCode, isSameLanguage } from "./definition/language-codes.ts";
 export { getLocalizedText } from "./definition/localized-text.ts";
 export { ATTACHMENT_KINDS, hasAppearance, isAttachmentType } from "./definition/question-types.ts";
 export type { AttachmentKind } from "./definition/question-types.ts";

@@ -17,6 +17,7 @@ const TYPE_SPECIFIC_FIELDS: readonly {
   { field: "defaultValue", isSupported: isComputableType },
   { field: "repeatCount", isSupported: (type) => type === "repeat" },
   { field: "range", isSupported: (type) => type === "range" },
+  { field: "blocking", isSupported: (type) => type === "note" },
 ];
 
 /** A blank expression counts as absent, since that is what an emptied input in the designer holds. */
@@ -42,6 +43,10 @@ export function listFieldIssues(question: Question): DefinitionIssue[] {
     hasField(question, "trigger") || (type === "calculate" && !hasField(question, "defaultValue"));
   if (needsCalculation && !hasField(question, "calculation")) {
     issues.push(createQuestionIssue(question, "calculation", "missing_value", "calculation is empty"));
+  }
+  if (question.blocking && !hasField(question, "relevant")) {
+    const message = "a blocking note needs a relevant condition, or no response could be submitted";
+    issues.push(createQuestionIssue(question, "relevant", "missing_value", message));
   }
   if (range && (range.step <= 0 || range.step > removeRoundingError(Math.abs(range.end - range.start)))) {
     const message = `range step ${range.step} must be positive and fit between start ${range.start} and end ${range.end}`;

@@ -50,6 +50,7 @@ const questionSchema = z
     readOnly: z.boolean().optional(),
     required: z.boolean().optional(),
     requiredMsg: localizedTextSchema.optional(),
+    blocking: z.boolean().optional(),
     relevant: z.string().optional(),
     constraint: z.string().optional(),
     constraintMsg: localizedTextSchema.optional(),

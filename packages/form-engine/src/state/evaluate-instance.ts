@@ -30,10 +30,12 @@ export function evaluateInstance(
     (update.kind === "edit" || update.newScopeIds.has(site.scopeId));
   const value = shouldFilter ? removeFilteredChoices(site, computedValue) : computedValue;
   const parsedAnswer = isRelevant && value !== undefined ? parseInput(site, value) : undefined;
+  // Nobody could correct a hidden question's invalid result, so it counts as empty.
+  const inputErrorCode = site.question.isHidden ? undefined : parsedAnswer?.errorCode;
   return {
     questionState: updateQuestionState(previous.questionState, value, isRelevant),
     answer: parsedAnswer?.answer,
-    inputErrorCode: parsedAnswer?.errorCode,
+    inputErrorCode,
     calculationInputs,
     choicesCacheKey: expressions.choiceFilter && (previous.choicesCacheKey ?? {}),
   };

@@ -12,7 +12,8 @@ export function needsValidation(
   instance: QuestionInstance,
 ): boolean {
   if (instance.inputErrorCode !== undefined || instance.questionState.error !== undefined) return true;
-  return definition.required === true || (expressions.constraint !== undefined && !isEmptyInstance(instance));
+  if (definition.required === true || definition.blocking === true) return true;
+  return expressions.constraint !== undefined && !isEmptyInstance(instance);
 }
 
 function isEmptyInstance({ answer, visibleRowIds }: QuestionInstance): boolean {
@@ -34,7 +35,8 @@ function findErrorCode(site: QuestionSite, instance: QuestionInstance): Validati
   if (!instance.questionState.isRelevant) return undefined;
   if (instance.inputErrorCode) return instance.inputErrorCode;
   // The user could neither see nor correct an error on these.
-  if (!isDisplayed || definition.type === "note") return undefined;
+  if (!isDisplayed) return undefined;
+  if (definition.type === "note") return definition.blocking ? "constraint" : undefined;
   if (isEmptyInstance(instance)) return definition.required ? "required" : undefined;
   return evaluateCondition(expressions.constraint, site) ? undefined : "constraint";
 }

@@ -60,8 +60,10 @@ export interface CompiledQuestion {
   readonly formIndex: number;
   /** The index among its repeat's `rowQuestions`, or among the survey's `rootQuestions`. */
   readonly instanceIndex: number;
-  /** False for a group and for a calculate with no label. */
+  /** False for a group, a calculate with no label and a question that `isHidden`. */
   readonly isDisplayed: boolean;
+  /** The question, or a group or repeat that encloses it, has the appearance `hidden`. */
+  readonly isHidden: boolean;
   /** The outermost `field-list` group that encloses the question. */
   readonly pageGroup: CompiledQuestion | undefined;
   /** The question's page when it has no `pageGroup`. Built once, so that it keeps its identity. */

@@ -73,6 +73,7 @@ function createCompiledQuestion(
   instanceIndex: number,
 ): CompiledQuestion {
   const { name } = definition;
+  const isHidden = (parent?.isHidden ?? false) || hasAppearance(definition, "hidden");
   return {
     name,
     definition,
@@ -81,7 +82,8 @@ function createCompiledQuestion(
     rowQuestions: [],
     formIndex,
     instanceIndex,
-    isDisplayed: isQuestionDisplayed(definition),
+    isDisplayed: isQuestionDisplayed(definition) && !isHidden,
+    isHidden,
     pageGroup: parent?.pageGroup ?? (parent && isFieldList(parent.definition) ? parent : undefined),
     ownPage: createPage(name),
     expressions: {},

@@ -74,6 +74,7 @@ export function getResponseTitle(
   const rootScope = getScope(state, ROOT_SCOPE_ID);
   const titleQuestion = survey.rootQuestions.find((question) => {
     const { type } = question.definition;
+    if (!question.isDisplayed) return false;
     return (type === "text" || isSelectType(type)) && getInstance(rootScope, question).answer !== undefined;
   });
   return titleQuestion && formatAnswer(site, titleQuestion.name).trim();

@@ -1,12 +1,12 @@
 import type { Choice, Question, SurveyDefinition } from "@cairnfield/form-engine";
 import {
+  formatReference,
   getChoiceCell,
   isSelectType,
   listNamedNodes,
   type ExpressionNode,
 } from "@cairnfield/form-engine/authoring";
 import { mapItems } from "~/features/designer-logic/expression-fields";
-import { formatReference } from "~/features/designer-logic/literals";
 import { findQuestionByName, getChoices, listChoiceColumns } from "~/features/designer-logic/question-lookup";
 import { isSourceOfTree, parseTree, splitOperands } from "~/features/designer-logic/syntax-trees";
 import { setChoices, setQuestionField } from "./choice-lists";

@@ -1,10 +1,14 @@
 import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
-import { getChoiceCell } from "@cairnfield/form-engine/authoring";
+import {
+  getChoiceCell,
+  getReferenceName,
+  listTokens,
+  quoteText,
+  replaceTokens,
+  type Token,
+} from "@cairnfield/form-engine/authoring";
 import { listExpressions, mapExpressions, mapItems } from "~/features/designer-logic/expression-fields";
 import type { ExpressionSite } from "~/features/designer-logic/expression-fields";
-import { getReferenceName, listTokens, replaceTokens } from "~/features/designer-logic/expression-tokens";
-import type { Token } from "~/features/designer-logic/expression-tokens";
-import { quoteText } from "~/features/designer-logic/literals";
 import { getChoices, getQuestionLabel } from "~/features/designer-logic/question-lookup";
 import { parseCascade, setChoiceCell } from "./cascades";
 import { listQuestionsWithSameList, setChoices } from "./choice-lists";

@@ -1,7 +1,7 @@
+import { findTokenAt, listTokens } from "@cairnfield/form-engine/authoring";
 import { standardKeymap } from "@codemirror/commands";
 import type { Extension } from "@codemirror/state";
 import { Decoration, EditorView, keymap } from "@codemirror/view";
-import { findTokenAt, listTokens } from "./expression-tokens";
 import classes from "./expression.module.css";
 
 const EDITOR_THEME = EditorView.theme({

@@ -1,5 +1,5 @@
+import { listTokens } from "@cairnfield/form-engine/authoring";
 import { Fragment, type ReactNode } from "react";
-import { listTokens } from "./expression-tokens";
 import classes from "./expression.module.css";
 
 /** An expression in its syntax colours, for reading only. */

@@ -1,5 +1,5 @@
 import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
-import { findFunction } from "@cairnfield/form-engine/authoring";
+import { findFunction, formatReference, listTokens } from "@cairnfield/form-engine/authoring";
 import {
   snippetCompletion,
   type Completion,
@@ -7,9 +7,7 @@ import {
   type CompletionResult,
 } from "@codemirror/autocomplete";
 import type { ExpressionFieldName } from "./expression-fields";
-import { listTokens } from "./expression-tokens";
 import { DESCRIPTIONS_BY_SIGNATURE } from "./function-help";
-import { formatReference } from "./literals";
 import { getChoices, isReadable, listChoiceColumns, listQuestionsInFormOrder } from "./question-lookup";
 import { findQuestionOptions } from "./search-options";
 

@@ -1,4 +1,5 @@
 import type { DefinitionIssue, Question, SurveyDefinition } from "@cairnfield/form-engine";
+import { formatReference } from "@cairnfield/form-engine/authoring";
 import { EditorView, placeholder } from "@codemirror/view";
 import { Group, Stack, Text } from "@mantine/core";
 import { useId, useMemo, type ReactNode } from "react";
@@ -7,7 +8,6 @@ import { createIssueUnderlines } from "./editor-extensions";
 import type { ExpressionFieldName } from "./expression-fields";
 import classes from "./expression.module.css";
 import { IssueMessages } from "./field-parts";
-import { formatReference } from "./literals";
 import { isReadable, listFieldIssues, listQuestionsInFormOrder } from "./question-lookup";
 import { QuestionPickerButton } from "./question-picker-button";
 import { parseTree } from "./syntax-trees";

@@ -1,18 +1,7 @@
-import { parseAnswer, toText, type ExpressionNode } from "@cairnfield/form-engine/authoring";
+import { parseAnswer, quoteText, toText, type ExpressionNode } from "@cairnfield/form-engine/authoring";
 
 /** How typed text becomes a literal. `any` is a number when the text reads as one. */
 export type LiteralKind = "text" | "choice" | "integer" | "decimal" | "date" | "time" | "any";
-
-export function formatReference(name: string): string {
-  return `\${${name}}`;
-}
-
-/** The language has no escapes, so text with both kinds of quote is built with `concat`. */
-export function quoteText(text: string): string {
-  if (!text.includes("'")) return `'${text}'`;
-  if (!text.includes('"')) return `"${text}"`;
-  return `concat('${text.split("'").join(`', "'", '`)}')`;
-}
 
 /** Reads `text` as the form reads an answer of that type. */
 function normalizeText(text: string, type: "integer" | "decimal" | "date" | "time"): string | undefined {

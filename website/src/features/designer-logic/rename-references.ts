@@ -1,7 +1,6 @@
 import type { ChoiceList, LocalizedText, Question, SurveyDefinition } from "@cairnfield/form-engine";
+import { formatReference, getReferenceName, replaceTokens } from "@cairnfield/form-engine/authoring";
 import { mapExpressions, mapItems, setField } from "./expression-fields";
-import { getReferenceName, replaceTokens } from "./expression-tokens";
-import { formatReference } from "./literals";
 
 const TEXT_FIELDS = ["labels", "hints", "requiredMsg", "constraintMsg"] as const;
 const TEXT_REFERENCE_PATTERN = /\$\{([^{}]+)\}/g;

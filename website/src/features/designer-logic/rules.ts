@@ -1,6 +1,11 @@
 import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
-import { listNamedNodes, walkTree, type ExpressionNode } from "@cairnfield/form-engine/authoring";
-import { formatLiteral, formatReference, readLiteral } from "./literals";
+import {
+  formatReference,
+  listNamedNodes,
+  walkTree,
+  type ExpressionNode,
+} from "@cairnfield/form-engine/authoring";
+import { formatLiteral, readLiteral } from "./literals";
 import { findQuestionByName } from "./question-lookup";
 import { listOperators, type RuleOperator } from "./rule-operators";
 import { isSourceOfTree, parseTree, splitOperands, type Connective } from "./syntax-trees";

@@ -1,4 +1,5 @@
-import { findBestLanguage, FORM_TRANSLATIONS, isSameLanguage } from "@cairnfield/form-text";
+import { isSameLanguage } from "@cairnfield/form-engine";
+import { findBestLanguage, FORM_TRANSLATIONS } from "@cairnfield/form-text";
 import { createInstance, type i18n } from "i18next";
 import en from "./locales/en.json";
 import es from "./locales/es.json";

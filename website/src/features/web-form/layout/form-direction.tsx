@@ -1,4 +1,5 @@
-import { findLanguageCode, getLanguageDirection } from "@cairnfield/form-text";
+import { findLanguageCode } from "@cairnfield/form-engine";
+import { getLanguageDirection } from "@cairnfield/form-text";
 import type { ComponentProps, ReactNode } from "react";
 import { DirectionContext } from "../controls/rich-text";
 import { useFormSelector } from "../state/form-context";

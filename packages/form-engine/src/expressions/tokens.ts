@@ -1,4 +1,4 @@
-import { NAME_PATTERN_SOURCE } from "@cairnfield/form-engine/authoring";
+import { NAME_PATTERN_SOURCE } from "./parser.ts";
 
 const TOKEN_KINDS = ["string", "reference", "number", "path", "keyword", "name", "symbol"] as const;
 

@@ -1,0 +1,54 @@
+import { expect, test } from "vitest";
+import { getResponseTitle, listPages, type Question } from "../src/index.ts";
+import { buildQuestion } from "./builders.ts";
+import { FormScenario } from "./form-scenario.ts";
+
+const SOURCE = buildQuestion("source", "text", { appearance: "hidden", defaultValue: "'phone'" });
+
+function listPageNames(questions: Question[]) {
+  const form = new FormScenario(questions);
+  return listPages(form.survey, form.state).map(({ name }) => name);
+}
+
+test("a question with appearance hidden has no page", () => {
+  expect(listPageNames([SOURCE, buildQuestion("species", "text")])).toEqual(["species"]);
+});
+
+test("a group with appearance hidden hides its questions", () => {
+  const questions = [
+    buildQuestion("inputs", "group", { appearance: "hidden" }),
+    buildQuestion("code", "text", { parentGroupId: "inputs" }),
+  ];
+
+  expect(listPageNames(questions)).toEqual([]);
+});
+
+test("its answer is submitted", () => {
+  expect(new FormScenario([SOURCE]).getSubmission()).toEqual({ source: "phone" });
+});
+
+test("it is never required", () => {
+  const form = new FormScenario([buildQuestion("code", "text", { appearance: "hidden", required: true })]);
+
+  expect(form.listErrors()).toEqual([]);
+});
+
+test("its invalid result counts as empty", () => {
+  const form = new FormScenario([
+    buildQuestion("tree", "select_one", {
+      appearance: "hidden",
+      choiceListId: "species",
+      defaultValue: "'yew'",
+    }),
+  ]);
+
+  expect({ errors: form.listErrors(), answers: form.getSubmission() }).toEqual({ errors: [], answers: {} });
+});
+
+test("it does not name the response", () => {
+  const form = new FormScenario([SOURCE, buildQuestion("owner", "text")]);
+
+  form.setAnswer("owner", "Maya");
+
+  expect(getResponseTitle(form.survey, form.state, "en")).toBe("Maya");
+});
