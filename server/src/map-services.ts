@@ -1,6 +1,5 @@
 import type { Database } from "./db/database.ts";
 import type { ServiceDependencies } from "./dependencies.ts";
-import { BYTES_PER_MEGABYTE } from "./http/json-body.ts";
 import type { OutboundClient } from "./http/outbound-client.ts";
 import { AddressService } from "./modules/addresses/service.ts";
 import type { AuthService } from "./modules/auth/service.ts";
@@ -14,6 +13,7 @@ import { TileRenderer } from "./modules/tiles/renderer.ts";
 import { TileService } from "./modules/tiles/service.ts";
 import { WebMapService } from "./modules/web-maps/service.ts";
 import { SurveyMapService } from "./modules/web-maps/survey-map-service.ts";
+import { BYTES_PER_MEGABYTE } from "./units.ts";
 
 export interface MapServices {
   addressService: AddressService;

@@ -1,6 +1,6 @@
 import type { Agent } from "supertest";
 import { describe, expect } from "vitest";
-import { BYTES_PER_MEGABYTE } from "../src/http/json-body.ts";
+import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { buildAddressCsv, test, uploadAddresses } from "./support/web-maps.ts";
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { BYTES_PER_MEGABYTE } from "../src/http/json-body.ts";
 import { OutboundClient } from "../src/http/outbound-client.ts";
+import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { getBaseUrl, LOOPBACK_POLICY, startLoopbackServer } from "./support/loopback-server.ts";
 
 /** Returns the URL of a server that answers every request in the same way. */

@@ -1,8 +1,8 @@
 import { finished } from "node:stream";
 import type { ErrorRequestHandler, Request, Response } from "express";
 import type { Logger } from "pino";
+import { BYTES_PER_MEGABYTE } from "../units.ts";
 import { redactFeedSecret } from "./feed-path.ts";
-import { BYTES_PER_MEGABYTE } from "./json-body.ts";
 import { PROBLEM_CATALOGUE, ProblemError } from "./problem.ts";
 
 // Above the largest body that any route accepts.

@@ -127,9 +127,13 @@ export function defineImportRoute<Input, Status extends number, Body>(
     handle: RouteHandler<Input & { user: User; file: Buffer }, Status, Body>;
   },
 ): Route {
-  return buildImportRoute(options, importFileSchema, async (request) => ({
-    file: await buffer(openMultipartBody(request, MAX_IMPORT_BYTES).content),
-  }));
+  return buildImportRoute<Input, { file: Buffer }, Status, Body>(
+    options,
+    importFileSchema,
+    async (request) => ({
+      file: await buffer(openMultipartBody(request, MAX_IMPORT_BYTES).content),
+    }),
+  );
 }
 
 /** Defines an admin route that takes one or more files, with their names. */
@@ -139,13 +143,17 @@ export function defineMultiFileImportRoute<Input, Status extends number, Body>(
   },
 ): Route {
   const filesSchema = z.array(importFileSchema).min(1).max(MAX_IMPORT_FILE_COUNT);
-  return buildImportRoute(options, filesSchema, async (request) => ({
-    files: await readMultipartFiles(request, {
-      maxFileCount: MAX_IMPORT_FILE_COUNT,
-      maxFileBytes: MAX_IMPORT_BYTES,
-      maxTotalBytes: MAX_IMPORT_TOTAL_BYTES,
+  return buildImportRoute<Input, { files: NamedFile[] }, Status, Body>(
+    options,
+    filesSchema,
+    async (request) => ({
+      files: await readMultipartFiles(request, {
+        maxFileCount: MAX_IMPORT_FILE_COUNT,
+        maxFileBytes: MAX_IMPORT_BYTES,
+        maxTotalBytes: MAX_IMPORT_TOTAL_BYTES,
+      }),
     }),
-  }));
+  );
 }
 
 /** Defines a GET route that answers with an image, or 204 for null. A token is optional, but must be valid. */

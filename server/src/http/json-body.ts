@@ -1,8 +1,10 @@
 import { promisify } from "node:util";
 import express, { type Request, type RequestHandler, type Response } from "express";
+import { BYTES_PER_MEGABYTE } from "../units.ts";
 import { ProblemError } from "./problem.ts";
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export { BYTES_PER_MEGABYTE };
+
 const MAX_JSON_DEPTH = 64;
 const MAX_ARRAY_LENGTH = 250_000;
 const MAX_OBJECT_KEY_COUNT = 10_000;

@@ -1,7 +1,7 @@
 import axios, { AxiosError, isAxiosError, type AxiosResponse } from "axios";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
+import { BYTES_PER_MEGABYTE } from "../units.ts";
 import packageManifest from "../../package.json" with { type: "json" };
-import { BYTES_PER_MEGABYTE } from "./json-body.ts";
 
 const MAX_RESPONSE_BODY_BYTES = BYTES_PER_MEGABYTE;
 const REQUEST_TIMEOUT_MS = 10_000;

@@ -2,13 +2,14 @@ import type { Request, Response } from "express";
 import type { z } from "zod";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
+import { BYTES_PER_MEGABYTE } from "../units.ts";
 import {
   authorizeCaller,
   getIpAddress,
   identifyOptionalCaller,
   type AnonymousAccess,
 } from "./authentication.ts";
-import { BYTES_PER_MEGABYTE, readJsonBody } from "./json-body.ts";
+import { readJsonBody } from "./json-body.ts";
 import type { ProblemCode } from "./problem.ts";
 import { parseRequestInput } from "./validation.ts";
 

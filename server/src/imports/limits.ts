@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from "../http/json-body.ts";
+import { BYTES_PER_MEGABYTE } from "../units.ts";
 
 export const MAX_IMPORT_BYTES = 25 * BYTES_PER_MEGABYTE;
 /** For a workbook and the files that it refers to. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
-import { MAX_DEFINITION_BYTES } from "../surveys/schemas.ts";
+import { MAX_DEFINITION_BYTES } from "../surveys/limits.ts";
 import {
   draftUpdateQuerySchema,
   draftUpdateSchema,

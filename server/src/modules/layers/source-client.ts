@@ -1,6 +1,6 @@
-import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
 import { describeRequestFailure, type OutboundClient } from "../../http/outbound-client.ts";
 import { ProblemError } from "../../http/problem.ts";
+import { BYTES_PER_MEGABYTE } from "../../units.ts";
 import { applyCredentials, removeQueryCredentials, type SourceCredentials } from "./credentials.ts";
 
 const MAX_REDIRECT_COUNT = 3;

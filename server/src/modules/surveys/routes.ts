@@ -3,9 +3,9 @@ import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import { sharingSchema } from "../sharing/schemas.ts";
 import { surveyMapSchema } from "../web-maps/schemas.ts";
+import { MAX_DEFINITION_BYTES } from "./limits.ts";
 import {
   draftContentSchema,
-  MAX_DEFINITION_BYTES,
   surveyCopySchema,
   surveyListSchema,
   surveySchema,

@@ -1,12 +1,9 @@
 import { surveyDefinitionSchema } from "@cairnfield/form-engine";
 import { z } from "zod";
 import { surveyAccess } from "../../db/schema/surveys.ts";
-import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { sharingSchema } from "../sharing/schemas.ts";
 import { surveyMapSchema } from "../web-maps/schemas.ts";
-
-export const MAX_DEFINITION_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 const accessSchema = z.enum(surveyAccess.enumValues);
 

@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import type { EncodedImage } from "../../http/file-route.ts";
-import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
+import { BYTES_PER_MEGABYTE } from "../../units.ts";
 import {
   deleteOldestTiles,
   prepareFindCachedTile,

@@ -1,7 +1,7 @@
 import type { FeatureCollection } from "geojson";
 import GeoJsonIndex from "geojson-vt";
 import { LRUCache } from "lru-cache";
-import { BYTES_PER_MEGABYTE } from "../../http/json-body.ts";
+import { BYTES_PER_MEGABYTE } from "../../units.ts";
 import { MAX_ZOOM } from "../layers/schemas.ts";
 import { drawFeatures, TILE_EXTENT_UNITS, UNITS_PER_PIXEL } from "./feature-svg.ts";
 import type { TileAddress } from "./tile-grid.ts";

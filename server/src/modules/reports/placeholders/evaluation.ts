@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
-import { BYTES_PER_MEGABYTE } from "../../../http/json-body.ts";
 import { ProblemError } from "../../../http/problem.ts";
+import { BYTES_PER_MEGABYTE } from "../../../units.ts";
 import type { BoundNode } from "./binding.ts";
 import { evaluateCondition } from "./conditions.ts";
 import type { FieldContext, ImageField } from "./fields.ts";
