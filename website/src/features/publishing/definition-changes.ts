@@ -15,6 +15,7 @@ export interface DefinitionChange {
 const COMPARED_FIELDS = [
   "type", "labels", "hints", "required", "requiredMsg", "readOnly", "appearance", "relevant", "constraint",
   "constraintMsg", "defaultValue", "calculation", "trigger", "choiceFilter", "repeatCount", "range",
+  "blocking",
 ] as const;
 const COMPARED_SETTINGS = [
   "title",

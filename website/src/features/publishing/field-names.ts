@@ -14,6 +14,7 @@ export const FIELD_NAMES: Record<DefinitionIssue["field"], string> = {
   readOnly: "read-only setting",
   required: "required setting",
   requiredMsg: "required message",
+  blocking: "blocking setting",
   relevant: "skip logic",
   constraint: "constraint",
   constraintMsg: "constraint message",

@@ -23,6 +23,7 @@ const TEXTS_BY_FIELD_AND_CODE: Partial<Record<IssueKey, string>> = {
     "This name was published with another kind of answer. Change the type back, or give the question a new name so that its answers get their own column.",
   "required quick_capture_unfillable":
     "Quick capture cannot answer this required question. Make it optional or give it a default answer.",
+  "relevant missing_value": "A note that blocks the form needs a rule, or nobody could submit it.",
   "calculation missing_value": "Enter a calculation.",
   "trigger invalid_value": "A trigger is one question, such as ${species}.",
   "range invalid_value": "The step must be above zero and no larger than the range.",

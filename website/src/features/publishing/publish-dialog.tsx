@@ -1,4 +1,4 @@
-import type { DefinitionIssue, SurveyDefinition } from "@cairnfield/form-engine";
+import { compileSurvey, type DefinitionIssue, type SurveyDefinition } from "@cairnfield/form-engine";
 import { Button, Group, Modal, Stack, Text } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -34,7 +34,7 @@ interface PublishDialogProps {
 
 /** What does not block publishing but would surprise a field worker. */
 function listWarnings(definition: SurveyDefinition): string[] {
-  const { questions, languages, defaultLang } = definition;
+  const { languages, defaultLang } = definition;
   const entries = listTextEntries(definition);
   const warnings = languages.flatMap((language) => {
     const missingCount = countMissingTexts(definition, entries, language);
@@ -42,9 +42,8 @@ function listWarnings(definition: SurveyDefinition): string[] {
     const shown = language === defaultLang ? "Nothing" : getEnglishLanguageName(defaultLang);
     return `${getEnglishLanguageName(language)} is missing for ${formatCount(missingCount, "text")}. ${shown} is shown instead.`;
   });
-  const unlabelledCount = questions.filter(
-    ({ type, labels }) =>
-      type !== "group" && type !== "calculate" && Object.values(labels).join("").trim() === "",
+  const unlabelledCount = [...compileSurvey(definition).questionsByName.values()].filter(
+    (question) => question.isDisplayed && Object.values(question.definition.labels).join("").trim() === "",
   ).length;
   return unlabelledCount > 0
     ? [`There is no label on ${formatCount(unlabelledCount, "question")}.`, ...warnings]

@@ -1,3 +1,4 @@
+import { findLanguageCode } from "@cairnfield/form-engine";
 import { Select, type SelectProps } from "@mantine/core";
 import ISO6391 from "iso-639-1";
 import type { ReactNode } from "react";
@@ -14,7 +15,8 @@ interface LanguageSelectProps extends Omit<SelectProps, "data"> {
 }
 
 export function LanguageSelect({ excludedLanguages = [], ...selectProps }: LanguageSelectProps): ReactNode {
-  const options = LANGUAGE_OPTIONS.filter(({ value }) => !excludedLanguages.includes(value));
+  const excludedCodes = excludedLanguages.map(findLanguageCode);
+  const options = LANGUAGE_OPTIONS.filter(({ value }) => !excludedCodes.includes(value));
   return (
     <Select
       {...selectProps}

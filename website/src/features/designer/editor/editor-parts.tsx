@@ -22,7 +22,7 @@ export function EditorHeader({ title, subtitle, children }: EditorHeaderProps): 
     <div className={classes.header}>
       <Box flex="1 1 140px" miw={0}>
         <Title order={2} lineClamp={1}>
-          {title}
+          <bdi>{title}</bdi>
         </Title>
         <Text size="xs" c="dimmed" truncate>
           {subtitle}

@@ -3,7 +3,13 @@ import { Checkbox, Stack, Title } from "@mantine/core";
 import type { ReactNode } from "react";
 import { DefaultValueField } from "~/features/designer-logic/default-value-field";
 import { toggleAppearance } from "../edits/question-edits";
-import { APPEARANCE_OPTIONS, supportsField } from "../edits/question-kinds";
+import {
+  APPEARANCE_OPTIONS,
+  HIDDEN_OPTION,
+  isContainerKind,
+  supportsField,
+  type AppearanceOption,
+} from "../edits/question-kinds";
 import { EditorSection, FieldAnchor, type QuestionSectionProps } from "./editor-parts";
 
 export function DefaultValueSection({ onChange, ...props }: QuestionSectionProps): ReactNode {
@@ -16,27 +22,52 @@ export function DefaultValueSection({ onChange, ...props }: QuestionSectionProps
   );
 }
 
+interface AppearanceCheckboxProps extends Pick<QuestionSectionProps, "question" | "onChange"> {
+  option: AppearanceOption;
+  description?: string;
+}
+
+function AppearanceCheckbox({ question, option, description, onChange }: AppearanceCheckboxProps): ReactNode {
+  return (
+    <Checkbox
+      label={option.label}
+      description={description}
+      checked={option.tokens.some((token) => hasAppearance(question, token))}
+      onChange={(event) => onChange({ appearance: toggleAppearance(question, option, event.target.checked) })}
+    />
+  );
+}
+
 export function OptionsSection({ question, onChange }: QuestionSectionProps): ReactNode {
-  if (!supportsField(question.type, "readOnly")) return null;
+  const { type } = question;
   return (
     <EditorSection>
       <Title order={3}>Options</Title>
       <Stack gap="sm">
-        {APPEARANCE_OPTIONS[question.type]?.map((option) => (
-          <Checkbox
-            key={option.label}
-            label={option.label}
-            checked={option.tokens.some((token) => hasAppearance(question, token))}
-            onChange={(event) =>
-              onChange({ appearance: toggleAppearance(question, option, event.target.checked) })
-            }
-          />
+        {APPEARANCE_OPTIONS[type]?.map((option) => (
+          <AppearanceCheckbox key={option.label} question={question} option={option} onChange={onChange} />
         ))}
-        <Checkbox
-          label="Read-only"
-          description="People see the answer but cannot change it."
-          checked={question.readOnly ?? false}
-          onChange={(event) => onChange({ readOnly: event.target.checked || undefined })}
+        {supportsField(type, "readOnly") && (
+          <Checkbox
+            label="Read-only"
+            description="People see the answer but cannot change it."
+            checked={question.readOnly ?? false}
+            onChange={(event) => onChange({ readOnly: event.target.checked || undefined })}
+          />
+        )}
+        {supportsField(type, "blocking") && (
+          <Checkbox
+            label="Block the form"
+            description="Nobody can submit while this note is shown. Give it a rule that detects the mistake."
+            checked={question.blocking ?? false}
+            onChange={(event) => onChange({ blocking: event.target.checked || undefined })}
+          />
+        )}
+        <AppearanceCheckbox
+          question={question}
+          option={HIDDEN_OPTION}
+          description={`People never see ${isContainerKind(type) ? "its questions" : "it"}. A default or calculated answer is still stored.`}
+          onChange={onChange}
         />
       </Stack>
     </EditorSection>

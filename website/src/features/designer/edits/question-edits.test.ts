@@ -97,6 +97,18 @@ describe("changeQuestionKind", () => {
     );
   });
 
+  test("keeps a hidden group hidden when it becomes a page", () => {
+    const survey = buildSurvey(["inputs:group"], { inputs: { appearance: "hidden" } });
+
+    expect(changeQuestionKind(survey, "inputs", "page").questions[0].appearance).toBe("field-list hidden");
+  });
+
+  test("a note that becomes a question stops blocking", () => {
+    const survey = buildSurvey(["check:note"], { check: { blocking: true } });
+
+    expect(changeQuestionKind(survey, "check", "text")).toEqual(buildSurvey(["check"]));
+  });
+
   test("relinks the children of a page that becomes a repeat", () => {
     const survey = buildSurvey(["site:group", "  a"], { site: { appearance: "field-list" } });
 

@@ -6,6 +6,7 @@ import {
   APPEARANCE_OPTIONS,
   getKindType,
   getQuestionKind,
+  HIDDEN_OPTION,
   isContainerKind,
   listUnsupportedFields,
   PAGE_APPEARANCE,
@@ -82,10 +83,11 @@ export function toggleAppearance(
 }
 
 function convertAppearance(question: Question, kind: QuestionKind): string | undefined {
-  if (kind === "page") return PAGE_APPEARANCE;
-  const supportedTokens = APPEARANCE_OPTIONS[kind]?.flatMap(({ tokens }) => tokens) ?? [];
+  const supportedTokens = [...(APPEARANCE_OPTIONS[getKindType(kind)] ?? []), HIDDEN_OPTION].flatMap(
+    ({ tokens }) => tokens,
+  );
   const tokens = listAppearanceTokens(question).filter((token) => supportedTokens.includes(token));
-  return tokens.join(" ") || undefined;
+  return (kind === "page" ? [PAGE_APPEARANCE, ...tokens] : tokens).join(" ") || undefined;
 }
 
 /** Drops the fields that no longer apply. A container converts only to another container. */

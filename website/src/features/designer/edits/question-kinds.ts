@@ -4,6 +4,7 @@ import {
   type DefinitionIssue,
   type Question,
   type QuestionType,
+  type SurveyDefinition,
 } from "@cairnfield/form-engine";
 import { isSelectType } from "@cairnfield/form-engine/authoring";
 
@@ -22,6 +23,9 @@ const SEARCHABLE_LIST: AppearanceOption = {
   tokens: ["minimal", "autocomplete", "search"],
   label: "Show as a dropdown list with search",
 };
+
+/** Applies to every type. On a group or repeat, it hides all of its questions. */
+export const HIDDEN_OPTION: AppearanceOption = { tokens: ["hidden"], label: "Hidden" };
 
 export const APPEARANCE_OPTIONS: Partial<Record<QuestionType, AppearanceOption[]>> = {
   text: [
@@ -44,6 +48,15 @@ export function getKindType(kind: QuestionKind): QuestionType {
 
 export function isContainerKind(kind: QuestionKind): boolean {
   return kind === "group" || kind === "page" || kind === "repeat";
+}
+
+/** Groups and repeats are not counted. */
+export function countQuestions({ questions }: SurveyDefinition): number {
+  return questions.filter(({ type }) => !isContainerKind(type)).length;
+}
+
+export function isQuickCaptureCandidate({ type, parentRepeatId }: Question): boolean {
+  return type === "select_one" && parentRepeatId === undefined;
 }
 
 function isAnswerable(type: QuestionType): boolean {
@@ -70,6 +83,7 @@ const TYPE_PREDICATES_BY_FIELD = new Map<string, (type: QuestionType) => boolean
   ["choiceListId", isSelectType],
   ["choiceFilter", isSelectType],
   ["repeatCount", (type) => type === "repeat"],
+  ["blocking", (type) => type === "note"],
   ["range", (type) => type === "range"],
 ]);
 

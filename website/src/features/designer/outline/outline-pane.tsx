@@ -4,7 +4,7 @@ import { IoAlertCircle, IoSearchOutline, IoSettingsOutline } from "react-icons/i
 import { Pill } from "~/components/pill";
 import { formatNumber } from "~/text/quantities";
 import { getOutline } from "../edits/outline";
-import { isContainerKind } from "../edits/question-kinds";
+import { countQuestions } from "../edits/question-kinds";
 import { IconButton } from "../icon-button";
 import { useDesigner, useDesignerStore } from "../state/designer-context";
 import { useDraftReview } from "../state/draft-review";
@@ -60,9 +60,7 @@ function OutlineList({ searchText }: { searchText: string }): ReactNode {
 const MemoizedOutlineList = memo(OutlineList);
 
 export function OutlinePane(): ReactNode {
-  const questionCount = useDesigner(
-    (state) => state.definition.questions.filter(({ type }) => !isContainerKind(type)).length,
-  );
+  const questionCount = useDesigner((state) => countQuestions(state.definition));
   const [searchText, setSearchText] = useState<string>();
   const deferredSearchText = useDeferredValue(searchText ?? "");
 

@@ -1,10 +1,11 @@
-import type { Question } from "@cairnfield/form-engine";
+import { hasAppearance, type Question } from "@cairnfield/form-engine";
 import { useDraggable } from "@dnd-kit/core";
 import { Box, Text } from "@mantine/core";
 import { memo, type MouseEvent, type ReactNode } from "react";
 import {
   IoAlertCircle,
   IoChevronDown,
+  IoEyeOffOutline,
   IoGitBranchOutline,
   IoMedical,
   IoReorderTwoOutline,
@@ -44,10 +45,12 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
   const { label: kindLabel, icon: KindIcon } = QUESTION_KINDS[kind];
   const isContainer = isContainerKind(kind);
   const hasSkipLogic = Boolean(question.relevant?.trim());
+  const isHidden = hasAppearance(question, "hidden");
   const title = getDisplayTitle(question, language);
   const descriptions = [
     kindLabel,
     isRequired && "required",
+    isHidden && "hidden",
     hasSkipLogic && "has skip logic",
     hasIssues && "has a problem",
   ];
@@ -87,6 +90,7 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
       )}
       <span
         className={classes.title}
+        dir="auto"
         data-container={isContainer || undefined}
         data-untitled={!question.labels[language]?.trim() || undefined}
       >
@@ -100,6 +104,7 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
       )}
       <span className={classes.marks} aria-hidden>
         {hasIssues && <IoAlertCircle size={16} color="var(--cf-error)" title="Has a problem" />}
+        {isHidden && <IoEyeOffOutline size={14} title="Hidden" />}
         {hasSkipLogic && <IoGitBranchOutline size={14} title="Has skip logic" />}
         {isRequired && <IoMedical size={9} color="var(--cf-brand)" title="Required" />}
         {isExpanded !== undefined && (

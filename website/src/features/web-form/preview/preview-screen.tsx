@@ -14,6 +14,7 @@ import { locateQuestion, type QuestionLocation } from "./selected-question";
 const SCROLL_MARGIN_PX = 32;
 const ABSENCE_TEXTS: Partial<Record<QuestionLocation["status"], string>> = {
   hidden: "With these answers, skip logic hides the question you are editing.",
+  always_hidden: "The question you are editing is set to Hidden, or is in a group that is.",
   no_rows: "The question you are editing is in a repeat that has no rows with these answers.",
   unlabelled: "This calculation has no label, so it is worked out without being shown.",
   empty_group: "This group has no question to show.",

@@ -9,6 +9,7 @@ const QUESTIONS = [
   { name: "height", type: "integer", parentGroupId: "size" },
   { name: "remark", type: "text", relevant: "${height} > 10" },
   { name: "double", type: "calculate", calculation: "${height} * 2" },
+  { name: "source", type: "text", appearance: "hidden" },
   { name: "stems", type: "repeat" },
   { name: "wounds", type: "repeat", parentRepeatId: "stems" },
   { name: "cause", type: "text", parentRepeatId: "wounds" },
@@ -30,6 +31,7 @@ function createTreeStore() {
 test.each([
   ["size", { status: "shown", path: { name: "height" } }],
   ["remark", { status: "hidden" }],
+  ["source", { status: "always_hidden" }],
   ["double", { status: "unlabelled" }],
   ["bird", { status: "no_rows" }],
   ["missing", { status: "unknown" }],

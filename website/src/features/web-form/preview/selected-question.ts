@@ -13,7 +13,7 @@ import { showQuestion } from "../state/navigation";
 export type QuestionLocation =
   | { status: "shown"; path: QuestionPath }
   | { status: "needs_row"; repeatPath: QuestionPath }
-  | { status: "unknown" | "hidden" | "no_rows" | "unlabelled" | "empty_group" };
+  | { status: "unknown" | "hidden" | "always_hidden" | "no_rows" | "unlabelled" | "empty_group" };
 
 /** Where a question is displayed: in the open row if it has one there, and otherwise in the first. */
 export function locateQuestion(
@@ -22,6 +22,7 @@ export function locateQuestion(
 ): QuestionLocation {
   const question = survey.questionsByName.get(name);
   if (!question) return { status: "unknown" };
+  if (question.isHidden) return { status: "always_hidden" };
   const openRowIds = listRowAncestry(survey, formState, openRowId).map((row) => row.rowId);
 
   let rowId: string | undefined;

@@ -2,7 +2,7 @@ import { formatAnswer } from "@cairnfield/form-text";
 import { Group, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IoCalculatorOutline, IoInformationCircleOutline } from "react-icons/io5";
+import { IoAlertCircleOutline, IoCalculatorOutline, IoInformationCircleOutline } from "react-icons/io5";
 import { IconTile } from "~/components/icon-tile";
 import controls from "../controls/controls.module.css";
 import { FieldError } from "../controls/field-error";
@@ -32,20 +32,28 @@ export function GroupHeading({ path }: QuestionProps): ReactNode {
   );
 }
 
-export function NoteCard({ path }: QuestionProps): ReactNode {
+export function NoteCard({ question, path }: QuestionProps): ReactNode {
   const { label, hint } = useQuestionTexts(path);
+  const error = useQuestionError(path);
   return (
-    <Group className={controls.card} gap="sm" p="md" align="flex-start" wrap="nowrap">
-      <IconTile icon={IoInformationCircleOutline} tone="info" />
-      <Text component="div" miw={0} pt={5}>
-        <RichText segments={label} />
-        {hint.length > 0 && (
-          <Text size="sm" c="dimmed">
-            <RichText segments={hint} />
-          </Text>
+    <>
+      <Group className={controls.card} gap="sm" p="md" align="flex-start" wrap="nowrap">
+        {question.blocking ? (
+          <IconTile icon={IoAlertCircleOutline} tone="error" />
+        ) : (
+          <IconTile icon={IoInformationCircleOutline} tone="info" />
         )}
-      </Text>
-    </Group>
+        <Text component="div" miw={0} pt={5}>
+          <RichText segments={label} />
+          {hint.length > 0 && (
+            <Text size="sm" c="dimmed">
+              <RichText segments={hint} />
+            </Text>
+          )}
+        </Text>
+      </Group>
+      {error && <FieldError isSilent={error.isSilent}>{error.message}</FieldError>}
+    </>
   );
 }
 
