@@ -45,3 +45,26 @@ export function buildFileBody(file: File): { body: { file: string }; bodySeriali
   parts.append("file", file);
   return { body: { file: file.name }, bodySerializer: () => parts };
 }
+
+/** Request options that send each of `files` as a multipart part named `file`. */
+export function buildFileListBody(files: File[]): {
+  body: { file: string[] };
+  bodySerializer: () => FormData;
+} {
+  const parts = new FormData();
+  for (const file of files) parts.append("file", file);
+  return { body: { file: files.map(({ name }) => name) }, bodySerializer: () => parts };
+}
+
+/** RFC 6266: the UTF-8 form is present only for a name that is not Latin-1. */
+function readFileName({ headers }: Response): string | undefined {
+  const disposition = headers.get("Content-Disposition") ?? "";
+  const encodedName = /filename\*=UTF-8''([^;]+)/.exec(disposition)?.[1];
+  return encodedName ? decodeURIComponent(encodedName) : /filename="(.+)"/.exec(disposition)?.[1];
+}
+
+/** A download is fetched, and not linked to, so that the page can show the wait and a refusal. */
+export async function readFileReply(request: Promise<Reply<Blob>>, fallbackName: string): Promise<File> {
+  const content = await readReply(request);
+  return new File([content], readFileName((await request).response) ?? fallbackName, { type: content.type });
+}

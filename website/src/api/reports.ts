@@ -1,4 +1,4 @@
-import { buildFileBody, client, readReply, type Schemas } from "./client";
+import { buildFileBody, client, readFileReply, readReply, type Schemas } from "./client";
 import type { ApiQuery } from "./query-options";
 import { getTimeZone } from "./surveys";
 
@@ -67,19 +67,7 @@ export function createReportExport(
   return readReply(client.POST("/surveys/{id}/reports", { params: { path: { id } }, body }));
 }
 
-/** RFC 6266: the UTF-8 form is present only for a name that is not Latin-1. */
-function readFileName({ headers }: Response): string {
-  const disposition = headers.get("Content-Disposition") ?? "";
-  const encodedName = /filename\*=UTF-8''([^;]+)/.exec(disposition)?.[1];
-  return encodedName
-    ? decodeURIComponent(encodedName)
-    : (/filename="(.+)"/.exec(disposition)?.[1] ?? "Report.docx");
-}
-
-/** Fetched, and not linked to, so that the page can show the wait and a refusal. */
-export async function fetchResponseReport(id: string, templateId: string): Promise<File> {
+export function fetchResponseReport(id: string, templateId: string): Promise<File> {
   const params = { path: { id }, query: { templateId, timeZone: getTimeZone() } };
-  const request = client.GET("/responses/{id}/report", { params, parseAs: "blob" });
-  const content = await readReply(request);
-  return new File([content], readFileName((await request).response), { type: content.type });
+  return readFileReply(client.GET("/responses/{id}/report", { params, parseAs: "blob" }), "Report.docx");
 }

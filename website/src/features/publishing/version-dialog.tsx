@@ -2,7 +2,7 @@ import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { Button, Group, Modal, Stack, Text } from "@mantine/core";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { IoTimeOutline } from "react-icons/io5";
+import { IoDownloadOutline, IoTimeOutline } from "react-icons/io5";
 import {
   getVersionDefinitionQuery,
   getVersionListQuery,
@@ -15,7 +15,9 @@ import { Pill } from "~/components/pill";
 import { QueryState } from "~/components/query-state";
 import { StateMessage } from "~/components/state-message";
 import { showToast } from "~/components/toasts";
+import { IconButton } from "~/features/designer/icon-button";
 import { useSurvey } from "~/features/survey/survey-layout";
+import { useXlsformDownload } from "~/features/xlsform/use-xlsform-download";
 import { formatCount, formatDate } from "~/text/quantities";
 import { ChangeList } from "./change-list";
 import { listDefinitionChanges } from "./definition-changes";
@@ -69,6 +71,7 @@ function VersionRow({
       onClose();
     },
   });
+  const download = useXlsformDownload(survey.id, version);
   const publisher = publishedByName === null ? "" : ` by ${publishedByName}`;
 
   return (
@@ -114,6 +117,12 @@ function VersionRow({
                 {isRetired ? "Accept again" : "Retire"}
               </Button>
             )}
+            <IconButton
+              label="Download as XLSForm"
+              icon={IoDownloadOutline}
+              loading={download.isPending}
+              onClick={() => download.mutate()}
+            />
           </Group>
         </Group>
         {detail === "changes" && <VersionChanges version={version} />}

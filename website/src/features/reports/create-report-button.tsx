@@ -3,21 +3,11 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoDocumentTextOutline } from "react-icons/io5";
 import { fetchResponseReport, getTemplateListQuery } from "~/api/reports";
+import { saveFile } from "~/components/save-file";
 import { showErrorToast } from "~/components/toasts";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { describeReportError } from "./report-errors";
 import { listTemplateOptions, STARTER_TEMPLATES } from "./template-kinds";
-
-// The browser reads the file after the click has returned.
-const OBJECT_URL_LIFETIME_MS = 60_000;
-
-function saveFile(file: File): void {
-  const link = document.createElement("a");
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
-}
 
 /** Downloads a response's report. It asks for the template only if the survey has an uploaded one. */
 export function CreateReportButton({ responseId }: { responseId: string }): ReactNode {

@@ -2,7 +2,9 @@ import { ActionIcon, Menu } from "@mantine/core";
 import type { ReactNode } from "react";
 import {
   IoArrowUndoOutline,
+  IoCloudUploadOutline,
   IoCopyOutline,
+  IoDownloadOutline,
   IoEllipsisHorizontal,
   IoLockClosedOutline,
   IoLockOpenOutline,
@@ -17,6 +19,8 @@ export function SurveyMenu({ survey, variant }: { survey: SurveyOverview; varian
     survey.deletedAt === null
       ? [
           { label: "Duplicate", icon: IoCopyOutline, onClick: actions.duplicate },
+          { label: "Import next version", icon: IoCloudUploadOutline, onClick: actions.openImport },
+          { label: "Download as XLSForm", icon: IoDownloadOutline, onClick: actions.downloadXlsform },
           ...(survey.isClosed ? [{ label: "Reopen", icon: IoLockOpenOutline, onClick: actions.reopen }] : []),
           ...(!survey.isClosed && survey.version !== null
             ? [{ label: "Close", icon: IoLockClosedOutline, onClick: actions.confirmClose }]
@@ -26,7 +30,7 @@ export function SurveyMenu({ survey, variant }: { survey: SurveyOverview; varian
       : [{ label: "Restore", icon: IoArrowUndoOutline, onClick: actions.restore }];
 
   return (
-    <Menu width={180}>
+    <Menu width={220}>
       <Menu.Target>
         <ActionIcon
           variant={variant ?? "subtle"}

@@ -9,11 +9,15 @@ import {
 } from "~/api/surveys";
 import { confirmAction } from "~/components/confirmation";
 import { showToast } from "~/components/toasts";
+import { getImportPath } from "~/features/xlsform/import-path";
+import { useXlsformDownload } from "~/features/xlsform/use-xlsform-download";
 import { formatCount } from "~/text/quantities";
 
 interface SurveyActions {
   isBusy: boolean;
   duplicate: () => void;
+  openImport: () => void;
+  downloadXlsform: () => void;
   confirmClose: () => void;
   reopen: () => void;
   confirmDelete: () => void;
@@ -25,6 +29,7 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
   const { mutate: runAction, isPending } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
   });
+  const download = useXlsformDownload(id);
 
   async function openDuplicate(): Promise<void> {
     const copy = await duplicateSurvey(id, `${title} (copy)`);
@@ -49,8 +54,10 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
   }
 
   return {
-    isBusy: isPending,
+    isBusy: isPending || download.isPending,
     duplicate: () => runAction(openDuplicate),
+    openImport: () => void navigate(getImportPath(id)),
+    downloadXlsform: () => download.mutate(),
     reopen: () => runAction(() => setClosed(false)),
     restore: () => runAction(restoreAndReport),
     confirmClose: () =>

@@ -1,7 +1,8 @@
-import { Button, Group, Modal, Radio, SimpleGrid, Stack, Text, TextInput } from "@mantine/core";
+import { Box, Button, Group, Modal, Radio, SimpleGrid, Stack, Text, TextInput } from "@mantine/core";
 import { isNotEmpty, useForm } from "@mantine/form";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { IoCloudUploadOutline } from "react-icons/io5";
 import { useNavigate } from "react-router";
 import { createSurvey } from "~/api/surveys";
 import { IconTile } from "~/components/icon-tile";
@@ -11,7 +12,12 @@ import { BLANK_TEMPLATE, buildDefinition, TEMPLATES } from "./templates";
 
 const TEMPLATE_LANGUAGE = "en";
 
-export function NewSurveyDialog({ onClose }: { onClose: () => void }): ReactNode {
+interface NewSurveyDialogProps {
+  onImport: () => void;
+  onClose: () => void;
+}
+
+export function NewSurveyDialog({ onImport, onClose }: NewSurveyDialogProps): ReactNode {
   const navigate = useNavigate();
   const form = useForm({
     initialValues: { title: "", templateTitle: BLANK_TEMPLATE.title, language: TEMPLATE_LANGUAGE },
@@ -66,6 +72,16 @@ export function NewSurveyDialog({ onClose }: { onClose: () => void }): ReactNode
             </SimpleGrid>
           </Radio.Group>
           <Group justify="flex-end" gap="xs">
+            <Box flex={{ base: "1 1 100%", xs: 1 }}>
+              <Button
+                variant="subtle"
+                px="xs"
+                leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
+                onClick={onImport}
+              >
+                Import XLSForm
+              </Button>
+            </Box>
             <Button variant="default" onClick={onClose}>
               Cancel
             </Button>

@@ -1,13 +1,13 @@
-import { Button, Text } from "@mantine/core";
-import { useDisclosure } from "@mantine/hooks";
+import { Button, Group, Text } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
-import { IoAdd, IoClipboardOutline } from "react-icons/io5";
+import { useRef, useState, type ReactNode } from "react";
+import { IoAdd, IoClipboardOutline, IoCloudUploadOutline } from "react-icons/io5";
 import { surveyListQuery, type SurveyOverview } from "~/api/surveys";
 import { Page } from "~/components/page";
 import { Panel } from "~/components/panel";
 import { QueryState } from "~/components/query-state";
 import { StateMessage } from "~/components/state-message";
+import { NewSurveyImport } from "~/features/xlsform/new-survey-import";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { AttentionPanel } from "./attention-panel";
 import { NewSurveyDialog } from "./new-survey-dialog";
@@ -30,18 +30,30 @@ function describeTotals(allSurveys: SurveyOverview[]): ReactNode {
 
 export function SurveyListPage(): ReactNode {
   const query = useQuery(surveyListQuery);
-  const [isCreating, dialog] = useDisclosure();
+  const [dialogName, setDialogName] = useState<"new" | "import">();
+  const importButtonRef = useRef<HTMLButtonElement>(null);
+
+  // A dialog that is unmounted, instead of closed, does not return the focus itself.
+  function closeImport(): void {
+    setDialogName(undefined);
+    importButtonRef.current?.focus();
+  }
 
   const emptyState = (
     <Panel>
       <StateMessage
         icon={IoClipboardOutline}
         title="No surveys yet"
-        message="Start from a template or a blank page. You can try it as you build, and nobody sees it until you publish."
+        message="Start from a template, a blank page or an XLSForm that you already have. You can try it as you build, and nobody sees it until you publish."
       >
-        <Button variant="light" onClick={dialog.open}>
-          Create your first survey
-        </Button>
+        <Group gap="xs" justify="center">
+          <Button variant="light" onClick={() => setDialogName("new")}>
+            Create your first survey
+          </Button>
+          <Button variant="default" onClick={() => setDialogName("import")}>
+            Import an XLSForm
+          </Button>
+        </Group>
       </StateMessage>
     </Panel>
   );
@@ -51,9 +63,19 @@ export function SurveyListPage(): ReactNode {
       title="Surveys"
       description={describeTotals(query.data ?? [])}
       actions={
-        <Button leftSection={<IoAdd size={18} aria-hidden />} onClick={dialog.open}>
-          New survey
-        </Button>
+        <>
+          <Button
+            ref={importButtonRef}
+            variant="default"
+            leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
+            onClick={() => setDialogName("import")}
+          >
+            Import XLSForm
+          </Button>
+          <Button leftSection={<IoAdd size={18} aria-hidden />} onClick={() => setDialogName("new")}>
+            New survey
+          </Button>
+        </>
       }
     >
       <QueryState query={query}>
@@ -64,7 +86,10 @@ export function SurveyListPage(): ReactNode {
           </>
         )}
       </QueryState>
-      {isCreating && <NewSurveyDialog onClose={dialog.close} />}
+      {dialogName === "new" && (
+        <NewSurveyDialog onImport={() => setDialogName("import")} onClose={() => setDialogName(undefined)} />
+      )}
+      {dialogName === "import" && <NewSurveyImport onClose={closeImport} />}
     </Page>
   );
 }

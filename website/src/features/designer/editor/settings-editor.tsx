@@ -4,9 +4,11 @@ import type { ReactNode } from "react";
 import { ExpressionField } from "~/features/designer-logic/expression-field";
 import { IssueMessages } from "~/features/designer-logic/field-parts";
 import { getOutline } from "../edits/outline";
+import { isQuickCaptureCandidate } from "../edits/question-kinds";
 import { getDisplayTitle } from "../question-text";
 import { useEditDefinition } from "../state/designer-context";
 import { useDraftReview } from "../state/draft-review";
+import { DataTableSection } from "./data-table-section";
 import { EditorHeader, EditorSection, FieldAnchor } from "./editor-parts";
 import classes from "./editor.module.css";
 
@@ -23,10 +25,7 @@ const FIELDS_WITH_OWN_CONTROL: DefinitionIssue["field"][] = [
 function listQuickCaptureOptions(definition: SurveyDefinition): { value: string; label: string }[] {
   return [...getOutline(definition).nodesById.values()]
     .map(({ question }) => question)
-    .filter(
-      ({ id, type, parentRepeatId }) =>
-        id === definition.quickCaptureFieldId || (type === "select_one" && parentRepeatId === undefined),
-    )
+    .filter((question) => question.id === definition.quickCaptureFieldId || isQuickCaptureCandidate(question))
     .map((question) => ({ value: question.id, label: getDisplayTitle(question, definition.defaultLang) }));
 }
 
@@ -48,6 +47,7 @@ export function SettingsEditor({ definition }: { definition: SurveyDefinition })
             <Title order={3}>Survey title</Title>
             <TextInput
               aria-label="Survey title"
+              dir="auto"
               value={definition.title}
               onChange={(event) => updateSettings({ title: event.target.value })}
             />
@@ -97,6 +97,7 @@ export function SettingsEditor({ definition }: { definition: SurveyDefinition })
             />
           </FieldAnchor>
         </EditorSection>
+        <DataTableSection definition={definition} />
       </div>
     </>
   );

@@ -12,6 +12,7 @@ import { useDesigner } from "../state/designer-context";
 import { useDraftReview } from "../state/draft-review";
 import { DesignerDialog, type DialogName } from "./designer-dialog";
 import { HistoryButtons } from "./history-buttons";
+import { XlsformMenu } from "./xlsform-menu";
 
 const DIALOG_BUTTONS = [
   { name: "languages", label: "Languages", icon: IoLanguageOutline },
@@ -96,6 +97,7 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
           Publish
         </Button>
       </Group>
+      <XlsformMenu saver={saver} />
     </>
   );
 

@@ -1,0 +1,46 @@
+import { expect, test } from "vitest";
+import type { XlsformConversion, XlsformIssue } from "~/api/xlsforms";
+import { buildSurvey } from "~/features/designer/test/definitions";
+import { describeContents, getImportOffer } from "./conversion-text";
+
+const ERROR: XlsformIssue = { severity: "error", sheet: "survey", row: 2, message: "Unsupported." };
+
+function buildConversion(fields: Partial<XlsformConversion>): XlsformConversion {
+  return {
+    definition: buildSurvey(["a"]),
+    issues: [ERROR],
+    omittedQuestionNames: [],
+    missingFileNames: [],
+    ...fields,
+  };
+}
+
+test("offers the whole import when there are only warnings", () => {
+  const conversion = buildConversion({ issues: [{ ...ERROR, severity: "warning" }] });
+
+  expect(getImportOffer(conversion)).toEqual({ kind: "complete" });
+});
+
+test.each([
+  [{ omittedQuestionNames: ["b"] }, "Import without the unsupported question"],
+  [{ omittedQuestionNames: ["b", "c"] }, "Import without the 2 unsupported questions"],
+  [
+    { omittedQuestionNames: ["b", "c"], missingFileNames: ["c.csv"] },
+    "Import without the 2 affected questions",
+  ],
+  [{}, "Import without the faulty parts"],
+])("names what errors leave out of %j", (fields, label) => {
+  expect(getImportOffer(buildConversion(fields))).toEqual({ kind: "partial", label });
+});
+
+test("offers no import when only a group is left", () => {
+  expect(getImportOffer(buildConversion({ definition: buildSurvey(["site:group"]) }))).toEqual({
+    kind: "none",
+  });
+});
+
+test("counts the questions without their groups", () => {
+  expect(describeContents(buildSurvey(["site:group", "  species:select_one"]))).toBe(
+    "1 question · 2 languages · 1 choice list",
+  );
+});

@@ -1,0 +1,51 @@
+import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { ApiError } from "~/api/client";
+import { describeError } from "~/api/error-text";
+import { describeFileError } from "~/api/refusal-text";
+import type { XlsformConversion } from "~/api/xlsforms";
+import { countQuestions } from "~/features/designer/edits/question-kinds";
+import { formatCount } from "~/text/quantities";
+
+/** `partial` leaves out what the errors name, and `none` is for a conversion that has no question. */
+export type ImportOffer = { kind: "complete" } | { kind: "partial"; label: string } | { kind: "none" };
+
+function describeOmission({ omittedQuestionNames, missingFileNames }: XlsformConversion): string {
+  const omittedCount = omittedQuestionNames.length;
+  if (omittedCount === 0) return "the faulty parts";
+  // A question that lacks its file is supported.
+  const noun = missingFileNames.length > 0 ? "affected question" : "unsupported question";
+  return `the ${omittedCount === 1 ? noun : formatCount(omittedCount, noun)}`;
+}
+
+export function getImportOffer(conversion: XlsformConversion): ImportOffer {
+  if (countQuestions(conversion.definition) === 0) return { kind: "none" };
+  if (conversion.issues.every(({ severity }) => severity === "warning")) return { kind: "complete" };
+  return { kind: "partial", label: `Import without ${describeOmission(conversion)}` };
+}
+
+/** Such as "12 questions · 2 languages · 3 choice lists". */
+export function describeContents(definition: SurveyDefinition): string {
+  const { languages, choiceLists, dataTables = [] } = definition;
+  const parts = [
+    formatCount(countQuestions(definition), "question"),
+    formatCount(languages.length, "language"),
+  ];
+  if (choiceLists.length > 0) parts.push(formatCount(choiceLists.length, "choice list"));
+  if (dataTables.length > 0) parts.push(formatCount(dataTables.length, "data table"));
+  return parts.join(" · ");
+}
+
+export function describeConversionError(error: unknown): string {
+  return describeFileError(error, [
+    [/^upload exceeds the limit/, "Together, the files are larger than the limit of 50 MB."],
+    [/expected 1 to (\d+) file parts/, "A form can have at most $1 files. Remove some."],
+  ]);
+}
+
+export function describeDownloadError(error: unknown): string {
+  const detail = error instanceof ApiError ? error.problem?.detail : undefined;
+  const reason = describeError(error, {
+    invalid_request: `A workbook cannot hold this survey: ${detail ?? ""}.`,
+  });
+  return `The XLSForm was not downloaded. ${reason}`;
+}

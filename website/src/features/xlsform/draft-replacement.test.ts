@@ -1,0 +1,144 @@
+import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { describe, expect, test } from "vitest";
+import { deleteQuestion } from "~/features/designer/edits/structure-edits";
+import { duplicateQuestion } from "~/features/designer/edits/duplicate-question";
+import { renameQuestion } from "~/features/designer/edits/question-edits";
+import { mergeDefinitions } from "~/features/designer/merge/merge-definitions";
+import { buildSurvey, listIndentedNames } from "~/features/designer/test/definitions";
+import { buildDraftReplacement } from "./draft-replacement";
+
+/** Gives the questions other ids than those of `buildSurvey`, as a conversion does. */
+function buildImportedSurvey(...parameters: Parameters<typeof buildSurvey>): SurveyDefinition {
+  const survey = buildSurvey(...parameters);
+  const addPrefix = (id?: string) => id && `imported-${id}`;
+  const questions = survey.questions.map((question) => ({
+    ...question,
+    id: addPrefix(question.id),
+    parentGroupId: addPrefix(question.parentGroupId),
+    parentRepeatId: addPrefix(question.parentRepeatId),
+  }));
+  return { ...survey, questions };
+}
+
+function listIds({ questions }: SurveyDefinition): string[] {
+  return questions.map(({ id }) => id);
+}
+
+describe("ids", () => {
+  test("a workbook of the same survey gives the draft again", () => {
+    const lines = ["site:group", "  stems:repeat", "    girth"];
+
+    const { definition } = buildDraftReplacement(buildImportedSurvey(lines), buildSurvey(lines));
+
+    expect(definition).toEqual(buildSurvey(lines));
+  });
+
+  test("a kept question follows its new parent", () => {
+    const lines = ["site:group", "  girth"];
+
+    const { definition } = buildDraftReplacement(buildImportedSurvey(lines), buildSurvey(["girth"]));
+
+    expect(listIndentedNames(definition)).toEqual(["site", "  girth"]);
+  });
+
+  test("a new question does not take the id of a question with another name", () => {
+    const imported = buildSurvey(["height"], { height: { id: "girth" } });
+
+    expect(listIds(buildDraftReplacement(imported, buildSurvey(["girth"])).definition)).not.toContain(
+      "girth",
+    );
+  });
+
+  test("a question that only the published version has gets its published id", () => {
+    const imported = buildImportedSurvey(["girth"]);
+
+    const { definition } = buildDraftReplacement(imported, buildSurvey([]), buildSurvey(["girth"]));
+
+    expect(listIds(definition)).toEqual(["girth"]);
+  });
+
+  test("the old and the new name of a renamed question do not share its id", () => {
+    const published = buildSurvey(["girth"]);
+    const draft = renameQuestion(published, "girth", "size");
+
+    const { definition } = buildDraftReplacement(buildImportedSurvey(["girth", "size"]), draft, published);
+
+    expect(listIds(definition)).toEqual([expect.not.stringContaining("girth"), "girth"]);
+  });
+});
+
+describe("changes", () => {
+  test("lists added and removed questions by name only", () => {
+    const replacement = buildDraftReplacement(buildImportedSurvey(["a", "c"]), buildSurvey(["a", "b"]));
+
+    expect(replacement).toMatchObject({ addedNames: ["c"], removedNames: ["b"], otherChanges: [] });
+  });
+
+  test("lists what changes in a question that keeps its name", () => {
+    const { otherChanges } = buildDraftReplacement(buildImportedSurvey(["a:integer"]), buildSurvey(["a"]));
+
+    expect(otherChanges).toEqual([{ kind: "changed", title: "a", detail: "type changed" }]);
+  });
+
+  test("lists a response title that the workbook lacks", () => {
+    const draft = { ...buildSurvey(["a"]), responseTitle: "${a}" };
+
+    const { otherChanges } = buildDraftReplacement(buildImportedSurvey(["a"]), draft);
+
+    expect(otherChanges).toMatchObject([{ detail: "response title changed" }]);
+  });
+});
+
+describe("quick capture", () => {
+  const draft = { ...buildSurvey(["defect:select_one", "side:select_one"]), quickCaptureFieldId: "defect" };
+
+  test("is carried over when the workbook names no question", () => {
+    expect(buildDraftReplacement(buildImportedSurvey(["defect:select_one"]), draft)).toMatchObject({
+      definition: { quickCaptureFieldId: "defect" },
+      lostQuickCaptureName: undefined,
+    });
+  });
+
+  test("uses the question that the workbook names", () => {
+    const imported = buildImportedSurvey(["defect:select_one", "side:select_one"]);
+
+    const { definition } = buildDraftReplacement(
+      { ...imported, quickCaptureFieldId: "imported-side" },
+      draft,
+    );
+
+    expect(definition.quickCaptureFieldId).toBe("side");
+  });
+
+  test.each([
+    ["is removed", ["side:select_one"]],
+    ["is no longer a single choice", ["defect"]],
+    ["moves into a repeat", ["defects:repeat", "  defect:select_one"]],
+  ])("is reported as lost when its question %s", (_, lines) => {
+    expect(buildDraftReplacement(buildImportedSurvey(lines), draft)).toMatchObject({
+      definition: { quickCaptureFieldId: undefined },
+      lostQuickCaptureName: "defect",
+    });
+  });
+});
+
+describe("imported data tables", () => {
+  const dataTables = [{ id: "prices", columns: ["name", "price"], rows: [["oak", "12"]] }];
+  const survey = { ...buildSurvey(["a", "b"]), dataTables };
+
+  test.each<[string, () => SurveyDefinition]>([
+    ["a rename", () => renameQuestion(survey, "a", "c")],
+    ["a duplication", () => duplicateQuestion(survey, "a", "copy")],
+    ["a deletion", () => deleteQuestion(survey, "a")],
+    [
+      "a merge with another admin's edit",
+      () =>
+        mergeDefinitions(
+          { base: buildSurvey(["a", "b"]), local: survey, remote: buildSurvey(["a"]) },
+          () => "remote",
+        ),
+    ],
+  ])("are kept through %s", (_, applyEdit) => {
+    expect(applyEdit().dataTables).toEqual(dataTables);
+  });
+});

@@ -1,0 +1,33 @@
+import { Button } from "@mantine/core";
+import { useState, type ReactNode } from "react";
+import { formatNumber } from "~/text/quantities";
+import classes from "./xlsform.module.css";
+
+const INITIAL_NAME_COUNT = 20;
+
+/** Question names as chips. A long list starts shortened. */
+export function NameList({ label, names }: { label: string; names: string[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <div>
+      <ul className={classes.names} aria-label={label}>
+        {(isExpanded ? names : names.slice(0, INITIAL_NAME_COUNT)).map((name, index) => (
+          <li key={index} dir="auto">
+            {name}
+          </li>
+        ))}
+      </ul>
+      {names.length > INITIAL_NAME_COUNT && (
+        <Button
+          variant="subtle"
+          size="compact-sm"
+          mt={4}
+          aria-expanded={isExpanded}
+          onClick={() => setIsExpanded(!isExpanded)}
+        >
+          {isExpanded ? "Show fewer" : `Show all ${formatNumber(names.length)}`}
+        </Button>
+      )}
+    </div>
+  );
+}
