@@ -4,6 +4,7 @@ import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
 import { queryDatabase } from "@/dev/query-database";
+import { DesignerDriver } from "../support/designer-driver";
 import { test } from "./website-fixtures";
 
 /** Submits road defects and spreads their arrival over the last 30 days. */
@@ -76,7 +77,7 @@ test("Languages, publishing and versions", async ({ site, admin, captureScreen }
 
   const girth = { id: "girth", name: "girth", type: "decimal", order: 3, labels: { en: "Trunk girth (cm)" } };
   await openDraft([{ ...species, hints: { en: "Check the bark." } }, girth, ...otherQuestions.slice(0, -1)]);
-  await site.pressButton("Languages");
+  await new DesignerDriver(site).openDialog("Languages");
   await captureScreen("languages");
   await site.pressDialogButton("Close");
   await site.pressButton("Publish version 3");
@@ -85,7 +86,7 @@ test("Languages, publishing and versions", async ({ site, admin, captureScreen }
   await site.getText("Version 3 is published").waitFor();
   await captureScreen("publish-done");
   await site.pressDialogButton("Done");
-  await site.pressButton("Versions");
+  await new DesignerDriver(site).openDialog("Versions");
   await site.getButton("What changed").first().click();
   await site.getButton("Retire").first().click();
   await captureScreen("versions");

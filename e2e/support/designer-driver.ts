@@ -71,6 +71,13 @@ export class DesignerDriver {
     await mouse.up();
   }
 
+  /** A narrow window has these two in the menu. */
+  async openDialog(name: "Languages" | "Versions") {
+    await this.saveStatus.waitFor();
+    if (await this.site.getButton(name).isVisible()) await this.site.pressButton(name);
+    else await this.site.chooseMenuItem("More actions", name);
+  }
+
   async openSettings() {
     await this.showPane("Questions");
     await this.site.pressButton("Title and quick capture");

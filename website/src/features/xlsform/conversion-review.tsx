@@ -9,6 +9,7 @@ import { formatCount } from "~/text/quantities";
 import { describeContents } from "./conversion-text";
 import { MemoizedIssueList } from "./issue-list";
 import { NameList } from "./name-list";
+import classes from "./xlsform.module.css";
 
 function Summary({ definition, hasErrors }: { definition: SurveyDefinition; hasErrors: boolean }): ReactNode {
   return (
@@ -100,7 +101,8 @@ export function ConversionReview({ conversion, draftChanges }: ConversionReviewP
                 key={label}
                 value={String(index)}
                 leftSection={icon}
-                px={{ base: 6, xs: "md" }}
+                classNames={{ tabSection: classes.tabIcon }}
+                px={{ base: 10, xs: "md" }}
                 fw={500}
               >
                 {label}

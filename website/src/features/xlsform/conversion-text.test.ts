@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import type { XlsformConversion, XlsformIssue } from "~/api/xlsforms";
 import { buildSurvey } from "~/features/designer/test/definitions";
-import { describeContents, getImportOffer } from "./conversion-text";
+import { describeContents, describeQuestions, getImportOffer } from "./conversion-text";
 
 const ERROR: XlsformIssue = { severity: "error", sheet: "survey", row: 2, message: "Unsupported." };
 
@@ -37,6 +37,14 @@ test("offers no import when only a group is left", () => {
   expect(getImportOffer(buildConversion({ definition: buildSurvey(["site:group"]) }))).toEqual({
     kind: "none",
   });
+});
+
+test.each([
+  [["a", "b"], "2 questions"],
+  [["site:group"], "1 group"],
+  [["stems:repeat", "  a"], "1 question and 1 group"],
+])("describes %j as %s", (lines, expectedText) => {
+  expect(describeQuestions(buildSurvey(lines).questions)).toBe(expectedText);
 });
 
 test("counts the questions without their groups", () => {

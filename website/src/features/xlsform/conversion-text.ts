@@ -1,4 +1,4 @@
-import type { SurveyDefinition } from "@cairnfield/form-engine";
+import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
 import { ApiError } from "~/api/client";
 import { describeError } from "~/api/error-text";
 import { describeFileError } from "~/api/refusal-text";
@@ -33,6 +33,15 @@ export function describeContents(definition: SurveyDefinition): string {
   if (choiceLists.length > 0) parts.push(formatCount(choiceLists.length, "choice list"));
   if (dataTables.length > 0) parts.push(formatCount(dataTables.length, "data table"));
   return parts.join(" · ");
+}
+
+/** Such as "5 questions and 2 groups". A repeat counts as a group. */
+export function describeQuestions(questions: Question[]): string {
+  const questionCount = countQuestions({ questions });
+  const groupCount = questions.length - questionCount;
+  if (groupCount === 0) return formatCount(questionCount, "question");
+  if (questionCount === 0) return formatCount(groupCount, "group");
+  return `${formatCount(questionCount, "question")} and ${formatCount(groupCount, "group")}`;
 }
 
 export function describeConversionError(error: unknown): string {

@@ -68,10 +68,14 @@ describe("ids", () => {
 });
 
 describe("changes", () => {
-  test("lists added and removed questions by name only", () => {
+  test("lists added and removed questions only once", () => {
     const replacement = buildDraftReplacement(buildImportedSurvey(["a", "c"]), buildSurvey(["a", "b"]));
 
-    expect(replacement).toMatchObject({ addedNames: ["c"], removedNames: ["b"], otherChanges: [] });
+    expect(replacement).toMatchObject({
+      addedQuestions: [{ name: "c" }],
+      removedQuestions: [{ name: "b" }],
+      otherChanges: [],
+    });
   });
 
   test("lists what changes in a question that keeps its name", () => {

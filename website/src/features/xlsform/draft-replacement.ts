@@ -7,8 +7,8 @@ import { listDefinitionChanges, type DefinitionChange } from "~/features/publish
 export interface DraftReplacement {
   /** The next draft. */
   definition: SurveyDefinition;
-  addedNames: string[];
-  removedNames: string[];
+  addedQuestions: Question[];
+  removedQuestions: Question[];
   /** To the settings, the languages and the questions that keep their name. */
   otherChanges: DefinitionChange[];
   /** The draft's quick-capture question, when the next draft has none. */
@@ -51,11 +51,11 @@ function keepQuickCapture(next: SurveyDefinition, draft: SurveyDefinition): Surv
 function partitionQuestions(
   { questions }: SurveyDefinition,
   other: SurveyDefinition,
-): { shared: Question[]; ownNames: string[] } {
+): { shared: Question[]; own: Question[] } {
   const otherIds = new Set(other.questions.map(({ id }) => id));
   return {
     shared: questions.filter(({ id }) => otherIds.has(id)),
-    ownNames: questions.filter(({ id }) => !otherIds.has(id)).map(({ name }) => name),
+    own: questions.filter(({ id }) => !otherIds.has(id)),
   };
 }
 
@@ -70,8 +70,8 @@ export function buildDraftReplacement(
   const after = partitionQuestions(definition, draft);
   return {
     definition,
-    addedNames: after.ownNames,
-    removedNames: before.ownNames,
+    addedQuestions: after.own,
+    removedQuestions: before.own,
     otherChanges: listDefinitionChanges(
       { ...draft, questions: before.shared },
       { ...definition, questions: after.shared },

@@ -23,16 +23,14 @@ function IssueList({ label, issues }: IssueListProps): ReactNode {
       {issues.map(({ severity, sheet, row, column, message, effect }, index) => (
         <li key={index} data-severity={severity}>
           <div className={classes.location}>
-            <strong>Row {row}</strong>{" "}
-            <span>
-              <bdi>{sheet}</bdi>
-              {column !== undefined && (
-                <>
-                  {" · "}
-                  <bdi>{column}</bdi>
-                </>
-              )}
-            </span>
+            <div>
+              <strong>Row {row}</strong> <bdi>{sheet}</bdi>
+            </div>{" "}
+            {column !== undefined && (
+              <div>
+                Column <bdi>{column}</bdi>
+              </div>
+            )}
           </div>
           <div>
             <p>{isolateQuotations(message)}</p>

@@ -2,7 +2,7 @@ import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { useMemo, useState, type ReactNode } from "react";
 import { Notice } from "~/components/notice";
 import { showToast } from "~/components/toasts";
-import { formatCount } from "~/text/quantities";
+import { describeQuestions } from "./conversion-text";
 import { DraftChanges } from "./draft-changes";
 import { buildDraftReplacement, type DraftReplacement } from "./draft-replacement";
 import { ImportDialog } from "./import-dialog";
@@ -17,17 +17,17 @@ interface NextVersionImportProps {
 }
 
 function ReplacementNotice({ replacement }: { replacement: DraftReplacement }): ReactNode {
-  const { removedNames, lostQuickCaptureName } = replacement;
-  const hasLoss = removedNames.length > 0 || lostQuickCaptureName !== undefined;
+  const { removedQuestions, lostQuickCaptureName } = replacement;
+  const hasLoss = removedQuestions.length > 0 || lostQuickCaptureName !== undefined;
   return (
     <Notice tone={hasLoss ? "warning" : "info"}>
       Importing replaces the draft
-      {removedNames.length > 0 && ` and removes ${formatCount(removedNames.length, "question")}`}. Published
+      {removedQuestions.length > 0 && ` and removes ${describeQuestions(removedQuestions)}`}. Published
       versions do not change.
       {lostQuickCaptureName !== undefined && (
         <>
           {" "}
-          Quick capture is turned off, because the workbook has no single choice question{" "}
+          Quick capture is turned off, because the workbook has no single choice{" "}
           <bdi>“{lostQuickCaptureName}”</bdi> outside a repeat.
         </>
       )}

@@ -86,7 +86,7 @@
 
 .issues li {
   display: grid;
-  grid-template-columns: 140px minmax(0, 1fr);
+  grid-template-columns: 170px minmax(0, 1fr);
   gap: 2px 16px;
   padding: 10px 20px;
   content-visibility: auto;
@@ -107,7 +107,9 @@
 }
 
 .location strong {
+  margin-right: 2px;
   color: var(--cf-warning);
+  font-size: 0.875rem;
   font-weight: 600;
 }
 
@@ -115,7 +117,7 @@
   color: var(--cf-error);
 }
 
-.location span,
+.location,
 .effect {
   color: var(--cf-secondary-text);
   font-size: 0.8125rem;
@@ -143,6 +145,10 @@
   .scroller,
   .footer {
     padding-inline: 16px;
+  }
+
+  .tabIcon {
+    display: none;
   }
 
   .actions > button {

@@ -51,7 +51,7 @@ export function isContainerKind(kind: QuestionKind): boolean {
 }
 
 /** Groups and repeats are not counted. */
-export function countQuestions({ questions }: SurveyDefinition): number {
+export function countQuestions({ questions }: Pick<SurveyDefinition, "questions">): number {
   return questions.filter(({ type }) => !isContainerKind(type)).length;
 }
 

@@ -1,18 +1,18 @@
-import { Button, Group, Text } from "@mantine/core";
-import { useState, type ReactNode } from "react";
+import { Button, Menu, Text } from "@mantine/core";
+import { useMediaQuery } from "@mantine/hooks";
+import { useRef, useState, type ReactNode } from "react";
 import { IoAlertCircle, IoArrowUpCircleOutline, IoLanguageOutline, IoTimeOutline } from "react-icons/io5";
 import { getSurveyStatus, StatusPill } from "~/features/survey/survey-appearance";
 import { SurveyHeader } from "~/features/survey/survey-header";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount } from "~/text/quantities";
-import { IconButton } from "../icon-button";
 import type { DraftSaver } from "../saving/draft-saver";
 import { SaveStatus } from "../saving/save-status";
 import { useDesigner } from "../state/designer-context";
 import { useDraftReview } from "../state/draft-review";
 import { DesignerDialog, type DialogName } from "./designer-dialog";
+import { DesignerMenu } from "./designer-menu";
 import { HistoryButtons } from "./history-buttons";
-import { XlsformMenu } from "./xlsform-menu";
 
 const DIALOG_BUTTONS = [
   { name: "languages", label: "Languages", icon: IoLanguageOutline },
@@ -53,10 +53,12 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
   const { version } = useSurvey();
   const title = useDesigner((state) => state.definition.title);
   const [dialog, setDialog] = useState<{ name: DialogName; opener: Element | null }>();
+  const isNarrow = useMediaQuery("(width < 48em)", false, { getInitialValueInEffect: false });
+  const menuButtonRef = useRef<HTMLButtonElement>(null);
   const publishLabel = `Publish version ${(version ?? 0) + 1}`;
 
-  function openDialog(name: DialogName): void {
-    setDialog({ name, opener: document.activeElement });
+  function openDialog(name: DialogName, opener = document.activeElement): void {
+    setDialog({ name, opener });
   }
 
   // A dialog that is unmounted, instead of closed, does not return the focus itself.
@@ -69,8 +71,8 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
     <>
       <SaveStatus saver={saver} />
       <HistoryButtons />
-      <Group gap="xs" visibleFrom="sm">
-        {DIALOG_BUTTONS.map(({ name, label, icon: Icon }) => (
+      {!isNarrow &&
+        DIALOG_BUTTONS.map(({ name, label, icon: Icon }) => (
           <Button
             key={name}
             variant="default"
@@ -81,23 +83,26 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
             {label}
           </Button>
         ))}
-        <Button
-          px="sm"
-          leftSection={<IoArrowUpCircleOutline size={18} aria-hidden />}
-          onClick={() => openDialog("publish")}
-        >
-          {publishLabel}
-        </Button>
-      </Group>
-      <Group gap={0} hiddenFrom="sm" ml={-10}>
-        {DIALOG_BUTTONS.map(({ name, label, icon }) => (
-          <IconButton key={name} label={label} icon={icon} onClick={() => openDialog(name)} />
-        ))}
-        <Button px="sm" ml={6} aria-label={publishLabel} onClick={() => openDialog("publish")}>
-          Publish
-        </Button>
-      </Group>
-      <XlsformMenu saver={saver} />
+      <Button
+        px="sm"
+        aria-label={publishLabel}
+        leftSection={!isNarrow && <IoArrowUpCircleOutline size={18} aria-hidden />}
+        onClick={() => openDialog("publish")}
+      >
+        {isNarrow ? "Publish" : publishLabel}
+      </Button>
+      <DesignerMenu saver={saver} buttonRef={menuButtonRef}>
+        {isNarrow &&
+          DIALOG_BUTTONS.map(({ name, label, icon: Icon }) => (
+            <Menu.Item
+              key={name}
+              leftSection={<Icon size={16} aria-hidden />}
+              onClick={() => openDialog(name, menuButtonRef.current)}
+            >
+              {label}
+            </Menu.Item>
+          ))}
+      </DesignerMenu>
     </>
   );
 

@@ -1,6 +1,6 @@
 import { ActionIcon, Menu } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
-import { useRef, type ReactNode } from "react";
+import type { ReactNode, RefObject } from "react";
 import { IoCloudUploadOutline, IoDownloadOutline, IoEllipsisHorizontal } from "react-icons/io5";
 import { showErrorToast } from "~/components/toasts";
 import { useSearchParameter } from "~/components/use-search-parameter";
@@ -26,8 +26,14 @@ function DraftImport({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-export function XlsformMenu({ saver }: { saver: DraftSaver }): ReactNode {
-  const buttonRef = useRef<HTMLButtonElement>(null);
+interface DesignerMenuProps {
+  saver: DraftSaver;
+  /** The items of the buttons that a narrow window has no room for. */
+  children: ReactNode;
+  buttonRef: RefObject<HTMLButtonElement | null>;
+}
+
+export function DesignerMenu({ saver, buttonRef, children }: DesignerMenuProps): ReactNode {
   const [importParameter, updateImportParameter] = useSearchParameter(IMPORT_PARAMETER);
   const download = useXlsformDownload(useSurvey().id);
   const saving = useMutation({
@@ -50,13 +56,14 @@ export function XlsformMenu({ saver }: { saver: DraftSaver }): ReactNode {
           <ActionIcon
             ref={buttonRef}
             variant="default"
-            aria-label="Import or download"
+            aria-label="More actions"
             loading={saving.isPending || download.isPending}
           >
             <IoEllipsisHorizontal size={18} aria-hidden />
           </ActionIcon>
         </Menu.Target>
         <Menu.Dropdown>
+          {children}
           <Menu.Item
             leftSection={<IoCloudUploadOutline size={16} aria-hidden />}
             onClick={() => updateImportParameter(() => "", { replace: true })}
