@@ -28,10 +28,14 @@ describe("PUT /addresses", () => {
     expect(reply).toMatchObject({ status: 413, body: { code: "payload_too_large" } });
   });
 
-  test("keeps the old list after a bad file", async ({ admin }) => {
+  test.for([
+    { fault: "a bad row", file: "label,lat,lon\n1 New Road,52,-4\n2 New Road,north,-4" },
+    { fault: "a truncated row", file: "label,lat,lon,note\n1 New Road,52,-4,\n2 New Road,52,-4" },
+    { fault: "another format", file: '{"type": "FeatureCollection", "features": []}' },
+  ])("keeps the old list after a file with $fault", async ({ file }, { admin }) => {
     await uploadAddresses(admin, buildAddressCsv("1 Old Road"));
 
-    const reply = await uploadAddresses(admin, "label,lat,lon\n1 New Road,52,-4\n2 New Road,north,-4");
+    const reply = await uploadAddresses(admin, file);
 
     expect(reply).toMatchObject({ status: 422, body: { code: "invalid_file" } });
     expect(await searchLabels(admin, "road")).toEqual(["1 Old Road"]);

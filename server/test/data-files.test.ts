@@ -54,10 +54,20 @@ describe("a data file", () => {
     expect(readRows(["name", ...cells].join("\n"))).toEqual(["name", ...expectedCells]);
   });
 
+  test("with semicolons reads three decimals as its other columns' decimals", () => {
+    expect(readRows("name;height;mass\noak;2,5;1,250")).toEqual(["name/height/mass", "oak/2.5/1.250"]);
+  });
+
+  test("with commas and decimal points keeps a quoted pair of numbers", () => {
+    expect(readRows('name,height,plots\noak,2.5,"1,2"')).toEqual(["name/height/plots", "oak/2.5/1,2"]);
+  });
+
   test.each([
+    ['row 2: "12,500" is ambiguous', 'name,plots,count\noak,"1,2","12,500"'],
     ['row 3: "1,250" is ambiguous', "name;height\noak;2\nash;1,250"],
     ['row 3: "1.250" is ambiguous', "name;height\noak;2,5\nash;1.250"],
     ['row 2: "5" is beyond the header\'s 2 columns', "name,height\noak,2,5"],
+    ['row 1: column "height" appears twice', "name,height,height\noak,2,3"],
     ["file is empty", "\n\n"],
   ])("is refused with: %s", (cause, csv) => {
     expect(() => readRows(csv)).toThrow(cause);

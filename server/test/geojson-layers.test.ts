@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { describe, expect } from "vitest";
+import { MAX_IMPORT_BYTES } from "../src/imports/limits.ts";
 import { parseFeatureFile } from "../src/modules/layers/feature-file.ts";
 import type { Layer } from "../src/modules/layers/schemas.ts";
 import {
@@ -54,6 +55,10 @@ async function readPixel(image: Buffer, left: number, top: number): Promise<numb
 describe("a GeoJSON file", () => {
   test.for([
     { document: '{"type": "Feat', cause: "not JSON" },
+    { document: "", cause: "file is empty" },
+    { document: 'Trees\r\n{"type": "Point"}', cause: 'not GeoJSON: it starts with "Trees"' },
+    { document: { name: "Trees" }, cause: "expected a GeoJSON type" },
+    { document: '{"type": "Point", "coordinates": [-4,5, 52,7]}', cause: "[-4,5, 52,7] has decimal commas" },
     { document: buildCollection(null), cause: "no feature with a geometry" },
     { document: { geometryType: "esriGeometryPoint", features: [] }, cause: "Esri JSON" },
     {
@@ -80,6 +85,9 @@ describe("a GeoJSON file", () => {
 
   test.for([
     { form: "a byte order mark", document: `\uFEFF${JSON.stringify(buildPoint())}` },
+    { form: "CRLF", document: JSON.stringify(buildPoint(), null, 2).replaceAll("\n", "\r\n") },
+    { form: "upper case", document: JSON.stringify(buildCollection(buildPoint())).toUpperCase() },
+    { form: "a capitalized member name", document: { type: "Feature", Geometry: buildPoint() } },
     { form: "a single feature", document: { type: "Feature", geometry: buildPoint() } },
     { form: "heights", document: buildPoint([...TOWN_POSITION, 12, null]) },
     { form: "empty geometries", document: buildCollection(null, buildPoint([]), buildPoint()) },
@@ -126,6 +134,10 @@ describe("PUT /layers/:id/features", () => {
 
     expect(reply).toMatchObject({ status: 422, body: { code: "invalid_file" } });
     expect((await requestTile(admin, layer.id, TOWN_TILE_PATH)).status).toBe(200);
+  });
+
+  test("refuses a file over 25 MB", async ({ admin, layer }) => {
+    await uploadFeatures(admin, layer.id, " ".repeat(MAX_IMPORT_BYTES + 1)).expect(413);
   });
 
   test.for(["urn:ogc:def:crs:EPSG::27700", "EPSG:27700"])(

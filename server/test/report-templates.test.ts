@@ -77,6 +77,19 @@ test("keeps a template's file when its replacement has an unknown placeholder", 
   expect((await admin.get(filePath).responseType("blob")).body).toEqual(TEMPLATE);
 });
 
+test("keeps a template's file when its replacement is truncated", async ({
+  admin,
+  surveyId,
+  templatesPath,
+}) => {
+  const { body: template } = await uploadTemplate(admin, surveyId, TEMPLATE).expect(201);
+  const filePath = `${templatesPath}/${template.id}/file`;
+
+  await admin.put(filePath).attach("file", TEMPLATE.subarray(0, -100), "new.docx").expect(422);
+
+  expect((await admin.get(filePath).responseType("blob")).body).toEqual(TEMPLATE);
+});
+
 test("does not find a template through another survey", async ({ admin, surveyId }) => {
   const templateId = await createTemplate(admin, surveyId);
   const otherSurveyId = await createPublishedSurvey(admin);

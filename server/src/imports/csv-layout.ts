@@ -1,4 +1,5 @@
 import { parseLeadingRecords, trimCells } from "./csv-records.ts";
+import { isCommaDecimal } from "./decimal-commas.ts";
 
 const TAB = "\t";
 /** An earlier one wins a tie, so that commas in cells do not split them. */
@@ -51,8 +52,18 @@ function hasEqualRows(text: string, delimiter: string): boolean {
   return records.length > 1 && records.every(({ length }) => length > 1 && length === records[0]?.length);
 }
 
+/** A spreadsheet that separates with semicolons saves one column's decimal commas without quotes. */
+function isDecimalColumn(text: string): boolean {
+  const lines = parseLeadingRecords(text, TAB)
+    .map((record) => record.join(TAB).trim())
+    .filter(Boolean);
+  const commaLines = lines.filter((line) => line.includes(","));
+  return commaLines.length > 0 && commaLines.length < lines.length && commaLines.every(isCommaDecimal);
+}
+
 /** Infers the layout of a table that may have no header. Text with no consistent delimiter is one column. */
 export function inferTableLayout(text: string): TableLayout {
+  if (isDecimalColumn(text)) return { delimiter: TAB, startIndex: 0 };
   const [fileLayout] = DELIMITERS.flatMap((delimiter) => findFileLayout(text, delimiter) ?? []).toSorted(
     (first, second) => second.rowCount - first.rowCount,
   );

@@ -1,7 +1,7 @@
 // Reads CSV files as spreadsheets save them. Every function refuses with `invalid_file` and is synchronous:
 // call it in a worker process.
 
-import { findHeaderLayout, inferHeaderLayout, type TableLayout } from "./csv-layout.ts";
+import { findHeaderLayout, inferHeaderLayout, inferTableLayout, type TableLayout } from "./csv-layout.ts";
 import { decodeCsvText, MAX_HEADER_ROW_NUMBER, parseCsvRows, quoteCell, type CsvRow } from "./csv-records.ts";
 import { normalizeDecimalCommas } from "./decimal-commas.ts";
 import { createInvalidFileError } from "./text-file.ts";
@@ -30,6 +30,16 @@ function assertWithinColumns({ rowNumber, cells }: CsvRow, columnCount: number):
   );
 }
 
+function assertDistinctNames({ columnNames, headerRowNumber }: CsvTable): void {
+  const earlierNames = new Set<string>();
+  for (const name of columnNames.filter(Boolean)) {
+    if (earlierNames.has(name)) {
+      throw createInvalidFileError(`row ${headerRowNumber}: column ${quoteCell(name)} appears twice`);
+    }
+    earlierNames.add(name);
+  }
+}
+
 function parseTable(text: string, { delimiter, startIndex }: TableLayout): CsvTable {
   const [header, ...rows] = parseCsvRows(text, delimiter, startIndex);
   if (!header) throw createInvalidFileError("file is empty");
@@ -56,12 +66,26 @@ export function readDataFile(content: Uint8Array, expectedColumnNames: string[])
   const expectedNames = new Set(expectedColumnNames.map((name) => name.toLowerCase()));
   const countExpectedNames = (cells: string[]): number =>
     new Set(cells.map((cell) => cell.toLowerCase()).filter((name) => expectedNames.has(name))).size;
-  const table = parseTable(text, findHeaderLayout(text, countExpectedNames) ?? inferHeaderLayout(text));
+  const layout = findHeaderLayout(text, countExpectedNames) ?? inferHeaderLayout(text);
+  const table = parseTable(text, layout);
+  assertDistinctNames(table);
 
-  const { rows, ambiguousCell } = normalizeDecimalCommas(table.rows);
+  const { rows, ambiguousCells } = normalizeDecimalCommas(table.rows, layout.delimiter);
+  const [ambiguousCell] = ambiguousCells;
   if (!ambiguousCell) return { ...table, rows };
   throw createInvalidFileError(
     `row ${ambiguousCell.rowNumber}: ${quoteCell(ambiguousCell.text)} is ambiguous; ` +
       "use decimal points and no thousands separators",
   );
+}
+
+/**
+ * Reads a file that may have no header. Numbers get decimal points, except in a single column, which holds
+ * labels, and where they are ambiguous.
+ */
+export function readCsvRows(content: Uint8Array): CsvRow[] {
+  const text = decodeCsvText(content);
+  const { delimiter, startIndex } = inferTableLayout(text);
+  const rows = parseCsvRows(text, delimiter, startIndex);
+  return rows.some(({ cells }) => cells.length > 1) ? normalizeDecimalCommas(rows, delimiter).rows : rows;
 }

@@ -6,7 +6,7 @@ const POINT_DECIMAL_PATTERN = /^[+\-−]?\d*\.\d+$/;
 /** "1,234" and "1.234": the separator can mark thousands or decimals. */
 const AMBIGUOUS_NUMBER_PATTERN = /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/;
 
-export interface CsvCell {
+interface CsvCell {
   rowNumber: number;
   text: string;
 }
@@ -43,25 +43,40 @@ function findCommaDecimalColumns(rows: CsvRow[]): Map<number, CsvCell[]> {
   return new Map([...columns].filter(([, cells]) => cells.every(({ text }) => isCommaDecimal(text))));
 }
 
+function hasCertainDecimal(cells: CsvCell[]): boolean {
+  return cells.some(({ text }) => !isAmbiguousNumber(text));
+}
+
 /**
- * Rewrites the columns of numbers that have decimal commas. If the separator of a number in them can also
- * mark thousands, returns that number's cell and the rows unchanged.
+ * Gives decimal points to the columns of numbers that have decimal commas. A column in which a separator can
+ * also mark thousands is left unchanged, and its first such cell is in `ambiguousCells`.
  */
-export function normalizeDecimalCommas(rows: CsvRow[]): { rows: CsvRow[]; ambiguousCell?: CsvCell } {
+export function normalizeDecimalCommas(
+  rows: CsvRow[],
+  delimiter: string,
+): { rows: CsvRow[]; ambiguousCells: CsvCell[] } {
   const commaColumns = findCommaDecimalColumns(rows);
-  const commaCells = [...commaColumns.values()].flat();
-  if (commaCells.every(({ text }) => isAmbiguousNumber(text))) return { rows, ambiguousCell: commaCells[0] };
-
+  if (commaColumns.size === 0) return { rows, ambiguousCells: [] };
   const pointColumns = groupCellsByColumn(rows, (text) => POINT_DECIMAL_PATTERN.test(text));
-  const ambiguousCell = [...commaColumns.keys()]
-    .flatMap((columnIndex) => pointColumns.get(columnIndex) ?? [])
-    .find(({ text }) => isAmbiguousNumber(text));
-  if (ambiguousCell) return { rows, ambiguousCell };
+  // Comma delimiters and decimal points: the file's locale has no decimal comma, so "1,2" is text.
+  if (delimiter === "," && [...pointColumns.keys()].some((columnIndex) => !commaColumns.has(columnIndex))) {
+    return { rows, ambiguousCells: [] };
+  }
 
-  return {
-    rows: rows.map(({ rowNumber, cells }) => ({
-      rowNumber,
-      cells: cells.map((text, columnIndex) => (commaColumns.has(columnIndex) ? toPointDecimal(text) : text)),
-    })),
-  };
+  const hasCommaLocale = delimiter !== "," && [...commaColumns.values()].some(hasCertainDecimal);
+  const ambiguousCells: CsvCell[] = [];
+  const decimalColumnIndexes = new Set<number>();
+  for (const [columnIndex, commaCells] of commaColumns) {
+    const uncertainCells =
+      hasCommaLocale || hasCertainDecimal(commaCells) ? pointColumns.get(columnIndex) : commaCells;
+    const ambiguousCell = uncertainCells?.find(({ text }) => isAmbiguousNumber(text));
+    if (ambiguousCell) ambiguousCells.push(ambiguousCell);
+    else decimalColumnIndexes.add(columnIndex);
+  }
+
+  const normalizedRows = rows.map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: cells.map((text, index) => (decimalColumnIndexes.has(index) ? toPointDecimal(text) : text)),
+  }));
+  return { rows: normalizedRows, ambiguousCells };
 }

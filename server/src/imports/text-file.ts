@@ -1,15 +1,27 @@
 import { isUtf8 } from "node:buffer";
 import { ProblemError } from "../http/problem.ts";
 
+const MAX_QUOTED_LINE_LENGTH = 40;
+
 export function createInvalidFileError(detail: string): ProblemError {
   return new ProblemError("invalid_file", detail);
 }
 
 /** Drops a byte order mark. `formatName` is the format to save the file in, such as "CSV". */
 export function decodeTextFile(content: Uint8Array, formatName: string): string {
-  // A zero byte is valid UTF-8, but only binary files and UTF-16 text have one.
-  if (!isUtf8(content) || content.includes(0)) {
-    throw createInvalidFileError(`file is not UTF-8 text; save it as ${formatName} with encoding UTF-8`);
-  }
+  const remedy = `save it as ${formatName} with encoding UTF-8`;
+  // A zero byte is valid UTF-8, but no text has one.
+  if (content.includes(0))
+    throw createInvalidFileError(`file is binary or UTF-16, not UTF-8 text; ${remedy}`);
+  if (!isUtf8(content)) throw createInvalidFileError(`file is not UTF-8 text; ${remedy}`);
   return new TextDecoder().decode(content);
+}
+
+/** Quotes the start of a file that is in another format than expected, for an error's detail. */
+export function quoteFirstLine(text: string): string {
+  const [line = ""] = text
+    .trimStart()
+    .slice(0, MAX_QUOTED_LINE_LENGTH)
+    .split(/[\r\n]/);
+  return `"${line}"`;
 }

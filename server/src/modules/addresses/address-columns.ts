@@ -77,9 +77,14 @@ export class AddressColumns {
     }
   }
 
+  /** -1 when the file has no such column. */
+  getIndex(role: ColumnRole): number {
+    return this.indexByRole.get(role) ?? -1;
+  }
+
   /** Empty when the file has no such column. */
   getCell(cells: string[], role: ColumnRole): string {
-    return cells[this.indexByRole.get(role) ?? -1] ?? "";
+    return cells[this.getIndex(role)] ?? "";
   }
 
   getLabel(cells: string[]): string {

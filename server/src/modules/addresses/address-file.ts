@@ -1,5 +1,6 @@
 import { readCsvTable } from "../../imports/csv-reader.ts";
 import { quoteCell, type CsvRow } from "../../imports/csv-records.ts";
+import { isAmbiguousNumber, isCommaDecimal, toPointDecimal } from "../../imports/decimal-commas.ts";
 import { createInvalidFileError } from "../../imports/text-file.ts";
 import type { GeocodeResult } from "../geocoding/schemas.ts";
 import {
@@ -15,8 +16,9 @@ import { buildSearchIndex, sortAddresses } from "./search-index.ts";
 
 const MAX_LABEL_LENGTH = 300;
 const BATCH_ROW_COUNT = 10_000;
-const NUMBER_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
-const THOUSANDS_OR_DECIMAL_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+/** The four cells that "52,73,-4,08" is split into. */
+const SPLIT_POSITION_PATTERN = /^[-−]?\d+,0*[1-9]\d*,[-−]?\d+,\d+$/;
 
 /** Each batch is a JSON array of rows, which the server's process passes to PostgreSQL unparsed. */
 export interface AddressImport {
@@ -45,17 +47,28 @@ function selectAxisRoles(columns: AddressColumns, coordinateSystem: CoordinateSy
 
 function parseCoordinate(cell: string, location: string, isProjected: boolean): number {
   const text = cell.replace("−", "-").replace(/ ?°$/, "");
-  if (!NUMBER_PATTERN.test(text)) {
+  const pointText = toPointDecimal(text);
+  if (!NUMBER_PATTERN.test(pointText)) {
     throw createInvalidFileError(
       `${location} ${quoteCell(cell)} is not a decimal number with no thousands separator`,
     );
   }
-  if (isProjected && THOUSANDS_OR_DECIMAL_PATTERN.test(text)) {
+  if (isProjected && isCommaDecimal(text) && isAmbiguousNumber(text)) {
     throw createInvalidFileError(
       `${location} ${quoteCell(cell)} is ambiguous; use a decimal point and no thousands separator`,
     );
   }
-  return Number(text.replace(",", "."));
+  return Number(pointText);
+}
+
+/** Unquoted decimal commas spill into the next columns, which nothing else notices if those were empty. */
+function assertUnsplitDegrees({ rowNumber, cells }: CsvRow, startIndex: number): void {
+  const positionCells = cells.slice(startIndex, startIndex + 4);
+  const text = positionCells.join(",");
+  if (positionCells.length < 4 || !SPLIT_POSITION_PATTERN.test(text)) return;
+  throw createInvalidFileError(
+    `row ${rowNumber}: position ${quoteCell(text)} is ambiguous; use decimal points, or quote decimal commas`,
+  );
 }
 
 function parseRows(
@@ -65,7 +78,9 @@ function parseRows(
 ): AddressRow[] {
   const [xRole, yRole] = selectAxisRoles(columns, coordinateSystem);
   const isProjected = coordinateSystem?.isGeographic === false;
+  const positionIndex = Math.min(columns.getIndex(xRole), columns.getIndex(yRole));
   return rows.map(({ rowNumber, cells }) => {
+    if (!isProjected) assertUnsplitDegrees({ rowNumber, cells }, positionIndex);
     const label = columns.getLabel(cells);
     if (label === "" || label.length > MAX_LABEL_LENGTH) {
       throw createInvalidFileError(

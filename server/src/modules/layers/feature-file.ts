@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { z } from "zod";
-import { createInvalidFileError, decodeTextFile } from "../../imports/text-file.ts";
+import { createInvalidFileError, decodeTextFile, quoteFirstLine } from "../../imports/text-file.ts";
 import { describeError } from "../../logger.ts";
 import { findCoordinateSystem } from "../projections/catalogue.ts";
 import {
@@ -15,10 +15,13 @@ import { transformPoints } from "../projections/gdal.ts";
 import { getExtent, normalizeBounds, type Point } from "../projections/geometry.ts";
 import type { Bounds } from "../projections/schemas.ts";
 import { createUnknownProjectionError } from "../projections/service.ts";
-import { listParts, parseFeatureGeometries, type Geometry } from "./geojson-schemas.ts";
+import { listParts, normalizeLetterCase, parseFeatureGeometries, type Geometry } from "./geojson-schemas.ts";
 
 /** About a centimetre. */
 const DEGREE_DECIMAL_COUNT = 7;
+/** A geometry's first position, such as [-4,5, 52,7], which JSON would read as four integers. */
+const DECIMAL_COMMA_POSITION_PATTERN =
+  /"coordinates"\s*:[\s[]+(-?\d+,0*[1-9]\d*\s*[,;]\s*-?\d+,0*[1-9]\d*)(?:\s*[,;]\s*-?\d+){0,2}\s*\]/i;
 
 /** The 2008 specification's `crs` member, which QGIS, GDAL and ArcGIS still write. */
 const crsMemberSchema = z.object({
@@ -35,6 +38,12 @@ interface FeatureImport {
 }
 
 function parseJson(text: string): unknown {
+  if (text.trim() === "") throw createInvalidFileError("file is empty");
+  if (!text.trimStart().startsWith("{")) {
+    throw createInvalidFileError(`file is not GeoJSON: it starts with ${quoteFirstLine(text)}`);
+  }
+  const position = DECIMAL_COMMA_POSITION_PATTERN.exec(text)?.[1];
+  if (position) throw createInvalidFileError(`position [${position}] has decimal commas; use decimal points`);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -108,7 +117,7 @@ function getFeatureBounds(geometries: Geometry[]): Bounds {
 
 /** Reads a GeoJSON file into a WGS 84 FeatureCollection with no properties, which tiles do not show. */
 export async function parseFeatureFile(content: Uint8Array): Promise<FeatureImport> {
-  const document = parseJson(decodeTextFile(content, "GeoJSON"));
+  const document = normalizeLetterCase(parseJson(decodeTextFile(content, "GeoJSON")));
   const geometriesByFeature = parseFeatureGeometries(document);
   const geometries = geometriesByFeature.flat();
   const points = listPoints(geometries);

@@ -11,14 +11,18 @@ const positionSchema = z.tuple([z.number(), z.number()], z.unknown()).transform(
 const lineSchema = z.array(positionSchema);
 const polygonSchema = z.array(lineSchema);
 
-const geometrySchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("Point"), coordinates: positionSchema }),
-  z.object({ type: z.literal("MultiPoint"), coordinates: lineSchema }),
-  z.object({ type: z.literal("LineString"), coordinates: lineSchema }),
-  z.object({ type: z.literal("MultiLineString"), coordinates: polygonSchema }),
-  z.object({ type: z.literal("Polygon"), coordinates: polygonSchema }),
-  z.object({ type: z.literal("MultiPolygon"), coordinates: z.array(polygonSchema) }),
-]);
+const geometrySchema = z.discriminatedUnion(
+  "type",
+  [
+    z.object({ type: z.literal("Point"), coordinates: positionSchema }),
+    z.object({ type: z.literal("MultiPoint"), coordinates: lineSchema }),
+    z.object({ type: z.literal("LineString"), coordinates: lineSchema }),
+    z.object({ type: z.literal("MultiLineString"), coordinates: polygonSchema }),
+    z.object({ type: z.literal("Polygon"), coordinates: polygonSchema }),
+    z.object({ type: z.literal("MultiPolygon"), coordinates: z.array(polygonSchema) }),
+  ],
+  "expected a GeoJSON type, such as FeatureCollection, Point or Polygon",
+);
 
 const geometryCollectionSchema = z.object({
   type: z.literal("GeometryCollection"),
@@ -31,11 +35,28 @@ const featureCollectionSchema = z.object({
   features: z.array(z.unknown()),
 });
 const foreignFormatSchema = z.union([
-  z.object({ geometryType: z.string() }),
+  z.object({ geometrytype: z.string() }),
   z.object({ type: z.literal("Topology") }),
 ]);
 
+const TYPE_NAMES = [
+  ...geometrySchema.options,
+  geometryCollectionSchema,
+  featureSchema,
+  featureCollectionSchema,
+].map(({ shape }) => shape.type.value);
+
 export type Geometry = z.output<typeof geometrySchema>;
+
+/** Gives a GeoJSON object's own member names and its `type` the specification's letter case. */
+export function normalizeLetterCase(value: unknown): unknown {
+  if (typeof value !== "object" || value === null || Array.isArray(value)) return value;
+  const members = Object.fromEntries<unknown>(
+    Object.entries(value).map(([name, member]) => [name.toLowerCase(), member]),
+  );
+  const foldedType = typeof members.type === "string" ? members.type.trim().toLowerCase() : undefined;
+  return { ...members, type: TYPE_NAMES.find((name) => name.toLowerCase() === foldedType) ?? members.type };
+}
 
 function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, location: string): Output {
   if (schema.validate(value)) return schema.parse(value);
@@ -46,7 +67,8 @@ function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, location:
   );
 }
 
-function parseGeometries(value: unknown, location: string, depth: number): Geometry[] {
+function parseGeometries(geometry: unknown, location: string, depth: number): Geometry[] {
+  const value = normalizeLetterCase(geometry);
   if (emptyGeometrySchema.validate(value)) return [];
   if (depth < MAX_COLLECTION_DEPTH && geometryCollectionSchema.validate(value)) {
     return value.geometries.flatMap((member) => parseGeometries(member, location, depth + 1));
@@ -54,14 +76,17 @@ function parseGeometries(value: unknown, location: string, depth: number): Geome
   return [parseValue(geometrySchema, value, location)];
 }
 
-/** Returns each feature's geometries, with collections flattened. A feature with no geometry has none. */
+/**
+ * Returns each feature's geometries, with collections flattened. A feature with no geometry has none.
+ * `document` is a result of `normalizeLetterCase`.
+ */
 export function parseFeatureGeometries(document: unknown): Geometry[][] {
   if (foreignFormatSchema.validate(document)) {
     throw createInvalidFileError("file is Esri JSON or TopoJSON; export it as GeoJSON");
   }
   if (featureCollectionSchema.validate(document)) {
     return document.features.map((feature, index) => {
-      const { geometry } = parseValue(featureSchema, feature, `feature ${index + 1}`);
+      const { geometry } = parseValue(featureSchema, normalizeLetterCase(feature), `feature ${index + 1}`);
       return parseGeometries(geometry, `feature ${index + 1}: geometry`, 0);
     });
   }

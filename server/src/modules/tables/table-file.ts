@@ -1,6 +1,5 @@
 import { MAX_CHOICE_COUNT } from "@cairnfield/form-engine";
-import { inferTableLayout } from "../../imports/csv-layout.ts";
-import { decodeCsvText, parseCsvRows } from "../../imports/csv-records.ts";
+import { readCsvRows } from "../../imports/csv-reader.ts";
 import { createInvalidFileError } from "../../imports/text-file.ts";
 import type { ParsedTable } from "./schemas.ts";
 
@@ -10,9 +9,7 @@ const MAX_CELL_COUNT = 2_500_000;
 
 /** Synchronous: call it in a worker process. */
 export function parseTableFile(content: Uint8Array): ParsedTable {
-  const text = decodeCsvText(content);
-  const { delimiter, startIndex } = inferTableLayout(text);
-  const rows = parseCsvRows(text, delimiter, startIndex);
+  const rows = readCsvRows(content);
   const columnCount = rows.reduce((maxCount, { cells }) => Math.max(maxCount, cells.length), 0);
   if (rows.length > MAX_ROW_COUNT)
     throw createInvalidFileError(`file exceeds ${MAX_CHOICE_COUNT} rows below its header`);

@@ -46,9 +46,19 @@ test.each([
   [["name|Tree family", "Red oak|Beech"], buildChoice("red_oak", "Red oak", { tree_family: "Beech" })],
   [["list_name|name|label|label::French (fr)", "trees|q1|Oak|Chêne"], buildChoice("q1", "Oak")],
   [["Our trees|", "value|label", "q1|Oak"], buildChoice("q1", "Oak")],
+  [["Exported|2026", "value|label", "q1|Oak"], buildChoice("q1", "Oak")],
+  [["Our trees", "", "Label", "Oak"], buildChoice("oak", "Oak")],
   [["value", "Q1"], buildChoice("Q1")],
 ])("reads %j", (lines, expectedChoice) => {
   expect(importLines(lines).choices).toEqual([expectedChoice]);
+});
+
+test.each([
+  [["Box", "Label", "Tin"]],
+  [["Age", "", "Name", "", "Sex"]],
+  [["box|Box", "label|Label", "name|Name"]],
+])("takes no row of %j for a title", (lines) => {
+  expect(importLines(lines).choices).toHaveLength(3);
 });
 
 test("gives labels that differ only in symbols their own values", () => {
@@ -86,6 +96,11 @@ test.each([
     "Row 2: the stored value “red oak” has a space, which a multiple choice cannot store.",
   ],
   [["value|label|region", "||north"], {}, "Row 2: it has no label and no stored value."],
+  [
+    ["value|label", "1,250|Deep"],
+    {},
+    "Row 2: the stored value “1,250” can be read two ways. Use a decimal point and no thousands separator.",
+  ],
   [["value|label"], {}, "There are no rows of choices."],
 ])("refuses %j", (lines, options, expectedFault) => {
   expect(importLines(lines, options).faults).toEqual([expectedFault]);

@@ -10,7 +10,18 @@ import {
   type ChoiceScope,
 } from "./choice-edits";
 import { createValueStem, getChoiceKey } from "./choice-values";
-import { guessColumnRoles, isHeaderRow, type ColumnRole, type ImportTarget } from "./import-columns";
+import {
+  guessColumnRoles,
+  isHeaderRow,
+  isLabelHeading,
+  isValueHeading,
+  type ColumnRole,
+  type ImportTarget,
+} from "./import-columns";
+
+const MAX_TITLE_ROW_COUNT = 10;
+/** What is left of one after the server has given decimal points to the numbers that it is sure of. */
+const COMMA_NUMBER_PATTERN = /^-?\d+,\d+$/;
 
 export interface ImportSettings {
   hasHeader: boolean;
@@ -32,12 +43,29 @@ export function createImportTarget({ definition, question }: ChoiceScope): Impor
   return { defaultLang: definition.defaultLang, languages: definition.languages, columns: [...columns] };
 }
 
-/** Drops a title above the headings, which the server cannot tell from a short first row. */
+function countFilledCells(row: readonly string[]): number {
+  return row.filter((cell) => cell !== "").length;
+}
+
+/** "Name" or "Label" below rows that are as wide can be a choice, so it takes more to be the headings. */
+function isHeaderBelowTitle({ rows, rowNumbers }: ParsedTable, index: number, target: ImportTarget): boolean {
+  const row = rows[index] ?? [];
+  if (!isHeaderRow(row, target)) return false;
+  if (rows.slice(0, index).every((titleRow) => countFilledCells(titleRow) < countFilledCells(row)))
+    return true;
+  const followsEmptyRow = rowNumbers[index] !== (rowNumbers[index - 1] ?? 0) + 1;
+  return row.some(isLabelHeading) && (followsEmptyRow || row.some(isValueHeading));
+}
+
+/** Drops a title above the headings, which the server cannot tell from a first row of choices. */
 export function removeTitleRows(table: ParsedTable, target: ImportTarget): ParsedTable {
   const { rows, rowNumbers } = table;
-  const index = rows.findIndex((row) => row.filter((cell) => cell !== "").length > 1);
-  const hasTitle = index > 0 && isHeaderRow(rows[index] ?? [], target);
-  return hasTitle ? { rows: rows.slice(index), rowNumbers: rowNumbers.slice(index) } : table;
+  const leadingRows = rows.slice(0, MAX_TITLE_ROW_COUNT + 1);
+  const minCellCount = leadingRows.some((row) => countFilledCells(row) > 1) ? 2 : 1;
+  const index = leadingRows.findIndex(
+    (row, rowIndex) => countFilledCells(row) >= minCellCount && isHeaderBelowTitle(table, rowIndex, target),
+  );
+  return index > 0 ? { rows: rows.slice(index), rowNumbers: rowNumbers.slice(index) } : table;
 }
 
 export function guessImportSettings({ rows }: ParsedTable, target: ImportTarget): ImportSettings {
@@ -105,6 +133,9 @@ function listRowFaults(
     if (!label) return "it has no label and no stored value.";
     if (isMultipleChoice && /\s/.test(value)) {
       return `the stored value “${value}” has a space, which a multiple choice cannot store.`;
+    }
+    if (COMMA_NUMBER_PATTERN.test(value)) {
+      return `the stored value “${value}” can be read two ways. Use a decimal point and no thousands separator.`;
     }
     const key = getChoiceKey(choice);
     if (retainedKeys.has(key))

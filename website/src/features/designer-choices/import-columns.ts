@@ -62,10 +62,16 @@ export function getRoleKey(role: ColumnRole): string {
   return role.kind === "property" ? `property ${role.name}` : role.kind;
 }
 
+export function isValueHeading(cell: string): boolean {
+  return VALUE_HEADINGS.includes(createSlug(cell));
+}
+
+export function isLabelHeading(cell: string): boolean {
+  return /^labels?(?:$|:)/i.test(cell);
+}
+
 export function isHeaderRow(row: readonly string[], target: ImportTarget): boolean {
-  const hasKeyword = row.some(
-    (cell) => VALUE_HEADINGS.includes(createSlug(cell)) || /^labels?(?:$|:)/i.test(cell),
-  );
+  const hasKeyword = row.some((cell) => isValueHeading(cell) || isLabelHeading(cell));
   // "English" alone, or beside "en", is more likely a choice than a heading.
   const languages = row.flatMap((cell) => findLanguage(cell, target.languages) ?? []);
   return hasKeyword || new Set(languages).size > 1;

@@ -3,19 +3,15 @@ import { Button, Checkbox, FileButton, Group, Modal, Stack, Text, Textarea } fro
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { IoCloudUploadOutline } from "react-icons/io5";
-import { describeError } from "~/api/error-text";
 import { parseTable } from "~/api/tables";
 import { Notice } from "~/components/notice";
 import { showToast } from "~/components/toasts";
 import { formatCount } from "~/text/quantities";
 import type { ChoiceScope } from "./choice-edits";
 import { setChoices } from "./choice-lists";
+import { describeChoiceFileError } from "./import-errors";
 import { ImportPreview } from "./import-preview";
 import { createPastedFile, guessHasColumns } from "./pasted-text";
-
-function describeReadError(error: Error): string {
-  return describeError(error, { invalid_file: `Nothing was imported: ${error.message}.` });
-}
 
 interface ImportDialogProps {
   scope: ChoiceScope;
@@ -73,7 +69,7 @@ export function ImportDialog({ scope, initialText, onChange, onClose }: ImportDi
           </Text>
           {parsing.error && (
             <Notice tone="error" title="The choices could not be read">
-              {describeReadError(parsing.error)}
+              {describeChoiceFileError(parsing.error)}
             </Notice>
           )}
           <Group justify="space-between" gap="xs">

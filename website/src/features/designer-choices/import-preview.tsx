@@ -22,20 +22,26 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ scope, parsedTable, onBack, onImport }: ImportPreviewProps): ReactNode {
   const target = useMemo(() => createImportTarget(scope), [scope]);
-  const table = useMemo(() => removeTitleRows(parsedTable, target), [parsedTable, target]);
-  const [settings, setSettings] = useState(() => guessImportSettings(table, target));
+  const headedTable = useMemo(() => removeTitleRows(parsedTable, target), [parsedTable, target]);
+  const [settings, setSettings] = useState(() => guessImportSettings(headedTable, target));
+  // Without headings there is no title either, so the admin can undo a wrong guess.
+  const selectTable = (hasHeader: boolean): ParsedTable => (hasHeader ? headedTable : parsedTable);
+  const table = selectTable(settings.hasHeader);
   const { choices, importedCount, faults } = useMemo(
     () => planImport(scope, table, settings),
     [scope, table, settings],
   );
   const brokenReaders = useMemo(() => listBrokenReaders(scope, choices), [scope, choices]);
   const currentCount = getChoices(scope.definition, scope.question).length;
+  const [firstRowNumber = 1] = table.rowNumbers;
   const unknownLanguages = settings.roles.flatMap((role) => (role.kind === "ignored" && role.language) || []);
 
   return (
     <Stack gap="md">
       <Text size="sm" c="dimmed">
         Check what each column holds. Without a stored value, a choice gets one from its label.
+        {firstRowNumber > 1 &&
+          ` The table starts at row ${formatNumber(firstRowNumber)}, and anything above it is left out.`}
       </Text>
       <ImportTable
         table={table}
@@ -50,7 +56,7 @@ export function ImportPreview({ scope, parsedTable, onBack, onImport }: ImportPr
           setSettings({
             ...settings,
             hasHeader: checked,
-            roles: guessColumnRoles(table.rows, checked, target),
+            roles: guessColumnRoles(selectTable(checked).rows, checked, target),
           })
         }
       />

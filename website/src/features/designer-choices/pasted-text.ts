@@ -18,5 +18,6 @@ export function guessHasColumns(text: string): boolean {
 /** Without columns each line is quoted, so that the server's reader leaves it whole. */
 export function createPastedFile(text: string, hasColumns: boolean): File {
   const quotedLines = splitLines(text).map((line) => `"${line.replaceAll('"', '""')}"`);
-  return new File([hasColumns ? text : quotedLines.join("\n")], "pasted.csv", { type: "text/csv" });
+  // The final line break tells the server that a short last line was not cut off.
+  return new File([hasColumns ? text : quotedLines.join("\n"), "\n"], "pasted.csv", { type: "text/csv" });
 }
