@@ -2,7 +2,7 @@
 export { parseAnswer } from "./answers/parse-answer.ts";
 export { isComputableType, isSelectType } from "./definition/question-types.ts";
 export type { DataTable } from "./definition/schema.ts";
-export { formatReference, quoteText } from "./expressions/formatting.ts";
+export { formatReference, quoteText, readLiteral } from "./expressions/formatting.ts";
 export { findFunction } from "./expressions/functions/registry.ts";
 export { NAME_PATTERN_SOURCE, parseExpression } from "./expressions/parser.ts";
 export { listNamedNodes, walkTree } from "./expressions/syntax-tree.ts";

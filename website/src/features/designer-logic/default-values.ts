@@ -1,6 +1,6 @@
 import type { QuestionType } from "@cairnfield/form-engine";
-import { quoteText } from "@cairnfield/form-engine/authoring";
-import { formatLiteral, readLiteral, type LiteralKind } from "./literals";
+import { quoteText, readLiteral } from "@cairnfield/form-engine/authoring";
+import { formatLiteral, type LiteralKind } from "./literals";
 import { isSourceOfTree, parseTree } from "./syntax-trees";
 
 export interface DefaultValueFormat {

@@ -1,4 +1,4 @@
-import { parseAnswer, quoteText, toText, type ExpressionNode } from "@cairnfield/form-engine/authoring";
+import { parseAnswer, quoteText, toText } from "@cairnfield/form-engine/authoring";
 
 /** How typed text becomes a literal. `any` is a number when the text reads as one. */
 export type LiteralKind = "text" | "choice" | "integer" | "decimal" | "date" | "time" | "any";
@@ -26,12 +26,4 @@ export function formatLiteral(text: string, kind: LiteralKind): string | undefin
     case "any":
       return normalizeText(text, "decimal") ?? quoteText(text);
   }
-}
-
-/** The inverse of `formatLiteral`. Undefined when `node` is not a constant. */
-export function readLiteral(node: ExpressionNode): string | undefined {
-  if (node.kind === "literal") return toText(node.value);
-  if (node.kind === "negation" && node.operand.kind === "literal") return `-${toText(node.operand.value)}`;
-  if (node.kind !== "call" || (node.name !== "concat" && node.name !== "date")) return undefined;
-  return node.args.every(({ kind }) => kind === "literal") ? node.args.map(readLiteral).join("") : undefined;
 }

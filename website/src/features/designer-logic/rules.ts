@@ -5,7 +5,7 @@ import {
   walkTree,
   type ExpressionNode,
 } from "@cairnfield/form-engine/authoring";
-import { formatLiteral, readLiteral } from "./literals";
+import { formatLiteral } from "./literals";
 import { findQuestionByName } from "./question-lookup";
 import { listOperators, type RuleOperator } from "./rule-operators";
 import { isSourceOfTree, parseTree, splitOperands, type Connective } from "./syntax-trees";

@@ -1,0 +1,54 @@
+import type { ChoiceList } from "@cairnfield/form-engine";
+import {
+  getOrCreateValue,
+  listTokens,
+  quoteText,
+  replaceTokens,
+  type Token,
+} from "@cairnfield/form-engine/authoring";
+import { quote } from "../issue-log.ts";
+import type { Table } from "../sheets/table.ts";
+
+interface ListWords {
+  propertyNames: Set<string>;
+  values: Set<string>;
+}
+
+const wordsByList = new WeakMap<ChoiceList, ListWords>();
+
+function isBareWord({ kind }: Token, nextToken: Token | undefined): boolean {
+  return kind === "name" && nextToken?.text !== "(";
+}
+
+export function listFilterWords(survey: Table): Set<string> {
+  const words = survey.rows.flatMap((row) =>
+    listTokens(survey.getCell(row, "choice_filter")).filter((token, index, tokens) =>
+      isBareWord(token, tokens[index + 1]),
+    ),
+  );
+  return new Set(words.map(({ text }) => text));
+}
+
+function collectListWords({ items }: ChoiceList): ListWords {
+  return {
+    propertyNames: new Set(["name", ...items.flatMap(({ properties = {} }) => Object.keys(properties))]),
+    values: new Set(items.flatMap(({ value, properties = {} }) => [value, ...Object.values(properties)])),
+  };
+}
+
+/** Reads `colour = red` as `colour = 'red'` when `red` is no column of the list, but one of its values. */
+export function quoteBareValues(
+  filter: string,
+  list: ChoiceList,
+  addWarning: (message: string) => void,
+): string {
+  const { propertyNames, values } = getOrCreateValue(wordsByList, list, () => collectListWords(list));
+  return replaceTokens(filter, (token, index, tokens) => {
+    if (!isBareWord(token, tokens[index + 1]) || propertyNames.has(token.text) || !values.has(token.text))
+      return undefined;
+    addWarning(
+      `The choices have no column ${quote(token.text)}, so it is read as the text ${quoteText(token.text)}.`,
+    );
+    return quoteText(token.text);
+  });
+}

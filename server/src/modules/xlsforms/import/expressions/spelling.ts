@@ -1,0 +1,44 @@
+import {
+  findFunction,
+  parseExpression,
+  quoteText,
+  replaceTokens,
+  type Token,
+} from "@cairnfield/form-engine/authoring";
+
+const SMART_QUOTE_PATTERN = /[‘’‚“”„]/;
+
+function isParsable(source: string): boolean {
+  return parseExpression(source).status === "parsed";
+}
+
+/** Autocorrect curls any of the quotes. An apostrophe inside a correctly quoted text stays as it is. */
+function straightenQuotes(source: string): string {
+  if (!SMART_QUOTE_PATTERN.test(source)) return source;
+  if (!isParsable(source)) return source.replace(/[‘’‚]/g, "'").replace(/[“”„]/g, '"');
+  return replaceTokens(source, ({ kind, text }) => {
+    if (kind !== "string" || !SMART_QUOTE_PATTERN.test(text.charAt(0))) return undefined;
+    return /^[“”]/.test(text) ? `"${text.slice(1, -1)}"` : quoteText(text.slice(1, -1));
+  });
+}
+
+function findLowercaseToken(
+  { kind, text }: Token,
+  nextToken: Token | undefined,
+  isParsed: boolean,
+): string | undefined {
+  const lowercaseText = text.toLowerCase();
+  if (kind !== "name" || text === lowercaseText) return undefined;
+  if (nextToken?.text === "(" && findFunction(lowercaseText)) return lowercaseText;
+  return !isParsed && /^(?:and|or|div|mod)$/.test(lowercaseText) ? lowercaseText : undefined;
+}
+
+/** Mends what a spreadsheet's habits do to an expression: smart quotes, and `AND`, `OR` or `IF(` in capitals. */
+export function normalizeSpelling(cell: string): string {
+  const source = straightenQuotes(cell);
+  if (!/\b(?:AND|And|OR|Or|DIV|MOD)\b|[A-Z][\w-]*\s*\(/.test(source)) return source;
+  const isParsed = isParsable(source);
+  return replaceTokens(source, (token, index, tokens) =>
+    findLowercaseToken(token, tokens[index + 1], isParsed),
+  );
+}

@@ -1,0 +1,44 @@
+import { quote } from "../issue-log.ts";
+import { parseBoolean } from "./booleans.ts";
+import type { QuestionDraft } from "./question-draft.ts";
+
+function readFlag(draft: QuestionDraft, column: string, effect: string): true | undefined {
+  const cell = draft.getCell(column);
+  const flag = cell === "" ? false : parseBoolean(cell);
+  if (flag === undefined) {
+    const isCondition = /[$(=<>]/.test(cell);
+    const cause = isCondition
+      ? `is the condition ${quote(cell)}, but only yes or no is supported`
+      : `is ${quote(cell)}, not yes or no`;
+    draft.addError(column, `The ${column} of ${draft.getQuotedName()} ${cause}.`, effect);
+  }
+  return flag === true ? true : undefined;
+}
+
+/** In XLSForm a required note cannot be answered, and so stops the form while its condition holds. */
+function applyRequiredNote(draft: QuestionDraft): void {
+  if (draft.getCell("relevant") !== "") draft.question.blocking = true;
+  else
+    draft.addWarning(
+      "required",
+      "A required note with no relevant could never be passed, so it is not required.",
+    );
+}
+
+/** Reads `required`, `read_only` and `save_to`. */
+export function applyFlags(draft: QuestionDraft): void {
+  const { question } = draft;
+  const isRequired = readFlag(draft, "required", "It is optional.");
+  if (question.type === "note") {
+    if (isRequired) applyRequiredNote(draft);
+  } else if (question.type === "group") {
+    if (isRequired) draft.addWarning("required", "A group cannot be required. Its questions can.");
+  } else {
+    question.required = isRequired;
+    question.readOnly = readFlag(draft, "read_only", "It can be edited.");
+  }
+  if (draft.getCell("save_to") !== "") {
+    const message = `${draft.getQuotedName()} saves its answer to an entity, which is not supported.`;
+    draft.addError("save_to", message, "The answer is stored only in the response.");
+  }
+}

@@ -1,0 +1,87 @@
+import type { Question } from "@cairnfield/form-engine";
+import { quote, type CellLocation, type IssueLog } from "../issue-log.ts";
+import type { Table } from "../sheets/table.ts";
+import type { OutlineEntry } from "./outline.ts";
+
+/** Each expression's column, and what a question does without it. */
+export const RULES = {
+  relevant: { column: "relevant", effect: "It is always shown." },
+  constraint: { column: "constraint", effect: "It accepts any answer." },
+  defaultValue: { column: "default", effect: "It has no default." },
+  calculation: { column: "calculation", effect: "Its answer is not calculated." },
+  trigger: { column: "trigger", effect: "Its answer is not calculated." },
+  choiceFilter: { column: "choice_filter", effect: "It offers every choice." },
+  repeatCount: { column: "repeat_count", effect: "Its rows are added by hand." },
+} as const;
+
+export type RuleField = keyof typeof RULES;
+
+export function isRuleField(field: string): field is RuleField {
+  return Object.hasOwn(RULES, field);
+}
+
+/** A question under conversion, with the row that it comes from. An error removes a rule or the question. */
+export class QuestionDraft {
+  /** Set for the question that has the error. Its descendants are left out with it. */
+  isRejected = false;
+
+  constructor(
+    readonly entry: OutlineEntry,
+    /** Has no `order` or parent ids yet. */
+    readonly question: Question,
+    public parent: QuestionDraft | undefined,
+    private readonly survey: Table,
+    private readonly log: IssueLog,
+  ) {}
+
+  isOmitted(): boolean {
+    return this.isRejected || (this.parent?.isOmitted() ?? false);
+  }
+
+  getCell(column: string): string {
+    return this.survey.getCell(this.entry.row, column);
+  }
+
+  getLocation(column: string): CellLocation {
+    return this.survey.getLocation(this.entry.row, column);
+  }
+
+  /** The name as a message spells it. */
+  getQuotedName(): string {
+    return quote(this.entry.sourceName || this.question.name);
+  }
+
+  addWarning(column: string, message: string): void {
+    this.log.addWarning(this.getLocation(column), message);
+  }
+
+  addError(column: string, message: string, effect: string): void {
+    this.log.addError(this.getLocation(column), message, effect);
+  }
+
+  reject(column: string, message: string): void {
+    this.isRejected = true;
+    const contents = this.entry.rowType.kind === "begin" ? ", with everything in it" : "";
+    this.addError(column, message, `${this.getQuotedName()} is left out${contents}.`);
+  }
+
+  /** Each of `causes` completes a sentence whose subject is the rule. */
+  rejectRule(field: RuleField, causes: string[]): void {
+    const { question } = this;
+    const { column, effect } = RULES[field];
+    const isCalculation = field === "calculation" || field === "trigger";
+    for (const removedField of isCalculation ? (["calculation", "trigger"] as const) : [field]) {
+      question[removedField] = undefined;
+    }
+    const isPointless =
+      this.isRejected ||
+      (question.type === "calculate" &&
+        (isCalculation || (field === "defaultValue" && !question.calculation))) ||
+      (question.blocking === true && field === "relevant");
+    for (const cause of causes) {
+      const message = `The ${column} of ${this.getQuotedName()} ${cause}`;
+      if (isPointless) this.reject(column, message);
+      else this.addError(column, message, effect);
+    }
+  }
+}

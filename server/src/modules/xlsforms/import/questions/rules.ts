@@ -1,0 +1,85 @@
+import type { ChoiceList, QuestionType } from "@cairnfield/form-engine";
+import { isComputableType, isSelectType } from "@cairnfield/form-engine/authoring";
+import { quoteBareValues } from "../choices/choice-filters.ts";
+import { convertExpression, type ExpressionContext } from "../expressions/convert-expression.ts";
+import { quote } from "../issue-log.ts";
+import { parseBoolean } from "./booleans.ts";
+import { parseDefaultCell } from "./default-values.ts";
+import { RULES, type QuestionDraft, type RuleField } from "./question-draft.ts";
+import { EMPTY_TEXT } from "./row-types.ts";
+
+const TYPE_PREDICATES: [RuleField, (type: QuestionType) => boolean][] = [
+  ["relevant", () => true],
+  ["constraint", (type) => type !== "note" && type !== "group"],
+  ["calculation", isComputableType],
+  ["trigger", isComputableType],
+  ["defaultValue", isComputableType],
+  ["choiceFilter", isSelectType],
+  ["repeatCount", (type) => type === "repeat"],
+];
+
+function applyExpression(
+  draft: QuestionDraft,
+  field: RuleField,
+  cell: string,
+  context: ExpressionContext,
+): void {
+  const isBooleanWord = /^(?:yes|no|true|false)$/i.test(cell);
+  const expression = isBooleanWord ? `${String(parseBoolean(cell))}()` : cell;
+  const { source, causes } = convertExpression(expression, draft.entry, context);
+  if (causes.length > 0) draft.rejectRule(field, causes);
+  else draft.question[field] = source;
+}
+
+function applyDefault(
+  draft: QuestionDraft,
+  cell: string,
+  list: ChoiceList | undefined,
+  context: ExpressionContext,
+): void {
+  const defaultCell = parseDefaultCell(cell, draft.question, list);
+  switch (defaultCell.kind) {
+    case "expression":
+      return applyExpression(draft, "defaultValue", cell, context);
+    case "invalid":
+      return draft.rejectRule("defaultValue", [defaultCell.cause]);
+    case "unknown_choice":
+      return draft.addWarning(
+        "default",
+        `The default ${quote(cell)} is not the name of a choice, so nothing is preselected.`,
+      );
+    case "literal":
+      draft.question.defaultValue = defaultCell.source;
+  }
+}
+
+/** Converts the row's expressions. `list` holds the choices of a select. */
+export function applyRules(
+  draft: QuestionDraft,
+  list: ChoiceList | undefined,
+  context: ExpressionContext,
+): void {
+  const { question } = draft;
+  for (const [field, isApplicable] of TYPE_PREDICATES) {
+    const { column } = RULES[field];
+    const cell = draft.getCell(column);
+    // A trigger goes with its calculation.
+    if (cell === "" || (field === "trigger" && draft.getCell("calculation") !== "" && !question.calculation))
+      continue;
+    if (!isApplicable(question.type)) {
+      if (!draft.isRejected) draft.addWarning(column, `A ${column} has no effect on this type of row.`);
+    } else if (field === "defaultValue") {
+      applyDefault(draft, cell, list, context);
+    } else {
+      const isFilter = field === "choiceFilter" && list !== undefined;
+      const expression = isFilter
+        ? quoteBareValues(cell, list, (message) => draft.addWarning(column, message))
+        : cell;
+      applyExpression(draft, field, expression, context);
+    }
+  }
+  // A trigger with no calculation clears the answer.
+  if (question.trigger !== undefined) question.calculation ??= EMPTY_TEXT;
+  if (question.type === "calculate" && question.calculation === undefined)
+    question.defaultValue ??= EMPTY_TEXT;
+}
