@@ -1,9 +1,6 @@
 import { promisify } from "node:util";
 import express, { type Request, type RequestHandler, type Response } from "express";
-import { BYTES_PER_MEGABYTE } from "../units.ts";
 import { ProblemError } from "./problem.ts";
-
-export { BYTES_PER_MEGABYTE };
 
 const MAX_JSON_DEPTH = 64;
 const MAX_ARRAY_LENGTH = 250_000;

@@ -14,10 +14,13 @@ import {
 } from "../modules/reports/word/template-parser.ts";
 import { parseTableFile } from "../modules/tables/table-file.ts";
 import { drawFeatureTile } from "../modules/tiles/feature-index.ts";
+import { writeXlsform } from "../modules/xlsforms/export/write-xlsform.ts";
+import { convertXlsformWithinLimit } from "../modules/xlsforms/limited-conversion.ts";
 
 /** The functions that run in a worker process. Only `worker.ts` imports them as values. */
 export const WORKER_TASKS = {
   assertTemplateFillable,
+  convertXlsformWithinLimit,
   createProj4Definition,
   drawFeatureTile,
   fillTemplate,
@@ -32,6 +35,7 @@ export const WORKER_TASKS = {
   searchProjections,
   transformPoints,
   writeStarterTemplate,
+  writeXlsform,
 };
 
 export type WorkerTasks = typeof WORKER_TASKS;

@@ -1,6 +1,6 @@
 import type { ForkOptions } from "node:child_process";
 import pLimit from "p-limit";
-import { pool, type Pool } from "workerpool";
+import { pool, TerminateError, type Pool } from "workerpool";
 import { z } from "zod";
 import { problemCodeSchema, ProblemError } from "../http/problem.ts";
 import { SERVER_DIRECTORY, WORKER_ENTRY_PATH } from "../paths.ts";
@@ -10,10 +10,34 @@ const MAX_HEAP_MEGABYTES = 1536;
 const TILE_TIMEOUT_MS = 60_000;
 const IMPORT_TIMEOUT_MS = 300_000;
 const REPORT_TIMEOUT_MS = 300_000;
+/** The largest form takes seconds, so a workbook that takes longer is not worth delaying other imports for. */
+const XLSFORM_TIMEOUT_MS = 60_000;
+const TASK_TIMEOUTS_MS: Partial<Record<keyof WorkerTasks, number>> = {
+  convertXlsformWithinLimit: XLSFORM_TIMEOUT_MS,
+  writeXlsform: XLSFORM_TIMEOUT_MS,
+};
 const TYPESCRIPT_NODE_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
 
 // An error crosses the process boundary as its properties, without its class.
 const serializedProblemSchema = z.object({ code: problemCodeSchema, message: z.string() });
+
+/** A task ran out of time or memory. The message names the limit. */
+export class WorkerLimitError extends Error {}
+
+function classifyTaskError(error: unknown, timeoutMs: number): unknown {
+  const problem = serializedProblemSchema.safeParse(error).data;
+  if (problem) return new ProblemError(problem.code, problem.message);
+  if (error instanceof Error && error.name === "TimeoutError") {
+    return new WorkerLimitError(`task exceeds the time limit of ${timeoutMs / 1000} seconds`);
+  }
+  // V8 aborts a process that reaches its heap limit, and workerpool gives the signal only in its message.
+  if (error instanceof TerminateError && error.message.includes("SIGABRT")) {
+    return new WorkerLimitError(`task exceeds the memory limit of ${MAX_HEAP_MEGABYTES} MB`, {
+      cause: error,
+    });
+  }
+  return error;
+}
 
 export function buildForkOptions(maxHeapMegabytes: number): ForkOptions {
   return {
@@ -38,19 +62,19 @@ class WorkerProcess {
   /** Tasks wait here, because the pool does not resume its own queue after the process crashes. */
   private readonly limit = pLimit(1);
 
-  constructor(private readonly timeoutMs: number) {}
+  constructor(private readonly defaultTimeoutMs: number) {}
 
   async runTask<Name extends keyof WorkerTasks>(
     name: Name,
     ...taskArguments: Parameters<WorkerTasks[Name]>
   ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
+    const timeoutMs = TASK_TIMEOUTS_MS[name] ?? this.defaultTimeoutMs;
     try {
       return await this.limit(
-        async () => await this.pool.exec<WorkerTasks[Name]>(name, taskArguments).timeout(this.timeoutMs),
+        async () => await this.pool.exec<WorkerTasks[Name]>(name, taskArguments).timeout(timeoutMs),
       );
     } catch (error) {
-      const problem = serializedProblemSchema.safeParse(error).data;
-      throw problem ? new ProblemError(problem.code, problem.message) : error;
+      throw classifyTaskError(error, timeoutMs);
     }
   }
 

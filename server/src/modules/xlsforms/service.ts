@@ -1,13 +1,27 @@
 import type { Clock } from "../../clock.ts";
 import { createBufferDownload, type DownloadableFile } from "../../http/file-response.ts";
+import { ProblemError, type ProblemCode } from "../../http/problem.ts";
 import type { NamedFile } from "../../imports/named-file.ts";
-import type { Workers } from "../../workers/worker-process.ts";
+import { WorkerLimitError, type Workers } from "../../workers/worker-process.ts";
 import type { DraftService } from "../drafts/service.ts";
 import { XLSX_MIME } from "../exports/export-file.ts";
 import { getDownloadName } from "../exports/file-names.ts";
 import type { User } from "../users/schemas.ts";
 import type { VersionService } from "../versions/service.ts";
 import type { XlsformConversion } from "./schemas.ts";
+
+/** Blames the input, not the server, for a task that runs out of time or memory. */
+async function mapWorkerLimitError<Result>(
+  task: Promise<Result>,
+  code: ProblemCode,
+  detail: string,
+): Promise<Result> {
+  try {
+    return await task;
+  } catch (error) {
+    throw error instanceof WorkerLimitError ? new ProblemError(code, `${detail}: ${error.message}`) : error;
+  }
+}
 
 export class XlsformService {
   constructor(
@@ -18,7 +32,11 @@ export class XlsformService {
   ) {}
 
   convertXlsform(files: NamedFile[]): Promise<XlsformConversion> {
-    return this.workers.imports.runTask("convertXlsform", files);
+    return mapWorkerLimitError(
+      this.workers.imports.runTask("convertXlsformWithinLimit", files),
+      "invalid_file",
+      "workbook is too large to convert",
+    );
   }
 
   /** Writes the draft if `version` is undefined. */
@@ -27,7 +45,11 @@ export class XlsformService {
       version === undefined
         ? await this.draftService.getDraft(user, surveyId)
         : await this.versionService.getVersion(user, surveyId, version);
-    const content = await this.workers.imports.runTask("writeXlsform", definition);
+    const content = await mapWorkerLimitError(
+      this.workers.imports.runTask("writeXlsform", definition),
+      "invalid_request",
+      "survey is too large for a workbook",
+    );
     const fileName = getDownloadName(definition.title, this.clock.getCurrentTime(), ".xlsx");
     return createBufferDownload(Buffer.from(content), fileName, XLSX_MIME);
   }
