@@ -37,6 +37,7 @@ import {
 } from "./support/web-maps.ts";
 import { createWebhook, listDeliveries, Receiver } from "./support/webhooks.ts";
 import { createLinkToken, sendRedemption } from "./support/website-session.ts";
+import { buildSpeciesWorkbook } from "./support/xlsform-files.ts";
 
 /**
  * The statuses for an anonymous caller, another organization's admin, another member, the author and an admin.
@@ -84,6 +85,8 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 403, 403, 200], route: "GET /survey-overviews/{id}" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/published-questions" },
   { statuses: [401, 200, 403, 403, 200], route: "POST /tables/parse" },
+  { statuses: [401, 200, 403, 403, 200], route: "POST /xlsforms/convert" },
+  { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/xlsform" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/sharing" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/draft" },
   { statuses: [401, 404, 403, 403, 200], route: "PUT /surveys/{id}/draft" },
@@ -261,6 +264,8 @@ const REQUEST_SENDERS: Record<string, (caller: Agent, scenario: Scenario) => Pro
     caller.post("/users/invitations").send(buildNewUser({ email: `${randomUUID()}@example.org` })),
   "POST /tables/parse": (caller) =>
     caller.post("/tables/parse").attach("file", Buffer.from("Oak"), "list.csv"),
+  "POST /xlsforms/convert": (caller) =>
+    caller.post("/xlsforms/convert").attach("file", buildSpeciesWorkbook(), "trees.xlsx"),
   "GET /projections": (caller) => caller.get("/projections?q=27700"),
   "PUT /organization/sso": (caller, { providerSettings }) =>
     caller.put("/organization/sso").send(providerSettings),
