@@ -2,6 +2,7 @@ import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
 import {
   formatReference,
   listNamedNodes,
+  readLiteral,
   walkTree,
   type ExpressionNode,
 } from "@cairnfield/form-engine/authoring";
