@@ -204,3 +204,25 @@ test("a list of 20,000 choices mounts only the rows in view", async ({ site, des
   await expect(designer.getField("Choice 15002 label")).toHaveValue("Plot 15000");
   expect(await site.getButton(/^Delete choice/).count()).toBeLessThan(30);
 });
+
+test("a workbook that is chosen as CSV is refused with the way to save it", async ({ site, designer }) => {
+  await designer.addQuestion("Single choice", "Packing");
+
+  await uploadChoices(site, "PK\u0003\u0004\u0014\u0000");
+
+  await expect(site.getText(/This is not a CSV file in UTF-8.*Save As/)).toBeVisible();
+});
+
+test("rows that were taken for a title are imported once headings are switched off", async ({
+  site,
+  designer,
+}) => {
+  await designer.addQuestion("Single choice", "Packing");
+
+  await uploadChoices(site, "Box\n\nLabel\nTin\n");
+  await expect(site.getText(/The table starts at row 3/)).toBeVisible();
+
+  await site.page.getByLabel("The first row holds headings").uncheck();
+
+  await expect(site.getButton("Import 3 choices")).toBeEnabled();
+});
