@@ -222,6 +222,8 @@ test.each([
   ["{#if hazards != road}", false],
   ["{#if shape = Round}", true],
   ["{#if balance < -41.5}", true],
+  ["{#if balance < -41,5}", true],
+  ["{#if depth = -0,30000000000000004}", true],
   ["{#if balance>=-42}", true],
   ["{#if balance > -42}", false],
   ["{#if map <= 0}", false],

@@ -2,7 +2,13 @@ import { ProblemError } from "../../../http/problem.ts";
 import type { TemplateIssue } from "../template-issue.ts";
 import { FieldScope, findClosest } from "./field-lookup.ts";
 import type { Field, ImageField, LoopField, TextField } from "./fields.ts";
-import { foldCase, type BlockStartSyntax, type Comparison, type ValueSyntax } from "./syntax.ts";
+import {
+  foldCase,
+  normalizeOperand,
+  type BlockStartSyntax,
+  type Comparison,
+  type ValueSyntax,
+} from "./syntax.ts";
 import type { ParsedTemplate, TemplateNode } from "./template-tree.ts";
 
 const MAX_ISSUE_COUNT = 200;
@@ -35,7 +41,7 @@ function formatPlaceholder(syntax: TemplateNode["syntax"], name: string): string
 
 function isComparable(field: Field, { operator, operand }: Comparison): boolean {
   if (field.type !== "text" || operand === "") return false;
-  return EQUALITY_OPERATORS.includes(operator) || Number.isFinite(Number(operand));
+  return EQUALITY_OPERATORS.includes(operator) || Number.isFinite(Number(normalizeOperand(operand)));
 }
 
 class TemplateBinder {

@@ -1,6 +1,6 @@
 import type { BoundCondition } from "./binding.ts";
 import type { Field, FieldContext, TextField } from "./fields.ts";
-import { foldCase, type Comparison } from "./syntax.ts";
+import { foldCase, normalizeOperand, type Comparison } from "./syntax.ts";
 
 function hasValue(field: Field, context: FieldContext): boolean {
   switch (field.type) {
@@ -20,8 +20,9 @@ function parseNumber(text: string): number {
 
 function compareField(field: TextField, { operator, operand }: Comparison, context: FieldContext): boolean {
   const values = field.choices?.readValues(context) ?? [field.readText(context)];
-  const isEqual = values.some((value) => foldCase(value) === foldCase(operand));
-  const differences = values.map((value) => parseNumber(value) - Number(operand));
+  const pointOperand = normalizeOperand(operand);
+  const isEqual = values.some((value) => foldCase(value) === foldCase(operand) || value === pointOperand);
+  const differences = values.map((value) => parseNumber(value) - Number(pointOperand));
   switch (operator) {
     case "=":
       return isEqual;

@@ -1,3 +1,5 @@
+import { isAmbiguousNumber, toPointDecimal } from "../../../imports/decimal-commas.ts";
+
 const CONDITION_PATTERN = /^(?<keyword>if|unless) (?<condition>.+)$/i;
 const COMPARISON_PATTERN = /^(?<name>.*?)(?<operator>!=|<=|>=|=|<|>)(?<operand>.*)$/;
 const SIZE_PATTERN = /^(?<name>.+):(?<size>\d+(?:[.,]\d+)?)cm$/i;
@@ -60,6 +62,11 @@ export function parsePlaceholder(placeholder: string): ValueSyntax | BlockStartS
   if (text.startsWith("#")) return parseBlockStart(text.slice(1).trim());
   if (text.startsWith("/")) return { type: "block_end", name: parseBlockStart(text.slice(1).trim()).name };
   return parseValue(normalizeName(text));
+}
+
+/** "2,5" gives "2.5". "1,250" and any other text stay as they are. */
+export function normalizeOperand(operand: string): string {
+  return isAmbiguousNumber(operand) ? operand : toPointDecimal(operand);
 }
 
 export function foldCase(text: string): string {
