@@ -13,11 +13,14 @@ const MIN_DATETIME_COLUMN_WIDTH = 24;
 const MAX_COLUMN_WIDTH = 50;
 const COLUMN_PADDING = 2;
 
-export type SheetColumn = Pick<DatasetColumn, "name" | "type">;
+export interface SheetColumn extends Pick<DatasetColumn, "name" | "type"> {
+  /** The characters that the column should fit. By default, its name's. */
+  textLength?: number;
+}
 
-function formatColumn({ name, type }: SheetColumn, index: number): string {
+function formatColumn({ name, type, textLength = name.length }: SheetColumn, index: number): string {
   const minWidth = type === "datetime" ? MIN_DATETIME_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
-  const width = Math.min(Math.max(name.length + COLUMN_PADDING, minWidth), MAX_COLUMN_WIDTH);
+  const width = Math.min(Math.max(textLength + COLUMN_PADDING, minWidth), MAX_COLUMN_WIDTH);
   return `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`;
 }
 

@@ -11,7 +11,7 @@ export function buildDataSheets(dataTables: DataTable[]): OutputSheet[] {
   return dataTables.map(({ id, columns, rows }) => {
     const fileName = `${id}.csv`;
     const tableRows = [columns, ...rows].map((cells) =>
-      cells.map((cell) => assertTrimmed(cell, `data table "${id}"`) || undefined),
+      cells.map((cell) => assertTrimmed(cell, `data table "${id}"`) || null),
     );
     const isAllowed =
       fileName.length <= MAX_SHEET_NAME_LENGTH && !FORBIDDEN_SHEET_NAME_PATTERN.test(fileName);

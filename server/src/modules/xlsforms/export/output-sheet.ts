@@ -5,7 +5,8 @@ import { escapeMarkup } from "../import/text/markup.ts";
 
 export interface OutputSheet {
   name: string;
-  rows: (string | undefined)[][];
+  /** The header is first. */
+  rows: (string | null)[][];
 }
 
 /** A row's cells by header. */
@@ -24,7 +25,7 @@ export function buildSheet(
   ];
   return {
     name,
-    rows: [headers, ...rows.map((row) => headers.map((header) => row.get(header)?.trim() || undefined))],
+    rows: [headers, ...rows.map((row) => headers.map((header) => row.get(header)?.trim() || null))],
   };
 }
 

@@ -1,20 +1,25 @@
+import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { utils, write } from "@e965/xlsx";
 import { ProblemError } from "../../../http/problem.ts";
+import { Workbook } from "../../exports/xlsx/workbook.ts";
+import type { SheetColumn } from "../../exports/xlsx/worksheet.ts";
 import { buildChoicesSheet, nameChoiceLists } from "./choices-sheet.ts";
 import { buildDataSheets } from "./data-sheets.ts";
 import { buildSheet, type OutputSheet } from "./output-sheet.ts";
 import { buildSurveySheet } from "./survey-sheet.ts";
 
 const MAX_CELL_LENGTH = 32_767;
-const MIN_COLUMN_WIDTH = 12;
-const MAX_COLUMN_WIDTH = 60;
 const WIDTH_SAMPLE_ROW_COUNT = 200;
 
 function buildSettingsSheet(definition: SurveyDefinition): OutputSheet {
   const { title, defaultLang, languages, questions, responseTitle, quickCaptureFieldId } = definition;
   const hasUnusedLanguage = languages.some(
     (language) => !questions.some(({ labels }) => labels[language]?.trim()),
+  );
+  const hasRepeatedValue = definition.choiceLists.some(
+    ({ items }) => new Set(items.map(({ value }) => value)).size < items.length,
   );
   const settings = new Map([
     ["form_title", title],
@@ -23,13 +28,13 @@ function buildSettingsSheet(definition: SurveyDefinition): OutputSheet {
     ["instance_name", responseTitle],
     ["quick_capture", questions.find(({ id }) => id === quickCaptureFieldId)?.name],
     // Other converters refuse a cascade that repeats a value unless this is set.
-    ["allow_choice_duplicates", "yes"],
+    ["allow_choice_duplicates", hasRepeatedValue ? "yes" : undefined],
   ]);
   return buildSheet("settings", [], [...settings.keys()], [settings]);
 }
 
 function assertCellsFit({ name, rows }: OutputSheet): void {
-  const rowIndex = rows.findIndex((cells) => cells.some((cell = "") => cell.length > MAX_CELL_LENGTH));
+  const rowIndex = rows.findIndex((cells) => cells.some((cell) => (cell?.length ?? 0) > MAX_CELL_LENGTH));
   if (rowIndex < 0) return;
   throw new ProblemError(
     "invalid_request",
@@ -37,21 +42,24 @@ function assertCellsFit({ name, rows }: OutputSheet): void {
   );
 }
 
-function listColumnWidths({ rows }: OutputSheet): number[] {
-  const widths: number[] = [];
-  for (const cells of rows.slice(0, WIDTH_SAMPLE_ROW_COUNT)) {
-    cells.forEach(
-      (cell = "", index) => (widths[index] = Math.max(widths[index] ?? MIN_COLUMN_WIDTH, cell.length + 2)),
-    );
-  }
-  return widths.map((width) => Math.min(width, MAX_COLUMN_WIDTH));
+function addSheet(workbook: Workbook, { name, rows }: OutputSheet): void {
+  const [headers = [], ...bodyRows] = rows;
+  const sampleRows = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
+  const columnCount = Math.max(...sampleRows.map((cells) => cells.length));
+  const columns = Array.from({ length: columnCount }, (_, index): SheetColumn => ({
+    name: headers[index] ?? "",
+    type: "text",
+    textLength: Math.max(...sampleRows.map((cells) => cells[index]?.length ?? 0)),
+  }));
+  const worksheet = workbook.addSheet(name, columns);
+  for (const cells of bodyRows) worksheet.addRow(cells);
 }
 
 /**
  * Writes an .xlsx workbook in which every cell is text, never a formula. Throws `invalid_request` for a value
  * that a workbook cannot hold. CPU-bound: call it in a worker process.
  */
-export function writeXlsform(definition: SurveyDefinition): Uint8Array {
+export async function writeXlsform(definition: SurveyDefinition): Promise<Uint8Array> {
   const listNamesById = nameChoiceLists(definition);
   const sheets = [
     buildSurveySheet(definition, listNamesById),
@@ -59,19 +67,16 @@ export function writeXlsform(definition: SurveyDefinition): Uint8Array {
     buildSettingsSheet(definition),
     ...buildDataSheets(definition.dataTables ?? []),
   ];
-  const workbook = utils.book_new();
-  for (const sheet of sheets) {
-    assertCellsFit(sheet);
-    const worksheet = utils.aoa_to_sheet(sheet.rows, { dense: true });
-    worksheet["!cols"] = listColumnWidths(sheet).map((width) => ({ wch: width }));
-    utils.book_append_sheet(workbook, worksheet, sheet.name);
+  sheets.forEach(assertCellsFit);
+
+  const directory = await mkdtemp(join(tmpdir(), "cairnfield-xlsform-"));
+  try {
+    const workbook = await Workbook.create(directory);
+    for (const sheet of sheets) addSheet(workbook, sheet);
+    const path = join(directory, "form.xlsx");
+    await workbook.save(path);
+    return await readFile(path);
+  } finally {
+    await rm(directory, { recursive: true, force: true });
   }
-  const content: unknown = write(workbook, {
-    type: "buffer",
-    bookType: "xlsx",
-    bookSST: true,
-    compression: true,
-  });
-  if (content instanceof Uint8Array) return content;
-  throw new Error('write() with type "buffer" returned no Uint8Array');
 }

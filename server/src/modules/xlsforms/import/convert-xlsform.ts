@@ -9,6 +9,7 @@ import { DataTables } from "./data-tables.ts";
 import { buildDefinition } from "./definition-builder.ts";
 import { ReferenceResolver } from "./expressions/reference-resolver.ts";
 import { IssueLog, quote } from "./issue-log.ts";
+import { parseBoolean } from "./questions/booleans.ts";
 import { hoistConditionInputs } from "./questions/dependencies.ts";
 import { QuestionNames } from "./questions/names.ts";
 import { readOutline } from "./questions/outline.ts";
@@ -70,7 +71,12 @@ export async function convertXlsform(files: NamedFile[]): Promise<XlsformConvers
     log,
     resolver: new ReferenceResolver(entries, names),
     dataTables: new DataTables(attachedFiles),
-    choiceLists: new ChoiceLists(sheets, attachedFiles, { form, log, filterWords: listFilterWords(survey) }),
+    choiceLists: new ChoiceLists(sheets, attachedFiles, {
+      form,
+      log,
+      filterWords: listFilterWords(survey),
+      allowsSynonyms: parseBoolean(settings.allowChoiceDuplicates?.value ?? "") ?? false,
+    }),
   };
   const drafts = hoistConditionInputs(buildQuestionDrafts(entries, context));
   const title = settings.title?.value ?? (parse(workbook.name).name.trim() || survey.name);

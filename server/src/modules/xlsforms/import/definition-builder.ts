@@ -1,21 +1,13 @@
-import {
-  validateDefinition,
-  type DefinitionIssue,
-  type Question,
-  type SurveyDefinition,
-} from "@cairnfield/form-engine";
+import { validateDefinition, type Question, type SurveyDefinition } from "@cairnfield/form-engine";
 import { indexItems } from "@cairnfield/form-engine/authoring";
-import { createInvalidFileError } from "../../../imports/text-file.ts";
+import { rejectIssue, RESPONSE_TITLE_EFFECT } from "./engine-issues.ts";
 import { convertExpression } from "./expressions/convert-expression.ts";
 import { quote, type CellLocation } from "./issue-log.ts";
 import { rejectDependentRules } from "./questions/dependencies.ts";
 import { TEXT_COLUMNS, type QuestionContext } from "./questions/question-builder.ts";
-import { isRuleField, type QuestionDraft } from "./questions/question-draft.ts";
+import type { QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";
 import { replaceTextReferences } from "./text/text-references.ts";
-
-const RESPONSE_TITLE_EFFECT = "A response is named by its first answer.";
-const QUICK_CAPTURE_EFFECT = "The survey has no quick capture.";
 
 /** Gives the questions that remain their order and parent ids. */
 function linkQuestions(drafts: QuestionDraft[]): Question[] {
@@ -67,50 +59,6 @@ function applySettings(
   }
 }
 
-function describeRuleIssue({ code, message }: DefinitionIssue): string {
-  return code === "cycle"
-    ? `depends on itself: ${message.replace(/^.*?: /, "")}.`
-    : `is not valid: ${message}.`;
-}
-
-/** Removes what the engine refuses, and reports it at its cell. */
-function rejectIssue(
-  issue: DefinitionIssue,
-  definition: SurveyDefinition,
-  draft: QuestionDraft | undefined,
-  settings: Settings,
-  { log }: QuestionContext,
-): void {
-  const { field, message } = issue;
-  if (field === "responseTitle" && settings.responseTitle) {
-    definition.responseTitle = undefined;
-    log.addError(
-      settings.responseTitle.location,
-      `The instance_name ${describeRuleIssue(issue)}`,
-      RESPONSE_TITLE_EFFECT,
-    );
-  } else if (
-    (field === "quickCaptureFieldId" || issue.code === "quick_capture_unfillable") &&
-    settings.quickCaptureName
-  ) {
-    definition.quickCaptureFieldId = undefined;
-    log.addError(
-      settings.quickCaptureName.location,
-      `Quick capture cannot work: ${message}.`,
-      QUICK_CAPTURE_EFFECT,
-    );
-  } else if (draft && isRuleField(field)) {
-    draft.rejectRule(field, [describeRuleIssue(issue)]);
-  } else if (draft) {
-    draft.reject(
-      field === "range" ? "parameters" : "type",
-      `${draft.getQuotedName()} cannot be imported: ${message}.`,
-    );
-  } else {
-    throw createInvalidFileError(`form cannot be converted: ${message}`);
-  }
-}
-
 /** Joins the drafts into a definition that has no publishing issue, unless no question remains. */
 export function buildDefinition(
   title: string,
@@ -139,6 +87,6 @@ export function buildDefinition(
     const issues = validateDefinition(definition).filter(({ field }) => field !== "questions");
     if (issues.length === 0) return definition;
     for (const issue of issues)
-      rejectIssue(issue, definition, draftsByName.get(issue.questionName ?? ""), settings, context);
+      rejectIssue(issue, definition, draftsByName.get(issue.questionName ?? ""), settings, log);
   }
 }

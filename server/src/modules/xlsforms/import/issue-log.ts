@@ -33,11 +33,12 @@ function sortAndTruncate(issues: XlsformIssue[]): XlsformIssue[] {
 
 /** Collects a conversion's issues. A warning that repeats down a column is reported once, with its rows. */
 export class IssueLog {
-  private readonly errors: XlsformIssue[] = [];
+  private readonly errorsByCause = new Map<string, XlsformIssue>();
   private readonly warningsByCause = new Map<string, { issue: XlsformIssue; rowNumbers: Set<number> }>();
 
   addError(location: CellLocation, message: string, effect: string): void {
-    this.errors.push({ severity: "error", ...location, message, effect });
+    const cause = [location.sheet, location.row, location.column, message].join("\n");
+    this.errorsByCause.set(cause, { severity: "error", ...location, message, effect });
   }
 
   addWarning(location: CellLocation, message: string): void {
@@ -56,6 +57,6 @@ export class IssueLog {
       ...issue,
       message: issue.message + formatOtherRows([...rowNumbers].slice(1)),
     }));
-    return [...sortAndTruncate(this.errors), ...sortAndTruncate(warnings)];
+    return [...sortAndTruncate([...this.errorsByCause.values()]), ...sortAndTruncate(warnings)];
   }
 }

@@ -1,7 +1,7 @@
 import { quote, type CellLocation, type IssueLog } from "./issue-log.ts";
 import { checkTable, type Table } from "./sheets/table.ts";
 
-export interface Setting {
+interface Setting {
   value: string;
   location: CellLocation;
 }
@@ -13,6 +13,7 @@ export interface Settings {
   languages?: Setting;
   responseTitle?: Setting;
   quickCaptureName?: Setting;
+  allowChoiceDuplicates?: Setting;
 }
 
 function reportUnusedSettings(table: Table, log: IssueLog): void {
@@ -56,5 +57,6 @@ export function readSettings(table: Table | undefined, log: IssueLog): Settings 
     languages: findSetting("languages"),
     responseTitle: findSetting("instance_name"),
     quickCaptureName: findSetting("quick_capture"),
+    allowChoiceDuplicates: findSetting("allow_choice_duplicates"),
   };
 }

@@ -1,4 +1,5 @@
-import type { Choice } from "@cairnfield/form-engine";
+import type { Choice, LocalizedText } from "@cairnfield/form-engine";
+import { groupItems } from "@cairnfield/form-engine/authoring";
 import { quote, type CellLocation, type IssueLog } from "../issue-log.ts";
 import { isMediaHeader } from "../sheets/headers.ts";
 import type { Column, Table } from "../sheets/table.ts";
@@ -13,12 +14,32 @@ export interface ChoiceContext {
   form: FormLanguages;
   /** The bare words of every choice filter, which give the properties their letter case. */
   filterWords: Set<string>;
+  /** The setting `allow_choice_duplicates`: rows that share a name are synonyms, and not a mistake. */
+  allowsSynonyms: boolean;
   log: IssueLog;
 }
 
-export interface ChoiceColumns {
+interface ChoiceColumns {
   valueColumn: Column;
   labelColumns: Column[];
+}
+
+interface RowChoice {
+  choice: Choice;
+  row: SheetRow;
+}
+
+function joinLabels(rowChoices: RowChoice[]): LocalizedText {
+  const entries = rowChoices.flatMap(({ choice }) => Object.entries(choice.labels));
+  return Object.fromEntries(
+    Array.from(
+      groupItems(entries, ([language]) => language),
+      ([language, languageEntries]) => [
+        language,
+        [...new Set(languageEntries.map(([, label]) => label))].join(" / "),
+      ],
+    ),
+  );
 }
 
 function getPropertyName(header: string, headers: string[], filterWords: Set<string>): string {
@@ -70,17 +91,16 @@ export class ChoiceReader {
 
   /** `rows` are those of one list. */
   readChoices(rows: SheetRow[]): Choice[] {
-    const earlierByIdentity = new Map<string, { choice: Choice; row: SheetRow }>();
-    for (const row of rows) {
+    const rowChoices = rows.flatMap((row) => {
       const choice = this.readChoice(row);
-      if (!choice) continue;
-      // A cascade may repeat a value under different properties.
-      const identity = JSON.stringify([choice.value, choice.properties]);
-      const earlier = earlierByIdentity.get(identity);
-      if (earlier) this.reportDuplicate(choice, row, earlier);
-      else earlierByIdentity.set(identity, { choice, row });
-    }
-    return Array.from(earlierByIdentity.values(), ({ choice }) => choice);
+      return choice ? { choice, row } : [];
+    });
+    // A cascade may repeat a value under different properties.
+    const groups = groupItems(rowChoices, ({ choice }) => JSON.stringify([choice.value, choice.properties]));
+    return [...groups.values()].flatMap(([first, ...duplicates]) => {
+      if (!first) return [];
+      return duplicates.length === 0 ? first.choice : this.mergeDuplicates(first, duplicates);
+    });
   }
 
   private readChoice(row: SheetRow): Choice | undefined {
@@ -103,17 +123,20 @@ export class ChoiceReader {
       : { value, labels, properties: Object.fromEntries(entries) };
   }
 
-  private reportDuplicate(choice: Choice, row: SheetRow, earlier: { choice: Choice; row: SheetRow }): void {
-    const { log } = this.context;
-    if (JSON.stringify(choice.labels) === JSON.stringify(earlier.choice.labels)) {
-      log.addWarning(
-        this.getLocation(row),
-        "The choice repeats an earlier row of its list, so it is offered once.",
-      );
-      return;
+  private mergeDuplicates(first: RowChoice, duplicates: RowChoice[]): Choice {
+    const { log, allowsSynonyms } = this.context;
+    for (const { choice, row } of duplicates) {
+      if (allowsSynonyms || JSON.stringify(choice.labels) === JSON.stringify(first.choice.labels)) {
+        log.addWarning(
+          this.getLocation(row),
+          "An earlier row of the list has this name, so the two are one choice.",
+        );
+      } else {
+        const message = `Row ${first.row.rowNumber} also has the name ${quote(choice.value)}, so answers could not tell the two choices apart.`;
+        log.addError(this.getLocation(row), message, "The later choice is left out.");
+      }
     }
-    const message = `Row ${earlier.row.rowNumber} also has the name ${quote(choice.value)}, so answers could not tell the two choices apart.`;
-    log.addError(this.getLocation(row), message, "The later choice is left out.");
+    return allowsSynonyms ? { ...first.choice, labels: joinLabels([first, ...duplicates]) } : first.choice;
   }
 
   private getLocation({ rowNumber }: SheetRow): CellLocation {

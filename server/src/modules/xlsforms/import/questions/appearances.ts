@@ -1,4 +1,4 @@
-import type { LocalizedText, Question, QuestionType } from "@cairnfield/form-engine";
+import { hasAppearance, type LocalizedText, type Question, type QuestionType } from "@cairnfield/form-engine";
 import { splitWords } from "@cairnfield/form-engine/authoring";
 import { quote } from "../issue-log.ts";
 import type { QuestionDraft } from "./question-draft.ts";
@@ -26,6 +26,11 @@ export function needsHiddenAppearance({ type, labels, hints, calculation }: Ques
     Object.values(texts).some((text) => text.trim() !== "");
   if (type === "calculate") return hasText(labels);
   return Boolean(calculation?.trim()) && !hasText(labels) && !hasText(hints);
+}
+
+export function isInvisible(question: Question): boolean {
+  const isUnlabelledCalculate = question.type === "calculate" && Object.keys(question.labels).length === 0;
+  return isUnlabelledCalculate || hasAppearance(question, HIDDEN_APPEARANCE);
 }
 
 function convertWord(word: string, draft: QuestionDraft): string[] {
@@ -56,14 +61,15 @@ function convertWord(word: string, draft: QuestionDraft): string[] {
 /** Call after the texts and the calculation are set. An appearance with no effect is kept for a later export. */
 export function applyAppearance(draft: QuestionDraft): void {
   const { question } = draft;
-  const cell =
-    draft.getCell("appearance").replace(/\bfield[ _]?list\b/i, "field-list") || (question.appearance ?? "");
+  const cell = draft.getCell("appearance").replace(/\bfield[ _]?list\b/i, "field-list");
   if (/\bsearch\s*\(/i.test(cell)) {
     const message = `${draft.getQuotedName()} takes its choices from search(), which is not supported. Use select_one_from_file.`;
     draft.reject("appearance", message);
     return;
   }
-  const words = splitWords(cell).flatMap((word) => convertWord(word, draft));
+  const words = splitWords(`${question.appearance ?? ""} ${cell}`).flatMap((word) =>
+    convertWord(word, draft),
+  );
   const isVisible = words.includes(VISIBLE_APPEARANCE);
   if (needsHiddenAppearance(question) && !isVisible && !words.includes(HIDDEN_APPEARANCE))
     words.push(HIDDEN_APPEARANCE);

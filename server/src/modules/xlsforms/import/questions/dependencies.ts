@@ -1,11 +1,10 @@
-import { hasAppearance } from "@cairnfield/form-engine";
 import {
   getOrCreateValue,
   getReferenceName,
   indexItems,
   listTokens,
 } from "@cairnfield/form-engine/authoring";
-import { HIDDEN_APPEARANCE } from "./appearances.ts";
+import { isInvisible } from "./appearances.ts";
 import { isRuleField, RULES, type QuestionDraft, type RuleField } from "./question-draft.ts";
 
 const RULE_FIELDS = Object.keys(RULES).filter(isRuleField);
@@ -19,11 +18,6 @@ function isInsideGroup(draft: QuestionDraft, group: QuestionDraft): boolean {
   return parent?.question.type === "group" && (parent === group || isInsideGroup(parent, group));
 }
 
-function isInvisible({ question }: QuestionDraft): boolean {
-  const isUnlabelledCalculate = question.type === "calculate" && Object.keys(question.labels).length === 0;
-  return isUnlabelledCalculate || hasAppearance(question, HIDDEN_APPEARANCE);
-}
-
 /** A group whose condition reads a hidden field inside it would be a cycle. The field works as well above it. */
 export function hoistConditionInputs(drafts: QuestionDraft[]): QuestionDraft[] {
   const draftsByName = indexItems(drafts, ({ question }) => question.name);
@@ -31,7 +25,7 @@ export function hoistConditionInputs(drafts: QuestionDraft[]): QuestionDraft[] {
   for (const draft of drafts) {
     for (const name of draft.question.type === "group" ? listReferencedNames(draft.question.relevant) : []) {
       const input = draftsByName.get(name);
-      if (!input || !isInsideGroup(input, draft) || !isInvisible(input)) continue;
+      if (!input || !isInsideGroup(input, draft) || !isInvisible(input.question)) continue;
       input.parent = draft.parent;
       orderedDrafts.add(input);
       input.addWarning(

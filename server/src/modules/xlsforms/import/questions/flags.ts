@@ -33,8 +33,13 @@ export function applyFlags(draft: QuestionDraft): void {
     if (isRequired) applyRequiredNote(draft);
   } else if (question.type === "group") {
     if (isRequired) draft.addWarning("required", "A group cannot be required. Its questions can.");
+    if (parseBoolean(draft.getCell("read_only"))) {
+      draft.addWarning("read_only", "A group cannot be read-only. Its questions can.");
+    }
   } else {
     question.required = isRequired;
+    if (isRequired && question.type === "repeat")
+      draft.addWarning("required", "A required repeat needs at least one row.");
     question.readOnly = readFlag(draft, "read_only", "It can be edited.");
   }
   if (draft.getCell("save_to") !== "") {

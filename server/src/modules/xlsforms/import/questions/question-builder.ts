@@ -1,5 +1,4 @@
 import {
-  hasAppearance,
   type ChoiceList,
   type LocalizedText,
   type Question,
@@ -13,7 +12,7 @@ import type { Table } from "../sheets/table.ts";
 import type { FormLanguages } from "../text/languages.ts";
 import { createTextReader, type TextReader } from "../text/text-reader.ts";
 import { replaceTextReferences } from "../text/text-references.ts";
-import { applyAppearance, HIDDEN_APPEARANCE, VISIBLE_APPEARANCE } from "./appearances.ts";
+import { applyAppearance, isInvisible, VISIBLE_APPEARANCE } from "./appearances.ts";
 import { applyEsriColumns } from "./esri-columns.ts";
 import { applyFlags } from "./flags.ts";
 import type { QuestionNames } from "./names.ts";
@@ -46,7 +45,7 @@ function getQuestionType({ rowType }: OutlineEntry): QuestionType {
   return rowType.kind === "acknowledge" ? "select_one" : "text";
 }
 
-function applyType(draft: QuestionDraft): void {
+function applyType(draft: QuestionDraft, { defaultLang }: FormLanguages): void {
   const { question } = draft;
   const { rowType } = draft.entry;
   if (rowType.kind === "unsupported") draft.reject("type", rowType.cause);
@@ -58,6 +57,7 @@ function applyType(draft: QuestionDraft): void {
   }
   if (rowType.kind !== "plain") return;
   Object.assign(question, rowType.preset);
+  if (rowType.label) question.labels = { [defaultLang]: rowType.label };
   if (rowType.warning) draft.addWarning("type", rowType.warning);
   // A note shows the result of its calculation.
   if (question.type === "note" && draft.getCell("calculation") !== "") {
@@ -91,20 +91,28 @@ function findChoiceList(
     : list;
 }
 
-/** A question that is asked needs some text, so one with none shows its name. */
 function checkLabel(draft: QuestionDraft, { defaultLang }: FormLanguages): void {
   const { question } = draft;
   const hasText = (texts: LocalizedText = {}): boolean => Object.hasOwn(texts, defaultLang);
-  const needsText =
-    !["calculate", "group", "repeat"].includes(question.type) && !hasAppearance(question, HIDDEN_APPEARANCE);
+  const needsText = !["calculate", "group", "repeat"].includes(question.type) && !isInvisible(question);
   if (needsText && !draft.isRejected && !hasText(question.labels) && !hasText(question.hints)) {
     draft.addWarning("label", `The question has no label in ${quote(defaultLang)}.`);
   }
 }
 
+function checkHiddenRules(draft: QuestionDraft): void {
+  const { question } = draft;
+  if (!isInvisible(question)) return;
+  if (question.required)
+    draft.addWarning("required", "A hidden field cannot be answered, so it is not required.");
+  if (question.constraint) {
+    draft.addWarning("constraint", "A hidden field cannot be corrected, so its constraint is not checked.");
+  }
+}
+
 function fillQuestion(draft: QuestionDraft, textReaders: TextReaders, context: QuestionContext): void {
   const { question, entry } = draft;
-  applyType(draft);
+  applyType(draft, context.form);
   applyTexts(draft, textReaders, context);
   const parameters = readParameters(draft);
   applyRange(draft, parameters);
@@ -118,6 +126,7 @@ function fillQuestion(draft: QuestionDraft, textReaders: TextReaders, context: Q
   applyEsriColumns(draft, context.form.defaultLang);
   applyAppearance(draft);
   checkLabel(draft, context.form);
+  checkHiddenRules(draft);
 }
 
 function fillOtherText(draft: QuestionDraft, selectDraft: QuestionDraft, { form }: QuestionContext): void {

@@ -5,7 +5,7 @@ import type { OutlineEntry } from "./outline.ts";
 
 /** Each expression's column, and what a question does without it. */
 export const RULES = {
-  relevant: { column: "relevant", effect: "It is always shown." },
+  relevant: { column: "relevant", effect: "It is never skipped." },
   constraint: { column: "constraint", effect: "It accepts any answer." },
   defaultValue: { column: "default", effect: "It has no default." },
   calculation: { column: "calculation", effect: "Its answer is not calculated." },
@@ -77,7 +77,7 @@ export class QuestionDraft {
       this.isRejected ||
       (question.type === "calculate" &&
         (isCalculation || (field === "defaultValue" && !question.calculation))) ||
-      (question.blocking === true && field === "relevant");
+      (field === "relevant" && (question.blocking === true || this.entry.rowType.kind === "other_text"));
     for (const cause of causes) {
       const message = `The ${column} of ${this.getQuotedName()} ${cause}`;
       if (isPointless) this.reject(column, message);

@@ -3,12 +3,14 @@ import { distance } from "fastest-levenshtein";
 import { quote } from "../issue-log.ts";
 import { toLookupKey } from "../sheets/headers.ts";
 
-export interface PlainType {
+interface PlainType {
   kind: "plain";
   type: QuestionType;
   /** Applies where the row has no such cell. */
   preset?: Pick<Question, "defaultValue" | "calculation" | "constraint" | "appearance">;
   warning?: string;
+  /** For a type that XLSForm does not show, and so has no label. */
+  label?: string;
 }
 
 export interface SelectType {
@@ -83,11 +85,12 @@ const TYPES_BY_NAMES: [string[], RowType][] = [
   ],
   [
     ["start-geopoint"],
-    definePlain(
-      "geopoint",
-      undefined,
-      "The app takes no location in the background, so start-geopoint is asked as a question.",
-    ),
+    {
+      kind: "plain",
+      type: "geopoint",
+      label: "Starting location",
+      warning: "The app takes no location in the background, so start-geopoint is asked as a question.",
+    },
   ],
   [
     ["audit"],

@@ -27,6 +27,15 @@ function applyExpression(
   const isBooleanWord = /^(?:yes|no|true|false)$/i.test(cell);
   const expression = isBooleanWord ? `${String(parseBoolean(cell))}()` : cell;
   const { source, causes } = convertExpression(expression, draft.entry, context);
+  if (
+    draft.question.type === "repeat" &&
+    field === "relevant" &&
+    /\bposition\(\s*(?:\.\.?\s*)?\)/.test(source)
+  ) {
+    causes.push(
+      "decides for each row with position(), but a repeat is shown or skipped as a whole. Use repeat_count.",
+    );
+  }
   if (causes.length > 0) draft.rejectRule(field, causes);
   else draft.question[field] = source;
 }

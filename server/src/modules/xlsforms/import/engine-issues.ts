@@ -1,0 +1,64 @@
+import { MAX_NESTING_DEPTH, type DefinitionIssue, type SurveyDefinition } from "@cairnfield/form-engine";
+import { findTokenAt, listTokens } from "@cairnfield/form-engine/authoring";
+import { createInvalidFileError } from "../../../imports/text-file.ts";
+import { quote, type IssueLog } from "./issue-log.ts";
+import { isRuleField, RULES, type QuestionDraft } from "./questions/question-draft.ts";
+import type { Settings } from "./settings.ts";
+
+export const RESPONSE_TITLE_EFFECT = "A response is named by its first answer.";
+
+/** Completes a sentence whose subject is the rule that has `source`. */
+function describeRuleIssue({ code, field, message, position = 0 }: DefinitionIssue, source: string): string {
+  const token = findTokenAt(listTokens(source), position);
+  if (code === "cycle") return `depends on itself: ${message.replace(/^.*?: /, "").replaceAll("->", "→")}.`;
+  if (code === "unknown_name" && token?.kind === "name") {
+    return field === "choiceFilter"
+      ? `reads the column ${quote(token.text)}, which is missing or empty in its choice list.`
+      : `has the bare word ${quote(token.text)}. Write \${${token.text}} for an answer, or '${token.text}' for text.`;
+  }
+  return `is not valid: ${message.replace("defaultValue", "default").replace("choiceFilter", "choice_filter")}.`;
+}
+
+/** Completes a sentence whose subject is the question. */
+function describeQuestionIssue({ code, field, message }: DefinitionIssue): string {
+  if (code === "invalid_parent") return `is inside more than ${MAX_NESTING_DEPTH} groups and repeats.`;
+  if (field !== "choiceListId") return `cannot be imported: ${message}.`;
+  return code === "missing_value"
+    ? "has a list with no choices."
+    : "is a select_multiple, so the names of its choices cannot contain spaces.";
+}
+
+/** Removes what the engine refuses to publish, and reports it at its cell. */
+export function rejectIssue(
+  issue: DefinitionIssue,
+  definition: SurveyDefinition,
+  draft: QuestionDraft | undefined,
+  { responseTitle, quickCaptureName }: Settings,
+  log: IssueLog,
+): void {
+  const { code, field, message } = issue;
+  if (responseTitle && field === "responseTitle") {
+    const cause = describeRuleIssue(issue, responseTitle.value);
+    log.addError(responseTitle.location, `The instance_name ${cause}`, RESPONSE_TITLE_EFFECT);
+    definition.responseTitle = undefined;
+  } else if (quickCaptureName && (field === "quickCaptureFieldId" || code === "quick_capture_unfillable")) {
+    const cause = message.startsWith(field) ? "it must name a select_one outside every repeat" : message;
+    log.addError(
+      quickCaptureName.location,
+      `Quick capture cannot work: ${cause}.`,
+      "The survey has no quick capture.",
+    );
+    definition.quickCaptureFieldId = undefined;
+  } else if (draft && isRuleField(field)) {
+    // An earlier issue of the same expression may have removed it already.
+    const source = draft.question[field] ?? draft.getCell(RULES[field].column);
+    draft.rejectRule(field, [describeRuleIssue(issue, source)]);
+  } else if (draft) {
+    draft.reject(
+      field === "range" ? "parameters" : "type",
+      `${draft.getQuotedName()} ${describeQuestionIssue(issue)}`,
+    );
+  } else {
+    throw createInvalidFileError(`form cannot be converted: ${message}`);
+  }
+}
