@@ -52,7 +52,10 @@ test("lists errors as text and imports without the unsupported questions", async
     buildTreeWorkbook(SPECIES_ROW, ["geoshape", "crown", "Crown"], [MARKUP_TEXT, "bark", "Bark"]),
   ]);
 
-  await expect(getListItems(site, "Errors")).toContainText([/Row 3 survey.*geoshape/, /Row 4 survey.*<img/]);
+  await expect(getListItems(site, "Errors")).toContainText([
+    /Row 3 in survey.*geoshape/,
+    /Row 4 in survey.*<img/,
+  ]);
   expect(await site.listAccessibilityViolations()).toEqual([]);
   await site.pressDialogButton("Import without the 2 unsupported questions");
   await expect.poll(() => new DesignerDriver(site).listRows()).toEqual(["Species"]);

@@ -28,6 +28,10 @@ test.each([
     { omittedQuestionNames: ["b", "c"], missingFileNames: ["c.csv"] },
     "Import without the 2 affected questions",
   ],
+  [
+    { omittedQuestionNames: ["b"], issues: [ERROR, ERROR] },
+    "Import without 1 question and other faulty parts",
+  ],
   [{}, "Import without the faulty parts"],
 ])("names what errors leave out of %j", (fields, label) => {
   expect(getImportOffer(buildConversion(fields))).toEqual({ kind: "partial", label });

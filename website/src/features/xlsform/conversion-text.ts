@@ -9,9 +9,13 @@ import { formatCount } from "~/text/quantities";
 /** `partial` leaves out what the errors name, and `none` is for a conversion that has no question. */
 export type ImportOffer = { kind: "complete" } | { kind: "partial"; label: string } | { kind: "none" };
 
-function describeOmission({ omittedQuestionNames, missingFileNames }: XlsformConversion): string {
+function describeOmission(
+  { omittedQuestionNames, missingFileNames }: XlsformConversion,
+  errorCount: number,
+): string {
   const omittedCount = omittedQuestionNames.length;
   if (omittedCount === 0) return "the faulty parts";
+  if (errorCount > omittedCount) return `${formatCount(omittedCount, "question")} and other faulty parts`;
   // A question that lacks its file is supported.
   const noun = missingFileNames.length > 0 ? "affected question" : "unsupported question";
   return `the ${omittedCount === 1 ? noun : formatCount(omittedCount, noun)}`;
@@ -19,8 +23,9 @@ function describeOmission({ omittedQuestionNames, missingFileNames }: XlsformCon
 
 export function getImportOffer(conversion: XlsformConversion): ImportOffer {
   if (countQuestions(conversion.definition) === 0) return { kind: "none" };
-  if (conversion.issues.every(({ severity }) => severity === "warning")) return { kind: "complete" };
-  return { kind: "partial", label: `Import without ${describeOmission(conversion)}` };
+  const errorCount = conversion.issues.filter(({ severity }) => severity === "error").length;
+  if (errorCount === 0) return { kind: "complete" };
+  return { kind: "partial", label: `Import without ${describeOmission(conversion, errorCount)}` };
 }
 
 /** Such as "12 questions · 2 languages · 3 choice lists". */
@@ -46,6 +51,7 @@ export function describeQuestions(questions: Question[]): string {
 
 export function describeConversionError(error: unknown): string {
   return describeFileError(error, [
+    [/^(?:file|workbook|sheet|form|converted survey) .*/s, "The $&."],
     [/^upload exceeds the limit/, "Together, the files are larger than the limit of 50 MB."],
     [/expected 1 to (\d+) file parts/, "A form can have at most $1 files. Remove some."],
   ]);

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from "react";
 import type { XlsformIssue } from "~/api/xlsforms";
 import classes from "./xlsform.module.css";
 
-const QUOTATION_PATTERN = /("[^"]*"|“[^”]*”)/;
+const QUOTATION_PATTERN = /(?<=“)([^”]*)(?=”)/;
 
 /** Keeps a quotation in a right-to-left script from reordering the English around it. */
 function isolateQuotations(text: string): ReactNode {
@@ -24,11 +24,11 @@ function IssueList({ label, issues }: IssueListProps): ReactNode {
         <li key={index} data-severity={severity}>
           <div className={classes.location}>
             <div>
-              <strong>Row {row}</strong> <bdi>{sheet}</bdi>
+              <strong>Row {row}</strong> in <bdi>{sheet}</bdi>
             </div>{" "}
             {column !== undefined && (
               <div>
-                Column <bdi>{column}</bdi>
+                Column: <bdi>{column}</bdi>
               </div>
             )}
           </div>

@@ -36,6 +36,7 @@
 .actions > button {
   height: auto;
   min-height: 36px;
+  padding-block: 6px;
 }
 
 .actions > button span {
@@ -107,7 +108,6 @@
 }
 
 .location strong {
-  margin-right: 2px;
   color: var(--cf-warning);
   font-size: 0.875rem;
   font-weight: 600;
@@ -163,6 +163,6 @@
   .location {
     flex-flow: row wrap;
     align-items: baseline;
-    column-gap: 8px;
+    column-gap: 14px;
   }
 }

@@ -21,8 +21,8 @@ export function EditorHeader({ title, subtitle, children }: EditorHeaderProps): 
   return (
     <div className={classes.header}>
       <Box flex="1 1 140px" miw={0}>
-        <Title order={2} lineClamp={1}>
-          <bdi>{title}</bdi>
+        <Title order={2} lineClamp={1} dir="auto" ta="left">
+          {title}
         </Title>
         <Text size="xs" c="dimmed" truncate>
           {subtitle}

@@ -45,6 +45,10 @@
   gap: 4px 6px;
 }
 
+.row[data-wide-label] {
+  grid-template-columns: 88px minmax(0, 1fr);
+}
+
 .row > :not(.rowLabel) {
   grid-column: 2;
 }

@@ -7,6 +7,8 @@ import { FieldAnchor } from "./editor-parts";
 import classes from "./editor.module.css";
 
 const MAX_VISIBLE_LINE_COUNT = 8;
+/** A longer name, such as an imported "English (en)", needs a wider column. */
+const MAX_SHORT_NAME_LENGTH = 8;
 /** One line is as tall as the other inputs. */
 const INPUT_STYLES = { input: { paddingBlock: 7, lineHeight: "20px" } };
 
@@ -30,6 +32,9 @@ export function LocalizedTextField(props: LocalizedTextFieldProps): ReactNode {
   const { defaultLang } = definition;
   const idPrefix = useId();
   const languages = [defaultLang, ...definition.languages.filter((language) => language !== defaultLang)];
+  const hasLongName = languages.some(
+    (language) => getEnglishLanguageName(language).length > MAX_SHORT_NAME_LENGTH,
+  );
   const hasDefaultText = Boolean(value[defaultLang]?.trim());
 
   function setText(language: string, text: string): void {
@@ -48,7 +53,11 @@ export function LocalizedTextField(props: LocalizedTextFieldProps): ReactNode {
       {languages.map((language, index) => {
         const languageName = getEnglishLanguageName(language);
         return (
-          <div key={language} className={languages.length > 1 ? classes.row : undefined}>
+          <div
+            key={language}
+            className={languages.length > 1 ? classes.row : undefined}
+            data-wide-label={hasLongName || undefined}
+          >
             {languages.length > 1 && (
               <label className={classes.rowLabel} htmlFor={`${idPrefix}-${index}`}>
                 {languageName}

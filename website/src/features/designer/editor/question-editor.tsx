@@ -85,9 +85,10 @@ function AnswerSections(props: QuestionSectionProps): ReactNode {
       {type === "range" && <RangeSection {...props} />}
       {type === "repeat" && <RepeatCountSection {...props} />}
       {type === "calculate" && <CalculationSection {...props} />}
+      {type === "calculate" && <DefaultValueSection {...props} />}
       <SkipLogicSection {...props} />
       {supportsField(type, "constraint") && <ConstraintSection {...props} />}
-      {supportsField(type, "defaultValue") && <DefaultValueSection {...props} />}
+      {type !== "calculate" && supportsField(type, "defaultValue") && <DefaultValueSection {...props} />}
       {type !== "calculate" && <CalculationSection {...props} />}
       <OptionsSection {...props} />
     </>

@@ -1,8 +1,8 @@
-import { getLocalizedText, hasAppearance, listChoices, type Choice } from "@cairnfield/form-engine";
-import { getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
+import { hasAppearance, listChoices } from "@cairnfield/form-engine";
+import { getChoiceLabel, getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
 import { Text } from "@mantine/core";
 import { useDebouncedCallback } from "@mantine/hooks";
-import { useCallback, useId, type ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RichText } from "../controls/rich-text";
 import { useFormHost, useFormSelector } from "../state/form-context";
@@ -23,13 +23,14 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
   const { store } = useFormHost();
   const groupName = useId();
   const choices = useFormSelector(({ survey, formState }) => listChoices(survey, formState, path));
-  const language = useFormSelector((form) => form.language);
+  const usesSearch = usesChoiceSearch(question, choices.length);
+  const cards = useFormSelector((form) =>
+    usesSearch
+      ? []
+      : choices.map((choice) => ({ value: choice.value, label: getChoiceLabel(form, path, choice) })),
+  );
   const isMultiple = question.type === "select_multiple";
   const selectedValues = getSelectedValues(value);
-  const getChoiceLabel = useCallback(
-    (choice: Choice) => getLocalizedText(store.getState().survey, choice.labels, language) || choice.value,
-    [store, language],
-  );
   const scheduleAdvance = useDebouncedCallback(() => {
     if (getPosition(store.getState()).page?.name === path.name) movePage(store, 1);
   }, QUICK_ADVANCE_DELAY_MS);
@@ -41,12 +42,17 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
     else onChange([...selectedValues, choiceValue]);
   }
 
-  if (choices.length === 0 && value === undefined) return <Text c="dimmed">{t("form.noChoices")}</Text>;
-  const clearButton = !isMultiple && <ClearAnswerButton {...props} />;
-  if (usesChoiceSearch(question, choices.length)) {
+  if (choices.length === 0 && value === undefined)
+    return (
+      <Text c="dimmed">
+        <bdi>{t("form.noChoices")}</bdi>
+      </Text>
+    );
+  const clearButton = !isMultiple && <ClearAnswerButton {...props} hasOneChoice={choices.length === 1} />;
+  if (usesSearch) {
     return (
       <>
-        <ChoiceSearch {...props} choices={choices} getChoiceLabel={getChoiceLabel} onSelect={selectValue} />
+        <ChoiceSearch {...props} choices={choices} onSelect={selectValue} />
         {clearButton}
       </>
     );
@@ -54,7 +60,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
 
   // Arrow keys also select a radio button, so only a pointer advances.
   const isQuick = !isMultiple && !isReadOnly && hasAppearance(question, "quick");
-  const hasShortLabels = choices.every((choice) => getChoiceLabel(choice).length <= MAX_SHORT_LABEL_LENGTH);
+  const hasShortLabels = cards.every(({ label }) => label.length <= MAX_SHORT_LABEL_LENGTH);
   return (
     <>
       <div
@@ -64,7 +70,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
         className={classes.choices}
         data-two-columns={(hasShortLabels && choices.length % 2 === 0) || undefined}
       >
-        {choices.map((choice) => (
+        {cards.map((choice) => (
           <label
             key={choice.value}
             className={classes.choice}
@@ -77,7 +83,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
               disabled={isReadOnly}
               onChange={() => selectValue(choice.value)}
             />
-            <RichText segments={[{ text: getChoiceLabel(choice), isBold: false, isItalic: false }]} />
+            <RichText segments={[{ text: choice.label, isBold: false, isItalic: false }]} />
           </label>
         ))}
       </div>
