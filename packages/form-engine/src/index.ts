@@ -64,7 +64,13 @@ export {
   resolveText,
 } from "./view/display-text.ts";
 export type { TextSegment } from "./view/display-text.ts";
-export { listEnclosingGroups, listPages, listRowQuestionPaths, listRowQuestions } from "./view/pages.ts";
+export {
+  isBlankNote,
+  listEnclosingGroups,
+  listPages,
+  listRowQuestionPaths,
+  listRowQuestions,
+} from "./view/pages.ts";
 export { getQuestionState, listQuestionErrors, listRepeatRowIds } from "./view/question-selectors.ts";
 export { getRangeScale } from "./view/range-scale.ts";
 export type { RangeScale } from "./view/range-scale.ts";

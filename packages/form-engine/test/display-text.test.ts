@@ -132,3 +132,18 @@ test("an answer's text is the label under its own parent when a cascade repeats 
 
   expect(getAnswerText(form.survey, form.state, { name: "ward" }, "en")).toBe("South Central");
 });
+
+test.each([
+  ["Planted by **${owner}**", "Planted by Maya"],
+  ["Same as ${origin}", "Same as Same as ${origin}"],
+  [" ", "planted"],
+])("shows an answer whose choice has the label %j as %j", (label, expectedText) => {
+  const form = new FormScenario(
+    [buildQuestion("owner", "text"), buildQuestion("origin", "select_one", { choiceListId: "origins" })],
+    { choiceLists: [{ id: "origins", items: [{ value: "planted", labels: { en: label } }] }] },
+  );
+
+  form.setAnswers({ owner: "Maya", origin: "planted" });
+
+  expect(getAnswerText(form.survey, form.state, { name: "origin" }, "en")).toBe(expectedText);
+});

@@ -93,3 +93,12 @@ test("lists the groups around a question up to its repeat, outermost first", () 
 
   expect(listEnclosingGroups(survey, "dieback").map(({ name }) => name)).toEqual(["health", "crown"]);
 });
+
+test("gives no page to a note that has neither label nor hint", () => {
+  const form = new FormScenario([
+    buildQuestion("picture", "note", { labels: {} }),
+    buildQuestion("advice", "note", { labels: {}, hints: { en: "Wear gloves" } }),
+  ]);
+
+  expect(listPageNames(form)).toEqual(["advice"]);
+});

@@ -89,8 +89,15 @@ function formatTitleNode(site: EvaluationSite, node: ExpressionNode): string {
   return toText(evaluateNode(node, new FormEnvironment(site)));
 }
 
+/** A choice that a choice's label refers to is inserted unresolved, since the two may refer to each other. */
+function resolveChoiceLabel(site: EvaluationSite, label: string): string {
+  return parseTextTemplate(label)
+    .map((part) => (part.kind === "reference" ? formatAnswer(site, part.text, false) : part.text))
+    .join("");
+}
+
 /** A choice shows its label, a repeat its row count, and several values are separated by commas. */
-function formatAnswer(site: EvaluationSite, questionName: string): string {
+function formatAnswer(site: EvaluationSite, questionName: string, resolvesChoiceLabels = true): string {
   // The designer previews labels that validateDefinition has yet to accept.
   if (!site.survey.questionsByName.has(questionName)) return "";
   const { type } = getQuestion(site.survey, questionName);
@@ -101,5 +108,10 @@ function formatAnswer(site: EvaluationSite, questionName: string): string {
   if (type === "repeat") return String(texts.length);
   if (!isSelectType(type)) return texts.join(", ");
   const choiceValues = type === "select_multiple" ? texts.flatMap(splitWords) : texts;
-  return choiceValues.map((value) => environment.readChoiceLabel(questionName, value) || value).join(", ");
+  return choiceValues
+    .map((value) => {
+      const label = environment.readChoiceLabel(questionName, value);
+      return (resolvesChoiceLabels ? resolveChoiceLabel(site, label) : label).trim() || value;
+    })
+    .join(", ");
 }

@@ -50,9 +50,18 @@ export function listEnclosingGroups(survey: CompiledSurvey, questionName: string
     : [];
 }
 
+/** A note with nothing to show, such as an imported one that held only a picture. It gets no page. */
+export function isBlankNote({ type, blocking, labels, hints = {} }: Question): boolean {
+  if (type !== "note" || blocking) return false;
+  return [...Object.values(labels), ...Object.values(hints)].every((text) => text.trim() === "");
+}
+
 function listVisibleQuestions(questions: readonly CompiledQuestion[], scope: Scope): CompiledQuestion[] {
   return questions.filter(
-    (question) => question.isDisplayed && getInstance(scope, question).questionState.isRelevant,
+    (question) =>
+      question.isDisplayed &&
+      getInstance(scope, question).questionState.isRelevant &&
+      !isBlankNote(question.definition),
   );
 }
 
