@@ -1,4 +1,5 @@
 import { listRowAncestry, type FormPage, type QuestionPath, type RowPosition } from "@cairnfield/form-engine";
+import { findPageBlocker } from "@cairnfield/form-text";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useCompiledSurvey } from "@/contexts/survey-context";
@@ -14,6 +15,8 @@ export interface FormNavigation {
   openRow: RowPosition | undefined;
   hasPreviousPage: boolean;
   hasNextPage: boolean;
+  /** The blocking note that keeps Next from leaving the page. */
+  blockerPath: QuestionPath | undefined;
   isMovingForward: boolean;
   scrollTargetName: string | undefined;
   clearScrollTarget: () => void;
@@ -35,6 +38,7 @@ export function useFormNavigation(): FormNavigation {
   // The row or page that the user last went back to.
   const [backTarget, setBackTarget] = useState<string>();
   const page = pages[pageIndex];
+  const blockerPath = useFormSelector((form) => page && findPageBlocker(form, page));
 
   function goToPage(targetIndex: number): void {
     const pageName = pages[targetIndex]?.name;
@@ -62,6 +66,7 @@ export function useFormNavigation(): FormNavigation {
     openRow,
     hasPreviousPage: pageIndex > 0,
     hasNextPage: pageIndex < pages.length - 1,
+    blockerPath,
     isMovingForward: backTarget !== (openRow?.rowId ?? page?.name),
     scrollTargetName,
     clearScrollTarget: () => setScrollTargetName(undefined),

@@ -1,9 +1,5 @@
-import {
-  resolveText,
-  type LocalizedText,
-  type QuestionPath,
-  type TextSegment,
-} from "@cairnfield/form-engine";
+import type { QuestionPath } from "@cairnfield/form-engine";
+import { resolveQuestionTexts, type QuestionTexts } from "@cairnfield/form-text";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { useFormSelector } from "./use-form-selector";
 import { useAppSelector } from "./use-store";
@@ -12,9 +8,7 @@ export function useFormLanguage(): string {
   return useAppSelector((state) => selectWorkingResponse(state).language);
 }
 
-/** An author's text in the form's language, with its references resolved. */
-export function useSurveyText(path: QuestionPath, texts: LocalizedText | undefined): TextSegment[] {
-  return useFormSelector(({ survey, formState, language }) =>
-    resolveText(survey, formState, path, texts, language),
-  );
+/** A question's label and hint in the form's language, with their references resolved. */
+export function useQuestionTexts(path: QuestionPath): QuestionTexts {
+  return useFormSelector((form) => resolveQuestionTexts(form, path));
 }

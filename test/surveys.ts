@@ -58,6 +58,25 @@ export const AGE_SURVEY: SurveyOutline = {
   ],
 };
 
+export const AGE_CHECK: QuestionOutline = {
+  name: "age_check",
+  type: "note",
+  blocking: true,
+  relevant: "${years_here} > ${age}",
+  labels: {
+    en: "Nobody can have lived here for longer than their age of **${age}**. Go back and correct one of the two.",
+  },
+};
+
+export const AGE_QUESTIONS: QuestionOutline[] = [
+  { name: "age", type: "integer", defaultValue: "30", labels: { en: "Age" } },
+  { name: "years_here", type: "integer", labels: { en: "Years at this address" } },
+];
+
+export const BLOCKING_NOTE_SURVEY: SurveyOutline = {
+  questions: [...groupOnOnePage(AGE_QUESTIONS), AGE_CHECK, REMARKS],
+};
+
 export const BILINGUAL_SURVEY: SurveyOutline = {
   languages: ["en", "es"],
   questions: groupOnOnePage([{ ...SITE_NAME, labels: { en: "Site name", es: "Nombre del sitio" } }, REMARKS]),

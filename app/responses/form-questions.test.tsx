@@ -209,3 +209,49 @@ test("inserts an answer into a note as text, not markup", async () => {
 
   expect(screen.getByText("Lock the gate at **Mill**.")).toBeOnTheScreen();
 });
+
+test("labels a question that has no label with its name", async () => {
+  await renderQuestion({ type: "text", labels: {} });
+
+  expect(screen.getByRole("heading", { name: "answer" })).toBeOnTheScreen();
+});
+
+test("labels a question that has only a hint with its hint", async () => {
+  await renderQuestion({ type: "text", labels: {}, hints: { en: "In capitals" } });
+
+  expect(screen.getByRole("heading", { name: "In capitals" })).toBeOnTheScreen();
+});
+
+function renderOneChoice(labels, fields = {}) {
+  return renderNewResponse({
+    choiceLists: [buildChoiceList("options", { ok: labels })],
+    questions: [
+      { name: "country", type: "text", appearance: "hidden", defaultValue: "'Chad'", labels: {} },
+      { name: "answer", type: "select_one", choiceListId: "options", labels: { en: "Question" }, ...fields },
+    ],
+  });
+}
+
+test.each([
+  [{}, "ok"],
+  [{ en: "Born in **${country}**" }, "Born in Chad"],
+])("shows the choice with the labels %j as %j", async (labels, expectedName) => {
+  await renderOneChoice(labels);
+
+  expect(screen.getByRole("radio", { name: expectedName })).toBeOnTheScreen();
+});
+
+test("clears the only choice of a required question", async () => {
+  await renderOneChoice({ en: "OK" }, { required: true });
+  await pressControl("radio", "OK");
+
+  await pressButton("Clear answer: Question");
+
+  expect(screen.getByRole("radio", { name: "OK" })).not.toBeChecked();
+});
+
+test("does not count a hidden question in the progress", async () => {
+  await renderOneChoice({ en: "OK" });
+
+  expect(screen.getByText("1 of 1")).toBeOnTheScreen();
+});

@@ -25,6 +25,15 @@ test("shows each question with its answer", async () => {
   expect(screen.getByText("Not answered")).toBeOnTheScreen();
 });
 
+test("leaves out a hidden question", async () => {
+  const source = { name: "source", type: "text", appearance: "hidden", labels: { en: "Source" } };
+
+  await renderSentResponse({ allowEdit: false }, { questions: [source, ...TWO_PAGE_SURVEY.questions] });
+
+  expect(await screen.findByText("Remarks")).toBeOnTheScreen();
+  expect(screen.queryByText("Source")).toBeNull();
+});
+
 test("offers no Edit where the survey does not allow it", async () => {
   await renderSentResponse({ allowEdit: false });
 

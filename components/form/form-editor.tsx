@@ -73,6 +73,16 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
     onClose();
   }
 
+  function handleNext(): void {
+    if (!navigation.blockerPath) {
+      navigation.goToNextPage();
+      return;
+    }
+    haptics.playFeedback("error");
+    navigation.showQuestion(navigation.blockerPath);
+    showToast("error", t("form.blockingNote"));
+  }
+
   function handleSubmit(): void {
     Keyboard.dismiss();
     submitResponse().catch(showError);
@@ -87,7 +97,7 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
         onOpenMenu={() => openSheet("menu")}
       />
       <FormPage navigation={navigation} />
-      <FormFooter navigation={navigation} onSubmit={handleSubmit} />
+      <FormFooter navigation={navigation} onNext={handleNext} onSubmit={handleSubmit} />
       {sheetName && (
         <FormSheet
           name={sheetName}

@@ -17,6 +17,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface FormFooterProps {
   navigation: FormNavigation;
+  onNext: () => void;
   onSubmit: () => void;
 }
 
@@ -62,17 +63,21 @@ function RowActions({ row: { repeatPath, index }, hasJustOpened, onClose }: RowA
 function PageActions({
   navigation,
   hasJustOpened,
+  onNext,
   onSubmit,
 }: FormFooterProps & { hasJustOpened: boolean }): ReactNode {
   const { t } = useTranslation();
   const isFinishing = useAppSelector((state) => state.form.phase !== "editing");
+  // On a page of several questions Next stays enabled, and brings the note into view.
+  const isBlockerPage =
+    navigation.blockerPath !== undefined && navigation.blockerPath.name === navigation.page?.name;
 
   return (
     <>
       <Button
         label={t("form.back")}
         icon="arrow-back"
-        variant="outline"
+        variant={isBlockerPage ? "primary" : "outline"}
         isDisabled={!navigation.hasPreviousPage}
         onPress={navigation.goToPreviousPage}
         style={styles.backButton}
@@ -81,13 +86,17 @@ function PageActions({
         <Button
           label={t("form.next")}
           trailingIcon="arrow-forward"
-          onPress={navigation.goToNextPage}
+          variant={isBlockerPage ? "outline" : "primary"}
+          isDisabled={isBlockerPage}
+          onPress={onNext}
           style={styles.mainButton}
         />
       ) : (
         <Button
           label={t("form.submit")}
           icon="checkmark-circle-outline"
+          variant={isBlockerPage ? "outline" : "primary"}
+          isDisabled={isBlockerPage}
           isBusy={isFinishing}
           isInert={hasJustOpened}
           onPress={onSubmit}
@@ -98,7 +107,7 @@ function PageActions({
   );
 }
 
-export function FormFooter({ navigation, onSubmit }: FormFooterProps): ReactNode {
+export function FormFooter({ navigation, onNext, onSubmit }: FormFooterProps): ReactNode {
   const { page, openRow } = navigation;
   // Submit appears where Next or Done was, so the second tap of a double tap must not reach it.
   const position = openRow?.rowId ?? page?.name;
@@ -111,7 +120,12 @@ export function FormFooter({ navigation, onSubmit }: FormFooterProps): ReactNode
         {openRow ? (
           <RowActions row={openRow} hasJustOpened={hasJustOpened} onClose={navigation.closeRow} />
         ) : (
-          <PageActions navigation={navigation} hasJustOpened={hasJustOpened} onSubmit={onSubmit} />
+          <PageActions
+            navigation={navigation}
+            hasJustOpened={hasJustOpened}
+            onNext={onNext}
+            onSubmit={onSubmit}
+          />
         )}
       </Row>
     </BottomBar>

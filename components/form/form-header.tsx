@@ -1,4 +1,4 @@
-import { getLanguageAbbreviation, getLanguageName } from "@cairnfield/form-text";
+import { getLanguageAbbreviation, getSurveyLanguageName } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -39,7 +39,7 @@ export function FormHeader({ backLabel, onBack, onOpenLanguages, onOpenMenu }: F
     <>
       {definition.languages.length > 1 && (
         <Panel
-          aria-label={`${t("form.language")}: ${getLanguageName(language)}`}
+          aria-label={`${t("form.language")}: ${getSurveyLanguageName(t, definition.languages, language)}`}
           onPress={onOpenLanguages}
           style={styles.languageButton}
         >

@@ -1,5 +1,5 @@
 import type { QuestionPath } from "@cairnfield/form-engine";
-import { getLanguageName } from "@cairnfield/form-text";
+import { getSurveyLanguageName } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "@/components/shared/confirmation";
@@ -79,7 +79,7 @@ export function FormSheet({
             <ChoiceCard
               key={language}
               role="radio"
-              label={getLanguageName(language)}
+              label={getSurveyLanguageName(t, definition.languages, language)}
               isSelected={language === currentLanguage}
               onPress={() => selectLanguage(language)}
             />

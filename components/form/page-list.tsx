@@ -1,8 +1,9 @@
 import type { QuestionPath } from "@cairnfield/form-engine";
-import { getQuestionLabel } from "@cairnfield/form-text";
+import { getDirectionMark, getQuestionLabel } from "@cairnfield/form-text";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { NumberBadge } from "@/components/ui/number-badge";
@@ -10,6 +11,7 @@ import { Pill } from "@/components/ui/pill";
 import { Row } from "@/components/ui/row";
 import type { Tone } from "@/constants/color-schemes";
 import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useTextDirection } from "@/contexts/text-direction-context";
 import { useColors } from "@/contexts/theme-context";
 import { useFormPages } from "@/hooks/use-form-pages";
 import { useAppSelector } from "@/hooks/use-store";
@@ -33,6 +35,7 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const survey = useCompiledSurvey();
+  const direction = useTextDirection();
   const { pages } = useFormPages();
   const { formState, language } = useAppSelector(selectWorkingResponse);
   const isSubmitAttempted = useAppSelector((state) => state.form.isSubmitAttempted);
@@ -60,17 +63,20 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
         keyExtractor={(summary) => summary.path.name}
         renderItem={({ item: { status, path, detail }, index }) => {
           const { tone, icon } = APPEARANCE_BY_STATUS[status];
+          const label = getQuestionLabel(form, path);
           return (
-            <ListRow
-              title={getQuestionLabel(form, path)}
-              subtitle={detail}
-              leading={<NumberBadge value={index + 1} hasError={status === "invalid"} />}
-              trailing={<Icon name={icon} size={24} color={colors.tones[tone].foreground} />}
-              hasError={status === "invalid"}
-              isFirst={index === 0}
-              isLast={index === summaries.length - 1}
-              onPress={() => onSelect(path)}
-            />
+            <View style={{ direction }}>
+              <ListRow
+                title={getDirectionMark(label, direction) + label}
+                subtitle={detail}
+                leading={<NumberBadge value={index + 1} hasError={status === "invalid"} />}
+                trailing={<Icon name={icon} size={24} color={colors.tones[tone].foreground} />}
+                hasError={status === "invalid"}
+                isFirst={index === 0}
+                isLast={index === summaries.length - 1}
+                onPress={() => onSelect(path)}
+              />
+            </View>
           );
         }}
       />

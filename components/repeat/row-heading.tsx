@@ -1,4 +1,4 @@
-import { getQuestion, type RowPosition } from "@cairnfield/form-engine";
+import type { RowPosition } from "@cairnfield/form-engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,11 +8,10 @@ import { GradientPanel } from "@/components/ui/panel";
 import { RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
-import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRepeat } from "@/hooks/use-repeat";
-import { useSurveyText } from "@/hooks/use-survey-text";
+import { useQuestionTexts } from "@/hooks/use-survey-text";
 
 interface RowHeadingProps {
   row: RowPosition;
@@ -23,7 +22,7 @@ interface RowHeadingProps {
 export function RowHeading({ row: { repeatPath, index }, onDelete }: RowHeadingProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const label = useSurveyText(repeatPath, getQuestion(useCompiledSurvey(), repeatPath.name).labels);
+  const { label } = useQuestionTexts(repeatPath);
   const { rowIds, canDeleteRow } = useRepeat(repeatPath);
   const rowNumber = index + 1;
   const title = t("repeat.rowPosition", { rowNumber, rowCount: rowIds.length });

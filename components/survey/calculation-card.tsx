@@ -1,4 +1,4 @@
-import { getQuestion, type QuestionPath } from "@cairnfield/form-engine";
+import type { QuestionPath } from "@cairnfield/form-engine";
 import { formatAnswer, getPlainText } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,11 +9,10 @@ import { GradientPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
-import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useColors } from "@/contexts/theme-context";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useQuestionError } from "@/hooks/use-question-error";
-import { useSurveyText } from "@/hooks/use-survey-text";
+import { useQuestionTexts } from "@/hooks/use-survey-text";
 import { RichText } from "./rich-text";
 
 const MAX_FIGURE_LENGTH = 12;
@@ -26,10 +25,7 @@ interface CalculationCardProps {
 export function CalculationCard({ path }: CalculationCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const survey = useCompiledSurvey();
-  const question = getQuestion(survey, path.name);
-  const label = useSurveyText(path, question.labels);
-  const hint = getPlainText(useSurveyText(path, question.hints));
+  const { label, hint } = useQuestionTexts(path);
   const result = useFormSelector((form) => formatAnswer(form, path));
   const error = useQuestionError(path);
 
@@ -46,7 +42,7 @@ export function CalculationCard({ path }: CalculationCardProps): ReactNode {
           <View style={styles.texts}>
             <RichText segments={label} variant="label" />
             <Text variant="secondary" isMuted>
-              {hint || t(result ? "form.calculated" : "form.notCalculated")}
+              {getPlainText(hint) || t(result ? "form.calculated" : "form.notCalculated")}
             </Text>
           </View>
           <Text

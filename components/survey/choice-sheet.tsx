@@ -1,5 +1,5 @@
-import type { Choice } from "@cairnfield/form-engine";
-import { createSearchIndex, type FindMatches } from "@cairnfield/form-text";
+import type { Choice, QuestionPath } from "@cairnfield/form-engine";
+import { createSearchIndex, getChoiceLabel, type FindMatches } from "@cairnfield/form-text";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,10 @@ import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { SearchField } from "@/components/ui/search-field";
 import { spacing } from "@/constants/design-tokens";
+import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useTextDirection } from "@/contexts/text-direction-context";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectWorkingResponse } from "@/store/form-slice";
 
 // FlashList lays out every item that it is given, so the matches reach it a page at a time.
 const PAGE_SIZE = 200;
@@ -21,8 +25,8 @@ interface MatchListProps {
 
 interface ChoiceSheetProps {
   title: string;
+  path: QuestionPath;
   choices: readonly Choice[];
-  getChoiceLabel: (choice: Choice) => string;
   renderChoice: (choice: Choice) => ReactNode;
   hasDoneButton: boolean;
   onClose: () => void;
@@ -30,6 +34,7 @@ interface ChoiceSheetProps {
 
 function MatchList({ query, findMatches, renderChoice }: MatchListProps): ReactNode {
   const { t } = useTranslation();
+  const direction = useTextDirection();
   const list = useRef<FlashListRef<Choice>>(null);
   const [loadedPages, setLoadedPages] = useState({ query, limit: PAGE_SIZE });
   const limit = loadedPages.query === query ? loadedPages.limit : PAGE_SIZE;
@@ -40,7 +45,7 @@ function MatchList({ query, findMatches, renderChoice }: MatchListProps): ReactN
     <FlashList
       ref={list}
       data={matches}
-      renderItem={({ item }) => <View style={styles.cell}>{renderChoice(item)}</View>}
+      renderItem={({ item }) => <View style={[styles.cell, { direction }]}>{renderChoice(item)}</View>}
       onEndReached={
         matches.length === limit ? () => setLoadedPages({ query, limit: limit + PAGE_SIZE }) : undefined
       }
@@ -60,8 +65,8 @@ function MatchList({ query, findMatches, renderChoice }: MatchListProps): ReactN
 
 export function ChoiceSheet({
   title,
+  path,
   choices,
-  getChoiceLabel,
   renderChoice,
   hasDoneButton,
   onClose,
@@ -69,7 +74,13 @@ export function ChoiceSheet({
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const findMatches = useMemo(() => createSearchIndex(choices, getChoiceLabel), [choices, getChoiceLabel]);
+  const survey = useCompiledSurvey();
+  const { formState, language } = useAppSelector(selectWorkingResponse);
+  const findMatches = useMemo(
+    () =>
+      createSearchIndex(choices, (choice) => getChoiceLabel({ survey, formState, language }, path, choice)),
+    [choices, survey, formState, language, path],
+  );
 
   return (
     <BottomSheet title={title} isFullHeight onClose={onClose}>

@@ -8,6 +8,11 @@ import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import type { QuestionInputProps } from "./question-input-props";
 
+interface ClearAnswerButtonProps extends QuestionInputProps {
+  /** With no other choice to change to, even a required answer can be cleared. */
+  hasOneChoice?: boolean;
+}
+
 /** Empties an optional answer whose own control cannot be emptied, such as a radio group or a date. */
 export function ClearAnswerButton({
   question,
@@ -16,11 +21,12 @@ export function ClearAnswerButton({
   hasError,
   isReadOnly,
   onChange,
-}: QuestionInputProps): ReactNode {
+  hasOneChoice,
+}: ClearAnswerButtonProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   // A default can put a value in a required question that its control cannot show or remove.
-  if (value === undefined || isReadOnly || (question.required && !hasError)) return null;
+  if (value === undefined || isReadOnly || (question.required && !hasError && !hasOneChoice)) return null;
 
   return (
     <ScalePressable

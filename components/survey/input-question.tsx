@@ -1,5 +1,5 @@
 import { getQuestion, getQuestionState, type QuestionPath, type QuestionType } from "@cairnfield/form-engine";
-import { getPlainText } from "@cairnfield/form-text";
+import { getPlainText, isLongLabel } from "@cairnfield/form-text";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +10,7 @@ import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useQuestionError } from "@/hooks/use-question-error";
 import { useAppDispatch } from "@/hooks/use-store";
-import { useSurveyText } from "@/hooks/use-survey-text";
+import { useQuestionTexts } from "@/hooks/use-survey-text";
 import { changeAnswer } from "@/store/answer-thunks";
 import { AudioQuestion } from "./audio-question";
 import { BarcodeQuestion } from "./barcode-question";
@@ -57,8 +57,7 @@ export function InputQuestion({ path, onAdvance }: InputQuestionProps): ReactNod
   const dispatch = useAppDispatch();
   const survey = useCompiledSurvey();
   const question = getQuestion(survey, path.name);
-  const label = useSurveyText(path, question.labels);
-  const hint = useSurveyText(path, question.hints);
+  const { label, hint } = useQuestionTexts(path);
   const value = useFormSelector(({ formState }) => getQuestionState(formState, path).value);
   const error = useQuestionError(path);
   const isAloneOnPage = onAdvance !== undefined;
@@ -72,7 +71,7 @@ export function InputQuestion({ path, onAdvance }: InputQuestionProps): ReactNod
         <RichText
           segments={label}
           role="heading"
-          variant={isAloneOnPage ? "heading" : "label"}
+          variant={isAloneOnPage && !isLongLabel(label) ? "heading" : "label"}
           style={!isAloneOnPage && styles.inlineLabel}
         />
         {question.required && <Pill tone="primary" label={t("form.required")} />}

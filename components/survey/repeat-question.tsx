@@ -12,6 +12,7 @@ import { Panel } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
+import { useTextDirection } from "@/contexts/text-direction-context";
 import { useRepeat } from "@/hooks/use-repeat";
 import { useAppDispatch } from "@/hooks/use-store";
 import { addRow } from "@/store/answer-thunks";
@@ -25,6 +26,7 @@ export function RepeatQuestion({ question, path, label }: QuestionInputProps): R
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const survey = useCompiledSurvey();
+  const direction = useTextDirection();
   const { rowIds, canAddRow, canDeleteRow } = useRepeat(path);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const inlineRowIds = rowIds.slice(-MAX_INLINE_ROW_COUNT);
@@ -85,7 +87,7 @@ export function RepeatQuestion({ question, path, label }: QuestionInputProps): R
           <FlashList
             data={rowIds}
             renderItem={({ item: rowId, index }) => (
-              <View style={styles.sheetCell}>
+              <View style={[styles.sheetCell, { direction }]}>
                 <RowCard rowId={rowId} rowNumber={index + 1} onOpenRow={openRow} />
               </View>
             )}

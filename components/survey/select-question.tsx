@@ -1,19 +1,17 @@
-import { getLocalizedText, hasAppearance, listChoices, type Choice } from "@cairnfield/form-engine";
-import { formatAnswer, getDirectionMark, getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
+import { hasAppearance, listChoices, type Choice } from "@cairnfield/form-engine";
+import { formatAnswer, getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
-import { ChoiceCard } from "@/components/ui/choice-card";
 import { PickerField } from "@/components/ui/picker-field";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
-import { useTextDirection } from "@/contexts/text-direction-context";
 import { useFormSelector } from "@/hooks/use-form-selector";
 import { useAppSelector } from "@/hooks/use-store";
-import { useFormLanguage } from "@/hooks/use-survey-text";
 import { selectWorkingResponse } from "@/store/form-slice";
+import { ChoiceOption } from "./choice-option";
 import { ChoiceSheet } from "./choice-sheet";
 import { ClearAnswerButton } from "./clear-answer-button";
 import type { QuestionInputProps } from "./question-input-props";
@@ -26,21 +24,15 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
   const { question, path, label, value, hasError, isReadOnly, onChange, onAdvance } = props;
   const { t } = useTranslation();
   const survey = useCompiledSurvey();
-  const language = useFormLanguage();
   const choices = useAppSelector((state) =>
     listChoices(survey, selectWorkingResponse(state).formState, path),
   );
-  const direction = useTextDirection();
   const answerText = useFormSelector((form) => formatAnswer(form, path));
   const scheduleAdvance = useDebouncedCallback(() => onAdvance?.(), QUICK_ADVANCE_DELAY_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isMultiple = question.type === "select_multiple";
   const selectedValues = getSelectedValues(value);
   const usesSheet = usesChoiceSearch(question, choices.length);
-
-  function getChoiceLabel(choice: Choice): string {
-    return getLocalizedText(survey, choice.labels, language) || choice.value;
-  }
 
   function selectChoice(choice: Choice): void {
     if (!isMultiple) {
@@ -55,11 +47,11 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
   }
 
   function renderChoice(choice: Choice): ReactNode {
-    const choiceLabel = getChoiceLabel(choice);
     return (
-      <ChoiceCard
+      <ChoiceOption
+        path={path}
+        choice={choice}
         role={isMultiple ? "checkbox" : "radio"}
-        label={getDirectionMark(choiceLabel, direction) + choiceLabel}
         isSelected={selectedValues.includes(choice.value)}
         isDisabled={isReadOnly}
         onPress={() => selectChoice(choice)}
@@ -95,13 +87,13 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
         </View>
       )}
       {(!isMultiple || usesSheet || (hasError && selectedValues.length > 0)) && (
-        <ClearAnswerButton {...props} />
+        <ClearAnswerButton {...props} hasOneChoice={choices.length === 1} />
       )}
       {isSheetOpen && (
         <ChoiceSheet
           title={label}
+          path={path}
           choices={choices}
-          getChoiceLabel={getChoiceLabel}
           renderChoice={renderChoice}
           hasDoneButton={isMultiple}
           onClose={() => setIsSheetOpen(false)}

@@ -10,7 +10,7 @@ import { ScalePressable } from "./scale-pressable";
 import { SelectionMark } from "./selection-mark";
 import { Text } from "./text";
 
-interface ChoiceCardProps {
+export interface ChoiceCardProps {
   role: "radio" | "checkbox";
   label: string;
   description?: string;

@@ -1,7 +1,7 @@
 import { PARK_FEEDBACK } from "@/dev/demo/park-feedback";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
-import { ARABIC_SURVEY } from "@/test/surveys";
+import { ARABIC_SURVEY, BLOCKING_NOTE_SURVEY } from "@/test/surveys";
 import { test } from "./fixtures";
 
 test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => {
@@ -121,6 +121,13 @@ test("Time and rating", async ({ app, page, openNewResponse, captureScreen }) =>
   await app.pressButton(app.t("form.now"));
   await page.getByRole("radio").nth(3).click();
   await captureScreen("form-time-and-rating");
+});
+
+test("Blocking note", async ({ app, openNewResponse, captureScreen }) => {
+  await openNewResponse(BLOCKING_NOTE_SURVEY);
+  await app.fillField("Years at this address", "40");
+  await app.pressButton(app.t("form.next"));
+  await captureScreen("form-blocking-note");
 });
 
 test("Right-to-left labels", async ({ page, openNewResponse, captureScreen }) => {

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { PARK_FEEDBACK } from "@/dev/demo/park-feedback";
+import { BLOCKING_NOTE_SURVEY } from "@/test/surveys";
 import { MARKUP_TEXT } from "../support/website-driver";
 import { test } from "./web-form-fixtures";
 import {
@@ -185,3 +186,27 @@ for (const colorScheme of ["light", "dark"] as const) {
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   });
 }
+
+test("stops at a blocking note", async ({ form, page }) => {
+  await form.openSurvey(BLOCKING_NOTE_SURVEY);
+  await form.fillField("Years at this address", "40");
+
+  await form.pressButton("Next");
+
+  await expect(page.getByRole("alert")).toContainText("Correct your answers to continue.");
+  await expect(page.getByRole("button", { name: "Next" })).toBeDisabled();
+});
+
+test("clears the only choice of a required question", async ({ form, page }) => {
+  await form.openSurvey({
+    choiceLists: [{ id: "ok", items: [{ value: "OK", labels: {} }] }],
+    questions: [
+      { name: "consent", type: "select_one", choiceListId: "ok", required: true, labels: { en: "Consent" } },
+    ],
+  });
+  await form.getText("OK").click();
+
+  await form.pressButton("Clear answer");
+
+  await expect(page.getByRole("radio", { name: "OK" })).not.toBeChecked();
+});

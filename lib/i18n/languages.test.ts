@@ -1,5 +1,5 @@
 import { findLanguageCode } from "@cairnfield/form-engine";
-import { getLanguageName } from "@cairnfield/form-text";
+import { getLanguageName, getSurveyLanguageName } from "@cairnfield/form-text";
 import { createI18n } from "./create-i18n";
 
 test.each(["es", "ES", "es-MX", "Spanish", "Español", "Español (es)"])("reads %j as Spanish", (language) => {
@@ -8,9 +8,22 @@ test.each(["es", "ES", "es-MX", "Spanish", "Español", "Español (es)"])("reads 
 
 test.each([
   ["es", "Español"],
+  ["English (en)", "English"],
+  ["english", "English"],
+  ["French(fr)", "Français"],
+  ["العربية", "العربية"],
   ["Q'eqchi'", "Q'eqchi'"],
+  ["Q'eqchi' (kek)", "Q'eqchi'"],
+  ["Chinese (Traditional)", "Chinese (Traditional)"],
 ])("names the language %j %j", (language, expectedName) => {
   expect(getLanguageName(language)).toBe(expectedName);
+});
+
+test.each([
+  [["default", "fr"], "Original language"],
+  [["Portuguese (pt-BR)", "Portuguese (pt-PT)"], "Portuguese (pt-BR)"],
+])("names the first of the survey languages %j %j", (languages, expectedName) => {
+  expect(getSurveyLanguageName(createI18n(["en"]).t, languages, languages[0])).toBe(expectedName);
 });
 
 test.each([

@@ -22,3 +22,7 @@ test("finds matches on both sides of a chunk boundary", () => {
 test("returns at most the limit, in the original order", () => {
   expect(findVillages("99", 3)).toEqual([99, 199, 299]);
 });
+
+test("finds an Arabic name that is typed without its hamza", () => {
+  expect(createSearchIndex(["أبو كمال"], String)("ابو", 10)).toEqual(["أبو كمال"]);
+});

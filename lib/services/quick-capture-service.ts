@@ -5,11 +5,10 @@ import {
   getSubmissionAnswers,
   listChoices,
   listValidationErrors,
-  resolveText,
   type CompiledSurvey,
   type Geopoint,
 } from "@cairnfield/form-engine";
-import { getPlainText } from "@cairnfield/form-text";
+import { getChoiceLabel } from "@cairnfield/form-text";
 import { addMilliseconds } from "date-fns";
 import type { HeldCapture, QuickCaptureRepository } from "@/lib/db/repositories/quick-capture-repository";
 import type { ResponseRepository } from "@/lib/db/repositories/response-repository";
@@ -56,9 +55,9 @@ export class QuickCaptureService {
     if (questionName === undefined) return undefined;
     const { formState, language } = response;
     const path = { name: questionName };
-    const choices = listChoices(survey, formState, path).map(({ value, labels }) => ({
-      value,
-      label: getPlainText(resolveText(survey, formState, path, labels, language)) || value,
+    const choices = listChoices(survey, formState, path).map((choice) => ({
+      value: choice.value,
+      label: getChoiceLabel({ survey, formState, language }, path, choice),
     }));
     return { questionName, choices };
   }

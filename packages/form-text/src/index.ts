@@ -1,3 +1,4 @@
+export * from "./blocking-notes.ts";
 export * from "./date-text.ts";
 export * from "./form-text.ts";
 export * from "./input-rules.ts";

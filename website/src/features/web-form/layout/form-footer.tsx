@@ -9,7 +9,15 @@ import { FieldError } from "../controls/field-error";
 import { FormButton } from "../controls/form-button";
 import { addRow } from "../state/answer-actions";
 import { useFormHost, useFormSelector } from "../state/form-context";
-import { getPosition, movePage, showQuestion, showRow, validateForm } from "../state/navigation";
+import {
+  findCurrentBlocker,
+  getPosition,
+  goToNextPage,
+  movePage,
+  showQuestion,
+  showRow,
+  validateForm,
+} from "../state/navigation";
 import { useRepeat } from "../state/use-repeat";
 import classes from "./layout.module.css";
 
@@ -40,7 +48,10 @@ function RowButtons({ row: { repeatPath, index } }: { row: RowPosition }): React
 function PageButtons({ onSubmit }: FormFooterProps): ReactNode {
   const { t } = useTranslation();
   const { store } = useFormHost();
-  const { pageIndex, pageCount } = useFormSelector(getPosition);
+  const { page, pageIndex, pageCount } = useFormSelector(getPosition);
+  const blockerPath = useFormSelector(findCurrentBlocker);
+  // On a page of several questions Next stays enabled, and brings the note into view.
+  const isBlockerPage = blockerPath !== undefined && blockerPath.name === page?.name;
   const isLastPage = pageIndex === pageCount - 1;
   if (pageCount === 0) return null;
   return (
@@ -48,7 +59,7 @@ function PageButtons({ onSubmit }: FormFooterProps): ReactNode {
       {pageIndex > 0 && (
         <FormButton
           isLarge
-          variant="default"
+          variant={isBlockerPage ? "filled" : "default"}
           flex="1 0 auto"
           leftSection={<IoArrowBack size={18} className={controls.directionalIcon} aria-hidden />}
           onClick={() => movePage(store, -1)}
@@ -61,6 +72,7 @@ function PageButtons({ onSubmit }: FormFooterProps): ReactNode {
           isLarge
           variant="filled"
           flex="4 0 auto"
+          disabled={isBlockerPage}
           onClick={(event) => {
             // The second click of a double click on Next lands here.
             if (event.detail < 2 && validateForm(store).length === 0) onSubmit();
@@ -74,7 +86,8 @@ function PageButtons({ onSubmit }: FormFooterProps): ReactNode {
           variant="filled"
           flex="4 0 auto"
           rightSection={<IoArrowForward size={18} className={controls.directionalIcon} aria-hidden />}
-          onClick={() => movePage(store, 1)}
+          disabled={isBlockerPage}
+          onClick={() => goToNextPage(store)}
         >
           {t("form.next")}
         </FormButton>

@@ -1,4 +1,4 @@
-import { getLanguageAbbreviation, getLanguageName } from "@cairnfield/form-text";
+import { getLanguageAbbreviation, getSurveyLanguageName } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IoChevronDown, IoLanguage } from "react-icons/io5";
@@ -15,7 +15,9 @@ export function LanguageSwitch({ isCompact }: { isCompact?: boolean }): ReactNod
   return (
     <div className={classes.languageSwitch}>
       <IoLanguage size={16} aria-hidden />
-      <span aria-hidden>{isCompact ? getLanguageAbbreviation(language) : getLanguageName(language)}</span>
+      <span aria-hidden>
+        {isCompact ? getLanguageAbbreviation(language) : getSurveyLanguageName(t, languages, language)}
+      </span>
       {!isCompact && <IoChevronDown size={14} aria-hidden />}
       <select
         aria-label={t("form.language")}
@@ -24,7 +26,7 @@ export function LanguageSwitch({ isCompact }: { isCompact?: boolean }): ReactNod
       >
         {languages.map((option) => (
           <option key={option} value={option}>
-            {getLanguageName(option)}
+            {getSurveyLanguageName(t, languages, option)}
           </option>
         ))}
       </select>

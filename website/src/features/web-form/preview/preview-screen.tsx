@@ -17,6 +17,7 @@ const ABSENCE_TEXTS: Partial<Record<QuestionLocation["status"], string>> = {
   always_hidden: "The question you are editing is set to Hidden, or is in a group that is.",
   no_rows: "The question you are editing is in a repeat that has no rows with these answers.",
   unlabelled: "This calculation has no label, so it is worked out without being shown.",
+  blank_note: "This note has no text, so it is not shown.",
   empty_group: "This group has no question to show.",
 };
 

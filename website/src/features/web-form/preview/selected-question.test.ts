@@ -10,6 +10,7 @@ const QUESTIONS = [
   { name: "remark", type: "text", relevant: "${height} > 10" },
   { name: "double", type: "calculate", calculation: "${height} * 2" },
   { name: "source", type: "text", appearance: "hidden" },
+  { name: "advice", type: "note" },
   { name: "stems", type: "repeat" },
   { name: "wounds", type: "repeat", parentRepeatId: "stems" },
   { name: "cause", type: "text", parentRepeatId: "wounds" },
@@ -33,6 +34,7 @@ test.each([
   ["remark", { status: "hidden" }],
   ["source", { status: "always_hidden" }],
   ["double", { status: "unlabelled" }],
+  ["advice", { status: "blank_note" }],
   ["bird", { status: "no_rows" }],
   ["missing", { status: "unknown" }],
 ])("locates %s as %j", (name, expectedLocation) => {

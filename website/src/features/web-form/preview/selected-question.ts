@@ -1,5 +1,6 @@
 import {
   getQuestionState,
+  isBlankNote,
   listEnclosingGroups,
   listRepeatRowIds,
   listRowAncestry,
@@ -13,7 +14,10 @@ import { showQuestion } from "../state/navigation";
 export type QuestionLocation =
   | { status: "shown"; path: QuestionPath }
   | { status: "needs_row"; repeatPath: QuestionPath }
-  | { status: "unknown" | "hidden" | "always_hidden" | "no_rows" | "unlabelled" | "empty_group" };
+  | {
+      status:
+        "unknown" | "hidden" | "always_hidden" | "no_rows" | "unlabelled" | "blank_note" | "empty_group";
+    };
 
 /** Where a question is displayed: in the open row if it has one there, and otherwise in the first. */
 export function locateQuestion(
@@ -36,6 +40,7 @@ export function locateQuestion(
   }
 
   if (!getQuestionState(formState, { name, rowId }).isRelevant) return { status: "hidden" };
+  if (isBlankNote(question.definition)) return { status: "blank_note" };
   if (question.isDisplayed) return { status: "shown", path: { name, rowId } };
   if (question.definition.type !== "group") return { status: "unlabelled" };
   const firstChild = (question.repeats.at(-1)?.rowQuestions ?? survey.rootQuestions).find(

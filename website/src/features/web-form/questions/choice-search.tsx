@@ -1,12 +1,13 @@
 import type { Choice } from "@cairnfield/form-engine";
-import { createSearchIndex, formatAnswer, getSelectedValues } from "@cairnfield/form-text";
+import { createSearchIndex, formatAnswer, getChoiceLabel, getSelectedValues } from "@cairnfield/form-text";
 import { Combobox, Group, ScrollArea, useCombobox } from "@mantine/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IoCheckmark, IoChevronDown, IoClose } from "react-icons/io5";
+import { useStore } from "zustand";
 import controls from "../controls/controls.module.css";
 import { FormButton } from "../controls/form-button";
-import { useFormSelector } from "../state/form-context";
+import { useFormHost, useFormSelector } from "../state/form-context";
 import classes from "./choices.module.css";
 import type { QuestionInputProps } from "./question-input-props";
 
@@ -14,14 +15,12 @@ const MATCH_BATCH_SIZE = 50;
 
 interface ChoiceSearchProps extends QuestionInputProps {
   choices: readonly Choice[];
-  getChoiceLabel: (choice: Choice) => string;
   onSelect: (choiceValue: string) => void;
 }
 
 /** Renders matches a batch at a time, as the list is scrolled. */
 export function ChoiceSearch(props: ChoiceSearchProps): ReactNode {
-  const { question, path, value, isReadOnly, ariaProps, validityProps, choices, getChoiceLabel, onSelect } =
-    props;
+  const { question, path, value, isReadOnly, ariaProps, validityProps, choices, onSelect } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState<string>();
   const [matchLimit, setMatchLimit] = useState(MATCH_BATCH_SIZE);
@@ -32,8 +31,14 @@ export function ChoiceSearch(props: ChoiceSearchProps): ReactNode {
       combobox.resetSelectedOption();
     },
   });
-  const findMatches = useMemo(() => createSearchIndex(choices, getChoiceLabel), [choices, getChoiceLabel]);
-  const matches = combobox.dropdownOpened ? findMatches(query ?? "", matchLimit) : [];
+  const { store } = useFormHost();
+  // Labels can refer to answers, so an open list follows every change. A closed one builds no index.
+  const openSession = useStore(store, (session) => (combobox.dropdownOpened ? session : undefined));
+  const findMatches = useMemo(
+    () => openSession && createSearchIndex(choices, (choice) => getChoiceLabel(openSession, path, choice)),
+    [choices, openSession, path],
+  );
+  const matches = findMatches?.(query ?? "", matchLimit) ?? [];
   const isMultiple = question.type === "select_multiple";
   const selectedValues = getSelectedValues(value);
   const answerText = useFormSelector((form) => (isMultiple ? "" : formatAnswer(form, path)));
@@ -51,7 +56,7 @@ export function ChoiceSearch(props: ChoiceSearchProps): ReactNode {
 
   function renderSelectedValue(choiceValue: string): ReactNode {
     const choice = choices.find((candidate) => candidate.value === choiceValue);
-    const label = choice ? getChoiceLabel(choice) : choiceValue;
+    const label = choice ? getChoiceLabel(store.getState(), path, choice) : choiceValue;
     return (
       <FormButton
         key={choiceValue}
@@ -113,7 +118,7 @@ export function ChoiceSearch(props: ChoiceSearchProps): ReactNode {
                   className={classes.option}
                   aria-checked={selectedValues.includes(choice.value)}
                 >
-                  <bdi>{getChoiceLabel(choice)}</bdi>
+                  <bdi>{getChoiceLabel(store.getState(), path, choice)}</bdi>
                   {selectedValues.includes(choice.value) && <IoCheckmark size={20} aria-hidden />}
                 </Combobox.Option>
               ))}

@@ -1,8 +1,8 @@
-import { formatAnswer } from "@cairnfield/form-text";
+import { describeBlockingNote, formatAnswer } from "@cairnfield/form-text";
 import { Group, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IoAlertCircleOutline, IoCalculatorOutline, IoInformationCircleOutline } from "react-icons/io5";
+import { IoCalculatorOutline, IoHandLeft, IoInformationCircleOutline } from "react-icons/io5";
 import { IconTile } from "~/components/icon-tile";
 import controls from "../controls/controls.module.css";
 import { FieldError } from "../controls/field-error";
@@ -32,28 +32,50 @@ export function GroupHeading({ path }: QuestionProps): ReactNode {
   );
 }
 
-export function NoteCard({ question, path }: QuestionProps): ReactNode {
+export function NoteCard({ path }: QuestionProps): ReactNode {
   const { label, hint } = useQuestionTexts(path);
-  const error = useQuestionError(path);
   return (
-    <>
-      <Group className={controls.card} gap="sm" p="md" align="flex-start" wrap="nowrap">
-        {question.blocking ? (
-          <IconTile icon={IoAlertCircleOutline} tone="error" />
-        ) : (
-          <IconTile icon={IoInformationCircleOutline} tone="info" />
+    <Group className={controls.card} gap="sm" p="md" align="flex-start" wrap="nowrap">
+      <IconTile icon={IoInformationCircleOutline} tone="info" />
+      <Text component="div" miw={0} pt={5}>
+        <RichText segments={label} />
+        {hint.length > 0 && (
+          <Text size="sm" c="dimmed">
+            <RichText segments={hint} />
+          </Text>
         )}
-        <Text component="div" miw={0} pt={5}>
-          <RichText segments={label} />
-          {hint.length > 0 && (
-            <Text size="sm" c="dimmed">
-              <RichText segments={hint} />
-            </Text>
-          )}
+      </Text>
+    </Group>
+  );
+}
+
+/** A note that stops the response for as long as it is shown. */
+export function BlockingNoteCard({ path }: QuestionProps): ReactNode {
+  const { label, hint } = useQuestionTexts(path);
+  const message = useFormSelector((form) => describeBlockingNote(form, path));
+  // A refused Submit focuses its first error, and the others must not interrupt that announcement.
+  const isSilent = useFormSelector((form) => form.isSubmitAttempted);
+  return (
+    <div role={isSilent ? undefined : "alert"} className={classes.blockingNote}>
+      <Group gap="sm" wrap="nowrap">
+        <span className={classes.blockingIcon}>
+          <IoHandLeft size={20} aria-hidden />
+        </span>
+        <Text component="bdi" fz={17} fw={600} lh={1.3} c="var(--cf-error)">
+          {message}
         </Text>
       </Group>
-      {error && <FieldError isSilent={error.isSilent}>{error.message}</FieldError>}
-    </>
+      {label.length > 0 && (
+        <Text>
+          <RichText segments={label} />
+        </Text>
+      )}
+      {hint.length > 0 && (
+        <Text size="sm">
+          <RichText segments={hint} />
+        </Text>
+      )}
+    </div>
   );
 }
 

@@ -4,7 +4,7 @@ import {
   type QuestionPath,
   type QuestionType,
 } from "@cairnfield/form-engine";
-import { getPlainText } from "@cairnfield/form-text";
+import { getPlainText, isLongLabel } from "@cairnfield/form-text";
 import { useId, type ComponentType, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FieldError } from "../controls/field-error";
@@ -67,8 +67,8 @@ export function InputQuestion({ question, path }: QuestionProps): ReactNode {
   return (
     <>
       <div className={classes.heading}>
-        <div id={`${id}-label`} className={classes.label}>
-          {label.length > 0 ? <RichText segments={label} /> : question.name}
+        <div id={`${id}-label`} className={classes.label} data-long={isLongLabel(label) || undefined}>
+          <RichText segments={label} />
         </div>
         {question.required && (
           <span id={`${id}-required`} className={classes.required}>
@@ -85,7 +85,7 @@ export function InputQuestion({ question, path }: QuestionProps): ReactNode {
         <Input
           question={question}
           path={path}
-          label={getPlainText(label) || question.name}
+          label={getPlainText(label)}
           value={value}
           isReadOnly={question.readOnly ?? false}
           ariaProps={{

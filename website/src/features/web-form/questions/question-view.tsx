@@ -1,7 +1,7 @@
 import { getQuestion, type QuestionPath, type QuestionType } from "@cairnfield/form-engine";
 import { memo, type ComponentType, type ReactNode } from "react";
 import { useFormSelector } from "../state/form-context";
-import { CalculationCard, GroupHeading, NoteCard } from "./display-questions";
+import { BlockingNoteCard, CalculationCard, GroupHeading, NoteCard } from "./display-questions";
 import { InputQuestion, type QuestionProps } from "./input-question";
 import classes from "./questions.module.css";
 
@@ -15,7 +15,7 @@ const VIEWS_BY_TYPE: Partial<Record<QuestionType, ComponentType<QuestionProps>>>
 export const QuestionView = memo(function QuestionView({ name, rowId }: QuestionPath): ReactNode {
   const question = useFormSelector(({ survey }) => getQuestion(survey, name));
   const isMarked = useFormSelector(({ markedQuestionName }) => markedQuestionName === name);
-  const View = VIEWS_BY_TYPE[question.type] ?? InputQuestion;
+  const View = question.blocking ? BlockingNoteCard : (VIEWS_BY_TYPE[question.type] ?? InputQuestion);
   return (
     <div
       className={classes.question}

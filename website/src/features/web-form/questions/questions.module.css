@@ -52,6 +52,11 @@
   line-height: 1.35;
 }
 
+.label[data-long] {
+  font-size: 1.0625rem;
+  font-weight: 600;
+}
+
 .required {
   flex: none;
   padding: 2px 10px;
@@ -73,6 +78,27 @@
   color: var(--cf-primary);
   font-size: 0.9375rem;
   font-weight: 700;
+}
+
+.blockingNote {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+  padding: 16px;
+  border: 2px solid var(--cf-error);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--cf-error-container);
+}
+
+.blockingIcon {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 50%;
+  background: var(--cf-error);
+  color: var(--cf-background);
 }
 
 .calculation {

@@ -1,5 +1,5 @@
-import { resolveText, getQuestion, type QuestionPath, type TextSegment } from "@cairnfield/form-engine";
-import type { FormView } from "@cairnfield/form-text";
+import type { QuestionPath } from "@cairnfield/form-engine";
+import { resolveQuestionTexts, type FormView, type QuestionTexts } from "@cairnfield/form-text";
 import isEqual from "fast-deep-equal";
 import { createContext, use, useMemo, useRef, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -72,12 +72,6 @@ export function useFormSelector<Value>(selectValue: (form: FormSnapshot) => Valu
   });
 }
 
-export function useQuestionTexts(path: QuestionPath): { label: TextSegment[]; hint: TextSegment[] } {
-  return useFormSelector(({ survey, formState, language }) => {
-    const { labels, hints } = getQuestion(survey, path.name);
-    return {
-      label: resolveText(survey, formState, path, labels, language),
-      hint: resolveText(survey, formState, path, hints, language),
-    };
-  });
+export function useQuestionTexts(path: QuestionPath): QuestionTexts {
+  return useFormSelector((form) => resolveQuestionTexts(form, path));
 }

@@ -8,6 +8,7 @@ import {
   type RowPosition,
   type ValidationError,
 } from "@cairnfield/form-engine";
+import { findPageBlocker } from "@cairnfield/form-text";
 import { createFormContext, type FormSession, type FormStore } from "./form-store";
 
 interface FormPosition {
@@ -39,6 +40,19 @@ export function movePage(store: FormStore, offset: 1 | -1): void {
   const page = listSessionPages(session)[getPosition(session).pageIndex + offset];
   if (page)
     store.setState({ pageName: page.name, openRowId: undefined, scrollRequest: { movesFocus: true } });
+}
+
+/** The blocking note that keeps Next from leaving the current page. */
+export function findCurrentBlocker(session: FormSession): QuestionPath | undefined {
+  const { page } = getPosition(session);
+  return page && findPageBlocker(session, page);
+}
+
+/** Turns the page, or else shows the blocking note that prevents it. */
+export function goToNextPage(store: FormStore): void {
+  const blockerPath = findCurrentBlocker(store.getState());
+  if (blockerPath) showQuestion(store, blockerPath);
+  else movePage(store, 1);
 }
 
 export function showRow(store: FormStore, rowId: string): void {
