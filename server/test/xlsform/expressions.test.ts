@@ -19,6 +19,8 @@ describe("spelling", () => {
     ["${a} = 'l’olivier'", "${a} = 'l’olivier'"],
     ["${a} = 'A OR B' OR NOT(${a} = 1)", "${a} = 'A OR B' or not(${a} = 1)"],
     ["${a} = 1 OR (${a} = 2)", "${a} = 1 or (${a} = 2)"],
+    ["${a} &gt;= 1", "${a} >= 1"],
+    ["${a} != NULL", "${a} != null"],
     ["TRUE", "true()"],
     ["/data/a = '/x/y'", "../a = '/x/y'"],
   ])("reads %s", async (relevant, expected) => {

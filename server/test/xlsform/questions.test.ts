@@ -68,6 +68,7 @@ describe("types", () => {
 
   test.each([
     ["a hidden row", { type: "hidden", default: "office" }],
+    ["a type that starts with hidden", { type: "hidden string" }],
     ["a labelled calculate", { type: "calculate", calculation: "1" }],
     ["a calculated question with no label", { label: undefined, calculation: "1" }],
     ["a question with appearance hidden", { appearance: "hidden" }],
@@ -174,13 +175,17 @@ describe("Survey123's columns", () => {
   test("a field length limits the text", async () => {
     const { question } = await convertRow({ "bind::esri:fieldLength": 20, constraint: ". != 'x' or true()" });
 
-    expect(question.constraint).toBe("(. != 'x' or true()) and string-length(.) <= 20");
+    expect(question.constraint).toBe("(. != 'x' or true()) and (string-length(.) <= 20)");
   });
 
   test("an input mask becomes a pattern", async () => {
     const { question } = await convertRow({ "body::esri:inputMask": ">AA.90;_" });
 
     expect(question.constraint).toBe(String.raw`regex(., '[A-Za-z][A-Za-z]\.[0-9][0-9]?')`);
+  });
+
+  test("a visibility condition becomes relevance", async () => {
+    expect((await convertRow({ "body::esri:visible": "${a} = 'x'" })).question.relevant).toBe("${a} = 'x'");
   });
 
   test("the others are warnings", async () => {

@@ -160,6 +160,14 @@ describe("settings", () => {
     expect((await convertRow({})).definition.title).toBe("Trees");
   });
 
+  test("a faulty instance_name is only a warning", async () => {
+    const { issues } = await convertForm([{ type: "hidden", name: "a" }], {
+      settings: { instance_name: "Tree" },
+    });
+
+    expect(issues).toMatchObject([{ severity: "warning", sheet: "settings", column: "instance_name" }]);
+  });
+
   test("instance_name names the responses", async () => {
     const settings = { instance_name: "concat(‘Tree ’, ${a})" };
 

@@ -13,7 +13,8 @@ import {
   type OutputSheet,
 } from "./output-sheet.ts";
 
-const LIST_NAME_PATTERN = /^[\p{L}\p{M}\p{N}_-]+$/u;
+/** A name with a dot would be read as a file's. */
+const LIST_NAME_PATTERN = /^[^\s.$]+$/;
 
 function isListName(id: string): boolean {
   return LIST_NAME_PATTERN.test(id) && !z.uuid().safeParse(id).success;

@@ -1,6 +1,6 @@
 import { validateDefinition, type Question, type SurveyDefinition } from "@cairnfield/form-engine";
 import { indexItems } from "@cairnfield/form-engine/authoring";
-import { rejectIssue, RESPONSE_TITLE_EFFECT } from "./engine-issues.ts";
+import { rejectIssue, reportResponseTitle } from "./engine-issues.ts";
 import { convertExpression } from "./expressions/convert-expression.ts";
 import { quote, type CellLocation } from "./issue-log.ts";
 import { rejectDependentRules } from "./questions/dependencies.ts";
@@ -50,8 +50,7 @@ function applySettings(
   if (responseTitle) {
     const { source, causes } = convertExpression(responseTitle.value, undefined, context);
     if (causes.length === 0) definition.responseTitle = source;
-    for (const cause of causes)
-      context.log.addError(responseTitle.location, `The instance_name ${cause}`, RESPONSE_TITLE_EFFECT);
+    for (const cause of causes) reportResponseTitle(responseTitle.location, cause, context.log);
   }
   if (quickCaptureName) {
     const draft = drafts.find(({ entry }) => entry.sourceName === quickCaptureName.value);

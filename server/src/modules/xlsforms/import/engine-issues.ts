@@ -1,16 +1,21 @@
 import { MAX_NESTING_DEPTH, type DefinitionIssue, type SurveyDefinition } from "@cairnfield/form-engine";
 import { findTokenAt, listTokens } from "@cairnfield/form-engine/authoring";
 import { createInvalidFileError } from "../../../imports/text-file.ts";
-import { quote, type IssueLog } from "./issue-log.ts";
+import { quote, type CellLocation, type IssueLog } from "./issue-log.ts";
 import { isRuleField, RULES, type QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";
 
-export const RESPONSE_TITLE_EFFECT = "A response is named by its first answer.";
+/** A warning, because a response's name in lists is not collected data. */
+export function reportResponseTitle(location: CellLocation, cause: string, log: IssueLog): void {
+  log.addWarning(location, `The instance_name ${cause} A response is named by its first answer instead.`);
+}
 
 /** Completes a sentence whose subject is the rule that has `source`. */
 function describeRuleIssue({ code, field, message, position = 0 }: DefinitionIssue, source: string): string {
   const token = findTokenAt(listTokens(source), position);
   if (code === "cycle") return `depends on itself: ${message.replace(/^.*?: /, "").replaceAll("->", "→")}.`;
+  if (code === "unknown_name" && token?.kind === "reference")
+    return `refers to ${token.text}, which is not imported.`;
   if (code === "unknown_name" && token?.kind === "name") {
     return field === "choiceFilter"
       ? `reads the column ${quote(token.text)}, which is missing or empty in its choice list.`
@@ -38,8 +43,7 @@ export function rejectIssue(
 ): void {
   const { code, field, message } = issue;
   if (responseTitle && field === "responseTitle") {
-    const cause = describeRuleIssue(issue, responseTitle.value);
-    log.addError(responseTitle.location, `The instance_name ${cause}`, RESPONSE_TITLE_EFFECT);
+    reportResponseTitle(responseTitle.location, describeRuleIssue(issue, responseTitle.value), log);
     definition.responseTitle = undefined;
   } else if (quickCaptureName && (field === "quickCaptureFieldId" || code === "quick_capture_unfillable")) {
     const cause = message.startsWith(field) ? "it must name a select_one outside every repeat" : message;

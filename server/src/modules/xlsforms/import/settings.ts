@@ -32,7 +32,7 @@ function reportUnusedSettings(table: Table, log: IssueLog): void {
 export function readSettings(table: Table | undefined, log: IssueLog): Settings {
   const [row] = table?.rows ?? [];
   if (!table || !row) return {};
-  checkTable(table, ({ field }) => field !== undefined, log);
+  checkTable(table, ({ field }) => field !== undefined && field !== "form_id", log);
   reportUnusedSettings(table, log);
 
   const findSetting = (field: string): Setting | undefined => {

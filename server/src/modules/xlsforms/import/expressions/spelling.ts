@@ -22,6 +22,12 @@ function straightenQuotes(source: string): string {
   });
 }
 
+/** Rules that are copied from an XForm's XML have `&gt;` and `&lt;`. */
+function unescapeComparisons(source: string): string {
+  if (!source.includes("&") || isParsable(source)) return source;
+  return source.replaceAll("&gt;", ">").replaceAll("&lt;", "<");
+}
+
 function findLowercaseToken(
   { kind, text }: Token,
   nextToken: Token | undefined,
@@ -29,14 +35,15 @@ function findLowercaseToken(
 ): string | undefined {
   const lowercaseText = text.toLowerCase();
   if (kind !== "name" || text === lowercaseText) return undefined;
+  if (lowercaseText === "null") return lowercaseText;
   if (nextToken?.text === "(" && findFunction(lowercaseText)) return lowercaseText;
   return !isParsed && /^(?:and|or|div|mod)$/.test(lowercaseText) ? lowercaseText : undefined;
 }
 
 /** Mends what a spreadsheet's habits do to an expression: smart quotes, and `AND`, `OR` or `IF(` in capitals. */
 export function normalizeSpelling(cell: string): string {
-  const source = straightenQuotes(cell);
-  if (!/\b(?:AND|And|OR|Or|DIV|MOD)\b|[A-Z][\w-]*\s*\(/.test(source)) return source;
+  const source = unescapeComparisons(straightenQuotes(cell));
+  if (!/\b(?:AND|And|OR|Or|DIV|MOD|NULL)\b|[A-Z][\w-]*\s*\(/.test(source)) return source;
   const isParsed = isParsable(source);
   return replaceTokens(source, (token, index, tokens) =>
     findLowercaseToken(token, tokens[index + 1], isParsed),

@@ -1,6 +1,7 @@
 import { MAX_TEXT_ANSWER_LENGTH } from "@cairnfield/form-engine";
 import { quoteText } from "@cairnfield/form-engine/authoring";
-import { quote } from "../issue-log.ts";
+import { convertExpression, type ExpressionContext } from "../expressions/convert-expression.ts";
+import { hasAnswer } from "./names.ts";
 import type { QuestionDraft } from "./question-draft.ts";
 
 const LENGTH_COLUMN = "bind:esri:fieldLength";
@@ -43,50 +44,95 @@ function convertMaskToPattern(mask: string): string {
     );
 }
 
-function addConstraint({ question }: QuestionDraft, condition: string): void {
-  question.constraint =
-    question.constraint === undefined ? condition : `(${question.constraint}) and ${condition}`;
+function addCondition(
+  { question }: QuestionDraft,
+  field: "constraint" | "relevant",
+  condition: string,
+): void {
+  const source = question[field];
+  question[field] = source === undefined ? condition : `(${source}) and (${condition})`;
 }
 
-/** Turns Survey123's limits on typed text into constraints, and reports its other columns. */
-export function applyEsriColumns(draft: QuestionDraft, defaultLang: string): void {
+/** The generated message is only right when the author wrote no constraint. */
+function applyTextLimits(draft: QuestionDraft, defaultLang: string): void {
   const { question } = draft;
-  const isTypedText = question.type === "text" && question.calculation === undefined && !question.readOnly;
   const maxLength = Number(draft.getCell(LENGTH_COLUMN));
   const mask = draft.getCell(MASK_COLUMN);
-  const demands: string[] = [];
-  if (isTypedText && question.constraint === undefined && question.constraintMsg === undefined) {
-    if (maxLength > 0) demands.push(`Use at most ${maxLength} characters.`);
-    if (mask !== "") demands.push(`Use the format ${mask.replace(/;.?$|[<>!\\]/g, "")}.`);
+  if (question.type !== "text" || question.calculation !== undefined || question.readOnly) {
+    if (mask !== "")
+      draft.addWarning(MASK_COLUMN, "A mask applies only to typed text here, so it is ignored.");
+    return;
   }
-
-  if (isTypedText && maxLength > 0 && maxLength < MAX_TEXT_ANSWER_LENGTH)
-    addConstraint(draft, `string-length(.) <= ${maxLength}`);
-  if (isTypedText && mask !== "") {
-    addConstraint(draft, `regex(., ${quoteText(convertMaskToPattern(mask))})`);
+  const hasOwnConstraint = question.constraint !== undefined;
+  const sentences: string[] = [];
+  if (maxLength > 0 && maxLength < MAX_TEXT_ANSWER_LENGTH) {
+    addCondition(draft, "constraint", `string-length(.) <= ${maxLength}`);
+    sentences.push(`Use at most ${maxLength} characters.`);
+  }
+  if (mask !== "") {
+    addCondition(draft, "constraint", `regex(., ${quoteText(convertMaskToPattern(mask))})`);
+    sentences.push(`Use the format ${mask.replace(/;.?$|[<>!\\]/g, "")}.`);
     draft.addWarning(
       MASK_COLUMN,
       "The mask is checked as a constraint. Its separators and capitals are typed by hand.",
     );
-  } else if (mask !== "") {
-    draft.addWarning(MASK_COLUMN, "A mask applies only to typed text here, so it is ignored.");
   }
-  if (demands.length > 0 && question.constraint !== undefined)
-    question.constraintMsg = { [defaultLang]: demands.join(" ") };
+  if (sentences.length > 0 && !hasOwnConstraint)
+    question.constraintMsg ??= { [defaultLang]: sentences.join(" ") };
+}
 
-  const fieldType = draft.getCell(TYPE_COLUMN);
-  if (fieldType.toLowerCase() === "null" && question.type !== "note" && question.type !== "group") {
-    draft.addWarning(TYPE_COLUMN, "Survey123 does not store this answer, but here every answer is stored.");
-  } else if (fieldType !== "" && fieldType.toLowerCase() !== "null") {
-    draft.addWarning(
-      TYPE_COLUMN,
-      `${quote(fieldType)} has no effect: an export’s field types follow the question types.`,
-    );
-  }
-  if (draft.getCell(VISIBLE_COLUMN) !== "") {
+/** Unlike `relevant`, Survey123's condition keeps the answer that it hides, which matters if that is computed. */
+function applyVisibility(draft: QuestionDraft, context: ExpressionContext): void {
+  const { question, entry } = draft;
+  const cell = draft.getCell(VISIBLE_COLUMN);
+  if (cell === "") return;
+  if (
+    question.calculation !== undefined ||
+    question.defaultValue !== undefined ||
+    entry.rowType.kind === "begin"
+  ) {
     draft.addWarning(
       VISIBLE_COLUMN,
-      "The question is shown whenever it is relevant. Move the condition to relevant to hide it.",
+      "Only relevant can skip this, and it would drop the answers, so it stays visible.",
+    );
+    return;
+  }
+  const { source, causes } = convertExpression(cell, entry, context);
+  for (const cause of causes) {
+    draft.addError(
+      VISIBLE_COLUMN,
+      `The visibility of ${draft.getQuotedName()} ${cause}`,
+      "It stays visible.",
     );
   }
+  if (causes.length > 0) return;
+  addCondition(draft, "relevant", source);
+  draft.addWarning(
+    VISIBLE_COLUMN,
+    "The condition is added to relevant, so an answer that it hides is not sent.",
+  );
+}
+
+function checkFieldType(draft: QuestionDraft): void {
+  const fieldType = draft.getCell(TYPE_COLUMN);
+  if (fieldType.toLowerCase() === "null") {
+    const message = "Survey123 does not store this answer, but here every answer is stored.";
+    if (hasAnswer(draft.entry)) draft.addWarning(TYPE_COLUMN, message);
+  } else if (fieldType !== "") {
+    draft.addWarning(
+      TYPE_COLUMN,
+      "An export’s field types follow the question types, so this has no effect.",
+    );
+  }
+}
+
+/** Call after the row's own rules are set, since Survey123's columns add to them. */
+export function applyEsriColumns(
+  draft: QuestionDraft,
+  defaultLang: string,
+  context: ExpressionContext,
+): void {
+  applyTextLimits(draft, defaultLang);
+  applyVisibility(draft, context);
+  checkFieldType(draft);
 }

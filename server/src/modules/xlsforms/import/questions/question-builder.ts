@@ -123,7 +123,7 @@ function fillQuestion(draft: QuestionDraft, textReaders: TextReaders, context: Q
   if (entry.rowType.kind === "select" && entry.rowType.hasOtherChoice && question.choiceFilter) {
     question.choiceFilter = `(${question.choiceFilter}) or name = ${quoteText(OTHER_VALUE)}`;
   }
-  applyEsriColumns(draft, context.form.defaultLang);
+  applyEsriColumns(draft, context.form.defaultLang, context);
   applyAppearance(draft);
   checkLabel(draft, context.form);
   checkHiddenRules(draft);

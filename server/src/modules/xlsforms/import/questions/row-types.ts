@@ -52,6 +52,7 @@ function defineCount(maxValue: number): PlainType {
 
 const TYPES_BY_NAMES: [string[], RowType][] = [
   [["text", "string"], definePlain("text")],
+  [["tel"], definePlain("text", { appearance: "numbers" })],
   [["integer", "int"], definePlain("integer")],
   [["decimal"], definePlain("decimal")],
   [["range"], definePlain("range")],
@@ -95,6 +96,10 @@ const TYPES_BY_NAMES: [string[], RowType][] = [
   [
     ["audit"],
     { kind: "ignored", warning: "The app keeps no audit log of each answer, so the audit row is ignored." },
+  ],
+  [
+    ["set form title", "set form id"],
+    { kind: "ignored", warning: "The row is ignored: the form’s title comes from the settings sheet." },
   ],
   [["csv-external"], { kind: "ignored", warning: "pulldata() needs no csv-external row, so it is ignored." }],
 ];
@@ -161,6 +166,11 @@ export function parseRowType(cell: string): RowType {
   // The one type that a space tells apart from another: "phonenumber" is metadata.
   if (spacedText.toLowerCase() === "phone number") return PHONE_NUMBER_INPUT;
   const text = spacedText.replace(LEGACY_AFFIX_PATTERN, "");
+  const hiddenType = /^hidden /i.test(text)
+    ? TYPES_BY_KEY.get(toLookupKey(text.slice("hidden".length)))
+    : undefined;
+  if (hiddenType?.kind === "plain")
+    return { ...hiddenType, preset: { ...hiddenType.preset, appearance: "hidden" } };
   const [, edge, blockName] = BLOCK_PATTERN.exec(text.toLowerCase()) ?? [];
   if (blockName !== undefined) {
     const isRepeat = blockName === "lgroup" || blockName === "looped group";

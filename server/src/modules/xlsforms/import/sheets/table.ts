@@ -1,5 +1,5 @@
 import { quote, type CellLocation, type IssueLog } from "../issue-log.ts";
-import { parseHeader, toLookupKey, type HeaderMeaning, type SheetFormat } from "./headers.ts";
+import { isTextField, parseHeader, toLookupKey, type HeaderMeaning, type SheetFormat } from "./headers.ts";
 import type { Sheet, SheetRow } from "./workbook-reader.ts";
 
 const MAX_TITLE_ROW_COUNT = 20;
@@ -108,10 +108,11 @@ export function checkTable(table: Table, isRead: (column: Column) => boolean, lo
   for (const column of table.listFilledColumns()) {
     const { header, field, language = "", index } = column;
     const meaning = field === undefined ? `:${header}` : `${field}:${toLookupKey(language)}`;
+    // A text's reader merges its repeated columns.
     const earlierHeader = headersByMeaning.get(meaning);
     if (header === "") {
       log.addWarning(table.getColumnLocation(column), `Column ${index + 1} has no header, so it is ignored.`);
-    } else if (earlierHeader !== undefined && isRead(column)) {
+    } else if (earlierHeader !== undefined && isRead(column) && !isTextField(field)) {
       const message = `The column ${quote(header)} repeats the earlier column ${quote(earlierHeader)}. Merge them.`;
       log.addError(table.getColumnLocation(column), message, "The later column is ignored.");
     } else {

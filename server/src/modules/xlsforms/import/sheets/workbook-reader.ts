@@ -39,8 +39,7 @@ async function assertWorkbookFormat(content: Uint8Array): Promise<void> {
 
 function parseWorkbook(content: Uint8Array): WorkBook {
   try {
-    // Without WTF, SheetJS skips a sheet that it cannot parse.
-    return read(content, { dense: true, cellNF: true, cellText: false, cellHTML: false, WTF: true });
+    return read(content, { dense: true, cellNF: true, cellText: false, cellHTML: false });
   } catch (error) {
     const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
     if (isEncrypted) throw createInvalidFileError("workbook is encrypted; save it without a password");
@@ -86,7 +85,10 @@ export async function readWorkbook(content: Uint8Array): Promise<Sheet[]> {
   const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
   return workbook.SheetNames.map((name) => {
     const rows: SheetRow[] = [];
-    workbook.Sheets[name]?.["!data"]?.forEach((cells, rowIndex) => {
+    const sheet = workbook.Sheets[name];
+    // SheetJS skips a sheet that it cannot parse.
+    if (!sheet) throw createDamagedFileError(`sheet "${name}"`, undefined);
+    sheet["!data"]?.forEach((cells, rowIndex) => {
       const row = readRow(cells, rowIndex + 1, date1904);
       if (row.cells.length > 0 || row.faultyTexts) rows.push(row);
     });
