@@ -15,7 +15,6 @@ import { Pill } from "~/components/pill";
 import { QueryState } from "~/components/query-state";
 import { StateMessage } from "~/components/state-message";
 import { showToast } from "~/components/toasts";
-import { IconButton } from "~/features/designer/icon-button";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { useXlsformDownload } from "~/features/xlsform/use-xlsform-download";
 import { formatCount, formatDate } from "~/text/quantities";
@@ -108,6 +107,16 @@ function VersionRow({
             >
               Use as draft
             </Button>
+            <Button
+              variant="subtle"
+              px="xs"
+              aria-label="Download as XLSForm"
+              leftSection={<IoDownloadOutline size={16} aria-hidden />}
+              loading={download.isPending}
+              onClick={() => download.mutate()}
+            >
+              XLSForm
+            </Button>
             {!isLatest && (
               <Button
                 variant="default"
@@ -117,12 +126,6 @@ function VersionRow({
                 {isRetired ? "Accept again" : "Retire"}
               </Button>
             )}
-            <IconButton
-              label="Download as XLSForm"
-              icon={IoDownloadOutline}
-              loading={download.isPending}
-              onClick={() => download.mutate()}
-            />
           </Group>
         </Group>
         {detail === "changes" && <VersionChanges version={version} />}
