@@ -29,6 +29,11 @@ async function convertFiles(workbookPath: string, csvPaths: string[]): Promise<C
   }
 }
 
+// A reader such as `head` closes the pipe before the output ends.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") throw error;
+});
+
 // Not runCommand(): it loads the database's packages, and its process.exit() cuts off output to a pipe.
 const [workbookPath, ...csvPaths] = process.argv.slice(2);
 if (workbookPath === undefined) {
