@@ -136,6 +136,8 @@ describe("defaults", () => {
     ["integer", -3, "-3"],
     ["decimal", "2,5", "2.5"],
     ["date", "2030-12-31", "date('2030-12-31')"],
+    ["date", "31/12/2030", "date('2030-12-31')"],
+    ["date", "2 Jan 2030", "date('2030-01-02')"],
     ["date", "today() + 7", "today() + 7"],
     ["time", "9:05:00", "'09:05'"],
     ["select_one yes_no", "yes", "'yes'"],

@@ -8,6 +8,7 @@ import {
   toText,
 } from "@cairnfield/form-engine/authoring";
 import { quote } from "../issue-log.ts";
+import { parseDateText } from "./date-text.ts";
 
 /** What a `default` cell holds. */
 type DefaultCell =
@@ -44,17 +45,17 @@ function parseNumberCell(cell: string, question: Question): DefaultCell {
 function parseLiteralCell(cell: string, question: Question): DefaultCell {
   const createInvalid = (example: string): DefaultCell => ({
     kind: "invalid",
-    cause: `is ${quote(cell)}. Write it like ${example}.`,
+    cause: `is ${quote(cell)}, which is invalid or ambiguous. Write it like ${example}.`,
   });
   switch (question.type) {
     case "integer":
     case "decimal":
     case "range":
       return parseNumberCell(cell, question);
-    case "date":
-      return parseAnswer(question, cell).answer
-        ? { kind: "literal", source: `date('${cell}')` }
-        : createInvalid("2030-12-31");
+    case "date": {
+      const date = parseDateText(cell);
+      return date ? { kind: "literal", source: `date('${date}')` } : createInvalid("2030-12-31");
+    }
     case "time": {
       const time = cell.replace(/^(\d:)/, "0$1").replace(/^(\d\d:\d\d):\d\d.*$/, "$1");
       return parseAnswer(question, time).answer

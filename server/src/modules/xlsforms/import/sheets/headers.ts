@@ -76,7 +76,10 @@ export const SETTINGS_FORMAT = defineFormat([], {
 
 /** Reads `label::English (en)`, `Label : en` and `constraint message` alike. An unknown header has no field. */
 export function parseHeader(header: string, { fieldsByKey }: SheetFormat): HeaderMeaning {
-  const segments = header.split(/:+/).map((segment) => segment.trim());
+  const segments = header
+    .normalize("NFKC")
+    .split(/:+/)
+    .map((segment) => segment.trim());
   for (let count = Math.min(segments.length, MAX_FIELD_SEGMENT_COUNT); count > 0; count--) {
     const key = toLookupKey(segments.slice(0, count).join(":"));
     const field = fieldsByKey.get(key);
