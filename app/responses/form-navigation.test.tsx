@@ -77,3 +77,17 @@ if (Platform.OS === "android") {
     expect(screen.getByText("1 of 2")).toBeOnTheScreen();
   });
 }
+
+test("outer groups form one breadcrumb above the innermost heading", async () => {
+  await renderNewResponse({
+    questions: [
+      { name: "house", type: "group", labels: { en: "House" } },
+      { name: "floor", type: "group", parentGroupId: "house", labels: { en: "Floor" } },
+      { name: "room", type: "group", parentGroupId: "floor", labels: { en: "Room" } },
+      { name: "width", type: "decimal", parentGroupId: "room", labels: { en: "Width" } },
+    ],
+  });
+
+  expect(screen.getByText("House › Floor")).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Room" })).toBeOnTheScreen();
+});

@@ -18,6 +18,9 @@ import { useAppSelector } from "@/hooks/use-store";
 import { selectWorkingResponse } from "@/store/form-slice";
 import { summarizePage, type PageStatus } from "./page-summary";
 
+// Deep in a long form, the list opens a few rows above the current page.
+const MIN_SCROLLED_PAGE_INDEX = 10;
+const PRECEDING_ROW_COUNT = 3;
 const COUNTED_STATUSES = ["answered", "invalid", "unanswered"] as const;
 const APPEARANCE_BY_STATUS: Record<PageStatus, { tone: Tone; icon: IconName }> = {
   answered: { tone: "success", icon: "checkmark-circle" },
@@ -36,7 +39,7 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
   const colors = useColors();
   const survey = useCompiledSurvey();
   const direction = useTextDirection();
-  const { pages } = useFormPages();
+  const { pages, pageIndex } = useFormPages();
   const { formState, language } = useAppSelector(selectWorkingResponse);
   const isSubmitAttempted = useAppSelector((state) => state.form.isSubmitAttempted);
   const form = { t, survey, formState, language, isSubmitAttempted };
@@ -60,6 +63,7 @@ export function PageList({ onSelect }: PageListProps): ReactNode {
       </Row>
       <FlashList
         data={summaries}
+        initialScrollIndex={pageIndex < MIN_SCROLLED_PAGE_INDEX ? undefined : pageIndex - PRECEDING_ROW_COUNT}
         keyExtractor={(summary) => summary.path.name}
         renderItem={({ item: { status, path, detail }, index }) => {
           const { tone, icon } = APPEARANCE_BY_STATUS[status];

@@ -15,6 +15,7 @@ import {
 } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ScreenScrollView } from "@/components/shared/screen";
+import { GroupHeadings } from "@/components/survey/group-headings";
 import { QuestionView } from "@/components/survey/question-view";
 import { Button } from "@/components/ui/button";
 import { spacing } from "@/constants/design-tokens";
@@ -106,9 +107,10 @@ export function QuestionList({
       {mountedPaths.map((path, index) => (
         <Fragment key={path.name}>
           {scrollTargetIndex > 0 && path.name === scrollTargetName && <View onLayout={scrollToAnchor} />}
-          {listStartingGroups(survey, path, mountedPaths[index - 1]).map(({ name }) => (
-            <QuestionView key={name} name={name} rowId={path.rowId} />
-          ))}
+          <GroupHeadings
+            groups={listStartingGroups(survey, path, mountedPaths[index - 1])}
+            rowId={path.rowId}
+          />
           <View style={styles.question}>
             <QuestionView name={path.name} rowId={path.rowId} onAdvance={onAdvance} />
           </View>

@@ -80,6 +80,13 @@
   font-weight: 700;
 }
 
+/* An outer group only gives the context of the group that follows it. */
+.question:has(+ [data-type="group"]:not(:empty)) .groupLabel {
+  color: var(--cf-secondary-text);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+
 .blockingNote {
   display: flex;
   flex-direction: column;
