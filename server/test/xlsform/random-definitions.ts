@@ -113,33 +113,40 @@ function generateFields(type, languages, lists) {
     ...(DEFAULTS_BY_TYPE[type] && { defaultValue: DEFAULTS_BY_TYPE[type] }),
   };
   const appearance = fc.constantFrom("hidden", "minimal", "field-list", "w2 multiline");
-  const record = (fields, requiredKeys = []) =>
+  const generateRecord = (fields, requiredKeys = []) =>
     fc.record(
       { type: fc.constant(type), appearance, ...common, ...fields },
       { requiredKeys: ["type", "labels", ...requiredKeys] },
     );
 
-  if (type === "group") return record({});
+  if (type === "group") return generateRecord({});
   if (type === "note")
-    return fc.oneof(record({}), record({ blocking: fc.constant(true) }, ["blocking", "relevant"]));
-  if (type === "repeat") return record({ ...answerable, repeatCount: fc.constantFrom("3", "${first}") });
+    return fc.oneof(
+      generateRecord({}),
+      generateRecord({ blocking: fc.constant(true) }, ["blocking", "relevant"]),
+    );
+  if (type === "repeat")
+    return generateRecord({ ...answerable, repeatCount: fc.constantFrom("3", "${first}") });
   if (type === "calculate")
-    return fc.oneof(record(computable, ["calculation"]), record(computable, ["defaultValue"]));
+    return fc.oneof(
+      generateRecord(computable, ["calculation"]),
+      generateRecord(computable, ["defaultValue"]),
+    );
   if (type === "range")
-    return record({
+    return generateRecord({
       ...answerable,
       ...computable,
       range: fc.constantFrom({ start: 0, end: 2.5, step: 0.5 }, { start: 5, end: -5, step: 1 }),
     });
   if (INPUT_TYPES.includes(type)) {
     return fc.oneof(
-      record({ ...answerable, ...computable }),
-      record({ ...computable, trigger: fc.constant("${first}") }, ["calculation", "trigger"]),
+      generateRecord({ ...answerable, ...computable }),
+      generateRecord({ ...computable, trigger: fc.constant("${first}") }, ["calculation", "trigger"]),
     );
   }
-  if (!SELECT_TYPES.includes(type)) return record(answerable);
+  if (!SELECT_TYPES.includes(type)) return generateRecord(answerable);
   return fc.constantFrom(...lists).chain(({ id, items }) =>
-    record(
+    generateRecord(
       {
         ...answerable,
         choiceListId: fc.constant(id),

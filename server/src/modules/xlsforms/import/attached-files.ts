@@ -1,7 +1,7 @@
 import { ProblemError } from "../../../http/problem.ts";
 import { readDataFile } from "../../../imports/csv-reader.ts";
 import type { NamedFile } from "../../../imports/named-file.ts";
-import { quote, type IssueLog } from "./issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "./issue-log.ts";
 import { CHOICE_FILE_FORMAT, type SheetFormat } from "./sheets/headers.ts";
 import { Table } from "./sheets/table.ts";
 import type { Sheet } from "./sheets/workbook-reader.ts";
@@ -27,7 +27,7 @@ function readCsvFile(
     return { table: new Table(name, { rowNumber: headerRowNumber, cells: columnNames }, rows, format) };
   } catch (error) {
     if (!(error instanceof ProblemError)) throw error;
-    return { cause: `needs the file ${quote(name)}, which cannot be read: ${error.message}.` };
+    return { cause: `needs the file ${quoteExcerpt(name)}, which cannot be read: ${error.message}.` };
   }
 }
 
@@ -73,6 +73,8 @@ export class AttachedFiles {
     if (dataSheet) return readDataSheet(dataSheet, format);
     const missingFileName = /\.csv$/i.test(fileName) ? fileName : `${fileName}.csv`;
     this.missingFileNames.add(missingFileName);
-    return { cause: `needs the file ${quote(missingFileName)}, which is missing. Add it to the import.` };
+    return {
+      cause: `needs the file ${quoteExcerpt(missingFileName)}, which is missing. Add it to the import.`,
+    };
   }
 }

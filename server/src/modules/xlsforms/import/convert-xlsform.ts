@@ -8,7 +8,7 @@ import { ChoiceLists } from "./choices/choice-lists.ts";
 import { DataTables } from "./data-tables.ts";
 import { buildDefinition } from "./definition-builder.ts";
 import { ReferenceResolver } from "./expressions/reference-resolver.ts";
-import { IssueLog, quote } from "./issue-log.ts";
+import { IssueLog, quoteExcerpt } from "./issue-log.ts";
 import { parseBoolean } from "./questions/booleans.ts";
 import { hoistConditionInputs } from "./questions/dependencies.ts";
 import { QuestionNames } from "./questions/names.ts";
@@ -32,7 +32,7 @@ function findWorkbook(files: NamedFile[]): NamedFile {
   if (!workbook) throw createInvalidFileError("no file is a workbook; add the form’s .xlsx or .xls file");
   if (otherWorkbook) {
     throw createInvalidFileError(
-      `${quote(workbook.name)} and ${quote(otherWorkbook.name)} are both workbooks; import one at a time`,
+      `${quoteExcerpt(workbook.name)} and ${quoteExcerpt(otherWorkbook.name)} are both workbooks; import one at a time`,
     );
   }
   return workbook;

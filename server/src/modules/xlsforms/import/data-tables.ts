@@ -1,6 +1,6 @@
 import { getOrCreateValue, type DataTable } from "@cairnfield/form-engine/authoring";
 import { toFileKey, type AttachedFiles } from "./attached-files.ts";
-import { quote, type IssueLog } from "./issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "./issue-log.ts";
 import { checkTable, type Column, type Table } from "./sheets/table.ts";
 
 interface TableUse {
@@ -19,7 +19,7 @@ export function findColumnByHeader({ columns }: Table, header: string): Column |
 
 export function describeMissingColumn(table: Table, header: string): string {
   const headers = table.columns.map((column) => column.header).join(", ");
-  return `needs the column ${quote(header)} in ${quote(table.name)}, which has only ${quote(headers)}.`;
+  return `needs the column ${quoteExcerpt(header)} in ${quoteExcerpt(table.name)}, which has only ${quoteExcerpt(headers)}.`;
 }
 
 function toTableId(fileName: string): string {

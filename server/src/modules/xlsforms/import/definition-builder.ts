@@ -2,7 +2,7 @@ import { validateDefinition, type Question, type SurveyDefinition } from "@cairn
 import { indexItems } from "@cairnfield/form-engine/authoring";
 import { rejectIssue, reportResponseTitle } from "./engine-issues.ts";
 import { convertExpression } from "./expressions/convert-expression.ts";
-import { quote, type CellLocation } from "./issue-log.ts";
+import { quoteExcerpt, type CellLocation } from "./issue-log.ts";
 import { rejectDependentRules } from "./questions/dependencies.ts";
 import { TEXT_COLUMNS, type QuestionContext } from "./questions/question-builder.ts";
 import type { QuestionDraft } from "./questions/question-draft.ts";
@@ -26,7 +26,10 @@ function removeDanglingTextReferences(drafts: QuestionDraft[], { choiceLists, lo
   const names = new Set(drafts.map(({ question }) => question.name));
   const createReplacer = (location: CellLocation) => (name: string) => {
     if (names.has(name)) return undefined;
-    log.addWarning(location, `The text shows “…” for ${quote(name)}, which is not an imported question.`);
+    log.addWarning(
+      location,
+      `The text shows “…” for ${quoteExcerpt(name)}, which is not an imported question.`,
+    );
     return "…";
   };
   for (const draft of drafts) {

@@ -1,7 +1,7 @@
 import { MAX_NESTING_DEPTH, type DefinitionIssue, type SurveyDefinition } from "@cairnfield/form-engine";
 import { findTokenAt, listTokens } from "@cairnfield/form-engine/authoring";
 import { createInvalidFileError } from "../../../imports/text-file.ts";
-import { quote, type CellLocation, type IssueLog } from "./issue-log.ts";
+import { quoteExcerpt, type CellLocation, type IssueLog } from "./issue-log.ts";
 import { isRuleField, RULES, type QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";
 
@@ -18,8 +18,8 @@ function describeRuleIssue({ code, field, message, position = 0 }: DefinitionIss
     return `refers to ${token.text}, which is not imported.`;
   if (code === "unknown_name" && token?.kind === "name") {
     return field === "choiceFilter"
-      ? `reads the column ${quote(token.text)}, which is missing or empty in its choice list.`
-      : `has the bare word ${quote(token.text)}. Write \${${token.text}} for an answer, or '${token.text}' for text.`;
+      ? `reads the column ${quoteExcerpt(token.text)}, which is missing or empty in its choice list.`
+      : `has the bare word ${quoteExcerpt(token.text)}. Write \${${token.text}} for an answer, or '${token.text}' for text.`;
   }
   return `is not valid: ${message.replace("defaultValue", "default").replace("choiceFilter", "choice_filter")}.`;
 }

@@ -7,7 +7,7 @@ const MAX_QUOTED_LENGTH = 100;
 export type CellLocation = Pick<XlsformIssue, "sheet" | "row" | "column">;
 
 /** Quotes the author's text for a message, shortened so that the cause stays readable. */
-export function quote(text: string): string {
+export function quoteExcerpt(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}…` : text}”`;
 }
 

@@ -1,4 +1,4 @@
-import { quote, type CellLocation, type IssueLog } from "./issue-log.ts";
+import { quoteExcerpt, type CellLocation, type IssueLog } from "./issue-log.ts";
 import { checkTable, type Table } from "./sheets/table.ts";
 
 interface Setting {
@@ -21,7 +21,7 @@ function reportUnusedSettings(table: Table, log: IssueLog): void {
     if (column.field !== undefined || column.header === "") continue;
     log.addWarning(
       table.getColumnLocation(column),
-      `The setting ${quote(column.header)} has no effect here.`,
+      `The setting ${quoteExcerpt(column.header)} has no effect here.`,
     );
   }
   for (const { rowNumber } of table.rows.slice(1)) {
@@ -48,7 +48,7 @@ export function readSettings(table: Table | undefined, log: IssueLog): Settings 
   if (style && style.value.toLowerCase() !== "pages") {
     log.addWarning(
       style.location,
-      `The style ${quote(style.value)} has no effect: a form is shown page by page.`,
+      `The style ${quoteExcerpt(style.value)} has no effect: a form is shown page by page.`,
     );
   }
   return {

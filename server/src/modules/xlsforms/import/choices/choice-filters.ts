@@ -6,7 +6,7 @@ import {
   replaceTokens,
   type Token,
 } from "@cairnfield/form-engine/authoring";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import type { Table } from "../sheets/table.ts";
 
 interface ListWords {
@@ -47,7 +47,7 @@ export function quoteBareValues(
     if (!isBareWord(token, tokens[index + 1]) || propertyNames.has(token.text) || !values.has(token.text))
       return undefined;
     addWarning(
-      `The choices have no column ${quote(token.text)}, so it is read as the text ${quoteText(token.text)}.`,
+      `The choices have no column ${quoteExcerpt(token.text)}, so it is read as the text ${quoteText(token.text)}.`,
     );
     return quoteText(token.text);
   });

@@ -4,7 +4,7 @@ import { createInvalidFileError } from "../../../../imports/text-file.ts";
 import { allocateUniqueName } from "../../../datasets/unique-names.ts";
 import { toFileKey, type AttachedFiles } from "../attached-files.ts";
 import { describeMissingColumn, findColumnByHeader } from "../data-tables.ts";
-import { quote, type CellLocation } from "../issue-log.ts";
+import { quoteExcerpt, type CellLocation } from "../issue-log.ts";
 import type { SelectType } from "../questions/row-types.ts";
 import { checkTable, type Table } from "../sheets/table.ts";
 import { ChoiceReader, type ChoiceContext } from "./choice-reader.ts";
@@ -49,7 +49,7 @@ export class ChoiceLists {
     const list = listsByName.get(listName) ?? this.findSimilarList(listsByName, listName);
     return list
       ? { list }
-      : { cause: `needs the list ${quote(listName)}, which is not on the ${source} sheet.` };
+      : { cause: `needs the list ${quoteExcerpt(listName)}, which is not on the ${source} sheet.` };
   }
 
   /** A copy, so that the list's other questions do not offer "Other". */
@@ -100,7 +100,11 @@ export class ChoiceLists {
         const value = table.getCell(row, "name");
         if (value === "") log.addWarning(location, "The row has no list name and no name, so it is ignored.");
         else
-          log.addError(location, `The choice ${quote(value)} has no list name.`, "The choice is left out.");
+          log.addError(
+            location,
+            `The choice ${quoteExcerpt(value)} has no list name.`,
+            "The choice is left out.",
+          );
       }
     }
     return listsByName;
@@ -129,7 +133,7 @@ export class ChoiceLists {
     this.choiceCount += items.length;
     if (this.choiceCount > MAX_CHOICE_COUNT) {
       throw createInvalidFileError(
-        `form exceeds the limit of ${MAX_CHOICE_COUNT} choices at the list ${quote(name)}`,
+        `form exceeds the limit of ${MAX_CHOICE_COUNT} choices at the list ${quoteExcerpt(name)}`,
       );
     }
     const list = { id: allocateUniqueName(name, this.usedIds), items };

@@ -1,6 +1,6 @@
 import type { Choice, LocalizedText } from "@cairnfield/form-engine";
 import { groupItems } from "@cairnfield/form-engine/authoring";
-import { quote, type CellLocation, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type CellLocation, type IssueLog } from "../issue-log.ts";
 import { isMediaHeader } from "../sheets/headers.ts";
 import type { Column, Table } from "../sheets/table.ts";
 import type { SheetRow } from "../sheets/workbook-reader.ts";
@@ -107,12 +107,12 @@ export class ChoiceReader {
     const value = row.cells[this.valueColumn.index] ?? "";
     const labels = this.readLabels(row);
     if (value === "") {
-      const message = `The choice ${quote(Object.values(labels)[0] ?? "")} has no name.`;
+      const message = `The choice ${quoteExcerpt(Object.values(labels)[0] ?? "")} has no name.`;
       this.context.log.addError(this.getLocation(row), message, "The choice is left out.");
       return undefined;
     }
     if (!Object.hasOwn(labels, this.context.form.defaultLang)) {
-      const message = `The choice has no label in ${quote(this.context.form.defaultLang)}, so its name is shown.`;
+      const message = `The choice has no label in ${quoteExcerpt(this.context.form.defaultLang)}, so its name is shown.`;
       this.context.log.addWarning(this.getLocation(row), message);
     }
     const entries = this.properties.flatMap(([name, { index }]) =>
@@ -132,7 +132,7 @@ export class ChoiceReader {
           "An earlier row of the list has this name, so the two are one choice.",
         );
       } else {
-        const message = `Row ${first.row.rowNumber} also has the name ${quote(choice.value)}, so answers could not tell the two choices apart.`;
+        const message = `Row ${first.row.rowNumber} also has the name ${quoteExcerpt(choice.value)}, so answers could not tell the two choices apart.`;
         log.addError(this.getLocation(row), message, "The later choice is left out.");
       }
     }

@@ -9,7 +9,7 @@ import {
   type Token,
 } from "@cairnfield/form-engine/authoring";
 import type { DataTables } from "../data-tables.ts";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import type { OutlineEntry } from "../questions/outline.ts";
 import { replaceReferences } from "../text/text-references.ts";
 import type { ReferenceResolver } from "./reference-resolver.ts";
@@ -81,7 +81,7 @@ function describeSyntaxError(
   { message, position }: { message: string; position: number },
 ): string {
   const excerpt = source.slice(Math.max(0, position - EXCERPT_LENGTH), position + EXCERPT_LENGTH);
-  return `cannot be read near ${quote(excerpt)}: ${message}.`;
+  return `cannot be read near ${quoteExcerpt(excerpt)}: ${message}.`;
 }
 
 function getLiteralText(node: ExpressionNode | undefined): string | undefined {

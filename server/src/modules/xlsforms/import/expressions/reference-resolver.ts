@@ -1,6 +1,6 @@
 import { getOrCreateValue, groupItems } from "@cairnfield/form-engine/authoring";
 import { closest, distance } from "fastest-levenshtein";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import { hasAnswer, type QuestionNames } from "../questions/names.ts";
 import type { OutlineEntry } from "../questions/outline.ts";
 
@@ -14,7 +14,10 @@ type Scope = OutlineEntry | undefined;
 type Resolution = { name: string; cause?: undefined } | { name?: undefined; cause: string };
 
 /** Keeps the candidates that meet `isPreferred`, unless none does. */
-function prefer(candidates: OutlineEntry[], isPreferred: (entry: OutlineEntry) => boolean): OutlineEntry[] {
+function filterPreferred(
+  candidates: OutlineEntry[],
+  isPreferred: (entry: OutlineEntry) => boolean,
+): OutlineEntry[] {
   const preferred = candidates.filter(isPreferred);
   return preferred.length > 0 ? preferred : candidates;
 }
@@ -63,7 +66,7 @@ export class ReferenceResolver {
     if (!otherEntry) return { name: this.names.getName(entry) };
     const rowNumbers = `${entry.row.rowNumber} and ${otherEntry.row.rowNumber}`;
     return {
-      cause: `refers to ${quote(sourceName)}, but rows ${rowNumbers} both have that name. Rename one.`,
+      cause: `refers to ${quoteExcerpt(sourceName)}, but rows ${rowNumbers} both have that name. Rename one.`,
     };
   }
 
@@ -74,14 +77,14 @@ export class ReferenceResolver {
     for (let scope = startScope; ; scope = scope.parent) {
       const scopeEntries = entriesByScope.get(scope) ?? [];
       const matches = scopeEntries.filter((entry) => hasAncestorNames(entry, ancestorNames));
-      if (matches.length > 0) return prefer(matches, ({ parent }) => parent === scope);
+      if (matches.length > 0) return filterPreferred(matches, ({ parent }) => parent === scope);
       if (!scope) return scopeEntries;
     }
   }
 
   private indexByScope(sourceName: string): Map<Scope, OutlineEntry[]> {
     const entriesByScope = new Map<Scope, OutlineEntry[]>();
-    for (const entry of prefer(this.entriesByName.get(sourceName) ?? [], hasAnswer)) {
+    for (const entry of filterPreferred(this.entriesByName.get(sourceName) ?? [], hasAnswer)) {
       for (let child: Scope = entry; child; child = child.parent) {
         getOrCreateValue(entriesByScope, child.parent, () => []).push(entry);
       }
@@ -90,7 +93,7 @@ export class ReferenceResolver {
   }
 
   private describeUnknownName(sourceName: string): string {
-    const cause = `refers to ${quote(sourceName)}, which is not a question in the form.`;
+    const cause = `refers to ${quoteExcerpt(sourceName)}, which is not a question in the form.`;
     if (this.suggestionCount === MAX_SUGGESTION_COUNT) return cause;
     this.suggestionCount += 1;
     const knownNames = [...this.entriesByName.keys()];
@@ -98,6 +101,6 @@ export class ReferenceResolver {
     const similarName =
       knownNames.find((name) => name.toLowerCase() === sourceName.toLowerCase()) ??
       (distance(sourceName, closestName) <= MAX_MISSPELLING_DISTANCE ? closestName : undefined);
-    return similarName ? `${cause} Did you mean ${quote(similarName)}?` : cause;
+    return similarName ? `${cause} Did you mean ${quoteExcerpt(similarName)}?` : cause;
   }
 }

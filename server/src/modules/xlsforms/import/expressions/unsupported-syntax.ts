@@ -1,5 +1,5 @@
 import { findFunction, type Token } from "@cairnfield/form-engine/authoring";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 
 function describeCall(name: string, firstArgument: Token | undefined): string | undefined {
   const argumentText = firstArgument?.kind === "string" ? firstArgument.text : "";
@@ -20,7 +20,7 @@ export function listUnsupportedSyntax(tokens: Token[]): string[] {
     const callCause = isCall ? describeCall(text, tokens[index + 2]) : undefined;
     if (callCause) causes.add(callCause);
     if (kind === "reference" && text.includes("last-saved#")) {
-      causes.add(`reads the previous response with ${quote(text)}, which is not supported.`);
+      causes.add(`reads the previous response with ${quoteExcerpt(text)}, which is not supported.`);
     }
   });
   const hasLookup = tokens.some(({ text }) => text === "instance");

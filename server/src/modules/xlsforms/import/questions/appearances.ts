@@ -1,6 +1,6 @@
 import { hasAppearance, type LocalizedText, type Question, type QuestionType } from "@cairnfield/form-engine";
 import { splitWords } from "@cairnfield/form-engine/authoring";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import type { QuestionDraft } from "./question-draft.ts";
 
 export const HIDDEN_APPEARANCE = "hidden";
@@ -53,7 +53,7 @@ function convertWord(word: string, draft: QuestionDraft): string[] {
   if (supportedWords.includes(lowercaseWord)) return [lowercaseWord];
   const message = lowercaseWord.startsWith("ex:")
     ? "The app opens no other app, so the answer is entered by hand."
-    : `The appearance ${quote(word)} has no effect here.`;
+    : `The appearance ${quoteExcerpt(word)} has no effect here.`;
   draft.addWarning("appearance", message);
   return [word];
 }

@@ -7,7 +7,7 @@ import {
   splitWords,
   toText,
 } from "@cairnfield/form-engine/authoring";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import { parseDateText } from "./date-text.ts";
 
 /** What a `default` cell holds. */
@@ -38,14 +38,14 @@ function parseNumberCell(cell: string, question: Question): DefaultCell {
   const expected = question.type === "integer" ? "a whole number" : "a number that the question accepts";
   return {
     kind: "invalid",
-    cause: `is ${quote(cell)}, which is not ${expected}. Use no thousands separator.`,
+    cause: `is ${quoteExcerpt(cell)}, which is not ${expected}. Use no thousands separator.`,
   };
 }
 
 function parseLiteralCell(cell: string, question: Question): DefaultCell {
   const createInvalid = (example: string): DefaultCell => ({
     kind: "invalid",
-    cause: `is ${quote(cell)}, which is invalid or ambiguous. Write it like ${example}.`,
+    cause: `is ${quoteExcerpt(cell)}, which is invalid or ambiguous. Write it like ${example}.`,
   });
   switch (question.type) {
     case "integer":

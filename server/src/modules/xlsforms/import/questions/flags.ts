@@ -1,4 +1,4 @@
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import { parseBoolean } from "./booleans.ts";
 import type { QuestionDraft } from "./question-draft.ts";
 
@@ -8,8 +8,8 @@ function readFlag(draft: QuestionDraft, column: string, effect: string): true | 
   if (flag === undefined) {
     const isCondition = /[$(=<>]/.test(cell);
     const cause = isCondition
-      ? `is the condition ${quote(cell)}, but only yes or no is supported`
-      : `is ${quote(cell)}, not yes or no`;
+      ? `is the condition ${quoteExcerpt(cell)}, but only yes or no is supported`
+      : `is ${quoteExcerpt(cell)}, not yes or no`;
     draft.addError(column, `The ${column} of ${draft.getQuotedName()} ${cause}.`, effect);
   }
   return flag === true ? true : undefined;

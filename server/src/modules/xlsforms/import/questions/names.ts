@@ -1,6 +1,6 @@
 import { MAX_QUESTION_NAME_LENGTH, NAME_PATTERN_SOURCE } from "@cairnfield/form-engine/authoring";
 import { allocateUniqueName } from "../../../datasets/unique-names.ts";
-import { quote, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import type { Table } from "../sheets/table.ts";
 import { getBlockName, type OutlineEntry } from "./outline.ts";
 
@@ -53,7 +53,10 @@ export class QuestionNames {
       this.namesByEntry.set(entry, name);
       if (entry.sourceName === "" && !hasAnswer(entry)) continue;
       const cause = describeRenameCause(entry.sourceName, ownersByName.get(entry.sourceName));
-      log.addWarning(survey.getLocation(entry.row, "name"), `${cause}, so this row is named ${quote(name)}.`);
+      log.addWarning(
+        survey.getLocation(entry.row, "name"),
+        `${cause}, so this row is named ${quoteExcerpt(name)}.`,
+      );
     }
   }
 
@@ -63,6 +66,6 @@ export class QuestionNames {
 }
 
 function describeRenameCause(sourceName: string, owner: OutlineEntry | undefined): string {
-  if (owner) return `Row ${owner.row.rowNumber} also has the name ${quote(sourceName)}`;
-  return sourceName === "" ? "The name is missing" : `${quote(sourceName)} is not a valid name`;
+  if (owner) return `Row ${owner.row.rowNumber} also has the name ${quoteExcerpt(sourceName)}`;
+  return sourceName === "" ? "The name is missing" : `${quoteExcerpt(sourceName)} is not a valid name`;
 }

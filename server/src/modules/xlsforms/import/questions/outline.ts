@@ -1,6 +1,6 @@
 import { MAX_QUESTION_COUNT } from "@cairnfield/form-engine";
 import { createInvalidFileError } from "../../../../imports/text-file.ts";
-import { quote, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import type { Table } from "../sheets/table.ts";
 import type { SheetRow } from "../sheets/workbook-reader.ts";
 import { parseBoolean } from "./booleans.ts";
@@ -48,7 +48,7 @@ function readRowType(survey: Table, row: SheetRow, log: IssueLog): RowType | und
 }
 
 function describeBlock(entry: OutlineEntry): string {
-  return `${getBlockName(entry) ?? ""} ${quote(entry.sourceName)} of row ${entry.row.rowNumber}`;
+  return `${getBlockName(entry) ?? ""} ${quoteExcerpt(entry.sourceName)} of row ${entry.row.rowNumber}`;
 }
 
 function checkEndRow(
@@ -59,7 +59,7 @@ function checkEndRow(
   log: IssueLog,
 ): void {
   const location = survey.getLocation(row, "type");
-  const typeText = quote(survey.getCell(row, "type"));
+  const typeText = quoteExcerpt(survey.getCell(row, "type"));
   if (!block) {
     log.addError(location, `${typeText} has no “begin ${blockName}” above it.`, "The row is ignored.");
   } else if (getBlockName(block) !== blockName) {
@@ -97,7 +97,8 @@ export function readOutline(survey: Table, log: IssueLog): OutlineEntry[] {
     }
   }
   assertQuestionCount(entries.length);
-  if (entries.length === 0) throw createInvalidFileError(`sheet ${quote(survey.name)} has no questions`);
+  if (entries.length === 0)
+    throw createInvalidFileError(`sheet ${quoteExcerpt(survey.name)} has no questions`);
 
   for (; openBlock; openBlock = openBlock.parent) {
     const message = `The ${describeBlock(openBlock)} has no “end ${getBlockName(openBlock) ?? ""}”.`;

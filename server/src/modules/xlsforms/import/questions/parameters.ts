@@ -1,5 +1,5 @@
 import { DEFAULT_RANGE } from "@cairnfield/form-engine";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import type { QuestionDraft } from "./question-draft.ts";
 
 /** A comma separates parameters, except between digits, where it is a decimal comma. */
@@ -15,7 +15,7 @@ export function readParameters(draft: QuestionDraft): Map<string, string> {
   const parameters = new Map<string, string>();
   for (const [text, key = "", value = ""] of draft.getCell("parameters").matchAll(PARAMETER_PATTERN)) {
     if (usedKeys.includes(key.toLowerCase())) parameters.set(key.toLowerCase(), value);
-    else draft.addWarning("parameters", `The parameter ${quote(text)} has no effect here.`);
+    else draft.addWarning("parameters", `The parameter ${quoteExcerpt(text)} has no effect here.`);
   }
   return parameters;
 }

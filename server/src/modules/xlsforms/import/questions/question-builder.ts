@@ -7,7 +7,7 @@ import {
 import { formatReference, quoteText } from "@cairnfield/form-engine/authoring";
 import { OTHER_VALUE, type ChoiceLists } from "../choices/choice-lists.ts";
 import type { ExpressionContext } from "../expressions/convert-expression.ts";
-import { quote, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import type { Table } from "../sheets/table.ts";
 import type { FormLanguages } from "../text/languages.ts";
 import { createTextReader, type TextReader } from "../text/text-reader.ts";
@@ -52,7 +52,7 @@ function applyType(draft: QuestionDraft, { defaultLang }: FormLanguages): void {
   if (rowType.kind === "begin" && rowType.blockName !== "group" && rowType.blockName !== "repeat") {
     draft.reject(
       "type",
-      `The type ${quote(draft.getCell("type"))} is not supported. Use a group or a repeat.`,
+      `The type ${quoteExcerpt(draft.getCell("type"))} is not supported. Use a group or a repeat.`,
     );
   }
   if (rowType.kind !== "plain") return;
@@ -96,7 +96,7 @@ function checkLabel(draft: QuestionDraft, { defaultLang }: FormLanguages): void 
   const hasText = (texts: LocalizedText = {}): boolean => Object.hasOwn(texts, defaultLang);
   const needsText = !["calculate", "group", "repeat"].includes(question.type) && !isInvisible(question);
   if (needsText && !draft.isRejected && !hasText(question.labels) && !hasText(question.hints)) {
-    draft.addWarning("label", `The question has no label in ${quote(defaultLang)}.`);
+    draft.addWarning("label", `The question has no label in ${quoteExcerpt(defaultLang)}.`);
   }
 }
 

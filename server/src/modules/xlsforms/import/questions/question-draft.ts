@@ -1,5 +1,5 @@
 import type { Question } from "@cairnfield/form-engine";
-import { quote, type CellLocation, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type CellLocation, type IssueLog } from "../issue-log.ts";
 import type { Table } from "../sheets/table.ts";
 import type { OutlineEntry } from "./outline.ts";
 
@@ -48,7 +48,7 @@ export class QuestionDraft {
 
   /** The name as a message spells it. */
   getQuotedName(): string {
-    return quote(this.entry.sourceName || this.question.name);
+    return quoteExcerpt(this.entry.sourceName || this.question.name);
   }
 
   addWarning(column: string, message: string): void {

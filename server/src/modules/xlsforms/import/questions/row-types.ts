@@ -1,6 +1,6 @@
 import type { Question, QuestionType } from "@cairnfield/form-engine";
 import { distance } from "fastest-levenshtein";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import { toLookupKey } from "../sheets/headers.ts";
 
 interface PlainType {
@@ -128,14 +128,14 @@ function parseSelectType(text: string): RowType | undefined {
   if (listName.startsWith("${")) {
     return {
       kind: "unsupported",
-      cause: `${quote(text)} takes its choices from a repeat’s answers, which is not supported.`,
+      cause: `${quoteExcerpt(text)} takes its choices from a repeat’s answers, which is not supported.`,
     };
   }
   const isFile = /file$/i.test(source) || /\.(?:csv|xml|geojson)$/i.test(listName);
   if (isFile && /\.(?:xml|geojson)$/i.test(listName)) {
     return {
       kind: "unsupported",
-      cause: `${quote(text)} is not supported: choices can come only from a CSV file.`,
+      cause: `${quoteExcerpt(text)} is not supported: choices can come only from a CSV file.`,
     };
   }
   return {
@@ -148,14 +148,14 @@ function parseSelectType(text: string): RowType | undefined {
 }
 
 function describeUnknownType(text: string): string {
-  if (UNSUPPORTED_TYPE_PATTERN.test(text)) return `The type ${quote(text)} is not supported.`;
+  if (UNSUPPORTED_TYPE_PATTERN.test(text)) return `The type ${quoteExcerpt(text)} is not supported.`;
   if (/^select[ _]?(?:one|multiple)\w*$/i.test(text))
-    return `The type ${quote(text)} needs the name of a choice list.`;
+    return `The type ${quoteExcerpt(text)} needs the name of a choice list.`;
   const [firstWord = ""] = text.toLowerCase().split(" ");
   const similarName = ["select_one", "select_multiple", ...TYPES_BY_KEY.keys()].find(
     (name) => distance(firstWord, name) <= MAX_MISSPELLING_DISTANCE,
   );
-  return `The type ${quote(text)} is unknown.${similarName ? ` Did you mean ${quote(similarName)}?` : ""}`;
+  return `The type ${quoteExcerpt(text)} is unknown.${similarName ? ` Did you mean ${quoteExcerpt(similarName)}?` : ""}`;
 }
 
 export function parseRowType(cell: string): RowType {

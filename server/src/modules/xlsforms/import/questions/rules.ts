@@ -2,7 +2,7 @@ import type { ChoiceList, QuestionType } from "@cairnfield/form-engine";
 import { isComputableType, isSelectType } from "@cairnfield/form-engine/authoring";
 import { quoteBareValues } from "../choices/choice-filters.ts";
 import { convertExpression, type ExpressionContext } from "../expressions/convert-expression.ts";
-import { quote } from "../issue-log.ts";
+import { quoteExcerpt } from "../issue-log.ts";
 import { parseBoolean } from "./booleans.ts";
 import { parseDefaultCell } from "./default-values.ts";
 import { RULES, type QuestionDraft, type RuleField } from "./question-draft.ts";
@@ -49,14 +49,17 @@ function applyDefault(
   const defaultCell = parseDefaultCell(cell, draft.question, list);
   switch (defaultCell.kind) {
     case "expression":
-      return applyExpression(draft, "defaultValue", cell, context);
+      applyExpression(draft, "defaultValue", cell, context);
+      break;
     case "invalid":
-      return draft.rejectRule("defaultValue", [defaultCell.cause]);
+      draft.rejectRule("defaultValue", [defaultCell.cause]);
+      break;
     case "unknown_choice":
-      return draft.addWarning(
+      draft.addWarning(
         "default",
-        `The default ${quote(cell)} is not the name of a choice, so nothing is preselected.`,
+        `The default ${quoteExcerpt(cell)} is not the name of a choice, so nothing is preselected.`,
       );
+      break;
     case "literal":
       draft.question.defaultValue = defaultCell.source;
   }

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import { createInvalidFileError } from "../../../../imports/text-file.ts";
-import { quote, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import {
   CHOICES_FORMAT,
   isMediaHeader,
@@ -44,7 +44,7 @@ function findDataSheet(sheet: Sheet): Sheet | undefined {
 }
 
 function describeHeader({ requiredFields }: SheetFormat): string {
-  return (requiredFields.length > 0 ? requiredFields : ["form_title"]).map(quote).join(" and ");
+  return (requiredFields.length > 0 ? requiredFields : ["form_title"]).map(quoteExcerpt).join(" and ");
 }
 
 function readOptionalTable(sheet: Sheet | undefined, format: SheetFormat, log: IssueLog): Table | undefined {
@@ -70,16 +70,19 @@ function reportUnknownSurveyColumn(survey: Table, column: Column, log: IssueLog)
       "Pictures, sound and video are not shown with questions, so this column is ignored.",
     );
   } else if (similarField) {
-    const message = `The column ${quote(column.header)} is unknown. If it means ${quote(similarField)}, rename it.`;
+    const message = `The column ${quoteExcerpt(column.header)} is unknown. If it means ${quoteExcerpt(similarField)}, rename it.`;
     log.addError(location, message, "The column is ignored.");
   } else {
-    log.addWarning(location, `The column ${quote(column.header)} has no effect here, so it is ignored.`);
+    log.addWarning(
+      location,
+      `The column ${quoteExcerpt(column.header)} has no effect here, so it is ignored.`,
+    );
   }
 }
 
 function readSurveyTable(sheet: Sheet | undefined, sheets: Sheet[], log: IssueLog): Table {
   if (!sheet) {
-    const sheetNames = sheets.map(({ name }) => quote(name)).join(", ");
+    const sheetNames = sheets.map(({ name }) => quoteExcerpt(name)).join(", ");
     throw createInvalidFileError(
       `workbook is not an XLSForm: it has no sheet named “survey”, only ${sheetNames}`,
     );
@@ -87,7 +90,7 @@ function readSurveyTable(sheet: Sheet | undefined, sheets: Sheet[], log: IssueLo
   const survey = findTable(sheet, SURVEY_FORMAT);
   if (!survey) {
     throw createInvalidFileError(
-      `sheet ${quote(sheet.name)} has no header row with ${describeHeader(SURVEY_FORMAT)}`,
+      `sheet ${quoteExcerpt(sheet.name)} has no header row with ${describeHeader(SURVEY_FORMAT)}`,
     );
   }
   checkTable(survey, ({ field }) => field !== undefined, log);

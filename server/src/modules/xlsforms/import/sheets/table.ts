@@ -1,4 +1,4 @@
-import { quote, type CellLocation, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type CellLocation, type IssueLog } from "../issue-log.ts";
 import { isTextField, parseHeader, toLookupKey, type HeaderMeaning, type SheetFormat } from "./headers.ts";
 import type { Sheet, SheetRow } from "./workbook-reader.ts";
 
@@ -94,7 +94,7 @@ function reportFaultyCells(table: Table, isRead: (column: Column) => boolean, lo
       if (!column) continue;
       log.addError(
         { sheet: table.name, row: rowNumber, column: column.header },
-        `The cell holds ${quote(text)}, which has no value. Correct it in the spreadsheet and save again.`,
+        `The cell holds ${quoteExcerpt(text)}, which has no value. Correct it in the spreadsheet and save again.`,
         "The cell counts as empty.",
       );
     }
@@ -113,7 +113,7 @@ export function checkTable(table: Table, isRead: (column: Column) => boolean, lo
     if (header === "") {
       log.addWarning(table.getColumnLocation(column), `Column ${index + 1} has no header, so it is ignored.`);
     } else if (earlierHeader !== undefined && isRead(column) && !isTextField(field)) {
-      const message = `The column ${quote(header)} repeats the earlier column ${quote(earlierHeader)}. Merge them.`;
+      const message = `The column ${quoteExcerpt(header)} repeats the earlier column ${quoteExcerpt(earlierHeader)}. Merge them.`;
       log.addError(table.getColumnLocation(column), message, "The later column is ignored.");
     } else {
       headersByMeaning.set(meaning, header);

@@ -8,6 +8,14 @@ const COMPOUND_FILE_SIGNATURE = Buffer.from("d0cf11e0a1b11ae1", "hex");
 const WORKBOOK_ENTRY_PATTERN = /^xl\/workbook\.(?:xml|bin)$|^content\.xml$/i;
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
+interface NumberFormats {
+  is_date(format: string): boolean;
+  format(format: string | number, value: number, options?: { date1904: boolean }): string;
+}
+
+// eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- SheetJS declares SSF as any.
+const numberFormats: NumberFormats = SSF;
+
 export interface SheetRow {
   /** From 1, as a spreadsheet shows it. */
   rowNumber: number;
@@ -48,9 +56,9 @@ function parseWorkbook(content: Uint8Array): WorkBook {
 }
 
 function formatNumberCell(value: number, format: string, date1904: boolean): string {
-  if (!SSF.is_date(format)) return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  if (!numberFormats.is_date(format)) return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
   const dateFormat = Number.isInteger(value) ? "yyyy-mm-dd" : 'yyyy-mm-dd"T"hh:mm:ss';
-  return SSF.format(value < 1 ? "hh:mm" : dateFormat, value, { date1904 });
+  return numberFormats.format(value < 1 ? "hh:mm" : dateFormat, value, { date1904 });
 }
 
 /** U+0000 and lone surrogates cannot be stored in jsonb. */
@@ -68,7 +76,7 @@ function readRow(cells: (CellObject | undefined)[], rowNumber: number, date1904:
     } else if (typeof value === "number") {
       row.cells[columnIndex] = formatNumberCell(value, String(format), date1904);
       if (String(format).includes("%"))
-        (row.displayTexts ??= new Map()).set(columnIndex, SSF.format(format, value));
+        (row.displayTexts ??= new Map()).set(columnIndex, numberFormats.format(format, value));
     } else if (typeof value === "boolean") {
       row.cells[columnIndex] = value ? "TRUE" : "FALSE";
     } else if (typeof value === "string" && value.trim() !== "") {

@@ -1,5 +1,5 @@
 import { isSameLanguage } from "@cairnfield/form-engine";
-import { quote, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import type { Settings } from "../settings.ts";
 import { isTextField, toLookupKey } from "../sheets/headers.ts";
 import type { Table } from "../sheets/table.ts";
@@ -63,7 +63,7 @@ export function readLanguages(
     return { languages: [defaultLang, ...languages], defaultLang };
   }
   if (defaultLanguage) {
-    const message = `No column is in ${quote(defaultLanguage.value)}, so the default language is ${quote(firstLanguage)}.`;
+    const message = `No column is in ${quoteExcerpt(defaultLanguage.value)}, so the default language is ${quoteExcerpt(firstLanguage)}.`;
     log.addWarning(defaultLanguage.location, message);
   }
   return { languages, defaultLang: firstLanguage };

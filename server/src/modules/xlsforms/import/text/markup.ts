@@ -17,13 +17,13 @@ const LINE_TAG_PATTERN = /^(?:blockquote|div|h[1-6]|hr|ol|p|pre|table|tr|ul)$/i;
 const LOSSLESS_TAG_PATTERN = /^<\/?(?:b|strong|i|em|br|p|div|li|ul|html|body)\s*\/?>$/i;
 
 /** A delimiter must touch the text that it styles, and does not span lines. */
-function emphasize(text: string, delimiter: string): string {
+function addEmphasis(text: string, delimiter: string): string {
   return text.replace(/\S(?:.*\S)?/g, (line) => delimiter + line + delimiter);
 }
 
 function convertEmphasis(_element: string, tagName: string, content: string): string {
-  if (/^h/i.test(tagName)) return `<p>${emphasize(content, "**")}</p>`;
-  return emphasize(content, /^(?:i|em)$/i.test(tagName) ? "*" : "**");
+  if (/^h/i.test(tagName)) return `<p>${addEmphasis(content, "**")}</p>`;
+  return addEmphasis(content, /^(?:i|em)$/i.test(tagName) ? "*" : "**");
 }
 
 function convertLink(label: string, url: string): string {

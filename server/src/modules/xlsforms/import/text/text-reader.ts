@@ -1,5 +1,5 @@
 import { isSameLanguage, type LocalizedText } from "@cairnfield/form-engine";
-import { quote, type IssueLog } from "../issue-log.ts";
+import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import type { Column, Table } from "../sheets/table.ts";
 import type { SheetRow } from "../sheets/workbook-reader.ts";
 import { findLanguage, type FormLanguages } from "./languages.ts";
@@ -49,7 +49,7 @@ function listSubstitutes(
       filledColumns.find((candidate) => isSameLanguage(candidate.language ?? "", language)) ??
       (language === form.defaultLang ? filledColumns[0] : undefined);
     if (!column) return [];
-    const message = `The sheet has no labels in ${quote(language)}, so ${quote(column.header)} is used for it.`;
+    const message = `The sheet has no labels in ${quoteExcerpt(language)}, so ${quoteExcerpt(column.header)} is used for it.`;
     log.addWarning({ ...table.getColumnLocation(column), row: table.headerRow.rowNumber }, message);
     return { column, language };
   });
@@ -79,7 +79,7 @@ export function createTextReader(
       else if (text !== "" && texts.get(language) !== text)
         log.addWarning(
           location,
-          `Another column has the text in ${quote(language)}, so this one is ignored.`,
+          `Another column has the text in ${quoteExcerpt(language)}, so this one is ignored.`,
         );
     }
     return Object.fromEntries(texts);
