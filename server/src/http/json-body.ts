@@ -6,6 +6,11 @@ const MAX_JSON_DEPTH = 64;
 const MAX_ARRAY_LENGTH = 250_000;
 const MAX_OBJECT_KEY_COUNT = 10_000;
 
+type JsonPath = (string | number)[];
+type BodyParser = (request: Request, response: Response) => Promise<unknown>;
+
+const parsersByLimit = new Map<number, BodyParser>();
+
 /** Iterates an array lazily: Object.entries takes seconds on a very long one. */
 export function iterateJsonEntries(value: object): Iterable<[string | number, unknown]> {
   return Array.isArray(value) ? value.entries() : Object.entries(value);
@@ -16,33 +21,45 @@ function isStorableString(text: string): boolean {
   return text.isWellFormed() && !text.includes("\u0000");
 }
 
-function assertEntryCount(container: object, path: string): void {
-  const [entryCount, maxEntryCount] = Array.isArray(container)
-    ? [container.length, MAX_ARRAY_LENGTH]
-    : [Object.keys(container).length, MAX_OBJECT_KEY_COUNT];
+function createValueError(path: JsonPath, message: string): ProblemError {
+  return new ProblemError("invalid_request", `${path.join(".")}: ${message}`);
+}
+
+function assertEntryCount(entryCount: number, maxEntryCount: number, path: JsonPath): void {
   if (entryCount > maxEntryCount) {
-    throw new ProblemError(
-      "invalid_request",
-      `${path}: ${entryCount} entries exceed the limit of ${maxEntryCount}`,
-    );
+    throw createValueError(path, `${entryCount} entries exceed the limit of ${maxEntryCount}`);
   }
 }
 
-function assertStorableJson(value: unknown, path: string, depth: number): void {
+/** `path` is a stack that the traversal shares, so that a valid body allocates no path. */
+function assertStorableJson(value: unknown, path: JsonPath): void {
   if (typeof value === "string" && !isStorableString(value)) {
-    throw new ProblemError("invalid_request", `${path}: contains U+0000 or a lone surrogate`);
+    throw createValueError(path, "contains U+0000 or a lone surrogate");
   }
   if (typeof value !== "object" || value === null) return;
-  if (depth > MAX_JSON_DEPTH) {
-    throw new ProblemError("invalid_request", `body: nesting exceeds MAX_JSON_DEPTH ${MAX_JSON_DEPTH}`);
+  if (path.length > MAX_JSON_DEPTH) {
+    throw createValueError(["body"], `nesting exceeds MAX_JSON_DEPTH ${MAX_JSON_DEPTH}`);
   }
-  assertEntryCount(value, path);
+  if (Array.isArray(value)) assertEntryCount(value.length, MAX_ARRAY_LENGTH, path);
+  else assertEntryCount(Object.keys(value).length, MAX_OBJECT_KEY_COUNT, path);
   for (const [key, child] of iterateJsonEntries(value)) {
     if (typeof key === "string" && !isStorableString(key)) {
-      throw new ProblemError("invalid_request", `${path}: a key contains U+0000 or a lone surrogate`);
+      throw createValueError(path, "a key contains U+0000 or a lone surrogate");
     }
-    assertStorableJson(child, `${path}.${key}`, depth + 1);
+    path.push(key);
+    assertStorableJson(child, path);
+    path.pop();
   }
+}
+
+function getParser(maxBodyBytes: number): BodyParser {
+  let parser = parsersByLimit.get(maxBodyBytes);
+  if (!parser) {
+    const middleware: RequestHandler = express.json({ limit: maxBodyBytes });
+    parser = promisify(middleware);
+    parsersByLimit.set(maxBodyBytes, parser);
+  }
+  return parser;
 }
 
 function mapParserError(error: unknown, maxBodyBytes: number): unknown {
@@ -68,12 +85,11 @@ export async function readJsonBody(
   if (!request.is("application/json")) {
     throw new ProblemError("unsupported_media_type", "expected a body with Content-Type application/json");
   }
-  const parseJson: RequestHandler = express.json({ limit: maxBodyBytes });
   try {
-    await promisify(parseJson)(request, response);
+    await getParser(maxBodyBytes)(request, response);
   } catch (error) {
     throw mapParserError(error, maxBodyBytes);
   }
-  assertStorableJson(request.body, "body", 1);
+  assertStorableJson(request.body, ["body"]);
   return request.body;
 }
