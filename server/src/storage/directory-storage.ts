@@ -5,7 +5,7 @@ import { dirname, join, resolve } from "node:path";
 import type { Readable } from "node:stream";
 import { CommandError } from "../cli/command.ts";
 import { describeError } from "../logger.ts";
-import type { ByteRange, FileStorage, StagedFile } from "./file-storage.ts";
+import { MissingFileError, type ByteRange, type FileStorage, type StagedFile } from "./file-storage.ts";
 
 // Inside the root directory, because a rename is atomic only within one file system.
 export const STAGING_DIRECTORY_NAME = ".staging";
@@ -41,12 +41,29 @@ class DirectoryStorage implements FileStorage {
   }
 
   async openFile(key: string, range?: ByteRange): Promise<Readable> {
-    const handle = await open(join(this.rootDirectory, key));
-    return handle.createReadStream(range);
+    try {
+      const handle = await open(join(this.rootDirectory, key));
+      return handle.createReadStream(range);
+    } catch (error) {
+      if (describeError(error).code !== "ENOENT") throw error;
+      await this.assertMounted();
+      throw new MissingFileError(key, { cause: error });
+    }
   }
 
-  deleteFile(key: string): Promise<void> {
-    return rm(join(this.rootDirectory, key), { force: true });
+  async deleteFile(key: string): Promise<void> {
+    await this.assertMounted();
+    await rm(join(this.rootDirectory, key), { force: true });
+  }
+
+  async deleteDirectory(prefix: string): Promise<void> {
+    await this.assertMounted();
+    await rm(join(this.rootDirectory, prefix), { recursive: true, force: true });
+  }
+
+  /** An unmounted volume leaves an empty directory, in which every file would appear to be deleted. */
+  private assertMounted(): Promise<void> {
+    return access(join(this.rootDirectory, STAGING_DIRECTORY_NAME));
   }
 
   private async commitFile(stagedPath: string, key: string): Promise<void> {
