@@ -1,9 +1,22 @@
 import { expect, test } from "vitest";
-import { getResponseTitle, listPages, type Question } from "../src/index.ts";
+import {
+  applyQuickCapture,
+  findFirstGeopoint,
+  getDraftAnswers,
+  getResponseTitle,
+  listPages,
+  type Question,
+} from "../src/index.ts";
 import { buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
 const SOURCE = buildQuestion("source", "text", { appearance: "hidden", defaultValue: "'phone'" });
+
+const GEOPOINTS = [
+  buildQuestion("origin", "geopoint", { appearance: "hidden" }),
+  buildQuestion("site", "geopoint"),
+];
+const FIX = { lat: 48, lon: -123, accuracyM: 5, source: "gps" } as const;
 
 function listPageNames(questions: Question[]) {
   const form = new FormScenario(questions);
@@ -51,4 +64,19 @@ test("it does not name the response", () => {
   form.setAnswer("owner", "Maya");
 
   expect(getResponseTitle(form.survey, form.state, "en")).toBe("Maya");
+});
+
+test("a visible geopoint locates the response before a hidden one", () => {
+  const { survey } = new FormScenario(GEOPOINTS);
+
+  expect(findFirstGeopoint(survey, { origin: { ...FIX, lat: 0 }, site: FIX })).toEqual(FIX);
+});
+
+test("quick capture puts the fix in the visible geopoint", () => {
+  const species = buildQuestion("species", "select_one", { choiceListId: "species" });
+  const { survey, state } = new FormScenario([species, ...GEOPOINTS], { quickCaptureFieldId: "species" });
+
+  const answers = getDraftAnswers(survey, applyQuickCapture(survey, state, "oak", FIX));
+
+  expect(answers).toEqual({ species: "oak", site: FIX });
 });

@@ -23,8 +23,11 @@ export function applyQuickCapture(
   }
   const state = setAnswer(survey, newState, { name: questionName }, choiceValue);
   const geopointQuestion = survey.rootQuestions.find(
-    ({ name, definition }) =>
-      definition.type === "geopoint" && !definition.readOnly && getQuestionState(state, { name }).isRelevant,
+    ({ name, definition, isDisplayed }) =>
+      definition.type === "geopoint" &&
+      isDisplayed &&
+      !definition.readOnly &&
+      getQuestionState(state, { name }).isRelevant,
   );
   return geopointQuestion ? setAnswer(survey, state, { name: geopointQuestion.name }, geopoint) : state;
 }
