@@ -45,6 +45,11 @@ export const responses = pgTable(
     completedAt: timestamp(TIMESTAMP_OPTIONS),
     deletedAt: timestamp(TIMESTAMP_OPTIONS),
     deletedBy: uuid().references(() => users.id),
+    /**
+     * Null until the cleanup job makes the deletion final. A "completed" row is a tombstone: it has no content,
+     * and keeps a late replay or edit from being stored as a new response.
+     */
+    purgeStatus: text().$type<"started" | "completed">(),
     ...revisionColumns,
     /** Lets a list limit its size before it reads any answers. */
     answersBytes: integer()
@@ -69,11 +74,17 @@ export const responses = pgTable(
     index("responses_deleted_index")
       .on(table.surveyId, table.receivedAt, table.id)
       .where(sql`${table.deletedAt} is not null`),
+    index("responses_pending_purge_index")
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null and ${table.purgeStatus} is distinct from 'completed'`),
   ],
 );
 
 /** A query that reads or counts responses for a client includes this. */
 export const IS_RESPONSE_UNDELETED = isNull(responses.deletedAt);
+
+/** A query that also matches deleted responses for a client includes this. */
+export const IS_RESPONSE_UNPURGED = isNull(responses.purgeStatus);
 
 /** The revisions that edits have replaced. */
 export const responseRevisions = pgTable(

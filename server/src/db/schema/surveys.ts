@@ -41,6 +41,8 @@ export const surveys = pgTable(
     /** Null while the survey is open. */
     closedAt: timestamp(TIMESTAMP_OPTIONS),
     deletedAt: timestamp(TIMESTAMP_OPTIONS),
+    /** Set by the cleanup job before it deletes anything, and never reset. It forbids a restore. */
+    isPurging: boolean().notNull().default(false),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull().defaultNow(),
   },
   (table) => [index().on(table.orgId)],

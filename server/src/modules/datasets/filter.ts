@@ -1,6 +1,6 @@
 import { and, between, eq, gte, inArray, isNotNull, isNull, lt, lte, or, sql, type SQL } from "drizzle-orm";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
-import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
+import { IS_RESPONSE_UNDELETED, IS_RESPONSE_UNPURGED, responses } from "../../db/schema/responses.ts";
 import { buildAnswerCondition } from "./answer-filter.ts";
 import type { Dataset } from "./dataset.ts";
 import type { BoundingBox, ResponseFilter } from "./schemas.ts";
@@ -39,7 +39,7 @@ export function buildIndexedConditions(dataset: Dataset, filter: ResponseFilter)
     eq(responses.surveyId, dataset.surveyId),
     // A version that was published after the dataset was built has no columns in it.
     lte(responses.surveyVersion, Math.max(...dataset.surveysByVersion.keys())),
-    isDeleted ? isNotNull(responses.deletedAt) : IS_RESPONSE_UNDELETED,
+    isDeleted ? and(isNotNull(responses.deletedAt), IS_RESPONSE_UNPURGED) : IS_RESPONSE_UNDELETED,
     from === undefined ? undefined : gte(getDateColumn(filter), new Date(from)),
     before === undefined ? undefined : lt(getDateColumn(filter), new Date(before)),
     userIds && buildAuthorCondition(userIds),

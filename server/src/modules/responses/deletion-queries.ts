@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
-import { RESTORE_PERIOD_MS } from "../surveys/queries.ts";
+import { IS_RESPONSE_UNDELETED, IS_RESPONSE_UNPURGED, responses } from "../../db/schema/responses.ts";
+import { getRestoreCutoff } from "../surveys/queries.ts";
 
 /** Returns how many it deleted. A response that is already deleted keeps its `deletedAt`. */
 export async function markResponsesDeleted(
@@ -17,14 +17,14 @@ export async function markResponsesDeleted(
   return rowCount ?? 0;
 }
 
-/** Returns how many it restored, which excludes those deleted more than `RESTORE_PERIOD_MS` before `now`. */
+/** Returns how many it restored, which excludes those whose restore period has ended. */
 export async function markResponsesRestored(
   database: Database,
   surveyId: string,
   responseIds: string[],
   now: Date,
 ): Promise<number> {
-  const isRestorable = gt(responses.deletedAt, new Date(now.getTime() - RESTORE_PERIOD_MS));
+  const isRestorable = and(gt(responses.deletedAt, getRestoreCutoff(now)), IS_RESPONSE_UNPURGED);
   const { rowCount } = await database
     .update(responses)
     .set({ deletedAt: null, deletedBy: null })

@@ -2,7 +2,7 @@ import { and, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
-import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
+import { IS_RESPONSE_UNDELETED, IS_RESPONSE_UNPURGED, responses } from "../../db/schema/responses.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import type { AttachmentDeclaration } from "../attachments/schemas.ts";
 import type { User } from "../users/schemas.ts";
@@ -19,7 +19,7 @@ function isResponseOwnedBy(user: User): SQL | undefined {
 
 /** Matches a deleted response too: an admin restores it, and its author can resend it as a new one. */
 export function isResponseVisibleTo(user: User): SQL | undefined {
-  return and(isResponseOwnedBy(user), IS_SURVEY_UNDELETED);
+  return and(isResponseOwnedBy(user), IS_SURVEY_UNDELETED, IS_RESPONSE_UNPURGED);
 }
 
 /** Subtracts the deleted ones, because testing each row's `deletedAt` would rule out an index-only scan. */

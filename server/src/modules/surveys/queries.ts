@@ -1,5 +1,5 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { and, eq, gt, isNotNull, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, isNotNull, not, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
@@ -7,7 +7,7 @@ import type { User } from "../users/schemas.ts";
 import { WEBHOOK_IDS } from "../webhooks/event-queries.ts";
 import type { Survey, SurveySummary } from "./schemas.ts";
 
-export const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 type SurveyRow = typeof surveys.$inferSelect;
 
@@ -114,9 +114,14 @@ export async function updateSurvey(
   await database.update(surveys).set(changes).where(eq(surveys.id, surveyId));
 }
 
+/** A survey or response that was deleted at or before the returned time cannot be restored. */
+export function getRestoreCutoff(now: Date): Date {
+  return new Date(now.getTime() - RESTORE_PERIOD_MS);
+}
+
 /** A condition that also matches a deleted survey, while it can be restored. */
 export function isSurveyRetained(now: Date): SQL | undefined {
-  return or(IS_SURVEY_UNDELETED, gt(surveys.deletedAt, new Date(now.getTime() - RESTORE_PERIOD_MS)));
+  return or(IS_SURVEY_UNDELETED, and(gt(surveys.deletedAt, getRestoreCutoff(now)), not(surveys.isPurging)));
 }
 
 /** Keeps the time of an earlier deletion. Returns false if the organization retains no such survey. */
