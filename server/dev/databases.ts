@@ -19,7 +19,7 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.href;
 }
 
-async function executeMaintenanceStatement(databaseUrl: string, statement: SQL): Promise<void> {
+export async function executeMaintenanceStatement(databaseUrl: string, statement: SQL): Promise<void> {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
   await runWithConnection(maintenanceUrl, (database) => database.execute(statement));
 }

@@ -2,6 +2,7 @@ import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { on } from "node:events";
 import { createInterface, type Interface } from "node:readline";
 import { text } from "node:stream/consumers";
+import { fileURLToPath } from "node:url";
 import { z } from "zod";
 
 type Environment = Record<string, string>;
@@ -14,11 +15,14 @@ export interface ServerProcess {
   exitCode: Promise<number | null>;
 }
 
+/** Two static pages, so that a test or benchmark needs no build of the website. */
+export const TEST_WEBSITE_DIRECTORY = fileURLToPath(new URL("../test/support/website", import.meta.url));
+
 const listeningLogSchema = z.object({ address: z.object({ port: z.int() }) });
 
 function spawnEntryPoint(nodeArguments: string[], environment: Environment): ChildProcessWithoutNullStreams {
   return spawn(process.execPath, ["--preserve-symlinks", "--import", "tsx", ...nodeArguments], {
-    env: { HOST: "127.0.0.1", PORT: "0", ...environment },
+    env: { HOST: "127.0.0.1", PORT: "0", WEBSITE_DIRECTORY: TEST_WEBSITE_DIRECTORY, ...environment },
   });
 }
 

@@ -1,9 +1,9 @@
 import express, { type Express } from "express";
-import helmet from "helmet";
 import type { AppDependencies } from "./dependencies.ts";
 import { createErrorHandler, rejectUnknownRoute } from "./http/error-handler.ts";
 import { createProxyWarning } from "./http/proxy-warning.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
+import { createSecurityHeaders } from "./http/security-headers.ts";
 import { routes } from "./routes.ts";
 import { createServices } from "./services.ts";
 import { WEBSITE_PATH } from "./website/paths.ts";
@@ -17,7 +17,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.disable("etag");
   app.use(createRequestLogger(logger));
   app.use(createProxyWarning(logger));
-  app.use(helmet({ strictTransportSecurity: new URL(config.PUBLIC_URL).protocol === "https:" }));
+  app.use(createSecurityHeaders(config.PUBLIC_URL));
 
   for (const route of routes) {
     app[route.method](route.path, (request, response) => {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { CommandError } from "./cli/command.ts";
 import { DEFAULT_MAX_ZOOM, MAX_ZOOM, tileTemplateSchema } from "./modules/layers/schemas.ts";
 import { DEFAULT_MEDIA_DIRECTORY, DEFAULT_WEBSITE_DIRECTORY } from "./paths.ts";
+import { hasS3Setting, s3SettingsSchema, type S3Settings } from "./storage/s3-settings.ts";
 
 export const DEFAULT_PORT = 4000;
 const MAX_PORT = 65_535;
@@ -28,6 +29,15 @@ const databaseConfigSchema = z.object({
   }),
 });
 
+// The website, its cookie and the public form's links need the root of a host.
+const publicUrlSchema = z
+  .url({ protocol: /^https?$/, error: "expected the server's https:// or http:// URL" })
+  .transform((url) => new URL(url.replace(/\/+$/, "")))
+  .refine((url) => url.href === `${url.origin}/`, {
+    error: "expected a scheme, host and optional port, with no path, query or credentials",
+  })
+  .transform((url) => url.origin);
+
 const flagSchema = z.stringbool({ error: "expected true or false" }).default(false);
 
 const mapSettingsSchema = z.object({
@@ -44,9 +54,7 @@ const mapSettingsSchema = z.object({
 
 const serverConfigSchema = databaseConfigSchema.extend({
   ...mapSettingsSchema.shape,
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: "expected the server's https:// or http:// URL" })
-    .overwrite((url) => url.replace(/\/+$/, "")),
+  PUBLIC_URL: publicUrlSchema,
   HOST: z
     .union([z.ipv6(), z.hostname()], { error: "expected an IP address or host name" })
     .default("127.0.0.1"),
@@ -63,7 +71,8 @@ const serverConfigSchema = databaseConfigSchema.extend({
   OUTBOUND_ALLOWED_HOSTS: commaSeparatedListSchema.pipe(z.array(outboundHostSchema)).default([]),
 });
 
-export type ServerConfig = z.output<typeof serverConfigSchema>;
+/** With `s3`, media is stored in that bucket and MEDIA_DIRECTORY is unused. */
+export type ServerConfig = z.output<typeof serverConfigSchema> & { s3?: S3Settings };
 export type MapConfig = z.output<typeof mapSettingsSchema> & Pick<ServerConfig, "PUBLIC_URL">;
 type Settings = Record<string, string | undefined>;
 
@@ -84,5 +93,6 @@ export function parseDatabaseUrl(environment: Settings): string {
 }
 
 export function parseServerConfig(environment: Settings): ServerConfig {
-  return parseSettings(serverConfigSchema, environment);
+  const config = parseSettings(serverConfigSchema, environment);
+  return hasS3Setting(environment) ? { ...config, s3: parseSettings(s3SettingsSchema, environment) } : config;
 }

@@ -1,11 +1,14 @@
 import { createApp } from "./app.ts";
 import { runCommand } from "./cli/command.ts";
 import { parseServerConfig } from "./config.ts";
-import { assertMigrationsApplied } from "./db/migrator.ts";
+import { applyMigrations } from "./db/migrator.ts";
+import { createLogger } from "./logger.ts";
 import { runServer } from "./server.ts";
+import { assertWebsiteBuilt } from "./website/static-website.ts";
 
 await runCommand(async () => {
   const config = parseServerConfig(process.env);
-  await assertMigrationsApplied(config.DATABASE_URL);
+  assertWebsiteBuilt(config.WEBSITE_DIRECTORY);
+  await applyMigrations(config.DATABASE_URL, createLogger(config.LOG_LEVEL));
   await runServer(config, createApp);
 });

@@ -57,3 +57,16 @@ describe.for([
     expect(logLines.filter((line) => line.includes("TRUSTED_PROXIES"))).toHaveLength(expectedCount);
   });
 });
+
+describe("behind a trusted proxy", () => {
+  test.override({ trustedProxies: ["loopback"] });
+
+  test("logs the address that the proxy appended, not one that the client forged", async ({
+    anonymous,
+    logLines,
+  }) => {
+    await anonymous.get("/portal").set("X-Forwarded-For", "198.51.100.9, 192.0.2.1");
+
+    expect(logLines.map((line) => JSON.parse(line).ip)).toEqual(["192.0.2.1"]);
+  });
+});

@@ -1,9 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
-import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { sql } from "drizzle-orm";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { Pool } from "pg";
 import type { Agent } from "supertest";
 import { describe, expect } from "vitest";
@@ -12,10 +8,10 @@ import { createDatabase, createPool } from "../src/db/database.ts";
 import { applyMigrations } from "../src/db/migrator.ts";
 import { responseRevisions } from "../src/db/schema/responses.ts";
 import { createLogger } from "../src/logger.ts";
-import { MIGRATIONS_DIRECTORY } from "../src/paths.ts";
 import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/fixtures.ts";
+import { applyInitialMigration } from "./support/migrations.ts";
 import { EMPTY_SURVEY_MAP } from "./support/web-maps.ts";
 
 const [ORG_ID, USER_ID, SURVEY_ID, TOKEN] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
@@ -29,19 +25,6 @@ const CURRENT_REVISION = buildEdit(FIRST_REVISION, {
   answers: { species: "elm", photo: randomUUID() },
   geometry: { lat: 48.42, lon: -123.37, accuracyM: 4, source: "gps" },
 });
-
-async function applyInitialMigration(pool: Pool): Promise<void> {
-  const migrationsDirectory = await mkdtemp(join(tmpdir(), "cairnfield-migrations-"));
-  try {
-    await cp(MIGRATIONS_DIRECTORY, migrationsDirectory, { recursive: true });
-    const journalPath = join(migrationsDirectory, "meta", "_journal.json");
-    const journal = JSON.parse(await readFile(journalPath, "utf8"));
-    await writeFile(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
-    await migrate(createDatabase(pool), { migrationsFolder: migrationsDirectory });
-  } finally {
-    await rm(migrationsDirectory, { recursive: true });
-  }
-}
 
 /** Plain SQL, because the Drizzle tables describe the current schema. */
 async function insertInitialSchemaRows(pool: Pool): Promise<void> {
@@ -79,7 +62,7 @@ const test = baseTest.extend<{ pool: Pool; author: Agent; administrator: Agent }
     const pool = createPool(databaseUrl, createLogger("silent"));
     try {
       await createEmptyDatabase(databaseUrl);
-      await applyInitialMigration(pool);
+      await applyInitialMigration(databaseUrl);
       await insertInitialSchemaRows(pool);
       await applyMigrations(databaseUrl);
       await provide(pool);

@@ -58,7 +58,6 @@ export async function sendFile(request: Request, response: Response, file: Downl
   const etag = `"${file.sha256}"`;
   // With no-cache a client revalidates its copy, so access is checked on every use.
   response.set({ ETag: etag, "Cache-Control": "private, no-cache" });
-  response.set("Content-Security-Policy", "default-src 'none'; sandbox");
   if (request.fresh) {
     response.status(304).end();
     return;

@@ -1,12 +1,12 @@
 import { rm } from "node:fs/promises";
 import type { Server } from "node:http";
-import { fileURLToPath } from "node:url";
 import { runOnce } from "graphile-worker";
 import type { Pool } from "pg";
 import supertest from "supertest";
 import { test as baseTest } from "vitest";
 import { dropDatabase, generateTemporaryDatabaseUrl, provisionDatabase } from "../../dev/databases.ts";
 import { generateTemporaryMediaDirectory } from "../../dev/media-directory.ts";
+import { TEST_WEBSITE_DIRECTORY } from "../../dev/processes.ts";
 import { createApp } from "../../src/app.ts";
 import { parseServerConfig } from "../../src/config.ts";
 import { createDatabase, createPool, type Database } from "../../src/db/database.ts";
@@ -28,7 +28,6 @@ import { FakeClock } from "./fake-clock.ts";
 import { getBaseUrl, listenOnLoopback, LOOPBACK_POLICY } from "./loopback-server.ts";
 
 export const PUBLIC_URL = "https://surveys.example.org";
-const WEBSITE_DIRECTORY = fileURLToPath(new URL("website", import.meta.url));
 
 /** An HTTP client that sends its user's token. */
 export type Client = supertest.Agent & { user: User; token: string; baseUrl: string };
@@ -131,7 +130,12 @@ export const test = baseTest.extend<Fixtures>({
     provide,
   ) => {
     const config = {
-      ...parseServerConfig({ DATABASE_URL: databaseUrl, PUBLIC_URL, WEBSITE_DIRECTORY, ...settings }),
+      ...parseServerConfig({
+        DATABASE_URL: databaseUrl,
+        PUBLIC_URL,
+        WEBSITE_DIRECTORY: TEST_WEBSITE_DIRECTORY,
+        ...settings,
+      }),
       TRUSTED_PROXIES: trustedProxies,
     };
     const logger = createLogger("trace", { write: (line) => logLines.push(line) });
