@@ -10,6 +10,7 @@ import { startJobRunners } from "./jobs/runner.ts";
 import { createLogger, describeError } from "./logger.ts";
 import { APP_REDIRECT_URI } from "./modules/sso/schemas.ts";
 import { openDirectoryStorage } from "./storage/directory-storage.ts";
+import { openS3Storage } from "./storage/s3-storage.ts";
 import { createStaticWebsite } from "./website/static-website.ts";
 import { Workers } from "./workers/worker-process.ts";
 
@@ -47,7 +48,7 @@ export async function runServer(
   adaptDependencies = (dependencies: AppDependencies): AppDependencies => dependencies,
 ): Promise<void> {
   const logger = createLogger(config.LOG_LEVEL);
-  const storage = await openDirectoryStorage(config.MEDIA_DIRECTORY);
+  const storage = await (config.s3 ? openS3Storage(config.s3) : openDirectoryStorage(config.MEDIA_DIRECTORY));
   const pool = createPool(config.DATABASE_URL, logger);
   const workers = new Workers();
   const dependencies = adaptDependencies({
@@ -66,7 +67,7 @@ export async function runServer(
   const shutdownSignal = waitForShutdownSignal();
 
   await startListening(server, config);
-  const stopJobRunners = await startJobRunners(dependencies);
+  const stopJobRunners = startJobRunners(dependencies);
   logger.info({ address: server.address(), publicUrl: config.PUBLIC_URL }, "server listening");
 
   logger.info({ signal: await shutdownSignal }, "server stopping");

@@ -1,9 +1,25 @@
-import { mkdir, readdir, utimes, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rm, utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { expect } from "vitest";
+import { describe, expect, onTestFinished } from "vitest";
+import { generateTemporaryMediaDirectory } from "../dev/media-directory.ts";
 import { openDirectoryStorage, STAGING_DIRECTORY_NAME } from "../src/storage/directory-storage.ts";
+import { listStoredFileNames } from "./support/attachments.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { test } from "./support/fixtures.ts";
+import { defineStorageContract } from "./support/storage-contract.ts";
+
+describe("FileStorage contract", () => {
+  defineStorageContract(async () => {
+    const mediaDirectory = generateTemporaryMediaDirectory();
+    const deleteMediaDirectory = () => rm(mediaDirectory, { recursive: true, force: true });
+    onTestFinished(deleteMediaDirectory);
+    return {
+      storage: await openDirectoryStorage(mediaDirectory),
+      listFileNames: () => listStoredFileNames(mediaDirectory),
+      disconnect: deleteMediaDirectory,
+    };
+  });
+});
 
 test("deletes only the staged files older than a day when it opens", async ({ mediaDirectory }) => {
   const stagingDirectory = join(mediaDirectory, STAGING_DIRECTORY_NAME);

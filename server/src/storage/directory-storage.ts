@@ -61,6 +61,10 @@ class DirectoryStorage implements FileStorage {
     await rm(join(this.rootDirectory, prefix), { recursive: true, force: true });
   }
 
+  deleteStaleStagedFiles(): Promise<void> {
+    return deleteStaleFiles(join(this.rootDirectory, STAGING_DIRECTORY_NAME));
+  }
+
   /** An unmounted volume leaves an empty directory, in which every file would appear to be deleted. */
   private assertMounted(): Promise<void> {
     return access(join(this.rootDirectory, STAGING_DIRECTORY_NAME));

@@ -8,8 +8,11 @@ export interface ByteRange {
 
 /** Content that is written but not yet readable under any key. */
 export interface StagedFile {
-  /** Atomically stores the content under `key`, replacing any file there. Resolves once it is durable. */
-  commit(key: string): Promise<void>;
+  /**
+   * Atomically stores the content under `key`, replacing any file there. Resolves once it is durable.
+   * `signal` aborts a transfer to a remote store.
+   */
+  commit(key: string, signal?: AbortSignal): Promise<void>;
   /** Deletes the staged content. A committed file is not affected. */
   discard(): Promise<void>;
 }
@@ -31,4 +34,6 @@ export interface FileStorage {
   deleteFile(key: string): Promise<void>;
   /** Deletes every file whose key starts with `prefix` and "/". Does nothing if there is none. */
   deleteDirectory(prefix: string): Promise<void>;
+  /** Deletes what a killed process left staged. Absent if staged content cannot outlive its process. */
+  deleteStaleStagedFiles?(): Promise<void>;
 }

@@ -90,7 +90,7 @@ export async function storeExportFile(
 
   const stagedFile = await storage.stageFile(measureContent());
   try {
-    await stagedFile.commit(getExportStorageKey(id));
+    await stagedFile.commit(getExportStorageKey(id), signal);
   } finally {
     await stagedFile.discard();
   }
