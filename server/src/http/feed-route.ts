@@ -52,7 +52,7 @@ function defineFeedRoute<Input, Result>(
     async handleRequest(request, response, services) {
       response.set(CROSS_ORIGIN_HEADERS);
       const feed = await services.feedKeyService.openFeed(feedParamsSchema.parse(request.params).key);
-      const input = await parseRequest(contract, request, response).catch(throwAsBadRequest);
+      const input = await parseRequest(contract, request).catch(throwAsBadRequest);
       const { search } = new URL(request.originalUrl, feed.url);
       await sendResult(request, response, await handle({ ...input, feed, search }, services));
     },

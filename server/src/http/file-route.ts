@@ -58,7 +58,7 @@ export function defineUploadRoute<Input, Fields, Status extends number, Body>({
     multipartBody: z.object({ ...fields.shape, [FILE_PART_NAME]: z.file().max(maxFileBytes) }),
     async handleRequest(request, response, services) {
       const input = await identifyOptionalCaller(request, services, contract, () =>
-        parseRequest(contract, request, response),
+        parseRequest(contract, request),
       );
       const multipartBody = openMultipartBody(request, maxFileBytes);
       const upload: Upload<Fields> = {
@@ -89,7 +89,7 @@ export function defineDownloadRoute<Input>({
     problems: [...problems, "range_not_satisfiable"],
     async handleRequest(request, response, services) {
       const { user } = await authorizeCaller(request, services, { ...contract, access });
-      const input = await parseRequest(contract, request, response);
+      const input = await parseRequest(contract, request);
       await sendFile(request, response, await handle({ ...input, user }, services));
     },
   };
@@ -105,16 +105,18 @@ function buildImportRoute<Input, Files, Status extends number, Body>(
     handle: RouteHandler<Input & { user: User } & Files, Status, Body>;
   },
   filePartSchema: z.ZodType,
+  maxBodyBytes: number,
   readFiles: (request: Request) => Promise<Files>,
 ): Route {
   return {
     ...contract,
     access: "admin",
+    maxBodyBytes,
     multipartBody: z.object({ [FILE_PART_NAME]: filePartSchema }),
     problems: [...problems, "invalid_file"],
     async handleRequest(request, response, services) {
       const { user } = await authorizeCaller(request, services, { ...contract, access: "admin" });
-      const input = await parseRequest(contract, request, response);
+      const input = await parseRequest(contract, request);
       const { status, body } = await handle({ ...input, user, ...(await readFiles(request)) }, services);
       response.status(status).json(body);
     },
@@ -130,6 +132,7 @@ export function defineImportRoute<Input, Status extends number, Body>(
   return buildImportRoute<Input, { file: Buffer }, Status, Body>(
     options,
     importFileSchema,
+    MAX_IMPORT_BYTES,
     async (request) => ({
       file: await buffer(openMultipartBody(request, MAX_IMPORT_BYTES).content),
     }),
@@ -146,6 +149,7 @@ export function defineMultiFileImportRoute<Input, Status extends number, Body>(
   return buildImportRoute<Input, { files: NamedFile[] }, Status, Body>(
     options,
     filesSchema,
+    MAX_IMPORT_TOTAL_BYTES,
     async (request) => ({
       files: await readMultipartFiles(request, {
         maxFileCount: MAX_IMPORT_FILE_COUNT,
@@ -180,7 +184,7 @@ export function defineImageRoute<Input, Caller>({
       statuses: { 200: "The image", 204: "Nothing to draw" },
     },
     async handleRequest(request, response, services) {
-      const parsedInput = await parseRequest(contract, request, response);
+      const parsedInput = await parseRequest(contract, request);
       const input = await identifyCaller(
         request,
         services,

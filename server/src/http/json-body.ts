@@ -1,15 +1,17 @@
-import { promisify } from "node:util";
-import express, { type Request, type RequestHandler, type Response } from "express";
+import { finished, type Readable, type Transform } from "node:stream";
+import { createBrotliDecompress, createGunzip, createInflate } from "node:zlib";
+import type { Request } from "express";
+import { describeError } from "../logger.ts";
+import { JsonStructureScanner } from "./json-structure.ts";
 import { ProblemError } from "./problem.ts";
 
-const MAX_JSON_DEPTH = 64;
-const MAX_ARRAY_LENGTH = 250_000;
-const MAX_OBJECT_KEY_COUNT = 10_000;
+const CHARSET_PATTERN = /;\s*charset\s*=\s*"?([^\s";]+)/i;
+/** Decoded UTF-8 is well formed, and JSON forbids a raw U+0000, so only an escape can produce either. */
+const UNSTORABLE_ESCAPE_PATTERN = /\\u(?:0000|d[89a-f])/i;
+
+const utf8Decoder = new TextDecoder();
 
 type JsonPath = (string | number)[];
-type BodyParser = (request: Request, response: Response) => Promise<unknown>;
-
-const parsersByLimit = new Map<number, BodyParser>();
 
 /** Iterates an array lazily: Object.entries takes seconds on a very long one. */
 export function iterateJsonEntries(value: object): Iterable<[string | number, unknown]> {
@@ -21,30 +23,18 @@ function isStorableString(text: string): boolean {
   return text.isWellFormed() && !text.includes("\u0000");
 }
 
-function createValueError(path: JsonPath, message: string): ProblemError {
-  return new ProblemError("invalid_request", `${path.join(".")}: ${message}`);
-}
-
-function assertEntryCount(entryCount: number, maxEntryCount: number, path: JsonPath): void {
-  if (entryCount > maxEntryCount) {
-    throw createValueError(path, `${entryCount} entries exceed the limit of ${maxEntryCount}`);
-  }
-}
-
 /** `path` is a stack that the traversal shares, so that a valid body allocates no path. */
 function assertStorableJson(value: unknown, path: JsonPath): void {
   if (typeof value === "string" && !isStorableString(value)) {
-    throw createValueError(path, "contains U+0000 or a lone surrogate");
+    throw new ProblemError("invalid_request", `${path.join(".")}: contains U+0000 or a lone surrogate`);
   }
   if (typeof value !== "object" || value === null) return;
-  if (path.length > MAX_JSON_DEPTH) {
-    throw createValueError(["body"], `nesting exceeds MAX_JSON_DEPTH ${MAX_JSON_DEPTH}`);
-  }
-  if (Array.isArray(value)) assertEntryCount(value.length, MAX_ARRAY_LENGTH, path);
-  else assertEntryCount(Object.keys(value).length, MAX_OBJECT_KEY_COUNT, path);
   for (const [key, child] of iterateJsonEntries(value)) {
     if (typeof key === "string" && !isStorableString(key)) {
-      throw createValueError(path, "a key contains U+0000 or a lone surrogate");
+      throw new ProblemError(
+        "invalid_request",
+        `${path.join(".")}: a key contains U+0000 or a lone surrogate`,
+      );
     }
     path.push(key);
     assertStorableJson(child, path);
@@ -52,44 +42,101 @@ function assertStorableJson(value: unknown, path: JsonPath): void {
   }
 }
 
-function getParser(maxBodyBytes: number): BodyParser {
-  let parser = parsersByLimit.get(maxBodyBytes);
-  if (!parser) {
-    const middleware: RequestHandler = express.json({ limit: maxBodyBytes });
-    parser = promisify(middleware);
-    parsersByLimit.set(maxBodyBytes, parser);
-  }
-  return parser;
+function createTooLargeError(maxBodyBytes: number): ProblemError {
+  return new ProblemError("payload_too_large", `body exceeds the limit of ${maxBodyBytes} bytes`);
 }
 
-function mapParserError(error: unknown, maxBodyBytes: number): unknown {
-  if (!(error instanceof Error && "status" in error)) return error;
-  switch (error.status) {
-    case 400:
-      return new ProblemError("malformed_request", `body is not valid JSON: ${error.message}`);
-    case 413:
-      return new ProblemError("payload_too_large", `body exceeds the limit of ${maxBodyBytes} bytes`);
-    case 415:
-      return new ProblemError("unsupported_media_type", error.message);
+function createMalformedBodyError(cause: unknown): ProblemError {
+  return new ProblemError("malformed_request", `body is not valid JSON: ${describeError(cause).message}`);
+}
+
+function assertJsonContentType(request: Request): void {
+  if (!request.is("application/json")) {
+    throw new ProblemError("unsupported_media_type", "expected a body with Content-Type application/json");
+  }
+  const charset = CHARSET_PATTERN.exec(request.get("Content-Type") ?? "")?.[1] ?? "utf-8";
+  if (charset.toLowerCase() !== "utf-8") {
+    throw new ProblemError("unsupported_media_type", `charset is ${charset}, expected utf-8`);
+  }
+}
+
+function createDecompressor(request: Request): Transform | undefined {
+  const encoding = request.get("Content-Encoding")?.toLowerCase() ?? "identity";
+  switch (encoding) {
+    case "identity":
+      return undefined;
+    case "gzip":
+      return createGunzip();
+    case "deflate":
+      return createInflate();
+    case "br":
+      return createBrotliDecompress();
     default:
-      return error;
+      throw new ProblemError(
+        "unsupported_media_type",
+        `Content-Encoding is ${encoding}, expected gzip, deflate or br`,
+      );
+  }
+}
+
+/**
+ * Rejects at the first chunk that exceeds a limit. `express.json` would first read the rest of the request,
+ * however long that is.
+ */
+function readBodyBytes(request: Request, maxBodyBytes: number): Promise<Buffer> {
+  const decompressor = createDecompressor(request);
+  // Not pipeline(): on a failure it would destroy the socket that the refusal is sent on.
+  const content: Readable = decompressor ? request.pipe(decompressor) : request;
+  const scanner = new JsonStructureScanner(maxBodyBytes);
+  const chunks: Buffer[] = [];
+  let bodyBytes = 0;
+
+  return new Promise((resolve, reject) => {
+    function stopReading(): void {
+      content.off("data", addChunk);
+      chunks.length = 0;
+      if (decompressor) request.unpipe(decompressor.destroy()).resume();
+    }
+    function rejectBody(error: unknown): void {
+      stopReading();
+      reject(error instanceof ProblemError ? error : createMalformedBodyError(error));
+    }
+    function addChunk(chunk: Buffer): void {
+      try {
+        bodyBytes += chunk.length;
+        if (bodyBytes > maxBodyBytes) throw createTooLargeError(maxBodyBytes);
+        scanner.scanChunk(chunk);
+        chunks.push(chunk);
+      } catch (error) {
+        rejectBody(error);
+      }
+    }
+    content.on("data", addChunk).on("end", () => {
+      resolve(Buffer.concat(chunks));
+      stopReading();
+    });
+    decompressor?.on("error", rejectBody);
+    finished(request, (error) => {
+      if (error) rejectBody(error);
+    });
+  });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // Some clients send no body when every field is optional.
+    return text === "" ? {} : JSON.parse(text);
+  } catch (error) {
+    throw createMalformedBodyError(error);
   }
 }
 
 /** Returns JSON that PostgreSQL can store and that recursive code can traverse. */
-export async function readJsonBody(
-  request: Request,
-  response: Response,
-  maxBodyBytes: number,
-): Promise<unknown> {
-  if (!request.is("application/json")) {
-    throw new ProblemError("unsupported_media_type", "expected a body with Content-Type application/json");
-  }
-  try {
-    await getParser(maxBodyBytes)(request, response);
-  } catch (error) {
-    throw mapParserError(error, maxBodyBytes);
-  }
-  assertStorableJson(request.body, ["body"]);
-  return request.body;
+export async function readJsonBody(request: Request, maxBodyBytes: number): Promise<unknown> {
+  assertJsonContentType(request);
+  if (Number(request.get("Content-Length")) > maxBodyBytes) throw createTooLargeError(maxBodyBytes);
+  const text = utf8Decoder.decode(await readBodyBytes(request, maxBodyBytes));
+  const body = parseJson(text);
+  if (UNSTORABLE_ESCAPE_PATTERN.test(text)) assertStorableJson(body, ["body"]);
+  return body;
 }

@@ -34,7 +34,7 @@ export function definePageRoute<Input, Status extends number>({
     access: "public",
     response: { mediaType: "text/html", schema: z.string(), statuses },
     async handleRequest(request, response, services) {
-      const input = await parseRequest(contract, request, response);
+      const input = await parseRequest(contract, request);
       const result = await handle(input, services);
       response.status(result.status);
       if ("page" in result) sendPage(request, response, result.page);

@@ -50,13 +50,17 @@ export interface Route extends RouteContract {
   handleRequest(request: Request, response: Response, services: Services): Promise<void>;
 }
 
+/** The most that a route reads into memory. A streamed upload is not counted. */
+export function getMaxBodyBytes(contract: Pick<RouteContract, "request" | "maxBodyBytes">): number {
+  return contract.maxBodyBytes ?? (contract.request.shape.body ? DEFAULT_MAX_BODY_BYTES : 0);
+}
+
 export async function parseRequest<Input>(
   contract: Pick<RouteContract<Input>, "request" | "maxBodyBytes">,
   request: Request,
-  response: Response,
 ): Promise<Input> {
   const body = contract.request.shape.body
-    ? await readJsonBody(request, response, contract.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES)
+    ? await readJsonBody(request, getMaxBodyBytes(contract))
     : undefined;
   return parseRequestInput(contract.request, { params: request.params, query: request.query, body });
 }
@@ -73,7 +77,7 @@ export function defineRoute<Input, Status extends number, Body = undefined>({
     ...contract,
     async handleRequest(request, response, services) {
       const session = await authorizeCaller(request, services, contract);
-      const input = await parseRequest(contract, request, response);
+      const input = await parseRequest(contract, request);
       const { status, body } = await handle(
         { ...input, ...session, ipAddress: getIpAddress(request) },
         services,
@@ -96,7 +100,7 @@ export function defineOptionalTokenRoute<Input, Status extends number, Body>({
     access: "optional_token",
     async handleRequest(request, response, services) {
       const input = await identifyOptionalCaller(request, services, contract, () =>
-        parseRequest(contract, request, response),
+        parseRequest(contract, request),
       );
       const { status, body } = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
       response.status(status).json(body);
@@ -115,7 +119,7 @@ export function definePublicRoute<Input, Status extends number, Body = undefined
     ...contract,
     access: "public",
     async handleRequest(request, response, services) {
-      const input = await parseRequest(contract, request, response);
+      const input = await parseRequest(contract, request);
       const { status, body } = await handle({ ...input, ipAddress: getIpAddress(request) }, services);
       response.status(status).json(body);
     },

@@ -28,7 +28,7 @@ export function defineSessionRoute<Input, Status extends number, Body = undefine
       const { sessionCookie, authService } = services;
       sessionCookie.assertOrigin(request);
       const previousToken = sessionCookie.findToken(request);
-      const input = await parseRequest(contract, request, response);
+      const input = await parseRequest(contract, request);
       const { status, body, sessionToken } = await handle(
         { ...input, ipAddress: getIpAddress(request), sessionToken: previousToken },
         services,
