@@ -1,4 +1,5 @@
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, ne, type SQL, type SQLWrapper } from "drizzle-orm";
+import { batchLookups, defineInputTable, INPUT_INDEX } from "../../db/batching.ts";
 import type { Database } from "../../db/database.ts";
 import { authTokens, organizations, users } from "../../db/schema/accounts.ts";
 import { userColumns } from "../users/queries.ts";
@@ -26,25 +27,31 @@ export type FindToken<Row extends TokenRow = TokenRow & { user: User }> = (
   tokenHash: string,
 ) => Promise<Row | undefined>;
 
-/** Has the placeholder `tokenHash`; the query must join `users`. */
-export const IS_ACTIVE_USER_TOKEN = and(
-  eq(authTokens.tokenHash, sql.placeholder("tokenHash")),
-  eq(users.isActive, true),
-);
+/** A condition for a query that joins `users`. */
+export function isActiveUserToken(tokenHash: SQLWrapper): SQL | undefined {
+  return and(eq(authTokens.tokenHash, tokenHash), eq(users.isActive, true));
+}
 
-/** A prepared statement, because every authenticated request runs it. */
+/** Prepared and batched, because every authenticated request runs it. */
 export function prepareFindToken(database: Database): FindToken {
-  const statement = database
+  const lookups = defineInputTable({ tokenHash: "text" });
+  // Without its limit, PostgreSQL would merge the subquery into joins that scan whole tables.
+  const token = database
     .select({ user: userColumns, lastUsedAt: authTokens.lastUsedAt })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(IS_ACTIVE_USER_TOKEN)
-    .prepare("find_token");
-  return async (tokenHash) => {
-    const [storedToken] = await statement.execute({ tokenHash });
-    return storedToken;
-  };
+    .where(isActiveUserToken(lookups.getColumn("tokenHash")))
+    .limit(1)
+    .as("token");
+  const findRow = batchLookups(
+    database
+      .select({ index: INPUT_INDEX, user: token.user, lastUsedAt: token.lastUsedAt })
+      .from(lookups.source)
+      .crossJoinLateral(token)
+      .prepare("find_tokens"),
+  );
+  return (tokenHash) => findRow({ tokenHash });
 }
 
 export async function insertToken(database: Database, token: typeof authTokens.$inferInsert): Promise<void> {

@@ -6,7 +6,7 @@ import {
 } from "../surveys/errors.ts";
 import type { User } from "../users/schemas.ts";
 import type { ResponseSubmission } from "./schemas.ts";
-import type { StoredResponse, SubmissionState } from "./submission-queries.ts";
+import type { StoredResponse, SubmissionState } from "./submission-state.ts";
 
 export interface SubmissionRequest {
   /** Undefined for an anonymous caller. */

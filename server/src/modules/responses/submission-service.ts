@@ -18,24 +18,21 @@ import { CompiledSurveyCache } from "../surveys/compiled-survey-cache.ts";
 import { createUnknownCodeError } from "../surveys/errors.ts";
 import { parsePublicCode } from "../surveys/public-code.ts";
 import type { User } from "../users/schemas.ts";
+import { prepareInsertResponse, type InsertResponse } from "./insert-response.ts";
 import { findSurveyIdOfResponse } from "./queries.ts";
 import type { ResponseSubmission, SubmissionReceipt } from "./schemas.ts";
-import {
-  findAuthorEmail,
-  prepareFindSubmissionState,
-  prepareInsertResponse,
-  replaceRevision,
-  type FindSubmissionState,
-  type InsertResponse,
-  type Revision,
-  type StoredResponse,
-  type SubmissionScope,
-} from "./submission-queries.ts";
+import { findAuthorEmail, replaceRevision, type Revision } from "./submission-queries.ts";
 import {
   resolveSubmissionAction,
   type SubmissionAction,
   type SubmissionRequest,
 } from "./submission-rules.ts";
+import {
+  prepareFindSubmissionState,
+  type FindSubmissionState,
+  type StoredResponse,
+  type SubmissionScope,
+} from "./submission-state.ts";
 
 const MAX_DETAIL_ERROR_COUNT = 10;
 
@@ -90,7 +87,7 @@ export class SubmissionService {
     if (!state) throw user ? createNotFoundError("survey", surveyId) : createUnknownCodeError();
 
     const action = resolveSubmissionAction(request, state);
-    const missingAttachmentIds = await this.applyAction(action, request, state.hasWebhooks);
+    const missingAttachmentIds = await this.applyAction(action, request);
     // A parallel request wrote this response first, so decide again from what it stored.
     if (!missingAttachmentIds) return this.submitResponse(request);
     return {
@@ -114,14 +111,10 @@ export class SubmissionService {
   }
 
   /** Returns the ids of the current revision's missing files, or undefined if a parallel request wrote first. */
-  private applyAction(
-    action: SubmissionAction,
-    request: SubmissionRequest,
-    hasWebhooks: boolean,
-  ): Promise<string[] | undefined> {
+  private applyAction(action: SubmissionAction, request: SubmissionRequest): Promise<string[] | undefined> {
     switch (action.type) {
       case "insert":
-        return this.storeFirstRevision(request, hasWebhooks);
+        return this.storeFirstRevision(request);
       case "revise":
         return this.storeNextRevision(request, action.storedResponse);
       case "replay":
@@ -133,10 +126,7 @@ export class SubmissionService {
     }
   }
 
-  private async storeFirstRevision(
-    request: SubmissionRequest,
-    hasWebhooks: boolean,
-  ): Promise<string[] | undefined> {
+  private async storeFirstRevision(request: SubmissionRequest): Promise<string[] | undefined> {
     const { user, surveyId, submission } = request;
     const revision = await this.buildValidRevision(request, submission.submittedAt, user?.email);
     if (!user) assertWithinAnonymousLimit(revision.attachments);
@@ -150,7 +140,7 @@ export class SubmissionService {
       completedAt: missingIds.length === 0 ? revision.revisedAt : null,
       ...revision,
     };
-    const isInserted = await this.insertResponse(response, hasWebhooks);
+    const isInserted = await this.insertResponse(response);
     return isInserted ? missingIds : undefined;
   }
 

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { formerGrants, surveyGrants, surveyGroupShares, surveyUserShares } from "../../db/schema/sharing.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
@@ -6,7 +6,7 @@ import type { User } from "../users/schemas.ts";
 import type { Sharing } from "./schemas.ts";
 
 /** A condition on the enclosing query's `surveys` row. */
-export function isSharedWithUser(userId: string | Placeholder): SQL<boolean> {
+export function isSharedWithUser(userId: string | SQL): SQL<boolean> {
   const isMatchingGrant = and(eq(surveyGrants.surveyId, surveys.id), eq(surveyGrants.userId, userId));
   return sql<boolean>`exists (select 1 from ${surveyGrants} where ${isMatchingGrant})`;
 }

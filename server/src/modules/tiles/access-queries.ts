@@ -2,7 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { authTokens, users } from "../../db/schema/accounts.ts";
 import { layers } from "../../db/schema/web-maps.ts";
-import { IS_ACTIVE_USER_TOKEN, type TokenRow } from "../auth/queries.ts";
+import { isActiveUserToken, type TokenRow } from "../auth/queries.ts";
 import type { LayerRow } from "../layers/queries.ts";
 
 const tileLayerColumns = {
@@ -43,7 +43,7 @@ export function prepareFindTokenLayer(database: Database): FindTokenLayer {
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .leftJoin(layers, and(IS_REQUESTED_LAYER, eq(layers.orgId, users.orgId)))
-    .where(IS_ACTIVE_USER_TOKEN)
+    .where(isActiveUserToken(sql.placeholder("tokenHash")))
     .prepare("find_token_layer");
   return async (tokenHash, layerId) => (await statement.execute({ tokenHash, layerId }))[0];
 }

@@ -6,10 +6,6 @@ import { webhookDeliveries, webhooks } from "../../db/schema/webhooks.ts";
 import type { WebhookEvent } from "./schemas.ts";
 
 /** For a query that reads `surveys` with a join. */
-export const HAS_WEBHOOKS = sql<boolean>`exists (
-  select from ${webhooks} where ${webhooks.surveyId} = ${surveys.id})`;
-
-/** For a query that reads `surveys` with a join. */
 export const WEBHOOK_IDS = sql<string[]>`array(
   select ${webhooks.id} from ${webhooks} where ${webhooks.surveyId} = ${surveys.id}
   order by ${webhooks.createdAt}, ${webhooks.id})`;
@@ -27,7 +23,7 @@ export function buildEnqueueStatement(
   return sql`
     insert into ${webhookDeliveries} (webhook_id, event, response_id, revision_id, created_at, next_attempt_at)
     select webhook.id, ${event}, response.id, response.revision_id, ${occurredAt}, ${occurredAt}
-    from (select id, survey_id, revision_id from ${responseRows}) as response
+    from (select * from ${responseRows}) as response
     join ${webhooks} as webhook on webhook.survey_id = response.survey_id and ${event} = any(webhook.events)
     for key share of webhook skip locked`;
 }

@@ -1,0 +1,90 @@
+import { sql } from "drizzle-orm";
+import { describe, expect } from "vitest";
+import { batchCalls } from "../src/db/batching.ts";
+import { createServices } from "../src/services.ts";
+import { buildSubmission } from "./support/factories.ts";
+import { test } from "./support/fixtures.ts";
+import { createPublishedSurvey, setSharing } from "./support/requests.ts";
+
+describe("batchCalls", () => {
+  test("passes simultaneous calls to one batch", async () => {
+    const getBatchSize = batchCalls(async (inputs) => inputs.map(() => inputs.length));
+
+    expect(await Promise.all(["a", "b", "a"].map(getBatchSize))).toEqual([3, 3, 3]);
+  });
+
+  test("fails only the call whose input PostgreSQL refuses", async ({ database }) => {
+    const parseInteger = batchCalls(async (texts) => {
+      const { rows } = await database.execute(
+        sql`select unnest(${sql.param(texts)}::text[])::integer as value`,
+      );
+      return rows.map(({ value }) => value);
+    });
+
+    const results = await Promise.allSettled(["1", "one", "2"].map(parseInteger));
+
+    expect(results).toMatchObject([{ value: 1 }, { status: "rejected" }, { value: 2 }]);
+  });
+});
+
+describe("requests that share a batch", () => {
+  test("are each authenticated as their own user", async ({ dependencies, admin, member }) => {
+    const { authService } = createServices(dependencies);
+
+    const users = await Promise.all(
+      [member.token, "unknown", admin.token].map((token) => authService.findTokenUser(token)),
+    );
+
+    expect(users).toEqual([member.user, undefined, admin.user]);
+  });
+
+  test("are each judged by their own access", async ({ dependencies, admin, member, otherOrgAdmin }) => {
+    const { submissionService } = createServices(dependencies);
+    const surveyId = await createPublishedSurvey(admin);
+    await setSharing(admin, surveyId, {});
+
+    const results = await Promise.allSettled(
+      [otherOrgAdmin, admin, member].map(({ user }) =>
+        submissionService.submitResponse({ user, surveyId, submission: buildSubmission() }),
+      ),
+    );
+
+    expect(results).toMatchObject([
+      { reason: { code: "not_found" } },
+      { value: { isReplay: false } },
+      { reason: { code: "survey_not_shared" } },
+    ]);
+  });
+
+  test("store the same response once", async ({ dependencies, admin }) => {
+    const { submissionService } = createServices(dependencies);
+    const request = {
+      user: admin.user,
+      surveyId: await createPublishedSurvey(admin),
+      submission: buildSubmission(),
+    };
+
+    const results = await Promise.all(
+      [request, request].map((copy) => submissionService.submitResponse(copy)),
+    );
+
+    expect(results.map(({ isReplay }) => isReplay)).toEqual([false, true]);
+  });
+
+  test("do not acknowledge another revision with the same id", async ({ dependencies, admin }) => {
+    const { submissionService } = createServices(dependencies);
+    const surveyId = await createPublishedSurvey(admin);
+    const first = buildSubmission();
+
+    const results = await Promise.allSettled(
+      [first, buildSubmission({ id: first.id })].map((submission) =>
+        submissionService.submitResponse({ user: admin.user, surveyId, submission }),
+      ),
+    );
+
+    expect(results).toMatchObject([
+      { value: { isReplay: false } },
+      { reason: { code: "revision_conflict" } },
+    ]);
+  });
+});
