@@ -2,9 +2,9 @@ import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 import { batchCalls } from "../src/db/batching.ts";
 import { createServices } from "../src/services.ts";
-import { buildSubmission } from "./support/factories.ts";
+import { buildSharing, buildSubmission } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
-import { createPublishedSurvey, setSharing } from "./support/requests.ts";
+import { createPublishedSurvey } from "./support/requests.ts";
 
 describe("batchCalls", () => {
   test("passes simultaneous calls to one batch", async () => {
@@ -40,8 +40,7 @@ describe("requests that share a batch", () => {
 
   test("are each judged by their own access", async ({ dependencies, admin, member, otherOrgAdmin }) => {
     const { submissionService } = createServices(dependencies);
-    const surveyId = await createPublishedSurvey(admin);
-    await setSharing(admin, surveyId, {});
+    const surveyId = await createPublishedSurvey(admin, { sharing: buildSharing() });
 
     const results = await Promise.allSettled(
       [otherOrgAdmin, admin, member].map(({ user }) =>
