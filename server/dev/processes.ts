@@ -10,6 +10,8 @@ type Environment = Record<string, string>;
 export interface ServerProcess {
   baseUrl: string;
   pid: number;
+  /** Emits each later "line" of standard output. */
+  logLines: Interface;
   /** Sends SIGTERM and resolves once the server has logged that it is stopping. */
   beginShutdown(): Promise<void>;
   exitCode: Promise<number | null>;
@@ -21,7 +23,10 @@ export const TEST_WEBSITE_DIRECTORY = fileURLToPath(new URL("../test/support/web
 const listeningLogSchema = z.object({ address: z.object({ port: z.int() }) });
 
 function spawnEntryPoint(nodeArguments: string[], environment: Environment): ChildProcessWithoutNullStreams {
-  return spawn(process.execPath, ["--preserve-symlinks", "--import", "tsx", ...nodeArguments], {
+  // A build runs as `npm start` runs it: the TypeScript loader would add to its memory.
+  const isBuild = nodeArguments[0]?.endsWith(".js");
+  const nodeOptions = isBuild ? ["--enable-source-maps"] : ["--preserve-symlinks", "--import", "tsx"];
+  return spawn(process.execPath, [...nodeOptions, ...nodeArguments], {
     env: { HOST: "127.0.0.1", PORT: "0", WEBSITE_DIRECTORY: TEST_WEBSITE_DIRECTORY, ...environment },
   });
 }
@@ -64,6 +69,7 @@ export async function startServerProcess(
   return {
     baseUrl: `http://127.0.0.1:${address.port}`,
     pid: z.int().parse(child.pid),
+    logLines,
     exitCode,
     async beginShutdown() {
       child.kill("SIGTERM");
