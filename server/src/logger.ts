@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { DatabaseError } from "pg";
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from "pino";
+import { createOutageLogThrottle } from "./outage-log-throttle.ts";
 
 const DATA_EXCEPTION_SQLSTATE_CLASS = "22";
 
@@ -34,5 +35,6 @@ export function describeError(error: unknown): ErrorDescription {
 
 /** Log an error as `logger.error({ error }, "message")`, which passes it through `describeError`. */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, errorKey: "error", serializers: { error: describeError } }, destination);
+  const hooks = { logMethod: createOutageLogThrottle() };
+  return pino({ level, errorKey: "error", serializers: { error: describeError }, hooks }, destination);
 }

@@ -26,6 +26,7 @@ import { MemberService } from "./modules/users/member-service.ts";
 import { UserService } from "./modules/users/service.ts";
 import { VersionService } from "./modules/versions/service.ts";
 import { XlsformService } from "./modules/xlsforms/service.ts";
+import { StorageGuard } from "./storage/storage-guard.ts";
 import { WEBSITE_SSO_PATH } from "./website/paths.ts";
 
 export interface Services extends MapServices, DataServices {
@@ -52,7 +53,8 @@ export interface Services extends MapServices, DataServices {
   xlsformService: XlsformService;
 }
 
-export function createServices(dependencies: ServiceDependencies): Services {
+export function createServices(baseDependencies: ServiceDependencies): Services {
+  const dependencies = { ...baseDependencies, storage: new StorageGuard(baseDependencies.storage) };
   const { config, pool, storage, clock, logger, outboundPolicy, ssoRedirectUris, websiteUrls } = dependencies;
   const database = createDatabase(pool);
   const addressRateLimiter = new AddressRateLimiter(pool);
@@ -72,7 +74,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
     authService,
     draftService,
     groupService: new GroupService(database, clock),
-    healthService: new HealthService(database),
+    healthService: new HealthService(database, clock, storage),
     memberService,
     organizationService: new OrganizationService(database),
     passwordLinkService: new PasswordLinkService(

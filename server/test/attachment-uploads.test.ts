@@ -170,7 +170,7 @@ describe("storing", () => {
     // A file at this path makes creating the survey's directory fail.
     await writeFile(join(mediaDirectory, surveyId), "");
 
-    await uploadFile(member, photoResponse.id, PHOTO).expect(500);
+    await uploadFile(member, photoResponse.id, PHOTO).expect(503);
 
     expect(await database.$count(attachmentFiles)).toBe(0);
   });

@@ -1,29 +1,63 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import { Client, Pool } from "pg";
+import { Client, Pool, type ClientConfig, type PoolClient } from "pg";
 import type { Logger } from "pino";
 import { CommandError } from "../cli/command.ts";
+import { PoolWatchdog } from "./pool-watchdog.ts";
 
 const MAX_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
-// The planner overestimates a keyset range, and would spend a second compiling a statement that takes 10 ms.
-const DISABLE_JIT = "set jit = off";
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const SESSION_SETTINGS = [
+  // The planner overestimates a keyset range, and would spend a second compiling a statement that takes 10 ms.
+  "set jit = off",
+  // By default PostgreSQL keeps the locks of a client whose machine has vanished for two hours.
+  "set tcp_keepalives_idle = 10",
+  "set tcp_keepalives_interval = 5",
+].join("; ");
 
 /** A pool, a single connection or a transaction: query functions accept any of them. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export function createDatabase(client: Pool | Client): NodePgDatabase {
-  return drizzle({ client, casing: "snake_case" });
+export function createDatabase(client: Pool | PoolClient | Client): NodePgDatabase {
+  const database = drizzle({ client, casing: "snake_case" });
+  if (client instanceof Pool) {
+    // Drizzle's own method never releases a connection on which `begin` fails, so each outage would shrink the pool.
+    database.transaction = async (operation, config) => {
+      const connection = await client.connect();
+      try {
+        return await createDatabase(connection).transaction(operation, config);
+      } finally {
+        connection.release();
+      }
+    };
+  }
+  return database;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new Pool({
+function buildClientConfig(databaseUrl: string, timeoutMs = CONNECTION_TIMEOUT_MS): ClientConfig {
+  return {
     connectionString: databaseUrl,
+    connectionTimeoutMillis: timeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+}
+
+/** `timeoutMs` limits the wait for a connection, and for any sign that PostgreSQL still answers. */
+export function createPool(databaseUrl: string, logger: Logger, timeoutMs?: number): Pool {
+  const config = buildClientConfig(databaseUrl, timeoutMs);
+  const watchdog = new PoolWatchdog(config);
+  const pool = new Pool({
+    ...config,
     max: MAX_POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, which its type omits.
-    onConnect: (client) => client.query(DISABLE_JIT),
+    onConnect: (client) => {
+      if (client instanceof Client) watchdog.addClient(client);
+      return client.query(SESSION_SETTINGS);
+    },
   });
+  void watchdog.watchPool(pool);
   // An "error" event with no listener ends the process, and the pool listens only to idle clients.
   pool.on("connect", (client) => {
     client.on("error", (error) => logger.warn({ error }, "database connection failed"));
@@ -37,10 +71,9 @@ export async function runWithConnection<Result>(
   databaseUrl: string,
   operation: (database: NodePgDatabase) => Promise<Result>,
 ): Promise<Result> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  const client = new Client(buildClientConfig(databaseUrl));
+  // An "error" event with no listener ends the process. The current or next query rejects instead.
+  client.on("error", () => undefined);
   try {
     await client.connect();
   } catch (error) {
@@ -52,7 +85,7 @@ export async function runWithConnection<Result>(
     );
   }
   try {
-    await client.query(DISABLE_JIT);
+    await client.query(SESSION_SETTINGS);
     return await operation(createDatabase(client));
   } finally {
     await client.end();

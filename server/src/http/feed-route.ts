@@ -105,7 +105,7 @@ export function defineFeedTextRoute<Input>({
 /** Defines a route under a feed key that answers with a file's bytes. */
 export function defineFeedFileRoute<Input>(contract: FeedContract<Input, DownloadableFile>): Route {
   return defineFeedRoute(
-    { ...contract, problems: ["range_not_satisfiable"] },
+    { ...contract, problems: ["range_not_satisfiable", "storage_unavailable"] },
     FILE_RESPONSE_CONTRACT,
     sendFile,
   );

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import {
   createDocument,
   type ZodOpenApiOperationObject,
@@ -9,13 +10,15 @@ import { PROBLEM_CATALOGUE, problemSchema, type ProblemCode } from "./problem.ts
 import type { Route } from "./route.ts";
 import { SECURE_COOKIE_NAME } from "./session-cookie.ts";
 
+const outageHeadersSchema = z.object({ "Retry-After": z.int().describe("Seconds to wait before a retry.") });
+
 function listProblemCodes(route: Route): ProblemCode[] {
   const { params, query, body } = route.request.shape;
-  const codes: ProblemCode[] = ["internal_error"];
+  const codes: ProblemCode[] = ["internal_error", "database_unavailable"];
   if (route.access !== "public") codes.push("unauthenticated");
   if (route.access === "admin") codes.push("forbidden");
   if (route.access !== "public" && route.method !== "get") codes.push("origin_not_allowed");
-  if (params ?? query ?? body) codes.push("malformed_request", "invalid_request");
+  if (params ?? query ?? body ?? route.multipartBody) codes.push("malformed_request", "invalid_request");
   if (body ?? route.multipartBody) codes.push("payload_too_large", "unsupported_media_type");
   return [...codes, ...(route.problems ?? [])];
 }
@@ -23,12 +26,18 @@ function listProblemCodes(route: Route): ProblemCode[] {
 function describeProblemResponses(route: Route): ZodOpenApiResponsesObject {
   const codes = listProblemCodes(route);
   const statuses = new Set(codes.map((code) => PROBLEM_CATALOGUE[code].status));
+  const { schema, mediaType = "application/json", statuses: ownStatuses } = route.response;
   return Object.fromEntries(
     [...statuses].map((status) => [
       status,
       {
         description: codes.filter((code) => PROBLEM_CATALOGUE[code].status === status).join(", "),
-        content: { "application/problem+json": { schema: problemSchema } },
+        ...(status === 503 && { headers: outageHeadersSchema }),
+        content: {
+          "application/problem+json": { schema: problemSchema },
+          // A page route reports its own failures as HTML, with the same status as a problem.
+          ...(status in ownStatuses && { [mediaType]: { schema } }),
+        },
       },
     ]),
   );

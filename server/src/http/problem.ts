@@ -51,6 +51,7 @@ export const problemCodeSchema = z
     "layer_source_unavailable",
     "geocoder_unavailable",
     "database_unavailable",
+    "storage_unavailable",
   ])
   .meta({ id: "ProblemCode" });
 
@@ -102,6 +103,7 @@ export const PROBLEM_CATALOGUE: Record<ProblemCode, { status: number; title: str
   layer_source_unavailable: { status: 502, title: "Layer source unavailable" },
   geocoder_unavailable: { status: 502, title: "Geocoder unavailable" },
   database_unavailable: { status: 503, title: "Database unavailable" },
+  storage_unavailable: { status: 503, title: "Media store unavailable" },
 };
 
 export const problemSchema = z

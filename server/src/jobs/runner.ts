@@ -1,10 +1,11 @@
-import { run, type ParsedCronItem, type TaskList } from "graphile-worker";
+import type { ParsedCronItem, TaskList } from "graphile-worker";
 import { createPool } from "../db/database.ts";
 import type { ServiceDependencies } from "../dependencies.ts";
+import { createCleanupJobGroup } from "../modules/cleanup/jobs.ts";
 import { createExportJobGroup } from "../modules/exports/jobs.ts";
-import { createWebhookJobGroup } from "../modules/webhooks/jobs.ts";
 import { createServices, type Services } from "../services.ts";
 import { createQueueLogger } from "./queue-logger.ts";
+import { superviseRunner } from "./supervisor.ts";
 
 const ABORT_DELAY_MS = 3_000;
 
@@ -17,14 +18,14 @@ export interface JobGroup {
 }
 
 export function listJobGroups(services: Services): JobGroup[] {
-  return [createExportJobGroup(services), createWebhookJobGroup(services)];
+  return [createExportJobGroup(services), createCleanupJobGroup(services)];
 }
 
 /**
  * Runs jobs on their own pool, so that they never take a request's connection. Returns the function that stops
  * them, which aborts a task's `abortSignal` if it is still running after `ABORT_DELAY_MS`.
  */
-export async function startJobRunners(dependencies: ServiceDependencies): Promise<() => Promise<void>> {
+export function startJobRunners(dependencies: ServiceDependencies): () => Promise<void> {
   const pool = createPool(dependencies.config.DATABASE_URL, dependencies.logger);
   const options = {
     pgPool: pool,
@@ -35,14 +36,15 @@ export async function startJobRunners(dependencies: ServiceDependencies): Promis
   };
   const services = createServices({ ...dependencies, pool });
   const jobGroups = listJobGroups(services);
-  const runners = await Promise.all(jobGroups.map((jobGroup) => run({ ...options, ...jobGroup })));
+  const stopController = new AbortController();
+  const runners = jobGroups.map((jobGroup) =>
+    superviseRunner({ ...options, ...jobGroup }, dependencies.logger, stopController.signal),
+  );
   const { webhookDispatcher } = services;
   webhookDispatcher.startPolling();
   return async () => {
-    await Promise.all([
-      webhookDispatcher.stopPolling(ABORT_DELAY_MS),
-      ...runners.map((runner) => runner.stop()),
-    ]);
+    stopController.abort();
+    await Promise.all([webhookDispatcher.stopPolling(ABORT_DELAY_MS), ...runners]);
     await pool.end();
   };
 }

@@ -1,24 +1,11 @@
-import { Readable } from "node:stream";
+import type { Readable } from "node:stream";
 import { ProblemError } from "../http/problem.ts";
-import type { ByteRange, FileStorage, StagedFile } from "./file-storage.ts";
-
-const PROBE_KEY = ".probe";
+import { MissingFileError, type ByteRange, type FileStorage, type StagedFile } from "./file-storage.ts";
 
 function throwStorageProblem(cause: unknown): never {
   throw new ProblemError("storage_unavailable", "the media store failed; the server log has the cause", {
     cause,
   });
-}
-
-/** Stores and deletes a small file. Rejects as `storage` does. */
-export async function probeStorage(storage: FileStorage): Promise<void> {
-  const stagedFile = await storage.stageFile(Readable.from(Buffer.from(PROBE_KEY)));
-  try {
-    await stagedFile.commit(PROBE_KEY);
-  } finally {
-    await stagedFile.discard();
-  }
-  await storage.deleteFile(PROBE_KEY);
 }
 
 /** Turns each failure of the store itself into the problem `storage_unavailable`. */
@@ -51,8 +38,8 @@ export class StorageGuard implements FileStorage {
       return await this.storage.openFile(key, range);
     } catch (error) {
       // A file that is missing from a working store is no outage: a retry would not find it.
-      await probeStorage(this);
-      throw error;
+      if (error instanceof MissingFileError) throw error;
+      return throwStorageProblem(error);
     }
   }
 
@@ -62,5 +49,9 @@ export class StorageGuard implements FileStorage {
 
   deleteDirectory(prefix: string): Promise<void> {
     return this.storage.deleteDirectory(prefix).catch(throwStorageProblem);
+  }
+
+  deleteStaleStagedFiles(): Promise<void> {
+    return this.storage.deleteStaleStagedFiles().catch(throwStorageProblem);
   }
 }

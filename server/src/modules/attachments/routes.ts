@@ -22,9 +22,11 @@ export const attachmentRoutes = [
     problems: [
       "not_found",
       "survey_deleted",
+      "response_id_taken",
       "attachment_not_declared",
       "attachment_mismatch",
       "rate_limited",
+      "storage_unavailable",
     ],
     handle: async ({ user, params, upload }, { attachmentService }) => {
       const { receipt, isReplay } = await attachmentService.uploadAttachment(user, params.id, upload);
@@ -37,7 +39,7 @@ export const attachmentRoutes = [
     operationId: "getAttachment",
     summary: "Get a received file's bytes, as the response's author or an admin",
     request: z.object({ params: attachmentParamsSchema }),
-    problems: ["not_found"],
+    problems: ["not_found", "storage_unavailable"],
     handle: ({ user, params }, { attachmentService }) =>
       attachmentService.getAttachment(user, params.id, params.attachmentId),
   }),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isDatabaseOutage } from "../../db/outage.ts";
 import type { ExportFailure } from "./schemas.ts";
 
 const FAILURES_BY_ERROR_CODE = new Map<string, ExportFailure>([
@@ -13,8 +14,12 @@ const FAILURES_BY_ERROR_CODE = new Map<string, ExportFailure>([
   ["SIGINT", "interrupted"],
 ]);
 
+const errorFieldsSchema = z.object({ code: z.string(), cause: z.unknown().optional() });
+
 /** `error.code` is a problem's code, a system error's code, or the signal that ended the export's process. */
 export function classifyFailure(error: unknown): ExportFailure {
-  const code = z.object({ code: z.string() }).safeParse(error).data?.code;
-  return FAILURES_BY_ERROR_CODE.get(code ?? "") ?? "internal_error";
+  const { code = "", cause } = errorFieldsSchema.safeParse(error).data ?? {};
+  if (code === "storage_unavailable")
+    return classifyFailure(cause) === "disk_full" ? "disk_full" : "interrupted";
+  return FAILURES_BY_ERROR_CODE.get(code) ?? (isDatabaseOutage(error) ? "interrupted" : "internal_error");
 }

@@ -120,6 +120,15 @@ export async function selectExpiredExportIds(database: Database, now: Date): Pro
   return rows.map(({ id }) => id);
 }
 
+export async function selectQueuedExportIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .select({ id: exportJobs.id })
+    .from(exportJobs)
+    .where(eq(exportJobs.status, "queued"))
+    .orderBy(exportJobs.createdAt);
+  return rows.map(({ id }) => id);
+}
+
 export async function deleteExportRow(database: Database, id: string): Promise<void> {
   await database.delete(exportJobs).where(eq(exportJobs.id, id));
 }

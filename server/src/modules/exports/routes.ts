@@ -59,7 +59,7 @@ export const exportRoutes = [
     summary: "Download a completed export",
     access: "admin",
     request: z.object({ params: idParamsSchema }),
-    problems: ["not_found", "export_status_conflict"],
+    problems: ["not_found", "export_status_conflict", "storage_unavailable"],
     handle: ({ user, params }, { exportService }) => exportService.getExportFile(user.orgId, params.id),
   }),
 
@@ -71,7 +71,7 @@ export const exportRoutes = [
     access: "admin",
     request: z.object({ params: idParamsSchema }),
     response: { schema: exportSchema, statuses: { 202: "The new, queued export" } },
-    problems: ["not_found", "export_status_conflict", "too_many_exports"],
+    problems: ["not_found", "export_status_conflict", "too_many_exports", "storage_unavailable"],
     handle: async ({ user, params }, { exportService }) => ({
       status: 202,
       body: await exportService.retryExport(user, params.id),
@@ -86,7 +86,7 @@ export const exportRoutes = [
     access: "admin",
     request: z.object({ params: idParamsSchema }),
     response: { statuses: { 204: "The export is deleted" } },
-    problems: ["not_found"],
+    problems: ["not_found", "storage_unavailable"],
     handle: async ({ user, params }, { exportService }) => {
       await exportService.deleteExport(user.orgId, params.id);
       return { status: 204, body: undefined };

@@ -8,7 +8,7 @@ import { WGS84_WKID } from "../projections/coordinate-system.ts";
 import { hasSurvey } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
 import { getExportStorageKey } from "./export-file.ts";
-import { enqueueExportExpiry, enqueueExportRun } from "./export-queue.ts";
+import { enqueueExportRun } from "./export-queue.ts";
 import { ExportRun } from "./export-run.ts";
 import {
   claimExport,
@@ -18,6 +18,7 @@ import {
   insertExport,
   lockActiveExportCount,
   selectExpiredExportIds,
+  selectQueuedExportIds,
   selectRecentExports,
   type ExportJob,
 } from "./queries.ts";
@@ -73,7 +74,6 @@ export class ExportService {
       }
       await insertExport(transaction, { id, surveyId, userId: user.id, request, createdAt, expiresAt });
       await enqueueExportRun(transaction, id);
-      await enqueueExportExpiry(transaction, expiresAt);
     });
     return this.getExport(user.orgId, id);
   }
@@ -129,10 +129,18 @@ export class ExportService {
     if (job) await new ExportRun(this.dependencies, services, job).execute(shutdownSignal);
   }
 
+  /**
+   * Gives each queued export another job, of which only the first to start does anything. The queue keeps a job
+   * locked for 4 hours if its server is killed, or loses the database, before it claims the export.
+   */
+  async enqueueQueuedExports(): Promise<void> {
+    const { database } = this.dependencies;
+    for (const id of await selectQueuedExportIds(database)) await enqueueExportRun(database, id);
+  }
+
   async deleteExpiredExports(): Promise<void> {
     const { database, clock } = this.dependencies;
     for (const id of await selectExpiredExportIds(database, clock.getCurrentTime())) await this.deleteJob(id);
-    await deleteAbandonedWorkDirectories();
   }
 
   private async getJob(orgId: string, id: string): Promise<ExportJob> {

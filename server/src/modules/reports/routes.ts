@@ -15,7 +15,7 @@ export const reportRoutes = [
     summary: "Fill a Word template with one response",
     access: "admin",
     request: z.object({ params: idParamsSchema, query: reportOptionsSchema }),
-    problems: ["not_found", "invalid_template", "report_too_large"],
+    problems: ["not_found", "invalid_template", "report_too_large", "storage_unavailable"],
     handle: ({ user, params, query }, { reportService }) =>
       reportService.createResponseReport(user, params.id, query),
   }),

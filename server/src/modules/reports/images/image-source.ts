@@ -1,6 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import type { Logger } from "pino";
 import type { Database } from "../../../db/database.ts";
+import { ProblemError } from "../../../http/problem.ts";
 import type { FileStorage } from "../../../storage/file-storage.ts";
 import type { AttachmentDeclaration } from "../../attachments/schemas.ts";
 import type { ImageSource } from "../placeholders/fields.ts";
@@ -36,6 +37,8 @@ export class ReportImageSource implements ImageSource {
       const content = await buffer(await this.storage.openFile(storageKey));
       return await preparePicture(content, kind === "signature", sizeCm, description);
     } catch (error) {
+      // During an outage the report would lack every picture.
+      if (error instanceof ProblemError && error.code === "storage_unavailable") throw error;
       this.logger.warn({ error, storageKey }, "attachment left out of a report");
       this.unavailableFileCount++;
       return `[This ${kind} could not be read]`;

@@ -1,0 +1,46 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { DatabaseError, Pool, type Client, type ClientConfig } from "pg";
+
+const PROBE_INTERVAL_MS = 2_000;
+
+/**
+ * Destroys a pool's connections when PostgreSQL stops answering, which fails the queries that wait on them.
+ * A timeout on each query could not tell a frozen or unreachable server from a slow query.
+ */
+export class PoolWatchdog {
+  private readonly clients = new Set<Client>();
+  private readonly probePool: Pool;
+
+  /** `config.connectionTimeoutMillis` also limits the wait for a probe's answer. */
+  constructor(config: ClientConfig) {
+    const query_timeout = config.connectionTimeoutMillis;
+    this.probePool = new Pool({ ...config, query_timeout, max: 1, allowExitOnIdle: true });
+    // The pool has already removed the idle connection that failed.
+    this.probePool.on("error", () => undefined);
+  }
+
+  addClient(client: Client): void {
+    this.clients.add(client);
+    client.once("end", () => this.clients.delete(client));
+  }
+
+  /** Resolves after `pool` has ended. Does not keep the process alive. */
+  async watchPool(pool: Pool): Promise<void> {
+    while (!pool.ended) {
+      if (pool.totalCount > pool.idleCount) await this.probeDatabase();
+      await sleep(PROBE_INTERVAL_MS, undefined, { ref: false });
+    }
+    await this.probePool.end();
+  }
+
+  private async probeDatabase(): Promise<void> {
+    try {
+      await this.probePool.query("select 1");
+    } catch (cause) {
+      // A refusal, such as "too many clients", is an answer.
+      if (cause instanceof DatabaseError) return;
+      const error = new Error("PostgreSQL did not answer a probe query", { cause });
+      for (const client of this.clients) client.connection.stream.destroy(error);
+    }
+  }
+}
