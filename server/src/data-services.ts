@@ -3,6 +3,7 @@ import type { Database } from "./db/database.ts";
 import type { ServiceDependencies } from "./dependencies.ts";
 import type { OutboundClient } from "./http/outbound-client.ts";
 import type { MapServices } from "./map-services.ts";
+import { CleanupService } from "./modules/cleanup/service.ts";
 import { DashboardService } from "./modules/dashboards/service.ts";
 import { DatasetService } from "./modules/datasets/service.ts";
 import { ExportService } from "./modules/exports/service.ts";
@@ -28,8 +29,9 @@ export interface DataDependencies extends ServiceDependencies, MapServices {
   limitScans: LimitFunction;
 }
 
-/** The services that take responses out: to the website, files, webhooks and feeds. */
+/** The services that take responses out: to the website, files, webhooks and feeds; and the cleanup. */
 export interface DataServices {
+  cleanupService: CleanupService;
   dashboardService: DashboardService;
   datasetService: DatasetService;
   exportService: ExportService;
@@ -54,6 +56,7 @@ export function createDataServices(
   const reportTemplateService = new ReportTemplateService(dependencies);
   const webhookService = new WebhookService(dependencies);
   return {
+    cleanupService: new CleanupService(dependencies, exportService),
     dashboardService: new DashboardService(dependencies),
     datasetService,
     exportService,

@@ -34,6 +34,6 @@ export interface FileStorage {
   deleteFile(key: string): Promise<void>;
   /** Deletes every file whose key starts with `prefix` and "/". Does nothing if there is none. */
   deleteDirectory(prefix: string): Promise<void>;
-  /** Deletes what a killed process left staged. Absent if staged content cannot outlive its process. */
-  deleteStaleStagedFiles?(): Promise<void>;
+  /** Deletes what a killed process left staged. */
+  deleteStaleStagedFiles(): Promise<void>;
 }

@@ -68,6 +68,11 @@ export class S3Storage implements FileStorage {
     }
   }
 
+  /** A spool file ends with its process, so there is none. */
+  deleteStaleStagedFiles(): Promise<void> {
+    return Promise.resolve();
+  }
+
   private getObjectKey(key: string): string {
     return this.keyPrefix === undefined ? key : `${this.keyPrefix}/${key}`;
   }

@@ -1,7 +1,7 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, not } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { attachmentFiles } from "../../db/schema/attachments.ts";
-import { responseRevisions, responses } from "../../db/schema/responses.ts";
+import { IS_RESPONSE_UNPURGED, responseRevisions, responses } from "../../db/schema/responses.ts";
 import { surveys } from "../../db/schema/surveys.ts";
 import { isResponseVisibleTo } from "../responses/queries.ts";
 import type { User } from "../users/schemas.ts";
@@ -14,6 +14,7 @@ export interface UploadTarget {
   orgId: string;
   surveyId: string;
   surveyDeletedAt: Date | null;
+  isPurged: boolean;
   /** Null for an anonymous response. */
   userId: string | null;
   attachments: AttachmentDeclaration[];
@@ -29,6 +30,7 @@ export async function findUploadTarget(
       orgId: surveys.orgId,
       surveyId: responses.surveyId,
       surveyDeletedAt: surveys.deletedAt,
+      isPurged: not(IS_RESPONSE_UNPURGED).mapWith(Boolean),
       userId: responses.userId,
       attachments: responses.attachments,
     })
@@ -38,17 +40,20 @@ export async function findUploadTarget(
   return target;
 }
 
-/** Returns the current revision's declarations, and blocks edits and uploads until the transaction ends. */
+/**
+ * Returns the current revision's declarations, or undefined if the response is purged. Blocks edits, uploads
+ * and a purge until the transaction ends.
+ */
 export async function lockDeclarations(
   transaction: Database,
   responseId: string,
-): Promise<AttachmentDeclaration[]> {
+): Promise<AttachmentDeclaration[] | undefined> {
   const [response] = await transaction
     .select({ attachments: responses.attachments })
     .from(responses)
-    .where(eq(responses.id, responseId))
+    .where(and(eq(responses.id, responseId), IS_RESPONSE_UNPURGED))
     .for("no key update");
-  return response?.attachments ?? [];
+  return response?.attachments;
 }
 
 /** The declarations of the current revision and of every replaced one. */

@@ -19,6 +19,7 @@ import {
   type UploadTarget,
 } from "./queries.ts";
 import type { AttachmentDeclaration, AttachmentReceipt, UploadFields } from "./schemas.ts";
+import { getAttachmentStorageKey } from "./storage-keys.ts";
 
 interface UploadResult {
   receipt: AttachmentReceipt;
@@ -30,6 +31,14 @@ function assertCanUpload(user: User | undefined, responseId: string, target: Upl
   if (target.userId === null) return;
   const isAdmin = user?.role === "admin" && user.orgId === target.orgId;
   if (user?.id !== target.userId && !isAdmin) throw createNotFoundError("response", responseId);
+}
+
+/** For this code a client keeps its copy and offers to send it with a new id. */
+function createPurgedError(responseId: string): ProblemError {
+  return new ProblemError(
+    "response_id_taken",
+    `response ${responseId} is permanently deleted and takes no file`,
+  );
 }
 
 export class AttachmentService {
@@ -49,9 +58,14 @@ export class AttachmentService {
     if (!target) throw createNotFoundError("response", responseId);
     assertCanUpload(user, responseId, target);
     if (target.surveyDeletedAt) throw createSurveyDeletedError(target.surveyId);
+    if (target.isPurged) throw createPurgedError(responseId);
 
     const file = await this.storeVerifiedFile(responseId, target, upload);
-    return this.recordFile(file);
+    const result = await this.recordFile(file);
+    if (result) return result;
+    // The purge ran during the upload, and may have deleted the response's files before this one was stored.
+    await this.storage.deleteFile(file.storageKey);
+    throw createPurgedError(responseId);
   }
 
   async isAnonymousResponse(responseId: string): Promise<boolean> {
@@ -96,7 +110,7 @@ export class AttachmentService {
 
       const { id: attachmentId, mime, sizeBytes, sha256 } = declaration;
       // Parallel uploads to one key are safe, because each has the declared hash.
-      const storageKey = `${surveyId}/${responseId}/${attachmentId}`;
+      const storageKey = getAttachmentStorageKey(surveyId, responseId, attachmentId);
       await stagedFile.commit(storageKey);
       const receivedAt = this.clock.getCurrentTime();
       return { responseId, attachmentId, storageKey, mime, sizeBytes, sha256, receivedAt };
@@ -106,11 +120,12 @@ export class AttachmentService {
   }
 
   /** The lock serializes a response's uploads, so exactly one of them completes the revision. */
-  private recordFile(file: AttachmentFile): Promise<UploadResult> {
+  private recordFile(file: AttachmentFile): Promise<UploadResult | undefined> {
     const { responseId, attachmentId, storageKey, receivedAt } = file;
     return this.database.transaction(async (transaction) => {
       // Read again: if an edit has replaced the revision during the upload, the file stays with that revision.
       const declarations = await lockDeclarations(transaction, responseId);
+      if (!declarations) return undefined;
       const isInserted = await insertAttachmentFile(transaction, file);
       const missingAttachmentIds = await selectMissingAttachmentIds(transaction, responseId, declarations);
       const isCurrentFile = declarations.some(({ id }) => id === attachmentId);

@@ -4,6 +4,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 const NAME_PREFIX = "cairnfield-export-";
+// The worker tasks that use the last two end within 5 minutes.
+const ALL_NAME_PREFIXES = [NAME_PREFIX, "cairnfield-xlsform-", "cairnfield-projection-"];
 const MAX_IDLE_TIME_MS = 10 * 60_000;
 
 /** The temporary files of one run of an export. */
@@ -32,9 +34,11 @@ export function deleteDirectory(path: string): Promise<void> {
   return rm(path, { recursive: true, force: true });
 }
 
-/** Deletes what a killed server left behind. */
+/** Deletes what a killed server or worker left behind. */
 export async function deleteAbandonedWorkDirectories(): Promise<void> {
-  const names = (await readdir(tmpdir())).filter((name) => name.startsWith(NAME_PREFIX));
+  const names = (await readdir(tmpdir())).filter((name) =>
+    ALL_NAME_PREFIXES.some((prefix) => name.startsWith(prefix)),
+  );
   for (const path of names.map((name) => join(tmpdir(), name))) {
     // Another process can delete the directory after readdir, and another user's cannot be deleted.
     const stats = statSync(path, { throwIfNoEntry: false });

@@ -9,7 +9,12 @@ const REVISION_LENGTH = 12;
 
 /** Returns the operator's base layer, if one is configured and the viewer may see it. */
 export function findDefaultLayer(config: MapConfig, viewer: MapViewer): ServedLayer | undefined {
-  if (!config.BASE_LAYER_URL || (viewer.type === "public" && !config.BASE_LAYER_IS_PUBLIC)) return undefined;
+  return viewer.type === "public" && !config.BASE_LAYER_IS_PUBLIC ? undefined : findConfiguredLayer(config);
+}
+
+/** `findDefaultLayer` without the access check. */
+export function findConfiguredLayer(config: MapConfig): ServedLayer | undefined {
+  if (!config.BASE_LAYER_URL) return undefined;
   const { url, credentials } = splitCredentials(config.BASE_LAYER_URL);
   return {
     id: DEFAULT_LAYER_ID,

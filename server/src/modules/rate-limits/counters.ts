@@ -13,6 +13,8 @@ export function createCounters(pool: Pool, keyPrefix: string): RateLimiterPostgr
     storeType: "pool",
     tableName: getTableName(rateLimits),
     tableCreated: true,
+    // The cleanup job deletes expired counters.
+    clearExpiredByTimeout: false,
     keyPrefix,
     // Limits differ by key, so callers compare consumedPoints with their own.
     points: Number.MAX_SAFE_INTEGER,

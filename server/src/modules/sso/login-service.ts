@@ -13,7 +13,6 @@ import { getProviderErrorCode, type OidcClient } from "./oidc-client.ts";
 import {
   consumeAttempt,
   consumeCode,
-  deleteExpiredLogins,
   findProvider,
   insertAttempt,
   insertCode,
@@ -58,7 +57,6 @@ export class SsoLoginService {
       state,
       ...secrets,
     });
-    await deleteExpiredLogins(this.database, this.clock.getCurrentTime());
     await insertAttempt(this.database, {
       stateHash: hashSecret(state),
       orgId: account.user.orgId,

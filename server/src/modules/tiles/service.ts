@@ -12,7 +12,10 @@ import { findDataWindow, type PixelWindow, type TileAddress } from "./tile-grid.
 const CREDENTIALS_HASH_LENGTH = 8;
 
 /** Changes with the credentials too: some sources answer a wrong key with 404 or a watermarked image. */
-function getCacheRevision({ revision, credentials }: TileLayer): string {
+export function getCacheRevision({
+  revision,
+  credentials,
+}: Pick<TileLayer, "revision" | "credentials">): string {
   if (!credentials) return revision;
   return revision + hash("sha256", JSON.stringify(credentials)).slice(0, CREDENTIALS_HASH_LENGTH);
 }

@@ -4,7 +4,6 @@ import { createNotFoundError } from "../../http/problem.ts";
 import { encodeCursor } from "../responses/cursor.ts";
 import type { User } from "../users/schemas.ts";
 import {
-  deleteFinishedDeliveries,
   findDelivery,
   insertDelivery,
   selectDeliverySummaries,
@@ -18,8 +17,6 @@ import { buildSampleResponse } from "./sample-response.ts";
 import type { Delivery, DeliveryPage, DeliveryPageQuery, DeliverySummary } from "./schemas.ts";
 import { WebhookSender } from "./sender.ts";
 import type { WebhookService } from "./service.ts";
-
-const LOG_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 function toDeliverySummary(row: DeliverySummaryRow): DeliverySummary {
   const { id, event, responseId, status, attempts } = row;
@@ -77,11 +74,6 @@ export class WebhookDeliveryService {
     // Failed until its attempt succeeds, since nothing would retry it if the process were killed meanwhile.
     await insertDelivery(database, { ...delivery, payload, status: "failed" });
     return this.resendDelivery(user.orgId, webhookId, delivery.id);
-  }
-
-  async deleteExpiredDeliveries(): Promise<void> {
-    const { database, clock } = this.dependencies;
-    await deleteFinishedDeliveries(database, new Date(clock.getCurrentTime().getTime() - LOG_RETENTION_MS));
   }
 
   private async loadDelivery(webhookId: string, deliveryId: string): Promise<Delivery> {

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNull, lt, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, isNull, lte, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { webhookDeliveries } from "../../db/schema/webhooks.ts";
 import type { DeliveryPageQuery } from "./schemas.ts";
@@ -61,9 +61,9 @@ export async function storePayload(
   return delivery?.payload ?? undefined;
 }
 
-export async function deleteFinishedDeliveries(database: Database, expiredBefore: Date): Promise<void> {
+export async function deleteFinishedDeliveries(database: Database, cutoff: Date): Promise<void> {
   const lastActivityAt = sql`coalesce(${webhookDeliveries.lastAttemptAt}, ${webhookDeliveries.createdAt})`;
   await database
     .delete(webhookDeliveries)
-    .where(and(isNull(webhookDeliveries.nextAttemptAt), lt(lastActivityAt, expiredBefore)));
+    .where(and(isNull(webhookDeliveries.nextAttemptAt), lte(lastActivityAt, cutoff)));
 }

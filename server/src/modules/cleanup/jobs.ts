@@ -1,0 +1,29 @@
+import { parseCronItems } from "graphile-worker";
+import type { JobGroup } from "../../jobs/runner.ts";
+import type { Services } from "../../services.ts";
+
+export const CLEANUP_TASK = "delete_expired_data";
+
+const HOURLY_SCHEDULE = "17 * * * *";
+// A run deletes everything that is due, so the last missed one makes up for any downtime.
+const BACKFILL_PERIOD_MS = 60 * 60_000;
+
+export function createCleanupJobGroup({ cleanupService }: Services): JobGroup {
+  return {
+    concurrency: 1,
+    taskList: { [CLEANUP_TASK]: (_payload, { abortSignal }) => cleanupService.runCleanup(abortSignal) },
+    parsedCronItems: parseCronItems([
+      {
+        task: CLEANUP_TASK,
+        match: HOURLY_SCHEDULE,
+        options: {
+          backfillPeriod: BACKFILL_PERIOD_MS,
+          // Across all processes, `queueName` allows one running job and `jobKey` one waiting job.
+          queueName: CLEANUP_TASK,
+          jobKey: CLEANUP_TASK,
+          maxAttempts: 1,
+        },
+      },
+    ]),
+  };
+}
