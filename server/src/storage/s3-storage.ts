@@ -14,6 +14,8 @@ import { createSpoolFile } from "./spool-file.ts";
 const DELETE_CONCURRENCY = 16;
 
 const objectPageSchema = z.object({
+  // Required, so that a reply of another kind is not taken for an empty listing.
+  Name: z.string(),
   Contents: z.array(z.object({ Key: z.string() })).default([]),
   NextContinuationToken: z.string().optional(),
 });

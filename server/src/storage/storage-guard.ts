@@ -28,7 +28,7 @@ export class StorageGuard implements FileStorage {
       return throwStorageProblem(error);
     });
     return {
-      commit: (key) => stagedFile.commit(key).catch(throwStorageProblem),
+      commit: (key, signal) => stagedFile.commit(key, signal).catch(throwStorageProblem),
       discard: () => stagedFile.discard().catch(throwStorageProblem),
     };
   }

@@ -3,13 +3,15 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { Readable } from "node:stream";
 import { buffer, text } from "node:stream/consumers";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished } from "vitest";
+import { runEntryPoint } from "../../dev/processes.ts";
 import { MissingFileError, type FileStorage } from "../../src/storage/file-storage.ts";
 import { S3Client } from "../../src/storage/s3-client.ts";
 import { s3SettingsSchema } from "../../src/storage/s3-settings.ts";
 import { openS3Storage, S3Storage } from "../../src/storage/s3-storage.ts";
 import { MIN_PART_BYTES } from "../../src/storage/s3-upload.ts";
 import { listStoredFileNames } from "../support/attachments.ts";
+import { PUBLIC_URL, test } from "../support/fixtures.ts";
 import { startS3Server, type S3Server } from "../support/s3-server.ts";
 import { defineStorageContract, storeFile } from "../support/storage-contract.ts";
 
@@ -124,4 +126,20 @@ test.each([
   await expect(storage).rejects.toThrow(
     new RegExp(`^Cannot write to the bucket .*${expectedCode}.*${name}.*$`),
   );
+});
+
+test("stops the server's start with one line while the S3 server is down", async ({ databaseUrl }) => {
+  const s3Server = await startTestServer();
+  await s3Server.stop();
+
+  const result = await runEntryPoint(["src/main.ts"], {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL,
+    ...s3Server.settings,
+  });
+
+  expect(result).toEqual({
+    exitCode: 1,
+    stderr: expect.stringMatching(/^Cannot write to the bucket .*ECONNREFUSED.*S3_ENDPOINT.*\n$/),
+  });
 });
