@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Answers, Geopoint, RepeatRow } from "@cairnfield/form-engine";
 import { describe, expect } from "vitest";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
-import { DAY_MS } from "./support/fake-clock.ts";
+import { DAY_MS, MINUTE_MS } from "./support/fake-clock.ts";
 import { createFeed, findLinkPath, readPages } from "./support/feeds.ts";
 import { test as baseTest } from "./support/fixtures.ts";
 import { createPublishedSurvey, createResponse } from "./support/requests.ts";
@@ -110,6 +110,25 @@ describe("paging", () => {
       .expect(200);
 
     expect(await readTags("responses/items?offset=1")).toEqual([["b", "c"]]);
+  });
+
+  test("counts an offset from the start a minute after the previous page", async ({
+    admin,
+    surveyId,
+    clock,
+    submit,
+    readTags,
+  }) => {
+    const [firstId] = await submit({ tag: "a" }, { tag: "b" }, { tag: "c" });
+    await readTags("responses/items?limit=1");
+    await admin
+      .post(`/surveys/${surveyId}/responses/delete`)
+      .send({ responseIds: [firstId] })
+      .expect(200);
+
+    clock.advanceTime(MINUTE_MS);
+
+    expect(await readTags("responses/items?offset=1")).toEqual([["c"]]);
   });
 
   test("does not continue from a page with another filter", async ({ submit, readTags }) => {

@@ -119,7 +119,7 @@ export const test = baseTest.extend<Fixtures>({
   pool: async ({ databaseUrl }, provide) => {
     const pool = createPool(databaseUrl, createLogger("silent"));
     await pool.query(
-      "truncate organizations, rate_limits, cached_tiles, graphile_worker._private_jobs cascade",
+      "truncate organizations, rate_limits, cached_tiles, feed_offset_cursors, graphile_worker._private_jobs cascade",
     );
     await provide(pool);
     if (!pool.ended) await pool.end();

@@ -20,3 +20,10 @@ export const feedKeys = pgTable(
   },
   (table) => [index().on(table.surveyId)],
 );
+
+/** Where a feed's page ended, for a client that asks for the next page by offset. */
+export const feedOffsetCursors = pgTable("feed_offset_cursors", {
+  requestHash: text().primaryKey(),
+  cursor: text().notNull(),
+  expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+});

@@ -31,9 +31,11 @@ function createRowLister(feed: Feed, table: DatasetTable): (response: DatasetRes
 
 export class FeedService {
   private readonly limitQueries = pLimit(MAX_CONCURRENT_QUERY_COUNT);
-  private readonly offsetCursors = new OffsetCursorCache();
+  private readonly offsetCursors: OffsetCursorCache;
 
-  constructor(private readonly dependencies: DataDependencies) {}
+  constructor(private readonly dependencies: DataDependencies) {
+    this.offsetCursors = new OffsetCursorCache(dependencies.database, dependencies.clock);
+  }
 
   async describeCollection(feed: Feed, table: DatasetTable): Promise<Collection> {
     const { database } = this.dependencies;
@@ -53,11 +55,15 @@ export class FeedService {
   ): Promise<AsyncIterable<string>> {
     const request = { area: bbox, period: datetime, cursor, offset, limit };
     const collectionUrl = getCollectionUrl(feed, table);
-    const resolvedRequest = this.offsetCursors.resolveOffset(collectionUrl, request);
+    const resolvedRequest = await this.limitQueries(() =>
+      this.offsetCursors.resolveOffset(collectionUrl, request),
+    );
     const { keys, nextCursor } = await this.limitQueries(() =>
       selectRowPage(this.dependencies.database, feed.dataset, table, resolvedRequest),
     );
-    if (nextCursor) this.offsetCursors.recordPageEnd(collectionUrl, request, nextCursor);
+    if (nextCursor) {
+      await this.limitQueries(() => this.offsetCursors.recordPageEnd(collectionUrl, request, nextCursor));
+    }
     const links = buildPageLinks(feed, table, search, nextCursor);
     return formatFeaturePage(table, this.streamRows(feed, table, keys), links);
   }
