@@ -1,7 +1,9 @@
 import { describe, expect } from "vitest";
 import { groups } from "../src/db/schema/accounts.ts";
+import { formerGrants } from "../src/db/schema/sharing.ts";
+import { buildSharing } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
-import { createGroup } from "./support/requests.ts";
+import { createGroup, createPublishedSurvey } from "./support/requests.ts";
 
 describe("GET /groups", () => {
   test("lists only the organization's groups, with their members", async ({
@@ -68,6 +70,23 @@ describe("PATCH /groups/:id", () => {
 
     const reply = await admin.get("/groups");
     expect(reply.body.items).toEqual([{ id: groupId, name: "Crew", memberIds: [otherMember.user.id] }]);
+  });
+
+  test("records a former grant only for the member who leaves", async ({
+    admin,
+    member,
+    otherMember,
+    database,
+  }) => {
+    const groupId = await createGroup(admin, [member.user.id, otherMember.user.id]);
+    await createPublishedSurvey(admin, { sharing: buildSharing({ groupIds: [groupId] }) });
+
+    await admin
+      .patch(`/groups/${groupId}`)
+      .send({ memberIds: [otherMember.user.id] })
+      .expect(200);
+
+    expect(await database.select().from(formerGrants)).toMatchObject([{ userId: member.user.id }]);
   });
 });
 

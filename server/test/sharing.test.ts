@@ -102,6 +102,19 @@ const REVOCATION_CASES: Record<string, (admin: Client, userId: string) => Promis
     await admin.patch(`/groups/${groupId}`).send({ memberIds: [] }).expect(200);
     return surveyId;
   },
+  "removing the user from the group, after a change that kept them": async (admin, userId) => {
+    const groupId = await createGroup(admin, [userId, admin.user.id]);
+    const surveyId = await createPublishedSurvey(admin, { sharing: buildSharing({ groupIds: [groupId] }) });
+    await admin
+      .patch(`/groups/${groupId}`)
+      .send({ memberIds: [userId] })
+      .expect(200);
+    await admin
+      .patch(`/groups/${groupId}`)
+      .send({ memberIds: [admin.user.id] })
+      .expect(200);
+    return surveyId;
+  },
   "deleting the group": async (admin, userId) => {
     const groupId = await createGroup(admin, [userId]);
     const surveyId = await createPublishedSurvey(admin, { sharing: buildSharing({ groupIds: [groupId] }) });

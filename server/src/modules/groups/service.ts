@@ -57,7 +57,9 @@ export class GroupService {
       const group = await getGroupForUpdate(transaction, orgId, groupId);
       if (update.name !== undefined) await updateGroupName(transaction, groupId, update.name);
       if (update.memberIds !== undefined) {
-        await recordGroupGrants(transaction, groupId, this.clock.getCurrentTime());
+        const newMemberIds = new Set(update.memberIds);
+        const removedIds = group.memberIds.filter((id) => !newMemberIds.has(id));
+        await recordGroupGrants(transaction, groupId, removedIds, this.clock.getCurrentTime());
         await setMembers(transaction, orgId, groupId, update.memberIds);
       }
       return { ...group, ...update };
@@ -66,8 +68,8 @@ export class GroupService {
 
   deleteGroup(orgId: string, groupId: string): Promise<void> {
     return this.database.transaction(async (transaction) => {
-      await getGroupForUpdate(transaction, orgId, groupId);
-      await recordGroupGrants(transaction, groupId, this.clock.getCurrentTime());
+      const { memberIds } = await getGroupForUpdate(transaction, orgId, groupId);
+      await recordGroupGrants(transaction, groupId, memberIds, this.clock.getCurrentTime());
       await deleteGroup(transaction, groupId);
     });
   }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { formerGrants, surveyGrants, surveyGroupShares, surveyUserShares } from "../../db/schema/sharing.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
@@ -66,7 +66,7 @@ async function upsertFormerGrants(transaction: Database, grants: SQL): Promise<v
     });
 }
 
-function recordGrants(transaction: Database, grantFilter: SQL, heldUntil: Date): Promise<void> {
+function recordGrants(transaction: Database, grantFilter: SQL | undefined, heldUntil: Date): Promise<void> {
   const currentGrants = transaction
     .selectDistinct({
       surveyId: surveyGrants.surveyId,
@@ -99,7 +99,16 @@ export function recordSurveyGrants(transaction: Database, surveyId: string, held
   return recordGrants(transaction, eq(surveyGrants.surveyId, surveyId), heldUntil);
 }
 
-/** Call before changing a group's members, so that responses already started stay acceptable. */
-export function recordGroupGrants(transaction: Database, groupId: string, heldUntil: Date): Promise<void> {
-  return recordGrants(transaction, eq(surveyGrants.groupId, groupId), heldUntil);
+/**
+ * Call before removing `userIds` from a group, so that responses already started stay acceptable. It writes a
+ * row for each of them and each of the group's surveys, so leave out the members who stay.
+ */
+export function recordGroupGrants(
+  transaction: Database,
+  groupId: string,
+  userIds: string[],
+  heldUntil: Date,
+): Promise<void> {
+  const isEndingGrant = and(eq(surveyGrants.groupId, groupId), inArray(surveyGrants.userId, userIds));
+  return recordGrants(transaction, isEndingGrant, heldUntil);
 }
