@@ -1,5 +1,5 @@
-import pLimit, { type LimitFunction } from "p-limit";
 import type { Database } from "./db/database.ts";
+import { ScanRunner } from "./db/scan-runner.ts";
 import type { ServiceDependencies } from "./dependencies.ts";
 import type { OutboundClient } from "./http/outbound-client.ts";
 import type { MapServices } from "./map-services.ts";
@@ -18,15 +18,11 @@ import { WebhookDeliveryService } from "./modules/webhooks/delivery-service.ts";
 import { WebhookDispatcher } from "./modules/webhooks/dispatcher.ts";
 import { WebhookService } from "./modules/webhooks/service.ts";
 
-// A scan holds one of the pool's 10 connections for seconds, and submissions need the others.
-const MAX_ACTIVE_SCAN_COUNT = 3;
-
 export interface DataDependencies extends ServiceDependencies, MapServices {
   database: Database;
   outboundClient: OutboundClient;
   datasetService: DatasetService;
-  /** Wraps each query of a request that can read all of a survey's responses. */
-  limitScans: LimitFunction;
+  scanRunner: ScanRunner;
 }
 
 /** The services that take responses out: to the website, files, webhooks and feeds; and the cleanup. */
@@ -48,10 +44,14 @@ export interface DataServices {
 }
 
 export function createDataServices(
-  baseDependencies: Omit<DataDependencies, "datasetService" | "limitScans">,
+  baseDependencies: Omit<DataDependencies, "datasetService" | "scanRunner">,
 ): DataServices {
   const datasetService = new DatasetService(baseDependencies.database);
-  const dependencies = { ...baseDependencies, datasetService, limitScans: pLimit(MAX_ACTIVE_SCAN_COUNT) };
+  const dependencies = {
+    ...baseDependencies,
+    datasetService,
+    scanRunner: new ScanRunner(baseDependencies.pool),
+  };
   const exportService = new ExportService(dependencies);
   const reportTemplateService = new ReportTemplateService(dependencies);
   const webhookService = new WebhookService(dependencies);

@@ -3,6 +3,7 @@ import type { z } from "zod";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
 import { BYTES_PER_MEGABYTE } from "../units.ts";
+import { createAbortSignal } from "./abort-signal.ts";
 import {
   authorizeCaller,
   getIpAddress,
@@ -71,7 +72,11 @@ export function defineRoute<Input, Status extends number, Body = undefined>({
   ...contract
 }: RouteContract<Input, Status, Body> & {
   access: "authenticated" | "admin";
-  handle: RouteHandler<Input & { user: User; token: string; ipAddress: string }, Status, Body>;
+  handle: RouteHandler<
+    Input & { user: User; token: string; ipAddress: string; signal: AbortSignal },
+    Status,
+    Body
+  >;
 }): Route {
   return {
     ...contract,
@@ -79,7 +84,7 @@ export function defineRoute<Input, Status extends number, Body = undefined>({
       const session = await authorizeCaller(request, services, contract);
       const input = await parseRequest(contract, request);
       const { status, body } = await handle(
-        { ...input, ...session, ipAddress: getIpAddress(request) },
+        { ...input, ...session, ipAddress: getIpAddress(request), signal: createAbortSignal(response) },
         services,
       );
       response.status(status).json(body);

@@ -16,7 +16,7 @@ export function getTotalsQuery(id: string, filter: ResponseFilter): ApiQuery<Res
   const options = { params: { path: { id } }, body: { filter, timeZone: getTimeZone() } };
   return {
     queryKey: ["surveys", id, "response-totals", options.body],
-    queryFn: () => readReply(client.POST("/surveys/{id}/response-totals", options)),
+    queryFn: ({ signal }) => readReply(client.POST("/surveys/{id}/response-totals", { ...options, signal })),
     staleTime: STALE_TIME_MS,
   };
 }
@@ -29,7 +29,8 @@ export function getSummariesQuery(
   const options = { params: { path: { id } }, body: { filter, questions } };
   return {
     queryKey: ["surveys", id, "question-summaries", options.body],
-    queryFn: async () => (await readReply(client.POST("/surveys/{id}/question-summaries", options))).items,
+    queryFn: async ({ signal }) =>
+      (await readReply(client.POST("/surveys/{id}/question-summaries", { ...options, signal }))).items,
     staleTime: STALE_TIME_MS,
   };
 }

@@ -19,14 +19,16 @@ export interface MapWindow {
 export function getMapSummaryQuery(id: string, body: MapRequest): ApiQuery<MapSummary> {
   return {
     queryKey: ["surveys", id, "map-summary", body],
-    queryFn: () => readReply(client.POST("/surveys/{id}/map-summary", { params: { path: { id } }, body })),
+    queryFn: ({ signal }) =>
+      readReply(client.POST("/surveys/{id}/map-summary", { params: { path: { id } }, body, signal })),
   };
 }
 
 export function getMapPointsQuery(id: string, body: MapRequest & MapWindow): ApiQuery<MapPoint[]> {
   return {
     queryKey: ["surveys", id, "map-points", body],
-    queryFn: async () =>
-      (await readReply(client.POST("/surveys/{id}/map-points", { params: { path: { id } }, body }))).items,
+    queryFn: async ({ signal }) =>
+      (await readReply(client.POST("/surveys/{id}/map-points", { params: { path: { id } }, body, signal })))
+        .items,
   };
 }

@@ -12,14 +12,16 @@ export function getResponseCountQuery(id: string, filter: ResponseFilter): ApiQu
   const options = { params: { path: { id } }, body: { filter } };
   return {
     queryKey: ["surveys", id, "response-count", filter],
-    queryFn: async () => (await readReply(client.POST("/surveys/{id}/response-count", options))).count,
+    queryFn: async ({ signal }) =>
+      (await readReply(client.POST("/surveys/{id}/response-count", { ...options, signal }))).count,
   };
 }
 
 export function getRowPageQuery(id: string, body: RowPageRequest): ApiQuery<RowPage> {
   return {
     queryKey: ["surveys", id, "response-rows", body],
-    queryFn: () => readReply(client.POST("/surveys/{id}/response-rows", { params: { path: { id } }, body })),
+    queryFn: ({ signal }) =>
+      readReply(client.POST("/surveys/{id}/response-rows", { params: { path: { id } }, body, signal })),
   };
 }
 

@@ -18,9 +18,9 @@ export const dashboardRoutes = [
     request: z.object({ params: idParamsSchema, body: totalsRequestSchema }),
     response: { schema: responseTotalsSchema, statuses: { 200: "The totals" } },
     problems: ["not_found", "survey_version_unknown"],
-    handle: async ({ user, params, body }, { dashboardService }) => ({
+    handle: async ({ user, params, body, signal }, { dashboardService }) => ({
       status: 200,
-      body: await dashboardService.getTotals(user.orgId, params.id, body),
+      body: await dashboardService.getTotals(user.orgId, params.id, body, signal),
     }),
   }),
 
@@ -33,9 +33,9 @@ export const dashboardRoutes = [
     request: z.object({ params: idParamsSchema, body: summariesRequestSchema }),
     response: { schema: questionSummaryListSchema, statuses: { 200: "The summaries" } },
     problems: ["not_found", "survey_version_unknown"],
-    handle: async ({ user, params, body }, { dashboardService }) => ({
+    handle: async ({ user, params, body, signal }, { dashboardService }) => ({
       status: 200,
-      body: { items: await dashboardService.listQuestionSummaries(user.orgId, params.id, body) },
+      body: { items: await dashboardService.listQuestionSummaries(user.orgId, params.id, body, signal) },
     }),
   }),
 ];

@@ -28,10 +28,11 @@ export class DashboardService {
     orgId: string,
     surveyId: string,
     { filter, timeZone }: TotalsRequest,
+    signal: AbortSignal,
   ): Promise<ResponseTotals> {
-    const { database, datasetService, clock, limitScans } = this.dependencies;
+    const { datasetService, clock, scanRunner } = this.dependencies;
     const dataset = await datasetService.getDataset(orgId, surveyId);
-    return limitScans(() =>
+    return scanRunner.runScan(signal, (database) =>
       computeTotals(
         database,
         dataset,
@@ -45,10 +46,13 @@ export class DashboardService {
     orgId: string,
     surveyId: string,
     request: SummariesRequest,
+    signal: AbortSignal,
   ): Promise<QuestionSummary[]> {
-    const { database, datasetService, limitScans } = this.dependencies;
+    const { datasetService, scanRunner } = this.dependencies;
     const dataset = await datasetService.getDataset(orgId, surveyId, request.language);
     const questions = request.questions.map((reference) => getQuestion(dataset, reference));
-    return limitScans(() => summarizeQuestions(database, dataset, request.filter, questions));
+    return scanRunner.runScan(signal, (database) =>
+      summarizeQuestions(database, dataset, request.filter, questions),
+    );
   }
 }

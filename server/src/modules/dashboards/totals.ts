@@ -1,6 +1,7 @@
 import type { DateTime } from "luxon";
 import type { Database } from "../../db/database.ts";
 import type { Dataset } from "../datasets/dataset.ts";
+import { hasConditions } from "../datasets/filter.ts";
 import { countResponses } from "../datasets/queries.ts";
 import type { ResponseFilter } from "../datasets/schemas.ts";
 import { sumCounts } from "./counts.ts";
@@ -19,10 +20,6 @@ function getPreviousPeriodFilter(filter: ResponseFilter, now: DateTime): Respons
   const previousStartMs = Math.max(0, startMs - (endMs - startMs));
   if (previousStartMs >= startMs) return undefined;
   return { ...filter, from: new Date(previousStartMs).toISOString(), before: filter.from };
-}
-
-function hasConditions(filter: ResponseFilter): boolean {
-  return Object.keys(filter).some((key) => key !== "dateField" && key !== "isDeleted");
 }
 
 /** Days are those of `now`'s time zone. */

@@ -32,13 +32,19 @@ function buildAuthorCondition(userIds: (string | null)[]): SQL | undefined {
   );
 }
 
+/** Matches deleted responses too. A version that was published after the dataset was built has no columns in it. */
+export function isDatasetResponse(dataset: Dataset): SQL | undefined {
+  return and(
+    eq(responses.surveyId, dataset.surveyId),
+    lte(responses.surveyVersion, Math.max(...dataset.surveysByVersion.keys())),
+  );
+}
+
 /** The conditions whose selectivity PostgreSQL can estimate, so that it chooses the right index. */
 export function buildIndexedConditions(dataset: Dataset, filter: ResponseFilter): SQL | undefined {
   const { from, before, userIds, versions, responseIds, isDeleted } = filter;
   return and(
-    eq(responses.surveyId, dataset.surveyId),
-    // A version that was published after the dataset was built has no columns in it.
-    lte(responses.surveyVersion, Math.max(...dataset.surveysByVersion.keys())),
+    isDatasetResponse(dataset),
     isDeleted ? and(isNotNull(responses.deletedAt), IS_RESPONSE_UNPURGED) : IS_RESPONSE_UNDELETED,
     from === undefined ? undefined : gte(getDateColumn(filter), new Date(from)),
     before === undefined ? undefined : lt(getDateColumn(filter), new Date(before)),
@@ -60,6 +66,11 @@ export function buildFilterCondition(dataset: Dataset, filter: ResponseFilter): 
       ? undefined
       : sql`(cardinality(${MISSING_FILE_IDS}) > 0) = ${hasMissingFiles}`,
   );
+}
+
+/** Whether `filter` does more than choose between the deleted and the undeleted responses. */
+export function hasConditions(filter: ResponseFilter): boolean {
+  return Object.keys(filter).some((key) => key !== "dateField" && key !== "isDeleted");
 }
 
 /** Whether finding even one page of matches can read the whole survey. */

@@ -6,8 +6,15 @@ import { responses } from "../../db/schema/responses.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import type { AttachmentDeclaration } from "../attachments/schemas.ts";
 import type { ResponseCursor } from "../responses/cursor.ts";
+import { buildUndeletedCount } from "../responses/queries.ts";
 import type { Dataset } from "./dataset.ts";
-import { buildFilterCondition, buildIndexedConditions, MISSING_FILE_IDS } from "./filter.ts";
+import {
+  buildFilterCondition,
+  buildIndexedConditions,
+  hasConditions,
+  isDatasetResponse,
+  MISSING_FILE_IDS,
+} from "./filter.ts";
 import type { ResponseFilter } from "./schemas.ts";
 
 const EDITED_AT: SQL<Date | null> = sql`nullif(${responses.revisedAt}, ${responses.receivedAt})`.mapWith(
@@ -178,12 +185,19 @@ export async function* streamResponses(
   }
 }
 
-export function countResponses(
+export async function countResponses(
   database: Database,
   dataset: Dataset,
   filter: ResponseFilter,
 ): Promise<number> {
-  return database.$count(responses, buildFilterCondition(dataset, filter));
+  if (filter.isDeleted || hasConditions(filter)) {
+    return database.$count(responses, buildFilterCondition(dataset, filter));
+  }
+  const { rows } = await database.execute<{ count: number }>(
+    sql`select ${buildUndeletedCount(isDatasetResponse(dataset))} as count`,
+  );
+  if (!rows[0]) throw new Error("a SELECT without FROM returned no row");
+  return rows[0].count;
 }
 
 /** Undefined if the organization has no such survey, and null if it is unpublished. */

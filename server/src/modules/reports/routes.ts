@@ -35,9 +35,9 @@ export const reportRoutes = [
       "report_too_large",
       "too_many_exports",
     ],
-    handle: async ({ user, params, body }, { reportService }) => ({
+    handle: async ({ user, params, body, signal }, { reportService }) => ({
       status: 202,
-      body: await reportService.createReportExport(user, params.id, body),
+      body: await reportService.createReportExport(user, params.id, body, signal),
     }),
   }),
 ];

@@ -47,16 +47,18 @@ export class ReportService {
   }
 
   /** Queues a summary, or a report for each matching response, according to the template's kind. */
-  async createReportExport(user: User, surveyId: string, request: NewReportExport): Promise<Export> {
-    const { database, datasetService } = this.dependencies;
+  async createReportExport(
+    user: User,
+    surveyId: string,
+    request: NewReportExport,
+    signal: AbortSignal,
+  ): Promise<Export> {
+    const { datasetService, scanRunner } = this.dependencies;
     const dataset = await datasetService.getDataset(user.orgId, surveyId, request.language);
     const { template } = await this.createRenderer(dataset, request);
     if (template.kind === "response") {
-      const responseCount = await this.dependencies.limitScans(
-        countResponses,
-        database,
-        dataset,
-        request.filter,
+      const responseCount = await scanRunner.runScan(signal, (database) =>
+        countResponses(database, dataset, request.filter),
       );
       if (responseCount === 0) throw new ProblemError("invalid_request", "body.filter: no response matches");
       if (responseCount > MAX_BATCH_REPORT_COUNT) {

@@ -18,9 +18,9 @@ export const responseMapRoutes = [
     request: z.object({ params: idParamsSchema, body: mapSummaryRequestSchema }),
     response: { schema: mapSummarySchema, statuses: { 200: "The extent and the legend" } },
     problems: ["not_found", "survey_version_unknown"],
-    handle: async ({ user, params, body }, { responseMapService }) => ({
+    handle: async ({ user, params, body, signal }, { responseMapService }) => ({
       status: 200,
-      body: await responseMapService.getSummary(user.orgId, params.id, body),
+      body: await responseMapService.getSummary(user.orgId, params.id, body, signal),
     }),
   }),
 
@@ -33,9 +33,9 @@ export const responseMapRoutes = [
     request: z.object({ params: idParamsSchema, body: mapPointsRequestSchema }),
     response: { schema: mapPointListSchema, statuses: { 200: "At most about 10,000 points" } },
     problems: ["not_found", "survey_version_unknown"],
-    handle: async ({ user, params, body }, { responseMapService }) => ({
+    handle: async ({ user, params, body, signal }, { responseMapService }) => ({
       status: 200,
-      body: { items: await responseMapService.listPoints(user.orgId, params.id, body) },
+      body: { items: await responseMapService.listPoints(user.orgId, params.id, body, signal) },
     }),
   }),
 ];

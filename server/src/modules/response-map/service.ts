@@ -9,19 +9,31 @@ import type { MapPoint, MapPointsRequest, MapSummary, MapSummaryRequest } from "
 export class ResponseMapService {
   constructor(private readonly dependencies: DataDependencies) {}
 
-  async getSummary(orgId: string, surveyId: string, request: MapSummaryRequest): Promise<MapSummary> {
+  async getSummary(
+    orgId: string,
+    surveyId: string,
+    request: MapSummaryRequest,
+    signal: AbortSignal,
+  ): Promise<MapSummary> {
     const condition = await this.buildCondition(orgId, surveyId, request);
-    const { database, limitScans } = this.dependencies;
-    return limitScans(selectMapSummary, database, condition, request.colorQuestionName);
+    return this.dependencies.scanRunner.runScan(signal, (database) =>
+      selectMapSummary(database, condition, request.colorQuestionName),
+    );
   }
 
   /** The request's `area` replaces the filter's. */
-  async listPoints(orgId: string, surveyId: string, request: MapPointsRequest): Promise<MapPoint[]> {
+  async listPoints(
+    orgId: string,
+    surveyId: string,
+    request: MapPointsRequest,
+    signal: AbortSignal,
+  ): Promise<MapPoint[]> {
     const { filter, colorQuestionName, area, zoom } = request;
     const condition = await this.buildCondition(orgId, surveyId, { ...request, filter: { ...filter, area } });
     const cellSizeRadians = getCellSizeRadians(area, zoom);
-    const { database, limitScans } = this.dependencies;
-    return limitScans(selectMapPoints, database, condition, colorQuestionName, cellSizeRadians);
+    return this.dependencies.scanRunner.runScan(signal, (database) =>
+      selectMapPoints(database, condition, colorQuestionName, cellSizeRadians),
+    );
   }
 
   private async buildCondition(

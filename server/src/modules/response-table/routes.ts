@@ -21,9 +21,9 @@ export const responseTableRoutes = [
     request: z.object({ params: idParamsSchema, body: countRequestSchema }),
     response: { schema: responseCountSchema, statuses: { 200: "The count" } },
     problems: ["not_found", "survey_version_unknown"],
-    handle: async ({ user, params, body }, { responseTableService }) => ({
+    handle: async ({ user, params, body, signal }, { responseTableService }) => ({
       status: 200,
-      body: { count: await responseTableService.countResponses(user.orgId, params.id, body.filter) },
+      body: { count: await responseTableService.countResponses(user.orgId, params.id, body.filter, signal) },
     }),
   }),
   defineRoute({
@@ -35,9 +35,9 @@ export const responseTableRoutes = [
     request: z.object({ params: idParamsSchema, body: rowPageRequestSchema }),
     response: { schema: rowPageSchema, statuses: { 200: "The page. Large responses make it shorter." } },
     problems: ["not_found", "survey_version_unknown"],
-    handle: async ({ user, params, body }, { responseTableService }) => ({
+    handle: async ({ user, params, body, signal }, { responseTableService }) => ({
       status: 200,
-      body: await responseTableService.getRowPage(user.orgId, params.id, body),
+      body: await responseTableService.getRowPage(user.orgId, params.id, body, signal),
     }),
   }),
   defineRoute({

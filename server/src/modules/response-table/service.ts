@@ -23,20 +23,33 @@ function encodeRowCursor(row: ResponseRow | undefined): string | null {
 export class ResponseTableService {
   constructor(private readonly dependencies: DataDependencies) {}
 
-  async countResponses(orgId: string, surveyId: string, filter: ResponseFilter): Promise<number> {
-    const { database, datasetService, limitScans } = this.dependencies;
-    return limitScans(countResponses, database, await datasetService.getDataset(orgId, surveyId), filter);
+  async countResponses(
+    orgId: string,
+    surveyId: string,
+    filter: ResponseFilter,
+    signal: AbortSignal,
+  ): Promise<number> {
+    const { datasetService, scanRunner } = this.dependencies;
+    const dataset = await datasetService.getDataset(orgId, surveyId);
+    return scanRunner.runScan(signal, (database) => countResponses(database, dataset, filter));
   }
 
-  async getRowPage(orgId: string, surveyId: string, request: RowPageRequest): Promise<RowPage> {
-    const { database, datasetService, limitScans } = this.dependencies;
+  async getRowPage(
+    orgId: string,
+    surveyId: string,
+    request: RowPageRequest,
+    signal: AbortSignal,
+  ): Promise<RowPage> {
+    const { database, datasetService, scanRunner } = this.dependencies;
     const { filter, order = "newest_first", direction, cursor, limit } = request;
     const dataset = await datasetService.getDataset(orgId, surveyId);
     const buildRow = createRowBuilder(dataset, request);
     const isBackward = direction === "backward";
     const pageRequest = { order: isBackward ? REVERSED_ORDERS[order] : order, cursor, limit };
     const page = hasUnindexedConditions(filter)
-      ? await limitScans(selectResponsePage, database, dataset, filter, pageRequest)
+      ? await scanRunner.runScan(signal, (connection) =>
+          selectResponsePage(connection, dataset, filter, pageRequest),
+        )
       : await selectResponsePage(database, dataset, filter, pageRequest);
     const rows = page.responses.map(buildRow);
     const returnCursor = cursor ? encodeRowCursor(rows[0]) : null;
