@@ -61,6 +61,13 @@ describe("applyMigrations", () => {
     );
   });
 
+  test.each([
+    ["a password that cannot be decoded", "postgres://user:%E0@127.0.0.1/name"],
+    ["a missing certificate file", "postgres://user@127.0.0.1/name?sslrootcert=missing.pem"],
+  ])("names a DATABASE_URL with %s", async (_description, databaseUrl) => {
+    await expect(applyMigrations(databaseUrl)).rejects.toThrow("Invalid DATABASE_URL");
+  });
+
   test("needs no CREATE privilege when nothing is pending", async () => {
     const databaseUrl = reserveDatabaseUrl();
     await provisionDatabase(databaseUrl);

@@ -66,12 +66,21 @@ export function createPool(databaseUrl: string, logger: Logger, timeoutMs?: numb
   return pool;
 }
 
+function createClient(databaseUrl: string): Client {
+  try {
+    return new Client(buildClientConfig(databaseUrl));
+  } catch (error) {
+    // The constructor decodes the URL and reads the certificate files that it names.
+    throw new CommandError(`Invalid DATABASE_URL (${getFailureReason(error)}).`, { cause: error });
+  }
+}
+
 /** Runs a command's work on one connection, which is closed afterwards. */
 export async function runWithConnection<Result>(
   databaseUrl: string,
   operation: (database: NodePgDatabase) => Promise<Result>,
 ): Promise<Result> {
-  const client = new Client(buildClientConfig(databaseUrl));
+  const client = createClient(databaseUrl);
   // An "error" event with no listener ends the process. The current or next query rejects instead.
   client.on("error", () => undefined);
   try {
