@@ -329,7 +329,7 @@ describe("a run", () => {
       (identifier, known_since, last_execution) values (${CLEANUP_TASK}, ${lastRunAt}, ${lastRunAt})`);
     const countRuns = (): number => logLines.filter((line) => line.includes("cleanup finished")).length;
 
-    const stopFunctions = await Promise.all([startJobRunners(dependencies), startJobRunners(dependencies)]);
+    const stopFunctions = [startJobRunners(dependencies), startJobRunners(dependencies)];
     await expect.poll(countRuns, WAIT_OPTIONS).toBeGreaterThan(0);
     await expect.poll(() => database.$count(QUEUED_JOBS), WAIT_OPTIONS).toBe(0);
     await Promise.all(stopFunctions.map((stopJobRunners) => stopJobRunners()));

@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process";
 import { mkdir, readdir, rm, utimes } from "node:fs/promises";
 import { join } from "node:path";
-import type { Pool } from "pg";
 import { expect, vi } from "vitest";
+import { ProblemError } from "../src/http/problem.ts";
+import { enqueueJob } from "../src/jobs/queue.ts";
 import { classifyFailure } from "../src/modules/exports/failures.ts";
 import { createServices } from "../src/services.ts";
 import {
@@ -12,6 +13,7 @@ import {
   test as baseTest,
   uploadFile,
 } from "./support/attachments.ts";
+import { countBlockedQueries } from "./support/databases.ts";
 import { createExport, finishExport, getExport, runExport } from "./support/exports.ts";
 import { MINUTE_MS } from "./support/fake-clock.ts";
 import { createResponse } from "./support/requests.ts";
@@ -31,13 +33,6 @@ interface BlockedExport {
 function findExportProcessId(): number {
   const options = ["-P", String(process.pid), "-f", "export-worker"];
   return Number(execFileSync("pgrep", options, { encoding: "utf8" }));
-}
-
-async function countBlockedQueries(pool: Pool): Promise<number | null> {
-  const { rowCount } = await pool.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount;
 }
 
 async function listWorkDirectories(temporaryDirectory: string): Promise<string[]> {
@@ -133,6 +128,36 @@ test("a server that stops returns its export to the queue", async ({ admin, runJ
   expect((await finishExport(admin, runJobs, blockedExport.id)).responseCount).toBe(1);
 });
 
+test("an export whose process loses its database connection is interrupted", async ({
+  admin,
+  blockedExport,
+  pool,
+}) => {
+  await pool.query(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+
+  await blockedExport.completion;
+
+  expect((await getExport(admin, blockedExport.id)).failure).toBe("interrupted");
+});
+
+test("an export runs although a killed server holds its job", async ({
+  admin,
+  runJobs,
+  surveyId,
+  pool,
+  database,
+}) => {
+  const id = await createExport(admin, surveyId);
+  await pool.query("update graphile_worker._private_jobs set locked_at = now(), locked_by = 'killed server'");
+  await enqueueJob(database, "enqueue_queued_exports", {}, { maxAttempts: 1 });
+
+  await runJobs();
+
+  expect((await getExport(admin, id)).status).toBe("completed");
+});
+
 test("an export fails if storage has lost an attachment", async ({
   admin,
   runJobs,
@@ -165,6 +190,12 @@ test("an export deletes its own and a killed server's temporary files, but not a
   await runExport(admin, runJobs, surveyId);
 
   expect(await listWorkDirectories(temporaryDirectory)).toEqual(["cairnfield-export-active"]);
+});
+
+test("a full media store is the failure disk_full", () => {
+  const cause = Object.assign(new Error("write failed"), { code: "ENOSPC" });
+
+  expect(classifyFailure(new ProblemError("storage_unavailable", "", { cause }))).toBe("disk_full");
 });
 
 test.for([

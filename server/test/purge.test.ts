@@ -19,6 +19,7 @@ import {
   uploadFile,
 } from "./support/attachments.ts";
 import { runCleanup } from "./support/cleanup.ts";
+import { countBlockedQueries } from "./support/databases.ts";
 import { createExport } from "./support/exports.ts";
 import { buildEdit } from "./support/factories.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
@@ -68,13 +69,6 @@ async function copyResponse(database: Database, responseId: string, copyCount: n
     submitted_at, revised_at`;
   await database.execute(sql`insert into responses (id, ${columns})
     select gen_random_uuid(), ${columns} from responses, generate_series(1, ${copyCount}) where id = ${responseId}`);
-}
-
-async function countBlockedQueries(pool: Pool): Promise<number | null> {
-  const { rowCount } = await pool.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount;
 }
 
 const test = baseTest.extend<{ storedResponse: ResponseSubmission }>({

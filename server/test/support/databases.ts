@@ -1,3 +1,4 @@
+import type { Pool } from "pg";
 import { onTestFinished } from "vitest";
 import { dropDatabase, generateTemporaryDatabaseUrl } from "../../dev/databases.ts";
 
@@ -6,4 +7,11 @@ export function reserveDatabaseUrl(): string {
   const databaseUrl = generateTemporaryDatabaseUrl();
   onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
+}
+
+export async function countBlockedQueries(pool: Pool): Promise<number | null> {
+  const { rowCount } = await pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
 }
