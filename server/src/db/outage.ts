@@ -23,6 +23,8 @@ const CONNECTION_ERROR_MESSAGES = new Set([
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = "code" in error ? String(error.code) : "";
+  // The media store and outbound requests fail with the same socket errors.
+  if (code === "storage_unavailable" || "isAxiosError" in error) return false;
   return (
     UNAVAILABLE_SQLSTATE_PATTERN.test(code) ||
     SOCKET_ERROR_CODES.has(code) ||

@@ -7,6 +7,7 @@ const FAILURES_BY_ERROR_CODE = new Map<string, ExportFailure>([
   ["report_too_large", "out_of_memory"],
   ["ENOSPC", "disk_full"],
   ["EDQUOT", "disk_full"],
+  ["EFBIG", "disk_full"],
   // V8 aborts a process that reaches its heap limit.
   ["SIGABRT", "out_of_memory"],
   ["SIGKILL", "interrupted"],

@@ -21,7 +21,8 @@ async function probeStorage(storage: FileStorage): Promise<void> {
 }
 
 export class HealthService {
-  private storageProbe: { startTimeMs: number; result: Promise<void> } | undefined;
+  private storageProbe = Promise.resolve();
+  private nextProbeTimeMs = 0;
 
   constructor(
     private readonly database: Database,
@@ -39,11 +40,14 @@ export class HealthService {
     return { status: "ok" };
   }
 
+  /** Runs one probe at a time, so that probes do not accumulate on a store that hangs. */
   private checkStorage(): Promise<void> {
-    const nowMs = this.clock.getCurrentTime().getTime();
-    if (!this.storageProbe || Math.abs(nowMs - this.storageProbe.startTimeMs) >= STORAGE_PROBE_INTERVAL_MS) {
-      this.storageProbe = { startTimeMs: nowMs, result: probeStorage(this.storage) };
+    if (this.clock.getCurrentTime().getTime() >= this.nextProbeTimeMs) {
+      this.nextProbeTimeMs = Infinity;
+      this.storageProbe = probeStorage(this.storage).finally(() => {
+        this.nextProbeTimeMs = this.clock.getCurrentTime().getTime() + STORAGE_PROBE_INTERVAL_MS;
+      });
     }
-    return this.storageProbe.result;
+    return this.storageProbe;
   }
 }
