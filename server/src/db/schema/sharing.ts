@@ -30,7 +30,10 @@ export const surveyGroupShares = pgTable(
   (table) => [primaryKey({ columns: [table.surveyId, table.groupId] }), index().on(table.groupId)],
 );
 
-/** Who each survey is shared with now. A user has one row for each way in which it reaches them. */
+/**
+ * Who each survey is shared with now. A user has one row for each way in which it reaches them.
+ * `selectMemberCounts` follows the same rules.
+ */
 export const surveyGrants = pgView("survey_grants", {
   surveyId: uuid("survey_id").notNull(),
   userId: uuid("user_id").notNull(),

@@ -47,15 +47,20 @@ export async function updateGroupName(database: Database, groupId: string, name:
   await database.update(groups).set({ name }).where(eq(groups.id, groupId));
 }
 
+/** Leaves the rows of the members who stay. */
 export async function replaceGroupMembers(
   transaction: Database,
   groupId: string,
   memberIds: string[],
 ): Promise<void> {
-  await transaction.delete(groupMembers).where(eq(groupMembers.groupId, groupId));
-  if (memberIds.length > 0) {
-    await transaction.insert(groupMembers).values(memberIds.map((userId) => ({ groupId, userId })));
-  }
+  const userIds = sql`${sql.param(memberIds)}::uuid[]`;
+  await transaction
+    .delete(groupMembers)
+    .where(and(eq(groupMembers.groupId, groupId), sql`${groupMembers.userId} <> all(${userIds})`));
+  await transaction
+    .insert(groupMembers)
+    .select(sql`select ${groupId}::uuid, unnest(${userIds})`)
+    .onConflictDoNothing();
 }
 
 export async function deleteGroup(database: Database, groupId: string): Promise<void> {

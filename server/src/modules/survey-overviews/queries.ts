@@ -1,11 +1,12 @@
-import { and, countDistinct, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { IS_RESPONSE_UNDELETED, responses } from "../../db/schema/responses.ts";
-import { surveyGrants, surveyGroupShares, surveyUserShares } from "../../db/schema/sharing.ts";
+import { surveyGroupShares, surveyUserShares } from "../../db/schema/sharing.ts";
 import { surveyDrafts, surveys, surveyVersions } from "../../db/schema/surveys.ts";
 import { buildUndeletedCount } from "../responses/queries.ts";
 import { isSurveyRetained, summaryColumns } from "../surveys/queries.ts";
+import { selectMemberCounts } from "./member-counts.ts";
 import type { SurveyOverview } from "./schemas.ts";
 
 interface OverviewFilter {
@@ -27,15 +28,6 @@ function buildDailyCountsColumn(dayStarts: Date[]): SQL<number[]> {
     select ${buildUndeletedCount(isInDay)}
     from unnest(${starts}, ${ends}) as day(start_time, end_time)
     order by day.start_time)`;
-}
-
-function buildMemberCountColumn(database: Database): SQL<number> {
-  const memberCount = database
-    .select({ count: countDistinct(users.id) })
-    .from(surveyGrants)
-    .innerJoin(users, eq(users.id, surveyGrants.userId))
-    .where(and(eq(surveyGrants.surveyId, surveys.id), eq(users.isActive, true)));
-  return sql`${memberCount}`.mapWith(Number);
 }
 
 export async function selectOverviews(
@@ -68,7 +60,6 @@ export async function selectOverviews(
         isOrganizationWide: surveys.isOrganizationWide,
         groupCount: database.$count(surveyGroupShares, eq(surveyGroupShares.surveyId, surveys.id)),
         userCount: database.$count(surveyUserShares, eq(surveyUserShares.surveyId, surveys.id)),
-        memberCount: buildMemberCountColumn(database),
       },
     })
     .from(surveys)
@@ -87,8 +78,14 @@ export async function selectOverviews(
       ),
     )
     .orderBy(surveyDrafts.title, surveys.id);
+  const memberCounts = await selectMemberCounts(
+    database,
+    orgId,
+    rows.map(({ id }) => id),
+  );
   return rows.map(({ lastReceivedAt, lastAuthorName, ...row }) => ({
     ...row,
+    sharing: { ...row.sharing, memberCount: memberCounts.get(row.id) ?? 0 },
     updatedAt: row.updatedAt.toISOString(),
     deletedAt: row.deletedAt?.toISOString() ?? null,
     lastResponse: lastReceivedAt && { receivedAt: lastReceivedAt.toISOString(), authorName: lastAuthorName },
