@@ -1,7 +1,8 @@
 import type { Server } from "node:http";
 import express from "express";
 import type { Configuration } from "oidc-provider";
-import supertest, { type Agent, type Response, type Test } from "supertest";
+import type { Agent, Test } from "supertest";
+import { completeInteraction, type InteractionSubmitter } from "../../dev/identity-provider/interaction.ts";
 import {
   createIdentityProvider,
   DEMO_CLIENT,
@@ -45,23 +46,14 @@ export function sendCodeExchange(client: Agent, code: string, codeVerifier = COD
   return client.post("/auth/sso/token").send({ code, codeVerifier });
 }
 
-function getRedirectPath(reply: Response): string {
-  const { pathname, search } = new URL(reply.headers.location, PUBLIC_URL);
-  return pathname + search;
-}
-
 /** Starts a login and acts as its browser. Returns the callback's path and query, without requesting it. */
 async function runInteraction(
   client: Agent,
   email: string,
-  submitInteraction: (browser: Agent, interactionPath: string) => Test,
+  submitInteraction: InteractionSubmitter,
 ): Promise<string> {
   const { body } = await sendSsoStart(client, email).expect(200);
-  const { origin, pathname, search } = new URL(body.authorizationUrl);
-  const browser = supertest.agent(origin);
-  const interactionPath = getRedirectPath(await browser.get(pathname + search).expect(303));
-  const resumePath = getRedirectPath(await submitInteraction(browser, interactionPath).expect(303));
-  return getRedirectPath(await browser.get(resumePath).expect(303));
+  return completeInteraction(body.authorizationUrl, submitInteraction);
 }
 
 export function authenticateAtProvider(client: Agent, email: string, providerEmail = email): Promise<string> {
