@@ -9,7 +9,7 @@ export const YES_NO = [
 ];
 
 /** The header is every key of the rows, so the first of them is row 2. */
-export function toCells(rows: Row[]) {
+function toCells(rows: Row[]) {
   const headers = [...new Set(rows.flatMap(Object.keys))];
   return [headers, ...rows.map((row) => headers.map((header) => row[header]))];
 }

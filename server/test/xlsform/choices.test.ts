@@ -52,6 +52,35 @@ describe("the choices sheet", () => {
     expect(errors).toMatchObject([{ sheet: "choices", row: 3 }]);
   });
 
+  test("two choices with one name are an error also when a column that no filter reads differs", async () => {
+    const choices = [
+      { ...HARBOUR_ROW, remarks: "old" },
+      { ...HARBOUR_ROW, label: "Port", remarks: "new" },
+    ];
+
+    expect((await convertForm([DISTRICT], { choices })).errors).toMatchObject([{ sheet: "choices", row: 3 }]);
+  });
+
+  test("a cascade may repeat a name", async () => {
+    const choices = ["north", "south"].map((district) => ({ ...HARBOUR_ROW, district }));
+
+    expect((await convertForm([DISTRICT, WARD], { choices })).lists.wards).toHaveLength(2);
+  });
+
+  test.each(["prompt", "گونه\u200cها"])("a list may be named %s", async (listName) => {
+    const choices = [{ ...HARBOUR_ROW, list_name: listName }];
+
+    const { names } = await convertForm([{ type: `select_one ${listName}`, name: "ward" }], { choices });
+
+    expect(names).toEqual(["ward"]);
+  });
+
+  test("a label's unknown reference is reported at its own cell", async () => {
+    const choices = [HARBOUR_ROW, { list_name: "wards", name: "own", label: "${ward_name}" }];
+
+    expect((await convertForm([DISTRICT], { choices })).issues).toMatchObject([{ row: 3, column: "label" }]);
+  });
+
   test("with allow_choice_duplicates they are one choice", async () => {
     const choices = [HARBOUR_ROW, { ...HARBOUR_ROW, label: "Port" }];
 
@@ -154,6 +183,20 @@ describe("CSV files", () => {
     expect(errors).toMatchObject([
       { message: expect.stringContaining("“areas.csv”, which cannot be read: row 3") },
     ]);
+  });
+
+  test("an unreadable itemsets.csv is an error that names its row", async () => {
+    const { errors } = await convertForm([{ type: "select_one_external wards", name: "ward" }], {
+      csvFiles: { "itemsets.csv": "list_name,name\nwards,harbour,north" },
+    });
+
+    expect(errors[1]).toMatchObject({ sheet: "itemsets.csv", message: expect.stringContaining("row 2") });
+  });
+
+  test("a data table's headers have no special meaning", async () => {
+    const { issues } = await convertForm(LOOKUP, { csvFiles: { "areas.csv": "id,area,name,NAME\n1,2,a,A" } });
+
+    expect(issues).toEqual([]);
   });
 
   test("missing files are listed", async () => {

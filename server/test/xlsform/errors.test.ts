@@ -26,6 +26,9 @@ describe("an error names its cell and cause", () => {
     ["calculation", "count(${a}[. = 1])", "predicate"],
     ["calculation", 'pulldata("@geopoint", ${a}, "x")', '"@geopoint"'],
     ["calculation", "pulldata('sites', 'x', 'id', ${a})", "“sites.csv”, which is missing"],
+    ["constraint", "regex(., '(?=a)a')", "lookahead"],
+    ["trigger", "${a}, ${q}", "only one is supported"],
+    ["body::esri:visible", "${a} = oak", "bare word “oak”"],
     ["default", "${last-saved#q}", "last-saved"],
   ])("%s: %s", async (column, cell, cause) => {
     const { errors } = await convertRow({ [column]: cell });
@@ -100,6 +103,44 @@ test("a question inside 11 groups is an error", async () => {
   ]);
 
   expect(errors).toMatchObject([{ row: 13, message: "“a” is inside more than 10 groups and repeats." }]);
+});
+
+test("each error of an omitted question says that it is left out", async () => {
+  const { errors } = await convertRow({ type: "calculate", relevant: "${a} =", calculation: "area(${a})" });
+
+  expect(errors.map(({ effect }) => effect)).toEqual(["“q” is left out.", "“q” is left out."]);
+});
+
+test("a rule past the length limit is an error", async () => {
+  const { errors } = await convertRow({ relevant: "A".repeat(10_001) });
+
+  expect(errors).toMatchObject([{ message: expect.stringContaining("longer than 10000 characters") }]);
+});
+
+test("a long cycle is named by its first questions", async () => {
+  const rows = Array.from({ length: 20 }, (_, index) => ({
+    type: "text",
+    name: `q${index}`,
+    relevant: `\${q${(index + 1) % 20}}`,
+  }));
+
+  expect((await convertForm(rows)).errors).toMatchObject([{ message: expect.stringContaining("q9 → …") }]);
+});
+
+test("a form with too many interlocking cycles is refused", async () => {
+  const rows = Array.from({ length: 200 }, (_, index) => ({
+    type: "text",
+    name: `q${index}`,
+    relevant: `\${q${(index + 1) % 200}} or \${q${Math.max(index - 1, 0)}}`,
+  }));
+
+  await expect(convertForm(rows)).rejects.toThrow("too many rules that depend on each other");
+});
+
+test("an unknown type that resembles no other has no suggestion", async () => {
+  expect((await convertRow({ type: "list" })).errors).toMatchObject([
+    { message: "The type “list” is unknown." },
+  ]);
 });
 
 test("past 1,000 errors, the rest are counted", async () => {

@@ -86,6 +86,12 @@ test.each([
   expect(await readSurveyRows(buildDefinition(question))).toMatchObject([expectedRow]);
 });
 
+test("a default that would be read as text stays an expression", async () => {
+  const { definition } = await exportAndImport(buildDefinition({ type: "calculate", defaultValue: "1/3" }));
+
+  expect(definition.questions[0].defaultValue).toBe("once(1/3)");
+});
+
 test("a label that looks like a formula is a text cell", async () => {
   const { survey } = read(await writeXlsform(buildDefinition({ labels: { en: "=1+1" } }))).Sheets;
 

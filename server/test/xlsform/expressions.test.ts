@@ -19,6 +19,9 @@ describe("spelling", () => {
     ["${a} = 'l’olivier'", "${a} = 'l’olivier'"],
     ["${a} = 'A OR B' OR NOT(${a} = 1)", "${a} = 'A OR B' or not(${a} = 1)"],
     ["${a} = 1 OR (${a} = 2)", "${a} = 1 or (${a} = 2)"],
+    ["${a} = 'l’if' OR ${a} = 'ash'", "${a} = 'l’if' or ${a} = 'ash'"],
+    ["${a} = 'oak’ or ${a} = ‘ash'", "${a} = 'oak' or ${a} = 'ash'"],
+    ["${a} = \u200f1", "${a} = 1"],
     ["${a} &gt;= 1", "${a} >= 1"],
     ["${a} != NULL", "${a} != null"],
     ["TRUE", "true()"],
@@ -85,6 +88,15 @@ describe("a name that two rows have", () => {
     const { questions } = await convertWithTwoAges({ type: "calculate", name: "copy", calculation });
 
     expect(questions.copy.calculation).toBe("${age_child}");
+  });
+
+  test("is a warning where a label could mean either", async () => {
+    const { warnings } = await convertWithTwoAges({ type: "note", name: "adult", label: "Aged ${age}" });
+
+    expect(warnings).toMatchObject([
+      { row: 6 },
+      { row: 8, message: expect.stringContaining("rows 3 and 6") },
+    ]);
   });
 
   test("is an error where a rule could mean either", async () => {

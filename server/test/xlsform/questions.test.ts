@@ -26,6 +26,7 @@ describe("types", () => {
     ["image", "photo"],
     ["select one from yes_no", "select_one"],
     ["Select_One  yes_no", "select_one"],
+    ["select-one yes_no", "select_one"],
     ["select1 yes_no", "select_one"],
     ["add select one prompt using yes_no", "select_one"],
     ["select all that apply from yes_no", "select_multiple"],
@@ -90,6 +91,12 @@ describe("types", () => {
       expect(question.range).toEqual({ start: 0, end: 1, step: 0.5 });
     },
   );
+
+  test.each(["end=1,000", "end=5x"])("the range %s is an error", async (parameters) => {
+    expect((await convertRow({ type: "range", parameters })).errors).toMatchObject([
+      { column: "parameters" },
+    ]);
+  });
 });
 
 describe("required", () => {
@@ -114,6 +121,16 @@ describe("required", () => {
     expect(question.blocking).toBe(true);
   });
 
+  test("a required note with only its group's condition is an error", async () => {
+    const { errors } = await convertForm([
+      { type: "begin group", name: "refusal", relevant: "true()" },
+      { type: "note", name: "stop", required: "yes" },
+      { type: "end group" },
+    ]);
+
+    expect(errors).toMatchObject([{ row: 3, column: "required" }]);
+  });
+
   test("a required note with no condition does not", async () => {
     const { question, warnings } = await convertRow({ type: "note", required: "yes" });
 
@@ -133,6 +150,12 @@ describe("defaults", () => {
     ["text", "Don't know (yet)", `"Don't know (yet)"`],
     ["text", "https://example.org/a", "'https://example.org/a'"],
     ["text", "${a}", "${a}"],
+    ["text", "12E3", "'12E3'"],
+    ["text", "(555)", "'(555)'"],
+    ["text", "1 or 2", "'1 or 2'"],
+    ["geopoint", "51.5 -0.1", "'51.5 -0.1'"],
+    ["time", "5:30:00 PM", "'17:30'"],
+    ["time", "17:30:00.000+02:00", "'17:30'"],
     ["integer", -3, "-3"],
     ["decimal", "2,5", "2.5"],
     ["date", "2030-12-31", "date('2030-12-31')"],
@@ -150,6 +173,9 @@ describe("defaults", () => {
     ["date", "01/02/2030"],
     ["decimal", "1,500"],
     ["integer", "many"],
+    ["dateTime", "2030-13-45"],
+    ["dateTime", "2030-12-31 05:30 PM"],
+    ["geopoint", "office"],
   ])("a %s default of %s is an error", async (type, cell) => {
     const { errors } = await convertRow({ type, default: cell });
 
@@ -190,6 +216,10 @@ describe("Survey123's columns", () => {
     expect((await convertRow({ "body::esri:visible": "${a} = 'x'" })).question.relevant).toBe("${a} = 'x'");
   });
 
+  test("a visibility of FALSE hides the question", async () => {
+    expect((await convertRow({ "body::esri:visible": false })).question.relevant).toBe("false()");
+  });
+
   test("the others are warnings", async () => {
     const { issues } = await convertRow({
       "bind::esri:fieldType": "esriFieldTypeString",
@@ -223,6 +253,18 @@ describe("nesting", () => {
     ["an end of another kind", [{ type: "begin repeat", name: "tree" }, { type: "end group" }], 3],
   ])("%s is an error", async (_kind, rows, row) => {
     expect((await convertForm(rows)).errors).toMatchObject([{ row, column: "type" }]);
+  });
+
+  test.each([
+    ["a rule on an end row", {}, { relevant: "1 = 2" }, 3],
+    ["a group's read_only condition", { read_only: "1 = 1" }, {}, 2],
+  ])("%s is a warning", async (_kind, beginCells, endCells, row) => {
+    const { issues } = await convertForm([
+      { type: "begin group", name: "site", ...beginCells },
+      { type: "end group", ...endCells },
+    ]);
+
+    expect(issues).toMatchObject([{ severity: "warning", row }]);
   });
 
   test("a hidden field moves above the group whose condition reads it", async () => {

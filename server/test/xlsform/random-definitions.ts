@@ -200,7 +200,7 @@ const dataTable = fc.record({
 
 /** Publishable definitions with every question type and field, and text that spreadsheets or XLSForm treat specially. */
 export const randomDefinition = fc
-  .shuffledSubarray(["en", "es", "pt-BR", "pt-PT", "Français (fr)", "العربية"], {
+  .shuffledSubarray(["en", "es", "pt-BR", "pt-PT", "default", "Français (fr)", "العربية"], {
     minLength: 1,
     maxLength: 3,
   })

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { CFB } from "@e965/xlsx";
+import { CFB, read, write } from "@e965/xlsx";
 import { describe, expect, test } from "vitest";
 import { convertXlsform } from "../../src/modules/xlsforms/import/convert-xlsform.ts";
 import { buildWorkbook } from "../support/workbooks.ts";
@@ -28,6 +28,7 @@ function convertFile(content, name = "form.xlsx") {
 describe("a workbook as authors save it gives the clean workbook's result", () => {
   test.each([
     ["a title above each header", mapSheets((rows) => [["Tree survey, 2030"], [], ...rows])],
+    ["a title that is a header's word", mapSheets((rows) => [["Title"], ...rows])],
     ["blank rows", mapSheets((rows) => rows.flatMap((row) => [row, [" "]]))],
     ["an empty first column", mapSheets((rows) => rows.map((row) => [undefined, ...row]))],
     ["stray spaces", mapSheets((rows) => rows.map((row) => row.map((cell) => cell && ` ${cell}\u00a0`)))],
@@ -98,6 +99,36 @@ describe("cells", () => {
     expect(question.labels).toEqual({ en: "Girth" });
   });
 
+  test("a formula with no saved result is an error", async () => {
+    const { errors } = await convertRow({ relevant: { f: "A1" } });
+
+    expect(errors).toMatchObject([{ row: 3, column: "relevant", message: expect.stringContaining("=A1") }]);
+  });
+
+  test("the version needs no saved result", async () => {
+    const settings = { form_title: "Trees", version: { f: "NOW()" } };
+
+    expect((await convertForm([{ type: "hidden", name: "a" }], { settings })).issues).toEqual([]);
+  });
+
+  test.each(["yyyy-mm-dd", "0%;;;;;x"])(
+    "a number that does not fit the format %s is kept",
+    async (format) => {
+      const { question } = await convertRow({ label: { t: "n", v: -5, z: format } });
+
+      expect(question.labels).toEqual({ en: "-5" });
+    },
+  );
+
+  test("a cell that is merged with the row below is a warning", async () => {
+    const workbook = read(buildWorkbook(CLEAN_SHEETS));
+    workbook.Sheets.survey["!merges"] = [{ s: { r: 1, c: 3 }, e: { r: 2, c: 3 } }];
+
+    const { issues } = await convertFile(write(workbook, { type: "buffer" }));
+
+    expect(issues).toMatchObject([{ severity: "warning", row: 2, column: "required" }]);
+  });
+
   test("a spreadsheet error is an error", async () => {
     const { errors } = await convertRow({ relevant: { t: "e", v: 0x17 } });
 
@@ -120,10 +151,14 @@ describe("what is not read is reported", () => {
     expect(issues).toMatchObject([{ severity: "warning", row: 3, column: "author_notes" }]);
   });
 
-  test("a misspelled rule column is an error", async () => {
-    const { errors } = await convertRow({ relevent: "${a} != ''" });
+  test.each([
+    ["relevent", "relevant"],
+    ["bind::relevent", "relevant"],
+    ["Parameter", "parameters"],
+  ])("the misspelled column %s is an error", async (header, expectedHeader) => {
+    const { errors } = await convertRow({ [header]: "1" });
 
-    expect(errors).toMatchObject([{ message: expect.stringContaining("If it means “relevant”") }]);
+    expect(errors).toMatchObject([{ message: expect.stringContaining(`If it means “${expectedHeader}”`) }]);
   });
 
   test("two columns with one meaning are an error", async () => {
@@ -187,6 +222,12 @@ describe("refusals", () => {
   const questionRows = Array.from({ length: 5_001 }, (_, index) => ["text", `q${index}`]);
 
   test.each([
+    [
+      "101 groups with no end",
+      () =>
+        buildWorkbook({ survey: [["type", "name"], ...Array.from({ length: 101 }, () => ["begin group"])] }),
+      "row 102 is inside 100 groups",
+    ],
     ["an empty file", () => Buffer.alloc(0), "not an Excel workbook"],
     ["text with a workbook's name", () => Buffer.from("type,name\ntext,a"), "not an Excel workbook"],
     ["a truncated .xlsx", () => buildWorkbook(CLEAN_SHEETS).subarray(0, 3_000), "damaged or truncated"],

@@ -11,6 +11,7 @@ describe("languages", () => {
     ["label::English", "English"],
     ["label:en", "en"],
     ["Label :: العربية", "العربية"],
+    ["label：：中文（简体）", "中文（简体）"],
     ["label", "en"],
   ])("%s is in %s", async (header, language) => {
     const { definition, questions } = await convertLabels({ [header]: "Q" });

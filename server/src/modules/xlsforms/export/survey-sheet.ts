@@ -70,10 +70,17 @@ function formatDefault(question: Question, { listsById }: SheetContext): string 
   const { type, defaultValue = "", calculation, choiceListId = "" } = question;
   if (type === "calculate" && !calculation?.trim() && defaultValue === EMPTY_TEXT) return undefined;
   const result = parseExpression(defaultValue);
-  const text = result.status === "parsed" ? readLiteral(result.root) : undefined;
-  if (!text || text !== text.trim()) return defaultValue;
-  const cell = parseDefaultCell(text, question, listsById.get(choiceListId));
-  return cell.kind === "literal" && cell.source === defaultValue ? text : defaultValue;
+  if (result.status === "invalid") return defaultValue;
+  const list = listsById.get(choiceListId);
+  const text = readLiteral(result.root);
+  if (text && text === text.trim()) {
+    const cell = parseDefaultCell(text, question, list);
+    if (cell.kind === "literal" && cell.source === defaultValue) return text;
+  }
+  if (parseDefaultCell(defaultValue.trim(), question, list).kind === "expression") return defaultValue;
+  if (text && Number(text) === Number(defaultValue)) return text;
+  // An import would read "1/3" as text. In a default, once() changes nothing.
+  return `once(${defaultValue})`;
 }
 
 function buildQuestionRow(question: Question, context: SheetContext): OutputRow {

@@ -1,20 +1,22 @@
+import { getOrCreateValue } from "@cairnfield/form-engine/authoring";
 import { ProblemError } from "../../../http/problem.ts";
 import { readDataFile } from "../../../imports/csv-reader.ts";
 import type { NamedFile } from "../../../imports/named-file.ts";
 import { quoteExcerpt, type IssueLog } from "./issue-log.ts";
-import { CHOICE_FILE_FORMAT, type SheetFormat } from "./sheets/headers.ts";
+import type { SheetFormat } from "./sheets/headers.ts";
 import { Table } from "./sheets/table.ts";
 import type { Sheet } from "./sheets/workbook-reader.ts";
 
 /** `cause` completes a sentence whose subject is the cell that refers to the file. */
 type FileResult = { table: Table; cause?: undefined } | { table?: undefined; cause: string };
 
+export function removeCsvExtension(fileName: string): string {
+  return fileName.replace(/\.csv$/i, "");
+}
+
 /** Forms name a file with or without its extension, and Windows ignores letter case. */
 export function toFileKey(fileName: string): string {
-  return fileName
-    .replace(/\.csv$/i, "")
-    .normalize()
-    .toLowerCase();
+  return removeCsvExtension(fileName).normalize().toLowerCase();
 }
 
 function readCsvFile(
@@ -39,7 +41,7 @@ function readDataSheet({ name, rows }: Sheet, format: SheetFormat): FileResult {
 /** The CSV files that come with a form, and the sheets that stand for one. A file wins over its sheet. */
 export class AttachedFiles {
   readonly missingFileNames = new Set<string>();
-  private readonly resultsByKey = new Map<string, FileResult>();
+  private readonly resultsByKey = new Map<string, Map<SheetFormat, FileResult>>();
 
   constructor(
     readonly csvFiles: NamedFile[],
@@ -50,12 +52,12 @@ export class AttachedFiles {
     return [...this.csvFiles, ...this.dataSheets].some(({ name }) => toFileKey(name) === toFileKey(fileName));
   }
 
-  /** Reads a file once, on first use. `expectedColumnNames` help to find its header. */
-  readFile(fileName: string, expectedColumnNames: string[], format = CHOICE_FILE_FORMAT): FileResult {
-    const key = toFileKey(fileName);
-    const result = this.resultsByKey.get(key) ?? this.readFirstTime(fileName, expectedColumnNames, format);
-    this.resultsByKey.set(key, result);
-    return result;
+  /** Reads a file once in each format. `expectedColumnNames` help to find its header. */
+  readFile(fileName: string, expectedColumnNames: string[], format: SheetFormat): FileResult {
+    const resultsByFormat = getOrCreateValue(this.resultsByKey, toFileKey(fileName), () => new Map());
+    return getOrCreateValue(resultsByFormat, format, () =>
+      this.readFirstTime(fileName, expectedColumnNames, format),
+    );
   }
 
   reportUnusedFiles(log: IssueLog): void {

@@ -12,11 +12,12 @@ import { IssueLog, quoteExcerpt } from "./issue-log.ts";
 import { parseBoolean } from "./questions/booleans.ts";
 import { hoistConditionInputs } from "./questions/dependencies.ts";
 import { QuestionNames } from "./questions/names.ts";
-import { readOutline } from "./questions/outline.ts";
+import { readOutline, type OutlineEntry } from "./questions/outline.ts";
 import { buildQuestionDrafts, type QuestionContext } from "./questions/question-builder.ts";
 import { readSettings } from "./settings.ts";
 import { readFormSheets } from "./sheets/form-sheets.ts";
 import { CHOICES_FORMAT } from "./sheets/headers.ts";
+import type { Table } from "./sheets/table.ts";
 import { readWorkbook } from "./sheets/workbook-reader.ts";
 import { readLanguages } from "./text/languages.ts";
 
@@ -38,6 +39,17 @@ function findWorkbook(files: NamedFile[]): NamedFile {
   return workbook;
 }
 
+function readItemsets(entries: OutlineEntry[], files: AttachedFiles, log: IssueLog): Table | undefined {
+  const isNeeded = entries.some(
+    ({ rowType }) => rowType.kind === "select" && rowType.source === "external_choices",
+  );
+  if (!isNeeded || !files.hasFile(ITEMSETS_FILE_NAME)) return undefined;
+  const { table, cause } = files.readFile(ITEMSETS_FILE_NAME, CHOICES_FORMAT.requiredFields, CHOICES_FORMAT);
+  if (!table)
+    log.addError({ sheet: ITEMSETS_FILE_NAME, row: 1 }, `The form ${cause}`, "Its lists are left out.");
+  return table;
+}
+
 /**
  * Converts a workbook and the CSV files that it refers to. Throws `invalid_file` when the workbook is not a
  * readable XLSForm within the limits. CPU-bound: call it in a worker process.
@@ -53,13 +65,7 @@ export async function convertXlsform(files: NamedFile[]): Promise<XlsformConvers
     files.filter((file) => file !== workbook),
     sheets.dataSheets,
   );
-  if (!sheets.externalChoices && attachedFiles.hasFile(ITEMSETS_FILE_NAME)) {
-    sheets.externalChoices = attachedFiles.readFile(
-      ITEMSETS_FILE_NAME,
-      ["list_name", "name"],
-      CHOICES_FORMAT,
-    ).table;
-  }
+  sheets.externalChoices ??= readItemsets(entries, attachedFiles, log);
 
   const choiceTables = [sheets.choices, sheets.externalChoices].filter((table) => table !== undefined);
   const form = readLanguages(survey, choiceTables, settings, log);
@@ -81,6 +87,7 @@ export async function convertXlsform(files: NamedFile[]): Promise<XlsformConvers
   const drafts = hoistConditionInputs(buildQuestionDrafts(entries, context));
   const title = settings.title?.value ?? (parse(workbook.name).name.trim() || survey.name);
   const definition = buildDefinition(title, drafts, settings, context);
+  for (const draft of drafts) draft.reportErrors();
   attachedFiles.reportUnusedFiles(log);
 
   return {

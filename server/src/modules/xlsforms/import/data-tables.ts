@@ -1,6 +1,7 @@
 import { getOrCreateValue, type DataTable } from "@cairnfield/form-engine/authoring";
-import { toFileKey, type AttachedFiles } from "./attached-files.ts";
+import { removeCsvExtension, toFileKey, type AttachedFiles } from "./attached-files.ts";
 import { quoteExcerpt, type IssueLog } from "./issue-log.ts";
+import { DATA_FILE_FORMAT } from "./sheets/headers.ts";
 import { checkTable, type Column, type Table } from "./sheets/table.ts";
 
 interface TableUse {
@@ -20,10 +21,6 @@ export function findColumnByHeader({ columns }: Table, header: string): Column |
 export function describeMissingColumn(table: Table, header: string): string {
   const headers = table.columns.map((column) => column.header).join(", ");
   return `needs the column ${quoteExcerpt(header)} in ${quoteExcerpt(table.name)}, which has only ${quoteExcerpt(headers)}.`;
-}
-
-function toTableId(fileName: string): string {
-  return fileName.replace(/\.csv$/i, "");
 }
 
 function buildDataTable(id: string, { table, namesByColumn }: TableUse, log: IssueLog): DataTable {
@@ -49,9 +46,9 @@ export class DataTables {
       const hasFiles = this.files.csvFiles.length + this.files.dataSheets.length > 0;
       return hasFiles ? undefined : "reads a CSV file with pulldata(), but none was added to the import.";
     }
-    const { table, cause } = this.files.readFile(fileName, columnNames);
+    const { table, cause } = this.files.readFile(fileName, columnNames, DATA_FILE_FORMAT);
     if (!table) return cause;
-    const use = getOrCreateValue(this.usesById, toTableId(fileName), () => ({
+    const use = getOrCreateValue(this.usesById, removeCsvExtension(fileName), () => ({
       table,
       namesByColumn: new Map(),
     }));

@@ -1,5 +1,6 @@
 import { validateDefinition, type Question, type SurveyDefinition } from "@cairnfield/form-engine";
 import { indexItems } from "@cairnfield/form-engine/authoring";
+import { createInvalidFileError } from "../../../imports/text-file.ts";
 import { rejectIssue, reportResponseTitle } from "./engine-issues.ts";
 import { convertExpression } from "./expressions/convert-expression.ts";
 import { quoteExcerpt, type CellLocation } from "./issue-log.ts";
@@ -8,6 +9,9 @@ import { TEXT_COLUMNS, type QuestionContext } from "./questions/question-builder
 import type { QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";
 import { replaceTextReferences } from "./text/text-references.ts";
+
+/** Each round validates the whole form, and interlocking cycles come to light one in a round. */
+const MAX_ROUND_COUNT = 50;
 
 /** Gives the questions that remain their order and parent ids. */
 function linkQuestions(drafts: QuestionDraft[]): Question[] {
@@ -37,9 +41,8 @@ function removeDanglingTextReferences(drafts: QuestionDraft[], { choiceLists, lo
       replaceTextReferences(draft.question[field], createReplacer(draft.getLocation(column)));
     }
   }
-  for (const [{ items }, location] of choiceLists.locationsByList) {
-    const replaceReference = createReplacer(location);
-    for (const { labels } of items) replaceTextReferences(labels, replaceReference);
+  for (const [{ labels }, location] of choiceLists.locationsByChoice) {
+    replaceTextReferences(labels, createReplacer(location));
   }
 }
 
@@ -61,7 +64,10 @@ function applySettings(
   }
 }
 
-/** Joins the drafts into a definition that has no publishing issue, unless no question remains. */
+/**
+ * Joins the drafts into a definition that has no publishing issue, unless no question remains. Throws
+ * `invalid_file` past `MAX_ROUND_COUNT`.
+ */
 export function buildDefinition(
   title: string,
   drafts: QuestionDraft[],
@@ -73,7 +79,7 @@ export function buildDefinition(
     title,
     ...form,
     questions: [],
-    choiceLists: [...choiceLists.locationsByList.keys()],
+    choiceLists: choiceLists.lists,
   };
   applySettings(definition, drafts, settings, context);
   const tables = dataTables.buildTables(log);
@@ -81,13 +87,19 @@ export function buildDefinition(
 
   const draftsByName = indexItems(drafts, ({ question }) => question.name);
   // Each round removes at least one rule or question, and a removal can uncover further issues.
-  for (;;) {
+  for (let roundCount = 1; ; roundCount++) {
     rejectDependentRules(drafts);
     const remainingDrafts = drafts.filter((draft) => !draft.isOmitted());
     removeDanglingTextReferences(remainingDrafts, context);
     definition.questions = linkQuestions(remainingDrafts);
     const issues = validateDefinition(definition).filter(({ field }) => field !== "questions");
-    if (issues.length === 0) return definition;
+    const [firstIssue] = issues;
+    if (!firstIssue) return definition;
+    if (roundCount === MAX_ROUND_COUNT) {
+      throw createInvalidFileError(
+        `form has too many rules that depend on each other, such as those of ${quoteExcerpt(firstIssue.questionName ?? "")}`,
+      );
+    }
     for (const issue of issues)
       rejectIssue(issue, definition, draftsByName.get(issue.questionName ?? ""), settings, log);
   }

@@ -5,15 +5,26 @@ import { quoteExcerpt, type CellLocation, type IssueLog } from "./issue-log.ts";
 import { isRuleField, RULES, type QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";
 
+const MAX_CYCLE_NAME_COUNT = 10;
+
 /** A warning, because a response's name in lists is not collected data. */
 export function reportResponseTitle(location: CellLocation, cause: string, log: IssueLog): void {
   log.addWarning(location, `The instance_name ${cause} A response is named by its first answer instead.`);
 }
 
+function describeCycle(message: string): string {
+  const names = message.replace(/^.*?: /, "").split(" -> ");
+  const listedNames =
+    names.length > MAX_CYCLE_NAME_COUNT ? [...names.slice(0, MAX_CYCLE_NAME_COUNT), "…"] : names;
+  return `depends on itself: ${listedNames.join(" → ")}.`;
+}
+
 /** Completes a sentence whose subject is the rule that has `source`. */
 function describeRuleIssue({ code, field, message, position = 0 }: DefinitionIssue, source: string): string {
   const token = findTokenAt(listTokens(source), position);
-  if (code === "cycle") return `depends on itself: ${message.replace(/^.*?: /, "").replaceAll("->", "→")}.`;
+  if (code === "cycle") return describeCycle(message);
+  if (message.includes("unsupported Perl syntax"))
+    return "has a regex() pattern with a lookahead or a similar (?…) group, which is not supported.";
   if (code === "unknown_name" && token?.kind === "reference")
     return `refers to ${token.text}, which is not imported.`;
   if (code === "unknown_name" && token?.kind === "name") {

@@ -16,6 +16,9 @@ export interface Settings {
   allowChoiceDuplicates?: Setting;
 }
 
+/** The server gives ids and versions, so a fault in these cells does not matter. */
+const UNREAD_FIELDS = ["form_id", "version", "clean_text_values", "namespaces"];
+
 function reportUnusedSettings(table: Table, log: IssueLog): void {
   for (const column of table.listFilledColumns()) {
     if (column.field !== undefined || column.header === "") continue;
@@ -32,7 +35,7 @@ function reportUnusedSettings(table: Table, log: IssueLog): void {
 export function readSettings(table: Table | undefined, log: IssueLog): Settings {
   const [row] = table?.rows ?? [];
   if (!table || !row) return {};
-  checkTable(table, ({ field }) => field !== undefined && field !== "form_id", log);
+  checkTable(table, ({ field }) => field !== undefined && !UNREAD_FIELDS.includes(field), log);
   reportUnusedSettings(table, log);
 
   const findSetting = (field: string): Setting | undefined => {

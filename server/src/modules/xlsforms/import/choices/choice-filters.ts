@@ -11,7 +11,8 @@ import type { Table } from "../sheets/table.ts";
 
 interface ListWords {
   propertyNames: Set<string>;
-  values: Set<string>;
+  choiceValues: Set<string>;
+  propertyValues: Set<string>;
 }
 
 const wordsByList = new WeakMap<ChoiceList, ListWords>();
@@ -32,8 +33,14 @@ export function listFilterWords(survey: Table): Set<string> {
 function collectListWords({ items }: ChoiceList): ListWords {
   return {
     propertyNames: new Set(["name", ...items.flatMap(({ properties = {} }) => Object.keys(properties))]),
-    values: new Set(items.flatMap(({ value, properties = {} }) => [value, ...Object.values(properties)])),
+    choiceValues: new Set(items.map(({ value }) => value)),
+    propertyValues: new Set(items.flatMap(({ properties = {} }) => Object.values(properties))),
   };
+}
+
+/** Collected once for each list, which thousands of questions can share. */
+export function getListWords(list: ChoiceList): ListWords {
+  return getOrCreateValue(wordsByList, list, () => collectListWords(list));
 }
 
 /** Reads `colour = red` as `colour = 'red'` when `red` is no column of the list, but one of its values. */
@@ -42,10 +49,10 @@ export function quoteBareValues(
   list: ChoiceList,
   addWarning: (message: string) => void,
 ): string {
-  const { propertyNames, values } = getOrCreateValue(wordsByList, list, () => collectListWords(list));
+  const { propertyNames, choiceValues, propertyValues } = getListWords(list);
   return replaceTokens(filter, (token, index, tokens) => {
-    if (!isBareWord(token, tokens[index + 1]) || propertyNames.has(token.text) || !values.has(token.text))
-      return undefined;
+    const isValue = choiceValues.has(token.text) || propertyValues.has(token.text);
+    if (!isValue || propertyNames.has(token.text) || !isBareWord(token, tokens[index + 1])) return undefined;
     addWarning(
       `The choices have no column ${quoteExcerpt(token.text)}, so it is read as the text ${quoteText(token.text)}.`,
     );

@@ -2,12 +2,13 @@ import { MAX_CHOICE_COUNT, type Choice, type ChoiceList } from "@cairnfield/form
 import { getOrCreateValue, groupItems } from "@cairnfield/form-engine/authoring";
 import { createInvalidFileError } from "../../../../imports/text-file.ts";
 import { allocateUniqueName } from "../../../datasets/unique-names.ts";
-import { toFileKey, type AttachedFiles } from "../attached-files.ts";
+import { removeCsvExtension, toFileKey, type AttachedFiles } from "../attached-files.ts";
 import { describeMissingColumn, findColumnByHeader } from "../data-tables.ts";
 import { quoteExcerpt, type CellLocation } from "../issue-log.ts";
-import type { SelectType } from "../questions/row-types.ts";
+import { normalizeSpacing, type SelectType } from "../questions/row-types.ts";
+import { CHOICE_FILE_FORMAT } from "../sheets/headers.ts";
 import { checkTable, type Table } from "../sheets/table.ts";
-import { ChoiceReader, type ChoiceContext } from "./choice-reader.ts";
+import { ChoiceReader, type ChoiceContext, type RowChoice } from "./choice-reader.ts";
 
 export const OTHER_VALUE = "other";
 
@@ -15,17 +16,31 @@ export const OTHER_VALUE = "other";
 type ListResult = { list: ChoiceList; cause?: undefined } | { list?: undefined; cause: string };
 
 /** A `select_*_from_file` row's `value=` and `label=` parameters. */
-export interface FileColumnNames {
+interface FileColumnNames {
   value?: string;
   label?: string;
 }
 
+/** A sheet's lists by their exact name, grouped under the name's `toListKey`. */
+type SheetLists = Map<string, Map<string, ChoiceList>>;
+
+function toListKey(listName: string): string {
+  return normalizeSpacing(listName).toLowerCase();
+}
+
+/** Accepts another letter case or spacing, unless two lists differ only in that. */
+function findSheetList(sheetLists: SheetLists, listName: string): ChoiceList | undefined {
+  const listsByName = sheetLists.get(toListKey(listName));
+  return listsByName?.size === 1 ? [...listsByName.values()][0] : listsByName?.get(listName);
+}
+
 /** Every list of a form: those on its sheets, and those that its questions need from files or imply. */
 export class ChoiceLists {
-  /** Each list's first row. */
-  readonly locationsByList = new Map<ChoiceList, CellLocation>();
-  private readonly sheetLists: Map<string, ChoiceList>;
-  private readonly externalLists: Map<string, ChoiceList>;
+  readonly lists: ChoiceList[] = [];
+  /** Of the choices that come from a row. */
+  readonly locationsByChoice = new Map<Choice, CellLocation>();
+  private readonly sheetLists: SheetLists;
+  private readonly externalLists: SheetLists;
   private readonly fileResults = new Map<string, ListResult>();
   private readonly derivedLists = new Map<string, ChoiceList>();
   private readonly usedIds = new Set<string>();
@@ -45,54 +60,45 @@ export class ChoiceLists {
       const key = JSON.stringify([toFileKey(listName), columnNames]);
       return getOrCreateValue(this.fileResults, key, () => this.readFile(listName, columnNames));
     }
-    const listsByName = source === "choices" ? this.sheetLists : this.externalLists;
-    const list = listsByName.get(listName) ?? this.findSimilarList(listsByName, listName);
+    const list = findSheetList(source === "choices" ? this.sheetLists : this.externalLists, listName);
     return list
       ? { list }
       : { cause: `needs the list ${quoteExcerpt(listName)}, which is not on the ${source} sheet.` };
   }
 
   /** A copy, so that the list's other questions do not offer "Other". */
-  getListWithOther(list: ChoiceList, location: CellLocation): ChoiceList {
+  getListWithOther(list: ChoiceList): ChoiceList {
     if (list.items.some(({ value }) => value === OTHER_VALUE)) return list;
     const otherChoice = this.createChoice(OTHER_VALUE, "Other");
-    return this.getDerivedList(`${list.id}_or_other`, () => [...list.items, otherChoice], location);
+    return this.getDerivedList(`${list.id}_or_other`, () => [...list.items, otherChoice]);
   }
 
   /** One choice, with the value that ODK stores. */
-  getAcknowledgeList(location: CellLocation): ChoiceList {
-    return this.getDerivedList("acknowledge", () => [this.createChoice("OK", "OK")], location);
+  getAcknowledgeList(): ChoiceList {
+    return this.getDerivedList("acknowledge", () => [this.createChoice("OK", "OK")]);
   }
 
-  private getDerivedList(name: string, createItems: () => Choice[], location: CellLocation): ChoiceList {
-    return getOrCreateValue(this.derivedLists, name, () => this.addList(name, createItems(), location));
+  private getDerivedList(name: string, createItems: () => Choice[]): ChoiceList {
+    return getOrCreateValue(this.derivedLists, name, () => this.addList(name, createItems()));
   }
 
   private createChoice(value: string, label: string): Choice {
     return { value, labels: { [this.context.form.defaultLang]: label } };
   }
 
-  private findSimilarList(listsByName: Map<string, ChoiceList>, listName: string): ChoiceList | undefined {
-    const names = [...listsByName.keys()].filter((name) => name.toLowerCase() === listName.toLowerCase());
-    return names.length === 1 ? listsByName.get(names[0] ?? "") : undefined;
-  }
-
-  private readSheet(table: Table | undefined): Map<string, ChoiceList> {
-    const listsByName = new Map<string, ChoiceList>();
+  private readSheet(table: Table | undefined): SheetLists {
+    const sheetLists: SheetLists = new Map();
     const valueColumn = table?.findColumn("name");
-    if (!table || !valueColumn) return listsByName;
+    if (!table || !valueColumn) return sheetLists;
     const { log } = this.context;
     checkTable(table, () => true, log);
     const labelColumns = table.columns.filter(({ field }) => field === "label");
     const reader = new ChoiceReader(table, { valueColumn, labelColumns }, this.context);
 
     for (const [listName, rows] of groupItems(table.rows, (row) => table.getCell(row, "list_name"))) {
-      const [firstRow = table.headerRow] = rows;
       if (listName !== "") {
-        listsByName.set(
-          listName,
-          this.addList(listName, reader.readChoices(rows), table.getLocation(firstRow, "name")),
-        );
+        const list = this.addTableList(listName, table, reader.readChoices(rows));
+        getOrCreateValue(sheetLists, toListKey(listName), () => new Map()).set(listName, list);
         continue;
       }
       for (const row of rows) {
@@ -107,11 +113,15 @@ export class ChoiceLists {
           );
       }
     }
-    return listsByName;
+    return sheetLists;
   }
 
   private readFile(fileName: string, { value, label }: FileColumnNames): ListResult {
-    const { table, cause } = this.files.readFile(fileName, [value ?? "name", label ?? "label"]);
+    const { table, cause } = this.files.readFile(
+      fileName,
+      [value ?? "name", label ?? "label"],
+      CHOICE_FILE_FORMAT,
+    );
     if (!table) return { cause };
     const valueColumn = value === undefined ? table.findColumn("name") : findColumnByHeader(table, value);
     if (!valueColumn) return { cause: describeMissingColumn(table, value ?? "name") };
@@ -122,14 +132,20 @@ export class ChoiceLists {
     const labelColumns = namedLabelColumn
       ? [namedLabelColumn]
       : table.columns.filter(({ field }) => field === "label");
-    const items = new ChoiceReader(table, { valueColumn, labelColumns }, this.context).readChoices(
-      table.rows,
-    );
-    const location = { sheet: table.name, row: table.headerRow.rowNumber + 1 };
-    return { list: this.addList(fileName.replace(/\.csv$/i, ""), items, location) };
+    const reader = new ChoiceReader(table, { valueColumn, labelColumns }, this.context);
+    return { list: this.addTableList(removeCsvExtension(fileName), table, reader.readChoices(table.rows)) };
   }
 
-  private addList(name: string, items: Choice[], location: CellLocation): ChoiceList {
+  private addTableList(name: string, table: Table, rowChoices: RowChoice[]): ChoiceList {
+    for (const { choice, row } of rowChoices)
+      this.locationsByChoice.set(choice, table.getLocation(row, "label"));
+    return this.addList(
+      name,
+      rowChoices.map(({ choice }) => choice),
+    );
+  }
+
+  private addList(name: string, items: Choice[]): ChoiceList {
     this.choiceCount += items.length;
     if (this.choiceCount > MAX_CHOICE_COUNT) {
       throw createInvalidFileError(
@@ -137,7 +153,7 @@ export class ChoiceLists {
       );
     }
     const list = { id: allocateUniqueName(name, this.usedIds), items };
-    this.locationsByList.set(list, location);
+    this.lists.push(list);
     return list;
   }
 }

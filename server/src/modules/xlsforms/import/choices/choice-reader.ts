@@ -24,7 +24,7 @@ interface ChoiceColumns {
   labelColumns: Column[];
 }
 
-interface RowChoice {
+export interface RowChoice {
   choice: Choice;
   row: SheetRow;
 }
@@ -90,17 +90,25 @@ export class ChoiceReader {
   }
 
   /** `rows` are those of one list. */
-  readChoices(rows: SheetRow[]): Choice[] {
+  readChoices(rows: SheetRow[]): RowChoice[] {
     const rowChoices = rows.flatMap((row) => {
       const choice = this.readChoice(row);
       return choice ? { choice, row } : [];
     });
-    // A cascade may repeat a value under different properties.
-    const groups = groupItems(rowChoices, ({ choice }) => JSON.stringify([choice.value, choice.properties]));
+    const groups = groupItems(rowChoices, ({ choice }) => this.getChoiceKey(choice));
     return [...groups.values()].flatMap(([first, ...duplicates]) => {
       if (!first) return [];
-      return duplicates.length === 0 ? first.choice : this.mergeDuplicates(first, duplicates);
+      return duplicates.length === 0 ? first : { ...first, choice: this.mergeDuplicates(first, duplicates) };
     });
+  }
+
+  /** A cascade may repeat a value under different properties, provided that a filter reads them. */
+  private getChoiceKey({ value, properties = {} }: Choice): string {
+    const { allowsSynonyms, filterWords } = this.context;
+    const keyProperties = Object.entries(properties).filter(
+      ([name]) => allowsSynonyms || filterWords.has(name),
+    );
+    return JSON.stringify([value, keyProperties]);
   }
 
   private readChoice(row: SheetRow): Choice | undefined {

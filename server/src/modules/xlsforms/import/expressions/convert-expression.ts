@@ -1,3 +1,4 @@
+import { MAX_EXPRESSION_LENGTH } from "@cairnfield/form-engine";
 import {
   formatReference,
   getReferenceName,
@@ -108,6 +109,12 @@ export function convertExpression(
   reader: OutlineEntry | undefined,
   { resolver, dataTables }: ExpressionContext,
 ): ConvertedExpression {
+  if (cell.length > MAX_EXPRESSION_LENGTH) {
+    return {
+      source: cell,
+      causes: [`is longer than ${MAX_EXPRESSION_LENGTH} characters. Split it into calculates.`],
+    };
+  }
   const spelledSource = normalizeSpelling(cell);
   const unsupportedCauses = listUnsupportedSyntax(listTokens(spelledSource));
   if (unsupportedCauses.length > 0) return { source: spelledSource, causes: unsupportedCauses };

@@ -1,17 +1,18 @@
 import { getOrCreateValue, groupItems } from "@cairnfield/form-engine/authoring";
-import { closest, distance } from "fastest-levenshtein";
 import { quoteExcerpt } from "../issue-log.ts";
 import { hasAnswer, type QuestionNames } from "../questions/names.ts";
 import type { OutlineEntry } from "../questions/outline.ts";
+import { findSimilarWord } from "../similar-words.ts";
 
-const MAX_MISSPELLING_DISTANCE = 2;
 /** Each suggestion compares every name, so their count is limited to keep the import linear. */
 const MAX_SUGGESTION_COUNT = 50;
 
 /** An entry's descendants. Undefined stands for the whole form. */
 type Scope = OutlineEntry | undefined;
 
-type Resolution = { name: string; cause?: undefined } | { name?: undefined; cause: string };
+type Resolution =
+  | { name: string; cause?: undefined; isAmbiguous?: undefined }
+  | { name?: undefined; cause: string; isAmbiguous?: boolean };
 
 /** Keeps the candidates that meet `isPreferred`, unless none does. */
 function filterPreferred(
@@ -36,6 +37,7 @@ export class ReferenceResolver {
   private readonly entriesByName: Map<string, OutlineEntry[]>;
   /** Only for the names that several rows have. */
   private readonly scopedEntriesByName = new Map<string, Map<Scope, OutlineEntry[]>>();
+  private readonly resolutionsByScope = new Map<Scope, Map<string, Resolution>>();
   private suggestionCount = 0;
 
   constructor(
@@ -51,14 +53,21 @@ export class ReferenceResolver {
     let scope = reader;
     for (const segment of segments) if (segment === "..") scope = scope?.parent;
     const ancestorNames = segments.slice(segments.lastIndexOf("..") + 1, -1);
-    return this.resolve(segments.at(-1) ?? "", scope, ancestorNames);
+    return this.getResolution(segments.at(-1) ?? "", scope, ancestorNames);
   }
 
   resolveName(sourceName: string, reader: Scope): Resolution {
-    return this.resolve(sourceName, reader?.parent, []);
+    return this.getResolution(sourceName, reader?.parent, []);
   }
 
-  private resolve(sourceName: string, scope: Scope, ancestorNames: string[]): Resolution {
+  private getResolution(sourceName: string, scope: Scope, ancestorNames: string[]): Resolution {
+    const resolutionsByPath = getOrCreateValue(this.resolutionsByScope, scope, () => new Map());
+    return getOrCreateValue(resolutionsByPath, JSON.stringify([...ancestorNames, sourceName]), () =>
+      this.resolveReference(sourceName, scope, ancestorNames),
+    );
+  }
+
+  private resolveReference(sourceName: string, scope: Scope, ancestorNames: string[]): Resolution {
     const entries = this.entriesByName.get(sourceName) ?? [];
     const [entry, otherEntry] =
       entries.length > 1 ? this.findNearest(sourceName, scope, ancestorNames) : entries;
@@ -67,6 +76,7 @@ export class ReferenceResolver {
     const rowNumbers = `${entry.row.rowNumber} and ${otherEntry.row.rowNumber}`;
     return {
       cause: `refers to ${quoteExcerpt(sourceName)}, but rows ${rowNumbers} both have that name. Rename one.`,
+      isAmbiguous: true,
     };
   }
 
@@ -96,11 +106,7 @@ export class ReferenceResolver {
     const cause = `refers to ${quoteExcerpt(sourceName)}, which is not a question in the form.`;
     if (this.suggestionCount === MAX_SUGGESTION_COUNT) return cause;
     this.suggestionCount += 1;
-    const knownNames = [...this.entriesByName.keys()];
-    const closestName = closest(sourceName, knownNames);
-    const similarName =
-      knownNames.find((name) => name.toLowerCase() === sourceName.toLowerCase()) ??
-      (distance(sourceName, closestName) <= MAX_MISSPELLING_DISTANCE ? closestName : undefined);
+    const similarName = findSimilarWord(sourceName, this.entriesByName.keys());
     return similarName ? `${cause} Did you mean ${quoteExcerpt(similarName)}?` : cause;
   }
 }

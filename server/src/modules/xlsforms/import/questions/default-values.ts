@@ -1,4 +1,4 @@
-import type { ChoiceList, Question } from "@cairnfield/form-engine";
+import type { ChoiceList, Question, QuestionType } from "@cairnfield/form-engine";
 import {
   listNamedNodes,
   parseAnswer,
@@ -6,9 +6,11 @@ import {
   quoteText,
   splitWords,
   toText,
+  type ExpressionNode,
 } from "@cairnfield/form-engine/authoring";
+import { getListWords } from "../choices/choice-filters.ts";
 import { quoteExcerpt } from "../issue-log.ts";
-import { parseDateText } from "./date-text.ts";
+import { parseDateText, parseDatetimeText, parseNumberText, parseTimeText } from "./typed-values.ts";
 
 /** What a `default` cell holds. */
 type DefaultCell =
@@ -21,19 +23,36 @@ type DefaultCell =
 const EXPRESSION_START_PATTERN = /\$\{|^\.\.?\/\p{L}|^[a-z][\w:-]*\(/u;
 /** A number, date, time or phone number, some of which would also parse as arithmetic. */
 const NUMERAL_PATTERN = /^[\d.,:/+-]+$/;
-const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
+const MAX_LATITUDE = 90;
+const MAX_LONGITUDE = 180;
+const NUMBER_TYPES: QuestionType[] = ["integer", "decimal", "range"];
+const ARITHMETIC_OPERATORS = ["+", "-", "*", "div", "mod"];
 
-function isExpression(cell: string): boolean {
+function isQuotedOrArithmetic(root: ExpressionNode): boolean {
+  if (root.kind === "literal") return typeof root.value === "string";
+  return root.kind === "chain" && root.steps.every(({ operator }) => ARITHMETIC_OPERATORS.includes(operator));
+}
+
+function isExpression(cell: string, type: QuestionType): boolean {
   if (EXPRESSION_START_PATTERN.test(cell)) return true;
   if (NUMERAL_PATTERN.test(cell) || cell === "null") return false;
   const result = parseExpression(cell);
-  return result.status === "parsed" && listNamedNodes(result.root).every(({ kind }) => kind !== "column");
+  if (result.status === "invalid") return false;
+  const namedNodes = listNamedNodes(result.root);
+  if (namedNodes.length > 0) return namedNodes.every(({ kind }) => kind !== "column");
+  // "12E3", "(555)" and "1 or 2" parse, but are text. So are the coordinates "51.5 -0.1".
+  return NUMBER_TYPES.includes(type) || (isQuotedOrArithmetic(result.root) && !isCoordinateCell(cell, type));
+}
+
+function isCoordinateCell(cell: string, type: QuestionType): boolean {
+  if (type !== "geopoint") return false;
+  const [lat = NaN, lon = NaN] = splitWords(cell).map(Number);
+  return Math.abs(lat) <= MAX_LATITUDE && Math.abs(lon) <= MAX_LONGITUDE;
 }
 
 function parseNumberCell(cell: string, question: Question): DefaultCell {
-  const { answer } = parseAnswer({ ...question, defaultValue: cell }, cell);
-  if (typeof answer === "number" && !AMBIGUOUS_NUMBER_PATTERN.test(cell))
-    return { kind: "literal", source: toText(answer) };
+  const { answer } = parseAnswer({ ...question, defaultValue: cell }, parseNumberText(cell));
+  if (typeof answer === "number") return { kind: "literal", source: toText(answer) };
   if (/^[\d.]+(?:[+/-][\d.]+)+$/.test(cell)) return { kind: "expression" };
   const expected = question.type === "integer" ? "a whole number" : "a number that the question accepts";
   return {
@@ -43,29 +62,22 @@ function parseNumberCell(cell: string, question: Question): DefaultCell {
 }
 
 function parseLiteralCell(cell: string, question: Question): DefaultCell {
-  const createInvalid = (example: string): DefaultCell => ({
-    kind: "invalid",
-    cause: `is ${quoteExcerpt(cell)}, which is invalid or ambiguous. Write it like ${example}.`,
-  });
+  function createCell(text: string | undefined, example: string, formatSource = quoteText): DefaultCell {
+    if (text !== undefined) return { kind: "literal", source: formatSource(text) };
+    const cause = `is ${quoteExcerpt(cell)}, which is invalid or ambiguous. Write it like ${example}.`;
+    return { kind: "invalid", cause };
+  }
+
+  if (NUMBER_TYPES.includes(question.type)) return parseNumberCell(cell, question);
   switch (question.type) {
-    case "integer":
-    case "decimal":
-    case "range":
-      return parseNumberCell(cell, question);
-    case "date": {
-      const date = parseDateText(cell);
-      return date ? { kind: "literal", source: `date('${date}')` } : createInvalid("2030-12-31");
-    }
-    case "time": {
-      const time = cell.replace(/^(\d:)/, "0$1").replace(/^(\d\d:\d\d):\d\d.*$/, "$1");
-      return parseAnswer(question, time).answer
-        ? { kind: "literal", source: quoteText(time) }
-        : createInvalid("17:30");
-    }
+    case "date":
+      return createCell(parseDateText(cell), "2030-12-31", (date) => `date('${date}')`);
+    case "time":
+      return createCell(parseTimeText(cell), "17:30");
     case "datetime":
-      return /^\d{4}-\d\d-\d\d(?:[T ]\d\d:\d\d|$)/.test(cell)
-        ? { kind: "literal", source: quoteText(cell.replace(" ", "T")) }
-        : createInvalid("2030-12-31T17:30");
+      return createCell(parseDatetimeText(cell), "2030-12-31T17:30");
+    case "geopoint":
+      return createCell(isCoordinateCell(cell, question.type) ? cell : undefined, "51.5 -0.1");
     case "calculate":
       return {
         kind: "literal",
@@ -76,8 +88,8 @@ function parseLiteralCell(cell: string, question: Question): DefaultCell {
   }
 }
 
-function findSelection(cell: string, { type }: Question, { items }: ChoiceList): string | undefined {
-  const hasChoice = (candidate: string): boolean => items.some(({ value }) => value === candidate);
+function findSelection(cell: string, { type }: Question, list: ChoiceList): string | undefined {
+  const hasChoice = (candidate: string): boolean => getListWords(list).choiceValues.has(candidate);
   if (hasChoice(cell)) return cell;
   // Survey123 separates the values with commas.
   const selections =
@@ -93,6 +105,6 @@ export function parseDefaultCell(
 ): DefaultCell {
   const selection = list && findSelection(cell, question, list);
   if (selection !== undefined) return { kind: "literal", source: quoteText(selection) };
-  if (isExpression(cell)) return { kind: "expression" };
+  if (isExpression(cell, question.type)) return { kind: "expression" };
   return list ? { kind: "unknown_choice" } : parseLiteralCell(cell, question);
 }

@@ -45,11 +45,13 @@ function convertMaskToPattern(mask: string): string {
 }
 
 function addCondition(
-  { question }: QuestionDraft,
+  { question, columnsByRule }: QuestionDraft,
   field: "constraint" | "relevant",
+  column: string,
   condition: string,
 ): void {
   const source = question[field];
+  if (source === undefined) columnsByRule.set(field, column);
   question[field] = source === undefined ? condition : `(${source}) and (${condition})`;
 }
 
@@ -66,11 +68,11 @@ function applyTextLimits(draft: QuestionDraft, defaultLang: string): void {
   const hasOwnConstraint = question.constraint !== undefined;
   const sentences: string[] = [];
   if (maxLength > 0 && maxLength < MAX_TEXT_ANSWER_LENGTH) {
-    addCondition(draft, "constraint", `string-length(.) <= ${maxLength}`);
+    addCondition(draft, "constraint", LENGTH_COLUMN, `string-length(.) <= ${maxLength}`);
     sentences.push(`Use at most ${maxLength} characters.`);
   }
   if (mask !== "") {
-    addCondition(draft, "constraint", `regex(., ${quoteText(convertMaskToPattern(mask))})`);
+    addCondition(draft, "constraint", MASK_COLUMN, `regex(., ${quoteText(convertMaskToPattern(mask))})`);
     sentences.push(`Use the format ${mask.replace(/;.?$|[<>!\\]/g, "")}.`);
     draft.addWarning(
       MASK_COLUMN,
@@ -106,7 +108,7 @@ function applyVisibility(draft: QuestionDraft, context: ExpressionContext): void
     );
   }
   if (causes.length > 0) return;
-  addCondition(draft, "relevant", source);
+  addCondition(draft, "relevant", VISIBLE_COLUMN, source);
   draft.addWarning(
     VISIBLE_COLUMN,
     "The condition is added to relevant, so an answer that it hides is not sent.",

@@ -1,10 +1,10 @@
 import { quoteExcerpt } from "../issue-log.ts";
-import { parseBoolean } from "./booleans.ts";
+import { isUnset, parseBoolean } from "./booleans.ts";
 import type { QuestionDraft } from "./question-draft.ts";
 
 function readFlag(draft: QuestionDraft, column: string, effect: string): true | undefined {
   const cell = draft.getCell(column);
-  const flag = cell === "" ? false : parseBoolean(cell);
+  const flag = isUnset(cell) ? false : parseBoolean(cell);
   if (flag === undefined) {
     const isCondition = /[$(=<>]/.test(cell);
     const cause = isCondition
@@ -15,14 +15,23 @@ function readFlag(draft: QuestionDraft, column: string, effect: string): true | 
   return flag === true ? true : undefined;
 }
 
-/** In XLSForm a required note cannot be answered, and so stops the form while its condition holds. */
+function isInsideConditionalBlock({ parent }: QuestionDraft): boolean {
+  return parent !== undefined && (parent.getCell("relevant") !== "" || isInsideConditionalBlock(parent));
+}
+
+/** In XLSForm a required note cannot be answered, and so stops the form while it is shown. */
 function applyRequiredNote(draft: QuestionDraft): void {
-  if (draft.getCell("relevant") !== "") draft.question.blocking = true;
-  else
+  if (draft.getCell("relevant") !== "") {
+    draft.question.blocking = true;
+  } else if (isInsideConditionalBlock(draft)) {
+    const message = `The required note ${draft.getQuotedName()} needs a relevant of its own to stop the form. Copy its group’s, or make the note optional.`;
+    draft.addError("required", message, "It does not stop the form.");
+  } else {
     draft.addWarning(
       "required",
       "A required note with no relevant could never be passed, so it is not required.",
     );
+  }
 }
 
 /** Reads `required`, `read_only` and `save_to`. */
@@ -33,7 +42,7 @@ export function applyFlags(draft: QuestionDraft): void {
     if (isRequired) applyRequiredNote(draft);
   } else if (question.type === "group") {
     if (isRequired) draft.addWarning("required", "A group cannot be required. Its questions can.");
-    if (parseBoolean(draft.getCell("read_only"))) {
+    if (!isUnset(draft.getCell("read_only"))) {
       draft.addWarning("read_only", "A group cannot be read-only. Its questions can.");
     }
   } else {

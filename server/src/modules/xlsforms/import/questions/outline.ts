@@ -1,10 +1,14 @@
 import { MAX_QUESTION_COUNT } from "@cairnfield/form-engine";
 import { createInvalidFileError } from "../../../../imports/text-file.ts";
 import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
+import { DATA_FIELDS } from "../sheets/headers.ts";
 import type { Table } from "../sheets/table.ts";
 import type { SheetRow } from "../sheets/workbook-reader.ts";
-import { parseBoolean } from "./booleans.ts";
+import { isUnset, parseBoolean } from "./booleans.ts";
 import { parseRowType, type RowType } from "./row-types.ts";
+
+/** Far past what a survey allows. It bounds every walk through a row's ancestors. */
+const MAX_OPEN_BLOCK_COUNT = 100;
 
 /** A row of the survey sheet that becomes a question, a group or a repeat. */
 export interface OutlineEntry {
@@ -20,6 +24,13 @@ function assertQuestionCount(questionCount: number): void {
   if (questionCount <= MAX_QUESTION_COUNT) return;
   throw createInvalidFileError(
     `form has ${questionCount} questions, groups and repeats, which exceeds the limit of ${MAX_QUESTION_COUNT}`,
+  );
+}
+
+function assertOpenBlockCount(openBlockCount: number, { rowNumber }: SheetRow): void {
+  if (openBlockCount <= MAX_OPEN_BLOCK_COUNT) return;
+  throw createInvalidFileError(
+    `row ${rowNumber} is inside ${MAX_OPEN_BLOCK_COUNT} groups and repeats; give each “begin” row its “end” row`,
   );
 }
 
@@ -69,29 +80,36 @@ function checkEndRow(
       "It ends here all the same.",
     );
   }
+  for (const field of DATA_FIELDS.filter((candidate) => !isUnset(survey.getCell(row, candidate)))) {
+    log.addWarning(
+      survey.getLocation(row, field),
+      "The cell has no effect on an “end” row, only on its “begin” row.",
+    );
+  }
 }
 
-/** Reads each row's type and nesting. Throws `invalid_file` past the limit on questions. */
+/** Reads each row's type and nesting. Throws `invalid_file` past the limits on questions and nesting. */
 export function readOutline(survey: Table, log: IssueLog): OutlineEntry[] {
   const entries: OutlineEntry[] = [];
-  let openBlock: OutlineEntry | undefined;
+  const openBlocks: OutlineEntry[] = [];
   for (const row of survey.rows) {
     const rowType = readRowType(survey, row, log);
     if (!rowType) continue;
     if (rowType.kind === "end") {
-      checkEndRow(survey, row, rowType.blockName, openBlock, log);
-      openBlock = openBlock?.parent;
+      checkEndRow(survey, row, rowType.blockName, openBlocks.pop(), log);
       continue;
     }
-    const entry: OutlineEntry = { row, rowType, parent: openBlock, sourceName: survey.getCell(row, "name") };
+    const parent = openBlocks.at(-1);
+    const entry: OutlineEntry = { row, rowType, parent, sourceName: survey.getCell(row, "name") };
     entries.push(entry);
-    if (rowType.kind === "begin") openBlock = entry;
+    if (rowType.kind === "begin") openBlocks.push(entry);
+    assertOpenBlockCount(openBlocks.length, row);
     if (rowType.kind === "select" && rowType.hasOtherChoice) {
       const sourceName = `${entry.sourceName}_other`;
       entries.push({
         row,
         rowType: { kind: "other_text", selectEntry: entry },
-        parent: openBlock,
+        parent,
         sourceName,
       });
     }
@@ -100,7 +118,7 @@ export function readOutline(survey: Table, log: IssueLog): OutlineEntry[] {
   if (entries.length === 0)
     throw createInvalidFileError(`sheet ${quoteExcerpt(survey.name)} has no questions`);
 
-  for (; openBlock; openBlock = openBlock.parent) {
+  for (const openBlock of openBlocks) {
     const message = `The ${describeBlock(openBlock)} has no “end ${getBlockName(openBlock) ?? ""}”.`;
     log.addError(survey.getLocation(openBlock.row, "type"), message, "It ends with the form.");
   }

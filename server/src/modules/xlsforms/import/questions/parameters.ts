@@ -1,6 +1,7 @@
 import { DEFAULT_RANGE } from "@cairnfield/form-engine";
 import { quoteExcerpt } from "../issue-log.ts";
 import type { QuestionDraft } from "./question-draft.ts";
+import { parseNumberText } from "./typed-values.ts";
 
 /** A comma separates parameters, except between digits, where it is a decimal comma. */
 const PARAMETER_PATTERN = /([\w-]+)\s*=\s*((?:\d,\d|[^\s;,])*)|[^\s;,]+/g;
@@ -23,8 +24,12 @@ export function readParameters(draft: QuestionDraft): Map<string, string> {
 export function applyRange(draft: QuestionDraft, parameters: Map<string, string>): void {
   if (draft.question.type !== "range" || parameters.size === 0) return;
   const readNumber = (key: keyof typeof DEFAULT_RANGE): number =>
-    Number.parseFloat(parameters.get(key)?.replace(",", ".") ?? String(DEFAULT_RANGE[key]));
+    parseNumberText(parameters.get(key) ?? String(DEFAULT_RANGE[key])) ?? NaN;
   const range = { start: readNumber("start"), end: readNumber("end"), step: Math.abs(readNumber("step")) };
   if (Object.values(range).every(Number.isFinite)) draft.question.range = range;
-  else draft.reject("parameters", `The start, end and step of ${draft.getQuotedName()} must be numbers.`);
+  else
+    draft.reject(
+      "parameters",
+      `The start, end and step of ${draft.getQuotedName()} must be numbers with no thousands separator.`,
+    );
 }

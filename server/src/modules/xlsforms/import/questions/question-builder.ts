@@ -36,7 +36,7 @@ export const TEXT_COLUMNS = [
   ["constraintMsg", "constraint_message"],
 ] as const;
 
-type TextReaders = [(typeof TEXT_COLUMNS)[number][0], TextReader][];
+type TextReaders = { field: (typeof TEXT_COLUMNS)[number][0]; column: string; readText: TextReader }[];
 
 /** An unsupported row is converted as text, so that its other cells are checked too. */
 function getQuestionType({ rowType }: OutlineEntry): QuestionType {
@@ -66,10 +66,11 @@ function applyType(draft: QuestionDraft, { defaultLang }: FormLanguages): void {
 }
 
 function applyTexts(draft: QuestionDraft, textReaders: TextReaders, { resolver }: QuestionContext): void {
-  for (const [field, readText] of textReaders) {
+  for (const { field, column, readText } of textReaders) {
     const texts = readText(draft.entry.row);
     replaceTextReferences(texts, (sourceName) => {
-      const { name = sourceName } = resolver.resolveName(sourceName, draft.entry);
+      const { name = sourceName, cause, isAmbiguous } = resolver.resolveName(sourceName, draft.entry);
+      if (isAmbiguous) draft.addWarning(column, `The text ${cause}`);
       return name === sourceName ? undefined : formatReference(name);
     });
     if (Object.keys(texts).length > 0) draft.question[field] = texts;
@@ -82,13 +83,11 @@ function findChoiceList(
   { choiceLists }: QuestionContext,
 ): ChoiceList | undefined {
   const { rowType } = draft.entry;
-  if (rowType.kind === "acknowledge") return choiceLists.getAcknowledgeList(draft.getLocation("type"));
+  if (rowType.kind === "acknowledge") return choiceLists.getAcknowledgeList();
   if (rowType.kind !== "select") return undefined;
   const { list, cause } = choiceLists.findList(rowType, Object.fromEntries(parameters));
   if (!list) draft.reject("type", `${draft.getQuotedName()} ${cause}`);
-  return list && rowType.hasOtherChoice
-    ? choiceLists.getListWithOther(list, draft.getLocation("type"))
-    : list;
+  return list && rowType.hasOtherChoice ? choiceLists.getListWithOther(list) : list;
 }
 
 function checkLabel(draft: QuestionDraft, { defaultLang }: FormLanguages): void {
@@ -143,15 +142,10 @@ function fillOtherText(draft: QuestionDraft, selectDraft: QuestionDraft, { form 
 
 export function buildQuestionDrafts(entries: OutlineEntry[], context: QuestionContext): QuestionDraft[] {
   const { survey, form, names, log } = context;
-  const textReaders: TextReaders = TEXT_COLUMNS.map(([field, column]) => [
-    field,
-    createTextReader(
-      survey,
-      survey.columns.filter((candidate) => candidate.field === column),
-      form,
-      log,
-    ),
-  ]);
+  const textReaders: TextReaders = TEXT_COLUMNS.map(([field, column]) => {
+    const languageColumns = survey.columns.filter((candidate) => candidate.field === column);
+    return { field, column, readText: createTextReader(survey, languageColumns, form, log) };
+  });
   const draftsByEntry = new Map<OutlineEntry | undefined, QuestionDraft>();
   for (const entry of entries) {
     const name = names.getName(entry);

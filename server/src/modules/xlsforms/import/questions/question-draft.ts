@@ -24,6 +24,9 @@ export function isRuleField(field: string): field is RuleField {
 export class QuestionDraft {
   /** Set for the question that has the error. Its descendants are left out with it. */
   isRejected = false;
+  /** The column of a rule that does not come from its usual one. */
+  readonly columnsByRule = new Map<RuleField, string>();
+  private readonly errors: { column: string; message: string; effect?: string }[] = [];
 
   constructor(
     readonly entry: OutlineEntry,
@@ -55,33 +58,41 @@ export class QuestionDraft {
     this.log.addWarning(this.getLocation(column), message);
   }
 
+  /** `effect` is what the question does without the cell. */
   addError(column: string, message: string, effect: string): void {
-    this.log.addError(this.getLocation(column), message, effect);
+    this.errors.push({ column, message, effect });
   }
 
   reject(column: string, message: string): void {
     this.isRejected = true;
+    this.errors.push({ column, message });
+  }
+
+  /** Call last, since a later error can omit the question, and so changes the effect of the earlier ones. */
+  reportErrors(): void {
     const contents = this.entry.rowType.kind === "begin" ? ", with everything in it" : "";
-    this.addError(column, message, `${this.getQuotedName()} is left out${contents}.`);
+    const omission = `${this.getQuotedName()} is left out${contents}.`;
+    for (const { column, message, effect = omission } of this.errors) {
+      this.log.addError(this.getLocation(column), message, this.isOmitted() ? omission : effect);
+    }
   }
 
   /** Each of `causes` completes a sentence whose subject is the rule. */
   rejectRule(field: RuleField, causes: string[]): void {
     const { question } = this;
-    const { column, effect } = RULES[field];
+    const column = this.columnsByRule.get(field) ?? RULES[field].column;
     const isCalculation = field === "calculation" || field === "trigger";
     for (const removedField of isCalculation ? (["calculation", "trigger"] as const) : [field]) {
       question[removedField] = undefined;
     }
-    const isPointless =
-      this.isRejected ||
+    const isEssential =
       (question.type === "calculate" &&
         (isCalculation || (field === "defaultValue" && !question.calculation))) ||
       (field === "relevant" && (question.blocking === true || this.entry.rowType.kind === "other_text"));
     for (const cause of causes) {
       const message = `The ${column} of ${this.getQuotedName()} ${cause}`;
-      if (isPointless) this.reject(column, message);
-      else this.addError(column, message, effect);
+      if (isEssential) this.reject(column, message);
+      else this.addError(column, message, RULES[field].effect);
     }
   }
 }

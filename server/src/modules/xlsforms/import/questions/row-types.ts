@@ -1,7 +1,7 @@
 import type { Question, QuestionType } from "@cairnfield/form-engine";
-import { distance } from "fastest-levenshtein";
 import { quoteExcerpt } from "../issue-log.ts";
 import { toLookupKey } from "../sheets/headers.ts";
+import { findSimilarWord } from "../similar-words.ts";
 
 interface PlainType {
   kind: "plain";
@@ -115,12 +115,15 @@ const PHONE_NUMBER_INPUT = definePlain("text", {
 
 const UNSUPPORTED_TYPE_PATTERN =
   /^(?:geotrace|geoshape|video|file|rank|osm|xml-external|background-audio|background-geopoint)\b/i;
-/** As in "add text prompt", "q text", "get start time" and "uri:deviceid". */
-const LEGACY_AFFIX_PATTERN = /^(?:add |q |get |uri:)| prompt(?= using|$)/gi;
 const BLOCK_PATTERN = /^(begin|end)[ _-]?(group|repeat|lgroup|looped group|loop|score|rank|kobomatrix)\b/i;
 const SELECT_PATTERN =
-  /^select[ _]?(?<quantity>one|1|multiple|all that apply)(?<source>[ _]from[ _]file|[ _]external)?(?: from| using)? (?<listName>.+?)(?<other> or[ _]other| or specify other)?$/i;
-const MAX_MISSPELLING_DISTANCE = 2;
+  /^select[ _-]?(?<quantity>one|1|multiple|all that apply)(?<source>[ _]from[ _]file|[ _]external)?(?: from| using)? (?<listName>.+?)(?<other> or[ _]other| or specify other)?$/i;
+
+/** As in "add text prompt", "q text", "get start time" and "uri:deviceid". */
+function removeLegacyAffixes(text: string): string {
+  const typeText = text.replace(/^(?:add |q |get |uri:)/i, "");
+  return /^add /i.test(text) ? typeText.replace(/ prompt(?= using|$)/i, "") : typeText;
+}
 
 function parseSelectType(text: string): RowType | undefined {
   const { quantity = "", source = "", listName, other } = SELECT_PATTERN.exec(text)?.groups ?? {};
@@ -152,20 +155,24 @@ function describeUnknownType(text: string): string {
   if (/^select[ _]?(?:one|multiple)\w*$/i.test(text))
     return `The type ${quoteExcerpt(text)} needs the name of a choice list.`;
   const [firstWord = ""] = text.toLowerCase().split(" ");
-  const similarName = ["select_one", "select_multiple", ...TYPES_BY_KEY.keys()].find(
-    (name) => distance(firstWord, name) <= MAX_MISSPELLING_DISTANCE,
-  );
+  const typeNames = ["select_one", "select_multiple", ...TYPES_BY_NAMES.flatMap(([names]) => names)];
+  const similarName = findSimilarWord(firstWord, typeNames);
   return `The type ${quoteExcerpt(text)} is unknown.${similarName ? ` Did you mean ${quoteExcerpt(similarName)}?` : ""}`;
 }
 
-export function parseRowType(cell: string): RowType {
-  const spacedText = cell
+/** Removes invisible characters and repeated spaces. */
+export function normalizeSpacing(text: string): string {
+  return text
     .replace(/\p{Cf}/gu, "")
     .replace(/\s+/g, " ")
     .trim();
+}
+
+export function parseRowType(cell: string): RowType {
+  const spacedText = normalizeSpacing(cell);
   // The one type that a space tells apart from another: "phonenumber" is metadata.
   if (spacedText.toLowerCase() === "phone number") return PHONE_NUMBER_INPUT;
-  const text = spacedText.replace(LEGACY_AFFIX_PATTERN, "");
+  const text = removeLegacyAffixes(spacedText);
   const hiddenType = /^hidden /i.test(text)
     ? TYPES_BY_KEY.get(toLookupKey(text.slice("hidden".length)))
     : undefined;

@@ -3,7 +3,6 @@ import { isComputableType, isSelectType } from "@cairnfield/form-engine/authorin
 import { quoteBareValues } from "../choices/choice-filters.ts";
 import { convertExpression, type ExpressionContext } from "../expressions/convert-expression.ts";
 import { quoteExcerpt } from "../issue-log.ts";
-import { parseBoolean } from "./booleans.ts";
 import { parseDefaultCell } from "./default-values.ts";
 import { RULES, type QuestionDraft, type RuleField } from "./question-draft.ts";
 import { EMPTY_TEXT } from "./row-types.ts";
@@ -24,9 +23,11 @@ function applyExpression(
   cell: string,
   context: ExpressionContext,
 ): void {
-  const isBooleanWord = /^(?:yes|no|true|false)$/i.test(cell);
-  const expression = isBooleanWord ? `${String(parseBoolean(cell))}()` : cell;
-  const { source, causes } = convertExpression(expression, draft.entry, context);
+  if (field === "trigger" && /\}[\s,]*\$\{/.test(cell)) {
+    draft.rejectRule(field, ["lists several questions, but only one is supported."]);
+    return;
+  }
+  const { source, causes } = convertExpression(cell, draft.entry, context);
   if (
     draft.question.type === "repeat" &&
     field === "relevant" &&

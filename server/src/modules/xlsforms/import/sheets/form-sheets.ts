@@ -1,8 +1,9 @@
-import { distance } from "fastest-levenshtein";
 import { createInvalidFileError } from "../../../../imports/text-file.ts";
 import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
+import { findSimilarWord } from "../similar-words.ts";
 import {
   CHOICES_FORMAT,
+  DATA_FIELDS,
   isMediaHeader,
   SETTINGS_FORMAT,
   SURVEY_FORMAT,
@@ -11,19 +12,6 @@ import {
 } from "./headers.ts";
 import { checkTable, findTable, type Column, type Table } from "./table.ts";
 import type { Sheet } from "./workbook-reader.ts";
-
-/** The survey columns whose loss would change the data. */
-const RULE_FIELDS = [
-  "required",
-  "relevant",
-  "constraint",
-  "calculation",
-  "default",
-  "choice_filter",
-  "repeat_count",
-  "read_only",
-];
-const MAX_MISSPELLING_DISTANCE = 2;
 
 export interface FormSheets {
   survey: Table;
@@ -60,10 +48,8 @@ function readOptionalTable(sheet: Sheet | undefined, format: SheetFormat, log: I
 
 function reportUnknownSurveyColumn(survey: Table, column: Column, log: IssueLog): void {
   const location = survey.getColumnLocation(column);
-  const key = toLookupKey(column.header.split(":")[0] ?? "");
-  const similarField = RULE_FIELDS.find(
-    (field) => distance(key, toLookupKey(field)) <= MAX_MISSPELLING_DISTANCE,
-  );
+  const [fieldText = ""] = column.header.replace(/^bind\s*:+/i, "").split(":");
+  const similarField = findSimilarWord(fieldText.trim().replaceAll(" ", "_"), DATA_FIELDS);
   if (isMediaHeader(column.header)) {
     log.addWarning(
       location,

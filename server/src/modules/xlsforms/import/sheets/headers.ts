@@ -13,13 +13,29 @@ export interface SheetFormat {
 }
 
 const TEXT_FIELDS = ["label", "hint", "constraint_message", "required_message"];
+/** The survey columns whose loss would change the data. */
+export const DATA_FIELDS = [
+  "required",
+  "relevant",
+  "constraint",
+  "calculation",
+  "trigger",
+  "default",
+  "choice_filter",
+  "repeat_count",
+  "read_only",
+  "parameters",
+];
 const FALLBACK_KEYS = ["caption", "command", "count", "tag", "value"];
 /** As in `bind::jr:constraintMsg::English`. */
 const MAX_FIELD_SEGMENT_COUNT = 3;
 
-/** Ignores letter case, spacing, invisible characters, and whether words are joined by "_" or "-". */
+/** Ignores letter case, character width, spacing, invisible characters, and whether words are joined by "_" or "-". */
 export function toLookupKey(text: string): string {
-  return text.toLowerCase().replace(/[\s_\-\p{Cf}]/gu, "");
+  return text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s_\-\p{Cf}]/gu, "");
 }
 
 function defineFormat(requiredFields: string[], aliasesByField: Record<string, string[]>): SheetFormat {
@@ -58,6 +74,8 @@ export const SURVEY_FORMAT = defineFormat(["type", "name"], {
 const CHOICE_ALIASES = { name: ["value"], label: ["caption"] };
 export const CHOICES_FORMAT = defineFormat(["list_name", "name"], { list_name: [], ...CHOICE_ALIASES });
 export const CHOICE_FILE_FORMAT = defineFormat([], CHOICE_ALIASES);
+/** For `pulldata()`, to which no header has a meaning. */
+export const DATA_FILE_FORMAT = defineFormat([], {});
 
 export const SETTINGS_FORMAT = defineFormat([], {
   form_title: ["title", "set_form_title"],
@@ -76,17 +94,13 @@ export const SETTINGS_FORMAT = defineFormat([], {
 
 /** Reads `label::English (en)`, `Label : en` and `constraint message` alike. An unknown header has no field. */
 export function parseHeader(header: string, { fieldsByKey }: SheetFormat): HeaderMeaning {
-  const segments = header
-    .normalize("NFKC")
-    .split(/:+/)
-    .map((segment) => segment.trim());
+  const segments = header.split(/[:：]+/).map((segment) => segment.trim());
   for (let count = Math.min(segments.length, MAX_FIELD_SEGMENT_COUNT); count > 0; count--) {
     const key = toLookupKey(segments.slice(0, count).join(":"));
     const field = fieldsByKey.get(key);
     const language = segments.slice(count).join(":");
     if (field === undefined || (language !== "" && !TEXT_FIELDS.includes(field))) continue;
-    const isUntagged = language === "" || language.toLowerCase() === "default";
-    return { field, language: isUntagged ? undefined : language, isFallback: FALLBACK_KEYS.includes(key) };
+    return { field, language: language || undefined, isFallback: FALLBACK_KEYS.includes(key) };
   }
   return {};
 }

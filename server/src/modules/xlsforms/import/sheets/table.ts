@@ -74,36 +74,54 @@ function listColumns(headerRow: SheetRow, rows: SheetRow[], format: SheetFormat)
   );
 }
 
-function isHeaderRow({ cells }: SheetRow, format: SheetFormat): boolean {
+/** Zero for a row that cannot be the header. */
+function countHeaderFields({ cells }: SheetRow, format: SheetFormat): number {
   const fields = cells.flatMap((cell) => parseHeader(cell ?? "", format).field ?? []);
-  return fields.length > 0 && format.requiredFields.every((field) => fields.includes(field));
+  return format.requiredFields.every((field) => fields.includes(field)) ? fields.length : 0;
+}
+
+function findHeaderIndex(rows: SheetRow[], format: SheetFormat): number {
+  const fieldCounts = rows.slice(0, MAX_TITLE_ROW_COUNT + 1).map((row) => countHeaderFields(row, format));
+  const firstIndex = fieldCounts.findIndex((count) => count > 0);
+  if (fieldCounts[firstIndex] !== 1) return firstIndex;
+  // A row with one known word, such as "Version", is a title when a header with values follows it.
+  const nextIndex = fieldCounts.findIndex((count, index) => count > 0 && index > firstIndex);
+  return nextIndex >= 0 && nextIndex < rows.length - 1 ? nextIndex : firstIndex;
 }
 
 /** Skips any title above the header. Undefined when the sheet has no header. */
 export function findTable({ name, rows }: Sheet, format: SheetFormat): Table | undefined {
-  const headerIndex = rows.slice(0, MAX_TITLE_ROW_COUNT + 1).findIndex((row) => isHeaderRow(row, format));
+  const headerIndex = findHeaderIndex(rows, format);
   const headerRow = rows[headerIndex];
   return headerRow && new Table(name, headerRow, rows.slice(headerIndex + 1), format);
 }
 
-function reportFaultyCells(table: Table, isRead: (column: Column) => boolean, log: IssueLog): void {
-  const columnsByIndex = new Map(table.columns.filter(isRead).map((column) => [column.index, column]));
-  for (const { rowNumber, faultyTexts = [] } of table.rows) {
+function checkCells(table: Table, isRead: (column: Column) => boolean, log: IssueLog): void {
+  const headersByIndex = new Map(table.columns.filter(isRead).map(({ index, header }) => [index, header]));
+  for (const { rowNumber, faultyTexts = [], mergedColumnIndexes = [] } of table.rows) {
     for (const [columnIndex, text] of faultyTexts) {
-      const column = columnsByIndex.get(columnIndex);
+      const column = headersByIndex.get(columnIndex);
       if (!column) continue;
       log.addError(
-        { sheet: table.name, row: rowNumber, column: column.header },
-        `The cell holds ${quoteExcerpt(text)}, which has no value. Correct it in the spreadsheet and save again.`,
+        { sheet: table.name, row: rowNumber, column },
+        `The cell holds ${quoteExcerpt(text)}, which has no value. Open the workbook in a spreadsheet, correct any error there, and save it.`,
         "The cell counts as empty.",
+      );
+    }
+    for (const columnIndex of mergedColumnIndexes) {
+      const column = headersByIndex.get(columnIndex);
+      if (!column) continue;
+      log.addWarning(
+        { sheet: table.name, row: rowNumber, column },
+        "The cell is merged with those below it, but counts only for its first row.",
       );
     }
   }
 }
 
-/** Reports what cannot be read in any kind of table: faulty cells, and columns with no header or a repeated one. */
+/** Reports what cannot be read in any kind of table: faulty or merged cells, and columns with no header or a repeated one. */
 export function checkTable(table: Table, isRead: (column: Column) => boolean, log: IssueLog): void {
-  reportFaultyCells(table, isRead, log);
+  checkCells(table, isRead, log);
   const headersByMeaning = new Map<string, string>();
   for (const column of table.listFilledColumns()) {
     const { header, field, language = "", index } = column;

@@ -1,4 +1,4 @@
-import { read, SSF, type CellObject, type WorkBook } from "@e965/xlsx";
+import { read, SSF, type CellObject, type Range, type WorkBook } from "@e965/xlsx";
 import { createInvalidFileError } from "../../../../imports/text-file.ts";
 import { assertZipIntact, createDamagedFileError } from "../../../../imports/zip-check.ts";
 
@@ -7,6 +7,8 @@ const ZIP_SIGNATURE = Buffer.from("504b0304", "hex");
 const COMPOUND_FILE_SIGNATURE = Buffer.from("d0cf11e0a1b11ae1", "hex");
 const WORKBOOK_ENTRY_PATTERN = /^xl\/workbook\.(?:xml|bin)$|^content\.xml$/i;
 const SIGNIFICANT_DIGIT_COUNT = 15;
+/** SheetJS throws on some other formats. */
+const PERCENT_FORMAT_PATTERN = /^[#0,.]+(?:\\? )?(?:\\?%|" ?%")$/;
 
 interface NumberFormats {
   is_date(format: string): boolean;
@@ -25,6 +27,8 @@ export interface SheetRow {
   displayTexts?: Map<number, string>;
   /** By column index, the cells that have no value: an error such as "#REF!", or a formula with no result. */
   faultyTexts?: Map<number, string>;
+  /** The filled cells that are merged with the row below. */
+  mergedColumnIndexes?: number[];
 }
 
 export interface Sheet {
@@ -47,7 +51,8 @@ async function assertWorkbookFormat(content: Uint8Array): Promise<void> {
 
 function parseWorkbook(content: Uint8Array): WorkBook {
   try {
-    return read(content, { dense: true, cellNF: true, cellText: false, cellHTML: false });
+    // Without sheetStubs, SheetJS skips a formula that has no saved result.
+    return read(content, { dense: true, sheetStubs: true, cellNF: true, cellText: false, cellHTML: false });
   } catch (error) {
     const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
     if (isEncrypted) throw createInvalidFileError("workbook is encrypted; save it without a password");
@@ -56,9 +61,11 @@ function parseWorkbook(content: Uint8Array): WorkBook {
 }
 
 function formatNumberCell(value: number, format: string, date1904: boolean): string {
-  if (!numberFormats.is_date(format)) return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  const numberText = String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  if (!numberFormats.is_date(format)) return numberText;
   const dateFormat = Number.isInteger(value) ? "yyyy-mm-dd" : 'yyyy-mm-dd"T"hh:mm:ss';
-  return numberFormats.format(value < 1 ? "hh:mm" : dateFormat, value, { date1904 });
+  // A number outside the calendar formats as empty text.
+  return numberFormats.format(value < 1 ? "hh:mm" : dateFormat, value, { date1904 }) || numberText;
 }
 
 /** U+0000 and lone surrogates cannot be stored in jsonb. */
@@ -71,11 +78,11 @@ function readRow(cells: (CellObject | undefined)[], rowNumber: number, date1904:
   // forEach skips the holes of a sparse array, such as the thousand empty columns that some sheets declare.
   cells.forEach((cell, columnIndex) => {
     const { t: cellType, v: value, f: formula, z: format = "General" } = cell ?? {};
-    if (cellType === "e" || (value === undefined && formula !== undefined)) {
+    if (cellType === "e" || (cellType === "z" && formula !== undefined)) {
       (row.faultyTexts ??= new Map()).set(columnIndex, formula === undefined ? "an error" : `=${formula}`);
     } else if (typeof value === "number") {
       row.cells[columnIndex] = formatNumberCell(value, String(format), date1904);
-      if (String(format).includes("%"))
+      if (PERCENT_FORMAT_PATTERN.test(String(format)))
         (row.displayTexts ??= new Map()).set(columnIndex, numberFormats.format(format, value));
     } else if (typeof value === "boolean") {
       row.cells[columnIndex] = value ? "TRUE" : "FALSE";
@@ -84,6 +91,14 @@ function readRow(cells: (CellObject | undefined)[], rowNumber: number, date1904:
     }
   });
   return row;
+}
+
+function markMergedCells(rows: SheetRow[], merges: Range[]): void {
+  const rowsByIndex = new Map(rows.map((row) => [row.rowNumber - 1, row]));
+  for (const { s: start, e: end } of merges) {
+    const row = rowsByIndex.get(start.r);
+    if (end.r > start.r && row?.cells[start.c]) (row.mergedColumnIndexes ??= []).push(start.c);
+  }
 }
 
 /** Refuses a wrong, damaged or oversized file with `invalid_file`. */
@@ -100,6 +115,7 @@ export async function readWorkbook(content: Uint8Array): Promise<Sheet[]> {
       const row = readRow(cells, rowIndex + 1, date1904);
       if (row.cells.length > 0 || row.faultyTexts) rows.push(row);
     });
+    markMergedCells(rows, sheet["!merges"] ?? []);
     return { name, rows };
   });
 }

@@ -54,7 +54,7 @@ export function readLanguages(
     [survey, ...choiceTables],
     settings.languages?.value.split("\n") ?? [],
   );
-  const configuredLanguage = defaultLanguage && findLanguage(languages, defaultLanguage.value);
+  const configuredLanguage = findLanguage(languages, defaultLanguage?.value ?? UNTAGGED_LANGUAGE);
   if (configuredLanguage !== undefined) return { languages, defaultLang: configuredLanguage };
 
   const [firstLanguage] = languages;
