@@ -41,6 +41,11 @@ function convertWord(word: string, draft: QuestionDraft): string[] {
     if (lowercaseWord === "draw") draft.addWarning("appearance", "The drawing is made on a signature pad.");
     return [];
   }
+  if (lowercaseWord === "label" && question.choiceListId !== undefined) {
+    Object.assign(question, { readOnly: true, required: undefined });
+    draft.addWarning("appearance", "The heading of a grid is shown as a question that cannot be answered.");
+    return [word];
+  }
   if (lowercaseWord === "table-list") {
     draft.addWarning("appearance", "A table-list is shown as one page of questions, not as a grid.");
     return ["field-list"];

@@ -15,17 +15,10 @@ function readFlag(draft: QuestionDraft, column: string, effect: string): true | 
   return flag === true ? true : undefined;
 }
 
-function isInsideConditionalBlock({ parent }: QuestionDraft): boolean {
-  return parent !== undefined && (parent.getCell("relevant") !== "" || isInsideConditionalBlock(parent));
-}
-
 /** In XLSForm a required note cannot be answered, and so stops the form while it is shown. */
 function applyRequiredNote(draft: QuestionDraft): void {
-  if (draft.getCell("relevant") !== "") {
+  if (draft.getNearestRelevant() !== "") {
     draft.question.blocking = true;
-  } else if (isInsideConditionalBlock(draft)) {
-    const message = `The required note ${draft.getQuotedName()} needs a relevant of its own to stop the form. Copy its group’s, or make the note optional.`;
-    draft.addError("required", message, "It does not stop the form.");
   } else {
     draft.addWarning(
       "required",

@@ -45,6 +45,11 @@ export class QuestionDraft {
     return this.survey.getCell(this.entry.row, column);
   }
 
+  /** The `relevant` cell of this row, or else of the nearest group or repeat that has one. */
+  getNearestRelevant(): string {
+    return this.getCell("relevant") || (this.parent?.getNearestRelevant() ?? "");
+  }
+
   getLocation(column: string): CellLocation {
     return this.survey.getLocation(this.entry.row, column);
   }

@@ -75,7 +75,9 @@ export function applyRules(
   const { question } = draft;
   for (const [field, isApplicable] of TYPE_PREDICATES) {
     const { column } = RULES[field];
-    const cell = draft.getCell(column);
+    // A blocking note needs a condition of its own, so it repeats its group's.
+    const cell =
+      field === "relevant" && question.blocking ? draft.getNearestRelevant() : draft.getCell(column);
     // A trigger goes with its calculation.
     if (cell === "" || (field === "trigger" && draft.getCell("calculation") !== "" && !question.calculation))
       continue;

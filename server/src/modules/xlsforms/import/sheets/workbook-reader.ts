@@ -15,7 +15,7 @@ interface NumberFormats {
   format(format: string | number, value: number, options?: { date1904: boolean }): string;
 }
 
-// eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- SheetJS declares SSF as any.
+// eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- SheetJS gives SSF no type.
 const numberFormats: NumberFormats = SSF;
 
 export interface SheetRow {
