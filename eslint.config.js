@@ -28,7 +28,7 @@ const DIRECTION_ZONES = [
 ];
 const SHIPPED_CODE_ZONE = {
   target: ".",
-  from: ["dev", "test", "e2e", "bench", "server/dev", "server/test", "server/bench", "server/faults"],
+  from: ["dev", "test", "e2e", "bench", "server/dev", "server/test", "server/bench"],
   message: "Shipped code must not import development or test code.",
 };
 

@@ -1,15 +1,15 @@
 import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { runEntryPoint, startServerProcess, type ServerProcess } from "../dev/processes.ts";
-import { startS3Server, type S3Server } from "../test/support/s3-server.ts";
+import { runEntryPoint, startServerProcess, type ServerProcess } from "../processes.ts";
+import { startS3Server, type S3Server } from "../../test/support/s3-server.ts";
 import { PostgresCluster } from "./postgres-cluster.ts";
 import { startWebhookReceiver, type WebhookReceiver } from "./webhook-receiver.ts";
 
 const ENTRY_POINT = "dist/main.js";
 const PROBLEM_LOG_PATTERN = /^\{"level":[456]0,/;
 
-type Teardown = () => void | Promise<unknown>;
+type Teardown = () => unknown;
 
 /** Runs the registered functions in reverse order. */
 export class TeardownStack {

@@ -1,4 +1,4 @@
-import type { ProblemCode } from "../src/http/problem.ts";
+import type { ProblemCode } from "../../src/http/problem.ts";
 import { runProgram } from "./commands.ts";
 import type { Deployment, DeploymentOptions, TeardownStack } from "./deployment.ts";
 import {

@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { Pool } from "pg";
 import { z } from "zod";
-import { ApiClient } from "../bench/api-client.ts";
-import { seedResponses } from "../bench/response-seed.ts";
-import { DEFINITION } from "../bench/workload.ts";
-import { createDatabase } from "../src/db/database.ts";
-import { OrganizationService } from "../src/modules/organizations/service.ts";
+import { ApiClient } from "../../bench/api-client.ts";
+import { seedResponses } from "../../bench/response-seed.ts";
+import { DEFINITION } from "../../bench/workload.ts";
+import { createDatabase } from "../../src/db/database.ts";
+import { OrganizationService } from "../../src/modules/organizations/service.ts";
 import type { Deployment } from "./deployment.ts";
 
 const PHONE_DEFINITION: SurveyDefinition = {

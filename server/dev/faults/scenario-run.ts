@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { ApiClient } from "../bench/api-client.ts";
-import { problemSchema } from "../src/http/problem.ts";
+import { ApiClient } from "../../bench/api-client.ts";
+import { problemSchema } from "../../src/http/problem.ts";
 import { waitUntil } from "./commands.ts";
 import { createDeployment, type Deployment, type TeardownStack } from "./deployment.ts";
 import { ExportClient } from "./export-client.ts";

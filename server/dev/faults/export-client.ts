@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import type { ApiClient } from "../bench/api-client.ts";
-import { exportSchema, type Export } from "../src/modules/exports/schemas.ts";
+import type { ApiClient } from "../../bench/api-client.ts";
+import { exportSchema, type Export } from "../../src/modules/exports/schemas.ts";
 import { waitUntil } from "./commands.ts";
 import type { SeededData } from "./seed.ts";
 

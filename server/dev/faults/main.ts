@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { CommandError, runCommand } from "../src/cli/command.ts";
+import { CommandError, runCommand } from "../../src/cli/command.ts";
 import { TeardownStack } from "./deployment.ts";
 import { ScenarioRun, type ResultRow } from "./scenario-run.ts";
 import { SCENARIOS, type Scenario } from "./scenarios.ts";

@@ -42,6 +42,6 @@ export async function startWebhookReceiver(directory: string): Promise<WebhookRe
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = z.object({ port: z.int() }).parse(server.address());
-  const close = (): void => server.close().closeAllConnections();
-  return { url: `https://127.0.0.1:${port}`, certificatePath, eventsById, close };
+  const closeServer = (): void => server.close().closeAllConnections();
+  return { url: `https://127.0.0.1:${port}`, certificatePath, eventsById, close: closeServer };
 }

@@ -1,9 +1,9 @@
 import { hash, randomInt, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { z } from "zod";
-import { buildSubmission } from "../bench/workload.ts";
-import type { AttachmentDeclaration } from "../src/modules/attachments/schemas.ts";
-import { buildFileContent, JPEG_HEADER } from "../test/support/media-files.ts";
+import { buildSubmission } from "../../bench/workload.ts";
+import type { AttachmentDeclaration } from "../../src/modules/attachments/schemas.ts";
+import { buildFileContent, JPEG_HEADER } from "../../test/support/media-files.ts";
 import type { PhoneTransport } from "./phone-transport.ts";
 
 export const PHONE_COUNT = 40;
