@@ -23,6 +23,7 @@ export { listTypeChangeIssues } from "./definition/type-changes.ts";
 export type { PublishedQuestion } from "./definition/type-changes.ts";
 export {
   MAX_ANONYMOUS_ATTACHMENT_BYTES,
+  MAX_ANSWERS_BYTES,
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
   MAX_CHOICE_COUNT,
@@ -30,6 +31,7 @@ export {
   MAX_EXPRESSION_LENGTH,
   MAX_NESTING_DEPTH,
   MAX_QUESTION_COUNT,
+  MAX_QUESTION_INSTANCE_COUNT,
   MAX_QUICK_CAPTURE_CHOICE_COUNT,
   MAX_REPEAT_ROW_COUNT,
   MAX_RESPONSE_BYTES,

@@ -19,6 +19,7 @@ import { createUnknownCodeError } from "../surveys/errors.ts";
 import { parsePublicCode } from "../surveys/public-code.ts";
 import type { User } from "../users/schemas.ts";
 import { prepareInsertResponse, type InsertResponse } from "./insert-response.ts";
+import { describeErrorCode } from "./answer-limits.ts";
 import { findSurveyIdOfResponse } from "./queries.ts";
 import type { ResponseSubmission, SubmissionReceipt } from "./schemas.ts";
 import { findAuthorEmail, replaceRevision, type Revision } from "./submission-queries.ts";
@@ -44,7 +45,7 @@ interface SubmissionResult {
 function createInvalidAnswersError(errors: ValidationError[]): ProblemError {
   const causes = errors
     .slice(0, MAX_DETAIL_ERROR_COUNT)
-    .map(({ path, code }) => `${path.name || "answers"}: ${code}`);
+    .map(({ path, code }) => `${path.name || "answers"}: ${describeErrorCode(code)}`);
   return new ProblemError("invalid_answers", causes.join("; "), { errors });
 }
 
