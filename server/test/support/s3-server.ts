@@ -46,7 +46,7 @@ async function spawnRclone(
   throw new Error(`rclone serve s3 exited before listening: ${logLines.join("\n")}`);
 }
 
-/** Starts `rclone serve s3` (rclone 1.65 or later) with one empty bucket on a free loopback port. */
+/** Starts `rclone serve s3` (rclone 1.73 or later) with one empty bucket on a free loopback port. */
 export async function startS3Server(): Promise<S3Server> {
   const rootDirectory = await mkdtemp(join(tmpdir(), "cairnfield-s3-"));
   const bucketDirectory = join(rootDirectory, BUCKET);
@@ -54,7 +54,7 @@ export async function startS3Server(): Promise<S3Server> {
   const secretAccessKey = randomBytes(20).toString("hex");
   let rclone = await spawnRclone(rootDirectory, "127.0.0.1:0", secretAccessKey);
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     if (rclone.child.kill("SIGKILL")) await once(rclone.child, "exit");
   }
 
@@ -68,12 +68,12 @@ export async function startS3Server(): Promise<S3Server> {
       S3_PATH_STYLE: "true",
     },
     bucketDirectory,
-    stop,
+    stop: stopServer,
     async restart() {
       rclone = await spawnRclone(rootDirectory, new URL(rclone.endpoint).host, secretAccessKey);
     },
     async close() {
-      await stop();
+      await stopServer();
       await rm(rootDirectory, { recursive: true, force: true });
     },
   };
