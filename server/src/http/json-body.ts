@@ -1,6 +1,8 @@
 import { finished, type Readable, type Transform } from "node:stream";
+import { setImmediate } from "node:timers/promises";
 import { createBrotliDecompress, createGunzip, createInflate } from "node:zlib";
 import type { Request } from "express";
+import pLimit from "p-limit";
 import { describeError } from "../logger.ts";
 import { JsonStructureScanner } from "./json-structure.ts";
 import { ProblemError } from "./problem.ts";
@@ -9,7 +11,11 @@ const CHARSET_PATTERN = /;\s*charset\s*=\s*"?([^\s";]+)/i;
 /** Decoded UTF-8 is well formed, and JSON forbids a raw U+0000, so only an escape can produce either. */
 const UNSTORABLE_ESCAPE_PATTERN = /\\u(?:0000|d[89a-f])/i;
 
+const LARGE_BODY_BYTES = 256 * 1024;
+
 const utf8Decoder = new TextDecoder();
+/** Admits one large body to each iteration of the event loop, so that other requests are served between two. */
+const largeBodyQueue = pLimit(1);
 
 type JsonPath = (string | number)[];
 
@@ -135,7 +141,9 @@ function parseJson(text: string): unknown {
 export async function readJsonBody(request: Request, maxBodyBytes: number): Promise<unknown> {
   assertJsonContentType(request);
   if (Number(request.get("Content-Length")) > maxBodyBytes) throw createTooLargeError(maxBodyBytes);
-  const text = utf8Decoder.decode(await readBodyBytes(request, maxBodyBytes));
+  const content = await readBodyBytes(request, maxBodyBytes);
+  if (content.length > LARGE_BODY_BYTES) await largeBodyQueue(() => setImmediate());
+  const text = utf8Decoder.decode(content);
   const body = parseJson(text);
   if (UNSTORABLE_ESCAPE_PATTERN.test(text)) assertStorableJson(body, ["body"]);
   return body;

@@ -3,7 +3,7 @@ import { iterateJsonEntries } from "./json-body.ts";
 import { ProblemError } from "./problem.ts";
 
 const MAX_REPORTED_ISSUE_COUNT = 10;
-const MAX_FULLY_DESCRIBED_JSON_LENGTH = 10_000;
+const MAX_FULLY_DESCRIBED_VALUE_COUNT = 1_000;
 
 type Schema = z.core.$ZodType;
 type Key = string | number;
@@ -24,22 +24,22 @@ function findChildSchema(container: ContainerSchema, key: Key): Schema | undefin
   return Object.hasOwn(container.shape, key) ? container.shape[key] : undefined;
 }
 
-function isLargeContainer(value: unknown): value is object {
-  return typeof value === "object" && JSON.stringify(value).length > MAX_FULLY_DESCRIBED_JSON_LENGTH;
+/** Stops as soon as the count exceeds `maxCount`. */
+function countValues(value: unknown, maxCount: number): number {
+  if (typeof value !== "object" || value === null) return 1;
+  let valueCount = 1;
+  for (const child of Array.isArray(value) ? value : Object.values(value)) {
+    valueCount += countValues(child, maxCount - valueCount);
+    if (valueCount > maxCount) break;
+  }
+  return valueCount;
 }
 
-/** Lists a small value's issues; narrows a large value to its first invalid child beforehand. */
+function isLargeContainer(value: unknown): value is object {
+  return countValues(value, MAX_FULLY_DESCRIBED_VALUE_COUNT) > MAX_FULLY_DESCRIBED_VALUE_COUNT;
+}
+
 function describeIssues(schema: Schema, value: unknown, path: Key[]): string {
-  if (isLargeContainer(value)) {
-    const container = findContainerSchema(schema);
-    if (!container) return `${path.join(".")}: matches none of the allowed types`;
-    for (const [key, child] of iterateJsonEntries(value)) {
-      const childSchema = findChildSchema(container, key);
-      if (childSchema && !z.validate(childSchema, child)) {
-        return describeIssues(childSchema, child, [...path, key]);
-      }
-    }
-  }
   const issues = z.safeParse(schema, value).error?.issues ?? [];
   return issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
@@ -47,9 +47,29 @@ function describeIssues(schema: Schema, value: unknown, path: Key[]): string {
     .join("; ");
 }
 
+/**
+ * Descends through large containers and validates each value below them once. Returns undefined if only a
+ * large container itself is invalid, by its length or its keys.
+ */
+function describeFirstInvalidValue(schema: Schema, value: unknown, path: Key[]): string | undefined {
+  if (!isLargeContainer(value))
+    return z.validate(schema, value) ? undefined : describeIssues(schema, value, path);
+  const container = findContainerSchema(schema);
+  if (!container) {
+    return z.validate(schema, value) ? undefined : `${path.join(".")}: matches none of the allowed types`;
+  }
+  for (const [key, child] of iterateJsonEntries(value)) {
+    const childSchema = findChildSchema(container, key);
+    const description = childSchema && describeFirstInvalidValue(childSchema, child, [...path, key]);
+    if (description) return description;
+  }
+  return undefined;
+}
+
 export function parseRequestInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   // validate() stops at the first issue. parse() collects them all, which takes gigabytes for a
   // body with millions of wrong-typed elements.
-  if (!schema.validate(input)) throw new ProblemError("invalid_request", describeIssues(schema, input, []));
-  return schema.parse(input);
+  if (schema.validate(input)) return schema.parse(input);
+  const detail = describeFirstInvalidValue(schema, input, []) ?? describeIssues(schema, input, []);
+  throw new ProblemError("invalid_request", detail);
 }
