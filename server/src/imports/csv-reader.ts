@@ -6,8 +6,6 @@ import { decodeCsvText, MAX_HEADER_ROW_NUMBER, parseCsvRows, quoteCell, type Csv
 import { normalizeDecimalCommas } from "./decimal-commas.ts";
 import { createInvalidFileError } from "./text-file.ts";
 
-export type { CsvRow };
-
 interface CsvTable {
   columnNames: string[];
   headerRowNumber: number;
