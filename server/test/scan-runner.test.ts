@@ -103,3 +103,19 @@ test.for([
     unlockResponses();
   }
 });
+
+test("another request is answered while 12 survey lists wait", async ({ admin, pool }) => {
+  const unlockResponses = await lockResponses(pool);
+  const lists = Promise.all(Array.from({ length: 12 }, () => admin.get("/survey-overviews").expect(200)));
+
+  try {
+    await expect.poll(() => countWaitingQueries(pool, "relation"), POLL_OPTIONS).toBe(2);
+    const reply = await admin.get("/groups");
+
+    expect(reply.status).toBe(200);
+    expect(await countWaitingQueries(pool, "relation")).toBe(2);
+  } finally {
+    unlockResponses();
+    await lists;
+  }
+});
