@@ -89,7 +89,7 @@ describe("GET /responses/:id/attachments/:attachmentId", () => {
 
     expect(reply.headers).toMatchObject({
       "x-content-type-options": "nosniff",
-      "content-security-policy": "default-src 'none';sandbox",
+      "content-security-policy": "default-src 'none';media-src 'self';sandbox allow-same-origin",
     });
   });
 

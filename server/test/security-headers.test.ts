@@ -1,7 +1,7 @@
 import { describe, expect } from "vitest";
 import { test } from "./support/fixtures.ts";
 
-const SANDBOX_POLICY = "default-src 'none';sandbox";
+const SANDBOX_POLICY = "default-src 'none';media-src 'self';sandbox allow-same-origin";
 
 test.for([
   { replyKind: "an API reply", path: "/portal" },
