@@ -3,7 +3,12 @@
 import { expect } from "vitest";
 import { PUBLIC_URL, test as baseTest } from "./support/fixtures.ts";
 import { encodeRequest, type EncodedRequest } from "./support/malformed/encoding.ts";
-import { listInputFields, mutateEncoding, mutateField } from "./support/malformed/mutations.ts";
+import {
+  listInputFields,
+  listNullCharacterMutations,
+  mutateEncoding,
+  mutateField,
+} from "./support/malformed/mutations.ts";
 import { OPERATIONS, type Operation } from "./support/malformed/operations.ts";
 import { createRandomPicker, pickFirstItem } from "./support/malformed/random.ts";
 import { createRecords } from "./support/malformed/records.ts";
@@ -76,12 +81,15 @@ const test = baseTest.extend<{ sendRequests: (testCase: Case) => Promise<Outcome
         const errorLogLine = logLines.splice(0).find((line) => line.includes("request failed"));
         outcomes.push({ description, status: reply.status, code, detail: errorLogLine ?? detail });
         // What the request created, used or deleted could make every later one fail before its queries.
-        if (reply.status === 429) await pool.query("delete from rate_limits; delete from exports");
+        if (reply.status === 429) await pool.query("delete from rate_limits; delete from export_jobs");
         if (reply.status > 200 && reply.status < 300) records = createRecords(admin, anonymous, runJobs);
       }
 
       const validInput = await generateValidInput(testCase, records, pickFirstItem);
       await sendRequest("valid", await encodeRequest(testCase, validInput));
+      for (const { description, request } of await listNullCharacterMutations(testCase, validInput)) {
+        await sendRequest(description, request);
+      }
       const fieldCount = listInputFields(validInput).length;
       for (let index = 0; fieldCount > 0 && index < ROUND_COUNT * (fieldCount + 1); index++) {
         const input = await generateValidInput(testCase, records, pickItem);

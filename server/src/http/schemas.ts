@@ -17,7 +17,13 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const identifierSchema = z.string().max(MAX_IDENTIFIER_LENGTH);
 
-export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(MAX_NAME_LENGTH)
+  // PostgreSQL cannot store it, and a name in a query string skips the JSON body's check.
+  .refine((name) => !name.includes("\u0000"), "contains U+0000");
 
 export const timestampSchema = z.iso
   .datetime({ offset: true })

@@ -119,6 +119,17 @@ export async function mutateField(
   };
 }
 
+/** U+0000 in each parameter, whatever the seed: unlike in a JSON body, no shared check refuses it there. */
+export function listNullCharacterMutations(operation: Operation, input: Input): Promise<MutatedRequest[]> {
+  const parameters = listInputFields(input).filter(({ path }) => path[0] !== "body");
+  return Promise.all(
+    parameters.map(async ({ path }) => ({
+      description: `${path.join(".")} contains U+0000`,
+      request: await encodeRequest(operation, replaceField(input, path, "oak\0")),
+    })),
+  );
+}
+
 type EncodingMutation = (request: Required<EncodedRequest>) => Partial<EncodedRequest>;
 
 function setHeader(name: string, value: string): EncodingMutation {

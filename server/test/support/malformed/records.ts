@@ -58,7 +58,7 @@ export function generateEmail(): string {
   return `${randomUUID()}@north.example`;
 }
 
-function memoize<Value>(createValue: () => Promise<Value>): () => Promise<Value> {
+function memoizeValue<Value>(createValue: () => Promise<Value>): () => Promise<Value> {
   let value: Promise<Value> | undefined;
   return () => (value ??= createValue());
 }
@@ -67,33 +67,33 @@ export type Records = ReturnType<typeof createRecords>;
 
 /** Stored records for a request to refer to. Each is created on first use. */
 export function createRecords(admin: Client, anonymous: Agent, runJobs: () => Promise<void>) {
-  const getMockServer = memoize(startXyzSource);
-  const getWebMapId = memoize(() => createWebMap(admin));
-  const getSurveyId = memoize(async () =>
+  const getMockServer = memoizeValue(startXyzSource);
+  const getWebMapId = memoizeValue(() => createWebMap(admin));
+  const getSurveyId = memoizeValue(async () =>
     createPublishedSurvey(admin, { definition: DEFINITION, webMapId: await getWebMapId() }),
   );
-  const getPublicCode = memoize(async () => enablePublicAccess(admin, await getSurveyId()));
+  const getPublicCode = memoizeValue(async () => enablePublicAccess(admin, await getSurveyId()));
   /** Anonymous, so that either caller may upload its file. */
-  const getResponse = memoize(async () =>
+  const getResponse = memoizeValue(async () =>
     createResponse(anonymous, await getSurveyId(), {
       ...declareFiles(PHOTO),
       answers: ANSWERS,
       publicCode: await getPublicCode(),
     }),
   );
-  const getCompleteResponse = memoize(async () => {
+  const getCompleteResponse = memoizeValue(async () => {
     const response = await getResponse();
     await uploadFile(admin, response.id, PHOTO).expect(201);
     return response;
   });
-  const getWebhook = memoize(async () =>
+  const getWebhook = memoizeValue(async () =>
     createWebhook(admin, await getSurveyId(), { url: `${(await getMockServer()).baseUrl}/hook` }),
   );
-  const getUserId = memoize(async () => {
+  const getUserId = memoizeValue(async () => {
     const newUser = buildNewUser({ email: generateEmail() });
     return (await admin.post("/users").send(newUser).expect(201)).body.id;
   });
-  const getExportId = memoize(async () => createExport(admin, await getSurveyId()));
+  const getExportId = memoizeValue(async () => createExport(admin, await getSurveyId()));
 
   return {
     adminEmail: admin.user.email,
@@ -108,27 +108,27 @@ export function createRecords(admin: Client, anonymous: Agent, runJobs: () => Pr
     getWebhook,
     getUserId,
     getExportId,
-    getCompletedExport: memoize(async () => finishExport(admin, runJobs, await getExportId())),
-    createAddressList: memoize(async () => {
+    getCompletedExport: memoizeValue(async () => finishExport(admin, runJobs, await getExportId())),
+    createAddressList: memoizeValue(async () => {
       await uploadAddresses(admin, buildAddressCsv("1 Oak Street")).expect(200);
     }),
-    getGroupId: memoize(() => createGroup(admin)),
-    getProvider: memoize(() => configureProvider(admin)),
-    getTemplateId: memoize(async () => createTemplate(admin, await getSurveyId())),
-    getFeed: memoize(async () => {
+    getGroupId: memoizeValue(() => createGroup(admin)),
+    getProvider: memoizeValue(() => configureProvider(admin)),
+    getTemplateId: memoizeValue(async () => createTemplate(admin, await getSurveyId())),
+    getFeed: memoizeValue(async () => {
       await getCompleteResponse();
       return createFeed(admin, await getSurveyId());
     }),
-    getDelivery: memoize(async () => {
+    getDelivery: memoizeValue(async () => {
       const webhook = await getWebhook();
       await getCompleteResponse();
       return (await listDeliveries(admin, webhook.id))[0];
     }),
-    getTileLayer: memoize(async () =>
+    getTileLayer: memoizeValue(async () =>
       createLayer(admin, await getWebMapId(), buildXyzSource(await getMockServer()), { isPublic: true }),
     ),
-    getFeatureLayer: memoize(async () => createLayer(admin, await getWebMapId(), GEOJSON_SOURCE)),
-    getPasswordLinkToken: memoize(async () => {
+    getFeatureLayer: memoizeValue(async () => createLayer(admin, await getWebMapId(), GEOJSON_SOURCE)),
+    getPasswordLinkToken: memoizeValue(async () => {
       const { body: link } = await admin.post(`/users/${await getUserId()}/password-link`).expect(200);
       return new URL(link.url).hash.slice(1);
     }),
