@@ -1,4 +1,3 @@
-import { rm } from "node:fs/promises";
 import { describe, expect } from "vitest";
 import {
   AUDIO,
@@ -58,10 +57,11 @@ describe("GET /responses/:id/attachments/:attachmentId", () => {
 
   test("answers with an uncached 500 when storage has lost the file", async ({
     member,
+    surveyId,
     responseId,
-    mediaDirectory,
+    dependencies,
   }) => {
-    await rm(mediaDirectory, { recursive: true });
+    await dependencies.storage.deleteDirectory(surveyId);
 
     const reply = await downloadFile(member, responseId, PHOTO);
 

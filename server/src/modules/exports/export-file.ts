@@ -47,6 +47,11 @@ async function* appendAttachments(
   }
 }
 
+/** Opens the file only when it is first read: a failed store reads nothing, and so would never close it. */
+async function* readEntry(entry: ZipEntry): AsyncGenerator<Buffer> {
+  yield* await entry.openContent();
+}
+
 async function packOutput(
   storage: FileStorage,
   request: ExportRequest,
@@ -56,7 +61,7 @@ async function packOutput(
   const files = await listDirectoryEntries(directory.outputDirectory);
   const [firstFile] = files;
   if (firstFile && files.length === 1 && !includesAttachments) {
-    return { extension: extname(firstFile.path), content: await firstFile.openContent() };
+    return { extension: extname(firstFile.path), content: readEntry(firstFile) };
   }
   const entries = includesAttachments
     ? appendAttachments(files, storage, directory.attachmentListPath)
