@@ -32,7 +32,7 @@ export class TeardownStack {
 }
 
 /** One server process, which keeps its port when it is restarted. */
-export class SupervisedServer {
+class SupervisedServer {
   /** Lines at the level `warn` or above. */
   problemLineCount = 0;
   hasCrashed = false;
