@@ -20,14 +20,22 @@ export interface ServerProcess {
 /** Two static pages, so that a test or benchmark needs no build of the website. */
 export const TEST_WEBSITE_DIRECTORY = fileURLToPath(new URL("../test/support/website", import.meta.url));
 
+const TYPESCRIPT_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
+/** A build runs with the options of `npm start`, which affect its memory. */
+const START_OPTIONS = "--enable-source-maps --max-old-space-size=2000";
+
 const listeningLogSchema = z.object({ address: z.object({ port: z.int() }) });
 
 function spawnEntryPoint(nodeArguments: string[], environment: Environment): ChildProcessWithoutNullStreams {
-  // A build runs as `npm start` runs it: the TypeScript loader would add to its memory.
   const isBuild = nodeArguments[0]?.endsWith(".js");
-  const nodeOptions = isBuild ? ["--enable-source-maps"] : ["--preserve-symlinks", "--import", "tsx"];
-  return spawn(process.execPath, [...nodeOptions, ...nodeArguments], {
-    env: { HOST: "127.0.0.1", PORT: "0", WEBSITE_DIRECTORY: TEST_WEBSITE_DIRECTORY, ...environment },
+  return spawn(process.execPath, [...(isBuild ? [] : TYPESCRIPT_ARGUMENTS), ...nodeArguments], {
+    env: {
+      HOST: "127.0.0.1",
+      PORT: "0",
+      WEBSITE_DIRECTORY: TEST_WEBSITE_DIRECTORY,
+      ...(isBuild && { NODE_OPTIONS: START_OPTIONS }),
+      ...environment,
+    },
   });
 }
 

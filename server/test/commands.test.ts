@@ -17,7 +17,7 @@ import { reserveDatabaseUrl } from "./support/databases.ts";
 import { PASSWORD } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
 import { getBaseUrl, startLoopbackServer } from "./support/loopback-server.ts";
-import { applyInitialMigration } from "./support/migrations.ts";
+import { applyEarlyMigrations } from "./support/migrations.ts";
 import { sendSsoStart } from "./support/sso.ts";
 import { runInParallel } from "./support/requests.ts";
 
@@ -33,7 +33,7 @@ function startServer(entryPoint: string, databaseUrl: string, mediaDirectory: st
 
 async function createOutdatedDatabase(databaseUrl: string): Promise<void> {
   await createEmptyDatabase(databaseUrl);
-  await applyInitialMigration(databaseUrl);
+  await applyEarlyMigrations(databaseUrl);
 }
 
 function runCreateOrganization(databaseUrl: string, email: string, password: string) {

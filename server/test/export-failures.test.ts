@@ -124,7 +124,7 @@ test("a server that stops returns its export to the queue", async ({ admin, runJ
   await blockedExport.completion;
   await blockedExport.releaseLock();
 
-  expect((await getExport(admin, blockedExport.id)).status).toBe("queued");
+  expect((await getExport(admin, blockedExport.id)).status).toBe("pending");
   expect((await finishExport(admin, runJobs, blockedExport.id)).responseCount).toBe(1);
 });
 

@@ -46,7 +46,7 @@ describe("POST /surveys/:id/exports", () => {
     const { body } = await sendExport(admin, surveyId).expect(202);
 
     expect(body).toMatchObject({
-      status: "queued",
+      status: "pending",
       format: "csv",
       responseCount: null,
       fileName: null,

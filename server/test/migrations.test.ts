@@ -11,11 +11,11 @@ import { createLogger } from "../src/logger.ts";
 import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/fixtures.ts";
-import { applyInitialMigration } from "./support/migrations.ts";
+import { applyEarlyMigrations } from "./support/migrations.ts";
 import { EMPTY_SURVEY_MAP } from "./support/web-maps.ts";
 
 const [ORG_ID, USER_ID, SURVEY_ID, TOKEN] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
-const [ADMIN_ID, ADMIN_TOKEN] = [randomUUID(), randomUUID()];
+const [ADMIN_ID, ADMIN_TOKEN, EXPORT_ID] = [randomUUID(), randomUUID(), randomUUID()];
 const DEFINITION = buildDefinition({
   questions: [buildQuestion("species"), buildQuestion("photo", { type: "photo" })],
 });
@@ -55,6 +55,15 @@ async function insertInitialSchemaRows(pool: Pool): Promise<void> {
   for (const statement of statements) await createDatabase(pool).execute(statement);
 }
 
+/** As migration 0005 spelled its format and status. */
+async function insertExportRow(pool: Pool): Promise<void> {
+  const request = { format: "file_geodatabase", filter: {}, wkid: 4326, includesAttachments: false };
+  await createDatabase(pool).execute(
+    sql`insert into export_jobs (id, survey_id, user_id, request, status, created_at, expires_at)
+        values (${EXPORT_ID}, ${SURVEY_ID}, ${ADMIN_ID}, ${request}, 'queued', ${START_TIME}, '2999-01-01')`,
+  );
+}
+
 const test = baseTest.extend<{ pool: Pool; author: Agent; administrator: Agent }>({
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
   pool: async ({}, provide) => {
@@ -62,8 +71,10 @@ const test = baseTest.extend<{ pool: Pool; author: Agent; administrator: Agent }
     const pool = createPool(databaseUrl, createLogger("silent"));
     try {
       await createEmptyDatabase(databaseUrl);
-      await applyInitialMigration(databaseUrl);
+      await applyEarlyMigrations(databaseUrl);
       await insertInitialSchemaRows(pool);
+      await applyEarlyMigrations(databaseUrl, 6);
+      await insertExportRow(pool);
       await applyMigrations(databaseUrl);
       await provide(pool);
     } finally {
@@ -185,4 +196,12 @@ test("a user stored under migration 0000 is active, as of their token's last use
   expect(reply.body.items).toContainEqual(
     expect.objectContaining({ id: USER_ID, status: "active", deviceCount: 1, lastActiveAt: START_TIME }),
   );
+});
+
+test("an export stored under migration 0005 has today's format and status names", async ({
+  administrator,
+}) => {
+  const reply = await administrator.get(`/exports/${EXPORT_ID}`);
+
+  expect(reply.body).toMatchObject({ format: "filegdb", status: "pending" });
 });

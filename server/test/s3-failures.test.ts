@@ -62,7 +62,9 @@ test.each([
 test("rejects when the server refuses a large upload without reading it", async () => {
   const storage = await createStorage((_request, response) => sendError(response, 403, "AccessDenied"));
 
-  await expect(storeFile(storage, "file", Buffer.alloc(MIN_PART_BYTES))).rejects.toMatchObject({ code: "AccessDenied" });
+  await expect(storeFile(storage, "file", Buffer.alloc(MIN_PART_BYTES))).rejects.toMatchObject({
+    code: "AccessDenied",
+  });
 });
 
 test("times out when the server never replies", async () => {
@@ -72,14 +74,20 @@ test("times out when the server never replies", async () => {
 });
 
 test("times out when a download stalls", async () => {
-  const storage = await createStorage((_request, response) => response.write("partial"), SHORT_IDLE_TIMEOUT_MS);
+  const storage = await createStorage(
+    (_request, response) => response.write("partial"),
+    SHORT_IDLE_TIMEOUT_MS,
+  );
 
   await expect(storage.openFile("file").then(text)).rejects.toMatchObject({ code: "ETIMEDOUT" });
 });
 
 test("does not time out while the reader pauses", async () => {
   const sizeBytes = 1_000_000;
-  const storage = await createStorage((_request, response) => response.end(Buffer.alloc(sizeBytes)), SHORT_IDLE_TIMEOUT_MS);
+  const storage = await createStorage(
+    (_request, response) => response.end(Buffer.alloc(sizeBytes)),
+    SHORT_IDLE_TIMEOUT_MS,
+  );
   const content = await storage.openFile("file");
 
   await once(content, "timeout");
@@ -110,7 +118,8 @@ test("does not report a proxy's 404 page as a missing file", async () => {
 test("aborts a multipart upload whose completion has status 200 and an error body", async () => {
   const requestLines: string[] = [];
   const bodiesByRequestLine: Record<string, string> = {
-    "POST /media/file?uploads=": "<InitiateMultipartUploadResult><UploadId>7</UploadId></InitiateMultipartUploadResult>",
+    "POST /media/file?uploads=":
+      "<InitiateMultipartUploadResult><UploadId>7</UploadId></InitiateMultipartUploadResult>",
     "POST /media/file?uploadId=7": "\n\n<Error><Code>InternalError</Code></Error>",
   };
   const storage = await createStorage(async (request, response) => {
@@ -120,6 +129,8 @@ test("aborts a multipart upload whose completion has status 200 and an error bod
     response.setHeader("etag", '"part"').end(bodiesByRequestLine[requestLine]);
   });
 
-  await expect(storeFile(storage, "file", Buffer.alloc(MIN_PART_BYTES + 1))).rejects.toMatchObject({ code: "InternalError" });
+  await expect(storeFile(storage, "file", Buffer.alloc(MIN_PART_BYTES + 1))).rejects.toMatchObject({
+    code: "InternalError",
+  });
   expect(requestLines.at(-1)).toBe("DELETE /media/file?uploadId=7");
 });

@@ -58,7 +58,11 @@ test.each([
   ["https://s3.example.org:9000", "true", "https://s3.example.org:9000/media"],
   ["https://example.org/storage/", "true", "https://example.org/storage/media"],
 ])("S3_ENDPOINT %s with S3_PATH_STYLE %s addresses %s", (endpoint, pathStyle, expectedUrl) => {
-  const settings = s3SettingsSchema.parse({ ...S3_SETTINGS, S3_ENDPOINT: endpoint, S3_PATH_STYLE: pathStyle });
+  const settings = s3SettingsSchema.parse({
+    ...S3_SETTINGS,
+    S3_ENDPOINT: endpoint,
+    S3_PATH_STYLE: pathStyle,
+  });
 
   expect(new S3Client(settings).bucketUrl).toBe(expectedUrl);
 });

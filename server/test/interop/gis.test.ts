@@ -179,7 +179,7 @@ describe("GDAL reads what was submitted from an exported", () => {
   });
 
   test("file geodatabase", async ({ exportSurvey }) => {
-    const directory = await exportSurvey({ format: "file_geodatabase", wkid: BRITISH_GRID_WKID });
+    const directory = await exportSurvey({ format: "filegdb", wkid: BRITISH_GRID_WKID });
 
     const path = join(directory, "awkward_survey.gdb");
     const tables = await readTables(() => path, await readCsvFile(directory, "fields.csv"));

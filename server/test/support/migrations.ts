@@ -5,14 +5,17 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runWithConnection } from "../../src/db/database.ts";
 import { MIGRATIONS_DIRECTORY } from "../../src/paths.ts";
 
-/** Gives an empty database the schema of the first release. */
-export async function applyInitialMigration(databaseUrl: string): Promise<void> {
+/** Gives a database the schema of an earlier release: by default, the first. */
+export async function applyEarlyMigrations(databaseUrl: string, migrationCount = 1): Promise<void> {
   const migrationsDirectory = await mkdtemp(join(tmpdir(), "cairnfield-migrations-"));
   try {
     await cp(MIGRATIONS_DIRECTORY, migrationsDirectory, { recursive: true });
     const journalPath = join(migrationsDirectory, "meta", "_journal.json");
     const journal = JSON.parse(await readFile(journalPath, "utf8"));
-    await writeFile(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }));
+    await writeFile(
+      journalPath,
+      JSON.stringify({ ...journal, entries: journal.entries.slice(0, migrationCount) }),
+    );
     await runWithConnection(databaseUrl, (database) =>
       migrate(database, { migrationsFolder: migrationsDirectory }),
     );

@@ -9,7 +9,7 @@ export type NewExport = Schemas["NewExport"];
 export type ExportKind = "data" | "report";
 
 export function isExportActive({ status }: Export): boolean {
-  return status === "queued" || status === "running";
+  return status === "pending" || status === "running";
 }
 
 /** Polls while one of the exports is queued or running. */

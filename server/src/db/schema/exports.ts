@@ -16,7 +16,7 @@ export const exportJobs = pgTable(
       .notNull()
       .references(() => users.id),
     request: jsonb().$type<ExportRequest>().notNull(),
-    status: text().$type<ExportStatus>().notNull().default("queued"),
+    status: text().$type<ExportStatus>().notNull().default("pending"),
     failure: text().$type<ExportFailure>(),
     /** Null until the matching responses are counted. */
     responseCount: integer(),

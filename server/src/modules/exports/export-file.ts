@@ -22,7 +22,7 @@ const MIMES_BY_EXTENSION = new Map([
 // GDAL and QGIS open an archive with one of these extensions without unpacking it.
 const ZIP_EXTENSIONS_BY_FORMAT: Partial<Record<ExportRequest["format"], string>> = {
   shapefile: ".shp.zip",
-  file_geodatabase: ".gdb.zip",
+  filegdb: ".gdb.zip",
 };
 
 export interface StoredExportFile {

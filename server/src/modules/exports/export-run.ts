@@ -23,7 +23,7 @@ const HEARTBEAT_INTERVAL_MS = 500;
 // Below the 4 hours after which the queue gives a locked job to another server.
 const EXPORT_TIMEOUT_MS = 3 * 60 * 60 * 1000;
 
-/** Takes one claimed export to "completed" or "failed", or back to "queued" if the server stops. */
+/** Takes one claimed export to "completed" or "failed", or back to "pending" if the server stops. */
 export class ExportRun {
   private readonly abortController = new AbortController();
   private processedCount = 0;
@@ -129,7 +129,7 @@ export class ExportRun {
   private requeue(): Promise<void> {
     const { id } = this.job;
     return this.dependencies.database.transaction(async (transaction) => {
-      if (await updateExport(transaction, id, "running", { status: "queued", processedCount: 0 })) {
+      if (await updateExport(transaction, id, "running", { status: "pending", processedCount: 0 })) {
         await enqueueExportRun(transaction, id);
       }
     });

@@ -14,7 +14,7 @@ const WRITERS_BY_FORMAT: Record<DataFormat, ExportWriter> = {
   csv: writeCsv,
   xlsx: writeXlsx,
   shapefile: writeShapefile,
-  file_geodatabase: writeFileGeodatabase,
+  filegdb: writeFileGeodatabase,
   geopackage: writeGeoPackage,
   geojson: writeGeoJson,
 };

@@ -70,7 +70,7 @@ export async function lockActiveExportCount(transaction: Database, orgId: string
   // A deleted survey's exports still occupy the queue.
   return transaction.$count(
     exportJobs,
-    and(belongsToOrganization(transaction, orgId), inArray(exportJobs.status, ["queued", "running"])),
+    and(belongsToOrganization(transaction, orgId), inArray(exportJobs.status, ["pending", "running"])),
   );
 }
 
@@ -94,7 +94,7 @@ export async function updateExport(
 
 /** Marks a queued export as running. Returns undefined if it is not queued. */
 export async function claimExport(database: Database, id: string, now: Date): Promise<ExportJob | undefined> {
-  const isClaimed = await updateExport(database, id, "queued", { status: "running", heartbeatAt: now });
+  const isClaimed = await updateExport(database, id, "pending", { status: "running", heartbeatAt: now });
   return isClaimed ? (await selectExports(database, eq(exportJobs.id, id)))[0] : undefined;
 }
 
@@ -124,7 +124,7 @@ export async function selectQueuedExportIds(database: Database): Promise<string[
   const rows = await database
     .select({ id: exportJobs.id })
     .from(exportJobs)
-    .where(eq(exportJobs.status, "queued"))
+    .where(eq(exportJobs.status, "pending"))
     .orderBy(exportJobs.createdAt);
   return rows.map(({ id }) => id);
 }

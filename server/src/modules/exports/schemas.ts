@@ -5,7 +5,7 @@ import { WGS84_WKID } from "../projections/coordinate-system.ts";
 import { wkidSchema } from "../projections/schemas.ts";
 
 const dataFormatSchema = z
-  .enum(["csv", "xlsx", "shapefile", "file_geodatabase", "geopackage", "geojson"])
+  .enum(["csv", "xlsx", "shapefile", "filegdb", "geopackage", "geojson"])
   .meta({ id: "ExportFormat" });
 
 export const dataExportRequestSchema = z
@@ -19,7 +19,7 @@ export const dataExportRequestSchema = z
   })
   .meta({ id: "NewExport" });
 
-const exportStatusSchema = z.enum(["queued", "running", "completed", "failed"]).meta({ id: "ExportStatus" });
+const exportStatusSchema = z.enum(["pending", "running", "completed", "failed"]).meta({ id: "ExportStatus" });
 
 const exportFailureSchema = z
   .enum(["interrupted", "timed_out", "out_of_memory", "disk_full", "source_deleted", "internal_error"])

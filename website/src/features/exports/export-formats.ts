@@ -19,7 +19,7 @@ interface FormatDescription {
 }
 
 export const TABLE_FORMATS: ExportFormat[] = ["csv", "xlsx"];
-export const GIS_FORMATS: ExportFormat[] = ["shapefile", "file_geodatabase", "geopackage", "geojson"];
+export const GIS_FORMATS: ExportFormat[] = ["shapefile", "filegdb", "geopackage", "geojson"];
 
 export const FORMAT_DESCRIPTIONS: Record<Export["format"], FormatDescription> = {
   csv: {
@@ -41,7 +41,7 @@ export const FORMAT_DESCRIPTIONS: Record<Export["format"], FormatDescription> = 
     summary: "For any GIS. Long names and long text are shortened, and listed in full beside it.",
     hasProjection: true,
   },
-  file_geodatabase: {
+  filegdb: {
     name: "File geodatabase",
     extension: ".gdb.zip",
     icon: IoServerOutline,

@@ -26,7 +26,7 @@ export function describeProgress({ status, responseCount, processedCount }: Expo
   text: string;
   percent: number;
 } {
-  if (status === "queued") return { text: "Waiting to start…", percent: 0 };
+  if (status === "pending") return { text: "Waiting to start…", percent: 0 };
   if (responseCount === null) return { text: "Finding the responses…", percent: 0 };
   if (processedCount >= responseCount) return { text: "Finishing the file…", percent: 100 };
   return {
