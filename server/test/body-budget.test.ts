@@ -6,6 +6,7 @@ import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 
 const MAX_BODY_BYTES = 50 * BYTES_PER_MEGABYTE;
 const LARGE_BODY = { "Content-Length": `${30 * BYTES_PER_MEGABYTE}` };
+const RESPONSE_BODY = { "Content-Length": "100000" };
 
 /** Starts a request whose handler runs until `failHandler` is called. */
 function startRequest(budget: BodyBudget, headers: Record<string, string>, ip = "192.0.2.1") {
@@ -43,6 +44,27 @@ test("starts a small body when the budget is used up", async () => {
   startRequest(budget, { "Content-Length": `${MAX_BODY_BYTES}` });
 
   const request = startRequest(budget, { "Content-Length": "20000" });
+  await setImmediate();
+
+  expect(request.isStarted).toBe(true);
+});
+
+test("starts a 100 KB response beside four from each of 40 phones", async () => {
+  const budget = new BodyBudget();
+  for (let index = 0; index < 4 * 40; index++) startRequest(budget, RESPONSE_BODY);
+
+  const request = startRequest(budget, RESPONSE_BODY);
+  await setImmediate();
+
+  expect(request.isStarted).toBe(true);
+});
+
+test("starts a body that fits while a larger one waits", async () => {
+  const budget = new BodyBudget();
+  startRequest(budget, LARGE_BODY);
+  startRequest(budget, LARGE_BODY);
+
+  const request = startRequest(budget, RESPONSE_BODY);
   await setImmediate();
 
   expect(request.isStarted).toBe(true);

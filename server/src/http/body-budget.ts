@@ -4,7 +4,7 @@ import { BYTES_PER_MEGABYTE } from "../units.ts";
 import { getIpAddress } from "./authentication.ts";
 
 /** The largest body that any route holds in memory. */
-const BUDGET_MEGABYTES = 50;
+const BUDGET_BYTES = 50 * BYTES_PER_MEGABYTE;
 /** An idle connection buffers as much, so delaying a smaller body would save nothing. */
 const MAX_UNCOUNTED_BYTES = 64 * 1024;
 
@@ -28,13 +28,14 @@ export class BodyBudget {
     if (bodyBytes <= MAX_UNCOUNTED_BYTES) return handleRequest();
 
     const ipAddress = getIpAddress(request);
-    const semaphore = this.semaphoresByAddress.get(ipAddress) ?? new Semaphore(BUDGET_MEGABYTES);
+    const semaphore = this.semaphoresByAddress.get(ipAddress) ?? new Semaphore(BUDGET_BYTES);
     this.semaphoresByAddress.set(ipAddress, semaphore);
-    const megabytes = Math.min(Math.ceil(bodyBytes / BYTES_PER_MEGABYTE), BUDGET_MEGABYTES);
+    const weight = Math.min(bodyBytes, BUDGET_BYTES);
     try {
-      await semaphore.runExclusive(handleRequest, megabytes);
+      // Smallest first, so that a response never waits behind a definition that waits for a stalled client.
+      await semaphore.runExclusive(handleRequest, { weight, priority: -weight });
     } finally {
-      if (semaphore.getValue() === BUDGET_MEGABYTES) this.semaphoresByAddress.delete(ipAddress);
+      if (semaphore.getValue() === BUDGET_BYTES) this.semaphoresByAddress.delete(ipAddress);
     }
   }
 }
