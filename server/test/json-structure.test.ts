@@ -14,7 +14,7 @@ function buildArray(length: number, element: unknown = 0): string {
 
 const LIMITS = [
   { name: "nesting depth", limit: 64, buildJson: (depth: number) => buildNestedArrays(2 * depth) },
-  { name: "array length", limit: 250_000, buildJson: (length: number) => buildArray(length) },
+  { name: "array length in 1 MB", limit: 87_381, buildJson: (length: number) => buildArray(length) },
   {
     name: "key count",
     limit: 10_000,

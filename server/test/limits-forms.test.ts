@@ -112,6 +112,16 @@ test("refuses an XLSForm with one choice too many", async ({ admin }) => {
   });
 });
 
+test("publishes a draft whose data table has 300,000 rows", async ({ admin }) => {
+  const rows = buildList(300_000, (index) => [`${index}`, "oak"]);
+  const dataTables = [{ id: "trees", columns: ["tag", "species"], rows }];
+  const surveyId = await createDraftSurvey(admin, buildDefinition({ dataTables }));
+
+  const reply = await admin.post(`/surveys/${surveyId}/versions`);
+
+  expect(reply.status).toBe(201);
+});
+
 type Content = Partial<ResponseSubmission>;
 
 const RESPONSE_DEFINITION = buildDefinition({

@@ -1,7 +1,6 @@
 import { ProblemError } from "./problem.ts";
 
 const MAX_JSON_DEPTH = 64;
-const MAX_ARRAY_LENGTH = 250_000;
 const MAX_OBJECT_KEY_COUNT = 10_000;
 const MAX_CONTAINER_COUNT = 2_000_000;
 /** Leaves room for the densest response that the form engine accepts. */
@@ -30,6 +29,7 @@ function createStructureError(message: string): ProblemError {
  * 20 times the text's size for tiny arrays and objects. Syntax errors are left to JSON.parse.
  */
 export class JsonStructureScanner {
+  /** Also limits an array's length, since a data table is one array with a container for each row. */
   private readonly maxContainerCount: number;
   private readonly openContainers: OpenContainer[] = [];
   private containerCount = 0;
@@ -50,7 +50,7 @@ export class JsonStructureScanner {
       else if (byte === QUOTE) this.isInString = !this.isInString;
       else if (this.isInString) this.isEscaped = byte === BACKSLASH;
       else if (byte === COMMA) this.countEntry();
-      else if (byte === ARRAY_START) this.openContainer("array", MAX_ARRAY_LENGTH);
+      else if (byte === ARRAY_START) this.openContainer("array", this.maxContainerCount);
       else if (byte === OBJECT_START) this.openContainer("object", MAX_OBJECT_KEY_COUNT);
       else if (byte === ARRAY_END || byte === OBJECT_END) this.openContainers.pop();
     }
