@@ -1,4 +1,4 @@
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
 
 /** Zero-based byte offsets, both inclusive. */
 export interface ByteRange {
@@ -36,4 +36,14 @@ export interface FileStorage {
   deleteDirectory(prefix: string): Promise<void>;
   /** Deletes what a killed process left staged. */
   deleteStaleStagedFiles(): Promise<void>;
+}
+
+/** Stages and commits content that is already in memory. */
+export async function storeFile(storage: FileStorage, key: string, content: Buffer | string): Promise<void> {
+  const stagedFile = await storage.stageFile(Readable.from([Buffer.from(content)]));
+  try {
+    await stagedFile.commit(key);
+  } finally {
+    await stagedFile.discard();
+  }
 }

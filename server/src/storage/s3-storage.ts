@@ -1,11 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { Readable } from "node:stream";
+import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { CommandError } from "../cli/command.ts";
 import { describeError } from "../logger.ts";
-import { MissingFileError, type ByteRange, type FileStorage, type StagedFile } from "./file-storage.ts";
+import {
+  MissingFileError,
+  storeFile,
+  type ByteRange,
+  type FileStorage,
+  type StagedFile,
+} from "./file-storage.ts";
 import { S3Client, S3ResponseError } from "./s3-client.ts";
 import type { S3Settings } from "./s3-settings.ts";
 import { uploadObject } from "./s3-upload.ts";
@@ -104,8 +110,7 @@ async function probeStorage(storage: FileStorage): Promise<void> {
   const prefix = `.probe-${randomUUID()}`;
   const key = `${prefix}/file`;
   const content = Buffer.from(key);
-  const stagedFile = await storage.stageFile(Readable.from([content]));
-  await stagedFile.commit(key).finally(() => stagedFile.discard());
+  await storeFile(storage, key, content);
   try {
     const storedContent = await buffer(await storage.openFile(key));
     if (!storedContent.equals(content)) throw new Error("S3 GET returned other content than was stored");

@@ -5,7 +5,7 @@ import { Readable } from "node:stream";
 import { buffer, text } from "node:stream/consumers";
 import { describe, expect, onTestFinished } from "vitest";
 import { runEntryPoint } from "../../dev/processes.ts";
-import { MissingFileError, type FileStorage } from "../../src/storage/file-storage.ts";
+import { MissingFileError, storeFile, type FileStorage } from "../../src/storage/file-storage.ts";
 import { S3Client } from "../../src/storage/s3-client.ts";
 import { s3SettingsSchema } from "../../src/storage/s3-settings.ts";
 import { openS3Storage, S3Storage } from "../../src/storage/s3-storage.ts";
@@ -13,7 +13,7 @@ import { MIN_PART_BYTES } from "../../src/storage/s3-upload.ts";
 import { listStoredFileNames } from "../support/attachments.ts";
 import { PUBLIC_URL, test } from "../support/fixtures.ts";
 import { startS3Server, type S3Server } from "../support/s3-server.ts";
-import { defineStorageContract, storeFile } from "../support/storage-contract.ts";
+import { defineStorageContract } from "../support/storage-contract.ts";
 
 const LIST_PAGE_SIZE = 1000;
 

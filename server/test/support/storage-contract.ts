@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { Readable } from "node:stream";
 import { buffer, text } from "node:stream/consumers";
 import { expect, test as baseTest } from "vitest";
-import { MissingFileError, type FileStorage } from "../../src/storage/file-storage.ts";
+import { MissingFileError, storeFile, type FileStorage } from "../../src/storage/file-storage.ts";
 import { runInParallel } from "./requests.ts";
 
 export interface StorageUnderTest {
@@ -11,15 +11,6 @@ export interface StorageUnderTest {
   listFileNames(): Promise<string[]>;
   /** Takes the store away, as an outage or an unmounted volume does. */
   disconnect(): Promise<void>;
-}
-
-export async function storeFile(storage: FileStorage, key: string, content: Buffer | string): Promise<void> {
-  const stagedFile = await storage.stageFile(Readable.from([Buffer.from(content)]));
-  try {
-    await stagedFile.commit(key);
-  } finally {
-    await stagedFile.discard();
-  }
 }
 
 function createContent(content: string): Readable {

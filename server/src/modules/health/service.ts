@@ -1,9 +1,8 @@
-import { Readable } from "node:stream";
 import { sql } from "drizzle-orm";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
-import type { FileStorage } from "../../storage/file-storage.ts";
+import { storeFile, type FileStorage } from "../../storage/file-storage.ts";
 import type { Health } from "./schemas.ts";
 
 // Anyone may call the route, and each probe is a durable write.
@@ -11,12 +10,7 @@ export const STORAGE_PROBE_INTERVAL_MS = 2_000;
 const PROBE_KEY = ".probe";
 
 async function probeStorage(storage: FileStorage): Promise<void> {
-  const stagedFile = await storage.stageFile(Readable.from(Buffer.from(PROBE_KEY)));
-  try {
-    await stagedFile.commit(PROBE_KEY);
-  } finally {
-    await stagedFile.discard();
-  }
+  await storeFile(storage, PROBE_KEY, PROBE_KEY);
   await storage.deleteFile(PROBE_KEY);
 }
 
