@@ -30,6 +30,7 @@ import {
   createGroup,
   createPublishedSurvey,
   createResponse,
+  deleteResponse,
   sendSubmission,
   setSharing,
 } from "./support/requests.ts";
@@ -38,13 +39,6 @@ import { createWebhook, Receiver } from "./support/webhooks.ts";
 const RESTORE_PERIOD_MS = 30 * DAY_MS;
 const ID_TAKEN_REPLY = { status: 409, body: { code: "response_id_taken" } };
 const NOT_FOUND_REPLY = { status: 404, body: { code: "not_found" } };
-
-async function deleteResponse(admin: Client, surveyId: string, responseId: string): Promise<void> {
-  await admin
-    .post(`/surveys/${surveyId}/responses/delete`)
-    .send({ responseIds: [responseId] })
-    .expect(200);
-}
 
 async function deleteSurvey(admin: Client, surveyId: string): Promise<void> {
   await admin.delete(`/surveys/${surveyId}`).expect(204);

@@ -27,6 +27,7 @@ import { downloadReport } from "../support/reports.ts";
 import {
   countByStatus,
   createResponse,
+  deleteResponse,
   publishVersion,
   runInParallel,
   sendSubmission,
@@ -72,13 +73,6 @@ async function waitForExport(client: Client, exportId: string): Promise<void> {
 async function waitForDeliveries(client: Client, webhookId: string): Promise<void> {
   const listStatuses = async () => (await listDeliveries(client, webhookId)).map(({ status }) => status);
   await expect.poll(listStatuses, POLL_OPTIONS).not.toContain("pending");
-}
-
-async function deleteResponse(client: Client, surveyId: string, responseId: string): Promise<void> {
-  await client
-    .post(`/surveys/${surveyId}/responses/delete`)
-    .send({ responseIds: [responseId] })
-    .expect(200);
 }
 
 async function readFeedSpecies(client: Agent, feedPath: string, query: object = {}): Promise<string[]> {

@@ -2,9 +2,8 @@ import { rm } from "node:fs/promises";
 import supertest from "supertest";
 import { generateTemporaryMediaDirectory } from "../../dev/media-directory.ts";
 import { startServerProcess } from "../../dev/processes.ts";
-import { OrganizationService } from "../../src/modules/organizations/service.ts";
-import { buildNewUser, PASSWORD } from "./factories.ts";
 import { test as baseTest, PUBLIC_URL } from "./fixtures.ts";
+import { createProcessAdmin } from "./process-clients.ts";
 
 const MAX_HEAP_MEGABYTES = 384;
 
@@ -35,16 +34,7 @@ export const test = baseTest.extend<{ baseUrl: string }>({
     await provide(supertest.agent(baseUrl));
     await supertest(baseUrl).get("/health").expect(200);
   },
-  admin: async ({ baseUrl, anonymous, database }, provide) => {
-    const { email } = await new OrganizationService(database).createOrganization(
-      "North Council",
-      buildNewUser(),
-    );
-    const { body: session } = await anonymous
-      .post("/auth/login")
-      .send({ email, password: PASSWORD })
-      .expect(200);
-    const agent = supertest.agent(baseUrl).auth(session.token, { type: "bearer" });
-    await provide(Object.assign(agent, session, { baseUrl }));
-  },
+  // Depends on `anonymous` for its health check after the test.
+  admin: async ({ baseUrl, databaseUrl, anonymous: _anonymous }, provide) =>
+    provide(await createProcessAdmin(baseUrl, databaseUrl)),
 });

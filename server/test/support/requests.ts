@@ -75,6 +75,13 @@ export async function createResponse(
   return submission;
 }
 
+export async function deleteResponse(admin: Client, surveyId: string, responseId: string): Promise<void> {
+  await admin
+    .post(`/surveys/${surveyId}/responses/delete`)
+    .send({ responseIds: [responseId] })
+    .expect(200);
+}
+
 export function runInParallel<Result>(
   count: number,
   operation: (index: number) => PromiseLike<Result>,

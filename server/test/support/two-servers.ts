@@ -1,10 +1,7 @@
-import { randomUUID } from "node:crypto";
-import supertest from "supertest";
 import { startServerProcess, type ServerProcess } from "../../dev/processes.ts";
-import { runWithConnection } from "../../src/db/database.ts";
-import { OrganizationService } from "../../src/modules/organizations/service.ts";
-import { buildDefinition, buildNewUser, buildQuestion, PASSWORD } from "./factories.ts";
+import { buildDefinition, buildQuestion } from "./factories.ts";
 import { test as baseTest, PUBLIC_URL, type Client } from "./fixtures.ts";
+import { createProcessAdmin, createProcessClient } from "./process-clients.ts";
 import { createPublishedSurvey, runInParallel } from "./requests.ts";
 import { startS3Server, type S3Server } from "./s3-server.ts";
 
@@ -20,10 +17,6 @@ interface TwoServerFixtures {
   secondClient: Client;
   /** Allows edits, and has the questions `species` and `photo`. */
   surveyId: string;
-}
-
-function createClient(baseUrl: string, { token, user }: Pick<Client, "token" | "user">): Client {
-  return Object.assign(supertest.agent(baseUrl).auth(token, { type: "bearer" }), { token, user, baseUrl });
 }
 
 /** A file's tests share two server processes, which have one database and one bucket. */
@@ -51,20 +44,10 @@ export const test = baseTest.extend<TwoServerFixtures>({
     },
     { scope: "file" },
   ],
-  firstClient: async ({ databaseUrl, serverProcesses }, provide) => {
-    const { baseUrl } = serverProcesses[0];
-    const email = `${randomUUID()}@north.example`;
-    await runWithConnection(databaseUrl, (database) =>
-      new OrganizationService(database).createOrganization("North Council", buildNewUser({ email })),
-    );
-    const { body: session } = await supertest(baseUrl)
-      .post("/auth/login")
-      .send({ email, password: PASSWORD })
-      .expect(200);
-    await provide(createClient(baseUrl, session));
-  },
+  firstClient: async ({ databaseUrl, serverProcesses }, provide) =>
+    provide(await createProcessAdmin(serverProcesses[0].baseUrl, databaseUrl)),
   secondClient: ({ firstClient, serverProcesses }, provide) =>
-    provide(createClient(serverProcesses[1].baseUrl, firstClient)),
+    provide(createProcessClient(serverProcesses[1].baseUrl, firstClient)),
   surveyId: async ({ firstClient }, provide) => {
     const questions = [buildQuestion("species"), buildQuestion("photo", { type: "photo" })];
     await provide(
