@@ -107,7 +107,7 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 403, 403, 202], route: "POST /surveys/{id}/exports" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/exports" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /exports/{id}" },
-  // The scenario's export is still queued, so the one caller who may use it gets a conflict.
+  // The scenario's export is still pending, so the one caller who may use it gets a conflict.
   { statuses: [401, 404, 403, 403, 409], route: "GET /exports/{id}/file" },
   { statuses: [401, 404, 403, 403, 409], route: "POST /exports/{id}/retry" },
   { statuses: [401, 404, 403, 403, 204], route: "DELETE /exports/{id}" },

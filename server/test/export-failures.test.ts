@@ -151,7 +151,7 @@ test("an export runs although a killed server holds its job", async ({
 }) => {
   const id = await createExport(admin, surveyId);
   await pool.query("update graphile_worker._private_jobs set locked_at = now(), locked_by = 'killed server'");
-  await enqueueJob(database, "enqueue_queued_exports", {}, { maxAttempts: 1 });
+  await enqueueJob(database, "enqueue_pending_exports", {}, { maxAttempts: 1 });
 
   await runJobs();
 

@@ -161,7 +161,7 @@ describe("GET /surveys/:id/exports", () => {
   });
 });
 
-describe("a queued export", () => {
+describe("a pending export", () => {
   test("never runs once it is cancelled", async ({ admin, runJobs, surveyId, mediaDirectory }) => {
     await admin.delete(`/exports/${await createExport(admin, surveyId)}`).expect(204);
 

@@ -161,7 +161,7 @@ describe("a batch", () => {
     expect(problem.code).toBe("report_too_large");
   });
 
-  test("fails when its template is deleted while it is queued", async ({ admin, runJobs, surveyId }) => {
+  test("fails when its template is deleted while it is pending", async ({ admin, runJobs, surveyId }) => {
     const templateId = await createTemplate(admin, surveyId);
     const { body: job } = await sendReportExport(admin, surveyId, { templateId }).expect(202);
     await admin.delete(`/surveys/${surveyId}/report-templates/${templateId}`).expect(204);

@@ -97,7 +97,7 @@ export const PROBLEM_CATALOGUE: Record<ProblemCode, { status: number; title: str
   invalid_layer_source: { status: 422, title: "Invalid layer source" },
   unknown_projection: { status: 422, title: "Unknown projection" },
   rate_limited: { status: 429, title: "Rate limit exceeded" },
-  too_many_exports: { status: 429, title: "Too many exports queued or running" },
+  too_many_exports: { status: 429, title: "Too many exports pending or running" },
   internal_error: { status: 500, title: "Internal server error" },
   sso_provider_unavailable: { status: 502, title: "Identity provider unavailable" },
   layer_source_unavailable: { status: 502, title: "Layer source unavailable" },

@@ -16,7 +16,7 @@ export function sendExport(client: Agent, surveyId: string, options: ExportOptio
   return client.post(`/surveys/${surveyId}/exports`).send({ format: "csv", ...options });
 }
 
-/** Returns the id of a queued export. */
+/** Returns the id of a pending export. */
 export async function createExport(admin: Agent, surveyId: string, options?: ExportOptions): Promise<string> {
   const { body } = await sendExport(admin, surveyId, options).expect(202);
   return body.id;
@@ -31,7 +31,7 @@ export function downloadExport(client: Agent, exportId: string): Test {
   return client.get(`/exports/${exportId}/file`).responseType("blob");
 }
 
-/** Runs a queued export of any kind and downloads its file. Throws unless it completes. */
+/** Runs a pending export of any kind and downloads its file. Throws unless it completes. */
 export async function finishExport(
   admin: Agent,
   runJobs: () => Promise<void>,

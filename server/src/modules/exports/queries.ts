@@ -60,7 +60,7 @@ export function selectRecentExports(
   );
 }
 
-/** Counts the queued and running exports, and blocks other callers for the organization until the commit. */
+/** Counts the pending and running exports, and blocks other callers for the organization until the commit. */
 export async function lockActiveExportCount(transaction: Database, orgId: string): Promise<number> {
   await transaction
     .select({ id: organizations.id })
@@ -92,7 +92,7 @@ export async function updateExport(
   return rowCount === 1;
 }
 
-/** Marks a queued export as running. Returns undefined if it is not queued. */
+/** Marks a pending export as running. Returns undefined if it is not pending. */
 export async function claimExport(database: Database, id: string, now: Date): Promise<ExportJob | undefined> {
   const isClaimed = await updateExport(database, id, "pending", { status: "running", heartbeatAt: now });
   return isClaimed ? (await selectExports(database, eq(exportJobs.id, id)))[0] : undefined;
@@ -120,7 +120,7 @@ export async function selectExpiredExportIds(database: Database, now: Date): Pro
   return rows.map(({ id }) => id);
 }
 
-export async function selectQueuedExportIds(database: Database): Promise<string[]> {
+export async function selectPendingExportIds(database: Database): Promise<string[]> {
   const rows = await database
     .select({ id: exportJobs.id })
     .from(exportJobs)

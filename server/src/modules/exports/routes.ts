@@ -12,7 +12,7 @@ export const exportRoutes = [
     summary: "Queue an export of the responses that match a filter",
     access: "admin",
     request: z.object({ params: idParamsSchema, body: dataExportRequestSchema }),
-    response: { schema: exportSchema, statuses: { 202: "The queued export" } },
+    response: { schema: exportSchema, statuses: { 202: "The pending export" } },
     problems: ["not_found", "survey_version_unknown", "unknown_projection", "too_many_exports"],
     handle: async ({ user, params, body }, { exportService }) => ({
       status: 202,
@@ -70,7 +70,7 @@ export const exportRoutes = [
     summary: "Replace a failed export with a new one",
     access: "admin",
     request: z.object({ params: idParamsSchema }),
-    response: { schema: exportSchema, statuses: { 202: "The new, queued export" } },
+    response: { schema: exportSchema, statuses: { 202: "The new, pending export" } },
     problems: ["not_found", "export_status_conflict", "too_many_exports", "storage_unavailable"],
     handle: async ({ user, params }, { exportService }) => ({
       status: 202,

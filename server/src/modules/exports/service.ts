@@ -18,7 +18,7 @@ import {
   insertExport,
   lockActiveExportCount,
   selectExpiredExportIds,
-  selectQueuedExportIds,
+  selectPendingExportIds,
   selectRecentExports,
   type ExportJob,
 } from "./queries.ts";
@@ -69,7 +69,7 @@ export class ExportService {
       if ((await lockActiveExportCount(transaction, user.orgId)) >= MAX_ACTIVE_EXPORT_COUNT) {
         throw new ProblemError(
           "too_many_exports",
-          `the organization has MAX_ACTIVE_EXPORT_COUNT ${MAX_ACTIVE_EXPORT_COUNT} exports queued or running`,
+          `the organization has MAX_ACTIVE_EXPORT_COUNT ${MAX_ACTIVE_EXPORT_COUNT} exports pending or running`,
         );
       }
       await insertExport(transaction, { id, surveyId, userId: user.id, request, createdAt, expiresAt });
@@ -121,7 +121,7 @@ export class ExportService {
     await this.deleteJob(id);
   }
 
-  /** Does nothing unless the export is queued. `shutdownSignal` returns it to the queue. */
+  /** Does nothing unless the export is pending. `shutdownSignal` returns it to the queue. */
   async runExport(id: string, services: Services, shutdownSignal: AbortSignal): Promise<void> {
     const { database, clock } = this.dependencies;
     await deleteAbandonedWorkDirectories();
@@ -130,12 +130,12 @@ export class ExportService {
   }
 
   /**
-   * Gives each queued export another job, of which only the first to start does anything. The queue keeps a job
+   * Gives each pending export another job, of which only the first to start does anything. The queue keeps a job
    * locked for 4 hours if its server is killed, or loses the database, before it claims the export.
    */
-  async enqueueQueuedExports(): Promise<void> {
+  async enqueuePendingExports(): Promise<void> {
     const { database } = this.dependencies;
-    for (const id of await selectQueuedExportIds(database)) await enqueueExportRun(database, id);
+    for (const id of await selectPendingExportIds(database)) await enqueueExportRun(database, id);
   }
 
   async deleteExpiredExports(): Promise<void> {

@@ -27,7 +27,7 @@ export const reportRoutes = [
     summary: "Queue a summary report, or a report for each matching response",
     access: "admin",
     request: z.object({ params: idParamsSchema, body: newReportExportSchema }),
-    response: { schema: exportSchema, statuses: { 202: "The queued export" } },
+    response: { schema: exportSchema, statuses: { 202: "The pending export" } },
     problems: [
       "not_found",
       "survey_version_unknown",
