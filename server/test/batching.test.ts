@@ -1,6 +1,8 @@
 import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 import { batchCalls } from "../src/db/batching.ts";
+import type { Database } from "../src/db/database.ts";
+import { SubmissionService } from "../src/modules/responses/submission-service.ts";
 import { createServices } from "../src/services.ts";
 import { buildSharing, buildSubmission } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
@@ -85,5 +87,42 @@ describe("requests that share a batch", () => {
       { value: { isReplay: false } },
       { reason: { code: "revision_conflict" } },
     ]);
+  });
+});
+
+/** Gives each of `surveyCount` new surveys a webhook. */
+async function insertSurveysWithWebhooks(
+  database: Database,
+  orgId: string,
+  surveyCount: number,
+): Promise<void> {
+  await database.execute(sql`
+    with new_surveys as (
+      insert into surveys (id, org_id, title, default_lang, languages)
+      select gen_random_uuid(), ${orgId}, 'Other', 'en', '{en}' from generate_series(1, ${surveyCount})
+      returning id)
+    insert into webhooks (id, survey_id, url, secret, events, created_at)
+    select gen_random_uuid(), id, 'https://hooks.example.org', 'secret', '{add}', now() from new_surveys`);
+  await database.execute(sql`analyze webhooks`);
+}
+
+async function countWebhookTableScans(transaction: Database): Promise<unknown> {
+  const { rows } = await transaction.execute(
+    sql`select seq_scan from pg_stat_xact_user_tables where relname = 'webhooks'`,
+  );
+  return rows[0].seq_scan;
+}
+
+test("a submission does not scan the other surveys' webhooks", async ({ database, clock, admin }) => {
+  const surveyId = await createPublishedSurvey(admin);
+  await insertSurveysWithWebhooks(database, admin.user.orgId, 2_000);
+
+  await database.transaction(async (transaction) => {
+    const earlierScanCount = await countWebhookTableScans(transaction);
+
+    const request = { user: admin.user, surveyId, submission: buildSubmission() };
+    await new SubmissionService(transaction, clock).submitResponse(request);
+
+    expect(await countWebhookTableScans(transaction)).toBe(earlierScanCount);
   });
 });

@@ -20,12 +20,14 @@ export function buildEnqueueStatement(
   event: WebhookEvent,
   occurredAt: Date | SQLWrapper,
 ): SQL {
+  // For a batch of responses, PostgreSQL would run a plain join as a scan of every survey's webhooks.
   return sql`
     insert into ${webhookDeliveries} (webhook_id, event, response_id, revision_id, created_at, next_attempt_at)
     select webhook.id, ${event}, response.id, response.revision_id, ${occurredAt}, ${occurredAt}
     from (select * from ${responseRows}) as response
-    join ${webhooks} as webhook on webhook.survey_id = response.survey_id and ${event} = any(webhook.events)
-    for key share of webhook skip locked`;
+    cross join lateral (
+      select id from ${webhooks} where survey_id = response.survey_id and ${event} = any(events)
+      for key share skip locked) as webhook`;
 }
 
 /** Enqueues `event` for the response's current revision. Call it in the transaction that causes the event. */
