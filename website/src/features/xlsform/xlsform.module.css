@@ -60,10 +60,14 @@
 .dropZone[data-compact] {
   flex-direction: row;
   gap: 8px;
-  padding: 10px 8px;
+  padding: 10px 12px;
   color: var(--cf-primary);
   font-size: 0.875rem;
   font-weight: 600;
+}
+
+.dropZone svg {
+  flex: none;
 }
 
 .dropZone:is(:hover, [data-dragging]) {
@@ -87,7 +91,7 @@
 
 .issues li {
   display: grid;
-  grid-template-columns: 170px minmax(0, 1fr);
+  grid-template-columns: 10.625rem minmax(0, 1fr);
   gap: 2px 16px;
   padding: 10px 20px;
   content-visibility: auto;

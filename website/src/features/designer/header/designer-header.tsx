@@ -1,4 +1,4 @@
-import { Button, Menu, Text } from "@mantine/core";
+import { Button, Group, Menu, Text } from "@mantine/core";
 import { useMediaQuery } from "@mantine/hooks";
 import { useRef, useState, type ReactNode } from "react";
 import { IoAlertCircle, IoArrowUpCircleOutline, IoLanguageOutline, IoTimeOutline } from "react-icons/io5";
@@ -83,26 +83,28 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
             {label}
           </Button>
         ))}
-      <Button
-        px="sm"
-        aria-label={publishLabel}
-        leftSection={!isNarrow && <IoArrowUpCircleOutline size={18} aria-hidden />}
-        onClick={() => openDialog("publish")}
-      >
-        {isNarrow ? "Publish" : publishLabel}
-      </Button>
-      <DesignerMenu saver={saver} buttonRef={menuButtonRef}>
-        {isNarrow &&
-          DIALOG_BUTTONS.map(({ name, label, icon: Icon }) => (
-            <Menu.Item
-              key={name}
-              leftSection={<Icon size={16} aria-hidden />}
-              onClick={() => openDialog(name, menuButtonRef.current)}
-            >
-              {label}
-            </Menu.Item>
-          ))}
-      </DesignerMenu>
+      <Group gap={isNarrow ? 4 : "xs"} wrap="nowrap">
+        <Button
+          px={isNarrow ? "xs" : "sm"}
+          aria-label={publishLabel}
+          leftSection={!isNarrow && <IoArrowUpCircleOutline size={18} aria-hidden />}
+          onClick={() => openDialog("publish")}
+        >
+          {isNarrow ? "Publish" : publishLabel}
+        </Button>
+        <DesignerMenu saver={saver} buttonRef={menuButtonRef}>
+          {isNarrow &&
+            DIALOG_BUTTONS.map(({ name, label, icon: Icon }) => (
+              <Menu.Item
+                key={name}
+                leftSection={<Icon size={16} aria-hidden />}
+                onClick={() => openDialog(name, menuButtonRef.current)}
+              >
+                {label}
+              </Menu.Item>
+            ))}
+        </DesignerMenu>
+      </Group>
     </>
   );
 
