@@ -5,29 +5,21 @@
 }
 
 .hero {
-  position: relative;
-  isolation: isolate;
   display: flex;
   flex-direction: column;
   justify-content: space-between;
   gap: 48px;
   padding: 48px 56px 56px;
-  overflow: hidden;
-  background: var(--cf-brand-gradient);
+  background:
+    url("../../components/contour-lines.svg") 0 -8rem / max(170%, 40rem) no-repeat,
+    var(--cf-brand-gradient);
   color: var(--mantine-color-white);
-}
-
-.contours {
-  position: absolute;
-  z-index: -1;
-  top: 27%;
-  left: 72%;
 }
 
 .introduction {
   display: grid;
   gap: 10px;
-  max-width: 440px;
+  max-width: 27.5rem;
 }
 
 .tagline {
@@ -60,7 +52,7 @@
 
 .main {
   display: grid;
-  grid-template-columns: minmax(0, 380px);
+  grid-template-columns: minmax(0, 23.75rem);
   place-content: center;
   padding: 40px 20px;
 }

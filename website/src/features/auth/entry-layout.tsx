@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { IoCloudOfflineOutline, IoCreateOutline, IoPeopleOutline } from "react-icons/io5";
 import { Brand } from "~/components/brand";
 import { DocumentTitle } from "~/components/page";
-import { ContourLines } from "./contour-lines";
 import classes from "./entry-layout.module.css";
 
 const FEATURES = [
@@ -18,7 +17,6 @@ export function EntryLayout({ title, children }: { title: string; children: Reac
     <div className={classes.layout}>
       <DocumentTitle title={title} />
       <header className={classes.hero}>
-        <ContourLines className={classes.contours} />
         <Brand size={48} />
         <div className={classes.introduction}>
           <p className={classes.tagline}>Field surveys that work anywhere</p>

@@ -8,7 +8,8 @@
 
 .header {
   background:
-    url("./contour-lines.svg") calc(50% + min(50vw - 20px, 340px)) calc(100% + 200px) / 680px no-repeat,
+    url("../../components/contour-lines.svg") calc(50% + min(50vw - 20px, 340px)) calc(100% + 200px) / 680px
+      no-repeat,
     var(--cf-brand-gradient);
   color: var(--mantine-color-white);
 }
