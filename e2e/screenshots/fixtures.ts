@@ -1,6 +1,11 @@
+import { setTimeout } from "node:timers/promises";
+import { expect } from "@playwright/test";
+import { listAppViolations } from "../support/accessibility-audit";
 import { test as appTest } from "../support/fixtures";
+import { collectPageWarnings } from "../support/page-errors";
+import { recordScreen } from "./record-screen";
 
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 400;
 // As on a phone, icons and the wordmark do not scale with the text.
 const UNSCALED_TEXT_CSS = `[style*="ionicons"], [aria-hidden="true"] *, [class*="r-fontFamily"] { text-size-adjust: 100% }`;
 
@@ -8,6 +13,7 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
   // Automatic, so that it is set up before a hook loads the page.
   captureScreen: [
     async ({ page }, provide, { project }) => {
+      const warnings = collectPageWarnings(page);
       const session = await page.context().newCDPSession(page);
       await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 44, bottom: 34 } });
       await page.addInitScript(
@@ -20,10 +26,11 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
       );
 
       await provide(async (name) => {
-        // Reanimated's JavaScript-driven animations give no signal when they end.
-        await new Promise((resolve) => setTimeout(resolve, SETTLE_DURATION_MS));
-        await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+        // Images and database reads give no signal when they end, and a picture should show them.
+        if (project.metadata.savesScreenshots) await setTimeout(SETTLE_DURATION_MS);
+        await recordScreen(page, name, { listViolations: listAppViolations });
       });
+      expect(warnings, "console warnings").toEqual([]);
     },
     { auto: true },
   ],

@@ -3,6 +3,11 @@ import baseConfig from "../../playwright.config";
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true };
 const DESKTOP = { viewport: { width: 1440, height: 900 } };
+// The browser's own font setting doubles the root font size and, unlike a style, the `em` of media queries.
+const LARGE_TEXT_LAUNCH_OPTIONS = {
+  ...baseConfig.use.launchOptions,
+  args: [...baseConfig.use.launchOptions.args, "--blink-settings=defaultFontSize=32"],
+};
 const WEBSITE_FILES = "website-*.capture.ts";
 
 const APP_PROJECTS = [
@@ -16,6 +21,8 @@ const WEBSITE_PROJECTS = [
   { name: "website", use: DESKTOP },
   { name: "website-dark", use: { ...DESKTOP, colorScheme: "dark" } },
   { name: "website-narrow", use: { ...PHONE, viewport: { width: 360, height: 760 } } },
+  { name: "website-small", use: { ...PHONE, viewport: { width: 320, height: 640 } } },
+  { name: "website-large-text", use: { ...DESKTOP, launchOptions: LARGE_TEXT_LAUNCH_OPTIONS } },
 ];
 
 export default defineConfig(baseConfig, {
@@ -25,5 +32,5 @@ export default defineConfig(baseConfig, {
   projects: [
     ...APP_PROJECTS.map((project) => ({ ...project, testIgnore: WEBSITE_FILES })),
     ...WEBSITE_PROJECTS.map((project) => ({ ...project, testMatch: WEBSITE_FILES })),
-  ],
+  ].map((project) => ({ ...project, metadata: { ...project.metadata, savesScreenshots: true } })),
 });

@@ -14,3 +14,20 @@ export function collectPageErrors(page: Page): string[] {
   });
   return pageErrors;
 }
+
+const EXPECTED_WARNINGS = [
+  // The app logs each storage error that a test injects.
+  /disk is full|no space left on device|disk I\/O error/,
+  // react-native-web alone deprecates this prop, which libraries pass.
+  /^props\.pointerEvents is deprecated/,
+];
+
+/** Returns a live list of the page's console warnings. */
+export function collectPageWarnings(page: Page): string[] {
+  const warnings: string[] = [];
+  page.on("console", (message) => {
+    const isExpected = EXPECTED_WARNINGS.some((pattern) => pattern.test(message.text()));
+    if (message.type() === "warning" && !isExpected) warnings.push(message.text());
+  });
+  return warnings;
+}
