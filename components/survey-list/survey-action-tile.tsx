@@ -64,7 +64,7 @@ export function SurveyActionTile({
               {description}
             </Text>
           </RowContent>
-          {isBusy && <ActivityIndicator color={textColor} />}
+          {isBusy && <ActivityIndicator aria-hidden color={textColor} />}
           {!isBusy && !isNarrow && <Icon name="arrow-forward" size={24} color={textColor} />}
         </Row>
       </LinearGradient>

@@ -85,7 +85,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={foreground} />}
+      {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
       {!isBusy && icon && <Icon name={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} isCentered>
         {label}

@@ -66,7 +66,11 @@ export function IconButton({
         variant === "danger" && { borderRadius: radius.control },
       ]}
     >
-      {isBusy ? <ActivityIndicator color={foreground} /> : <Icon name={icon} color={foreground} size={24} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={foreground} />
+      ) : (
+        <Icon name={icon} color={foreground} size={24} />
+      )}
       {badgeCount > 0 && (
         <View
           style={[

@@ -11,6 +11,8 @@ export interface ListRowProps {
   subtitle?: string;
   /** The current value of a setting. */
   value?: string;
+  /** A colour sample before the value. */
+  swatchColor?: string;
   /** Makes the row a switch. */
   isChecked?: boolean;
   leading: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  swatchColor,
   isChecked,
   leading,
   trailing,
@@ -58,13 +61,18 @@ export function ListRow({
         {leading}
         <RowContent>
           <Row gap="sm" justify="space-between" isWrapping style={styles.titleRow}>
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={3} style={subtitle === undefined && styles.soleTitle}>
               {title}
             </Text>
             {value !== undefined && (
-              <Text variant="secondary" isMuted>
-                {value}
-              </Text>
+              <Row gap="sm">
+                {swatchColor !== undefined && (
+                  <View style={[styles.swatch, { backgroundColor: swatchColor }]} />
+                )}
+                <Text variant="secondary" isMuted>
+                  {value}
+                </Text>
+              </Row>
             )}
           </Row>
           {subtitle !== undefined && (
@@ -85,6 +93,8 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   titleRow: { rowGap: 0 },
+  soleTitle: { fontWeight: "500" },
+  swatch: { width: 14, height: 14, borderRadius: radius.full },
   first: { borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
   last: { borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
   row: {
