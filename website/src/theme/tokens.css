@@ -72,3 +72,12 @@ body {
 :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled, [data-indeterminate]) {
   border-color: var(--cf-outline);
 }
+
+/* Mantine's `respectReducedMotion` covers only what mounts and unmounts. A spinner keeps turning, as a status. */
+@media (prefers-reduced-motion: reduce) {
+  *,
+  ::before,
+  ::after {
+    transition: none !important;
+  }
+}

@@ -7,6 +7,7 @@ import MouseWheelZoom from "ol/interaction/MouseWheelZoom";
 import OpenLayersMap from "ol/Map";
 import type View from "ol/View";
 import { useCallback, useEffect, useState, type RefCallback } from "react";
+import { getAnimationDurationMs } from "./animation-duration";
 import { redrawCountryOutlines } from "./country-outline-layer";
 import classes from "./map.module.css";
 
@@ -39,12 +40,14 @@ const ENGLISH_LABELS: MapLabels = {
 
 /** OpenLayers' own defaults ignore a drag until the map has the focus. */
 function createMap(view: View, capturesWheel: boolean): OpenLayersMap {
+  const duration = getAnimationDurationMs();
   const interactions = createDefaultInteractions({
+    zoomDuration: duration,
     mouseWheelZoom: false,
     pinchRotate: false,
     altShiftDragRotate: false,
   });
-  interactions.push(new MouseWheelZoom({ onFocusOnly: !capturesWheel }));
+  interactions.push(new MouseWheelZoom({ duration, onFocusOnly: !capturesWheel }));
   return new OpenLayersMap({ view, interactions, controls: [new Attribution({ collapsible: false })] });
 }
 
@@ -60,7 +63,11 @@ export function useOpenLayersMap({
   useEffect(() => map.setView(view), [map, view]);
 
   useEffect(() => {
-    const zoomControl = new Zoom({ zoomInTipLabel: labels.zoomIn, zoomOutTipLabel: labels.zoomOut });
+    const zoomControl = new Zoom({
+      duration: getAnimationDurationMs(),
+      zoomInTipLabel: labels.zoomIn,
+      zoomOutTipLabel: labels.zoomOut,
+    });
     map.addControl(zoomControl);
     return () => void map.removeControl(zoomControl);
   }, [map, labels.zoomIn, labels.zoomOut]);

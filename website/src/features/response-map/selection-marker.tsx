@@ -4,9 +4,9 @@ import Overlay from "ol/Overlay";
 import { fromLonLat } from "ol/proj";
 import { useEffect, useState, type ReactNode } from "react";
 import { createPortal } from "react-dom";
+import { getAnimationDurationMs } from "~/components/map/animation-duration";
 import classes from "./response-map.module.css";
 
-const PAN_DURATION_MS = 250;
 /** Room for the label under the controls, and for the legend. */
 const MARGIN_PX = 100;
 
@@ -33,7 +33,7 @@ export function SelectionMarker({ map, lat, lon, label, pansIntoView }: Selectio
     const center = fromLonLat([lon, lat]);
     const innerSize = (map.getSize() ?? []).map((length) => length - 2 * MARGIN_PX);
     if (pansIntoView && !containsCoordinate(map.getView().calculateExtent(innerSize), center)) {
-      map.getView().animate({ center, duration: PAN_DURATION_MS });
+      map.getView().animate({ center, duration: getAnimationDurationMs() });
     }
   }, [map, lat, lon, pansIntoView]);
 

@@ -4,11 +4,11 @@ import { fromLonLat } from "ol/proj";
 import { useEffect, useEffectEvent } from "react";
 import type { DatasetQuestion } from "~/api/datasets";
 import type { MapPoint } from "~/api/response-map";
+import { getAnimationDurationMs } from "~/components/map/animation-duration";
 import { formatCount } from "~/text/quantities";
 import { createPointLayer, findPointAtPixel } from "./point-layer";
 
 const ZOOM_STEP = 2;
-const ZOOM_DURATION_MS = 250;
 
 /** Draws the points. A click opens a response, or zooms into a point that merges several. */
 export function usePointLayer(
@@ -21,7 +21,12 @@ export function usePointLayer(
     const view = map.getView();
     const zoom = view.getZoom() ?? 0;
     if (count === 1 || zoom >= view.getMaxZoom()) onSelect(responseId);
-    else view.animate({ center: fromLonLat([lon, lat]), zoom: zoom + ZOOM_STEP, duration: ZOOM_DURATION_MS });
+    else
+      view.animate({
+        center: fromLonLat([lon, lat]),
+        zoom: zoom + ZOOM_STEP,
+        duration: getAnimationDurationMs(),
+      });
   });
 
   useEffect(() => {

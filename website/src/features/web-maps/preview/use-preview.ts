@@ -1,10 +1,10 @@
-import { useReducedMotion } from "@mantine/hooks";
 import { containsExtent, getIntersection, intersects, type Extent } from "ol/extent";
 import type OpenLayersMap from "ol/Map";
 import View from "ol/View";
 import { useEffect, useEffectEvent, useMemo, type RefCallback } from "react";
 import type { Projection } from "~/api/projections";
 import type { WebMap } from "~/api/web-maps";
+import { getAnimationDurationMs } from "~/components/map/animation-duration";
 import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
 import { showErrorToast } from "~/components/toasts";
 import type { Bookmark, BookmarkExtent } from "../bookmarks/use-bookmarks";
@@ -16,7 +16,6 @@ import {
   type Bounds,
 } from "./view-projection";
 
-const ANIMATION_DURATION_MS = 350;
 const MIN_METRES_PER_PIXEL = 0.05;
 const LAYER_PADDING_PIXELS = [32, 32, 32, 32];
 /** A layer of one point has no size to fit. */
@@ -69,7 +68,6 @@ export function usePreview(
 ): { containerRef: RefCallback<HTMLElement>; preview: Preview } {
   const { view, isProjected } = useMemo(() => createView(projection), [projection]);
   const { containerRef, map } = useOpenLayersMap({ view, capturesWheel: true });
-  const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
   function fitBookmark({ xmin, ymin, xmax, ymax, bounds }: Bookmark, duration: number): void {
     if (isProjected) view.fit([xmin, ymin, xmax, ymax], { duration });
@@ -97,10 +95,10 @@ export function usePreview(
       return extent !== undefined && containsExtent(extent, view.calculateExtent());
     },
     showBounds: (bounds) => {
-      if (fitBounds(view, bounds, animationDuration)) return;
+      if (fitBounds(view, bounds, getAnimationDurationMs())) return;
       showErrorToast(`That layer is outside the area that ${projection.name} covers.`);
     },
-    showBookmark: (bookmark) => fitBookmark(bookmark, animationDuration),
+    showBookmark: (bookmark) => fitBookmark(bookmark, getAnimationDurationMs()),
   };
   return { containerRef, preview };
 }
