@@ -6,6 +6,7 @@ import {
 } from "../src/modules/webhooks/dispatcher.ts";
 import { RETRY_DELAYS_MS } from "../src/modules/webhooks/retry-policy.ts";
 import { generateWebhookSecret } from "../src/modules/webhooks/signature.ts";
+import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { buildSubmission } from "./support/factories.ts";
 import { DAY_MS, MINUTE_MS } from "./support/fake-clock.ts";
 import { createPublishedSurvey, createResponse, runInParallel, sendSubmission } from "./support/requests.ts";
@@ -140,6 +141,22 @@ describe("retries", () => {
 
     expect(await listDeliveries(admin, webhook.id)).toMatchObject([{ id: deliveryId, status: "succeeded" }]);
   });
+
+  test.for([
+    { status: 205, bodyBytes: 2 },
+    { status: 200, bodyBytes: 2 * BYTES_PER_MEGABYTE },
+  ])(
+    "status $status with a body of $bodyBytes bytes is a success",
+    async ({ status, bodyBytes }, { admin, webhook, deliveryId, dispatcher, receiver }) => {
+      receiver.setReply(status, "a".repeat(bodyBytes));
+
+      await dispatcher.sendDueDeliveries();
+
+      expect(await listDeliveries(admin, webhook.id)).toMatchObject([
+        { id: deliveryId, status: "succeeded", attempts: [{ statusCode: status, error: null }] },
+      ]);
+    },
+  );
 
   test("a redirect is a failure and is not followed", async ({
     admin,

@@ -1,3 +1,4 @@
+import type { Readable } from "node:stream";
 import axios, { AxiosError, isAxiosError, type AxiosResponse } from "axios";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
 import { BYTES_PER_MEGABYTE } from "../units.ts";
@@ -8,6 +9,10 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 4_000;
 // Tile servers and Nominatim refuse a library's default User-Agent.
 const USER_AGENT = `Cairnfield/${packageManifest.version}`;
+// The Response constructor refuses a body with these, and any status above the maximum.
+const BODILESS_STATUSES = [204, 205, 304];
+const MAX_STATUS = 599;
+const INCOMPLETE_REPLY_CAUSE = "reply is incomplete or too large";
 
 export interface OutboundPolicy {
   /** Hosts, as `URL.hostname` gives them, that may resolve to a private or loopback address. */
@@ -20,6 +25,8 @@ interface OutboundRequest {
   headers?: Record<string, string>;
   body?: unknown;
   maxBodyBytes?: number;
+  /** Resolves with the first `maxBodyBytes` of a larger body, instead of rejecting. */
+  truncatesBody?: boolean;
   timeoutMs?: number;
   /** Replaces `timeoutMs`. */
   signal?: AbortSignal;
@@ -39,21 +46,46 @@ function createAgents(allowPrivateIPAddress: boolean): Agents {
   };
 }
 
+/** Its message quotes nothing of the request's URL. */
+class OutboundError extends Error {}
+
 /** Names the cause of a rejected `sendRequest` without the host or URL that the error's message quotes. */
 export function describeRequestFailure(error: unknown): string {
-  if (!isAxiosError(error)) return "expected an https: URL";
+  if (error instanceof OutboundError) return error.message;
+  if (!isAxiosError(error)) return "internal error";
   if (error.code === AxiosError.ERR_CANCELED) return "timeout";
-  if (error.code === AxiosError.ERR_BAD_RESPONSE) return "reply is incomplete or too large";
   // The filtering agent's refusal has no code.
   return error.code ?? "private address not in OUTBOUND_ALLOWED_HOSTS";
 }
 
-function toFetchResponse({ data, status, headers }: AxiosResponse<Buffer<ArrayBuffer>>): Response {
+/** Closes the connection after the first chunk that exceeds `maxBodyBytes`. */
+async function readBody(
+  body: AsyncIterable<Buffer>,
+  maxBodyBytes: number,
+  signal: AbortSignal,
+): Promise<Buffer<ArrayBuffer>> {
+  const chunks: Buffer[] = [];
+  let sizeBytes = 0;
+  try {
+    for await (const chunk of body) {
+      chunks.push(chunk);
+      sizeBytes += chunk.length;
+      if (sizeBytes > maxBodyBytes) break;
+    }
+  } catch (cause) {
+    throw new OutboundError(signal.aborted ? "timeout" : INCOMPLETE_REPLY_CAUSE, { cause });
+  }
+  return Buffer.concat(chunks);
+}
+
+function toFetchResponse({ status, headers }: AxiosResponse, content: Buffer<ArrayBuffer>): Response {
+  if (status > MAX_STATUS) throw new OutboundError(`reply has the invalid status ${status}`);
   const headerEntries = Object.entries(headers).map(([name, value]): [string, string] => [
     name,
     String(value),
   ]);
-  return new Response(data.length > 0 ? data : null, { status, headers: headerEntries });
+  const body = BODILESS_STATUSES.includes(status) ? null : content;
+  return new Response(body, { status, headers: headerEntries });
 }
 
 /** The one client for URLs that an admin supplies. It follows no redirect and limits time and size. */
@@ -70,14 +102,15 @@ export class OutboundClient {
       headers,
       body,
       maxBodyBytes = MAX_RESPONSE_BODY_BYTES,
+      truncatesBody = false,
       timeoutMs = REQUEST_TIMEOUT_MS,
       signal = AbortSignal.timeout(timeoutMs),
     } = request;
     const { protocol, hostname, href } = new URL(url);
     if (protocol !== "https:" && !(protocol === "http:" && this.policy.allowsPlainHttp)) {
-      throw new Error(`outbound request has protocol ${protocol}, expected https:`);
+      throw new OutboundError("expected an https: URL");
     }
-    const response = await axios.request<Buffer<ArrayBuffer>>({
+    const response = await axios.request<Readable>({
       url: href,
       method,
       headers: { "user-agent": USER_AGENT, ...headers },
@@ -86,11 +119,12 @@ export class OutboundClient {
       // Through a proxy, the agent would check the proxy's address instead of the target's.
       proxy: false,
       maxRedirects: 0,
-      maxContentLength: maxBodyBytes,
       signal,
-      responseType: "arraybuffer",
+      responseType: "stream",
       validateStatus: null,
     });
-    return toFetchResponse(response);
+    const content = await readBody(response.data, maxBodyBytes, signal);
+    if (content.length > maxBodyBytes && !truncatesBody) throw new OutboundError(INCOMPLETE_REPLY_CAUSE);
+    return toFetchResponse(response, content.subarray(0, maxBodyBytes));
   }
 }

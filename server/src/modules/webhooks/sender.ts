@@ -51,7 +51,14 @@ export class WebhookSender {
     try {
       // A Buffer, because axios would parse a string before it sent it.
       const body = Buffer.from(payload);
-      const reply = await this.outboundClient.sendRequest(url, { method: "POST", headers, body, signal });
+      const reply = await this.outboundClient.sendRequest(url, {
+        method: "POST",
+        headers,
+        body,
+        signal,
+        // Standard Webhooks judges an attempt by its status alone.
+        truncatesBody: true,
+      });
       return {
         isSuccessful: reply.ok,
         statusCode: reply.status,
