@@ -1,1 +1,6 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;

@@ -2,15 +2,18 @@ import { mkdir, readdir, utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { isNotNull, sql } from "drizzle-orm";
 import { describe, expect, onTestFinished, vi } from "vitest";
+import type { Database } from "../src/db/database.ts";
 import { authTokens, passwordLinks, rateLimits } from "../src/db/schema/accounts.ts";
 import { exportJobs } from "../src/db/schema/exports.ts";
 import { feedOffsetCursors } from "../src/db/schema/feeds.ts";
 import { ssoAttempts, ssoCodes } from "../src/db/schema/sso.ts";
 import { cachedTiles } from "../src/db/schema/web-maps.ts";
 import { webhookDeliveries, webhooks } from "../src/db/schema/webhooks.ts";
+import type { ServiceDependencies } from "../src/dependencies.ts";
 import { enqueueJob } from "../src/jobs/queue.ts";
 import { startJobRunners } from "../src/jobs/runner.ts";
-import { CLEANUP_TASK } from "../src/modules/cleanup/jobs.ts";
+import { CLEANUP_TASK, createCleanupJobGroup } from "../src/modules/cleanup/jobs.ts";
+import { createServices } from "../src/services.ts";
 import { STAGING_DIRECTORY_NAME } from "../src/storage/directory-storage.ts";
 import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { listStoredFileNames } from "./support/attachments.ts";
@@ -291,6 +294,31 @@ describe("what a killed process left", () => {
   );
 });
 
+function countFinishedRuns(logLines: string[]): number {
+  return logLines.filter((line) => line.includes("cleanup finished")).length;
+}
+
+/** Makes the scheduler enqueue the cleanup when it starts, and at no later time in the test. */
+async function recordMissedSchedule(database: Database): Promise<void> {
+  // The scheduler reads Date.
+  vi.setSystemTime(START_TIME);
+  onTestFinished(() => void vi.useRealTimers());
+  const lastRunAt = new Date(Date.parse(START_TIME) - 7 * DAY_MS);
+  await database.execute(sql`delete from graphile_worker._private_known_crontabs`);
+  await database.execute(sql`insert into graphile_worker._private_known_crontabs
+    (identifier, known_since, last_execution) values (${CLEANUP_TASK}, ${lastRunAt}, ${lastRunAt})`);
+}
+
+/** Leaves the scheduled job as a process does that is killed while it runs the job. */
+async function enqueueAbandonedJob(dependencies: ServiceDependencies, database: Database): Promise<void> {
+  const [{ options }] = createCleanupJobGroup(createServices(dependencies)).parsedCronItems;
+  await database.execute(sql`select graphile_worker.add_job(
+    ${CLEANUP_TASK}, queue_name => ${options.queueName ?? null}, job_key => ${options.jobKey})`);
+  for (const table of [sql`graphile_worker._private_jobs`, sql`graphile_worker._private_job_queues`]) {
+    await database.execute(sql`update ${table} set locked_at = now(), locked_by = 'killed process'`);
+  }
+}
+
 describe("a run", () => {
   test("has no failed step on a healthy server", async ({ dependencies, logLines }) => {
     await runCleanup(dependencies);
@@ -321,20 +349,38 @@ describe("a run", () => {
     dependencies,
     logLines,
   }) => {
-    // The queue's scheduler reads Date, which must not reach the next scheduled time during the test.
-    vi.setSystemTime(START_TIME);
-    onTestFinished(() => void vi.useRealTimers());
-    const lastRunAt = new Date(Date.parse(START_TIME) - 7 * DAY_MS);
-    await database.execute(sql`insert into graphile_worker._private_known_crontabs
-      (identifier, known_since, last_execution) values (${CLEANUP_TASK}, ${lastRunAt}, ${lastRunAt})`);
-    const countRuns = (): number => logLines.filter((line) => line.includes("cleanup finished")).length;
+    await recordMissedSchedule(database);
 
     const stopFunctions = [startJobRunners(dependencies), startJobRunners(dependencies)];
-    await expect.poll(countRuns, WAIT_OPTIONS).toBeGreaterThan(0);
+    await expect.poll(() => countFinishedRuns(logLines), WAIT_OPTIONS).toBeGreaterThan(0);
     await expect.poll(() => database.$count(QUEUED_JOBS), WAIT_OPTIONS).toBe(0);
     await Promise.all(stopFunctions.map((stopJobRunners) => stopJobRunners()));
 
-    expect(countRuns()).toBe(1);
+    expect(countFinishedRuns(logLines)).toBe(1);
+  });
+
+  test("is skipped while another one is in progress", async ({ dependencies, logLines }) => {
+    vi.spyOn(dependencies.storage, "deleteStaleStagedFiles").mockImplementationOnce(() =>
+      runCleanup(dependencies),
+    );
+
+    await runCleanup(dependencies);
+
+    expect(countFinishedRuns(logLines)).toBe(1);
+  });
+
+  test("happens on schedule although a killed process holds the previous job", async ({
+    database,
+    dependencies,
+    logLines,
+  }) => {
+    await enqueueAbandonedJob(dependencies, database);
+    await recordMissedSchedule(database);
+
+    const stopJobRunners = startJobRunners(dependencies);
+    await vi.waitUntil(() => countFinishedRuns(logLines), WAIT_OPTIONS).finally(stopJobRunners);
+
+    expect(countFinishedRuns(logLines)).toBe(1);
   });
 });
 

@@ -1,12 +1,13 @@
 import { parseCronItems } from "graphile-worker";
 import type { JobGroup } from "../../jobs/runner.ts";
 import type { Services } from "../../services.ts";
+import { HOUR_MS } from "../../units.ts";
 
 export const CLEANUP_TASK = "delete_expired_data";
 
 const HOURLY_SCHEDULE = "17 * * * *";
 // A run deletes everything that is due, so the last missed one makes up for any downtime.
-const BACKFILL_PERIOD_MS = 60 * 60_000;
+const BACKFILL_PERIOD_MS = HOUR_MS;
 
 export function createCleanupJobGroup({ cleanupService }: Services): JobGroup {
   return {
@@ -18,8 +19,7 @@ export function createCleanupJobGroup({ cleanupService }: Services): JobGroup {
         match: HOURLY_SCHEDULE,
         options: {
           backfillPeriod: BACKFILL_PERIOD_MS,
-          // Across all processes, `queueName` allows one running job and `jobKey` one waiting job.
-          queueName: CLEANUP_TASK,
+          // Allows one waiting job. There is no `queueName`, which a killed process would keep locked for 4 hours.
           jobKey: CLEANUP_TASK,
           maxAttempts: 1,
         },

@@ -1,6 +1,7 @@
 import type { DataDependencies } from "../../data-services.ts";
+import { runUnlessLocked } from "../../db/advisory-lock.ts";
 import { deleteStaleJobs } from "../../jobs/queue.ts";
-import { BYTES_PER_MEGABYTE } from "../../units.ts";
+import { BYTES_PER_MEGABYTE, DAY_MS, MINUTE_MS } from "../../units.ts";
 import { TOKEN_IDLE_TIMEOUT_MS } from "../auth/service.ts";
 import type { ExportService } from "../exports/service.ts";
 import { deleteAbandonedWorkDirectories } from "../exports/work-directory.ts";
@@ -19,13 +20,13 @@ import {
   deleteTilesFetchedBefore,
 } from "./queries.ts";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const LOCK_NAME = "cairnfield.cleanup";
 const WEBHOOK_LOG_RETENTION_MS = 30 * DAY_MS;
 // Far above a tile's lifetime, because an expired tile is served while its source is down.
 const TILE_RETENTION_MS = 30 * DAY_MS;
 const STALE_JOB_RETENTION_MS = 30 * DAY_MS;
 // Below the schedule's interval, so that a long purge never delays the other steps.
-const PURGE_TIMEOUT_MS = 50 * 60_000;
+const PURGE_TIMEOUT_MS = 50 * MINUTE_MS;
 
 type CleanupStep = () => Promise<void>;
 
@@ -36,8 +37,13 @@ export class CleanupService {
     private readonly exportService: ExportService,
   ) {}
 
+  /** Does nothing while another process is running it. */
+  runCleanup(shutdownSignal: AbortSignal): Promise<void> {
+    return runUnlessLocked(this.dependencies.pool, LOCK_NAME, () => this.runSteps(shutdownSignal));
+  }
+
   /** Logs a step that fails and continues with the next one. */
-  async runCleanup(shutdownSignal: AbortSignal): Promise<void> {
+  private async runSteps(shutdownSignal: AbortSignal): Promise<void> {
     const { clock, logger } = this.dependencies;
     const now = clock.getCurrentTime();
     const isPurgeStopped = (): boolean =>
