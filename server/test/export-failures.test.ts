@@ -128,6 +128,25 @@ test("a server that stops returns its export to the queue", async ({ admin, runJ
   expect((await finishExport(admin, runJobs, blockedExport.id)).responseCount).toBe(1);
 });
 
+test("an export starts again if a response moves to a version that was published meanwhile", async ({
+  admin,
+  runJobs,
+  surveyId,
+  pool,
+  blockedExport,
+}) => {
+  await admin.post(`/surveys/${surveyId}/versions`).expect(201);
+  // An edit through the API would wait for the lock too.
+  const columns = "revision_id, survey_version, answers, submitted_at, revised_at";
+  await pool.query(`insert into response_revisions (response_id, ${columns}) select id, ${columns} from responses;
+    update responses set survey_version = 2, revision_id = gen_random_uuid()`);
+
+  await blockedExport.releaseLock();
+  await blockedExport.completion;
+
+  expect((await finishExport(admin, runJobs, blockedExport.id)).responseCount).toBe(1);
+});
+
 test("an export whose process loses its database connection is interrupted", async ({
   admin,
   blockedExport,

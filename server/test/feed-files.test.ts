@@ -1,8 +1,10 @@
 import { once } from "node:events";
 import { connect, type Socket } from "node:net";
+import { text as readText } from "node:stream/consumers";
 import { finished } from "node:stream/promises";
 import { parse } from "csv-parse/sync";
 import { describe, expect, onTestFinished, vi } from "vitest";
+import { createServices } from "../src/services.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import {
   AWKWARD_DEFINITION,
@@ -15,7 +17,7 @@ import {
 import { buildEdit } from "./support/factories.ts";
 import { createFeed } from "./support/feeds.ts";
 import { test as baseTest } from "./support/fixtures.ts";
-import { createPublishedSurvey, createResponse } from "./support/requests.ts";
+import { createPublishedSurvey, createResponse, sendSubmission } from "./support/requests.ts";
 
 // 60 MB of CSV, far more than the sockets' buffers hold.
 const LARGE_RESPONSE_COUNT = 3_000;
@@ -122,6 +124,22 @@ describe("CSV", () => {
 
     expect(ending).toMatchObject({ status: "rejected", reason: { code: "ECONNRESET" } });
     await expect.poll(() => logLines.join(""), POLLING_OPTIONS).toContain("request failed");
+  });
+
+  test("fails if a response moves to a version that was published meanwhile", async ({
+    admin,
+    dependencies,
+  }) => {
+    const surveyId = await createPublishedSurvey(admin);
+    const original = await createResponse(admin, surveyId);
+    const { feedKeyService, feedService } = createServices(dependencies);
+    const feed = await feedKeyService.openFeed((await createFeed(admin, surveyId)).secret);
+    await admin.post(`/surveys/${surveyId}/versions`).expect(201);
+    await sendSubmission(admin, surveyId, buildEdit(original, { surveyVersion: 2 })).expect(201);
+
+    const download = readText(feedService.streamCsv(feed, feed.dataset.rootTable));
+
+    await expect(download).rejects.toThrow("moved to a new version");
   });
 });
 

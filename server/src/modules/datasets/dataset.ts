@@ -93,3 +93,8 @@ export interface DatasetRow {
   /** The response's geometry, or a repeat row's first answered geopoint. */
   geometry: Geopoint | null;
 }
+
+/** The survey's latest version when the dataset was built. */
+export function getLatestVersion({ surveysByVersion }: Dataset): number {
+  return Math.max(...surveysByVersion.keys());
+}

@@ -2,7 +2,7 @@ import { and, between, eq, gte, inArray, isNotNull, isNull, lt, lte, or, sql, ty
 import { attachmentFiles } from "../../db/schema/attachments.ts";
 import { IS_RESPONSE_UNDELETED, IS_RESPONSE_UNPURGED, responses } from "../../db/schema/responses.ts";
 import { buildAnswerCondition } from "./answer-filter.ts";
-import type { Dataset } from "./dataset.ts";
+import { getLatestVersion, type Dataset } from "./dataset.ts";
 import type { BoundingBox, ResponseFilter } from "./schemas.ts";
 import { buildSearchCondition } from "./search-filter.ts";
 
@@ -36,7 +36,7 @@ function buildAuthorCondition(userIds: (string | null)[]): SQL | undefined {
 export function isDatasetResponse(dataset: Dataset): SQL | undefined {
   return and(
     eq(responses.surveyId, dataset.surveyId),
-    lte(responses.surveyVersion, Math.max(...dataset.surveysByVersion.keys())),
+    lte(responses.surveyVersion, getLatestVersion(dataset)),
   );
 }
 

@@ -3,7 +3,6 @@ import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { users } from "../../db/schema/accounts.ts";
 import { responses } from "../../db/schema/responses.ts";
-import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import type { AttachmentDeclaration } from "../attachments/schemas.ts";
 import type { ResponseCursor } from "../responses/cursor.ts";
 import { buildUndeletedCount } from "../responses/queries.ts";
@@ -198,17 +197,4 @@ export async function countResponses(
   );
   if (!rows[0]) throw new Error("a SELECT without FROM returned no row");
   return rows[0].count;
-}
-
-/** Undefined if the organization has no such survey, and null if it is unpublished. */
-export async function findLatestVersion(
-  database: Database,
-  orgId: string,
-  surveyId: string,
-): Promise<number | null | undefined> {
-  const [survey] = await database
-    .select({ latestVersion: surveys.latestVersion })
-    .from(surveys)
-    .where(and(eq(surveys.id, surveyId), eq(surveys.orgId, orgId), IS_SURVEY_UNDELETED));
-  return survey?.latestVersion;
 }

@@ -5,8 +5,8 @@ import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import { CompiledSurveyCache } from "../surveys/compiled-survey-cache.ts";
 import { buildDataset } from "./dataset-builder.ts";
 import type { Dataset, DatasetTable } from "./dataset.ts";
-import { findLatestVersion } from "./queries.ts";
 import type { DatasetDescription } from "./schemas.ts";
+import { findLatestVersion } from "./version-queries.ts";
 
 const MAX_CACHED_DATASET_COUNT = 20;
 const MAX_DESCRIBED_CHOICE_COUNT = 1_000;

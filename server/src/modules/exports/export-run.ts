@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { DataDependencies } from "../../data-services.ts";
 import type { Services } from "../../services.ts";
+import { HOUR_MS } from "../../units.ts";
 import type { Dataset } from "../datasets/dataset.ts";
 import { countResponses } from "../datasets/queries.ts";
+import { hasLostResponses } from "../datasets/version-queries.ts";
 import { WGS84_WKID } from "../projections/coordinate-system.ts";
 import { writeReports } from "../reports/report-export.ts";
 import { getExportStorageKey, storeExportFile, type StoredExportFile } from "./export-file.ts";
@@ -21,9 +23,9 @@ import {
 
 const HEARTBEAT_INTERVAL_MS = 500;
 // Below the 4 hours after which the queue gives a locked job to another server.
-const EXPORT_TIMEOUT_MS = 3 * 60 * 60 * 1000;
+const EXPORT_TIMEOUT_MS = 3 * HOUR_MS;
 
-/** Takes one claimed export to "completed" or "failed", or back to "pending" if the server stops. */
+/** Takes one claimed export to "completed" or "failed", or back to "pending" if it must start again. */
 export class ExportRun {
   private readonly abortController = new AbortController();
   private processedCount = 0;
@@ -35,7 +37,7 @@ export class ExportRun {
     private readonly job: ExportJob,
   ) {}
 
-  async execute(shutdownSignal: AbortSignal): Promise<void> {
+  async runJob(shutdownSignal: AbortSignal): Promise<void> {
     const abortRun = (): void => this.abortController.abort();
     shutdownSignal.addEventListener("abort", abortRun);
     const timeout = setTimeout(() => {
@@ -43,16 +45,18 @@ export class ExportRun {
       abortRun();
     }, EXPORT_TIMEOUT_MS);
     try {
-      await this.complete(await this.produceFile());
+      const result = await this.produceFile();
+      await (result ? this.recordCompletion(result) : this.requeueJob());
     } catch (error) {
-      await (shutdownSignal.aborted ? this.requeue() : this.fail(error));
+      await (shutdownSignal.aborted ? this.requeueJob() : this.recordFailure(error));
     } finally {
       clearTimeout(timeout);
       shutdownSignal.removeEventListener("abort", abortRun);
     }
   }
 
-  private async produceFile(): Promise<ExportOutcome & StoredExportFile> {
+  /** Undefined if the output can lack a response that was edited onto a version published meanwhile. */
+  private async produceFile(): Promise<(ExportOutcome & StoredExportFile) | undefined> {
     const { database, storage, datasetService } = this.dependencies;
     const { id, orgId, surveyId, request } = this.job;
     const { signal } = this.abortController;
@@ -60,8 +64,9 @@ export class ExportRun {
     const heartbeats = this.sendHeartbeats(directory);
     try {
       const dataset = await datasetService.getDataset(orgId, surveyId, request.language);
-      await this.update({ responseCount: await countResponses(database, dataset, request.filter) });
+      await this.updateJob({ responseCount: await countResponses(database, dataset, request.filter) });
       const outcome = await this.writeOutput(dataset, directory);
+      if (await hasLostResponses(database, dataset)) return undefined;
       await deleteDirectory(directory.scratchDirectory);
       return { ...outcome, ...(await storeExportFile(storage, this.job, dataset.title, directory, signal)) };
     } finally {
@@ -102,7 +107,7 @@ export class ExportRun {
     while (await sleep(HEARTBEAT_INTERVAL_MS, true, { signal }).catch(() => false)) {
       try {
         const heartbeat = { heartbeatAt: clock.getCurrentTime(), processedCount: this.processedCount };
-        if (!(await this.update(heartbeat))) this.abortController.abort();
+        if (!(await this.updateJob(heartbeat))) this.abortController.abort();
         await touchWorkDirectory(directory);
       } catch (error) {
         logger.warn({ error, exportId: this.job.id }, "export heartbeat failed");
@@ -110,8 +115,8 @@ export class ExportRun {
     }
   }
 
-  private async complete(result: ExportOutcome & StoredExportFile): Promise<void> {
-    const isStored = await this.update({
+  private async recordCompletion(result: ExportOutcome & StoredExportFile): Promise<void> {
+    const isStored = await this.updateJob({
       ...result,
       status: "completed",
       responseCount: result.processedCount,
@@ -119,14 +124,14 @@ export class ExportRun {
     if (!isStored) await this.dependencies.storage.deleteFile(getExportStorageKey(this.job.id));
   }
 
-  private async fail(error: unknown): Promise<void> {
+  private async recordFailure(error: unknown): Promise<void> {
     const failure = this.isTimedOut ? "timed_out" : classifyFailure(error);
-    if (await this.update({ status: "failed", failure })) {
+    if (await this.updateJob({ status: "failed", failure })) {
       this.dependencies.logger.error({ error, exportId: this.job.id, failure }, "export failed");
     }
   }
 
-  private requeue(): Promise<void> {
+  private requeueJob(): Promise<void> {
     const { id } = this.job;
     return this.dependencies.database.transaction(async (transaction) => {
       if (await updateExport(transaction, id, "running", { status: "pending", processedCount: 0 })) {
@@ -135,7 +140,7 @@ export class ExportRun {
     });
   }
 
-  private update(update: ExportJobUpdate): Promise<boolean> {
+  private updateJob(update: ExportJobUpdate): Promise<boolean> {
     return updateExport(this.dependencies.database, this.job.id, "running", update);
   }
 }

@@ -1,8 +1,9 @@
 import { and, desc, eq, getTableColumns, gt, inArray, lt, lte, not, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { organizations, users } from "../../db/schema/accounts.ts";
+import { users } from "../../db/schema/accounts.ts";
 import { exportJobs } from "../../db/schema/exports.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
+import { lockOrganization } from "../organizations/queries.ts";
 import type { ExportKind, ExportStatus } from "./schemas.ts";
 
 const MAX_LISTED_EXPORT_COUNT = 20;
@@ -62,11 +63,7 @@ export function selectRecentExports(
 
 /** Counts the pending and running exports, and blocks other callers for the organization until the commit. */
 export async function lockActiveExportCount(transaction: Database, orgId: string): Promise<number> {
-  await transaction
-    .select({ id: organizations.id })
-    .from(organizations)
-    .where(eq(organizations.id, orgId))
-    .for("no key update");
+  await lockOrganization(transaction, orgId);
   // A deleted survey's exports still occupy the queue.
   return transaction.$count(
     exportJobs,

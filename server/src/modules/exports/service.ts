@@ -3,6 +3,7 @@ import type { DataDependencies } from "../../data-services.ts";
 import type { DownloadableFile } from "../../http/file-response.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import type { Services } from "../../services.ts";
+import { DAY_MS } from "../../units.ts";
 import { buildFilterCondition } from "../datasets/filter.ts";
 import { WGS84_WKID } from "../projections/coordinate-system.ts";
 import { hasSurvey } from "../surveys/queries.ts";
@@ -25,7 +26,7 @@ import {
 import type { Export, ExportKind, ExportRequest } from "./schemas.ts";
 import { deleteAbandonedWorkDirectories } from "./work-directory.ts";
 
-const EXPORT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const EXPORT_LIFETIME_MS = 7 * DAY_MS;
 const MAX_ACTIVE_EXPORT_COUNT = 10;
 
 function describeExport({ request, ...job }: ExportJob): Export {
@@ -126,7 +127,7 @@ export class ExportService {
     const { database, clock } = this.dependencies;
     await deleteAbandonedWorkDirectories();
     const job = await claimExport(database, id, clock.getCurrentTime());
-    if (job) await new ExportRun(this.dependencies, services, job).execute(shutdownSignal);
+    if (job) await new ExportRun(this.dependencies, services, job).runJob(shutdownSignal);
   }
 
   /**

@@ -2,11 +2,12 @@ import { statSync } from "node:fs";
 import { mkdir, mkdtemp, readdir, rm, utimes } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { MINUTE_MS } from "../../units.ts";
 
 const NAME_PREFIX = "cairnfield-export-";
 // The worker tasks that use the last two end within 5 minutes.
 const ALL_NAME_PREFIXES = [NAME_PREFIX, "cairnfield-xlsform-", "cairnfield-projection-"];
-const MAX_IDLE_TIME_MS = 10 * 60_000;
+const MAX_IDLE_TIME_MS = 10 * MINUTE_MS;
 
 /** The temporary files of one run of an export. */
 export interface WorkDirectory {

@@ -8,6 +8,7 @@ import { buildFilterCondition } from "../datasets/filter.ts";
 import { selectResponses, streamResponses, type DatasetResponse } from "../datasets/queries.ts";
 import { createResponseConverter } from "../datasets/rows.ts";
 import type { ResponseFilter } from "../datasets/schemas.ts";
+import { hasLostResponses } from "../datasets/version-queries.ts";
 import { formatCsvHeader, formatCsvRows } from "../exports/csv-text.ts";
 import { estimateRepeatArea, selectResponseExtent } from "./extent-queries.ts";
 import { createFeatureFormatter, formatFeaturePage } from "./feature-text.ts";
@@ -86,6 +87,12 @@ export class FeedService {
     yield formatCsvHeader(table.columns.map(({ name }) => name));
     for await (const responses of this.streamBatches(feed, {})) {
       yield formatCsvRows(responses.flatMap(listRows).map(({ cells }) => cells));
+    }
+    // The header is sent, so the reply can only fail. The client's next request has the new version's columns.
+    if (await this.limitQueries(hasLostResponses, this.dependencies.database, feed.dataset)) {
+      throw new Error(
+        `a response of survey ${feed.dataset.surveyId} moved to a new version during a download`,
+      );
     }
   }
 

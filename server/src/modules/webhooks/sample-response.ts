@@ -7,7 +7,13 @@ import {
   type Geopoint,
 } from "@cairnfield/form-engine";
 import type { AttachmentDeclaration } from "../attachments/schemas.ts";
-import type { ColumnType, Dataset, DatasetQuestion, DatasetTable } from "../datasets/dataset.ts";
+import {
+  getLatestVersion,
+  type ColumnType,
+  type Dataset,
+  type DatasetQuestion,
+  type DatasetTable,
+} from "../datasets/dataset.ts";
 import type { User } from "../users/schemas.ts";
 import type { EventResponse } from "./payload.ts";
 
@@ -73,7 +79,7 @@ export function buildSampleResponse(dataset: Dataset, user: User, now: Date): Ev
     userEmail: user.email,
     createdAt: now,
     receivedAt: now,
-    surveyVersion: Math.max(...dataset.surveysByVersion.keys()),
+    surveyVersion: getLatestVersion(dataset),
     deviceId: null,
     submittedAt: now.toISOString(),
     revisedAt: now,

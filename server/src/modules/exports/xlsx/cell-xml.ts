@@ -1,8 +1,8 @@
 import escapeHtml from "escape-html";
+import { DAY_MS } from "../../../units.ts";
 import type { Cell, ColumnType } from "../../datasets/dataset.ts";
 import { STYLE_INDEXES } from "./styles.ts";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 // Excel counts days from here, but only from March 1900: it takes that year for a leap year.
 const EPOCH_MS = Date.UTC(1899, 11, 30);
 const MIN_DATE_MS = Date.UTC(1900, 2, 1);
