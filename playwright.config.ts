@@ -1,9 +1,10 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
-export default defineConfig({
-  testDir: "e2e",
-  testMatch: "*.spec.ts",
+export const TOUR_TIMEOUT_MS = 300_000;
+export const WEBSITE_TOUR_FILES = "website-*.capture.ts";
+
+export const baseConfig = defineConfig({
   globalSetup: require.resolve("./e2e/support/start-environment"),
   outputDir: `${__dirname}/test-results`,
   fullyParallel: true,
@@ -23,4 +24,25 @@ export default defineConfig({
       args: ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"],
     },
   },
+});
+
+export default defineConfig(baseConfig, {
+  testDir: "e2e",
+  projects: [
+    { name: "specs", testMatch: "*.spec.ts" },
+    // The screenshot tours audit each screen's accessibility. Here they save no pictures and skip animations.
+    {
+      name: "app-screens",
+      testMatch: "*.capture.ts",
+      testIgnore: WEBSITE_TOUR_FILES,
+      timeout: TOUR_TIMEOUT_MS,
+      use: { viewport: { width: 390, height: 844 }, isMobile: true, reducedMotion: "reduce" },
+    },
+    {
+      name: "website-screens",
+      testMatch: WEBSITE_TOUR_FILES,
+      timeout: TOUR_TIMEOUT_MS,
+      use: { viewport: { width: 1440, height: 900 }, reducedMotion: "reduce" },
+    },
+  ],
 });

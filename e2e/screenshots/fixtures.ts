@@ -9,11 +9,18 @@ const SETTLE_DURATION_MS = 400;
 // As on a phone, icons and the wordmark do not scale with the text.
 const UNSCALED_TEXT_CSS = `[style*="ionicons"], [aria-hidden="true"] *, [class*="r-fontFamily"] { text-size-adjust: 100% }`;
 
+/** Chromium's text of a logged error leaves out its `cause`, which is where Drizzle puts an injected fault. */
+function appendCausesToWarnings() {
+  const logWarning = console.warn;
+  console.warn = (...values) => logWarning(...values, ...values.flatMap((value) => value?.cause ?? []));
+}
+
 export const test = appTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
   // Automatic, so that it is set up before a hook loads the page.
   captureScreen: [
     async ({ page }, provide, { project }) => {
       const warnings = collectPageWarnings(page);
+      await page.addInitScript(appendCausesToWarnings);
       const session = await page.context().newCDPSession(page);
       await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 44, bottom: 34 } });
       await page.addInitScript(

@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import baseConfig from "../../playwright.config";
+import { baseConfig, TOUR_TIMEOUT_MS, WEBSITE_TOUR_FILES } from "../../playwright.config";
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true };
 const DESKTOP = { viewport: { width: 1440, height: 900 } };
@@ -8,7 +8,6 @@ const LARGE_TEXT_LAUNCH_OPTIONS = {
   ...baseConfig.use.launchOptions,
   args: [...baseConfig.use.launchOptions.args, "--blink-settings=defaultFontSize=32"],
 };
-const WEBSITE_FILES = "website-*.capture.ts";
 
 const APP_PROJECTS = [
   { name: "light", use: PHONE },
@@ -28,9 +27,9 @@ const WEBSITE_PROJECTS = [
 export default defineConfig(baseConfig, {
   testDir: ".",
   testMatch: "*.capture.ts",
-  timeout: 300_000,
+  timeout: TOUR_TIMEOUT_MS,
   projects: [
-    ...APP_PROJECTS.map((project) => ({ ...project, testIgnore: WEBSITE_FILES })),
-    ...WEBSITE_PROJECTS.map((project) => ({ ...project, testMatch: WEBSITE_FILES })),
+    ...APP_PROJECTS.map((project) => ({ ...project, testIgnore: WEBSITE_TOUR_FILES })),
+    ...WEBSITE_PROJECTS.map((project) => ({ ...project, testMatch: WEBSITE_TOUR_FILES })),
   ].map((project) => ({ ...project, metadata: { ...project.metadata, savesScreenshots: true } })),
 });
