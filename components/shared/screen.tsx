@@ -17,11 +17,12 @@ import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useFontScale } from "@/hooks/use-font-scale";
 
-// The room to keep between the caret and the keyboard, at the default text size.
-const ERROR_ROW_CLEARANCE_DP = 60;
+// The room to keep between the caret and the keyboard. The bar's grows with the text, because its buttons wrap.
+const ERROR_ROW_CLEARANCE_DP = 64;
 const BOTTOM_BAR_CLEARANCE_DP = 85;
-// A phone in landscape has no room for the bottom bar above the keyboard.
-const MIN_STICKY_BAR_WINDOW_HEIGHT_DP = 560;
+const KEYBOARD_HEIGHT_DP = 300;
+// A header, a field with its error and the bottom bar, at the default text size.
+const MIN_HEIGHT_ABOVE_KEYBOARD_DP = 260;
 
 interface ScreenScrollViewProps {
   /** Set when a `BottomBar` follows, which then takes the bottom inset. */
@@ -38,8 +39,10 @@ interface BottomBarProps {
   children: ReactNode;
 }
 
+/** False in landscape and with large text on a short phone, where the bar would cover the focused field. */
 function useIsBottomBarSticky(): boolean {
-  return useSafeAreaFrame().height >= MIN_STICKY_BAR_WINDOW_HEIGHT_DP;
+  const fontScale = useFontScale();
+  return useSafeAreaFrame().height - KEYBOARD_HEIGHT_DP >= MIN_HEIGHT_ABOVE_KEYBOARD_DP * fontScale;
 }
 
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -75,7 +78,7 @@ export function ScreenScrollView({
       onScroll={onScroll}
       // In the default mode, Android cannot drag a short page out from under the keyboard.
       mode="layout"
-      bottomOffset={(ERROR_ROW_CLEARANCE_DP + barClearanceDp) * fontScale}
+      bottomOffset={ERROR_ROW_CLEARANCE_DP + barClearanceDp * fontScale}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContainer, !hasBottomBar && { paddingBottom: insets.bottom }]}
     >

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { mapColors } from "@/constants/color-schemes";
@@ -46,18 +46,28 @@ export function BottomSheet({
       translationY > DISMISS_DISTANCE_DP ? onClose() : dragOffset.set(withTiming(0)),
     );
 
+  /** A tap outside a field is the usual way to hide the keyboard, and must not discard what was typed. */
+  function handleScrimPress(): void {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  }
+
   return (
     <ModalWindow backgroundColor={isOverMap ? "transparent" : colors.scrim} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          testID="sheet-scrim"
+          onPress={handleScrimPress}
           style={[!isFullHeight && styles.fill, { minHeight: isOverMap ? "34%" : insets.top + spacing.xxxl }]}
         />
         <Animated.View
           entering={FadeInDown.duration(motion.slideDurationMs)}
-          style={isFullHeight ? styles.fill : styles.shrink}
+          style={[
+            isFullHeight ? styles.fill : styles.shrink,
+            { paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
         >
           <Animated.View
             onAccessibilityEscape={onClose}

@@ -31,6 +31,7 @@ export function TextField({
   errorMessage,
   hasError = false,
   onFocusChange,
+  textAlign,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
@@ -66,7 +67,11 @@ export function TextField({
           selectionColor={Platform.select({ ios: colors.primary })}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text, fontSize }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text, fontSize, textAlign },
+          ]}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
