@@ -2,7 +2,7 @@ import type { Geopoint } from "@cairnfield/form-engine";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
 import { STREET_ZOOM, type MapCamera } from "@/lib/geo/camera";
-import type { Bounds } from "@/lib/geo/web-mercator";
+import type { Bounds, LatLon } from "@/lib/geo/web-mercator";
 import { getHomeTarget } from "@/lib/services/map-layers";
 import { useGpsRequest, type GpsRequest } from "./use-gps-request";
 import { useKeepCentered } from "./use-keep-centered";
@@ -23,6 +23,8 @@ interface PointPicker {
   gpsRequest: GpsRequest;
   /** Centres the map on an exact point, which keeps its source until the user moves the map. */
   selectGeopoint: (geopoint: Geopoint) => void;
+  /** Centres the map on `position` at the current zoom, as a drag would. */
+  selectPosition: (position: LatLon) => void;
   showBounds: (bounds: Bounds) => void;
   handleGestureStart: () => void;
   handleCameraChange: (camera: MapCamera) => void;
@@ -66,6 +68,13 @@ export function usePickedPoint(survey: Survey, initialGeopoint: Geopoint | undef
     map.moveTo({ center: geopoint, zoom: Math.max(map.viewport?.camera.zoom ?? 0, STREET_ZOOM) });
   }
 
+  function selectPosition(position: LatLon): void {
+    if (!map.viewport) return;
+    const camera = { center: position, zoom: map.viewport.camera.zoom };
+    recordChoice(findCenterGeopoint(camera));
+    map.moveTo(camera);
+  }
+
   function showBounds(bounds: Bounds): void {
     recordChoice(undefined);
     map.moveTo({ bounds });
@@ -87,6 +96,7 @@ export function usePickedPoint(survey: Survey, initialGeopoint: Geopoint | undef
     isAtDefault: awaitsFirstFix,
     gpsRequest,
     selectGeopoint,
+    selectPosition,
     showBounds,
     handleGestureStart: () => recordChoice(undefined),
     handleCameraChange: setMovingCamera,

@@ -5,16 +5,29 @@ import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
 import { watchResponseLocations } from "@/store/location-thunks";
 import { useAppDispatch } from "./use-store";
 
-/** Undefined until the first read. A screen that is covered by another does not read again. */
-export function useResponseLocations({ accountId, surveyId }: SurveyKey): ResponseLocation[] | undefined {
+interface ResponseLocations {
+  /** Undefined until the first read succeeds. */
+  locations: ResponseLocation[] | undefined;
+  hasReadFailed: boolean;
+  retryRead: () => void;
+}
+
+/** A screen that is covered by another does not read again. */
+export function useResponseLocations({ accountId, surveyId }: SurveyKey): ResponseLocations {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const [locations, setLocations] = useState<ResponseLocation[]>();
+  const [attempt, setAttempt] = useState(0);
+  const [failedAttempt, setFailedAttempt] = useState<number>();
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    return dispatch(watchResponseLocations({ accountId, surveyId }, setLocations));
-  }, [dispatch, accountId, surveyId, isFocused]);
+    function handleError(error: unknown): void {
+      console.warn(`reading the response locations failed for surveyId ${surveyId}`, error);
+      setFailedAttempt(attempt);
+    }
+    return dispatch(watchResponseLocations({ accountId, surveyId }, setLocations, handleError));
+  }, [dispatch, accountId, surveyId, isFocused, attempt]);
 
-  return locations;
+  return { locations, hasReadFailed: failedAttempt === attempt, retryRead: () => setAttempt(attempt + 1) };
 }

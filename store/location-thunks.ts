@@ -20,12 +20,11 @@ export function getLocationTracker(): AppThunk<LocationTracker> {
 export function watchResponseLocations(
   key: SurveyKey,
   listener: (locations: ResponseLocation[]) => void,
+  onError: (error: unknown) => void,
 ): AppThunk<() => void> {
   return (_dispatch, _getState, { responseLocationRepository, events }) => {
     const readLocations = throttle(LOCATION_REFRESH_INTERVAL_MS, () => {
-      responseLocationRepository
-        .listLocations(key)
-        .then(listener, (error: unknown) => console.warn("reading the response locations failed", error));
+      responseLocationRepository.listLocations(key).then(listener, onError);
     });
     readLocations();
     events.on("responsesChanged", readLocations);

@@ -3,6 +3,7 @@
 //   createFakeDevice({ MapView: NativeMapView })
 //   loadNativeMap()                the map is ready, which mounts its tiles and markers
 //   dragNativeMap(center, zoom?)   one whole gesture by the user
+//   tapNativeMap(position)         one tap beside the markers
 //   finishNativeMapMove()          carries out the last `camera` move, and returns the camera
 //   pressNativeMarker(label), getNativeFeatures("UrlTile" | "Marker" | "Circle")
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -86,6 +87,11 @@ export function dragNativeMap(center: LatLon, zoom: number = getMapProps().camer
   if (!getNativeMapView().props.scrollEnabled) throw new Error("the native map has scrollEnabled false");
   touchNativeMap();
   moveNativeMap({ center, zoom }, true);
+}
+
+export function tapNativeMap({ lat, lon }: LatLon): void {
+  touchNativeMap();
+  fireEvent(getNativeMapView(), "press", { nativeEvent: { coordinate: { latitude: lat, longitude: lon } } });
 }
 
 function getTargetCamera({ name, argument }): MapCamera {

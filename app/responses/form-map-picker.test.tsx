@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { flushPromises } from "@/test/fake-clock";
 import { dragMap, getMapProps } from "@/test/fake-map-view";
 import {
@@ -7,12 +8,21 @@ import {
   loadNativeMap,
   moveNativeMap,
   NativeMapView,
+  tapNativeMap,
 } from "@/test/native-maps";
-import { layOutMaps, pressButton, renderNewResponse, runAndSettle, submitAndSend } from "@/test/render-app";
+import {
+  fillField,
+  layOutMaps,
+  pressButton,
+  renderNewResponse,
+  runAndSettle,
+  submitAndSend,
+} from "@/test/render-app";
 import { LOCATION_SURVEY } from "@/test/surveys";
 
 const USE_GPS_TARGET = "Use GPS: Site location";
 const DRAGGED_POSITION = { lat: 52.7312, lon: -4.0771 };
+const TAPPED_POSITION = { lat: 10.001, lon: 20.001 };
 const DRAGGED_GEOPOINT = { ...DRAGGED_POSITION, accuracyM: null, source: "map" };
 
 async function openMapPicker() {
@@ -47,6 +57,66 @@ test("acceptance 6: dragging the platform's map and confirming shows the point w
   expect(screen.getByText("−4.07710")).toBeOnTheScreen();
   expect(screen.getByText("Source: map")).toBeOnTheScreen();
   expect(await submitAndSend(api)).toMatchObject({ geometry: DRAGGED_GEOPOINT });
+});
+
+describe("without dragging", () => {
+  async function openNativePickerAtFix() {
+    const fixture = await renderNewResponse(LOCATION_SURVEY, { MapView: NativeMapView });
+    await runAndSettle(() => fixture.location.emitFix({ lat: 10, lon: 20 }));
+    await openMapPicker();
+    loadNativeMap();
+    return fixture;
+  }
+
+  test("a tap on the platform's map sets the point", async () => {
+    const { api } = await openNativePickerAtFix();
+
+    await runAndSettle(() => tapNativeMap(TAPPED_POSITION));
+    await pressButton("Confirm");
+
+    expect(await submitGeopoint(api)).toEqual({ ...TAPPED_POSITION, accuracyM: null, source: "map" });
+  });
+
+  test("a tap moves the crosshair to the tapped position", async () => {
+    await openNativePickerAtFix();
+
+    await runAndSettle(() => tapNativeMap(TAPPED_POSITION));
+
+    const camera = finishNativeMapMove();
+    await runAndSettle(flushPromises);
+    expect(camera?.center).toEqual({ lat: expect.closeTo(10.001, 6), lon: expect.closeTo(20.001, 6) });
+  });
+
+  test("a tap that hides the keyboard leaves the point in place", async () => {
+    const { api } = await openNativePickerAtFix();
+    jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+
+    await runAndSettle(() => tapNativeMap(TAPPED_POSITION));
+    await pressButton("Confirm");
+
+    expect(await submitGeopoint(api)).toMatchObject({ lat: 10, lon: 20 });
+  });
+
+  test("a tap on a whole continent cannot be confirmed", async () => {
+    await renderNewResponse(LOCATION_SURVEY);
+    await openMapPicker();
+    await dragPicker(DRAGGED_POSITION, 4);
+
+    await runAndSettle(() => getMapProps().onPress(TAPPED_POSITION));
+
+    expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+  });
+
+  test("coordinates typed in the picker set the point", async () => {
+    const { api } = await openNativePickerAtFix();
+    await pressButton(/Edit coordinates$/);
+
+    await fillField("Latitude", "11");
+    await pressButton("Use these coordinates");
+    await pressButton("Confirm");
+
+    expect(await submitGeopoint(api)).toEqual({ lat: 11, lon: 20, accuracyM: null, source: "manual" });
+  });
 });
 
 test("a late fix does not replace a point dragged in the picker", async () => {

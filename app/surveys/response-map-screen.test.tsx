@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { ResponseLocationRepository } from "@/lib/db/repositories/response-location-repository";
+import { silenceLogs } from "@/test/fake-device";
 import { getMapProps } from "@/test/fake-map-view";
 import {
   buildBounds,
@@ -56,6 +58,19 @@ test("a marker on Survey home opens its response", async () => {
   await pressButton("Response: Waiting to send");
 
   expect(await screen.findByText("Source: GPS")).toBeOnTheScreen();
+});
+
+test("Try again shows the map after its responses could not be read", async () => {
+  silenceLogs();
+  await renderHomeMap();
+  jest
+    .spyOn(ResponseLocationRepository.prototype, "listLocations")
+    .mockRejectedValueOnce(new Error("disk I/O error"));
+  await pressButton("Open the map full screen");
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("Tap a marker to open its response.")).toBeOnTheScreen();
 });
 
 test("responses at one position open as a list", async () => {

@@ -28,7 +28,7 @@ export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome"
   );
   const { data: recentResponses } = useListRecentResponsesQuery(key);
   const counts = useResponseCounts(surveyId);
-  const locations = useResponseLocations(key);
+  const { locations } = useResponseLocations(key);
   const hasMap = Boolean(features?.hasGeopoint || features?.hasQuickCapture || locations?.length);
 
   function openResponse({ id, status }: Pick<ResponseSummary, "id" | "status">): void {

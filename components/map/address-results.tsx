@@ -23,9 +23,8 @@ export function AddressResults({ state, onSelect, onRetry }: AddressResultsProps
   const { t } = useTranslation();
   const describeFailure = useFailureText();
   const isOffline = useAppSelector(selectIsOffline);
-  useAnnouncement(
-    state.status === "found" ? t("map.search.matchCount", { count: state.matches.length }) : undefined,
-  );
+  const matchCount = state.status === "found" ? state.matches.length : 0;
+  useAnnouncement(matchCount > 0 ? t("map.search.matchCount", { count: matchCount }) : undefined);
   if (state.status !== "found" && state.status !== "failed") return null;
 
   function renderFailure(message: string): ReactNode {

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { size, spacing, typography } from "@/constants/design-tokens";
 import { usePreferences } from "@/contexts/preferences-context";
 import { useColors } from "@/contexts/theme-context";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useModalFocus } from "@/hooks/use-modal-focus";
 import { FloatingSurface } from "./map-button";
 
@@ -30,6 +31,7 @@ export function AddressSearchBar({
   const { t } = useTranslation();
   const colors = useColors();
   const fontSize = typography.body.fontSize * usePreferences().textScale;
+  const isTextLarge = useIsTextLarge();
   const input = useModalFocus(startsFocused);
 
   return (
@@ -38,7 +40,8 @@ export function AddressSearchBar({
       <TextInput
         ref={input}
         aria-label={t("map.search.placeholder")}
-        placeholder={t("map.search.placeholder")}
+        // A placeholder cannot wrap.
+        placeholder={t(isTextLarge ? "location.address" : "map.search.placeholder")}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
         value={query}

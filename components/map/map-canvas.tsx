@@ -7,6 +7,7 @@ import { useColors } from "@/contexts/theme-context";
 import type { MapController } from "@/hooks/use-map";
 import type { MapCircle, MapMarker } from "@/lib/device/map-view";
 import type { MapCamera } from "@/lib/geo/camera";
+import type { LatLon } from "@/lib/geo/web-mercator";
 import { getExtentFraction } from "@/lib/services/tile-coverage";
 
 export interface MapCanvasProps {
@@ -16,6 +17,7 @@ export interface MapCanvasProps {
   circles?: MapCircle[];
   /** How much of the map other views cover at its bottom edge, in dp. */
   verticalInset?: number;
+  onPress?: (position: LatLon) => void;
   onGestureStart?: () => void;
   onCameraChange?: (camera: MapCamera) => void;
 }
@@ -27,6 +29,7 @@ export function MapCanvas({
   markers = [],
   circles = [],
   verticalInset = 0,
+  onPress,
   onGestureStart,
   onCameraChange,
 }: MapCanvasProps): ReactNode {
@@ -63,6 +66,7 @@ export function MapCanvas({
             showsPlatformBaseMap={!isFilledByBaseLayer}
             verticalInset={verticalInset}
             onReady={map.handleReady}
+            onPress={onPress}
             onGestureStart={() => onGestureStart?.()}
             onCameraChange={handleCameraChange}
           />

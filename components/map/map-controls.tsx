@@ -88,22 +88,24 @@ export function MapControls({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <ContentColumn style={styles.column}>
+      <View style={styles.content}>
         {hasAddressSearch ? (
-          <AddressSearchBar
-            query={query}
-            isBusy={search.state.status === "searching"}
-            startsFocused={startsWithSearch}
-            onChangeQuery={changeQuery}
-            onSubmit={submitQuery}
-            onBack={onBack}
-          />
+          <ContentColumn style={styles.search}>
+            <AddressSearchBar
+              query={query}
+              isBusy={search.state.status === "searching"}
+              startsFocused={startsWithSearch}
+              onChangeQuery={changeQuery}
+              onSubmit={submitQuery}
+              onBack={onBack}
+            />
+            <AddressResults state={search.state} onSelect={selectMatch} onRetry={submitQuery} />
+          </ContentColumn>
         ) : (
           <View style={styles.backButton}>
             <MapButton icon="arrow-back" label={t("map.close")} onPress={onBack} />
           </View>
         )}
-        <AddressResults state={search.state} onSelect={selectMatch} onRetry={submitQuery} />
         {!hasResults && !isUnavailable && (
           <View style={styles.buttons}>
             {(layers.length > 0 || hasResponseLayer) && (
@@ -124,7 +126,7 @@ export function MapControls({
             {children}
           </View>
         )}
-      </ContentColumn>
+      </View>
       {(sheetName === "layers" || sheetName === "bookmarks") && (
         <LayerSheet
           map={map}
@@ -148,13 +150,14 @@ export function MapControls({
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
-  column: {
+  content: {
     flex: 1,
     gap: spacing.md,
     padding: spacing.lg,
     paddingTop: spacing.md,
     pointerEvents: "box-none",
   },
+  search: { flexShrink: 1, gap: spacing.md, pointerEvents: "box-none" },
   backButton: { alignSelf: "flex-start" },
   // A short map, as in landscape, takes a second column of buttons.
   buttons: {

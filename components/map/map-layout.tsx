@@ -2,12 +2,14 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ContentColumn } from "@/components/shared/screen";
 import { IconTile } from "@/components/ui/icon-tile";
 import { mapColors } from "@/constants/color-schemes";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import type { LatLon } from "@/lib/geo/web-mercator";
 import type { LocationState } from "@/lib/services/location-tracker";
 import { MapAttribution } from "./map-attribution";
 import { MapCanvas, type MapCanvasProps } from "./map-canvas";
@@ -37,6 +39,7 @@ export function MapLayout({
   actions,
   children,
   markers = [],
+  onPress,
   ...canvasProps
 }: MapLayoutProps): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +59,12 @@ export function MapLayout({
     } as const);
   const circleColors = { fillColor: mapColors.ownAccuracy, strokeColor: mapColors.ownAccuracy };
 
+  /** The search field's keyboard covers the card, and iOS has no key that hides it. */
+  function handleMapPress(position: LatLon): void {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onPress?.(position);
+  }
+
   return (
     <View style={[styles.layout, { backgroundColor: colors.background }]}>
       <View style={styles.mapArea}>
@@ -63,6 +72,7 @@ export function MapLayout({
           <MapCanvas
             {...canvasProps}
             isInteractive
+            onPress={handleMapPress}
             verticalInset={CARD_OVERLAP_DP}
             markers={ownMarker ? [ownMarker, ...markers] : markers}
             circles={

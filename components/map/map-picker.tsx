@@ -17,6 +17,7 @@ import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useAccuracy } from "@/hooks/use-accuracy";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useLocation } from "@/hooks/use-location";
 import { usePickedPoint } from "@/hooks/use-picked-point";
 import { useResponseLocations } from "@/hooks/use-response-locations";
@@ -49,6 +50,8 @@ function MapPickerContent({
   const { t } = useTranslation();
   const colors = useColors();
   const { hasPoorAccuracy, thresholdText } = useAccuracy();
+  // With large text the coordinates stay in view only if the instruction follows them and the buttons share a row.
+  const isTextLarge = useIsTextLarge();
   const location = useLocation();
   const picker = usePickedPoint(survey, initialGeopoint);
   const { map, gpsRequest } = picker;
@@ -57,7 +60,7 @@ function MapPickerContent({
   // On a blank map, the user cannot see that the default position is not theirs.
   const geopoint = isBlank && picker.isAtDefault ? undefined : picker.geopoint;
   const [isTyping, setIsTyping] = useState(false);
-  const responseLocations = useResponseLocations(map.surveyKey);
+  const { locations: responseLocations } = useResponseLocations(map.surveyKey);
   const markers = useResponseMarkers(
     isLayerVisible(survey, RESPONSE_LAYER) ? responseLocations : undefined,
     map.viewport,
@@ -82,14 +85,21 @@ function MapPickerContent({
   function getInstruction(): string {
     if (geopoint && hasPoorAccuracy(geopoint))
       return t("map.picker.poorAccuracy", { threshold: thresholdText });
-    return t(geopoint ? "map.picker.drag" : "map.picker.zoomIn");
+    return t(geopoint ? "map.picker.instruction" : "map.picker.zoomIn");
   }
+
+  const instruction = !isBlank && (
+    <Text variant="secondary" isMuted>
+      {getInstruction()}
+    </Text>
+  );
 
   return (
     <MapLayout
       map={map}
       location={location}
       markers={markers}
+      onPress={picker.selectPosition}
       onGestureStart={picker.handleGestureStart}
       onCameraChange={picker.handleCameraChange}
       centerMark={<Crosshair />}
@@ -107,14 +117,14 @@ function MapPickerContent({
         <Row isWrapping>
           <Button
             label={t("location.useGps")}
-            icon="locate-outline"
+            icon={isTextLarge ? undefined : "locate-outline"}
             variant="tonal"
             onPress={gpsRequest.requestFix}
             style={styles.action}
           />
           <Button
             label={t("map.picker.confirm")}
-            icon="checkmark-circle-outline"
+            icon={isTextLarge ? undefined : "checkmark-circle-outline"}
             isDisabled={!geopoint}
             onPress={() => geopoint && onConfirm(geopoint)}
             style={styles.action}
@@ -129,11 +139,7 @@ function MapPickerContent({
           </Text>
           {geopoint && <GeopointPills geopoint={geopoint} />}
         </Row>
-        {!isBlank && (
-          <Text variant="secondary" isMuted>
-            {getInstruction()}
-          </Text>
-        )}
+        {!isTextLarge && instruction}
       </View>
       {gpsRequest.isWaiting ? (
         <GpsRequestNotice request={gpsRequest} location={location} />
@@ -153,6 +159,7 @@ function MapPickerContent({
         <CoordinateFigures position={geopoint} />
         <Icon name="create-outline" color={colors.secondaryText} />
       </Panel>
+      {isTextLarge && instruction}
       {isTyping && (
         <CoordinateSheet
           initialPosition={geopoint}
@@ -164,7 +171,7 @@ function MapPickerContent({
   );
 }
 
-/** Open while mounted. The map moves under a fixed crosshair. */
+/** Open while mounted. The map moves under a fixed crosshair, by a drag or to a tapped position. */
 export function MapPicker(props: MapPickerProps): ReactNode {
   const { background } = useColors();
   return (

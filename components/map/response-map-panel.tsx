@@ -30,7 +30,7 @@ export function ResponseMapPanel({
   onOpenMap,
 }: ResponseMapPanelProps): ReactNode {
   const { t } = useTranslation();
-  const target = getResponsesTarget(survey, locations, MARKER_MARGIN_DP);
+  const target = getResponsesTarget(survey, locations, { marginDp: MARKER_MARGIN_DP });
   const map = useMap(survey, target);
   const isEmpty = map.isUnavailable && locations.length === 0;
   const markers = useResponseMarkers(locations, map.viewport, ([first, second]) =>

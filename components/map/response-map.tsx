@@ -26,8 +26,8 @@ import { MapProblemNotice } from "./map-problem-notice";
 import { createPinMarker } from "./map-symbols";
 import { useResponseMarkers } from "./use-response-markers";
 
-// Clears the round buttons.
-const MARKER_MARGIN_DP = 88;
+// These keep a marker clear of the round buttons, and of the status bar with the search bar below it.
+const MARKER_MARGINS = { marginDp: 92, verticalMarginDp: 156 };
 
 interface ResponseMapProps {
   survey: Survey;
@@ -56,7 +56,7 @@ function StatusLegend({ locations }: { locations: ResponseLocation[] }): ReactNo
 /** A survey's located responses on a full-screen map. */
 export function ResponseMap({ survey, locations, onOpenResponse, onBack }: ResponseMapProps): ReactNode {
   const { t } = useTranslation();
-  const [initialTarget] = useState(() => getResponsesTarget(survey, locations, MARKER_MARGIN_DP));
+  const [initialTarget] = useState(() => getResponsesTarget(survey, locations, MARKER_MARGINS));
   const map = useMap(survey, initialTarget);
   const location = useLocation(useIsFocused());
   const gpsRequest = useGpsRequest(showPosition);

@@ -42,7 +42,15 @@ function MarkerBox({ marker, viewport }: { marker: MapMarker; viewport: Viewport
   };
   const attributes = { "data-testid": "map-marker", "aria-label": accessibilityLabel };
   return onPress ? (
-    <button {...attributes} type="button" onClick={onPress} style={{ ...BUTTON_RESET, ...style }}>
+    <button
+      {...attributes}
+      type="button"
+      onClick={(event) => {
+        event.stopPropagation();
+        onPress();
+      }}
+      style={{ ...BUTTON_RESET, ...style }}
+    >
       {content}
     </button>
   ) : (

@@ -50,6 +50,8 @@ export interface MapViewProps {
   verticalInset: number;
   /** Android calls it again after each return to the screen. */
   onReady: () => void;
+  /** Called for a single tap beside the markers, and not for a double tap. */
+  onPress?: (position: LatLon) => void;
   /** Called once for each pan or pinch by the user, as it starts, and never for a `camera` move. */
   onGestureStart: () => void;
   /**

@@ -32,3 +32,20 @@ test("encloses points on both sides of the antimeridian the short way", () => {
 
   expect(findEnclosingBounds(positions)).toEqual({ west: 179, south: -17, east: -179, north: -16 });
 });
+
+describe("margins", () => {
+  const bounds = getVisibleBounds(CAMERA, SIZE);
+
+  function getTopOffset(verticalMarginDp: number) {
+    const camera = getTargetCamera({ bounds, marginDp: 20, verticalMarginDp }, SIZE);
+    return getViewOffset({ lat: bounds.north, lon: bounds.west }, camera, SIZE).y;
+  }
+
+  test("the bounds start below the vertical margin", () => {
+    expect(getTopOffset(150)).toBeCloseTo(150);
+  });
+
+  test("margins that would fill the view leave a third of it to the bounds", () => {
+    expect(getTopOffset(300)).toBeCloseTo(200);
+  });
+});

@@ -2,14 +2,26 @@ import { fitBounds, getWorldSize, MIN_ZOOM, type MapCamera, type MapSize } from 
 import { projectPosition, wrapLongitude, type Bounds, type LatLon } from "./web-mercator";
 
 /** Where to point a map whose size may not be known yet. */
-export type MapTarget = MapCamera | { bounds: Bounds; maxZoom?: number; marginDp?: number };
+export type MapTarget = MapCamera | ({ bounds: Bounds; maxZoom?: number } & MapMargins);
+
+/** The space around a target's bounds. `verticalMarginDp` defaults to `marginDp`. */
+export interface MapMargins {
+  marginDp?: number;
+  verticalMarginDp?: number;
+}
+
+// Margins shrink in a short view, as in landscape, where they would leave no room for the bounds.
+const MIN_INNER_SIZE_RATIO = 1 / 3;
 
 export const WORLD_TARGET: MapTarget = { center: { lat: 20, lon: 0 }, zoom: MIN_ZOOM };
 
 export function getTargetCamera(target: MapTarget, { width, height }: MapSize): MapCamera {
   if ("center" in target) return { center: target.center, zoom: target.zoom };
-  const { bounds, maxZoom, marginDp = 0 } = target;
-  const innerSize = { width: Math.max(width - 2 * marginDp, 1), height: Math.max(height - 2 * marginDp, 1) };
+  const { bounds, maxZoom, marginDp = 0, verticalMarginDp = marginDp } = target;
+  const innerSize = {
+    width: Math.max(width - 2 * marginDp, width * MIN_INNER_SIZE_RATIO),
+    height: Math.max(height - 2 * verticalMarginDp, height * MIN_INNER_SIZE_RATIO),
+  };
   return fitBounds(bounds, innerSize, maxZoom);
 }
 

@@ -1,7 +1,7 @@
 import type { MapLayer } from "@/lib/api/web-maps";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
 import { STREET_ZOOM } from "@/lib/geo/camera";
-import { findEnclosingBounds, WORLD_TARGET, type MapTarget } from "@/lib/geo/map-target";
+import { findEnclosingBounds, WORLD_TARGET, type MapMargins, type MapTarget } from "@/lib/geo/map-target";
 import type { LatLon } from "@/lib/geo/web-mercator";
 
 /** The key in `Survey.layerVisibility` of the layer that the app draws itself. */
@@ -22,7 +22,7 @@ export function getHomeTarget({ webMap }: Survey): MapTarget {
 }
 
 /** Shows all of `positions`, or the survey's area when there are none. */
-export function getResponsesTarget(survey: Survey, positions: LatLon[], marginDp: number): MapTarget {
+export function getResponsesTarget(survey: Survey, positions: LatLon[], margins: MapMargins): MapTarget {
   const bounds = findEnclosingBounds(positions);
-  return bounds ? { bounds, maxZoom: STREET_ZOOM, marginDp } : getHomeTarget(survey);
+  return bounds ? { bounds, maxZoom: STREET_ZOOM, ...margins } : getHomeTarget(survey);
 }

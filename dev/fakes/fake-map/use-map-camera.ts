@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { MapViewProps } from "@/lib/device/map-view";
 import type { MapCamera } from "@/lib/geo/camera";
-import { interpolateCamera, transformCamera, type Offset } from "./viewport";
+import { CENTER_OFFSET, interpolateCamera, transformCamera, type Offset } from "./viewport";
 
 export interface CameraControls {
   /** One step of a gesture. The first step reports the gesture's start. */
   moveByGesture: (from: Offset, to: Offset, zoomDelta: number) => void;
   /** A whole gesture that the map completes by itself, such as a double click. */
   animateByGesture: (from: Offset, to: Offset, zoomDelta: number) => void;
+  reportPress: (offset: Offset) => void;
   /** Does nothing outside a gesture. */
   endGesture: () => void;
 }
@@ -16,7 +17,7 @@ const ANIMATION_DURATION_MS = 300;
 
 /** The camera that the map shows, which follows both the `camera` prop and the user's gestures. */
 export function useMapCamera(props: MapViewProps): [MapCamera, CameraControls] {
-  const { camera, isAnimated, onReady, onGestureStart, onCameraChange } = props;
+  const { camera, isAnimated, onReady, onPress, onGestureStart, onCameraChange } = props;
   const [shownCamera, setShownCamera] = useState(camera);
   const shownCameraRef = useRef(camera);
   const isInGestureRef = useRef(false);
@@ -75,6 +76,8 @@ export function useMapCamera(props: MapViewProps): [MapCamera, CameraControls] {
           isAnimated ? ANIMATION_DURATION_MS : 0,
         );
       },
+      reportPress: (offset) =>
+        onPress?.(transformCamera(shownCameraRef.current, offset, CENTER_OFFSET, 0).center),
       endGesture: () => {
         if (!isInGestureRef.current) return;
         isInGestureRef.current = false;

@@ -7,11 +7,11 @@ import {
   type WheelEvent,
 } from "react";
 import type { CameraControls } from "./use-map-camera";
-import type { Offset } from "./viewport";
+import { CENTER_OFFSET, type Offset } from "./viewport";
 
-const CENTER: Offset = { x: 0, y: 0 };
 /** A shorter movement is a click, which must reach a marker. */
 const DRAG_THRESHOLD_PX = 4;
+const DOUBLE_CLICK_INTERVAL_MS = 300;
 const WHEEL_PX_PER_ZOOM_LEVEL = 240;
 const WHEEL_END_DELAY_MS = 150;
 const KEY_STEP_PX = 60;
@@ -20,8 +20,8 @@ const KEY_MOVES: Record<string, { to: Offset; zoomDelta: number }> = {
   ArrowRight: { to: { x: -KEY_STEP_PX, y: 0 }, zoomDelta: 0 },
   ArrowUp: { to: { x: 0, y: KEY_STEP_PX }, zoomDelta: 0 },
   ArrowDown: { to: { x: 0, y: -KEY_STEP_PX }, zoomDelta: 0 },
-  "+": { to: CENTER, zoomDelta: 1 },
-  "-": { to: CENTER, zoomDelta: -1 },
+  "+": { to: CENTER_OFFSET, zoomDelta: 1 },
+  "-": { to: CENTER_OFFSET, zoomDelta: -1 },
 };
 
 function getEventOffset({ currentTarget, clientX, clientY }: MouseEvent): Offset {
@@ -33,13 +33,16 @@ function getDistance(first: Offset, second: Offset): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-/** Drag, pinch, wheel, double click, the arrow keys, plus and minus. A drag has no inertia. */
+/** Click, drag, pinch, wheel, double click, the arrow keys, plus and minus. A drag has no inertia. */
 export function useMapGestures(controls: CameraControls): HTMLAttributes<HTMLDivElement> {
-  const { moveByGesture, animateByGesture, endGesture } = controls;
+  const { moveByGesture, animateByGesture, reportPress, endGesture } = controls;
   const offsetsByPointerIdRef = useRef(new Map<number, Offset>());
   const wheelTimerIdRef = useRef(0);
+  const clickTimerIdRef = useRef(0);
+  const hasDraggedRef = useRef(false);
 
   function startPointer(event: PointerEvent): void {
+    hasDraggedRef.current = false;
     if (event.button === 0) offsetsByPointerIdRef.current.set(event.pointerId, getEventOffset(event));
   }
 
@@ -52,6 +55,7 @@ export function useMapGestures(controls: CameraControls): HTMLAttributes<HTMLDiv
     if (!currentTarget.hasPointerCapture(pointerId) && getDistance(from, to) < DRAG_THRESHOLD_PX) return;
     currentTarget.setPointerCapture(pointerId);
     offsets.set(pointerId, to);
+    hasDraggedRef.current = true;
 
     const otherOffset = [...offsets.values()].find((offset) => offset !== to);
     if (!otherOffset) {
@@ -71,6 +75,14 @@ export function useMapGestures(controls: CameraControls): HTMLAttributes<HTMLDiv
     if (offsets.delete(pointerId) && offsets.size === 0) endGesture();
   }
 
+  /** As on a phone, a press is reported once it can no longer become a double click. */
+  function schedulePress(event: MouseEvent): void {
+    clearTimeout(clickTimerIdRef.current);
+    if (hasDraggedRef.current || event.detail > 1) return;
+    const offset = getEventOffset(event);
+    clickTimerIdRef.current = window.setTimeout(() => reportPress(offset), DOUBLE_CLICK_INTERVAL_MS);
+  }
+
   function zoomByWheel(event: WheelEvent): void {
     const offset = getEventOffset(event);
     moveByGesture(offset, offset, -event.deltaY / WHEEL_PX_PER_ZOOM_LEVEL);
@@ -82,7 +94,7 @@ export function useMapGestures(controls: CameraControls): HTMLAttributes<HTMLDiv
     const move = KEY_MOVES[event.key];
     if (!move) return;
     event.preventDefault();
-    moveByGesture(CENTER, move.to, move.zoomDelta);
+    moveByGesture(CENTER_OFFSET, move.to, move.zoomDelta);
     endGesture();
   }
 
@@ -93,6 +105,7 @@ export function useMapGestures(controls: CameraControls): HTMLAttributes<HTMLDiv
     onPointerCancel: endPointer,
     onPointerLeave: endPointer,
     onWheel: zoomByWheel,
+    onClick: schedulePress,
     onDoubleClick: (event) => animateByGesture(getEventOffset(event), getEventOffset(event), 1),
     onKeyDown: moveByKey,
   };

@@ -7,6 +7,8 @@ export interface Offset {
   y: number;
 }
 
+export const CENTER_OFFSET: Offset = { x: 0, y: 0 };
+
 export interface Viewport {
   camera: MapCamera;
   size: MapSize;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import MapView, { type Details, type Region } from "react-native-maps";
+import MapView, { type Details, type MapPressEvent, type Region } from "react-native-maps";
 import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MapCamera } from "@/lib/geo/camera";
 import { nativeAppLifecycle } from "../app-lifecycle";
@@ -11,7 +11,7 @@ import { useGestureStart } from "./use-gesture-start";
 
 function InsetMapView(props: MapViewProps): ReactNode {
   const { size, camera, isAnimated, isInteractive, isDark, showsPlatformBaseMap, verticalInset } = props;
-  const { tileLayers, markers, circles, onReady, onCameraChange } = props;
+  const { tileLayers, markers, circles, onReady, onPress, onCameraChange } = props;
   const { padding, horizontalInset } = balanceInsets(verticalInset, useSafeAreaInsets());
   const width = size.width - 2 * horizontalInset;
 
@@ -58,6 +58,11 @@ function InsetMapView(props: MapViewProps): ReactNode {
     reportRegion(region, true);
   }
 
+  function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
+    // A marker's press event bubbles to the map.
+    if (action !== "marker-press") onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+  }
+
   const applyCamera = useEffectEvent((newCamera: MapCamera) => {
     if (newCamera === appliedCameraRef.current || !mapRef.current) return;
     appliedCameraRef.current = newCamera;
@@ -97,6 +102,7 @@ function InsetMapView(props: MapViewProps): ReactNode {
         showsMyLocationButton={false}
         moveOnMarkerPress={false}
         onMapReady={handleMapReady}
+        onPress={handlePress}
         onRegionChange={handleRegionChange}
         onRegionChangeComplete={handleRegionChangeComplete}
       >
