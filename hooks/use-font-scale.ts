@@ -3,8 +3,6 @@ import { useDeviceServices } from "@/contexts/services-context";
 
 const LARGE_FONT_SCALE = 1.5;
 
-const MAX_REGULAR_FONT_SCALE = 1.15;
-
 /** The factor by which text is enlarged: the system's text size times the app's. */
 export function useFontScale(): number {
   return useDeviceServices().getFontScale() * usePreferences().textScale;
@@ -13,9 +11,4 @@ export function useFontScale(): number {
 /** True where text needs the width that a row's decorative avatar or tile would take. */
 export function useIsTextLarge(): boolean {
   return useFontScale() >= LARGE_FONT_SCALE;
-}
-
-/** For the few layouts that must change with large text, because wrapping is not enough. */
-export function useIsTextLarge(): boolean {
-  return useFontScale() > MAX_REGULAR_FONT_SCALE;
 }
