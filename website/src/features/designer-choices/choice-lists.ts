@@ -29,10 +29,18 @@ export function addChoiceList(
   return setQuestionField({ ...definition, choiceLists }, questionId, "choiceListId", id);
 }
 
-/** An expression reaches a list only through a question, so a list that no question names is unread. */
-export function removeUnusedChoiceLists(definition: SurveyDefinition): SurveyDefinition {
-  const usedIds = new Set(definition.questions.map(({ choiceListId }) => choiceListId));
-  const choiceLists = definition.choiceLists.filter(({ id }) => usedIds.has(id));
+function collectUsedListIds({ questions }: SurveyDefinition): Set<string | undefined> {
+  return new Set(questions.map(({ choiceListId }) => choiceListId));
+}
+
+/** Removes the lists that lost their last question since `previous`. An imported list that had none stays. */
+export function removeOrphanedChoiceLists(
+  definition: SurveyDefinition,
+  previous: SurveyDefinition,
+): SurveyDefinition {
+  const usedIds = collectUsedListIds(definition);
+  const previousIds = collectUsedListIds(previous);
+  const choiceLists = definition.choiceLists.filter(({ id }) => usedIds.has(id) || !previousIds.has(id));
   return choiceLists.length === definition.choiceLists.length ? definition : { ...definition, choiceLists };
 }
 

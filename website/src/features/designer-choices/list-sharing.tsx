@@ -16,7 +16,7 @@ import { formatCount } from "~/text/quantities";
 import {
   addChoiceList,
   listQuestionsWithSameList,
-  removeUnusedChoiceLists,
+  removeOrphanedChoiceLists,
   setQuestionField,
 } from "./choice-lists";
 import { formatNames } from "./value-references";
@@ -40,8 +40,9 @@ export function ReuseListButton({ definition, question, onChange }: ListSharingP
     if (!source) return;
     const applyChange = (): void =>
       onChange(
-        removeUnusedChoiceLists(
+        removeOrphanedChoiceLists(
           setQuestionField(definition, question.id, "choiceListId", source.choiceListId),
+          definition,
         ),
       );
     const choiceCount = getChoices(definition, question).length;

@@ -1,5 +1,5 @@
 import type { Question, QuestionType, SurveyDefinition } from "@cairnfield/form-engine";
-import { addChoiceList, removeUnusedChoiceLists } from "~/features/designer-choices/choice-lists";
+import { addChoiceList, removeOrphanedChoiceLists } from "~/features/designer-choices/choice-lists";
 import { renameReferences } from "~/features/designer-logic/rename-references";
 import { getOutline, linkQuestions } from "./outline";
 import {
@@ -121,5 +121,5 @@ export function changeQuestionKind(
   if (needsChoiceList === (question.choiceListId !== undefined)) return convertedDefinition;
   return needsChoiceList
     ? addChoiceList(convertedDefinition, id)
-    : removeUnusedChoiceLists(convertedDefinition);
+    : removeOrphanedChoiceLists(convertedDefinition, definition);
 }

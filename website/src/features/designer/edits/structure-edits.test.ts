@@ -94,6 +94,18 @@ describe("moveQuestion", () => {
 });
 
 describe("deleteQuestion", () => {
+  test("keeps a choice list that no question used", () => {
+    const survey = buildSurvey(["kind:select_one"]);
+    const spareList = { id: "spare", items: [] };
+
+    const { choiceLists } = deleteQuestion(
+      { ...survey, choiceLists: [...survey.choiceLists, spareList] },
+      "kind",
+    );
+
+    expect(choiceLists).toEqual([spareList]);
+  });
+
   test("deletes the descendants, their choices and their quick capture", () => {
     const survey = { ...buildSurvey(["a", "site:group", "  kind:select_one"]), quickCaptureFieldId: "kind" };
 

@@ -4,7 +4,7 @@ import {
   type Question,
   type SurveyDefinition,
 } from "@cairnfield/form-engine";
-import { addChoiceList, removeUnusedChoiceLists } from "~/features/designer-choices/choice-lists";
+import { addChoiceList, removeOrphanedChoiceLists } from "~/features/designer-choices/choice-lists";
 import { getOutline, linkQuestions, type Outline, type OutlineEntry, type OutlineNode } from "./outline";
 import { resolvePlacement, type Placement } from "./placement";
 import {
@@ -63,7 +63,7 @@ export function deleteQuestion(definition: SurveyDefinition, id: string): Survey
   const quickCaptureFieldId = questions.find(
     (question) => question.id === definition.quickCaptureFieldId,
   )?.id;
-  return removeUnusedChoiceLists({ ...definition, questions, quickCaptureFieldId });
+  return removeOrphanedChoiceLists({ ...definition, questions, quickCaptureFieldId }, definition);
 }
 
 /** Refuses a parent that is inside the moved subtree or holds no questions, and nesting that is too deep. */
