@@ -59,6 +59,42 @@ test("closing the tab with an unsaved change asks first", async ({ page, designe
   expect((await dialogPromise).type()).toBe("beforeunload");
 });
 
+test("a change that could not be saved is restored after a reload", async ({
+  site,
+  page,
+  designer,
+  admin,
+  surveyId,
+}) => {
+  await page.route("**/draft?*", (route) => route.abort());
+  await designer.setLabel("Kind");
+  await site.getText(FAILURE_TEXT).waitFor();
+
+  await page.reload();
+  await site.getText("Your unsaved changes from last time are restored.").waitFor();
+  await page.unroute("**/draft?*");
+
+  await expect.poll(async () => (await admin.getDraft(surveyId)).questions[0].labels.en).toBe("Kind");
+});
+
+test("a change that was given up on leaving is not restored", async ({
+  site,
+  page,
+  designer,
+  getSavedDraft,
+}) => {
+  await page.route("**/draft?*", (route) => route.abort());
+  await designer.setLabel("Kind");
+  await page.getByRole("link", { name: "Share", exact: true }).click();
+  await site.pressDialogButton("Leave and lose changes");
+  await designer.outline.waitFor({ state: "hidden" });
+  await page.unroute("**/draft?*");
+
+  await page.getByRole("link", { name: "Design", exact: true }).click();
+
+  expect((await getSavedDraft()).questions[0].labels.en).toBe("Species");
+});
+
 test("saving resumes after signing in again", async ({
   site,
   page,

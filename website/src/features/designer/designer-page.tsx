@@ -5,32 +5,44 @@ import { queryClient } from "~/api/query-client";
 import { getSurveyQuery, surveyListQuery } from "~/api/surveys";
 import { QueryState } from "~/components/query-state";
 import { showToast } from "~/components/toasts";
+import { useCurrentUser } from "~/features/auth/session-gate";
 import { SurveyHeader } from "~/features/survey/survey-header";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { DesignerPanes } from "./designer-panes";
 import { DesignerHeader } from "./header/designer-header";
+import { createBackupStorage } from "./saving/backup-storage";
+import { DraftSaver, type Draft, type DraftGateway } from "./saving/draft-saver";
 import { LeaveGuard } from "./saving/leave-guard";
 import { SaveNotice } from "./saving/save-notice";
 import { DesignerContext } from "./state/designer-context";
 import { createDesignerStore, type DesignerStore } from "./state/designer-store";
 import { DraftReviewProvider } from "./state/draft-review";
-import { DraftSaver, type Draft } from "./saving/draft-saver";
 
-function createSession(surveyId: string, draft: Draft): { store: DesignerStore; saver: DraftSaver } {
+function createSession(
+  userId: string,
+  surveyId: string,
+  draft: Draft,
+): { store: DesignerStore; saver: DraftSaver } {
   const store = createDesignerStore(draft.definition);
-  const saver = new DraftSaver(store, draft, {
+  const gateway: DraftGateway = {
     getDraft: () => getDraft(surveyId),
     putDraft: (definition, baseRevision) => putDraft(surveyId, definition, baseRevision),
     onRemoteChange: () => showToast("This survey was also changed elsewhere. You now have those changes."),
-  });
-  return { store, saver };
+  };
+  return { store, saver: new DraftSaver(store, draft, gateway, createBackupStorage(userId, surveyId)) };
+}
+
+async function restoreUnsavedEdits(saver: DraftSaver): Promise<void> {
+  if (await saver.restoreBackup()) showToast("Your unsaved changes from last time are restored.");
 }
 
 /** The store is created from the first `draft`. Later ones reach it only through the saver. */
 function Designer({ draft }: { draft: Draft }): ReactNode {
   const { id } = useSurvey();
-  const [{ store, saver }] = useState(() => createSession(id, draft));
+  const user = useCurrentUser();
+  const [{ store, saver }] = useState(() => createSession(user.id, id, draft));
   useEffect(() => saver.startAutosave(), [saver]);
+  useEffect(() => void restoreUnsavedEdits(saver), [saver]);
   useEffect(() => saver.receiveDraft(draft), [saver, draft]);
   // The other pages show the draft's title and question count.
   useEffect(() => () => void queryClient.invalidateQueries({ queryKey: surveyListQuery.queryKey }), []);

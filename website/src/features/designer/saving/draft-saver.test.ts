@@ -1,9 +1,10 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { ApiError } from "~/api/client";
 import { updateQuestion } from "../edits/question-edits";
 import { createDesignerStore } from "../state/designer-store";
 import { buildSurvey } from "../test/definitions";
+import type { DraftBackup } from "./backup-storage";
 import { DraftSaver, MAX_SAVE_DELAY_MS, RETRY_DELAY_MS, SAVE_DELAY_MS } from "./draft-saver";
 
 const SURVEY = buildSurvey(["a"]);
@@ -31,14 +32,24 @@ class FakeDraftServer {
   };
 }
 
-function createFixture() {
-  const server = new FakeDraftServer();
-  const store = createDesignerStore(SURVEY);
+class FakeBackupStorage {
+  readonly backupsById = new Map<string, DraftBackup>();
+
+  findBackup = async () => [...this.backupsById.values()][0];
+  saveBackup = async (backup: DraftBackup) => void this.backupsById.set(backup.id, structuredClone(backup));
+  deleteBackup = async (id: string) => void this.backupsById.delete(id);
+}
+
+function createFixture({ server = new FakeDraftServer(), backupStorage = new FakeBackupStorage() } = {}) {
+  const store = createDesignerStore(server.draft.definition);
   const { getDraft, putDraft } = server;
-  const saver = new DraftSaver(store, server.draft, { getDraft, putDraft, onRemoteChange: () => undefined });
-  saver.startAutosave();
+  const gateway = { getDraft, putDraft, onRemoteChange: () => undefined };
+  const saver = new DraftSaver(store, server.draft, gateway, backupStorage);
+  const stopAutosave = saver.startAutosave();
   return {
     server,
+    backupStorage,
+    stopAutosave,
     store,
     saver,
     setTitle: (title: string) => store.getState().applyEdit({ ...store.getState().definition, title }),
@@ -188,4 +199,64 @@ test("ignores a fetched draft that is older than the last save", async () => {
   saver.receiveDraft({ definition: SURVEY, revision: 1 });
 
   expect(store.getState().definition.title).toBe("Oaks");
+});
+
+describe("after a session that ended with an unsaved title", () => {
+  async function abandonEdit(title: string) {
+    const { server, backupStorage, setTitle, stopAutosave } = createFixture();
+    server.requestError = NETWORK_ERROR;
+    setTitle(title);
+    await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+    stopAutosave();
+    server.requestError = undefined;
+    return { server, backupStorage };
+  }
+
+  test("merges the backup with what was saved since", async () => {
+    const { server, backupStorage } = await abandonEdit("Oaks");
+    server.storeDefinition(REMOTE_SURVEY);
+
+    await createFixture({ server, backupStorage }).saver.restoreBackup();
+    await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+
+    expect(server.draft.definition).toEqual({ ...REMOTE_SURVEY, title: "Oaks" });
+  });
+
+  test("reports a conflict with a title that was saved since", async () => {
+    const { server, backupStorage } = await abandonEdit("Oaks");
+    server.storeDefinition({ ...SURVEY, title: "Elms" });
+    const { saver, getStatus } = createFixture({ server, backupStorage });
+
+    await saver.restoreBackup();
+    await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+
+    expect(getStatus()).toBe("conflict");
+  });
+
+  test("deletes the backup once it is saved", async () => {
+    const { saver, backupStorage } = createFixture(await abandonEdit("Oaks"));
+    await saver.restoreBackup();
+
+    await saver.saveNow();
+
+    expect(backupStorage.backupsById.size).toBe(0);
+  });
+
+  test("does not restore a backup that the server already has", async () => {
+    const { server, backupStorage } = await abandonEdit("Oaks");
+    server.storeDefinition({ ...SURVEY, title: "Oaks" });
+
+    const isRestored = await createFixture({ server, backupStorage }).saver.restoreBackup();
+
+    expect(isRestored).toBe(false);
+  });
+
+  test("keeps the backup when another session saves", async () => {
+    const { saver, backupStorage, setTitle } = createFixture(await abandonEdit("Oaks"));
+    setTitle("Elms");
+
+    await saver.saveNow();
+
+    expect(await backupStorage.findBackup()).toMatchObject({ definition: { title: "Oaks" } });
+  });
 });

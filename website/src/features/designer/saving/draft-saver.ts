@@ -1,10 +1,12 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import isEqual from "fast-deep-equal";
+import { v4 as createUuid } from "uuid";
 import { createStore } from "zustand";
 import { ApiError, hasProblemCode } from "~/api/client";
 import { mergeDefinitions, normalizeJson } from "../merge/merge-definitions";
 import type { ConflictResolver, MergeConflict } from "../merge/merge-values";
 import type { DesignerStore } from "../state/designer-store";
+import type { BackupStorage } from "./backup-storage";
 
 export const SAVE_DELAY_MS = 800;
 /** Continuous typing is still saved this often. */
@@ -36,7 +38,10 @@ function isRetryable(error: unknown): boolean {
   return status === undefined || status === 401 || status === 408 || status === 429 || status >= 500;
 }
 
-/** Saves the store's definition, one request at a time, and merges in what other admins have saved. */
+/**
+ * Saves the store's definition, one request at a time, and merges in what other admins have saved. Edits are
+ * backed up in the browser until the server has them.
+ */
 export class DraftSaver {
   readonly stateStore = createStore<SaveState>(() => ({ status: "saved" }));
   /** Sent since `savedDraft` with no reply, so the server may hold any of them. */
@@ -45,11 +50,13 @@ export class DraftSaver {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private saveDeadlineMs: number | undefined;
   private isStarted = false;
+  private backupId = createUuid();
 
   constructor(
     private readonly store: DesignerStore,
     private savedDraft: Draft,
     private readonly gateway: DraftGateway,
+    private readonly backupStorage: BackupStorage,
   ) {}
 
   /** Returns the function that stops autosaving. */
@@ -65,6 +72,25 @@ export class DraftSaver {
     };
   }
 
+  /** Applies the edits that a closed tab left unsaved, as one undoable step. Resolves to whether there were any. */
+  async restoreBackup(): Promise<boolean> {
+    const backup = await this.backupStorage.findBackup();
+    if (!backup || !this.isStarted || this.hasUnsavedChanges()) return false;
+    this.backupId = backup.id;
+    if (isEqual(normalizeJson(backup.definition), this.savedDraft.definition)) {
+      this.deleteBackup();
+      return false;
+    }
+    // The save then conflicts with any later revision, and merges it.
+    this.savedDraft = backup.base;
+    this.store.getState().applyEdit(backup.definition);
+    return true;
+  }
+
+  deleteBackup(): void {
+    void this.backupStorage.deleteBackup(this.backupId);
+  }
+
   hasUnsavedChanges(): boolean {
     const isEdited = this.store.getState().definition !== this.savedDraft.definition;
     return isEdited || this.unconfirmedDefinitions.size > 0;
@@ -74,6 +100,7 @@ export class DraftSaver {
   saveNow(): Promise<number> {
     clearTimeout(this.timer);
     this.saveDeadlineMs = undefined;
+    if (this.hasUnsavedChanges()) this.saveBackup();
     this.activeSave ??= this.saveEdits().finally(() => (this.activeSave = undefined));
     return this.activeSave;
   }
@@ -113,6 +140,11 @@ export class DraftSaver {
     this.stateStore.setState(state, true);
   }
 
+  private saveBackup(): void {
+    const { definition } = this.store.getState();
+    void this.backupStorage.saveBackup({ id: this.backupId, base: this.savedDraft, definition });
+  }
+
   private scheduleSave(delayMs: number): void {
     clearTimeout(this.timer);
     if (this.isStarted) this.timer = setTimeout(() => this.saveInBackground(), delayMs);
@@ -135,6 +167,7 @@ export class DraftSaver {
       throw error;
     }
     if (this.hasConflict()) throw new Error("the draft has unresolved merge conflicts");
+    this.deleteBackup();
     this.setState({ status: "saved" });
     return this.savedDraft.revision;
   }

@@ -26,6 +26,11 @@ export function LeaveGuard({ saver }: { saver: DraftSaver }): ReactNode {
   useWindowEvent("visibilitychange", () => saver.saveInBackground());
   useWindowEvent("online", () => saver.saveInBackground());
 
+  function discardAndLeave(): void {
+    saver.deleteBackup();
+    blocker.proceed?.();
+  }
+
   if (blocker.state !== "blocked" || status === "saving" || status === "saved") return null;
   return (
     <Modal opened title="Leave without saving?" onClose={blocker.reset}>
@@ -34,7 +39,7 @@ export function LeaveGuard({ saver }: { saver: DraftSaver }): ReactNode {
         <Button variant="default" data-autofocus onClick={blocker.reset}>
           Stay here
         </Button>
-        <Button color="error" onClick={blocker.proceed}>
+        <Button color="error" onClick={discardAndLeave}>
           Leave and lose changes
         </Button>
       </Group>
