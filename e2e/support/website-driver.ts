@@ -59,6 +59,18 @@ export class WebsiteDriver {
     await this.page.getByRole("option", { name: optionName }).first().click();
   }
 
+  /** The server handles the next request to `urlPattern`, and its reply never arrives. */
+  async dropNextReply(urlPattern: string) {
+    await this.page.route(
+      urlPattern,
+      async (route) => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+  }
+
   /** The serious and critical violations on the page, as "rule: element" lines. */
   async listAccessibilityViolations() {
     await this.page.waitForFunction(() =>

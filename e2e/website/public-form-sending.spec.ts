@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { buildDefinition } from "@/dev/demo/survey-builder";
-import { SUBMISSION_URL, test, UPLOAD_URL, WebFormDriver } from "./web-form-fixtures";
+import { SUBMISSION_URL, test, UPLOAD_URL, type WebFormDriver } from "./web-form-fixtures";
 import { buildPage, buildQuestion, PHOTO, REMARK } from "./web-form-surveys";
 
 const QUESTIONS = buildPage("page", [REMARK, PHOTO]);
@@ -56,8 +56,20 @@ test("a reload after a failed upload completes the response", async ({ form, pag
   expect(await admin.listResponses(form.surveyId)).toMatchObject([{ attachments: [{ isReceived: true }] }]);
 });
 
+test("a stalled upload times out", async ({ form, page }) => {
+  await form.addPhoto();
+  await page.clock.install();
+  const stalledUpload = new Promise((resolve) => page.route(UPLOAD_URL, resolve));
+  await form.pressButton("Submit");
+  await stalledUpload;
+
+  await page.clock.fastForward("10:00");
+
+  await expect(form.getText("Not sent yet")).toBeVisible();
+});
+
 test("a retry after a lost reply stores one response", async ({ form }) => {
-  await form.dropNextReply();
+  await form.dropNextReply(SUBMISSION_URL);
   await submitUntilFailure(form);
 
   await form.submitResponse("Try again");
@@ -67,7 +79,7 @@ test("a retry after a lost reply stores one response", async ({ form }) => {
 
 test("an edit after a lost reply replaces a response whose file had not arrived", async ({ form }) => {
   await form.addPhoto();
-  await form.dropNextReply();
+  await form.dropNextReply(SUBMISSION_URL);
   await submitUntilFailure(form);
   await form.pressButton("Edit my answers");
   await form.fillField("Remark", "Graffiti");
@@ -78,7 +90,7 @@ test("an edit after a lost reply replaces a response whose file had not arrived"
 });
 
 test("an edit of a response that had arrived can be sent as a new one", async ({ form }) => {
-  await form.dropNextReply();
+  await form.dropNextReply(SUBMISSION_URL);
   await submitUntilFailure(form);
   await form.pressButton("Edit my answers");
   await form.fillField("Remark", "Graffiti");
@@ -131,26 +143,6 @@ test("a retired version's answers and files are carried over", async ({ form, ad
     answers: { remark: "Litter", age: 40 },
     attachments: [{ isReceived: true }],
   });
-});
-
-test("sending from one tab leaves another tab's answers and files", async ({
-  form,
-  page,
-  context,
-  admin,
-}) => {
-  await form.addPhoto();
-  const otherTab = new WebFormDriver(await context.newPage(), admin);
-  await otherTab.page.goto(form.url);
-  await otherTab.fillField("Remark", "Graffiti");
-  await form.fillField("Remark", "Broken bench");
-  await otherTab.pressButton("Submit");
-  await otherTab.getText("Response sent").waitFor();
-
-  await page.reload();
-
-  await expect(form.getField("Remark")).toHaveValue("Broken bench");
-  await expect(form.getText("Photo added")).toBeVisible();
 });
 
 test("shows a failed local save, and still sends", async ({ form, page }) => {

@@ -82,18 +82,6 @@ export class WebFormDriver extends WebsiteDriver {
     await this.pressButton("Done");
   }
 
-  /** The server stores the next submission, and its reply never arrives. */
-  async dropNextReply() {
-    await this.page.route(
-      SUBMISSION_URL,
-      async (route) => {
-        await route.fetch();
-        await route.abort();
-      },
-      { times: 1 },
-    );
-  }
-
   async listAnswers() {
     return (await this.admin.listResponses(this.surveyId)).map(({ answers }) => answers);
   }

@@ -45,6 +45,19 @@ test("imports a dropped workbook once its missing CSV file is added", async ({ s
   await expect(designer.editor.getByRole("group", { name: "Data tables" })).toContainText("2 rows");
 });
 
+test("a retry after a lost reply imports one survey", async ({ site, page }) => {
+  await openImport(site);
+  await chooseFiles(site, [buildTreeWorkbook(SPECIES_ROW)]);
+  await site.dropNextReply(`${process.env.SERVER_URL}/surveys`);
+  await site.pressDialogButton("Import");
+  await site.getText("The survey was not saved").waitFor();
+
+  await site.pressDialogButton("Import");
+
+  await page.waitForURL(/design$/);
+  expect(await countSurveys(site)).toBe(1);
+});
+
 test("lists errors as text and imports without the unsupported questions", async ({ site }) => {
   await openImport(site);
 

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 import { buildDefinition, buildQuestion, buildSharing } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
@@ -52,6 +53,27 @@ describe("POST /surveys", () => {
 
     const reply = await admin.get(`/surveys/${survey.id}/draft`);
     expect(reply.body.definition).toEqual(buildDefinition());
+  });
+
+  test("creates one survey for a repeated id", async ({ admin }) => {
+    const creation = { id: randomUUID(), definition: buildDefinition() };
+    await admin.post("/surveys").send(creation).expect(201);
+
+    await admin.post("/surveys").send(creation).expect(201);
+
+    expect((await admin.get("/surveys")).body.items).toMatchObject([{ id: creation.id }]);
+  });
+
+  test("leaves another organization's survey with that id unchanged", async ({ admin, otherOrgAdmin }) => {
+    const id = await createDraftSurvey(admin);
+    const { body: draft } = await admin.get(`/surveys/${id}/draft`);
+
+    await otherOrgAdmin
+      .post("/surveys")
+      .send({ id, definition: buildDefinition({ title: "Other" }) })
+      .expect(404);
+
+    expect((await admin.get(`/surveys/${id}/draft`)).body).toEqual(draft);
   });
 
   test("creates an unpublished survey", async ({ admin }) => {

@@ -38,8 +38,8 @@ export function getSurveyMapQuery(id: string): ApiQuery<Schemas["SurveyMap"]> {
   };
 }
 
-export function createSurvey(definition: Schemas["SurveyDefinition"]): Promise<{ id: string }> {
-  return readReply(client.POST("/surveys", { body: { definition } }));
+export function createSurvey(creation: Schemas["SurveyCreation"]): Promise<{ id: string }> {
+  return readReply(client.POST("/surveys", { body: creation }));
 }
 
 export async function updateSurvey(id: string, update: Schemas["SurveyUpdate"]): Promise<void> {

@@ -102,8 +102,17 @@ export async function findSurveyForUpdate(
   return survey;
 }
 
-export async function insertSurvey(database: Database, survey: typeof surveys.$inferInsert): Promise<void> {
-  await database.insert(surveys).values(survey);
+/** Returns false if a survey already has the id. */
+export async function insertSurvey(
+  database: Database,
+  survey: typeof surveys.$inferInsert,
+): Promise<boolean> {
+  const rows = await database
+    .insert(surveys)
+    .values(survey)
+    .onConflictDoNothing({ target: surveys.id })
+    .returning({ id: surveys.id });
+  return rows.length > 0;
 }
 
 export async function updateSurvey(

@@ -5,8 +5,8 @@ import { sharingSchema } from "../sharing/schemas.ts";
 import { surveyMapSchema } from "../web-maps/schemas.ts";
 import { MAX_DEFINITION_BYTES } from "./limits.ts";
 import {
-  draftContentSchema,
   surveyCopySchema,
+  surveyCreationSchema,
   surveyListSchema,
   surveySchema,
   surveySummarySchema,
@@ -34,12 +34,15 @@ export const surveyRoutes = [
     operationId: "createSurvey",
     summary: "Create a survey, unpublished and shared with nobody",
     access: "admin",
-    request: z.object({ body: draftContentSchema }),
+    request: z.object({ body: surveyCreationSchema }),
     maxBodyBytes: MAX_DEFINITION_BYTES,
-    response: { schema: surveySchema, statuses: { 201: "The new survey" } },
+    response: {
+      schema: surveySchema,
+      statuses: { 201: "The new survey, or on a retry the one that has `id`" },
+    },
     handle: async ({ user, body }, { surveyService }) => ({
       status: 201,
-      body: await surveyService.createSurvey(user, body.definition),
+      body: await surveyService.createSurvey(user, body.definition, { surveyId: body.id }),
     }),
   }),
 

@@ -66,7 +66,16 @@ function deleteNullProperties(value: unknown): unknown {
 
 export const draftContentSchema = z
   .object({ definition: z.preprocess(deleteNullProperties, surveyDefinitionSchema) })
-  .meta({ id: "DraftContent", description: "A null property anywhere in `definition` counts as absent." });
+  .describe("A null property anywhere in `definition` counts as absent.");
+
+export const surveyCreationSchema = draftContentSchema
+  .extend({
+    id: z
+      .uuid()
+      .optional()
+      .meta({ description: "Chosen by the client, so that a retry creates no second survey" }),
+  })
+  .meta({ id: "SurveyCreation", description: draftContentSchema.description });
 
 export const surveyCopySchema = z
   .object({ title: surveyDefinitionSchema.shape.title })

@@ -53,19 +53,20 @@ export class SurveyService {
     return this.surveyMapService.getSurveyMap({ type: "member", orgId: user.orgId }, survey.webMapId);
   }
 
+  /** Changes nothing when `surveyId` exists. */
   async createSurvey(
     user: User,
     definition: SurveyDefinition,
-    webMapId: string | null = null,
+    { surveyId = randomUUID(), webMapId }: { surveyId?: string; webMapId?: string | null } = {},
   ): Promise<Survey> {
-    const surveyId = randomUUID();
     await this.database.transaction(async (transaction) => {
-      await insertSurvey(transaction, {
+      const isInserted = await insertSurvey(transaction, {
         id: surveyId,
         orgId: user.orgId,
         webMapId,
         ...getSummaryFields(definition),
       });
+      if (!isInserted) return;
       await upsertDraft(transaction, {
         surveyId,
         definition,
@@ -106,7 +107,7 @@ export class SurveyService {
     const original = await findVisibleSummary(this.database, user, surveyId);
     const draft = await findDraft(this.database, user.orgId, surveyId);
     if (!original || !draft) throw createNotFoundError("survey", surveyId);
-    return this.createSurvey(user, { ...draft.definition, title }, original.webMapId);
+    return this.createSurvey(user, { ...draft.definition, title }, { webMapId: original.webMapId });
   }
 
   deleteSurvey(user: User, surveyId: string): Promise<void> {

@@ -4,11 +4,11 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoCloudUploadOutline } from "react-icons/io5";
 import { useNavigate } from "react-router";
-import { createSurvey } from "~/api/surveys";
 import { IconTile } from "~/components/icon-tile";
 import { LanguageSelect } from "~/features/translations/language-select";
 import classes from "./surveys.module.css";
 import { BLANK_TEMPLATE, buildDefinition, TEMPLATES } from "./templates";
+import { useCreateSurvey } from "./use-create-survey";
 
 const TEMPLATE_LANGUAGE = "en";
 
@@ -19,6 +19,7 @@ interface NewSurveyDialogProps {
 
 export function NewSurveyDialog({ onImport, onClose }: NewSurveyDialogProps): ReactNode {
   const navigate = useNavigate();
+  const createSurvey = useCreateSurvey();
   const form = useForm({
     initialValues: { title: "", templateTitle: BLANK_TEMPLATE.title, language: TEMPLATE_LANGUAGE },
     validate: { title: isNotEmpty("Give the survey a title.") },
@@ -47,11 +48,11 @@ export function NewSurveyDialog({ onImport, onClose }: NewSurveyDialogProps): Re
               label="Title"
               placeholder="Street tree inventory"
               data-autofocus
-              flex="2 1 220px"
+              flex="2 1 13.75rem"
               {...form.getInputProps("title")}
             />
             {isBlank && (
-              <LanguageSelect label="Language" flex="1 1 140px" {...form.getInputProps("language")} />
+              <LanguageSelect label="Language" flex="1 1 8.75rem" {...form.getInputProps("language")} />
             )}
           </Group>
           <Radio.Group label="Start from" value={templateTitle} onChange={chooseTemplate}>

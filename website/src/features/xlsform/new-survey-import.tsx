@@ -2,9 +2,9 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useNavigate } from "react-router";
 import { describeError } from "~/api/error-text";
-import { createSurvey } from "~/api/surveys";
 import { Notice } from "~/components/notice";
 import { showToast } from "~/components/toasts";
+import { useCreateSurvey } from "~/features/surveys/use-create-survey";
 import { ImportDialog } from "./import-dialog";
 import { useConversion } from "./use-conversion";
 
@@ -13,6 +13,7 @@ const MUTATION_KEY = ["xlsform-import"];
 export function NewSurveyImport({ onClose }: { onClose: () => void }): ReactNode {
   const navigate = useNavigate();
   const queryClient = useQueryClient();
+  const createSurvey = useCreateSurvey();
   const state = useConversion();
   const { importedDefinition } = state;
   const creation = useMutation({
