@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { templateIssueSchema } from "../modules/reports/template-issue.ts";
 import { definitionIssueSchema, validationErrorSchema } from "./engine-schemas.ts";
+import { refusalSchema } from "./refusal.ts";
 
 // A detail can quote a client's keys, which may be megabytes long.
 const MAX_DETAIL_LENGTH = 2000;
@@ -113,6 +114,7 @@ export const problemSchema = z
     status: z.int(),
     code: problemCodeSchema,
     detail: z.string().describe("Technical English; clients show their own text for `code`."),
+    refusal: refusalSchema.optional(),
     issues: z.array(definitionIssueSchema).optional().describe("Present with `invalid_definition`."),
     errors: z.array(validationErrorSchema).optional().describe("Present with `invalid_answers`."),
     templateIssues: z.array(templateIssueSchema).optional().describe("Present with `invalid_template`."),
@@ -121,7 +123,8 @@ export const problemSchema = z
 
 type Problem = z.output<typeof problemSchema>;
 
-interface ProblemOptions extends Pick<Problem, "issues" | "errors" | "templateIssues">, ErrorOptions {
+interface ProblemOptions
+  extends Pick<Problem, "refusal" | "issues" | "errors" | "templateIssues">, ErrorOptions {
   retryAfterSeconds?: number;
 }
 
@@ -141,10 +144,16 @@ export class ProblemError extends Error {
       ...PROBLEM_CATALOGUE[this.code],
       code: this.code,
       detail: this.message.slice(0, MAX_DETAIL_LENGTH).toWellFormed(),
+      refusal: this.options.refusal,
       issues: this.options.issues,
       errors: this.options.errors,
       templateIssues: this.options.templateIssues,
     };
+  }
+
+  /** workerpool sends this from a worker process. Its default serialization drops nested properties. */
+  toJSON(): object {
+    return { code: this.code, message: this.message, refusal: this.options.refusal };
   }
 }
 

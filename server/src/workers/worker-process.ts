@@ -3,6 +3,7 @@ import pLimit from "p-limit";
 import { pool, TerminateError, type Pool } from "workerpool";
 import { z } from "zod";
 import { problemCodeSchema, ProblemError } from "../http/problem.ts";
+import { refusalSchema } from "../http/refusal.ts";
 import { SERVER_DIRECTORY, WORKER_ENTRY_PATH } from "../paths.ts";
 import type { WorkerTasks } from "./tasks.ts";
 
@@ -19,14 +20,18 @@ const TASK_TIMEOUTS_MS: Partial<Record<keyof WorkerTasks, number>> = {
 const TYPESCRIPT_NODE_ARGUMENTS = ["--preserve-symlinks", "--import", "tsx"];
 
 // An error crosses the process boundary as its properties, without its class.
-const serializedProblemSchema = z.object({ code: problemCodeSchema, message: z.string() });
+const serializedProblemSchema = z.object({
+  code: problemCodeSchema,
+  message: z.string(),
+  refusal: refusalSchema.optional(),
+});
 
 /** A task ran out of time or memory. The message names the limit. */
 export class WorkerLimitError extends Error {}
 
 function classifyTaskError(error: unknown, timeoutMs: number): unknown {
   const problem = serializedProblemSchema.safeParse(error).data;
-  if (problem) return new ProblemError(problem.code, problem.message);
+  if (problem) return new ProblemError(problem.code, problem.message, { refusal: problem.refusal });
   if (error instanceof Error && error.name === "TimeoutError") {
     return new WorkerLimitError(`task exceeds the time limit of ${timeoutMs / 1000} seconds`);
   }

@@ -1,13 +1,19 @@
-import { ApiError } from "./client";
+import { ApiError, type Schemas } from "./client";
 import { describeError } from "./error-text";
 
 const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 
+export type Refusal = Schemas["Refusal"];
+
+/** The cause of a refused request, where its problem code has several. */
+export function findRefusal(error: unknown): Refusal | undefined {
+  return error instanceof ApiError ? error.problem?.refusal : undefined;
+}
+
 /** `text` may quote the pattern's groups as `$1`, `$2` and so on. */
 export type DetailRule = [pattern: RegExp, text: string];
 
-/** The map routes share a few problem codes, and name the cause only in the problem's `detail`. */
-export function matchProblemDetail(error: unknown, rules: DetailRule[]): string | undefined {
+function matchProblemDetail(error: unknown, rules: DetailRule[]): string | undefined {
   const detail = error instanceof ApiError ? error.problem?.detail : undefined;
   if (detail === undefined) return undefined;
   for (const [pattern, text] of rules) {
@@ -18,7 +24,7 @@ export function matchProblemDetail(error: unknown, rules: DetailRule[]): string 
 }
 
 /** A cause that no rule covers is quoted from the server, which names the row or feature. */
-export function describeFileError(error: unknown, rules: DetailRule[]): string {
+export function describeFileError(error: unknown, rules: DetailRule[] = []): string {
   const detail = error instanceof ApiError ? error.problem?.detail : undefined;
   return (
     matchProblemDetail(error, [

@@ -5,6 +5,7 @@ import { IoCompassOutline, IoLockClosedOutline, IoRefreshOutline, IoWarningOutli
 import { Link } from "react-router";
 import { ApiError } from "~/api/client";
 import { describeError } from "~/api/error-text";
+import { findRefusal } from "~/api/refusal-text";
 import { LoadingState, StateMessage } from "./state-message";
 
 export function NotFoundState(): ReactNode {
@@ -21,10 +22,15 @@ export function NotFoundState(): ReactNode {
   );
 }
 
+/** An id in the address that is not a UUID is refused as an invalid path parameter. */
+function hasMalformedId(error: unknown): boolean {
+  const refusal = findRefusal(error);
+  return refusal?.reason === "invalid_field" && refusal.path.startsWith("params.");
+}
+
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const status = error instanceof ApiError ? error.status : undefined;
-  // An id in the address that is not a UUID gives 422.
-  if (status === 404 || status === 422) return <NotFoundState />;
+  if (status === 404 || hasMalformedId(error)) return <NotFoundState />;
   if (status === 403) {
     return (
       <StateMessage

@@ -58,13 +58,17 @@ function parseJson(content: Buffer): unknown {
   try {
     return JSON.parse(content.toString());
   } catch {
-    throw createInvalidSourceError("source.url: the service's description is not JSON");
+    throw createInvalidSourceError("source.url: the service's description is not JSON", {
+      reason: "not_arcgis",
+    });
   }
 }
 
 async function fetchService(url: string, sourceClient: SourceClient): Promise<MapService> {
   if (!/\/MapServer\/?$/i.test(new URL(url).pathname)) {
-    throw createInvalidSourceError("source.url: expected a path that ends in /MapServer");
+    throw createInvalidSourceError("source.url: expected a path that ends in /MapServer", {
+      reason: "arcgis_invalid_path",
+    });
   }
   const reply = parseJson(await sourceClient.fetchContent(setQueryParameters(url, { f: "json" })));
   // ArcGIS reports an error with status 200.
@@ -72,11 +76,14 @@ async function fetchService(url: string, sourceClient: SourceClient): Promise<Ma
   if (errorCode !== undefined) {
     throw createInvalidSourceError(
       `source.url: ArcGIS answered with error ${errorCode} (498 and 499 ask for a valid token)`,
+      { reason: "arcgis_error", status: errorCode },
     );
   }
   // Unlike safeParse, validate does not collect an issue for each of millions of invalid levels.
   if (!serviceSchema.validate(reply))
-    throw createInvalidSourceError("source.url: reply does not describe a map service");
+    throw createInvalidSourceError("source.url: reply does not describe a map service", {
+      reason: "not_arcgis",
+    });
   return serviceSchema.parse(reply);
 }
 
@@ -118,7 +125,9 @@ export async function inspectArcgisService(
     projectionService,
   );
   if (!coordinateSystem)
-    throw createInvalidSourceError("source.url: the tiles' spatial reference is not supported");
+    throw createInvalidSourceError("source.url: the tiles' spatial reference is not supported", {
+      reason: "arcgis_unknown_projection",
+    });
   return {
     tileSource: {
       type: "arcgis_cache",

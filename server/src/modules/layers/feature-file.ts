@@ -38,16 +38,20 @@ interface FeatureImport {
 }
 
 function parseJson(text: string): unknown {
-  if (text.trim() === "") throw createInvalidFileError("file is empty");
+  if (text.trim() === "") throw createInvalidFileError("file is empty", { reason: "no_features" });
   if (!text.trimStart().startsWith("{")) {
-    throw createInvalidFileError(`file is not GeoJSON: it starts with ${quoteFirstLine(text)}`);
+    throw createInvalidFileError(`file is not GeoJSON: it starts with ${quoteFirstLine(text)}`, {
+      reason: "not_geojson",
+    });
   }
   const position = DECIMAL_COMMA_POSITION_PATTERN.exec(text)?.[1];
   if (position) throw createInvalidFileError(`position [${position}] has decimal commas; use decimal points`);
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createInvalidFileError(`file is not JSON: ${describeError(error).message}`);
+    throw createInvalidFileError(`file is not JSON: ${describeError(error).message}`, {
+      reason: "not_geojson",
+    });
   }
 }
 
@@ -59,7 +63,10 @@ async function findDeclaredCoordinateSystem(document: unknown): Promise<Coordina
   const crsName = name ?? `EPSG:${code ?? ""}`;
   if (/CRS:?84$/i.test(crsName)) return undefined;
   const wkid = Number(/(?:EPSG|ESRI)[:/](?:[\d.]*[:/])?(\d{1,9})$/i.exec(crsName)?.[1]);
-  if (!wkid) throw createInvalidFileError(`crs "${crsName}" names no EPSG code or Esri WKID`);
+  if (!wkid)
+    throw createInvalidFileError(`crs "${crsName}" names no EPSG code or Esri WKID`, {
+      reason: "unnamed_projection",
+    });
   if (wkid === WGS84_WKID) return undefined;
   const coordinateSystem = await findCoordinateSystem(wkid);
   if (!coordinateSystem) throw createUnknownProjectionError(wkid);
@@ -83,6 +90,7 @@ async function transformToDegrees(points: Point[], coordinateSystem: CoordinateS
     if (!position || !isUsablePosition(coordinateSystem, position)) {
       throw createInvalidFileError(
         `position [${point.join(", ")}] is outside the area of crs ${coordinateSystem.name}`,
+        { reason: "position_outside_area", position: point, projectionName: coordinateSystem.name },
       );
     }
     point[0] = Number(unwrapLongitude(coordinateSystem, position[0]).toFixed(DEGREE_DECIMAL_COUNT));
@@ -94,11 +102,14 @@ function assertDegrees(geometries: Geometry[], featureIndex: number): void {
   // Pacific data often runs from 0 to 360.
   const point = listPoints(geometries).find(([x, y]) => Math.abs(x) > 360 || Math.abs(y) > 90);
   if (!point) return;
-  const cause = point.every((value) => Math.abs(value) <= 180)
+  const featureNumber = featureIndex + 1;
+  const isSwapped = point.every((value) => Math.abs(value) <= 180);
+  const cause = isSwapped
     ? "longitude must come before latitude"
     : 'the coordinates look projected; export the file in WGS 84, or add a "crs" member with its EPSG code';
   throw createInvalidFileError(
-    `feature ${featureIndex + 1}: position [${point.join(", ")}] is not in degrees: ${cause}`,
+    `feature ${featureNumber}: position [${point.join(", ")}] is not in degrees: ${cause}`,
+    { reason: isSwapped ? "swapped_coordinates" : "projected_coordinates", featureNumber, position: point },
   );
 }
 
@@ -121,7 +132,8 @@ export async function parseFeatureFile(content: Uint8Array): Promise<FeatureImpo
   const geometriesByFeature = parseFeatureGeometries(document);
   const geometries = geometriesByFeature.flat();
   const points = listPoints(geometries);
-  if (points.length === 0) throw createInvalidFileError("file has no feature with a geometry");
+  if (points.length === 0)
+    throw createInvalidFileError("file has no feature with a geometry", { reason: "no_features" });
 
   const coordinateSystem = await findDeclaredCoordinateSystem(document);
   if (coordinateSystem) await transformToDegrees(points, coordinateSystem);

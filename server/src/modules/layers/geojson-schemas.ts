@@ -82,7 +82,9 @@ function parseGeometries(geometry: unknown, location: string, depth: number): Ge
  */
 export function parseFeatureGeometries(document: unknown): Geometry[][] {
   if (foreignFormatSchema.validate(document)) {
-    throw createInvalidFileError("file is Esri JSON or TopoJSON; export it as GeoJSON");
+    throw createInvalidFileError("file is Esri JSON or TopoJSON; export it as GeoJSON", {
+      reason: "not_geojson",
+    });
   }
   if (featureCollectionSchema.validate(document)) {
     return document.features.map((feature, index) => {

@@ -97,6 +97,7 @@ export class LayerService {
         throw new ProblemError(
           "invalid_request",
           `web map ${webMapId} has the limit of ${MAX_LAYER_COUNT} layers`,
+          { refusal: { reason: "count_limit", maxCount: MAX_LAYER_COUNT } },
         );
       }
       const id = randomUUID();

@@ -1,5 +1,7 @@
+import { AxiosError, isAxiosError } from "axios";
 import { describeRequestFailure, type OutboundClient } from "../../http/outbound-client.ts";
 import { ProblemError } from "../../http/problem.ts";
+import type { Refusal } from "../../http/refusal.ts";
 import { BYTES_PER_MEGABYTE } from "../../units.ts";
 import { applyCredentials, removeQueryCredentials, type SourceCredentials } from "./credentials.ts";
 
@@ -9,12 +11,24 @@ const TIMEOUT_MS = 15_000;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
 /** `cause` must quote nothing from the source's URL or reply: both can hold credentials. */
-export function createSourceError(cause: string): ProblemError {
-  return new ProblemError("layer_source_unavailable", `layer source ${cause}`);
+export function createSourceError(cause: string, refusal: Refusal): ProblemError {
+  return new ProblemError("layer_source_unavailable", `layer source ${cause}`, { refusal });
 }
 
-export function createInvalidSourceError(detail: string): ProblemError {
-  return new ProblemError("invalid_layer_source", detail);
+export function createInvalidSourceError(detail: string, refusal: Refusal): ProblemError {
+  return new ProblemError("invalid_layer_source", detail, { refusal });
+}
+
+function classifyRequestFailure(error: unknown): Refusal {
+  if (!isAxiosError(error)) return { reason: "source_unreadable" };
+  const { code } = error;
+  // The filtering agent's refusal has no code.
+  if (code === undefined) return { reason: "source_private_address" };
+  if (code === "ENOTFOUND" || code === "EAI_AGAIN") return { reason: "source_unknown_host" };
+  if (code === AxiosError.ERR_CANCELED || code === "ETIMEDOUT") return { reason: "source_timeout" };
+  if (code.startsWith("ECONN")) return { reason: "source_connection_failed" };
+  if (/CERT|TLS|SSL|SIGNATURE/.test(code)) return { reason: "source_certificate_invalid" };
+  return { reason: "source_unreadable" };
 }
 
 /** Replaces a URL's parameters of the same names in any letter case, which WMS ignores. Null removes one. */
@@ -47,7 +61,8 @@ export class SourceClient {
   }
 
   private async readContent(response: Response): Promise<Buffer> {
-    if (!response.ok) throw createSourceError(`answered with status ${response.status}`);
+    const { ok, status } = response;
+    if (!ok) throw createSourceError(`answered with status ${status}`, { reason: "source_status", status });
     return Buffer.from(await response.arrayBuffer());
   }
 
@@ -67,7 +82,9 @@ export class SourceClient {
         headers = {};
       }
     }
-    throw createSourceError(`redirected more than ${MAX_REDIRECT_COUNT} times`);
+    throw createSourceError(`redirected more than ${MAX_REDIRECT_COUNT} times`, {
+      reason: "source_redirect_loop",
+    });
   }
 
   private async sendRequest(
@@ -78,7 +95,10 @@ export class SourceClient {
     try {
       return await this.outboundClient.sendRequest(url, { headers, maxBodyBytes, timeoutMs: TIMEOUT_MS });
     } catch (error) {
-      throw createSourceError(`request failed (${describeRequestFailure(error)})`);
+      throw createSourceError(
+        `request failed (${describeRequestFailure(error)})`,
+        classifyRequestFailure(error),
+      );
     }
   }
 }

@@ -42,7 +42,7 @@ export class SourceResolver {
     const { credentials: credentialsInput, ...pastedSource } = input;
     const { url, credentials: pastedCredentials } = splitCredentials(input.url);
     if (url.startsWith("http:") && !this.outboundClient.policy.allowsPlainHttp) {
-      throw createInvalidSourceError("source.url: expected https:, not http:");
+      throw createInvalidSourceError("source.url: expected https:, not http:", { reason: "https_required" });
     }
     const source = { ...pastedSource, url };
     const credentials = selectCredentials(

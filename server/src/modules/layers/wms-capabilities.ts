@@ -115,15 +115,19 @@ function mergeBounds(layers: WmsLayer[]): Bounds | null {
 export function parseWmsCapabilities(content: Uint8Array, layerNames: string[]): WmsCapabilities {
   const root = parseRootElement(content);
   if (!root)
-    throw createInvalidSourceError("source.url: reply to GetCapabilities is not a WMS capabilities document");
+    throw createInvalidSourceError(
+      "source.url: reply to GetCapabilities is not a WMS capabilities document",
+      { reason: "not_wms" },
+    );
 
   const layersByName = new Map(iterateNamedLayers(root.Capability.Layer, { crsNames: [], bounds: null }));
   const layers = layerNames.map((name) => {
     const layer = layersByName.get(name);
     if (layer) return layer;
-    const offeredNames = [...layersByName.keys()].slice(0, MAX_LISTED_NAME_COUNT).join(", ");
+    const offeredNames = [...layersByName.keys()].slice(0, MAX_LISTED_NAME_COUNT);
     throw createInvalidSourceError(
-      `source.layerNames: the service has no layer "${name}"; its ${layersByName.size} layers include ${offeredNames}`,
+      `source.layerNames: the service has no layer "${name}"; its ${layersByName.size} layers include ${offeredNames.join(", ")}`,
+      { reason: "wms_layer_missing", layerName: name, offeredNames },
     );
   });
   const crsNameSets = layers.map(({ crsNames }) => new Set(crsNames));

@@ -54,6 +54,7 @@ async function chooseCrs(
   }
   throw createInvalidSourceError(
     `source.layerNames: the layers share no supported coordinate system; they share [${triedNames.join(", ")}]`,
+    { reason: "wms_no_shared_projection" },
   );
 }
 

@@ -15,7 +15,9 @@ const DECODED_MEDIA_TYPES = [...SERVED_MEDIA_TYPES, "image/webp", "image/gif", "
 async function getRasterMediaType(content: Buffer): Promise<string> {
   const mediaType = (await fileTypeFromBuffer(content))?.mime;
   if (mediaType === undefined || !DECODED_MEDIA_TYPES.includes(mediaType)) {
-    throw createSourceError("answered with something other than a raster image");
+    throw createSourceError("answered with something other than a raster image", {
+      reason: "source_not_image",
+    });
   }
   return mediaType;
 }
@@ -27,6 +29,7 @@ function openImage(content: Buffer): Sharp {
 function rejectUndecodableImage(): never {
   throw createSourceError(
     `answered with an image that is damaged or exceeds ${MAX_SOURCE_PIXEL_COUNT} pixels`,
+    { reason: "source_unreadable" },
   );
 }
 

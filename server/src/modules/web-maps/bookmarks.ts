@@ -13,6 +13,9 @@ function createOutsideAreaError(name: string, coordinateSystem: CoordinateSystem
   return new ProblemError(
     "invalid_request",
     `bookmark "${name}" is outside the area of ${coordinateSystem.name}`,
+    {
+      refusal: { reason: "bookmark_outside_area", bookmarkName: name, projectionName: coordinateSystem.name },
+    },
   );
 }
 

@@ -39,6 +39,7 @@ async function reorderLayers(transaction: Database, webMapId: string, layerIds: 
     throw new ProblemError(
       "invalid_request",
       `body.layerIds: expected the ids of the map's ${layers.length} layers`,
+      { refusal: { reason: "layer_list_changed" } },
     );
   }
   for (const [drawingOrder, layerId] of layerIds.entries())

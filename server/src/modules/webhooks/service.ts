@@ -45,6 +45,7 @@ export class WebhookService {
         throw new ProblemError(
           "invalid_request",
           `survey ${surveyId} already has MAX_WEBHOOK_COUNT ${MAX_WEBHOOK_COUNT} webhooks`,
+          { refusal: { reason: "count_limit", maxCount: MAX_WEBHOOK_COUNT } },
         );
       }
       await insertWebhook(transaction, {
@@ -107,6 +108,8 @@ export class WebhookService {
 
   private assertAllowedProtocol(url: string): void {
     if (new URL(url).protocol === "https:" || this.dependencies.outboundPolicy.allowsPlainHttp) return;
-    throw new ProblemError("invalid_request", "body.url: expected an https: URL");
+    throw new ProblemError("invalid_request", "body.url: expected an https: URL", {
+      refusal: { reason: "https_required" },
+    });
   }
 }

@@ -46,14 +46,14 @@ function LayerEditor({ webMap, layer, onSaved, onClose, onEdit }: LayerFormProps
       onClose();
       onSaved(savedLayer);
     },
-    onError: (error) => {
-      const { field, text } = describeLayerRefusal(error);
+    onError: (error, { sourceType }) => {
+      const { field, text } = describeLayerRefusal(error, sourceType);
       if (!field) return;
       form.setFieldError(field, text);
       focusField(field);
     },
   });
-  const refusal = save.isError ? describeLayerRefusal(save.error) : undefined;
+  const refusal = save.isError ? describeLayerRefusal(save.error, save.variables.sourceType) : undefined;
 
   function changeSourceType(sourceType: SourceType): void {
     // A file is the organization's own data, and is rarely the background.

@@ -1,0 +1,65 @@
+import { z } from "zod";
+
+const requestRefusalSchemas = [
+  z.object({
+    reason: z.literal("invalid_field"),
+    path: z.string().describe("The first invalid value, such as `body.source.url`."),
+  }),
+  z.object({ reason: z.literal("count_limit"), maxCount: z.int() }),
+  z.object({ reason: z.enum(["https_required", "layer_list_changed"]) }),
+  z.object({
+    reason: z.literal("bookmark_outside_area"),
+    bookmarkName: z.string(),
+    projectionName: z.string(),
+  }),
+] as const;
+
+const sourceRefusalSchemas = [
+  z.object({
+    reason: z.enum([
+      "source_private_address",
+      "source_unknown_host",
+      "source_timeout",
+      "source_connection_failed",
+      "source_certificate_invalid",
+      "source_unreadable",
+      "source_redirect_loop",
+      "source_not_image",
+      "not_wms",
+      "wms_no_shared_projection",
+      "not_arcgis",
+      "arcgis_invalid_path",
+      "arcgis_unknown_projection",
+    ]),
+  }),
+  z.object({ reason: z.enum(["source_status", "arcgis_error"]), status: z.number() }),
+  z.object({
+    reason: z.literal("wms_layer_missing"),
+    layerName: z.string(),
+    offeredNames: z.array(z.string()),
+  }),
+] as const;
+
+const featureFileRefusalSchemas = [
+  z.object({ reason: z.enum(["not_geojson", "no_features", "unnamed_projection"]) }),
+  z.object({
+    reason: z.enum(["swapped_coordinates", "projected_coordinates"]),
+    featureNumber: z.int().describe("Counted from 1."),
+    position: z.array(z.number()),
+  }),
+  z.object({
+    reason: z.literal("position_outside_area"),
+    position: z.array(z.number()),
+    projectionName: z.string(),
+  }),
+] as const;
+
+export const refusalSchema = z
+  .discriminatedUnion("reason", [
+    ...requestRefusalSchemas,
+    ...sourceRefusalSchemas,
+    ...featureFileRefusalSchemas,
+  ])
+  .meta({ id: "Refusal", description: "Tells apart the causes that share a problem code." });
+
+export type Refusal = z.output<typeof refusalSchema>;
