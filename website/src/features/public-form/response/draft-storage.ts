@@ -1,4 +1,5 @@
 import type { Answers } from "@cairnfield/form-engine";
+import isEqual from "fast-deep-equal";
 import { createStore, promisifyRequest } from "idb-keyval";
 import { v4 as createUuid } from "uuid";
 import type { Attachment } from "~/features/web-form/state/form-store";
@@ -23,7 +24,7 @@ export interface Draft {
 
 interface DraftRecord extends DraftFields {
   draftId: string;
-  /** New for every write, which shows a tab that another has written since. */
+  /** New for every write that changes the content, which shows a tab that another has edited since. */
   writeId: string;
   updatedAtMs: number;
 }
@@ -42,9 +43,14 @@ function readValues<Value>(store: IDBObjectStore, ...prefix: string[]): Promise<
   return promisifyRequest<Value[]>(request);
 }
 
+/** What a copy of the draft would preserve. The page and the language are not worth one. */
+function getContent({ fields, publicSurvey }: Draft): unknown {
+  return [fields.responseId, fields.answers, fields.submission, publicSurvey.version];
+}
+
 /**
  * One tab's draft of one public survey. When another tab has changed or deleted the same draft, this tab
- * continues in a copy, so that neither overwrites the other.
+ * continues in a copy from its next edit, so that neither overwrites the other.
  */
 export class DraftStorage {
   private lastWrite: { record: DraftRecord; draft: Draft } | undefined;
@@ -74,6 +80,9 @@ export class DraftStorage {
   saveDraft(draft: Draft): Promise<void> {
     return runTransaction("readwrite", async (store) => {
       const ownWrite = (await this.isLastWriter(store)) ? this.lastWrite : undefined;
+      const isEdited = !this.lastWrite || !isEqual(getContent(this.lastWrite.draft), getContent(draft));
+      if (!ownWrite && !isEdited) return;
+
       const draftId = ownWrite?.record.draftId ?? createUuid();
       const storedIds = new Set(ownWrite?.draft.attachments.map(({ id }) => id));
       for (const attachment of draft.attachments) {
@@ -83,7 +92,8 @@ export class DraftStorage {
       if (ownWrite?.draft.publicSurvey.version !== draft.publicSurvey.version)
         store.put(draft.publicSurvey, ["survey", draftId]);
 
-      const record = { ...draft.fields, draftId, writeId: createUuid(), updatedAtMs: Date.now() };
+      const writeId = ownWrite && !isEdited ? ownWrite.record.writeId : createUuid();
+      const record = { ...draft.fields, draftId, writeId, updatedAtMs: Date.now() };
       store.put(record, ["draft", this.code, draftId]);
       await promisifyRequest(store.transaction);
       this.recordWrite(record, draft);

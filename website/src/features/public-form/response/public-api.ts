@@ -7,8 +7,15 @@ export type PublicSurvey = Schemas["PublicSurvey"];
 export type Submission = Schemas["ResponseSubmission"];
 
 const REQUEST_TIMEOUT_MS = 60_000;
+/** 40 kbit/s, which a 2G connection sustains. */
+const MIN_UPLOAD_BYTES_PER_MS = 5;
 // An admin's session cookie would make the response theirs.
 const ANONYMOUS = { credentials: "omit" } as const;
+
+/** `fetch` reports no upload progress, so a stall is detected by the time that the body's size allows. */
+function createUploadSignal(sizeBytes: number): AbortSignal {
+  return AbortSignal.timeout(REQUEST_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_UPLOAD_BYTES_PER_MS));
+}
 
 /** `isExpected` tells the API's reply from any other JSON with a successful status. */
 async function readBody<Body>(
@@ -36,7 +43,7 @@ export async function postSubmission(surveyId: string, submission: Submission): 
     ...ANONYMOUS,
     params: { path: { id: surveyId } },
     body: submission,
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal: createUploadSignal(JSON.stringify(submission).length),
   });
   const receipt = await readBody(
     request,
@@ -45,12 +52,12 @@ export async function postSubmission(surveyId: string, submission: Submission): 
   return receipt.missingAttachmentIds;
 }
 
-/** Has no timeout, because `fetch` cannot tell a slow upload from a stalled one. */
 export async function postAttachment(responseId: string, attachment: Attachment): Promise<string[]> {
   const request = client.POST("/responses/{id}/attachments", {
     ...ANONYMOUS,
     params: { path: { id: responseId } },
     ...buildAttachmentBody(attachment),
+    signal: createUploadSignal(attachment.bytes.byteLength),
   });
   return (await readBody(request, ({ attachmentId }) => attachmentId === attachment.id)).missingAttachmentIds;
 }
