@@ -7,8 +7,8 @@ import { z } from "zod";
 import { describeError } from "~/api/error-text";
 import { createGroup, updateGroup, type Group } from "~/api/groups";
 import type { Member } from "~/api/members";
+import { DialogForm, openDialog } from "~/components/form-dialog";
 import { nameSchema } from "~/features/auth/field-schemas";
-import { DialogForm, openDialog } from "./form-dialog";
 import { MemberPicker } from "./member-picker";
 
 const formSchema = z.object({ name: nameSchema });

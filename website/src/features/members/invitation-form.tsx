@@ -7,8 +7,8 @@ import { z } from "zod";
 import { hasProblemCode, type Schemas } from "~/api/client";
 import { describeError } from "~/api/error-text";
 import { inviteMember } from "~/api/members";
+import { DialogForm } from "~/components/form-dialog";
 import { emailSchema, nameSchema } from "~/features/auth/field-schemas";
-import { DialogForm } from "./form-dialog";
 import { showPasswordLink } from "./password-link-dialog";
 import { RoleField } from "./role-field";
 

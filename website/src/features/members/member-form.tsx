@@ -6,9 +6,9 @@ import type { ReactNode } from "react";
 import { z } from "zod";
 import { describeError } from "~/api/error-text";
 import { updateMember, type Member } from "~/api/members";
+import { DialogForm } from "~/components/form-dialog";
 import { Notice } from "~/components/notice";
 import { nameSchema } from "~/features/auth/field-schemas";
-import { DialogForm } from "./form-dialog";
 import { LAST_ADMIN_TEXT } from "./member-rules";
 import { RoleField } from "./role-field";
 

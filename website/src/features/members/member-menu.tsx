@@ -9,7 +9,7 @@ import {
   IoRefreshOutline,
 } from "react-icons/io5";
 import type { Member } from "~/api/members";
-import { openDialog } from "./form-dialog";
+import { openDialog } from "~/components/form-dialog";
 import { MemberForm } from "./member-form";
 import { LAST_ADMIN_TEXT } from "./member-rules";
 import { useMemberActions } from "./use-member-actions";

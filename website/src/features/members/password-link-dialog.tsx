@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import type { Schemas } from "~/api/client";
 import type { Member } from "~/api/members";
 import { CopyField } from "~/components/copy-field";
+import { openDialog } from "~/components/form-dialog";
 import { Notice } from "~/components/notice";
-import { openDialog } from "./form-dialog";
 
 function PasswordLink({ member, link }: Schemas["Invitation"]): ReactNode {
   const isInvitation = member.status === "invited";

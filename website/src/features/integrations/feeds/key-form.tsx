@@ -8,9 +8,9 @@ import type { Schemas } from "~/api/client";
 import type { Dataset } from "~/api/datasets";
 import { describeError } from "~/api/error-text";
 import { createFeedKey, type CreatedFeedKey } from "~/api/feeds";
+import { DialogForm, openDialog } from "~/components/form-dialog";
 import { nameSchema } from "~/features/auth/field-schemas";
 import { ChoiceFormatField, LabelLanguageField } from "~/features/exports/label-fields";
-import { DialogForm, openDialog } from "~/features/members/form-dialog";
 
 const formSchema = z.object({ name: nameSchema });
 

@@ -6,9 +6,9 @@ import { IoRefreshOutline } from "react-icons/io5";
 import { getWebhookSecretQuery, rotateWebhookSecret } from "~/api/webhooks";
 import { confirmAction } from "~/components/confirmation";
 import { CopyButton } from "~/components/copy-field";
+import { openDialog } from "~/components/form-dialog";
 import { QueryState } from "~/components/query-state";
 import { showToast } from "~/components/toasts";
-import { openDialog } from "~/features/members/form-dialog";
 import { CodeBlock } from "./code-block";
 
 const VERIFICATION_SNIPPET = `import { Webhook } from "standardwebhooks";

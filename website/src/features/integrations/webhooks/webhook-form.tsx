@@ -5,25 +5,31 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { describeError } from "~/api/error-text";
-import { matchProblemDetail, type DetailRule } from "~/api/refusal-text";
+import { findRefusal } from "~/api/refusal-text";
 import { createWebhook, updateWebhook, type Webhook } from "~/api/webhooks";
-import { DialogForm, openDialog } from "~/features/members/form-dialog";
+import { DialogForm, openDialog } from "~/components/form-dialog";
 import { openSecretDialog } from "./secret-dialog";
 
 const URL_ERROR_TEXT = "Enter a full address that starts with https://";
 const DEFAULT_EVENTS: Webhook["events"] = ["add", "edit"];
-
-const REFUSAL_RULES: DetailRule[] = [
-  [/^body\.url: .*?(\d+) characters/, "The address can have at most $1 characters."],
-  [/^body\.url/, URL_ERROR_TEXT],
-  [/MAX_WEBHOOK_COUNT (\d+)/, "A survey can have at most $1 webhooks. Delete one first."],
-];
 
 // The server decides whether it allows http:.
 const formSchema = z.object({
   url: z.url({ protocol: /^https?$/, error: URL_ERROR_TEXT }),
   events: z.array(z.string()).min(1, "Choose at least one."),
 });
+
+function describeSaveError(error: unknown): string {
+  const refusal = findRefusal(error);
+  if (refusal?.reason === "https_required") return URL_ERROR_TEXT;
+  if (refusal?.reason === "invalid_field" && refusal.path === "body.url") {
+    return "The address is too long. Enter a shorter one.";
+  }
+  if (refusal?.reason === "count_limit") {
+    return `A survey can have at most ${refusal.maxCount} webhooks. Delete one first.`;
+  }
+  return describeError(error);
+}
 
 function WebhookForm({ surveyId, webhook }: { surveyId: string; webhook?: Webhook }): ReactNode {
   const form = useForm({
@@ -52,7 +58,7 @@ function WebhookForm({ surveyId, webhook }: { surveyId: string; webhook?: Webhoo
     <DialogForm
       submitLabel={webhook ? "Save" : "Add webhook"}
       isPending={save.isPending}
-      errorText={save.error && (matchProblemDetail(save.error, REFUSAL_RULES) ?? describeError(save.error))}
+      errorText={save.error && describeSaveError(save.error)}
       onSubmit={form.onSubmit(() => save.mutate(undefined, { onSuccess: handleSaved }))}
     >
       <TextInput

@@ -6,7 +6,7 @@ const TEXTS_BY_ERROR: Partial<Record<string, string>> = {
   "server stopped": "Interrupted by a restart of the Cairnfield server",
   "private address not in OUTBOUND_ALLOWED_HOSTS":
     "The address is on a private network, which your server’s operator must allow first",
-  "reply is incomplete or too large": "The reply was incomplete or larger than 1 MB",
+  "reply is incomplete or too large": "The reply was incomplete",
   ENOTFOUND: "No server has that name",
   EAI_AGAIN: "The server’s name could not be looked up",
   ECONNREFUSED: "The connection was refused",

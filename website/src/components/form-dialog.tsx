@@ -1,7 +1,8 @@
-import { Button, Group, Stack } from "@mantine/core";
+import { Stack } from "@mantine/core";
 import { modals } from "@mantine/modals";
 import type { ComponentProps, ReactNode } from "react";
-import { Notice } from "~/components/notice";
+import { DialogActions } from "./dialog-actions";
+import { Notice } from "./notice";
 
 /** A click beside the dialog does not close it, so that nothing typed or shown once is lost. */
 export function openDialog(title: string, children: ReactNode): void {
@@ -28,14 +29,7 @@ export function DialogForm({
       <Stack gap="md">
         {children}
         {errorText !== null && <Notice tone="error">{errorText}</Notice>}
-        <Group justify="flex-end" gap="xs" mt={4}>
-          <Button variant="default" onClick={() => modals.closeAll()}>
-            Cancel
-          </Button>
-          <Button type="submit" loading={isPending}>
-            {submitLabel}
-          </Button>
-        </Group>
+        <DialogActions submitLabel={submitLabel} isPending={isPending} onCancel={() => modals.closeAll()} />
       </Stack>
     </form>
   );
