@@ -185,3 +185,15 @@ for (const colorScheme of ["light", "dark"]) {
     });
   });
 }
+
+test("a blocking note takes its own message", async ({ site, designer, getSavedDraft }) => {
+  await designer.addQuestion("Note", "The girth is larger than the height.");
+  await site.page.getByRole("checkbox", { name: "Block the form" }).check();
+
+  await designer.getField("Message above the note in English").fill("Measure again.");
+
+  expect((await getSavedDraft()).questions[1]).toMatchObject({
+    blocking: true,
+    constraintMsg: { en: "Measure again." },
+  });
+});

@@ -5,12 +5,14 @@ import { DefaultValueField } from "~/features/designer-logic/default-value-field
 import { toggleAppearance } from "../edits/question-edits";
 import {
   APPEARANCE_OPTIONS,
+  getBlockingMessageField,
   HIDDEN_OPTION,
   isContainerKind,
   supportsField,
   type AppearanceOption,
 } from "../edits/question-kinds";
 import { EditorSection, FieldAnchor, type QuestionSectionProps } from "./editor-parts";
+import { LocalizedTextField } from "./localized-text-field";
 
 export function DefaultValueSection({ onChange, ...props }: QuestionSectionProps): ReactNode {
   return (
@@ -38,6 +40,31 @@ function AppearanceCheckbox({ question, option, description, onChange }: Appeara
   );
 }
 
+export function BlockingSection({ definition, question, issues, onChange }: QuestionSectionProps): ReactNode {
+  const messageField = getBlockingMessageField(question);
+  return (
+    <EditorSection>
+      <Checkbox
+        label="Block the form"
+        description="Nobody can submit while this note is shown. Give it a rule that detects the mistake."
+        checked={question.blocking ?? false}
+        onChange={(event) => onChange({ blocking: event.target.checked || undefined })}
+      />
+      {messageField && (
+        <LocalizedTextField
+          definition={definition}
+          field={messageField}
+          title="Message above the note"
+          placeholder="Leave empty for the standard message"
+          value={question[messageField]}
+          issues={issues}
+          onChange={(texts) => onChange({ [messageField]: texts })}
+        />
+      )}
+    </EditorSection>
+  );
+}
+
 export function OptionsSection({ question, onChange }: QuestionSectionProps): ReactNode {
   const { type } = question;
   return (
@@ -53,14 +80,6 @@ export function OptionsSection({ question, onChange }: QuestionSectionProps): Re
             description="People see the answer but cannot change it."
             checked={question.readOnly ?? false}
             onChange={(event) => onChange({ readOnly: event.target.checked || undefined })}
-          />
-        )}
-        {supportsField(type, "blocking") && (
-          <Checkbox
-            label="Block the form"
-            description="Nobody can submit while this note is shown. Give it a rule that detects the mistake."
-            checked={question.blocking ?? false}
-            onChange={(event) => onChange({ blocking: event.target.checked || undefined })}
           />
         )}
         <AppearanceCheckbox

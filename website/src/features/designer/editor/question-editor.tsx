@@ -6,7 +6,7 @@ import { ChoiceEditor } from "~/features/designer-choices/choice-editor";
 import { describeIssue } from "~/features/publishing/issue-text";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { updateQuestion } from "../edits/question-edits";
-import { supportsField } from "../edits/question-kinds";
+import { getBlockingMessageField, supportsField } from "../edits/question-kinds";
 import { useApplyDefinition, useEditDefinition } from "../state/designer-context";
 import { useDraftReview } from "../state/draft-review";
 import { EditorSection, FieldAnchor, type QuestionSectionProps } from "./editor-parts";
@@ -19,15 +19,16 @@ import {
   RepeatCountSection,
   SkipLogicSection,
 } from "./logic-sections";
-import { DefaultValueSection, OptionsSection } from "./options-section";
+import { BlockingSection, DefaultValueSection, OptionsSection } from "./options-section";
 import { QuestionHeader } from "./question-header";
 import { RangeSection } from "./range-section";
 
 const NOTICE_FIELDS: DefinitionIssue["field"][] = ["id", "required", "parentGroupId", "parentRepeatId"];
 
-function isWithoutControl({ field, code }: DefinitionIssue, { type }: Question): boolean {
+function isWithoutControl({ field, code }: DefinitionIssue, question: Question): boolean {
+  if (field === getBlockingMessageField(question)) return false;
   const isChoiceLabelIssue = field === "choiceLists" && code === "unknown_name";
-  return isChoiceLabelIssue || NOTICE_FIELDS.includes(field) || !supportsField(type, field);
+  return isChoiceLabelIssue || NOTICE_FIELDS.includes(field) || !supportsField(question.type, field);
 }
 
 /** A field that this type cannot have is offered for removal. */
@@ -87,6 +88,7 @@ function AnswerSections(props: QuestionSectionProps): ReactNode {
       {type === "calculate" && <CalculationSection {...props} />}
       {type === "calculate" && <DefaultValueSection {...props} />}
       <SkipLogicSection {...props} />
+      {supportsField(type, "blocking") && <BlockingSection {...props} />}
       {supportsField(type, "constraint") && <ConstraintSection {...props} />}
       {type !== "calculate" && supportsField(type, "defaultValue") && <DefaultValueSection {...props} />}
       {type !== "calculate" && <CalculationSection {...props} />}

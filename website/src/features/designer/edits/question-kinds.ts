@@ -59,6 +59,12 @@ export function isQuickCaptureCandidate({ type, parentRepeatId }: Question): boo
   return type === "select_one" && parentRepeatId === undefined;
 }
 
+/** The field whose text heads a blocking note. An XLSForm's is often `requiredMsg`. */
+export function getBlockingMessageField(question: Question): "constraintMsg" | "requiredMsg" | undefined {
+  if (!question.blocking) return undefined;
+  return question.requiredMsg && !question.constraintMsg ? "requiredMsg" : "constraintMsg";
+}
+
 function isAnswerable(type: QuestionType): boolean {
   return type !== "note" && type !== "group";
 }
