@@ -197,6 +197,27 @@ test("stops at a blocking note", async ({ form, page }) => {
   await expect(page.getByRole("button", { name: "Next" })).toBeDisabled();
 });
 
+test.describe("a page of 200 questions", () => {
+  test.beforeEach(async ({ form }) => {
+    const questions = Array.from({ length: 200 }, (_, index) =>
+      buildQuestion(`q${index}`, "text", `Question ${index}`, { required: index === 190 }),
+    );
+    await form.openSurvey({ questions: [...buildPage("page", questions), REMARK] });
+  });
+
+  test("shows every question", async ({ page }) => {
+    await expect(page.getByRole("textbox")).toHaveCount(200);
+  });
+
+  test("opens at its first error", async ({ form }) => {
+    await form.pressButton("Next");
+
+    await form.pressButton("Submit");
+
+    await expect(form.getField("Question 190")).toBeFocused();
+  });
+});
+
 test("clears the only choice of a required question", async ({ form, page }) => {
   await form.openSurvey({
     choiceLists: [{ id: "ok", items: [{ value: "OK", labels: {} }] }],

@@ -13,13 +13,13 @@ import { IoDocumentOutline } from "react-icons/io5";
 import { useStore } from "zustand";
 import { StateMessage } from "~/components/state-message";
 import { DeleteButton } from "../controls/delete-button";
-import { QuestionView } from "../questions/question-view";
 import { deleteRow } from "../state/answer-actions";
 import { useFormHost, useFormSelector } from "../state/form-context";
 import type { FormSession, ScrollRequest } from "../state/form-store";
 import { getPosition, showQuestion } from "../state/navigation";
 import { useRepeat } from "../state/use-repeat";
 import classes from "./layout.module.css";
+import { QuestionList } from "./question-list";
 
 const FOCUSABLE_SELECTOR = "input:not([hidden], :disabled), textarea, button:not(:disabled)";
 
@@ -111,9 +111,7 @@ export function FormPage({ onScrollTo }: FormPageProps): ReactNode {
       data-single-question={(!openRow && !page.groupPath && page.questionPaths.length === 1) || undefined}
     >
       {openRow && <RowHeading row={openRow} />}
-      {paths.map((path) => (
-        <QuestionView key={path.name} {...path} />
-      ))}
+      <QuestionList paths={paths} scrollTargetName={scrollRequest?.questionName} />
     </div>
   );
 }
