@@ -4,6 +4,7 @@ import { SortableContext, verticalListSortingStrategy } from "@dnd-kit/sortable"
 import { defaultRangeExtractor, useVirtualizer } from "@tanstack/react-virtual";
 import { useRef, useState, type CSSProperties, type ReactNode } from "react";
 import { flushSync } from "react-dom";
+import { useRemSize } from "~/features/designer/use-rem-size";
 import { getQuestionLabel } from "~/features/designer-logic/question-lookup";
 import { getEnglishLanguageName } from "~/text/language-names";
 import type { CascadeLink } from "./cascades";
@@ -13,7 +14,7 @@ import classes from "./choices.module.css";
 import { NewChoiceInput } from "./new-choice-input";
 import type { ChoiceActions } from "./use-choice-actions";
 
-const ROW_HEIGHT_PX = 42;
+const ROW_HEIGHT_REM = 2.625;
 const VISIBLE_ROW_COUNT = 10;
 const OVERSCAN_ROW_COUNT = 4;
 const SENSOR_OPTIONS = { activationConstraint: { distance: 4 } };
@@ -39,12 +40,13 @@ export function ChoiceTable({
   const newChoiceRef = useRef<HTMLInputElement>(null);
   const [matchIndex, setMatchIndex] = useState<number>();
   const [draggedIndex, setDraggedIndex] = useState<number>();
+  const remSizePx = useRemSize();
   const sensors = useSensors(useSensor(PointerSensor, SENSOR_OPTIONS));
   // eslint-disable-next-line react-hooks/incompatible-library -- The virtualizer is not passed to memoized code.
   const virtualizer = useVirtualizer({
     count: choices.length,
     getScrollElement: () => viewportRef.current,
-    estimateSize: getRowHeight,
+    estimateSize: () => ROW_HEIGHT_REM * remSizePx,
     overscan: OVERSCAN_ROW_COUNT,
     // A row stays mounted while it is dragged out of view.
     rangeExtractor: (range) =>
@@ -146,8 +148,4 @@ export function ChoiceTable({
       />
     </div>
   );
-}
-
-function getRowHeight(): number {
-  return ROW_HEIGHT_PX;
 }

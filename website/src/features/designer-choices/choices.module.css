@@ -4,11 +4,11 @@
 }
 
 .content {
-  min-width: calc(var(--link-count) * 104px + 220px);
+  min-width: calc(var(--link-count) * 6.5rem + 13.75rem);
 }
 
 .viewport {
-  max-height: 420px;
+  max-height: 26.25rem;
   overflow: hidden auto;
   scrollbar-width: thin;
 }
@@ -17,13 +17,13 @@
   display: flex;
   align-items: center;
   gap: 6px;
-  height: 42px;
+  height: 2.625rem;
 }
 
 .headings {
   composes: row;
-  height: 22px;
-  padding-inline: 30px 34px;
+  height: 1.375rem;
+  padding-inline: calc(1.5rem + 6px) calc(1.75rem + 6px);
   color: var(--cf-secondary-text);
   font-size: 0.75rem;
 }

@@ -9,10 +9,10 @@ const EDITOR_THEME = EditorView.theme({
   "&.cm-focused": { outline: "none" },
   ".cm-scroller": {
     fontFamily: "var(--mantine-font-family-monospace)",
-    lineHeight: "20px",
-    maxHeight: "240px",
+    lineHeight: "1.25rem",
+    maxHeight: "15rem",
   },
-  "& .cm-content": { padding: "7px 0", caretColor: "var(--cf-text)" },
+  "& .cm-content": { padding: "0.4375rem 0", caretColor: "var(--cf-text)" },
   ".cm-line": { padding: "0 12px" },
   ".cm-placeholder": { color: "var(--cf-secondary-text)" },
   "& .cm-tooltip.cm-tooltip-autocomplete": {
@@ -21,7 +21,7 @@ const EDITOR_THEME = EditorView.theme({
     borderRadius: "var(--mantine-radius-md)",
     background: "var(--cf-background)",
     boxShadow: "var(--mantine-shadow-md)",
-    "& > ul": { fontFamily: "inherit", maxHeight: "248px", maxWidth: "min(360px, 90vw)" },
+    "& > ul": { fontFamily: "inherit", maxHeight: "min(15.5rem, 40vh)", maxWidth: "min(22.5rem, 90vw)" },
     "& > ul > li": { padding: "6px 10px", borderRadius: "var(--mantine-radius-sm)", lineHeight: "1.4" },
     "& > ul > li[aria-selected]": { background: "var(--cf-primary-container)", color: "var(--cf-primary)" },
   },

@@ -55,7 +55,7 @@
   display: flex;
   align-items: center;
   gap: 4px;
-  height: 34px;
+  height: 2.125rem;
   padding-right: 12px;
   color: var(--cf-success);
   font-size: 0.75rem;

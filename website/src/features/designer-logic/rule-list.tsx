@@ -78,7 +78,7 @@ export function RuleList({ scope, field, ruleSet, onChange, children }: RuleList
           ruleNumber={index + 1}
           lead={
             index === 0 ? (
-              <Text size="sm" c="dimmed" lh="36px">
+              <Text size="sm" c="dimmed" lh="2.25rem">
                 If
               </Text>
             ) : (

@@ -1,11 +1,11 @@
 .list {
   container-type: inline-size;
-  --lead-width: 62px;
+  --lead-width: 3.875rem;
 }
 
 .row {
   display: grid;
-  grid-template-columns: var(--lead-width) minmax(0, 1fr) 28px;
+  grid-template-columns: var(--lead-width) minmax(0, 1fr) 1.75rem;
   gap: 4px 6px;
   align-items: start;
 }
@@ -17,21 +17,21 @@
 }
 
 .subject {
-  flex: 3 1 134px;
+  flex: 3 1 8.375rem;
 }
 
 .operator {
   /* As wide as its words, so that a short one leaves room for the value. */
-  flex: 0 1 calc(var(--character-count) * 0.42rem + 42px);
-  min-width: 68px;
+  flex: 0 1 calc(var(--character-count) * 0.42rem + 2.625rem);
+  min-width: 4.25rem;
 }
 
 .value {
-  flex: 2 1 88px;
+  flex: 2 1 5.5rem;
 }
 
 .wideValue {
-  flex: 2 1 176px;
+  flex: 2 1 11rem;
 }
 
 .message {
@@ -42,7 +42,7 @@
   padding-left: calc(var(--lead-width) + 6px);
 }
 
-@container (max-width: 360px) {
+@container (max-width: 22.5rem) {
   .row + .row {
     margin-top: 8px;
   }

@@ -1,12 +1,11 @@
 .layout {
   display: grid;
   flex: 1;
-  grid-template: "outline editor preview" minmax(0, 1fr) / clamp(270px, 25%, 340px) minmax(0, 1fr) clamp(
-      340px,
-      33.3%,
-      520px
-    );
-  min-height: 420px;
+  grid-template: "outline editor preview" minmax(0, 1fr) / clamp(16.875rem, 25%, 21.25rem) minmax(
+      0,
+      1fr
+    ) clamp(21.25rem, 33.3%, 32.5rem);
+  min-height: 26.25rem;
 }
 
 .switcher {
@@ -43,7 +42,7 @@
 
 @media (width < 80em) {
   .layout {
-    grid-template: "outline switcher" auto "outline editor" minmax(0, 1fr) / 290px minmax(0, 1fr);
+    grid-template: "outline switcher" auto "outline editor" minmax(0, 1fr) / 18.125rem minmax(0, 1fr);
   }
 
   .switcher {
@@ -73,7 +72,7 @@
   }
 
   .layout[data-pane="preview"] {
-    min-height: 680px;
+    min-height: 42.5rem;
   }
 
   .switcher {

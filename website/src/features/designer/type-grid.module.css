@@ -1,5 +1,5 @@
 .grid {
-  columns: 3 200px;
+  columns: 3 12.5rem;
   column-gap: 12px;
   text-align: start;
 }
@@ -14,7 +14,7 @@
   align-items: center;
   gap: 10px;
   width: 100%;
-  min-height: 46px;
+  min-height: 2.875rem;
   padding: 4px 8px;
   border-radius: var(--mantine-radius-sm);
   outline-offset: -2px;

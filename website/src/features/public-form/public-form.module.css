@@ -1,5 +1,5 @@
 .frame {
-  --column-width: 640px;
+  --column-width: 40rem;
 
   display: flex;
   flex-direction: column;
@@ -67,7 +67,7 @@
   outline: none;
 }
 
-@media (min-width: 720px) {
+@media (width >= 45em) {
   .frame {
     background: var(--cf-tinted-background);
   }

@@ -30,7 +30,7 @@ function PublicLink({ link, code }: { link: string; code: string }): ReactNode {
 
   return (
     <Group gap="lg" align="flex-start" justify="center">
-      <Stack gap="md" flex="1 1 260px" miw={0}>
+      <Stack gap="md" flex="1 1 16.25rem" miw={0}>
         <CopyField label="Public link" value={link} />
         <div>
           <Group justify="space-between" gap={0} mb={4}>

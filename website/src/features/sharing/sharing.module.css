@@ -18,7 +18,7 @@
 }
 
 .qrCode {
-  width: 164px;
+  width: 10.25rem;
 }
 
 .qrCode img {

@@ -2,7 +2,7 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  height: max(420px, 90dvh - 72px);
+  height: max(26.25rem, 90dvh - 4.5rem);
 }
 
 .language {
@@ -19,16 +19,16 @@
 }
 
 .languageSummary {
-  min-width: 96px;
+  min-width: 6rem;
   padding: 6px 14px;
   border-radius: inherit;
 }
 
 .table {
   flex: 1;
-  min-height: 200px;
+  min-height: 12.5rem;
   overflow-y: auto;
-  scroll-padding-top: 44px;
+  scroll-padding-top: 2.75rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-lg);
 }
@@ -36,7 +36,7 @@
 .heading,
 .row {
   display: grid;
-  grid-template-columns: 170px minmax(0, 1fr) minmax(0, 1fr);
+  grid-template-columns: 10.625rem minmax(0, 1fr) minmax(0, 1fr);
   gap: 4px 12px;
   padding: 8px 16px;
   border-bottom: 1px solid var(--cf-border);

@@ -20,7 +20,7 @@ interface EditorHeaderProps {
 export function EditorHeader({ title, subtitle, children }: EditorHeaderProps): ReactNode {
   return (
     <div className={classes.header}>
-      <Box flex="1 1 140px" miw={0}>
+      <Box flex="1 1 8.75rem" miw={0}>
         <Title order={2} lineClamp={1} dir="auto" ta="left">
           {title}
         </Title>

@@ -10,7 +10,7 @@ const MAX_VISIBLE_LINE_COUNT = 8;
 /** A longer name, such as an imported "English (en)", needs a wider column. */
 const MAX_SHORT_NAME_LENGTH = 8;
 /** One line is as tall as the other inputs. */
-const INPUT_STYLES = { input: { paddingBlock: 7, lineHeight: "20px" } };
+const INPUT_STYLES = { input: { paddingBlock: "0.4375rem", lineHeight: "1.25rem" } };
 
 interface LocalizedTextFieldProps {
   definition: SurveyDefinition;

@@ -13,7 +13,7 @@ import {
 import { formatCount, formatNumber } from "~/text/quantities";
 import { getOutline, type OutlineNode } from "../edits/outline";
 import { findMovePlacement } from "../edits/placement";
-import { getQuestionKind, isContainerKind, supportsField } from "../edits/question-kinds";
+import { countQuestions, getQuestionKind, isContainerKind, supportsField } from "../edits/question-kinds";
 import { IconButton } from "../icon-button";
 import { getDisplayTitle, getKindNoun, QUESTION_KINDS } from "../question-text";
 import { useDesigner } from "../state/designer-context";
@@ -27,8 +27,8 @@ const MOVE_ITEMS = [
   { direction: "out", label: "Move out of its group", shortcut: "Alt ←", icon: IoArrowBack },
 ] as const;
 
-function countQuestions(nodes: OutlineNode[]): number {
-  return nodes.filter(({ question }) => !isContainerKind(question.type)).length;
+function countNodeQuestions(nodes: OutlineNode[]): number {
+  return countQuestions({ questions: nodes.map(({ question }) => question) });
 }
 
 /** Such as "Health · question 8 of 13" or "Page · 3 questions". */
@@ -38,10 +38,10 @@ function describeLocation(definition: SurveyDefinition, id: string): string {
   if (!node) return "";
   const kind = getQuestionKind(node.question);
   if (isContainerKind(kind)) {
-    const questionCount = countQuestions(nodes.slice(node.index, node.endIndex));
+    const questionCount = countNodeQuestions(nodes.slice(node.index, node.endIndex));
     return `${QUESTION_KINDS[kind].label} · ${formatCount(questionCount, "question")}`;
   }
-  const position = `${formatNumber(countQuestions(nodes.slice(0, node.endIndex)))} of ${formatNumber(countQuestions(nodes))}`;
+  const position = `${formatNumber(countNodeQuestions(nodes.slice(0, node.endIndex)))} of ${formatNumber(countQuestions(definition))}`;
   if (!node.parent) return `Question ${position}`;
   return `${getDisplayTitle(node.parent.question, definition.defaultLang)} · question ${position}`;
 }

@@ -78,7 +78,7 @@ export function AddButtons(): ReactNode {
         opened={isMenuOpen}
         onDismiss={closeMenu}
         position="top-start"
-        width="min(720px, 100vw - 16px)"
+        width="min(45rem, 100vw - 16px)"
         shadow="lg"
         trapFocus
         middlewares={{ flip: false, shift: { padding: 8 }, size: true }}

@@ -14,7 +14,7 @@ import { Pill } from "~/components/pill";
 import { getQuestionKind, isContainerKind } from "../edits/question-kinds";
 import { getDisplayTitle, QUESTION_KINDS } from "../question-text";
 import { useDesignerStore } from "../state/designer-context";
-import { ROW_HEIGHT_PX } from "./outline-rows";
+import { ROW_HEIGHT_REM } from "./outline-rows";
 import classes from "./outline.module.css";
 
 interface OutlineRowProps {
@@ -75,7 +75,7 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
       aria-selected={isSelected}
       aria-expanded={isExpanded}
       className={classes.row}
-      style={{ top: props.rowIndex * ROW_HEIGHT_PX, "--depth": depth }}
+      style={{ top: `${props.rowIndex * ROW_HEIGHT_REM}rem`, "--depth": depth }}
       data-dragged={isDragging || undefined}
       data-drop-target={props.isDropTarget || undefined}
       onClick={() => openEditor({ kind: "question", id })}

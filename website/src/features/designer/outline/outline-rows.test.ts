@@ -2,14 +2,20 @@ import { expect, test } from "vitest";
 import { getOutline } from "../edits/outline";
 import { moveQuestion } from "../edits/structure-edits";
 import { buildSurvey, listIndentedNames } from "../test/definitions";
-import { findDropTarget, INDENT_PX, listExpandedRows, listMatchingRows, ROW_HEIGHT_PX } from "./outline-rows";
+import {
+  findDropTarget,
+  INDENT_REM,
+  listExpandedRows,
+  listMatchingRows,
+  ROW_HEIGHT_REM,
+} from "./outline-rows";
 
 const SURVEY = buildSurvey(["a", "site:group", "  b", "  c", "z"], { c: { labels: { es: "Copa" } } });
 const OUTLINE = getOutline(SURVEY);
 
 function findTarget(id: string, rowOffset: number, depthOffset = 0, collapsedIds: string[] = []) {
   const rows = listExpandedRows(OUTLINE, new Set(collapsedIds));
-  const offset = { x: depthOffset * INDENT_PX, y: rowOffset * ROW_HEIGHT_PX };
+  const offset = { x: depthOffset * INDENT_REM, y: rowOffset * ROW_HEIGHT_REM };
   return findDropTarget(OUTLINE, rows, OUTLINE.nodesById.get(id), offset);
 }
 

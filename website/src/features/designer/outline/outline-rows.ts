@@ -9,8 +9,8 @@ import { isContainerKind } from "../edits/question-kinds";
 import { canMoveQuestion } from "../edits/structure-edits";
 
 export const TREE_ELEMENT_ID = "outline-tree";
-export const ROW_HEIGHT_PX = 34;
-export const INDENT_PX = 18;
+export const ROW_HEIGHT_REM = 2.125;
+export const INDENT_REM = 1.125;
 
 /** Within this fraction of a row's height from a container's centre, a drop goes inside it. */
 const INSIDE_TOLERANCE = 0.25;
@@ -54,7 +54,7 @@ function findGapTarget(
     return nextRow && { kind: "between", placement: getPlacementBefore(nextRow), rowIndex, depth: 0 };
 
   const maxDepth = previousRow.depth + (isContainerKind(previousRow.question.type) ? 1 : 0);
-  const requestedDepth = source.depth + Math.round(offsetX / INDENT_PX);
+  const requestedDepth = source.depth + Math.round(offsetX / INDENT_REM);
   const depth = Math.max(Math.min(requestedDepth, maxDepth), nextRow?.depth ?? 0);
   const previousSibling = [previousRow, ...listAncestors(previousRow)].find((node) => node.depth === depth);
   if (nextRow?.depth === depth)
@@ -63,14 +63,14 @@ function findGapTarget(
   return { kind: "between", placement, rowIndex, depth };
 }
 
-/** Where `source` lands when its row is dragged by `offset` pixels. */
+/** Where `source` lands when its row is dragged by `offset`, which is in `rem`. */
 export function findDropTarget(
   outline: Outline,
   rows: OutlineNode[],
   source: OutlineNode,
   offset: { x: number; y: number },
 ): DropTarget | undefined {
-  const position = rows.indexOf(source) + offset.y / ROW_HEIGHT_PX;
+  const position = rows.indexOf(source) + offset.y / ROW_HEIGHT_REM;
   const hoveredIndex = Math.round(position);
   const hoveredRow = rows[hoveredIndex];
   const isInside =

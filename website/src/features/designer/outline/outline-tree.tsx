@@ -7,8 +7,9 @@ import { getDisplayTitle } from "../question-text";
 import { useDesigner } from "../state/designer-context";
 import { getSelectedId } from "../state/designer-store";
 import { useDraftReview } from "../state/draft-review";
+import { useRemSize } from "../use-rem-size";
 import { getRowElementId, MemoizedOutlineRow } from "./outline-row";
-import { INDENT_PX, ROW_HEIGHT_PX, TREE_ELEMENT_ID } from "./outline-rows";
+import { INDENT_REM, ROW_HEIGHT_REM, TREE_ELEMENT_ID } from "./outline-rows";
 import classes from "./outline.module.css";
 import { useRowDrag } from "./use-row-drag";
 import { TREE_KEYBOARD_HELP, useTreeKeyboard } from "./use-tree-keyboard";
@@ -25,6 +26,7 @@ interface OutlineTreeProps {
 
 export function OutlineTree({ outline, rows, language, isFiltered }: OutlineTreeProps): ReactNode {
   const treeRef = useRef<HTMLDivElement>(null);
+  const remSizePx = useRemSize();
   const selectedId = useDesigner(getSelectedId);
   const { issuesByQuestionId } = useDraftReview();
   const handleKeyDown = useTreeKeyboard(rows);
@@ -47,7 +49,7 @@ export function OutlineTree({ outline, rows, language, isFiltered }: OutlineTree
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => treeRef.current,
-    estimateSize: () => ROW_HEIGHT_PX,
+    estimateSize: () => ROW_HEIGHT_REM * remSizePx,
     overscan: OVERSCAN_ROW_COUNT,
     rangeExtractor: listMountedIndexes,
   });
@@ -94,7 +96,7 @@ export function OutlineTree({ outline, rows, language, isFiltered }: OutlineTree
         aria-description={TREE_KEYBOARD_HELP}
         aria-activedescendant={selectedElementId}
         className={classes.tree}
-        style={{ "--row-height": `${ROW_HEIGHT_PX}px`, "--indent": `${INDENT_PX}px` }}
+        style={{ "--row-height": `${ROW_HEIGHT_REM}rem`, "--indent": `${INDENT_REM}rem` }}
         onKeyDown={handleKeyDown}
       >
         <div style={{ position: "relative", height: virtualizer.getTotalSize() }}>
@@ -102,7 +104,10 @@ export function OutlineTree({ outline, rows, language, isFiltered }: OutlineTree
           {dropTarget?.kind === "between" && (
             <div
               className={classes.dropLine}
-              style={{ top: dropTarget.rowIndex * ROW_HEIGHT_PX, left: dropTarget.depth * INDENT_PX }}
+              style={{
+                top: `${dropTarget.rowIndex * ROW_HEIGHT_REM}rem`,
+                left: `${dropTarget.depth * INDENT_REM}rem`,
+              }}
             />
           )}
         </div>

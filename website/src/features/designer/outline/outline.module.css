@@ -64,7 +64,7 @@
   flex: none;
   place-items: center;
   align-self: stretch;
-  width: 18px;
+  width: 1.125rem;
   margin-inline-end: -4px;
   color: var(--cf-outline);
   cursor: grab;
@@ -75,8 +75,8 @@
   display: grid;
   flex: none;
   place-items: center;
-  width: 24px;
-  height: 24px;
+  width: 1.5rem;
+  height: 1.5rem;
   border-radius: 8px;
   background: var(--cf-neutral-container);
   color: var(--cf-neutral);
@@ -116,8 +116,8 @@
 .chevron {
   display: grid;
   place-items: center;
-  width: 28px;
-  height: 28px;
+  width: 1.75rem;
+  height: 1.75rem;
   margin-inline: -6px -9px;
 }
 
@@ -137,7 +137,7 @@
 
 .dragPreview {
   width: fit-content;
-  max-width: 200px;
+  max-width: 12.5rem;
   margin-inline-start: 72px;
   padding: 5px 12px;
   border: 1px solid var(--cf-brand);
@@ -152,7 +152,7 @@
   flex: none;
   align-items: center;
   gap: 8px;
-  height: 34px;
+  height: 2.125rem;
   margin: 0 12px 4px;
   padding-inline: 8px;
   border: 1px solid transparent;

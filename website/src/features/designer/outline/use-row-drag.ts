@@ -9,6 +9,7 @@ import {
 import { useState } from "react";
 import type { Outline, OutlineNode } from "../edits/outline";
 import { useQuestionActions } from "../use-question-actions";
+import { useRemSize } from "../use-rem-size";
 import { findDropTarget, type DropTarget } from "./outline-rows";
 
 const MOUSE_OPTIONS = { activationConstraint: { distance: 5 } };
@@ -34,19 +35,24 @@ interface RowDrag {
 /** Rows have one height, so the target comes from the drag's offset and unmounted rows need no measuring. */
 export function useRowDrag(outline: Outline, rows: OutlineNode[]): RowDrag {
   const { moveQuestion } = useQuestionActions();
+  const remSizePx = useRemSize();
   const sensors = useSensors(useSensor(MouseSensor, MOUSE_OPTIONS), useSensor(TouchSensor, TOUCH_OPTIONS));
   const [drag, setDrag] = useState<{ id: string; offset: DragMoveEvent["delta"] }>();
   const draggedNode = drag && outline.nodesById.get(drag.id);
 
+  function findTarget({ x, y }: DragMoveEvent["delta"]): DropTarget | undefined {
+    return draggedNode && findDropTarget(outline, rows, draggedNode, { x: x / remSizePx, y: y / remSizePx });
+  }
+
   function handleDrop({ delta }: DragMoveEvent): void {
-    const target = draggedNode && findDropTarget(outline, rows, draggedNode, delta);
+    const target = findTarget(delta);
     setDrag(undefined);
-    if (target) moveQuestion(draggedNode.question.id, target.placement);
+    if (draggedNode && target) moveQuestion(draggedNode.question.id, target.placement);
   }
 
   return {
     draggedNode,
-    dropTarget: draggedNode && findDropTarget(outline, rows, draggedNode, drag.offset),
+    dropTarget: drag && findTarget(drag.offset),
     contextProps: {
       sensors,
       autoScroll: AUTO_SCROLL_OPTIONS,

@@ -28,7 +28,7 @@
   min-height: 48px;
   padding-inline: 14px;
   border: 1px solid color-mix(in srgb, currentColor 14%, transparent);
-  border-radius: 24px;
+  border-radius: 1.5rem;
   background: color-mix(in srgb, currentColor 6%, transparent);
   font-size: 0.875rem;
   font-weight: 600;

@@ -60,16 +60,16 @@ export function GeopointQuestion({ value, isReadOnly, ariaProps, onChange }: Que
       <GpsNotice status={gps.status} />
       {!isReadOnly && (
         <Group gap={8}>
-          <FormButton flex="1 1 120px" icon={IoLocateOutline} onClick={gps.requestFix}>
+          <FormButton flex="1 1 7.5rem" icon={IoLocateOutline} onClick={gps.requestFix}>
             {t("location.useGps")}
           </FormButton>
           {surveyMap?.hasAddressSearch && (
-            <FormButton flex="1 1 120px" icon={IoSearch} {...getToggleProps("address")}>
+            <FormButton flex="1 1 7.5rem" icon={IoSearch} {...getToggleProps("address")}>
               {t("location.address")}
             </FormButton>
           )}
           <FormButton
-            flex="1 1 180px"
+            flex="1 1 11.25rem"
             variant="subtle"
             icon={IoKeypadOutline}
             {...getToggleProps("coordinates")}

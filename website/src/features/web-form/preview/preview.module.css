@@ -19,7 +19,7 @@
   display: flex;
   flex: 1;
   min-width: 0;
-  max-width: 390px;
+  max-width: 24.375rem;
   border: 1px solid var(--cf-control-border);
   border-radius: var(--mantine-radius-xl);
   background: var(--cf-background);

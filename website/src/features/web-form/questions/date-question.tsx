@@ -40,7 +40,7 @@ export function DateQuestion(props: QuestionInputProps): ReactNode {
           {...ariaProps}
           {...validityProps}
           className={controls.field}
-          style={{ flex: isDatetime ? "1 1 240px" : "1 1 160px" }}
+          style={{ flex: isDatetime ? "1 1 15rem" : "1 1 10rem" }}
           type={type}
           max={max}
           readOnly={isReadOnly}

@@ -29,9 +29,9 @@
 
 .mark {
   position: absolute;
-  top: -24px;
-  padding: 1px 10px;
-  border-radius: 10px;
+  top: calc(-14px - 0.625rem);
+  padding: 1px 0.625rem;
+  border-radius: 1rem;
   background: var(--cf-brand);
   color: var(--cf-on-brand);
   font-size: 0.6875rem;
@@ -59,8 +59,8 @@
 
 .required {
   flex: none;
-  padding: 2px 10px;
-  border-radius: 12px;
+  padding: 2px 0.625rem;
+  border-radius: 1rem;
   background: var(--cf-primary-container);
   color: var(--cf-primary);
   font-size: 0.75rem;

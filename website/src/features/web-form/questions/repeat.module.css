@@ -24,9 +24,9 @@
   display: grid;
   flex: none;
   place-items: center;
-  min-width: 32px;
-  height: 32px;
-  border-radius: 16px;
+  min-width: 2rem;
+  height: 2rem;
+  border-radius: 1rem;
   background: var(--cf-primary-container);
   color: var(--cf-primary);
   font-size: 0.875rem;
