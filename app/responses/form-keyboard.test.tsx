@@ -41,3 +41,9 @@ test.each([
 
   expect(screen.UNSAFE_getAllByProps({ mode: "layout" }).at(-1).props.bottomOffset).toBe(expectedOffsetDp);
 });
+
+test("an answer's field offers no autofill", async () => {
+  await renderNewResponse(TWO_PAGE_SURVEY);
+
+  expect(screen.getByLabelText("Site name")).toHaveProp("autoComplete", "off");
+});

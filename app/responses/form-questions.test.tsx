@@ -3,7 +3,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { formatISO } from "date-fns";
 import { buildChoiceList } from "@/dev/demo/survey-builder";
 import { fillField, pressButton, pressControl, renderNewResponse, submitAndSend } from "@/test/render-app";
-import { AREA_SURVEY, groupOnOnePage, ONE_QUESTION_SURVEY, SKIP_LOGIC_SURVEY } from "@/test/surveys";
+import {
+  ARABIC_SURVEY,
+  AREA_SURVEY,
+  groupOnOnePage,
+  ONE_QUESTION_SURVEY,
+  SKIP_LOGIC_SURVEY,
+} from "@/test/surveys";
 
 const SPECIES_CHOICES = buildChoiceList("species", {
   ash: { en: "Ash" },
@@ -254,4 +260,10 @@ test("does not count a hidden question in the progress", async () => {
   await renderOneChoice({ en: "OK" });
 
   expect(screen.getByText("1 of 1")).toBeOnTheScreen();
+});
+
+test("a field on a right-to-left page is aligned to the right", async () => {
+  await renderNewResponse(ARABIC_SURVEY);
+
+  expect(screen.getByLabelText("ما اسم الموقع؟")).toHaveStyle({ textAlign: "right" });
 });

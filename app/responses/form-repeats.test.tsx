@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { fillField, pressButton, renderNewResponse, submitAndSend } from "@/test/render-app";
 import { groupOnOnePage, REPEAT_TABLE_SURVEY } from "@/test/surveys";
@@ -141,4 +141,17 @@ test("reaches the first of 500 rows through the list of all rows", async () => {
   await pressButton(/^Row 1,/);
 
   expect(screen.getByText("Row 1 of 500")).toBeOnTheScreen();
+});
+
+test.each([
+  [120, 1],
+  [350, 0],
+])("a table in a view of %i dp shows %i hints to scroll sideways", async (width, expectedCount) => {
+  await renderNewResponse(REPEAT_TABLE_SURVEY);
+  await pressButton("Add");
+  await pressButton("Done");
+
+  fireEvent(screen.getByTestId("repeat-table"), "layout", { nativeEvent: { layout: { width } } });
+
+  expect(screen.queryAllByText("Swipe sideways for more columns")).toHaveLength(expectedCount);
 });

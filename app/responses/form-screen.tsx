@@ -52,6 +52,7 @@ export function FormScreen({ navigation, route }: ScreenProps<"Form">): ReactNod
               tone="warning"
               title={t(`form.unavailable.${form.status}.title`)}
               message={t(`form.unavailable.${form.status}.message`)}
+              action={{ label: t("form.close"), icon: "close", onPress: () => navigation.goBack() }}
             />
           )}
         </ScreenScrollView>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
 import { CapturePad } from "@/components/quick-capture/capture-pad";
-import { Screen } from "@/components/shared/screen";
+import { Screen, ScreenScrollView } from "@/components/shared/screen";
 import { ScreenHeader } from "@/components/shared/screen-header";
 import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
 import { Text } from "@/components/ui/text";
@@ -20,16 +20,27 @@ export function QuickCaptureScreen({ navigation, route }: ScreenProps<"QuickCapt
 
   function renderContent(): ReactNode {
     if (setup === undefined || !survey) {
-      return isError ? <LocalErrorState onRetry={() => void refetch()} /> : <LoadingState />;
+      return (
+        <ScreenScrollView>
+          {isError ? <LocalErrorState onRetry={() => void refetch()} /> : <LoadingState />}
+        </ScreenScrollView>
+      );
     }
     if (setup === null || !acceptsNewResponses(survey)) {
       return (
-        <StateMessage
-          icon="lock-closed-outline"
-          tone="warning"
-          title={t("quickCapture.unavailable.title")}
-          message={t("quickCapture.unavailable.message")}
-        />
+        <ScreenScrollView>
+          <StateMessage
+            icon="lock-closed-outline"
+            tone="warning"
+            title={t("quickCapture.unavailable.title")}
+            message={t("quickCapture.unavailable.message")}
+            action={{
+              label: t("result.backToSurvey"),
+              icon: "arrow-back",
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        </ScreenScrollView>
       );
     }
     return (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInLeft, FadeInRight } from "react-native-reanimated";
 import { RowHeading } from "@/components/repeat/row-heading";
+import { ScreenScrollView } from "@/components/shared/screen";
 import { StateMessage } from "@/components/shared/state-message";
 import { motion } from "@/constants/design-tokens";
 import { useCompiledSurvey } from "@/contexts/survey-context";
@@ -47,7 +48,13 @@ export function FormPage({ navigation }: { navigation: FormNavigation }): ReactN
   const transition = isMovingForward ? FadeInRight : FadeInLeft;
   if (!page) {
     return (
-      <StateMessage icon="document-outline" title={t("form.empty.title")} message={t("form.empty.message")} />
+      <ScreenScrollView hasBottomBar>
+        <StateMessage
+          icon="document-outline"
+          title={t("form.empty.title")}
+          message={t("form.empty.message")}
+        />
+      </ScreenScrollView>
     );
   }
 

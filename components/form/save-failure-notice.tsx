@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/notice";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppDispatch } from "@/hooks/use-store";
 import { saveDraft } from "@/store/form-thunks";
 
 export function SaveFailureNotice(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  useAnnouncement(t("form.saveFailed.title"));
   return (
     <Notice
       tone="error"

@@ -63,9 +63,6 @@ export function CoordinateSheet({ initialPosition, onSubmit, onClose }: Coordina
 
   return (
     <BottomSheet title={t("location.typeCoordinates")} onClose={onClose}>
-      <Text variant="secondary" isMuted>
-        {t("location.typed.advice")}
-      </Text>
       <TextField
         {...getFieldProps("lat")}
         enterKeyHint="next"
@@ -83,6 +80,10 @@ export function CoordinateSheet({ initialPosition, onSubmit, onClose }: Coordina
         icon="checkmark-circle-outline"
         onPress={submitCoordinates}
       />
+      {/* Last, so that both fields fit above the keyboard of a small phone. */}
+      <Text variant="secondary" isMuted>
+        {t("location.typed.advice")}
+      </Text>
     </BottomSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ContentColumn } from "@/components/shared/screen";
 import { StateMessage } from "@/components/shared/state-message";
 import { Button } from "@/components/ui/button";
@@ -63,12 +63,14 @@ export function ScannerModal({ title, onScan, onTypeCode, onClose }: ScannerModa
       <FullScreenModal title={title} onClose={onClose}>
         <View style={styles.viewfinder}>
           {hasCameraFailed ? (
-            <StateMessage
-              icon="videocam-off-outline"
-              tone="warning"
-              title={t("media.barcode.cameraFailed.title")}
-              message={t("media.barcode.cameraFailed.message")}
-            />
+            <ScrollView contentContainerStyle={styles.failure}>
+              <StateMessage
+                icon="videocam-off-outline"
+                tone="warning"
+                title={t("media.barcode.cameraFailed.title")}
+                message={t("media.barcode.cameraFailed.message")}
+              />
+            </ScrollView>
           ) : (
             <>
               <BarcodeScanner isTorchOn={isTorchOn} onScan={handleScan} onError={handleCameraError} />
@@ -103,6 +105,7 @@ export function ScannerModal({ title, onScan, onTypeCode, onClose }: ScannerModa
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, overflow: "hidden" },
+  failure: { flexGrow: 1 },
   overlay: { pointerEvents: "none" },
   scrim: { flex: 1, backgroundColor: darkColorScheme.scrim },
   frameRow: { height: "40%", maxHeight: 260, flexDirection: "row" },

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { GpsPill } from "@/components/location/gps-pill";
+import { LocationBlockerNotice } from "@/components/location/location-blocker-notice";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
 import { BottomBar, ScreenScrollView } from "@/components/shared/screen";
 import { Grid } from "@/components/ui/grid";
@@ -41,6 +42,9 @@ export function CapturePad({
   const { outbox: outboxCount } = useResponseCounts(surveyKey.surveyId);
   const { data: todayCounts = [] } = useCountTodayByChoiceQuery({ ...surveyKey, questionName });
   const isReady = location.status === "ready";
+  const blocker =
+    location.status === "ready" || location.status === "searching" ? undefined : location.status;
+  const hasBottomBar = feedback !== undefined || blocker === undefined;
 
   useKeepAwake(isFocused);
   useEffect(() => void tracker.requestPermission(), [tracker]);
@@ -53,13 +57,18 @@ export function CapturePad({
 
   return (
     <>
-      <ScreenScrollView hasBottomBar contentStyle={styles.content}>
+      <ScreenScrollView
+        hasBottomBar={hasBottomBar}
+        contentStyle={[styles.content, hasBottomBar && styles.contentAboveBar]}
+      >
         <Row gap="sm" justify="space-between" isWrapping>
           <GpsPill location={location} />
           <View aria-hidden={outboxCount === 0} style={outboxCount === 0 && styles.invisible}>
             <Pill {...STATUS_APPEARANCE.outbox} label={t("responses.count.outbox", { count: outboxCount })} />
           </View>
         </Row>
+        {/* In the scrolling content, because with large text it is taller than a small screen. */}
+        {blocker && <LocationBlockerNotice blocker={blocker} alternative={t("quickCapture.alternative")} />}
         <Grid columnCounts={[3, 2]} minColumnWidthDp={136} gapDp={spacing.md} fillsHeight>
           {choices.map((choice, index) => (
             <CaptureButton
@@ -77,19 +86,22 @@ export function CapturePad({
           ))}
         </Grid>
       </ScreenScrollView>
-      <BottomBar isTransparent contentStyle={styles.status}>
-        {feedback ? (
-          <CaptureToast feedback={feedback} onUndo={undoLastCapture} onOpenDraft={onOpenDraft} />
-        ) : (
-          <CaptureReadiness location={location} />
-        )}
-      </BottomBar>
+      {hasBottomBar && (
+        <BottomBar isTransparent contentStyle={styles.status}>
+          {feedback ? (
+            <CaptureToast feedback={feedback} onUndo={undoLastCapture} onOpenDraft={onOpenDraft} />
+          ) : (
+            <CaptureReadiness location={location} />
+          )}
+        </BottomBar>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md, paddingBottom: 0 },
+  content: { paddingTop: spacing.md },
+  contentAboveBar: { paddingBottom: 0 },
   // Keeps its space, because with large text it takes a second row and would move the buttons after a tap.
   invisible: { opacity: 0 },
   // As tall as a toast or a two-line notice, so that the buttons do not move between taps.

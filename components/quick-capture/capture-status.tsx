@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { LocationBlockerNotice } from "@/components/location/location-blocker-notice";
 import { PoorAccuracyNotice } from "@/components/location/poor-accuracy-notice";
 import { ToastCard } from "@/components/shared/toast-host";
 import { Notice } from "@/components/ui/notice";
@@ -40,7 +39,7 @@ export function CaptureToast({ feedback, onUndo, onOpenDraft }: CaptureToastProp
   return <ToastCard tone={feedback.status === "undone" ? "success" : "error"} message={message} />;
 }
 
-/** Whether a tap will record, and if not, why. */
+/** Whether a tap will record, while location is allowed and switched on. */
 export function CaptureReadiness({ location }: { location: LocationState }): ReactNode {
   const { t } = useTranslation();
   const { hasPoorAccuracy } = useAccuracy();
@@ -55,9 +54,7 @@ export function CaptureReadiness({ location }: { location: LocationState }): Rea
       />
     );
   }
-  if (location.status !== "ready") {
-    return <LocationBlockerNotice blocker={location.status} alternative={t("quickCapture.alternative")} />;
-  }
+  if (location.status !== "ready") return null;
   if (hasPoorAccuracy(location.geopoint))
     return <PoorAccuracyNotice message={t("quickCapture.poorAccuracy")} />;
   return (

@@ -6,7 +6,7 @@ import {
   type QuestionType,
 } from "@cairnfield/form-engine";
 import { findRowErrorText, formatAnswer } from "@cairnfield/form-text";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
@@ -118,17 +118,29 @@ export function RepeatTable({ repeatName, rowIds, rowCount, hint, onOpenRow }: R
     (total, column) => total + getColumnWidth(column),
     INDEX_COLUMN_WIDTH_DP,
   );
+  const tableWidthDp = cellsWidthDp * fontScale + CHEVRON_COLUMN_WIDTH_DP;
+  const [visibleWidthDp, setVisibleWidthDp] = useState(Infinity);
   const headingProps: TextProps = { variant: "secondaryStrong", color: colors.tones.primary.foreground };
 
   return (
     <Panel style={styles.table}>
+      {tableWidthDp > visibleWidthDp && (
+        <Row gap="sm" style={styles.scrollHint}>
+          <Icon name="swap-horizontal" size={18} color={colors.secondaryText} />
+          <Text variant="caption" isMuted>
+            {t("repeat.scrollHint")}
+          </Text>
+        </Row>
+      )}
       <ScrollView
+        testID="repeat-table"
+        onLayout={({ nativeEvent }) => setVisibleWidthDp(nativeEvent.layout.width)}
         horizontal
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
       >
-        <View style={[styles.grow, { width: cellsWidthDp * fontScale + CHEVRON_COLUMN_WIDTH_DP }]}>
+        <View style={[styles.grow, { width: tableWidthDp }]}>
           <View aria-hidden style={[styles.row, { backgroundColor: colors.tones.primary.container }]}>
             <View style={styles.indexCell}>
               <Text {...headingProps}>{t("repeat.indexHeading")}</Text>
@@ -168,6 +180,7 @@ export function RepeatTable({ repeatName, rowIds, rowCount, hint, onOpenRow }: R
 
 const styles = StyleSheet.create({
   table: { gap: 0, padding: 0, overflow: "hidden" },
+  scrollHint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   grow: { flexGrow: 1 },
   row: { minHeight: size.control, flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
   divider: { borderTopWidth: 1 },

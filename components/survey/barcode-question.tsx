@@ -12,11 +12,11 @@ import { IconTile } from "@/components/ui/icon-tile";
 import type { NoticeAction } from "@/components/ui/notice";
 import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useModalFocus } from "@/hooks/use-modal-focus";
 import { usePermission } from "@/hooks/use-permission";
+import { AnswerField } from "./answer-field";
 import type { QuestionInputProps } from "./question-input-props";
 
 function CodePreview({ code, onEdit }: { code: string; onEdit?: () => void }): ReactNode {
@@ -32,7 +32,7 @@ function CodePreview({ code, onEdit }: { code: string; onEdit?: () => void }): R
       </RowContent>
       {onEdit && (
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t("media.barcode.edit")}
           color={colors.secondaryText}
           onPress={onEdit}
@@ -75,10 +75,9 @@ export function BarcodeQuestion({
   return (
     <View style={styles.question}>
       {isTyping && (
-        <TextField
+        <AnswerField
           ref={input}
           label={label}
-          isLabelHidden
           placeholder={t("media.barcode.placeholder")}
           icon="barcode-outline"
           trailing={

@@ -5,9 +5,9 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { useDebounce } from "use-debounce";
 import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { AnswerField } from "./answer-field";
 import type { QuestionInputProps } from "./question-input-props";
 
 // A pointer takes the focus from the field before its press on a key is complete.
@@ -81,16 +81,14 @@ export function NumberQuestion({
   );
 
   return (
-    <TextField
+    <AnswerField
       ref={input}
       label={label}
-      isLabelHidden
       placeholder={
         isReadOnly ? undefined : t(isInteger ? "form.integerPlaceholder" : "form.decimalPlaceholder")
       }
       inputMode={isInteger ? "numeric" : "decimal"}
       autoCorrect={false}
-      enterKeyHint="done"
       value={text}
       onChangeText={onChange}
       onFocusChange={setIsFocused}

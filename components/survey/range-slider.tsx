@@ -1,7 +1,7 @@
 import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Panel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
@@ -35,8 +35,14 @@ export function RangeSlider({
     onSelectIndex(Math.round(position) - 1);
   }
 
-  function moveByStep(indexOffset: -1 | 1): void {
-    onSelectIndex(index === undefined ? 0 : Math.min(Math.max(index + indexOffset, 0), lastIndex));
+  function getAdjacentIndex(indexOffset: -1 | 1): number {
+    return index === undefined ? 0 : Math.min(Math.max(index + indexOffset, 0), lastIndex);
+  }
+
+  function handleStepPress(indexOffset: -1 | 1): void {
+    const newIndex = getAdjacentIndex(indexOffset);
+    onSelectIndex(newIndex);
+    AccessibilityInfo.announceForAccessibility(formatValue(scale.getValue(newIndex)));
   }
 
   function renderStepButton(indexOffset: -1 | 1): ReactNode {
@@ -46,7 +52,7 @@ export function RangeSlider({
         icon={isIncrease ? "add" : "remove"}
         variant="tonal"
         label={`${t(isIncrease ? "form.increase" : "form.decrease")}: ${label}`}
-        onPress={() => moveByStep(indexOffset)}
+        onPress={() => handleStepPress(indexOffset)}
       />
     );
   }
@@ -58,7 +64,6 @@ export function RangeSlider({
       <Row justify={isReadOnly ? "center" : "space-between"}>
         {!isReadOnly && renderStepButton(-1)}
         <Text
-          aria-live="polite"
           variant={value === undefined ? "body" : "figure"}
           color={value === undefined ? colors.secondaryText : colors.tones.primary.foreground}
           isCentered
@@ -78,7 +83,8 @@ export function RangeSlider({
         onAccessibilityAction={
           isReadOnly
             ? undefined
-            : ({ nativeEvent }) => moveByStep(nativeEvent.actionName === "increment" ? 1 : -1)
+            : ({ nativeEvent }) =>
+                onSelectIndex(getAdjacentIndex(nativeEvent.actionName === "increment" ? 1 : -1))
         }
       >
         <View aria-hidden>

@@ -2,7 +2,7 @@ import { hasAppearance } from "@cairnfield/form-engine";
 import { getScalarText } from "@cairnfield/form-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField } from "@/components/ui/text-field";
+import { AnswerField } from "./answer-field";
 import type { QuestionInputProps } from "./question-input-props";
 
 export function TextQuestion({
@@ -15,9 +15,8 @@ export function TextQuestion({
 }: QuestionInputProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <TextField
+    <AnswerField
       label={label}
-      isLabelHidden
       placeholder={isReadOnly ? undefined : t("form.textPlaceholder")}
       value={getScalarText(value)}
       onChangeText={onChange}

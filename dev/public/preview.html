@@ -22,6 +22,11 @@
       * {
         scrollbar-width: none;
       }
+      /* Phones align text by its parent's direction, and browsers by its first letter. */
+      [style*="direction: rtl"] div[dir="auto"]:not([class*="r-textAlign"]) {
+        text-align: -webkit-match-parent;
+        text-align: match-parent;
+      }
       aside {
         display: none;
       }
