@@ -119,6 +119,18 @@ describe("an ArcGIS tile", () => {
     ]);
   });
 
+  test("is enlarged from the level at maxScale when finer levels are only listed", async ({
+    admin,
+    webMapId,
+  }) => {
+    const source = await startCachedArcgisSource({ ...STANDARD_CACHE, lastCachedLevel: 1 });
+    const { id } = await createLayer(admin, webMapId, buildArcgisSource(source));
+
+    await requestTile(admin, id, locatePosition(TOWN_POSITION, 16).tilePath).expect(200);
+
+    expect(source.requests[1].url.pathname).toContain("/tile/1/");
+  });
+
   test("is empty where the cache has no tiles", async ({ admin, webMapId }) => {
     const source = await startCachedArcgisSource(GRID_CACHE);
     const { id } = await createLayer(admin, webMapId, buildArcgisSource(source));

@@ -91,6 +91,24 @@ describe("saving a WMS layer", () => {
 
     expect(parseWmsCapabilities(Buffer.from(capabilities), ["1", "2"]).crsNames).toEqual(["EPSG:27700"]);
   });
+
+  test.for([
+    { label: "UTF-8", encoding: "utf8", name: "Gewässer" },
+    { label: "ISO-8859-1", encoding: "latin1", name: "Gewässer" },
+    { label: "US-ASCII", encoding: "ascii", name: "Gew&#228;sser" },
+    { label: "ISO-8859-1", encoding: "utf8", name: "Gewässer" },
+  ] as const)(
+    "finds the layer $name in $encoding that is declared as $label",
+    ({ label, encoding, name }) => {
+      const capabilities = `<?xml version='1.0' encoding='${label}'?><WMS_Capabilities version="1.3.0"><Capability>
+      <Layer><Name>${name}</Name><CRS>EPSG:3857</CRS></Layer>
+    </Capability></WMS_Capabilities>`;
+
+      const { crsNames } = parseWmsCapabilities(Buffer.from(capabilities, encoding), ["Gewässer"]);
+
+      expect(crsNames).toEqual(["EPSG:3857"]);
+    },
+  );
 });
 
 describe("a WMS tile", () => {
@@ -102,6 +120,15 @@ describe("a WMS tile", () => {
       expect(await measureMarkerError(admin, id, position, zoom)).toBeLessThan(1);
     },
   );
+
+  test("is drawn from a layer whose name has a space", async ({ admin, webMapId }) => {
+    const source = await startWmsSource({ ...TOWN_WMS, layerName: "Main Roads" });
+    const { id } = await createLayer(admin, webMapId, buildWmsSource(source, ["Main Roads"]));
+
+    const reply = await requestTile(admin, id, locatePosition(TOWN_POSITION, 15).tilePath);
+
+    expect(reply.status).toBe(200);
+  });
 
   test("is warped with no gap at its edges", async ({ admin, webMapId }) => {
     const source = await startWmsSource(TOWN_WMS);

@@ -51,18 +51,25 @@ function drawMarker([x, y]: Point, extent: Extent, width: number, height: number
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
+const DEFAULT_LAYER_NAME = "roads";
+const WMS_FORMATS = ["image/jpeg", "image/png"];
+const WMS_EXCEPTION = { body: "<ServiceExceptionReport/>" };
+
 interface WmsOptions {
   version: "1.1.1" | "1.3.0";
   crsName: string;
   /** In `crsName`, easting first. */
   marker: Point;
   isNorthingFirst?: boolean;
+  /** By default, "roads". */
+  layerName?: string;
   /** West, south, east, north. */
   bounds?: number[];
 }
 
-/** The layer `roads` inherits its coordinate system and bounds from two levels up. */
-function createCapabilities({ version, crsName, bounds = [-180, -90, 180, 90] }: WmsOptions): string {
+/** The named layer inherits its coordinate system and bounds from two levels up. */
+function createCapabilities(options: WmsOptions): string {
+  const { version, crsName, layerName = DEFAULT_LAYER_NAME, bounds = [-180, -90, 180, 90] } = options;
   const [west, south, east, north] = bounds;
   const [rootName, inheritedElements] =
     version === "1.3.0"
@@ -80,22 +87,43 @@ function createCapabilities({ version, crsName, bounds = [-180, -90, 180, 90] }:
   const doctype = `<!DOCTYPE ${rootName} SYSTEM "capabilities.dtd" [ <!ELEMENT VendorSpecificCapabilities EMPTY> ]>`;
   return `<?xml version="1.0" encoding="UTF-8"?>${version === "1.1.1" ? doctype : ""}
     <${rootName} version="${version}"><Capability>
-      <Request><GetMap><Format>image/jpeg</Format><Format>image/png</Format></GetMap></Request>
+      <Request><GetMap><Format>${WMS_FORMATS.join("</Format><Format>")}</Format></GetMap></Request>
       <Layer><Title>All</Title>${inheritedElements}
-        <Layer><Title>Transport</Title><Layer><Name>roads</Name><Title>Roads</Title></Layer></Layer>
+        <Layer><Title>Transport</Title><Layer><Name>${layerName}</Name><Title>Roads</Title></Layer></Layer>
       </Layer>
     </Capability></${rootName}>`;
 }
 
+/** As the strictest servers read one: only a literal comma separates values, and "+" is not a space. */
+function readListParameter({ search }: URL, name: string): string[] {
+  const value = new RegExp(`[?&]${name}=([^&]*)`).exec(search)?.[1];
+  return value?.split(",").map(decodeURIComponent) ?? [];
+}
+
+function isValidGetMapRequest(
+  url: URL,
+  { version, crsName, layerName = DEFAULT_LAYER_NAME }: WmsOptions,
+): boolean {
+  const { searchParams } = url;
+  return (
+    searchParams.get("REQUEST") === "GetMap" &&
+    searchParams.get("VERSION") === version &&
+    searchParams.get(version === "1.3.0" ? "CRS" : "SRS") === crsName &&
+    searchParams.has("STYLES") &&
+    WMS_FORMATS.includes(String(searchParams.get("FORMAT"))) &&
+    readListParameter(url, "LAYERS")[0] === layerName &&
+    readListParameter(url, "BBOX").length === 4
+  );
+}
+
 export function startWmsSource(options: WmsOptions): Promise<FakeSource> {
-  const { version, crsName, marker, isNorthingFirst } = options;
-  return startSource(async ({ searchParams }) => {
+  const { marker, isNorthingFirst } = options;
+  return startSource(async (url) => {
+    const { searchParams } = url;
+    if (searchParams.get("SERVICE") !== "WMS") return WMS_EXCEPTION;
     if (searchParams.get("REQUEST") === "GetCapabilities") return { body: createCapabilities(options) };
-    const hasOfferedCrs = searchParams.get(version === "1.3.0" ? "CRS" : "SRS") === crsName;
-    if (!hasOfferedCrs || searchParams.get("VERSION") !== version || !searchParams.has("STYLES")) {
-      return { body: "<ServiceExceptionReport/>" };
-    }
-    const box = String(searchParams.get("BBOX")).split(",").map(Number);
+    if (!isValidGetMapRequest(url, options)) return WMS_EXCEPTION;
+    const box = readListParameter(url, "BBOX").map(Number);
     const [xmin, ymin, xmax, ymax] = isNorthingFirst ? [box[1], box[0], box[3], box[2]] : box;
     const [width, height] = [Number(searchParams.get("WIDTH")), Number(searchParams.get("HEIGHT"))];
     return { body: await drawMarker(marker, { xmin, ymin, xmax, ymax }, width, height) };
@@ -121,11 +149,15 @@ export function startDynamicArcgisSource(marker: Point): Promise<FakeSource> {
   });
 }
 
+const PIXELS_PER_METRE = 96 * 39.37;
+
 interface CacheOptions {
   wkid: number;
   origin: Point;
   tileSize: number;
   resolutions: number[];
+  /** The levels past this one are listed, and have no tiles. By default, every level has. */
+  lastCachedLevel?: number;
   /** In `wkid`. */
   marker: Point;
 }
@@ -135,15 +167,25 @@ export function startCachedArcgisSource({
   origin,
   tileSize,
   resolutions,
+  lastCachedLevel = resolutions.length - 1,
   marker,
 }: CacheOptions): Promise<FakeSource> {
-  const lods = resolutions.map((resolution, level) => ({ level, resolution }));
+  const lods = resolutions.map((resolution, level) => ({
+    level,
+    resolution,
+    scale: resolution * PIXELS_PER_METRE,
+  }));
+  // A service rounds this differently from its levels' scales.
+  const maxScale = Math.ceil(lods[lastCachedLevel].scale);
   const tileInfo = { rows: tileSize, cols: tileSize, origin: { x: origin[0], y: origin[1] }, lods };
   return startSource(async ({ pathname }) => {
     if (pathname === MAP_SERVER_PATH) {
-      return { body: JSON.stringify({ spatialReference: { wkid }, singleFusedMapCache: true, tileInfo }) };
+      return {
+        body: JSON.stringify({ spatialReference: { wkid }, singleFusedMapCache: true, tileInfo, maxScale }),
+      };
     }
     const [level, row, column] = pathname.replace(`${MAP_SERVER_PATH}/tile/`, "").split("/").map(Number);
+    if (level > lastCachedLevel) return { status: 404 };
     const size = resolutions[level] * tileSize;
     const [xmin, ymax] = [origin[0] + column * size, origin[1] - row * size];
     return {

@@ -6,12 +6,14 @@ import {
 } from "../projections/coordinate-system.ts";
 import type { Bounds } from "../projections/schemas.ts";
 import type { ProjectionService } from "../projections/service.ts";
-import type { TileSource } from "../tiles/tile-source.ts";
+import type { ArcgisCacheTileSource, TileSource } from "../tiles/tile-source.ts";
 import { createInvalidSourceError, setQueryParameters, type SourceClient } from "./source-client.ts";
 
 const MAX_TILE_SIZE_PIXELS = 1024;
 const MAX_LEVEL_COUNT = 100;
 const MAX_WKT_LENGTH = 10_000;
+/** A service rounds `maxScale` differently from its levels' scales. */
+const SCALE_TOLERANCE_RATIO = 0.01;
 
 const spatialReferenceSchema = z.object({
   wkid: z.int32().optional(),
@@ -36,6 +38,7 @@ const serviceSchema = z.object({
   singleFusedMapCache: z.boolean().optional(),
   minLOD: z.int().optional(),
   maxLOD: z.int().optional(),
+  maxScale: z.number().nullish(),
   tileInfo: z
     .object({
       rows: tileSizeSchema,
@@ -43,7 +46,7 @@ const serviceSchema = z.object({
       origin: z.object({ x: z.number(), y: z.number() }),
       spatialReference: spatialReferenceSchema.optional(),
       lods: z
-        .array(z.object({ level: z.int(), resolution: z.number().positive() }))
+        .array(z.object({ level: z.int(), resolution: z.number().positive(), scale: z.number().optional() }))
         .min(1)
         .max(MAX_LEVEL_COUNT),
     })
@@ -109,6 +112,15 @@ async function getBounds(
   );
 }
 
+/** `lods` lists the whole tiling scheme, of which a service often caches only a range. */
+function listCachedLevels(service: MapService): ArcgisCacheTileSource["levels"] {
+  const { tileInfo, minLOD = 0, maxLOD = Infinity, maxScale } = service;
+  const finestScale = (maxScale ?? 0) * (1 - SCALE_TOLERANCE_RATIO);
+  return (tileInfo?.lods ?? [])
+    .filter(({ level, scale = Infinity }) => level >= minLOD && level <= maxLOD && scale >= finestScale)
+    .map(({ level, resolution }) => ({ level, resolution }));
+}
+
 /** A cached service is read by its tiles, since many allow nothing else. Any other draws in Web Mercator. */
 export async function inspectArcgisService(
   url: string,
@@ -117,7 +129,7 @@ export async function inspectArcgisService(
 ): Promise<{ tileSource: TileSource; bounds: Bounds | null }> {
   const service = await fetchService(url, sourceClient);
   const bounds = await getBounds(service, projectionService);
-  const { singleFusedMapCache, tileInfo, minLOD = 0, maxLOD = Infinity } = service;
+  const { singleFusedMapCache, tileInfo } = service;
   if (!singleFusedMapCache || !tileInfo) return { tileSource: { type: "arcgis_export", url }, bounds };
 
   const coordinateSystem = await findCoordinateSystem(
@@ -137,7 +149,7 @@ export async function inspectArcgisService(
       origin: [tileInfo.origin.x, tileInfo.origin.y],
       tileWidth: tileInfo.cols,
       tileHeight: tileInfo.rows,
-      levels: tileInfo.lods.filter(({ level }) => level >= minLOD && level <= maxLOD),
+      levels: listCachedLevels(service),
     },
     bounds: limitToUsableBounds(bounds, coordinateSystem),
   };

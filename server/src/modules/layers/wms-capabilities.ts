@@ -1,3 +1,5 @@
+import { isUtf8 } from "node:buffer";
+import { decodeXML } from "entities/decode";
 import { XMLParser } from "fast-xml-parser";
 import { z } from "zod";
 import { normalizeBounds, unwrapEast } from "../projections/geometry.ts";
@@ -83,16 +85,26 @@ function* iterateNamedLayers(elements: unknown[], parent: WmsLayer): Iterable<[s
   }
 }
 
+/** Valid UTF-8 overrides the declaration, which is often a server's default. */
+function decodeDocument(content: Uint8Array): string {
+  const text = new TextDecoder().decode(content);
+  const declaredEncoding = /^<\?xml [^>]*encoding=["']([\w-]+)/.exec(text)?.[1];
+  return isUtf8(content) ? text : new TextDecoder(declaredEncoding).decode(content);
+}
+
 function parseRootElement(content: Uint8Array): z.output<typeof rootElementSchema> | undefined {
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: "",
     removeNSPrefix: true,
     parseTagValue: false,
+    // The parser's own decoder leaves character references, such as &#228;, as they are.
+    processEntities: false,
+    tagValueProcessor: (_name, text) => decodeXML(text),
     isArray: (name) => LIST_ELEMENT_NAMES.includes(name),
   });
   try {
-    const document = documentSchema.parse(parser.parse(new TextDecoder().decode(content)));
+    const document = documentSchema.parse(parser.parse(decodeDocument(content)));
     return document.WMS_Capabilities ?? document.WMT_MS_Capabilities;
   } catch {
     // The parser's message would quote the reply, which can hold credentials.
