@@ -38,7 +38,13 @@ test("does not hide the organization's results when it fails", async ({ admin, g
   expect((await admin.get("/geocode?q=mill")).body).toEqual([LOCAL_RESULT]);
 });
 
-test.for([{ status: 429 }, { body: "<html>" }, { body: '[{"lat":"north"}]' }])(
+test("gives an empty list when it reports no match with status 404", async ({ admin, geocoder }) => {
+  geocoder.createReply = () => ({ status: 404, body: '{"error":"Unable to geocode"}' });
+
+  expect(await admin.get("/geocode?q=mill")).toMatchObject({ status: 200, body: [] });
+});
+
+test.for([{ status: 429 }, { status: 404 }, { body: "<html>" }, { body: '[{"lat":"north"}]' }])(
   "gives an error, not an empty list, when it answers %j",
   async (geocoderReply, { admin, geocoder }) => {
     geocoder.createReply = () => geocoderReply;

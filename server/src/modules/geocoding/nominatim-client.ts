@@ -17,6 +17,9 @@ const placeListSchema = z.array(
   }),
 );
 
+// LocationIQ sends this with status 404, where Nominatim sends an empty list.
+const noMatchReplySchema = z.object({ error: z.literal("Unable to geocode") });
+
 function createGeocoderError(cause: string): ProblemError {
   return new ProblemError("geocoder_unavailable", `geocoder ${cause}`);
 }
@@ -29,8 +32,10 @@ export class NominatimClient {
 
   async searchPlaces(query: string): Promise<GeocodeResult[]> {
     const response = await this.sendSearchRequest(query);
+    const body: unknown = await response.json().catch(() => undefined);
+    if (noMatchReplySchema.validate(body)) return [];
     if (!response.ok) throw createGeocoderError(`answered with status ${response.status}`);
-    const { data: places } = placeListSchema.safeParse(await response.json().catch(() => undefined));
+    const { data: places } = placeListSchema.safeParse(body);
     if (!places) throw createGeocoderError("reply is not a JSON array of places");
     return places.map(({ lat, lon, display_name: label }) => ({ lat, lon, label }));
   }
