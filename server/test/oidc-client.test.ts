@@ -4,7 +4,6 @@ import { OidcClient } from "../src/modules/sso/oidc-client.ts";
 import { PUBLIC_URL } from "./support/fixtures.ts";
 import { LOOPBACK_POLICY } from "./support/loopback-server.ts";
 
-// openid-client skips its own issuer check for this origin, so a provider on loopback cannot test it.
 const ENTRA_ORIGIN = "https://login.microsoftonline.com";
 
 /** The client opens no connection: each request receives a discovery document that names `issuer`. */
@@ -20,10 +19,15 @@ function createOidcClient(issuer: string): OidcClient {
   );
 }
 
-test("refuses Entra ID's multi-tenant issuer", async () => {
-  const oidcClient = createOidcClient(`${ENTRA_ORIGIN}/{tenantid}/v2.0`);
-
-  const discovery = oidcClient.discoverProvider({ issuerUrl: `${ENTRA_ORIGIN}/common/v2.0`, ...DEMO_CLIENT });
+test.for([
+  { issuerUrl: `${ENTRA_ORIGIN}/common/v2.0`, issuer: `${ENTRA_ORIGIN}/{tenantid}/v2.0` },
+  {
+    issuerUrl: `${ENTRA_ORIGIN}/common/v2.0/.well-known/openid-configuration`,
+    issuer: `${ENTRA_ORIGIN}/{tenantid}/v2.0`,
+  },
+  { issuerUrl: "https://login.example.org", issuer: "https://other.example.org" },
+])("refuses $issuerUrl when its document names $issuer", async ({ issuerUrl, issuer }) => {
+  const discovery = createOidcClient(issuer).discoverProvider({ issuerUrl, ...DEMO_CLIENT });
 
   await expect(discovery).rejects.toMatchObject({ code: "sso_provider_unavailable" });
 });

@@ -32,12 +32,22 @@ const test = baseTest.extend<{ email: string }>({
 
 function buildClaimsOverride(claims: object): Configuration {
   return {
+    claims: { email: ["email", ...Object.keys(claims)] },
     findAccount: (_context, email) => ({
       accountId: email,
       claims: () => ({ sub: email, email, ...claims }),
     }),
   };
 }
+
+/** As Okta does for a user who was imported from a directory. */
+const UNVERIFIED_IN_USERINFO: Configuration = {
+  conformIdTokenClaims: false,
+  findAccount: (_context, email) => ({
+    accountId: email,
+    claims: (use) => ({ sub: email, email, email_verified: use === "userinfo" ? false : undefined }),
+  }),
+};
 
 describe("POST /auth/sso/start", () => {
   test("finds no provider for an address with no account", async ({ anonymous, email }) => {
@@ -159,16 +169,18 @@ describe("GET /auth/sso/callback/:orgId", () => {
     expect(reply).toMatchObject(EXPIRED_PAGE_REPLY);
   });
 
-  test.for([{ email_verified: false }, { email_verified: "false" }, { email: undefined }])(
-    "refuses the claims %o",
-    async (claims, { anonymous, admin }) => {
-      await configureProvider(admin, buildClaimsOverride(claims));
+  test.for([
+    { email_verified: false },
+    { email_verified: "false" },
+    { xms_edov: false },
+    { email: undefined },
+  ])("refuses the claims %o", async (claims, { anonymous, admin }) => {
+    await configureProvider(admin, buildClaimsOverride(claims));
 
-      const reply = await anonymous.get(await authenticateAtProvider(anonymous, admin.user.email));
+    const reply = await anonymous.get(await authenticateAtProvider(anonymous, admin.user.email));
 
-      expect(reply.get("Location")).toBe("cairnfield://sso?error=unknown_account");
-    },
-  );
+    expect(reply.get("Location")).toBe("cairnfield://sso?error=unknown_account");
+  });
 
   test.for([
     { claims: { email_verified: false }, expectedCause: "email claim is absent or unverified" },
@@ -212,6 +224,8 @@ describe("GET /auth/sso/callback/:orgId", () => {
       { features: { devInteractions: { enabled: false }, userinfo: { enabled: false } } },
     ],
     ["omits email_verified", buildClaimsOverride({})],
+    ["sends xms_edov true", buildClaimsOverride({ xms_edov: true })],
+    ["has email_verified false only in userinfo", UNVERIFIED_IN_USERINFO],
     ["accepts only client_secret_basic", { clientAuthMethods: ["client_secret_basic"] }],
   ])("returns a code when the provider %s", async ([, overrides], { anonymous, admin }) => {
     await configureProvider(admin, overrides);

@@ -52,6 +52,20 @@ describe("PUT /organization/sso", () => {
     expect((await admin.get("/organization/sso")).body.issuerUrl).toBe(settings.issuerUrl);
   });
 
+  test.for(["/", "/.well-known/openid-configuration"])(
+    "accepts the issuer followed by %s",
+    async (suffix, { admin, anonymous }) => {
+      const { settings } = await startProvider();
+
+      await admin
+        .put("/organization/sso")
+        .send({ ...settings, issuerUrl: settings.issuerUrl + suffix })
+        .expect(200);
+
+      await expect(obtainSsoCode(anonymous, admin.user.email)).resolves.toEqual(expect.any(String));
+    },
+  );
+
   test("refuses a discovery document with no endpoints", async ({ admin }) => {
     const app = express();
     const issuerUrl = getBaseUrl(await startLoopbackServer(app));

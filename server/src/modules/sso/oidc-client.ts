@@ -12,10 +12,16 @@ interface AuthorizationSecrets {
   providerCodeVerifier: string;
 }
 
-// Some providers omit email_verified, and some send it as a string.
+const DISCOVERY_PATH = "/.well-known/openid-configuration";
+
+// Some providers omit the claim, and some send it as a string.
+const verifiedClaimSchema = z.literal([true, "true"]).optional();
+
 const emailClaimsSchema = z.object({
   email: z.email().toLowerCase(),
-  email_verified: z.literal([true, "true"]).optional(),
+  email_verified: verifiedClaimSchema,
+  // Entra ID's optional counterpart: whether the owner of the address's domain is verified.
+  xms_edov: verifiedClaimSchema,
 });
 
 /** Prefers client_secret_post, because Google refuses the URL-encoded credentials of client_secret_basic. */
@@ -28,9 +34,16 @@ function createClientAuthentication(clientSecret: string): oidc.ClientAuth {
   };
 }
 
-/** openid-client exempts Entra ID, whose multi-tenant issuer lets any tenant claim any e-mail address. */
-function assertExactIssuer({ issuer }: oidc.ServerMetadata, issuerUrl: string): void {
-  if (new URL(issuer).href !== new URL(issuerUrl).href) {
+/** `issuerUrl` may be the document's own URL, which is what Entra ID and Keycloak show to an admin. */
+function getDiscoveryUrl(issuerUrl: string): URL {
+  const url = new URL(issuerUrl);
+  if (!url.pathname.endsWith(DISCOVERY_PATH)) url.pathname = url.pathname.replace(/\/?$/, DISCOVERY_PATH);
+  return url;
+}
+
+/** Also refuses Entra ID's multi-tenant issuer, which lets any tenant claim any e-mail address. */
+function assertMatchingIssuer({ issuer }: oidc.ServerMetadata, issuerUrl: string): void {
+  if (getDiscoveryUrl(issuer).href !== getDiscoveryUrl(issuerUrl).href) {
     throw new Error(`discovery document has issuer ${issuer}, expected ${issuerUrl}`);
   }
 }
@@ -43,7 +56,7 @@ function assertValidEndpoints(metadata: oidc.ServerMetadata, allowsPlainHttp: bo
 function createProviderUnavailableError(cause: unknown): ProblemError {
   return new ProblemError(
     "sso_provider_unavailable",
-    "OpenID Connect discovery failed; issuerUrl must be the provider's exact https issuer, on a public or allowed host",
+    "OpenID Connect discovery failed; issuerUrl must be the provider's https issuer or discovery URL, on a public or allowed host",
     { cause },
   );
 }
@@ -81,8 +94,14 @@ export class OidcClient {
     };
     try {
       const authentication = createClientAuthentication(clientSecret);
-      const configuration = await oidc.discovery(new URL(issuerUrl), clientId, {}, authentication, options);
-      assertExactIssuer(configuration.serverMetadata(), issuerUrl);
+      const configuration = await oidc.discovery(
+        getDiscoveryUrl(issuerUrl),
+        clientId,
+        {},
+        authentication,
+        options,
+      );
+      assertMatchingIssuer(configuration.serverMetadata(), issuerUrl);
       assertValidEndpoints(configuration.serverMetadata(), allowsPlainHttp);
       return configuration;
     } catch (error) {
@@ -125,6 +144,7 @@ export class OidcClient {
     const idTokenClaims = tokens.claims();
     if (!idTokenClaims) throw new Error("token response has no id_token");
 
+    // Only as a fallback: Okta's userinfo has email_verified false for users imported from a directory.
     const claims = idTokenClaims.email
       ? idTokenClaims
       : await oidc.fetchUserInfo(configuration, tokens.access_token, idTokenClaims.sub);
