@@ -1,7 +1,7 @@
 import { once } from "node:events";
-import type { RequestListener, ServerResponse } from "node:http";
+import type { IncomingMessage, RequestListener, ServerResponse } from "node:http";
 import { buffer, text } from "node:stream/consumers";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { MissingFileError, storeFile } from "../src/storage/file-storage.ts";
 import { S3Client } from "../src/storage/s3-client.ts";
 import { s3SettingsSchema } from "../src/storage/s3-settings.ts";
@@ -30,6 +30,10 @@ function sendError(response: ServerResponse, status: number, code: string): void
 
 test.each([
   { failure: "status 503", sendFailure: (response: ServerResponse) => sendError(response, 503, "SlowDown") },
+  {
+    failure: "RequestTimeout",
+    sendFailure: (response: ServerResponse) => sendError(response, 400, "RequestTimeout"),
+  },
   { failure: "a broken connection", sendFailure: (response: ServerResponse) => response.destroy() },
 ])("sends the whole content again after $failure", async ({ sendFailure }) => {
   const bodies: string[] = [];
@@ -114,22 +118,44 @@ test("does not report a proxy's 404 page as a missing file", async () => {
   await expect(storage.openFile("file")).rejects.not.toBeInstanceOf(MissingFileError);
 });
 
-test("aborts a multipart upload whose completion has status 200 and an error body", async () => {
-  const requestLines: string[] = [];
-  const bodiesByRequestLine: Record<string, string> = {
-    "POST /media/file?uploads=":
-      "<InitiateMultipartUploadResult><UploadId>7</UploadId></InitiateMultipartUploadResult>",
-    "POST /media/file?uploadId=7": "\n\n<Error><Code>InternalError</Code></Error>",
-  };
-  const storage = await createStorage(async (request, response) => {
-    const requestLine = `${request.method} ${request.url}`;
-    requestLines.push(requestLine);
-    await once(request.resume(), "end");
-    response.setHeader("etag", '"part"').end(bodiesByRequestLine[requestLine]);
+describe("a multipart upload", () => {
+  const CONTENT = Buffer.alloc(MIN_PART_BYTES + 1);
+  const INITIATION = "<InitiateMultipartUploadResult><UploadId>7</UploadId></InitiateMultipartUploadResult>";
+  // Amazon S3 sends status 200 and then whitespace, until it knows the outcome of a completion.
+  const FAILED_COMPLETION = '<?xml version="1.0"?>\n  \n<Error><Code>InternalError</Code></Error>';
+  const COMPLETION =
+    '<?xml version="1.0"?>\n  \n<CompleteMultipartUploadResult><ETag>&quot;1-2&quot;</ETag></CompleteMultipartUploadResult>';
+
+  /** The server answers each completion with the next of `completionBodies`. */
+  async function createMultipartStorage(completionBodies: string[]) {
+    const requests: IncomingMessage[] = [];
+    const storage = await createStorage(async (request, response) => {
+      requests.push(request);
+      await once(request.resume(), "end");
+      if (request.method !== "POST") response.setHeader("etag", '"part"').end();
+      else response.end(request.url?.includes("uploadId") ? completionBodies.shift() : INITIATION);
+    });
+    return { storage, requests };
+  }
+
+  test("sends no chunked request, which Amazon S3 refuses", async () => {
+    const { storage, requests } = await createMultipartStorage([COMPLETION]);
+
+    await storeFile(storage, "file", CONTENT);
+
+    expect(requests.filter(({ headers }) => headers["content-length"] === undefined)).toEqual([]);
   });
 
-  await expect(storeFile(storage, "file", Buffer.alloc(MIN_PART_BYTES + 1))).rejects.toMatchObject({
-    code: "InternalError",
+  test("repeats a completion that has status 200 and an error body", async () => {
+    const { storage } = await createMultipartStorage([FAILED_COMPLETION, COMPLETION]);
+
+    await expect(storeFile(storage, "file", CONTENT)).resolves.toBeUndefined();
   });
-  expect(requestLines.at(-1)).toBe("DELETE /media/file?uploadId=7");
+
+  test("is aborted when every completion fails", async () => {
+    const { storage, requests } = await createMultipartStorage(Array(3).fill(FAILED_COMPLETION));
+
+    await expect(storeFile(storage, "file", CONTENT)).rejects.toMatchObject({ code: "InternalError" });
+    expect(requests.at(-1)).toMatchObject({ method: "DELETE", url: "/media/file?uploadId=7" });
+  });
 });

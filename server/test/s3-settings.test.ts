@@ -53,6 +53,12 @@ test.each(["http://127.0.0.1:9000", "http://[::1]:9000"])("requires S3_PATH_STYL
   expect(() => parseServerConfig(settings)).toThrow("invalid S3_PATH_STYLE:");
 });
 
+test("requires S3_PATH_STYLE for a bucket with a dot in its name", () => {
+  const settings = { ...SERVER_SETTINGS, ...S3_SETTINGS, S3_BUCKET: "media.example.org" };
+
+  expect(() => parseServerConfig(settings)).toThrow("invalid S3_PATH_STYLE:");
+});
+
 test.each([
   ["https://s3.example.org/", "false", "https://media.s3.example.org"],
   ["https://s3.example.org:9000", "true", "https://s3.example.org:9000/media"],

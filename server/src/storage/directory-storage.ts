@@ -5,12 +5,13 @@ import { dirname, join, resolve } from "node:path";
 import type { Readable } from "node:stream";
 import { CommandError } from "../cli/command.ts";
 import { describeError } from "../logger.ts";
+import { DAY_MS } from "../units.ts";
 import { MissingFileError, type ByteRange, type FileStorage, type StagedFile } from "./file-storage.ts";
 
 // Inside the root directory, because a rename is atomic only within one file system.
 export const STAGING_DIRECTORY_NAME = ".staging";
 // Far above the idle timeout of an upload, so that no other process is still writing such a file.
-const MAX_STAGED_FILE_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_STAGED_FILE_AGE_MS = DAY_MS;
 
 /** Flushes a file's content, or a directory's entries, to the disk. */
 async function syncPath(path: string, flags: "r" | "r+"): Promise<void> {

@@ -11,6 +11,8 @@ import { IdleTimeoutError, sendHttpRequest } from "./s3-transport.ts";
 // Below the idle timeout of a client's connection, so that the client gets a reply.
 const DEFAULT_IDLE_TIMEOUT_MS = 20_000;
 const RETRY_DELAYS_MS = [100, 500];
+// Amazon S3 sends RequestTimeout with status 400, and any of these with status 200 when it completes an upload.
+const RETRYABLE_ERROR_CODES = ["InternalError", "RequestTimeout", "ServiceUnavailable", "SlowDown"];
 
 const xmlParser = new XMLParser({
   ignoreDeclaration: true,
@@ -60,8 +62,25 @@ function parseErrorCode(xml: string): string | undefined {
 }
 
 function isRetryable(error: unknown): boolean {
-  if (error instanceof S3ResponseError) return error.status >= 500 || error.status === 429;
-  return !(error instanceof IdleTimeoutError);
+  if (!(error instanceof S3ResponseError)) return !(error instanceof IdleTimeoutError);
+  return error.status >= 500 || error.status === 429 || RETRYABLE_ERROR_CODES.includes(error.code ?? "");
+}
+
+/** Calls `sendAttempt` with the request and its body's headers, again after each retryable failure. */
+async function sendWithRetries<Result>(
+  request: S3Request,
+  sendAttempt: (request: S3Request) => Promise<Result>,
+): Promise<Result> {
+  const headers = { ...request.headers, ...(request.body && (await buildBodyHeaders(request.body))) };
+  for (const delayMs of RETRY_DELAYS_MS) {
+    try {
+      return await sendAttempt({ ...request, headers });
+    } catch (error) {
+      if (!isRetryable(error)) throw error;
+      await sleep(delayMs, undefined, { signal: request.signal });
+    }
+  }
+  return sendAttempt({ ...request, headers });
 }
 
 /** The server refuses a body that does not match its Content-MD5, which the signature covers. */
@@ -88,27 +107,20 @@ export class S3Client {
   }
 
   /** Resolves to a 2xx response, whose body the caller must consume or destroy. */
-  async openResponse(request: S3Request): Promise<IncomingMessage> {
-    const headers = { ...request.headers, ...(request.body && (await buildBodyHeaders(request.body))) };
-    for (const delayMs of RETRY_DELAYS_MS) {
-      try {
-        return await this.sendAttempt({ ...request, headers });
-      } catch (error) {
-        if (!isRetryable(error)) throw error;
-        await sleep(delayMs, undefined, { signal: request.signal });
-      }
-    }
-    return this.sendAttempt({ ...request, headers });
+  openResponse(request: S3Request): Promise<IncomingMessage> {
+    return sendWithRetries(request, (attempt) => this.sendAttempt(attempt));
   }
 
   /** Reads the whole reply. `result` is the content of its XML root element, if it has one. */
-  async sendRequest(request: S3Request): Promise<{ etag: string | undefined; result: unknown }> {
-    const response = await this.openResponse(request);
-    const xml = await text(response);
-    // CompleteMultipartUpload sends status 200 before it knows the outcome.
-    const errorCode = parseErrorCode(xml);
-    if (errorCode !== undefined) throw new S3ResponseError(request.method, 200, errorCode);
-    return { etag: response.headers.etag, result: parseRootContent(xml) };
+  sendRequest(request: S3Request): Promise<{ etag: string | undefined; result: unknown }> {
+    return sendWithRetries(request, async (attempt) => {
+      const response = await this.sendAttempt(attempt);
+      const xml = await text(response);
+      // CompleteMultipartUpload sends status 200 before it knows the outcome.
+      const errorCode = parseErrorCode(xml);
+      if (errorCode !== undefined) throw new S3ResponseError(request.method, 200, errorCode);
+      return { etag: response.headers.etag, result: parseRootContent(xml) };
+    });
   }
 
   private async sendAttempt(request: S3Request): Promise<IncomingMessage> {

@@ -32,7 +32,15 @@ export const s3SettingsSchema = z
   .refine((settings) => settings.S3_PATH_STYLE || !hasIpAddress(settings.S3_ENDPOINT), {
     path: ["S3_PATH_STYLE"],
     error: "expected true, because an IP address cannot have the bucket as a subdomain",
-  });
+  })
+  .refine(
+    ({ S3_PATH_STYLE, S3_ENDPOINT, S3_BUCKET }) =>
+      S3_PATH_STYLE || !(S3_ENDPOINT.startsWith("https:") && S3_BUCKET.includes(".")),
+    {
+      path: ["S3_PATH_STYLE"],
+      error: "expected true, because a wildcard certificate does not cover an S3_BUCKET with a dot",
+    },
+  );
 
 export type S3Settings = z.output<typeof s3SettingsSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { describeError } from "../logger.ts";
+import { MINUTE_MS } from "../units.ts";
 import type { RequestBody, S3Client } from "./s3-client.ts";
 import type { SpoolFile } from "./spool-file.ts";
 
@@ -7,7 +8,7 @@ import type { SpoolFile } from "./spool-file.ts";
 export const MIN_PART_BYTES = 32 * 1024 * 1024;
 const MAX_PART_COUNT = 10_000;
 // A server may send nothing while it joins the parts.
-const COMPLETION_IDLE_TIMEOUT_MS = 10 * 60 * 1000;
+const COMPLETION_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const initiationSchema = z.object({ UploadId: z.string() });
 const completionSchema = z.object({ ETag: z.string() });
