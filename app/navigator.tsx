@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 import { useColors } from "@/contexts/theme-context";
 import { useIncomingLinks } from "@/hooks/use-incoming-links";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
@@ -23,8 +24,15 @@ import { SurveyHomeScreen } from "./surveys/survey-home-screen";
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // By default iOS 26 goes back on a swipe anywhere, which competes with sliders, tables and the map.
+  fullScreenGestureEnabled: false,
+};
+
 export function Navigator(): ReactNode {
   const { isDark, primary, background, text, border } = useColors();
+  const animation = useReducedMotion() ? "fade" : "default";
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<RouteParams>();
   const accountId = useAppSelector((state) => state.auth.account?.id);
@@ -56,7 +64,7 @@ export function Navigator(): ReactNode {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         {accountId === undefined ? (
           <Stack.Group>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
