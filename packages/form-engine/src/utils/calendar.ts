@@ -4,7 +4,8 @@
 const MS_PER_DAY = 86_400_000;
 const MS_PER_MINUTE = 60_000;
 
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+// Hermes reads month 13 as January of the next year, where other engines refuse it.
+const DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-\d{2}$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:\.\d{1,9})?))?$/;
 const DATETIME_PATTERN = /^([\d-]{10})T([\d:.]{5,18})(?:Z|([+-])([01]\d|2[0-3]):([0-5]\d))$/;
 
