@@ -24,6 +24,7 @@ export interface TileStore {
 /** The layout that react-native-maps expects of a tile cache directory, with no file extension. */
 export const TILE_PATH_TEMPLATE = "/{z}/{x}/{y}";
 
+// `withoutTileBackup` in `app.config.ts` names this directory too.
 const DIRECTORY_NAME = "tiles";
 const TEMPORARY_FILE_NAME = "incoming.tmp";
 
