@@ -13,7 +13,7 @@ import { HealthService } from "./modules/health/service.ts";
 import { OrganizationService } from "./modules/organizations/service.ts";
 import { PasswordLinkService } from "./modules/password-links/service.ts";
 import { PublicSurveyService } from "./modules/public-surveys/service.ts";
-import { AddressRateLimiter } from "./modules/rate-limits/address-rate-limiter.ts";
+import { IpRateLimiter } from "./modules/rate-limits/ip-rate-limiter.ts";
 import { ResponseService } from "./modules/responses/service.ts";
 import { SubmissionService } from "./modules/responses/submission-service.ts";
 import { SsoLoginService } from "./modules/sso/login-service.ts";
@@ -30,7 +30,7 @@ import { StorageGuard } from "./storage/storage-guard.ts";
 import { WEBSITE_SSO_PATH } from "./website/paths.ts";
 
 export interface Services extends MapServices, DataServices {
-  addressRateLimiter: AddressRateLimiter;
+  ipRateLimiter: IpRateLimiter;
   attachmentService: AttachmentService;
   authService: AuthService;
   draftService: DraftService;
@@ -57,7 +57,7 @@ export function createServices(baseDependencies: ServiceDependencies): Services 
   const dependencies = { ...baseDependencies, storage: new StorageGuard(baseDependencies.storage) };
   const { config, pool, storage, clock, logger, outboundPolicy, ssoRedirectUris, websiteUrls } = dependencies;
   const database = createDatabase(pool);
-  const addressRateLimiter = new AddressRateLimiter(pool);
+  const ipRateLimiter = new IpRateLimiter(pool);
   const authService = new AuthService(database, clock, new LoginRateLimiter(pool));
   const draftService = new DraftService(database, clock);
   const versionService = new VersionService(database);
@@ -69,7 +69,7 @@ export function createServices(baseDependencies: ServiceDependencies): Services 
   return {
     ...mapServices,
     ...createDataServices({ ...dependencies, ...mapServices, database, outboundClient }),
-    addressRateLimiter,
+    ipRateLimiter,
     attachmentService: new AttachmentService(database, clock, storage),
     authService,
     draftService,
@@ -82,21 +82,16 @@ export function createServices(baseDependencies: ServiceDependencies): Services 
       clock,
       authService,
       memberService,
-      addressRateLimiter,
+      ipRateLimiter,
       config.PUBLIC_URL,
     ),
-    publicSurveyService: new PublicSurveyService(database, addressRateLimiter, surveyMapService),
+    publicSurveyService: new PublicSurveyService(database, ipRateLimiter, surveyMapService),
     responseService: new ResponseService(database, clock),
     sessionCookie: new SessionCookie(config.PUBLIC_URL, websiteUrls),
-    ssoLoginService: new SsoLoginService(
-      database,
-      clock,
-      logger,
-      oidcClient,
-      authService,
-      addressRateLimiter,
-      [...ssoRedirectUris, ...websiteUrls.map((url) => url + WEBSITE_SSO_PATH)],
-    ),
+    ssoLoginService: new SsoLoginService(database, clock, logger, oidcClient, authService, ipRateLimiter, [
+      ...ssoRedirectUris,
+      ...websiteUrls.map((url) => url + WEBSITE_SSO_PATH),
+    ]),
     ssoSettingsService: new SsoSettingsService(database, oidcClient),
     submissionService: new SubmissionService(database, clock),
     surveyOverviewService: new SurveyOverviewService(database, clock, config.PUBLIC_URL),

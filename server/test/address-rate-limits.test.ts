@@ -1,7 +1,7 @@
 import type { Agent } from "supertest";
 import { afterEach, describe, expect, vi } from "vitest";
 import { attachmentFiles } from "../src/db/schema/attachments.ts";
-import { AddressRateLimiter } from "../src/modules/rate-limits/address-rate-limiter.ts";
+import { IpRateLimiter } from "../src/modules/rate-limits/ip-rate-limiter.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildNewUser, buildSubmission, PASSWORD } from "./support/factories.ts";
 import { MINUTE_MS } from "./support/fake-clock.ts";
@@ -15,8 +15,8 @@ const UNKNOWN_CODE = "2222222222";
 const RATE_LIMITED_REPLY = { status: 429, body: { code: "rate_limited" } };
 
 /** `rateLimiter` is a second instance, so what it records reaches the server only through PostgreSQL. */
-const test = baseTest.extend<{ rateLimiter: AddressRateLimiter; memberEmails: string[] }>({
-  rateLimiter: ({ pool }, provide) => provide(new AddressRateLimiter(pool)),
+const test = baseTest.extend<{ rateLimiter: IpRateLimiter; memberEmails: string[] }>({
+  rateLimiter: ({ pool }, provide) => provide(new IpRateLimiter(pool)),
   memberEmails: async ({ admin }, provide) => {
     const emails = Array.from({ length: PHONE_COUNT }, (_, index) => `member${index}@north.example`);
     await Promise.all(emails.map((email) => admin.post("/users").send(buildNewUser({ email })).expect(201)));

@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
 import { passwordLinks } from "../src/db/schema/accounts.ts";
-import { AddressRateLimiter } from "../src/modules/rate-limits/address-rate-limiter.ts";
+import { IpRateLimiter } from "../src/modules/rate-limits/ip-rate-limiter.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { PUBLIC_URL, test as baseTest } from "./support/fixtures.ts";
 import { countByStatus, runInParallel } from "./support/requests.ts";
@@ -124,7 +124,7 @@ describe("a password link", () => {
   });
 
   test("is refused after 200 requests from one address", async ({ anonymous, pool, invitationToken }) => {
-    await new AddressRateLimiter(pool).recordRequests("passwordLink", "127.0.0.1", 200);
+    await new IpRateLimiter(pool).recordRequests("passwordLink", "127.0.0.1", 200);
 
     expect((await sendRedemption(anonymous, invitationToken)).status).toBe(429);
   });

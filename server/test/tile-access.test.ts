@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
 import { TOKEN_IDLE_TIMEOUT_MS } from "../src/modules/auth/service.ts";
-import { AddressRateLimiter } from "../src/modules/rate-limits/address-rate-limiter.ts";
+import { IpRateLimiter } from "../src/modules/rate-limits/ip-rate-limiter.ts";
 import { createLayer, createWebMap, requestTile, test } from "./support/web-maps.ts";
 
 describe("a public code", () => {
@@ -31,7 +31,7 @@ describe("a public code", () => {
     pool,
     publicCode,
   }) => {
-    await new AddressRateLimiter(pool).recordRequests("unknownCode", "127.0.0.1", 199);
+    await new IpRateLimiter(pool).recordRequests("unknownCode", "127.0.0.1", 199);
     await requestTile(anonymous, "default").query({ publicCode: "2222222222" }).expect(404);
 
     const reply = await anonymous.get(`/public/${publicCode}`);

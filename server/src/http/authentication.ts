@@ -1,7 +1,7 @@
 import type { Request } from "express";
 import { z } from "zod";
 import type { Session } from "../modules/auth/schemas.ts";
-import type { RateLimitName } from "../modules/rate-limits/address-rate-limiter.ts";
+import type { RateLimitName } from "../modules/rate-limits/ip-rate-limiter.ts";
 import type { User } from "../modules/users/schemas.ts";
 import type { Services } from "../services.ts";
 import { ProblemError } from "./problem.ts";
@@ -79,7 +79,7 @@ export async function identifyCaller<Input, Caller>(
   parseInput: () => Input | Promise<Input>,
   findCaller: FindCaller<Caller>,
 ): Promise<Input & { user: Caller | undefined }> {
-  const { addressRateLimiter, sessionCookie } = services;
+  const { ipRateLimiter, sessionCookie } = services;
   if (hasAuthorizationHeader(request)) {
     const user = await authenticateToken(getToken(request, services), findCaller);
     return { ...(await parseInput()), user };
@@ -88,13 +88,13 @@ export async function identifyCaller<Input, Caller>(
   const cookieToken = sessionCookie.findToken(request);
   const user = cookieToken && (await findCaller(cookieToken));
   if (!user) {
-    await addressRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
+    await ipRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
     return { ...(await parseInput()), user: undefined };
   }
 
   const input = await parseInput();
   if (await isAnonymous(input, services)) {
-    await addressRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
+    await ipRateLimiter.recordRequests(anonymousRateLimit, getIpAddress(request));
     return { ...input, user: undefined };
   }
   sessionCookie.assertOrigin(request);

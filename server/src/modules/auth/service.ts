@@ -1,6 +1,7 @@
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
+import { DAY_MS, HOUR_MS } from "../../units.ts";
 import { deleteUserLink } from "../password-links/queries.ts";
 import { updateUser } from "../users/queries.ts";
 import type { User } from "../users/schemas.ts";
@@ -19,9 +20,9 @@ import {
 import type { Credentials, PasswordChange, Session } from "./schemas.ts";
 import { generateSecret, hashSecret } from "./secrets.ts";
 
-export const TOKEN_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
+export const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // lastUsedAt is written at most this often, so that most requests authenticate with one read.
-const LAST_USED_RESOLUTION_MS = 60 * 60 * 1000;
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
 export class AuthService {
   private readonly findToken: FindToken;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineImportRoute } from "../../http/file-route.ts";
+import { defineImportRoute } from "../../http/import-route.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import { defaultLayerSchema, layerSchema, layerUpdateSchema, newLayerSchema } from "./schemas.ts";

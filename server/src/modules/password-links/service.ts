@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
+import { DAY_MS } from "../../units.ts";
 import { SET_PASSWORD_PATH } from "../../website/paths.ts";
 import { hashPassword } from "../auth/passwords.ts";
 import { deleteUserTokens } from "../auth/queries.ts";
 import type { Session } from "../auth/schemas.ts";
 import { generateSecret, hashSecret } from "../auth/secrets.ts";
 import type { AuthService } from "../auth/service.ts";
-import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
+import type { IpRateLimiter } from "../rate-limits/ip-rate-limiter.ts";
 import type { MemberService } from "../users/member-service.ts";
 import { insertUser, updateUser } from "../users/queries.ts";
 import type { User } from "../users/schemas.ts";
@@ -21,7 +22,7 @@ import type {
   PasswordLinkRedemption,
 } from "./schemas.ts";
 
-const LINK_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const LINK_LIFETIME_MS = 7 * DAY_MS;
 
 function createInvalidLinkError(): ProblemError {
   return new ProblemError("password_link_invalid", "body.token is unknown, used, replaced or expired");
@@ -34,7 +35,7 @@ export class PasswordLinkService {
     private readonly clock: Clock,
     private readonly authService: AuthService,
     private readonly memberService: MemberService,
-    private readonly rateLimiter: AddressRateLimiter,
+    private readonly rateLimiter: IpRateLimiter,
     private readonly publicUrl: string,
   ) {}
 

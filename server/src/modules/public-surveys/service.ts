@@ -1,6 +1,6 @@
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
-import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
+import type { IpRateLimiter } from "../rate-limits/ip-rate-limiter.ts";
 import { createSurveyClosedError, createUnknownCodeError } from "../surveys/errors.ts";
 import { parsePublicCode } from "../surveys/public-code.ts";
 import { findVersionDefinition } from "../surveys/queries.ts";
@@ -22,7 +22,7 @@ function toMapViewer({ orgId, webMapId }: PublicSurveyRow): PublicMapViewer {
 export class PublicSurveyService {
   constructor(
     private readonly database: Database,
-    private readonly rateLimiter: AddressRateLimiter,
+    private readonly rateLimiter: IpRateLimiter,
     private readonly surveyMapService: SurveyMapService,
   ) {}
 

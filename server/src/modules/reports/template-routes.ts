@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { defineDownloadRoute, defineImportRoute } from "../../http/file-route.ts";
+import { defineDownloadRoute } from "../../http/file-route.ts";
+import { defineImportRoute } from "../../http/import-route.ts";
 import type { ProblemCode } from "../../http/problem.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema, idSchema } from "../../http/schemas.ts";

@@ -1,7 +1,7 @@
 import type { BoundingBox } from "../datasets/schemas.ts";
+import { TILE_SIZE_PIXELS } from "../tiles/tile-grid.ts";
 
-const TILE_SIZE_PX = 256;
-const MIN_CELL_SIZE_PX = 8;
+const MIN_CELL_SIZE_PIXELS = 8;
 const MAX_CELL_COUNT = 10_000;
 
 export const MAX_MERCATOR_LATITUDE = 85.06;
@@ -18,7 +18,7 @@ function getMercatorY(latitude: number): number {
 export function getCellSizeRadians({ west, south, east, north }: BoundingBox, zoom: number): number {
   const width = ((east - west + (west > east ? 360 : 0)) * Math.PI) / 180;
   const height = getMercatorY(north) - getMercatorY(south);
-  let cellSize = (2 * Math.PI * MIN_CELL_SIZE_PX) / (TILE_SIZE_PX * 2 ** zoom);
+  let cellSize = (2 * Math.PI * MIN_CELL_SIZE_PIXELS) / (TILE_SIZE_PIXELS * 2 ** zoom);
   while ((width / cellSize + 1) * (height / cellSize + 1) > MAX_CELL_COUNT) cellSize *= 2;
   return cellSize;
 }

@@ -3,11 +3,12 @@ import type { Logger } from "pino";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { ProblemError } from "../../http/problem.ts";
+import { MINUTE_MS } from "../../units.ts";
 import { findAccountByEmail } from "../auth/queries.ts";
 import type { Session } from "../auth/schemas.ts";
 import { generateSecret, hashSecret } from "../auth/secrets.ts";
 import type { AuthService } from "../auth/service.ts";
-import type { AddressRateLimiter } from "../rate-limits/address-rate-limiter.ts";
+import type { IpRateLimiter } from "../rate-limits/ip-rate-limiter.ts";
 import { findActiveUser } from "../users/queries.ts";
 import { getProviderErrorCode, type OidcClient } from "./oidc-client.ts";
 import {
@@ -20,8 +21,8 @@ import {
 } from "./queries.ts";
 import type { CallbackQuery, SsoCodeExchange, SsoRequest } from "./schemas.ts";
 
-const ATTEMPT_LIFETIME_MS = 15 * 60 * 1000;
-const CODE_LIFETIME_MS = 2 * 60 * 1000;
+const ATTEMPT_LIFETIME_MS = 15 * MINUTE_MS;
+const CODE_LIFETIME_MS = 2 * MINUTE_MS;
 
 /** The `error` parameter of the redirect to the app. */
 type SsoError = "access_denied" | "unknown_account" | "provider_error";
@@ -33,7 +34,7 @@ export class SsoLoginService {
     private readonly logger: Logger,
     private readonly oidcClient: OidcClient,
     private readonly authService: AuthService,
-    private readonly rateLimiter: AddressRateLimiter,
+    private readonly rateLimiter: IpRateLimiter,
     private readonly redirectUris: string[],
   ) {}
 

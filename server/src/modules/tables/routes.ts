@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineImportRoute } from "../../http/file-route.ts";
+import { defineImportRoute } from "../../http/import-route.ts";
 import { parsedTableSchema } from "./schemas.ts";
 
 export const tableRoutes = [

@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import type { EncodedImage } from "../../http/file-route.ts";
-import { BYTES_PER_MEGABYTE } from "../../units.ts";
+import { BYTES_PER_MEGABYTE, DAY_MS } from "../../units.ts";
 import {
   deleteOldestTiles,
   prepareFindCachedTile,
@@ -12,7 +12,7 @@ import {
   type TileKey,
 } from "./queries.ts";
 
-const TILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const TILE_LIFETIME_MS = DAY_MS;
 const MAX_MEMORY_BYTES = 32 * BYTES_PER_MEGABYTE;
 /** Counted for each row, so that empty tiles fill the cache too. */
 const ROW_OVERHEAD_BYTES = 1024;

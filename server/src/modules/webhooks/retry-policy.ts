@@ -1,9 +1,6 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../units.ts";
 import type { DeliveryState } from "./queue-queries.ts";
 import type { SendResult } from "./sender.ts";
-
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** About three days in all, so that an outage over a weekend loses nothing. */
 export const RETRY_DELAYS_MS = [

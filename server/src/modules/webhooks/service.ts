@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { DataDependencies } from "../../data-services.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
+import { DAY_MS } from "../../units.ts";
 import { findSurveyForUpdate, hasSurvey } from "../surveys/queries.ts";
 import {
   countWebhooks,
@@ -17,7 +18,7 @@ import type { NewWebhook, Webhook, WebhookSecret, WebhookUpdate } from "./schema
 import { generateWebhookSecret } from "./signature.ts";
 
 export const MAX_WEBHOOK_COUNT = 10;
-const PREVIOUS_SECRET_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const PREVIOUS_SECRET_LIFETIME_MS = DAY_MS;
 
 export class WebhookService {
   constructor(private readonly dependencies: DataDependencies) {}

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { defineDownloadRoute, defineMultiFileImportRoute } from "../../http/file-route.ts";
+import { defineDownloadRoute } from "../../http/file-route.ts";
+import { defineMultiFileImportRoute } from "../../http/import-route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
 import { versionParamsSchema } from "../versions/schemas.ts";
 import { xlsformConversionSchema } from "./schemas.ts";

@@ -19,7 +19,7 @@ const RATE_LIMITS = {
 export type RateLimitName = keyof typeof RATE_LIMITS;
 
 /** Limits requests that carry no token, by the caller's IP address. */
-export class AddressRateLimiter {
+export class IpRateLimiter {
   private readonly counters: RateLimiterPostgres;
 
   constructor(pool: Pool) {
