@@ -1,5 +1,6 @@
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { buildDefinition } from "@/dev/demo/survey-builder";
+import { BLOCKING_NOTE_SURVEY, ONE_QUESTION_SURVEY } from "@/test/surveys";
 import { DesignerDriver } from "../support/designer-driver";
 import { test } from "./website-fixtures";
 
@@ -51,6 +52,10 @@ test("designer: empty, offline and in conflict", async ({ site, admin, page, cap
   await designer.setLabel("Name of the playground");
   await site.getText("Not saved").waitFor();
   await captureScreen("designer-offline");
+  await page.getByRole("link", { name: "Overview", exact: true }).click();
+  await site.getButton("Stay here").waitFor();
+  await captureScreen("designer-leave-unsaved");
+  await site.pressDialogButton("Stay here");
 
   const draft = await admin.getDraft(surveyId);
   await admin.saveDraft(surveyId, {
@@ -60,4 +65,38 @@ test("designer: empty, offline and in conflict", async ({ site, admin, page, cap
   await page.context().setOffline(false);
   await page.getByRole("radio", { name: /Keep mine/ }).click();
   await captureScreen("designer-conflict");
+});
+
+test("designer: a blocking note and a search", async ({ site, captureScreen }) => {
+  const designer = new DesignerDriver(site);
+  const definition = buildDefinition({ ...BLOCKING_NOTE_SURVEY, title: "Residents' survey" });
+  await designer.openSurvey(await designer.createSurvey(definition));
+  await designer.outline.getByRole("treeitem", { name: /^Nobody can have lived/ }).click();
+  await designer.getField("Message above the note in English").fill("These answers do not agree.");
+  await designer.waitUntilSaved();
+  await captureScreen("designer-blocking-note");
+
+  await designer.showPane("Questions");
+  await site.pressButton("Search questions");
+  await site.fillField("Search questions", "postcode");
+  await site.getText(/^No question matches/).waitFor();
+  await captureScreen("designer-no-match");
+});
+
+test("designer: the dialogs of an unpublished survey", async ({ site, captureScreen }) => {
+  const designer = new DesignerDriver(site);
+  await designer.openSurvey(await designer.createSurvey(buildDefinition(ONE_QUESTION_SURVEY)));
+  await designer.openDialog("Languages");
+  await site.getText("This survey has one language").waitFor();
+  await captureScreen("languages-single");
+  await site.pressDialogButton("Close");
+
+  await designer.openDialog("Versions");
+  await site.getText("Nothing is published yet").waitFor();
+  await captureScreen("versions-empty");
+  await site.pressDialogButton("Close");
+
+  await site.pressButton("Publish version 1");
+  await site.getText("Publish this survey").waitFor();
+  await captureScreen("publish-first");
 });

@@ -31,13 +31,14 @@ test("a short public form", async ({ form, page, captureScreen }) => {
     .getButton(/High Street/)
     .first()
     .waitFor();
+  await form.waitUntilMapLoaded();
   await captureScreen("form-address-search");
   await form
     .getButton(/High Street/)
     .first()
     .click();
   await form.fillField("What could be better?", "More benches near the pond, please.");
-  await page.waitForLoadState("networkidle");
+  await form.waitUntilMapLoaded();
   await captureScreen("form-location");
 });
 

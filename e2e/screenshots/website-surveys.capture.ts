@@ -49,9 +49,19 @@ test("Survey list", async ({ site, page, admin, member, captureScreen }) => {
   await captureScreen("surveys");
   await site.chooseMenuItem("Actions for Road defects", "Delete");
   await captureScreen("surveys-delete");
+  await site.pressDialogButton(/^Delete/);
+  await page.getByRole("radiogroup", { name: "Status" }).getByText("Deleted").click();
+  await captureScreen("surveys-deleted");
+  await site.fillField("Search surveys", "bridges");
+  await captureScreen("surveys-no-match");
+
+  await site.openPage(`/surveys/${await new DesignerDriver(site).createSurvey(ROAD_DEFECTS)}/share`);
+  await captureScreen("share-unpublished");
 
   await site.openPage(`/surveys/${parkId}/share`);
   await captureScreen("share");
+  await site.pressButton("Reset link and code");
+  await captureScreen("share-reset-link");
   await site.openPage(`/surveys/${parkId}/settings`);
   await captureScreen("survey-settings");
   await site.openPage("/surveys/unknown");

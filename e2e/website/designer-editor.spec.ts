@@ -186,6 +186,20 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
+test("a problem does not move the panes", async ({ site, admin }) => {
+  const designer = new DesignerDriver(site);
+  await designer.openSurvey(
+    await admin.publishSurvey({ ...TREE_SURVEY, title: "Street tree inventory" }, {}),
+  );
+  await designer.selectQuestion("Girth");
+  const expectedBox = await designer.editor.boundingBox();
+
+  await designer.setConstraint("${unknown} > 1");
+  await site.getButton("1 problem").waitFor();
+
+  expect(await designer.editor.boundingBox()).toEqual(expectedBox);
+});
+
 test("a blocking note takes its own message", async ({ site, designer, getSavedDraft }) => {
   await designer.addQuestion("Note", "The girth is larger than the height.");
   await site.page.getByRole("checkbox", { name: "Block the form" }).check();

@@ -36,6 +36,14 @@ test("a blank survey starts in the chosen language", async ({ site, admin, page 
   expect(await admin.listSurveys()).toMatchObject([{ title: "Arbres", defaultLang: "fr", version: null }]);
 });
 
+test("a survey with no response shows its last edit", async ({ site, page, publishSurvey }) => {
+  await publishSurvey(ONE_QUESTION_SURVEY);
+
+  await site.openPage("/surveys");
+
+  await expect(page.getByRole("row", { name: "Site visit" })).toContainText(/None yet.*Edited \d/);
+});
+
 test("the list shows a title as text, with its status and access", async ({ site, page, publishSurvey }) => {
   await publishSurvey({ ...ONE_QUESTION_SURVEY, title: MARKUP_TEXT });
 

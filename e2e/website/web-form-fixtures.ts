@@ -76,6 +76,10 @@ export class WebFormDriver extends WebsiteDriver {
     await this.pressButton("Done");
   }
 
+  waitUntilMapLoaded() {
+    return this.page.locator('[role="application"][aria-busy="false"]').waitFor();
+  }
+
   async addStem(diameter: string) {
     await this.pressButton("Add");
     await this.fillField("Diameter", diameter);

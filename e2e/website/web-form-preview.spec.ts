@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { test } from "./designer-fixtures";
+import { test, TREE_SURVEY } from "./designer-fixtures";
 
 function getPreview(page: Page) {
   return page.getByRole("region", { name: "Live preview" });
@@ -64,4 +64,14 @@ test("keeps the last working form while the survey has an error", async ({ desig
 
   await expect(getPreview(page).getByText(/last version that worked/)).toBeVisible();
   await expect(getPreview(page).getByRole("textbox", { name: "Height" })).toBeVisible();
+});
+
+test.describe("a survey with no question", () => {
+  test.use({ definition: { ...TREE_SURVEY, questions: [] } });
+
+  test("asks for one", async ({ designer }) => {
+    await expect(
+      getPreview(designer.site.page).getByText("Add a question, and you can try it here."),
+    ).toBeVisible();
+  });
 });

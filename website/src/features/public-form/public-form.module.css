@@ -52,6 +52,10 @@
   padding: 8px 12px 16px;
 }
 
+.formTop {
+  padding: 16px 20px 0;
+}
+
 .formTop:empty {
   display: none;
 }

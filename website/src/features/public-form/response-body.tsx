@@ -75,7 +75,7 @@ export function ResponseBody({ response, phase, onStartAnother }: ResponseBodyPr
     case "editing":
       return (
         <>
-          <Stack px={20} pt={16} gap="sm" className={classes.formTop}>
+          <Stack gap="sm" className={classes.formTop}>
             {phase.notice && <DraftNotice notice={phase.notice} />}
             <FormProgress />
           </Stack>

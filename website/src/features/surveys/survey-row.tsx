@@ -42,6 +42,12 @@ function describeVersion({ deletedAt, version }: SurveyOverview): string {
   return version === null ? "Not published" : `Version ${version}`;
 }
 
+/** A survey with no response is sorted by its last edit, so that is what its row shows. */
+function describeLastActivity({ lastResponse, updatedAt }: SurveyOverview): string {
+  if (lastResponse) return lastResponse.authorName ?? "Anonymous";
+  return `Edited ${formatDate(updatedAt)}`;
+}
+
 export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
   const status = getSurveyStatus(survey);
   const access = summarizeAccess(survey);
@@ -91,7 +97,7 @@ export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
       </Table.Td>
       <Table.Td visibleFrom="sm">
         {survey.lastResponse ? formatTimeAgo(survey.lastResponse.receivedAt) : "None yet"}
-        {survey.lastResponse && <Caption>{survey.lastResponse.authorName ?? "Anonymous"}</Caption>}
+        <Caption>{describeLastActivity(survey)}</Caption>
       </Table.Td>
       <Table.Td className={classes.actions}>
         <SurveyMenu survey={survey} />

@@ -1,5 +1,5 @@
 import { compileSurvey, type CompiledSurvey, type SurveyDefinition } from "@cairnfield/form-engine";
-import { ActionIcon, Group, SegmentedControl, Title, Tooltip } from "@mantine/core";
+import { ActionIcon, Center, Group, SegmentedControl, Title, Tooltip } from "@mantine/core";
 import { useDebouncedValue, useElementSize } from "@mantine/hooks";
 import { useMemo, useState, type ReactNode } from "react";
 import type { IconType } from "react-icons";
@@ -41,6 +41,23 @@ function compileDraft(definition: SurveyDefinition): CompiledSurvey | undefined 
   } catch {
     return undefined;
   }
+}
+
+function EmptyPreview({ hasQuestions }: { hasQuestions: boolean }): ReactNode {
+  return (
+    <Center flex={1}>
+      <StateMessage
+        icon={hasQuestions ? IoConstructOutline : IoPhonePortraitOutline}
+        tone={hasQuestions ? "warning" : "neutral"}
+        title="Nothing to preview yet"
+        message={
+          hasQuestions
+            ? "Fix the survey’s errors, and the form appears here."
+            : "Add a question, and you can try it here."
+        }
+      />
+    </Center>
+  );
 }
 
 interface FormPreviewProps {
@@ -89,7 +106,7 @@ export function FormPreview({ definition, ...props }: FormPreviewProps): ReactNo
       )}
       <div ref={stageRef} className={classes.stage}>
         <div className={classes.frame} style={device === "Tablet" ? tabletStyle : undefined}>
-          {survey ? (
+          {survey && definition.questions.length > 0 ? (
             <RunningPreview
               key={restartCount}
               {...props}
@@ -97,12 +114,7 @@ export function FormPreview({ definition, ...props }: FormPreviewProps): ReactNo
               startsAtSelection={restartCount === 0}
             />
           ) : (
-            <StateMessage
-              icon={IoConstructOutline}
-              tone="warning"
-              title="Nothing to preview yet"
-              message="Fix the survey’s errors, and the form appears here."
-            />
+            <EmptyPreview hasQuestions={definition.questions.length > 0} />
           )}
         </div>
       </div>

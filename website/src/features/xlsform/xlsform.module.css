@@ -15,14 +15,14 @@
   position: relative;
   flex: 1;
   min-height: 0;
-  padding: 4px 20px 20px;
+  padding: 0.25rem 1.25rem 1.25rem;
   overflow: hidden auto;
   scrollbar-width: thin;
 }
 
 .footer {
   flex: none;
-  padding: 14px 20px;
+  padding: 0.875rem 1.25rem;
   border-top: 1px solid var(--cf-border);
 }
 
@@ -35,7 +35,7 @@
 
 .actions > button {
   height: auto;
-  min-height: 36px;
+  min-height: 2.25rem;
   padding-block: 6px;
 }
 

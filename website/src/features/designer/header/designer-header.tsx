@@ -29,10 +29,8 @@ function DraftStatus({ onShowIssues }: { onShowIssues: () => void }): ReactNode 
   return (
     <>
       <StatusPill status={changeCount > 0 ? "draft" : getSurveyStatus(survey)} />
-      <Text size="sm" c="dimmed">
-        {survey.version === null ? "Not published yet" : publishedText}
-      </Text>
-      {issueCount > 0 && definition.questions.length > 0 && (
+      {/* Both together would wrap the header, and move the panes while an expression is being typed. */}
+      {issueCount > 0 && definition.questions.length > 0 ? (
         <Button
           variant="light"
           color="error"
@@ -44,6 +42,10 @@ function DraftStatus({ onShowIssues }: { onShowIssues: () => void }): ReactNode 
         >
           {formatCount(issueCount, "problem")}
         </Button>
+      ) : (
+        <Text size="sm" c="dimmed">
+          {survey.version === null ? "Not published yet" : publishedText}
+        </Text>
       )}
     </>
   );

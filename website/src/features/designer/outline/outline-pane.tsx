@@ -25,7 +25,7 @@ function SettingsButton(): ReactNode {
       onClick={() => openEditor({ kind: "settings" })}
     >
       <span className={classes.tile}>
-        <IoSettingsOutline size={14} aria-hidden />
+        <IoSettingsOutline aria-hidden />
       </span>
       Title and quick capture
       <span className={classes.marks}>

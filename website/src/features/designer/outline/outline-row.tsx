@@ -85,7 +85,7 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
       </span>
       {!isContainer && (
         <span className={classes.tile} title={kindLabel}>
-          <KindIcon size={14} aria-hidden />
+          <KindIcon aria-hidden />
         </span>
       )}
       <span

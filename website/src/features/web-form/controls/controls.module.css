@@ -2,7 +2,7 @@
   display: block;
   width: 100%;
   min-width: 0;
-  min-height: 56px;
+  min-height: 3.5rem;
   padding: 14px 16px;
   border: 1px solid var(--cf-outline);
   border-radius: var(--mantine-radius-md);
@@ -42,7 +42,7 @@ textarea.field {
 }
 
 textarea.field[data-multiline] {
-  min-height: 112px;
+  min-height: 7rem;
 }
 
 .fieldFrame {
@@ -50,17 +50,17 @@ textarea.field[data-multiline] {
 }
 
 .fieldFrame > .field {
-  padding-inline-end: 56px;
+  padding-inline-end: 3.5rem;
 }
 
 .fieldAction {
   position: absolute;
-  top: 4px;
-  inset-inline-end: 4px;
+  top: 0.25rem;
+  inset-inline-end: 0.25rem;
   display: grid;
   place-items: center;
-  width: 48px;
-  height: 48px;
+  width: 3rem;
+  height: 3rem;
 }
 
 .card {
@@ -94,7 +94,7 @@ textarea.field[data-multiline] {
 
 .error > svg {
   flex: none;
-  margin-top: 2px;
+  height: 1lh;
 }
 
 [dir="rtl"] .directionalIcon {

@@ -1,7 +1,7 @@
 .page {
   display: flex;
   flex-direction: column;
-  gap: 24px;
+  gap: 1.5rem;
   padding: 20px;
   outline: none;
 }

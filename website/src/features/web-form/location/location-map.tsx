@@ -9,6 +9,7 @@ import { IoLocation } from "react-icons/io5";
 import type { Schemas } from "~/api/client";
 import { createMapLayers } from "~/components/map/map-layers";
 import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
+import { useIsLoadingTiles } from "~/features/response-map/use-is-loading-tiles";
 import { useFormHost } from "../state/form-context";
 import classes from "./location.module.css";
 
@@ -70,6 +71,7 @@ export function LocationMap(props: LocationMapProps): ReactNode {
     zoomOut: t("web.location.zoomOut"),
   };
   const { containerRef, map } = useOpenLayersMap({ view, labels });
+  const isLoadingTiles = useIsLoadingTiles(map);
 
   useEffect(
     () => map.setLayers(createMapLayers(surveyMap.layers, publicCode)),
@@ -115,6 +117,7 @@ export function LocationMap(props: LocationMapProps): ReactNode {
       <div
         ref={containerRef}
         className={classes.map}
+        aria-busy={isLoadingTiles}
         // The map pans only once it has the focus, so that a finger can scroll past it. A mouse need not wait.
         onPointerDownCapture={(event) => {
           if (event.pointerType === "mouse") event.currentTarget.focus({ preventScroll: true });

@@ -1,6 +1,6 @@
 .mapFrame {
   position: relative;
-  height: 240px;
+  height: 15rem;
   background: var(--cf-neutral-container);
 }
 

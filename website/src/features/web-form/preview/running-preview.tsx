@@ -1,7 +1,7 @@
 import type { CompiledSurvey } from "@cairnfield/form-engine";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { client, readReply } from "~/api/client";
+import { getSurveyMapQuery } from "~/api/surveys";
 import { FormProvider } from "../state/form-context";
 import { createFormStore } from "../state/form-store";
 import { replaceSurvey } from "../state/replace-survey";
@@ -34,11 +34,7 @@ export function RunningPreview({
   const [store] = useState(() => createFormStore({ survey, language: survey.definition.defaultLang }));
   // The selection that needs no navigation, such as one made by a click in the preview.
   const settledNameRef = useRef(startsAtSelection ? undefined : selectedQuestionName);
-  const { data: surveyMap } = useQuery({
-    queryKey: ["form-preview-map", surveyId],
-    queryFn: () => readReply(client.GET("/surveys/{id}/web-map", { params: { path: { id: surveyId } } })),
-    staleTime: 0,
-  });
+  const { data: surveyMap } = useQuery(getSurveyMapQuery(surveyId));
 
   useEffect(() => {
     const isSettled = survey === store.getState().survey && selectedQuestionName === settledNameRef.current;

@@ -12,7 +12,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 56px;
+  min-height: 3.5rem;
   padding: 10px 14px;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-md);

@@ -191,7 +191,8 @@
   width: 100%;
   height: 48px;
   margin: 0;
-  accent-color: var(--cf-outline);
+  /* The browser draws the track in whichever of light and dark contrasts with this. */
+  accent-color: var(--cf-secondary-text);
   cursor: pointer;
 }
 
