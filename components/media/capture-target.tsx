@@ -50,7 +50,7 @@ export function CaptureTarget({
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator size="large" color={colors.primary} />
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       ) : (
         <Icon name={CAPTURE_ICONS[kind]} size={ICON_SIZE_DP} color={colors.primary} />
       )}

@@ -15,13 +15,13 @@ export function FakeBarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps): 
     >
       <input
         aria-label="Barcode in view"
-        placeholder="Type a code, then press Enter"
+        placeholder="Code, then Enter"
         onKeyDown={({ key, currentTarget }) => {
           if (key === "Enter" && currentTarget.value) onScan(currentTarget.value);
         }}
         style={{
-          width: 240,
-          padding: 12,
+          width: 200,
+          padding: 16,
           border: "1px dashed #ffffff99",
           borderRadius: 14,
           font: "16px system-ui, sans-serif",

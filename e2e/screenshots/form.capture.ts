@@ -2,7 +2,10 @@ import { PARK_FEEDBACK } from "@/dev/demo/park-feedback";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
 import { ARABIC_SURVEY, BLOCKING_NOTE_SURVEY } from "@/test/surveys";
+import { setQueryFault } from "../support/device-faults";
 import { test } from "./fixtures";
+
+const SURVEY_QUERY_PATTERN = /from "surveys" .*"surveys"."id" = \?/;
 
 test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => {
   const { t } = app;
@@ -10,6 +13,10 @@ test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => 
   await openNewResponse(STREET_TREE_INVENTORY);
   await app.getText(t("form.selectOnePlaceholder")).click();
   await captureScreen("form-choice-sheet");
+  await app.fillField(t("form.searchChoices"), "Baobab");
+  await app.getText(t("common.noMatches.title")).waitFor();
+  await captureScreen("form-choice-sheet-no-matches");
+  await app.pressButton(t("common.clearSearch"));
   await page.getByRole("radio").nth(2).click();
   await goToNextPage();
   await captureScreen("form-date");
@@ -76,6 +83,7 @@ test("Form states", async ({ app, page, openNewResponse, captureScreen }) => {
   await app.pressButton(t("form.menu"));
   await app.pressButton(t("form.actions.goToQuestion"));
   await app.pressButton(t("form.submitNow"));
+  await app.getText(t("form.errors.required")).waitFor();
   await captureScreen("form-submit-refused");
 
   await app.setSwitch("Storage full", true);
@@ -132,6 +140,29 @@ test("Blocking note", async ({ app, openNewResponse, captureScreen }) => {
 
 test("Right-to-left labels", async ({ page, openNewResponse, captureScreen }) => {
   await openNewResponse(ARABIC_SURVEY);
+  await page.getByRole("textbox").fill("1204");
   await page.getByRole("radio").first().click();
   await captureScreen("form-right-to-left");
+});
+
+test("Form without questions", async ({ openNewResponse, captureScreen }) => {
+  await openNewResponse({
+    questions: [{ name: "site", type: "text", relevant: "1 = 2", labels: { en: "Site" } }],
+  });
+  await captureScreen("form-empty");
+});
+
+test("Form that does not open", async ({ app, page, openSurveyHome, captureScreen }) => {
+  const { t } = app;
+  await openSurveyHome(PARK_FEEDBACK);
+  await app.getText(t("surveyHome.newResponse.title")).waitFor();
+  await setQueryFault(page, SURVEY_QUERY_PATTERN, "failure");
+  await app.pressButton(t("surveyHome.newResponse.title"));
+  await app.getText(t("form.unavailable.failed.title")).waitFor();
+  await captureScreen("form-unavailable");
+
+  await app.pressButton(t("form.close"));
+  await setQueryFault(page, SURVEY_QUERY_PATTERN, "no_reply");
+  await app.pressButton(t("surveyHome.newResponse.title"));
+  await captureScreen("form-loading");
 });

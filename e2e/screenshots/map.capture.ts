@@ -1,5 +1,6 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
+import { setQueryFault } from "../support/device-faults";
 import { failRequests } from "../support/faults";
 import { test } from "./fixtures";
 
@@ -17,6 +18,7 @@ test("Location question", async ({ app, openNewResponse, captureScreen }) => {
   await app.getText(new RegExp(`^${t("location.gps.ready")}`)).waitFor();
   await captureScreen("location-empty");
   await app.setSwitch("Location denied", true);
+  await app.getText(t("location.blockers.denied.title")).waitFor();
   await captureScreen("location-denied");
   await app.setSwitch("Location denied", false);
   await app.setSwitch("No GPS signal", true);
@@ -50,7 +52,8 @@ test("Map picker", async ({ app, page, openNewResponse, captureScreen }) => {
   await openNewResponse(TREE_LOCATION_SURVEY);
   await app.getText(new RegExp(`^${t("location.gps.ready")}`)).waitFor();
   await app.pressButton(t("location.map"));
-  await app.dragMap(-60, -20);
+  await app.waitForMapTiles();
+  await app.getMap().click({ position: { x: 130, y: 180 } });
   await app.waitForMapTiles();
   await captureScreen("picker");
   await app.pressButton(t("map.layers"));
@@ -77,8 +80,17 @@ test("Map picker", async ({ app, page, openNewResponse, captureScreen }) => {
   await app.searchAddress("zebra crossing");
   await app.getText(t("map.search.noMatches.title")).waitFor();
   await captureScreen("picker-search-empty");
+  await failRequests(page, "**/geocode?*", 500, "internal_error");
+  await app.searchAddress("mill lane");
+  await app.getText(t("map.search.failed")).waitFor();
+  await captureScreen("picker-search-failed");
+  await failRequests(page, "**/tiles/**", 500, "internal_error");
+  await app.searchAddress("52.745, -4.05");
+  await app.getText(t("map.problems.notLoaded.title")).waitFor();
+  await captureScreen("picker-not-loaded");
   await app.setSwitch("Airplane mode", true);
   await app.searchAddress("high st");
+  await app.getText(t("map.search.offline.title")).waitFor();
   await captureScreen("picker-search-offline");
   await app.searchAddress("51.5, -1.5");
   await app.getText(t("map.problems.notSaved.title")).waitFor();
@@ -87,9 +99,11 @@ test("Map picker", async ({ app, page, openNewResponse, captureScreen }) => {
   await app.setSwitch("Map unavailable", true);
   await page.reload();
   await app.openSurvey(TREE_LOCATION_SURVEY.title);
+  await app.getText(t("map.problems.unavailable.title")).waitFor();
   await captureScreen("survey-home-map-unavailable");
   await app.startResponse();
   await app.pressButton(t("location.map"));
+  await app.getText(t("map.picker.alternative")).waitFor();
   await captureScreen("picker-unavailable");
 });
 
@@ -115,6 +129,43 @@ test("Offline areas", async ({ app, page, openSurveyHome, captureScreen }) => {
   await captureScreen("offline-areas-delete");
 });
 
+test("Map of responses that does not open", async ({ app, page, openSurveyHome, captureScreen }) => {
+  const { t } = app;
+  await openSurveyHome(TREE_LOCATION_SURVEY);
+  await app.waitForMapTiles();
+  await app.setSwitch("Airplane mode", true);
+  await app.pressButton(t("map.responses.open"));
+  await app.searchAddress("51.5, -1.5");
+  await app.getText(t("map.problems.notSaved.title")).waitFor();
+  await captureScreen("response-map-offline");
+  await app.pressButton(t("map.close"));
+
+  await setQueryFault(page, /"lat" is not null/, "failure");
+  await app.pressButton(t("map.responses.open"));
+  await app.getText(t("errors.local.title")).waitFor();
+  await captureScreen("response-map-error");
+  await setQueryFault(page, /"lat" is not null/, "no_reply");
+  await app.pressButton(t("common.tryAgain"));
+  await captureScreen("response-map-loading");
+});
+
+test("Quick capture that does not save", async ({ app, admin, openSurveyHome, captureScreen }) => {
+  const { t } = app;
+  const surveyId = await openSurveyHome(ROAD_DEFECTS);
+  await app.pressButton(t("quickCapture.title"));
+  await app.setSwitch("Storage full", true);
+  await app.pressButton(/^Pothole,/);
+  await app.getText(t("quickCapture.feedback.notSaved", { label: "Pothole" })).waitFor();
+  await captureScreen("quick-capture-not-saved");
+  await app.setSwitch("Storage full", false);
+
+  await admin.updateSurvey(surveyId, { isClosed: true });
+  await app.setSwitch("Airplane mode", true);
+  await app.setSwitch("Airplane mode", false);
+  await app.getText(t("quickCapture.unavailable.title")).waitFor();
+  await captureScreen("quick-capture-unavailable");
+});
+
 test("Quick capture and the map of responses", async ({ app, page, openSurveyHome, captureScreen }) => {
   const { t } = app;
   async function captureDefects(position: string, labels: string[]) {
@@ -133,8 +184,10 @@ test("Quick capture and the map of responses", async ({ app, page, openSurveyHom
   await openSurveyHome(ROAD_DEFECTS);
   await app.setSwitch("No GPS signal", true);
   await app.pressButton(t("quickCapture.title"));
+  await app.getText(t("quickCapture.searching")).waitFor();
   await captureScreen("quick-capture-waiting");
   await app.setSwitch("Location denied", true);
+  await app.getText(t("location.blockers.denied.title")).waitFor();
   await captureScreen("quick-capture-denied");
   await app.setSwitch("Location denied", false);
   await app.setSwitch("Poor GPS accuracy", true);

@@ -37,6 +37,7 @@ test("Media questions and their upload", async ({ app, page, captureScreen }) =>
   await captureScreen("media-signature-pad");
   await app.pressButton(t("common.done"));
   await app.setSwitch("Camera denied", true);
+  await app.getText(t("media.cameraOff")).waitFor();
   await captureScreen("media-signed-camera-denied");
   await app.setSwitch("Camera denied", false);
   await app.pressCaptureButton("barcode");
@@ -65,5 +66,6 @@ test("Media questions and their upload", async ({ app, page, captureScreen }) =>
 test("Denied permissions", async ({ app, captureScreen }) => {
   await app.setSwitch("Camera denied", true);
   await app.setSwitch("Microphone denied", true);
+  await app.getText(app.t("media.microphoneOff")).waitFor();
   await captureScreen("media-permissions-denied");
 });
