@@ -27,6 +27,14 @@ describe("submitting", () => {
     expect(await screen.findByText("Response sent")).toBeOnTheScreen();
   });
 
+  test("a form with no visible question has no Submit button", async () => {
+    await renderNewResponse({
+      questions: [{ name: "site", type: "text", relevant: "1 = 2", labels: { en: "Site" } }],
+    });
+
+    expect(screen.queryByRole("button", { name: "Submit" })).not.toBeOnTheScreen();
+  });
+
   test("confirms that an offline response is saved", async () => {
     const { network } = await renderNewResponse();
     await runAndSettle(() => network.setStatus("offline"));

@@ -97,7 +97,7 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
         onOpenMenu={() => openSheet("menu")}
       />
       <FormPage navigation={navigation} />
-      <FormFooter navigation={navigation} onNext={handleNext} onSubmit={handleSubmit} />
+      {navigation.page && <FormFooter navigation={navigation} onNext={handleNext} onSubmit={handleSubmit} />}
       {sheetName && (
         <FormSheet
           name={sheetName}

@@ -48,7 +48,7 @@ export function FormPage({ navigation }: { navigation: FormNavigation }): ReactN
   const transition = isMovingForward ? FadeInRight : FadeInLeft;
   if (!page) {
     return (
-      <ScreenScrollView hasBottomBar>
+      <ScreenScrollView>
         <StateMessage
           icon="document-outline"
           title={t("form.empty.title")}
