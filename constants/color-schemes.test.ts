@@ -18,6 +18,8 @@ describe.each(
     ...tones.flatMap(({ foreground, container }) => [
       [foreground, container],
       [foreground, colors.surface],
+      [foreground, colors.background],
+      [colors.text, container],
       [colors.secondaryText, container],
     ]),
   ];

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import type { Tone } from "@/constants/color-schemes";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 interface StateMessageProps {
   icon?: IconName;
@@ -27,6 +28,7 @@ export function StateMessage({
   message,
   action,
 }: StateMessageProps): ReactNode {
+  useAnnouncement(tone === "error" || tone === "warning" ? `${title}. ${message}` : undefined);
   return (
     <View style={styles.state}>
       {icon ? <IconTile icon={icon} tone={tone} size={88} isRound /> : illustration}
@@ -48,7 +50,7 @@ export function LoadingState(): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.state}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={t("common.loading")} />
+      <ActivityIndicator accessible size="large" color={colors.primary} aria-label={t("common.loading")} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { Button } from "@/components/ui/button";
@@ -12,6 +13,7 @@ import { ContentColumn } from "./screen";
 
 // Clears a screen's bottom bar.
 const BOTTOM_OFFSET_DP = size.control + 3 * spacing.md;
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
 
 interface ToastCardProps {
   tone: "success" | "error";
@@ -61,7 +63,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET_DP} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET_DP}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

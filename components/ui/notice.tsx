@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/color-schemes";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Row, RowContent } from "./row";
@@ -26,9 +27,10 @@ interface NoticeProps {
 
 export function Notice({ tone, icon, title, message, action, secondaryAction }: NoticeProps): ReactNode {
   const { foreground, container } = useColors().tones[tone];
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View style={[styles.notice, { backgroundColor: container }]}>
-      <Row accessible aria-live="polite" style={styles.summary}>
+      <Row accessible style={styles.summary}>
         <Icon name={icon} size={22} color={foreground} />
         <RowContent>
           <Text variant="secondaryStrong" color={foreground}>
