@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 import createClient from "openapi-fetch";
 import { getDemoIdentityProvider } from "@/dev/demo/logins";
 import { queryDatabase } from "@/dev/query-database";
+import type { WebsiteDriver } from "../support/website-driver";
 
 type Schemas = components["schemas"];
 
@@ -45,6 +46,12 @@ export async function insertMembers(adminEmail: string, memberCount: number) {
 
 export function getDevelopmentProvider() {
   return getDemoIdentityProvider(process.env.SERVER_URL);
+}
+
+export async function submitSignIn(visitor: WebsiteDriver, { email, password }: Schemas["Credentials"]) {
+  await visitor.fillField("E-mail", email);
+  await visitor.fillField("Password", password);
+  await visitor.pressButton("Sign in");
 }
 
 export async function signInAtProvider(page: Page, email: string) {
