@@ -45,6 +45,27 @@ test("fills an uploaded template with the matching response", async ({ site, sur
   expect(await site.listAccessibilityViolations()).toEqual([]);
 });
 
+test("reports on the rows that were selected in the table", async ({ site, page, survey }) => {
+  await site.openPage(`${survey.path}/responses`);
+  await page.getByRole("checkbox", { name: "Select elm" }).check();
+  await page.getByRole("link", { name: "Create reports" }).click();
+  await site.getText("1 matching response").waitFor();
+
+  const download = await captureDownload(site, () => site.pressButton("Create reports"));
+
+  expect(await readParagraphs(download)).toContain("elm");
+});
+
+test("reports on every response once the selection is removed", async ({ site, page, survey }) => {
+  await site.openPage(`${survey.path}/responses`);
+  await page.getByRole("checkbox", { name: "Select elm" }).check();
+  await page.getByRole("link", { name: "Create reports" }).click();
+
+  await site.pressButton(/^Remove filter/);
+
+  await expect(site.getText("2 responses")).toBeVisible();
+});
+
 test("lists every issue of a template with a suggestion", async ({ site, survey }) => {
   await site.openPage(`${survey.path}/reports`);
 

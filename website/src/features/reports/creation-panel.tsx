@@ -9,11 +9,13 @@ import { Panel, PanelSection } from "~/components/panel";
 import { downloadWhenReady } from "~/features/exports/export-download";
 import { LabelLanguageField } from "~/features/exports/label-fields";
 import { FilterBar } from "~/features/response-filters/filter-bar";
+import { FilterChip } from "~/features/response-filters/filter-chip";
 import { useResponseFilter } from "~/features/response-filters/use-response-filter";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { describeReportError } from "./report-errors";
 import { KIND_DESCRIPTIONS, STARTER_TEMPLATES, TEMPLATE_KINDS, type TemplateOption } from "./template-kinds";
+import { useReportSelection } from "./use-report-selection";
 
 /** The server's limit. */
 const MAX_BATCH_REPORT_COUNT = 2_000;
@@ -45,7 +47,9 @@ export function CreationPanel({
   onLanguageChange,
 }: CreationPanelProps): ReactNode {
   const { id: surveyId } = useSurvey();
-  const { filter, isFiltered } = useResponseFilter();
+  const { filter: addressFilter, isFiltered } = useResponseFilter();
+  const { selection, clearSelection } = useReportSelection();
+  const filter = selection ?? addressFilter;
   const [chosenId, setChosenId] = useState<string | null>(null);
   const template = templates.find(({ id }) => id === chosenId) ?? templates[0] ?? STARTER_TEMPLATES[0];
   const { data: count, isError } = useQuery(getResponseCountQuery(surveyId, filter));
@@ -73,26 +77,32 @@ export function CreationPanel({
               data={templateGroups}
               value={template.id}
               onChange={setChosenId}
-              flex="2 1 220px"
+              flex="2 1 13.75rem"
             />
             <LabelLanguageField
               languages={dataset.languages}
               value={language}
               onChange={(value) => onLanguageChange(value ?? language)}
-              flex="1 1 160px"
+              flex="1 1 10rem"
             />
           </Group>
-          <FilterBar dataset={dataset} />
+          {selection ? (
+            <Group>
+              <FilterChip subject="Only" value="selected responses" onRemove={clearSelection} />
+            </Group>
+          ) : (
+            <FilterBar dataset={dataset} />
+          )}
           {creation.isError && <Notice tone="error">{describeReportError(creation.error)}</Notice>}
         </Stack>
       </PanelSection>
       <PanelSection>
         <Group justify="space-between" gap="sm">
-          <Stack gap={0} flex="1 1 200px" mih={38} justify="center" role="status">
+          <Stack gap={0} flex="1 1 12.5rem" mih={38} justify="center" role="status">
             <Text size="sm" fw={600}>
               {count === undefined
                 ? pendingCountText
-                : formatCount(count, isFiltered ? "matching response" : "response")}
+                : formatCount(count, isFiltered || selection ? "matching response" : "response")}
             </Text>
             <Text size="xs" c="dimmed">
               {outcome?.text}

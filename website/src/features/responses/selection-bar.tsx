@@ -2,10 +2,12 @@ import { Button, Group, Text } from "@mantine/core";
 import { notifications } from "@mantine/notifications";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { IoArrowUndoOutline, IoTrashOutline } from "react-icons/io5";
+import { IoArrowUndoOutline, IoDocumentTextOutline, IoTrashOutline } from "react-icons/io5";
+import { Link, useLocation } from "react-router";
 import { deleteResponses, restoreResponses } from "~/api/responses";
 import { showToast } from "~/components/toasts";
 import { UNDO_TOAST_DURATION_MS, UndoMessage } from "~/components/undo-message";
+import type { ReportSelection } from "~/features/reports/use-report-selection";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount, formatNumber } from "~/text/quantities";
 import type { RowSelection } from "./use-row-selection";
@@ -33,6 +35,7 @@ interface SelectionBarProps {
 /** The actions on the selected rows. It shows nothing while there are none. */
 export function SelectionBar({ selection, isDeletedView }: SelectionBarProps): ReactNode {
   const { id: surveyId } = useSurvey();
+  const { search } = useLocation();
   const restoration = useMutation({
     mutationFn: (responseIds: string[]) => restoreResponses(surveyId, responseIds),
     onSuccess: (count, responseIds) => {
@@ -54,12 +57,24 @@ export function SelectionBar({ selection, isDeletedView }: SelectionBarProps): R
   if (selection.ids.length === 0) return null;
   return (
     <Group role="group" aria-label="Selection" gap={4} pl="md" pr={8} py={6} bg="var(--cf-tinted-background)">
-      <Text role="status" fz={13} flex={1}>
+      <Text role="status" fz={13} flex="1 1 14rem">
         <b>{formatNumber(selection.ids.length)} selected.</b> Export takes only these.
       </Text>
       <Button variant="subtle" color="neutral" size="xs" px="xs" onClick={selection.clear}>
         Clear
       </Button>
+      {!isDeletedView && (
+        <Button
+          component={Link}
+          to={{ pathname: `/surveys/${surveyId}/reports`, search }}
+          state={{ responseIds: selection.ids } satisfies ReportSelection}
+          variant="default"
+          size="xs"
+          leftSection={<IoDocumentTextOutline size={16} aria-hidden />}
+        >
+          Create reports
+        </Button>
+      )}
       <Button
         variant="light"
         color={action.color}
