@@ -36,6 +36,12 @@ test("opens the native map at the camera", () => {
   );
 });
 
+test("treats a tap on a place label as a tap on the map", () => {
+  mountMap();
+
+  expect(getNativeMapView().props.poiClickEnabled).toBe(false);
+});
+
 test("reports the initial camera when the map is ready", () => {
   const { events } = mountMap();
 

@@ -101,6 +101,8 @@ function InsetMapView(props: MapViewProps): ReactNode {
         showsIndoors={false}
         showsMyLocationButton={false}
         moveOnMarkerPress={false}
+        // Otherwise a tap on a place label of Google's map does not reach `onPress`.
+        poiClickEnabled={false}
         onMapReady={handleMapReady}
         onPress={handlePress}
         onRegionChange={handleRegionChange}
