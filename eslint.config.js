@@ -32,6 +32,29 @@ const SHIPPED_CODE_ZONE = {
   message: "Shipped code must not import development or test code.",
 };
 
+// The compiler's `lib` declares these, but neither Hermes 250829098 nor a polyfill in the bundle provides them.
+const HERMES_MESSAGE = "It is missing or incomplete on a phone, where the app runs on Hermes.";
+const UNSUPPORTED_GLOBALS = [
+  "Atomics",
+  "Buffer",
+  "crypto",
+  "document",
+  "FinalizationRegistry",
+  "localStorage",
+  "SharedArrayBuffer",
+  "WebAssembly",
+];
+const UNSUPPORTED_PROPERTIES = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  { property: "formatRange" },
+  { property: "formatRangeToParts" },
+  // On iOS, `Intl.NumberFormat`'s aborts the process.
+  { property: "formatToParts" },
+  { object: "AbortSignal", property: "abort" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"] },
+];
+
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/migrations/", ".expo/", "packages/api-types/index.d.ts", "test-results/"]),
   expoConfig,
@@ -80,6 +103,20 @@ module.exports = defineConfig([
     files: ["app/**/*.tsx", "components/**/*.tsx"],
     ignores: TEST_FILES,
     extends: [i18next.configs["flat/recommended"]],
+  },
+  {
+    files: ["index.ts", ...APP_DIRECTORIES.map((directory) => `${directory}/**`), "packages/*/src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...UNSUPPORTED_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
+    },
   },
   {
     files: ["lib/{services,api,db}/**", "store/**", "packages/**"],
