@@ -40,12 +40,9 @@ export async function recordScreen(
     await page.screenshot({ ...screenshotOptions, path: `screenshots/${project.name}/${name}.png` });
   }
 
-  let violations = await listViolations(page);
-  if (violations.length > 0) {
-    // Text that began to fade during the first audit has a low contrast only for that moment.
-    await waitUntilIdle(page);
-    const previousViolations = violations;
-    violations = (await listViolations(page)).filter((violation) => previousViolations.includes(violation));
-  }
-  expect.soft(violations, `accessibility violations on screen "${name}"`).toEqual([]);
+  // Polls, because text that fades in or is dimmed during a request has a low contrast only for that time.
+  await expect
+    .configure({ soft: true })
+    .poll(() => listViolations(page), { message: `accessibility violations on screen "${name}"` })
+    .toEqual([]);
 }
