@@ -146,6 +146,17 @@ test("stores the point that the map is dragged to", async ({ form, page }) => {
   expect((await form.submitResponse()).answers.location).toMatchObject({ source: "map", accuracyM: null });
 });
 
+test("stores the point that is clicked on the map, without dragging", async ({ form, page }) => {
+  await form.openSurvey({ questions: [LOCATION] });
+  const map = page.getByRole("application");
+  await map.locator("canvas").first().waitFor();
+
+  await map.click({ position: { x: 100, y: 60 } });
+  await form.getText("Source: map").waitFor();
+
+  expect((await form.submitResponse()).answers.location).toMatchObject({ source: "map", accuracyM: null });
+});
+
 test("stores an address that was searched for", async ({ form, page }) => {
   await form.openSurvey({ questions: [LOCATION] });
   await form.pressButton("Address");
