@@ -142,6 +142,14 @@ export class AdminClient {
     await readReply(this.client.PUT("/responses/{id}", { params, body }));
   }
 
+  async deleteResponse(surveyId: string, responseId: string): Promise<void> {
+    const request = this.client.POST("/surveys/{id}/responses/delete", {
+      params: { path: { id: surveyId } },
+      body: { responseIds: [responseId] },
+    });
+    await readReply(request);
+  }
+
   async listWebMaps(): Promise<Schemas["WebMap"][]> {
     return (await readReply(this.client.GET("/web-maps"))).items;
   }

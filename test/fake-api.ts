@@ -95,6 +95,10 @@ export class FakeApi {
     responses.editResponse(accounts.findUser(ADMIN_LOGIN.email), responseId, edit);
   }
 
+  deleteResponseAsAdmin(responseId: string) {
+    this.server.responses.getResponse(responseId).markDeleted();
+  }
+
   /** In the order of arrival. */
   listStoredResponses() {
     return this.server.responses.listResponses().map((response) => response.getDetail());

@@ -63,13 +63,15 @@ export class FakeResponseStore {
     throw new FakeProblem("not_found", `response ${id} is not visible to user ${user.id}`);
   }
 
-  /** Every response, in the order of arrival. */
+  /** The responses that are not deleted, in the order of arrival. */
   listResponses(): FakeResponse[] {
-    return [...this.responsesById.values()];
+    return [...this.responsesById.values()].filter((response) => !response.isDeleted);
   }
 
   hasOwnResponse(user: Schemas["User"], survey: FakeSurvey): boolean {
-    return this.listResponses().some((response) => response.survey === survey && response.author === user);
+    return [...this.responsesById.values()].some(
+      (response) => response.survey === survey && response.author === user,
+    );
   }
 
   /** Newest first. A cursor is the id of the previous page's last response. */

@@ -17,6 +17,7 @@ export class FakeResponse {
   private readonly replacedRevisionIds = new Set<string>();
   /** True from the first time that no file is missing. */
   private isComplete: boolean;
+  private deletedAt: Date | undefined;
 
   constructor(
     readonly survey: FakeSurvey,
@@ -30,6 +31,15 @@ export class FakeResponse {
     this.revisedAt = this.receivedAt;
     this.revision = buildValidRevision(survey, submission, author);
     this.isComplete = this.revision.attachments.length === 0;
+  }
+
+  get isDeleted(): boolean {
+    return this.deletedAt !== undefined;
+  }
+
+  /** A deleted response is in no list and takes no revision. Replays, its files and reads by id still succeed. */
+  markDeleted(): void {
+    this.deletedAt ??= this.clock.getCurrentTime();
   }
 
   isVisibleTo(user: Schemas["User"]): boolean {
@@ -46,6 +56,7 @@ export class FakeResponse {
   }
 
   replaceRevision(user: Schemas["User"] | undefined, submission: Schemas["ResponseSubmission"]): void {
+    if (this.isDeleted) throw new FakeProblem("response_id_taken", `response ${this.id} is deleted`);
     const canEdit = user !== undefined && (user.role === "admin" || this.survey.allowEdit);
     if (this.isComplete && !canEdit) {
       throw new FakeProblem("response_already_received", `response ${this.id} is complete and not editable`);
@@ -106,6 +117,7 @@ export class FakeResponse {
       createdAt: this.createdAt.toISOString(),
       receivedAt: this.receivedAt.toISOString(),
       revisedAt: this.revisedAt.toISOString(),
+      deletedAt: this.deletedAt?.toISOString(),
     };
   }
 

@@ -9,7 +9,7 @@ import { startHttpServer } from "@/dev/fake-server/http-server";
 const HOST = "127.0.0.1";
 
 /** The fake has no admin routes, so this does through its stores what `AdminClient` does over HTTP. */
-function createFakeAdmin({ accounts, surveys }: FakeServer): Partial<AdminClient> {
+function createFakeAdmin({ accounts, surveys, responses }: FakeServer): Partial<AdminClient> {
   return {
     createMember: async (member) => accounts.addUser({ ...member, role: "member" }),
     publishSurvey: async (definition, { userIds = [] }) =>
@@ -22,6 +22,7 @@ function createFakeAdmin({ accounts, surveys }: FakeServer): Partial<AdminClient
     },
     publishVersion: async (id, definition) => surveys.getSurvey(id).publishVersion(definition),
     retireVersion: async (id, version) => surveys.getSurvey(id).retireVersion(version),
+    deleteResponse: async (_surveyId, responseId) => responses.getResponse(responseId).markDeleted(),
   };
 }
 
