@@ -3,7 +3,7 @@ import { createAppServices } from "@/lib/services/app-services";
 import { PORTAL, WORKER_LOGIN } from "./fake-api";
 import { flushPromises } from "./fake-clock";
 import { createFakeDevice } from "./fake-device";
-import { ONE_QUESTION_SURVEY } from "./surveys";
+import { ONE_QUESTION_SURVEY, SITE_MEDIA_SURVEY } from "./surveys";
 
 export const SURVEY_ID = "site-visit";
 
@@ -14,6 +14,13 @@ export async function createServiceFixture(outline = ONE_QUESTION_SURVEY, device
   const fixture = await signInOnDevice(fakes, WORKER_LOGIN);
   await fixture.surveyService.downloadSurvey(fixture.account.id, SURVEY_ID);
   return fixture;
+}
+
+/** A fixture whose survey allows edits, with one sent response that has three files. */
+export async function sendEditableResponse() {
+  const fixture = await createServiceFixture(SITE_MEDIA_SURVEY);
+  await fixture.updateSurvey({ allowEdit: true });
+  return { ...fixture, sentId: await fixture.submitMediaResponse() };
 }
 
 /** A new device on the server of `fixture`, with nothing downloaded. */

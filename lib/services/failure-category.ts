@@ -1,4 +1,4 @@
-import { hasProblemCode } from "@/lib/api/request-failure";
+import { hasProblemCode, type RequestFailure } from "@/lib/api/request-failure";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 
 /** A retry can succeed only for `other`. */
@@ -11,4 +11,13 @@ export function classifyFailure({ failure, remoteId }: ResponseSummary): Failure
   if (hasProblemCode(failure, "response_already_received")) return "alreadyReceived";
   const isOriginalMissing = remoteId !== null && hasProblemCode(failure, "not_found");
   return isOriginalMissing || hasProblemCode(failure, "response_id_taken") ? "idUnusable" : "other";
+}
+
+/** Whether the server refused a change because an admin has deleted the response or its survey. */
+export function isDeletedOnServer(failure: RequestFailure | null): boolean {
+  return (
+    hasProblemCode(failure, "response_id_taken") ||
+    hasProblemCode(failure, "not_found") ||
+    hasProblemCode(failure, "survey_deleted")
+  );
 }

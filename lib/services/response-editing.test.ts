@@ -1,18 +1,33 @@
 import { setAnswer } from "@cairnfield/form-engine";
 import { flushPromises } from "@/test/fake-clock";
-import { createServiceFixture, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
-import { SITE_MEDIA_SURVEY } from "@/test/surveys";
-
-async function sendEditableResponse() {
-  const fixture = await createServiceFixture(SITE_MEDIA_SURVEY);
-  await fixture.updateSurvey({ allowEdit: true });
-  return { ...fixture, sentId: await fixture.submitMediaResponse() };
-}
+import { sendEditableResponse, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
 
 async function downloadOnSecondDevice(fixture) {
   const secondDevice = await signInOnSecondDevice(fixture);
   await secondDevice.sentResponseService.downloadPage(secondDevice.account, SURVEY_ID);
   return { ...secondDevice, sentId: (await secondDevice.listResponses())[0].id };
+}
+
+async function submitRetakenPhoto({
+  account,
+  sentId,
+  media,
+  responseLoader,
+  attachmentService,
+  responseService,
+}) {
+  const { survey, response } = await responseLoader.openForEditing(account.id, sentId);
+  const photo = await attachmentService.importAttachment(
+    "photo",
+    media.createTemporaryFile("retake", "image/png"),
+  );
+  await responseService.submitResponse({
+    ...response,
+    formState: setAnswer(survey, response.formState, { name: "site_photo" }, photo.id),
+    attachments: { ...response.attachments, [photo.id]: photo },
+  });
+  await flushPromises();
+  return { editId: response.identity.id, photoId: photo.id };
 }
 
 test("sends an edit by PUT and keeps one copy in Sent", async () => {
@@ -34,23 +49,12 @@ test("an edit keeps the files on the device and does not upload them again", asy
 });
 
 test("uploads a file that an edit replaces to the sent response", async () => {
-  const { api, media, account, sentId, responseLoader, attachmentService, responseService } =
-    await sendEditableResponse();
-  const { survey, response } = await responseLoader.openForEditing(account.id, sentId);
-  const photo = await attachmentService.importAttachment(
-    "photo",
-    media.createTemporaryFile("retake", "image/png"),
-  );
+  const fixture = await sendEditableResponse();
 
-  await responseService.submitResponse({
-    ...response,
-    formState: setAnswer(survey, response.formState, { name: "site_photo" }, photo.id),
-    attachments: { ...response.attachments, [photo.id]: photo },
-  });
-  await flushPromises();
+  const { photoId } = await submitRetakenPhoto(fixture);
 
-  const [{ attachments }] = api.listStoredResponses();
-  expect(attachments).toContainEqual(expect.objectContaining({ id: photo.id, isReceived: true }));
+  const [{ attachments }] = fixture.api.listStoredResponses();
+  expect(attachments).toContainEqual(expect.objectContaining({ id: photoId, isReceived: true }));
 });
 
 test("a second edit is based on the first one's revision alone", async () => {
@@ -106,24 +110,14 @@ test("a replacement device edits a response without downloading its files", asyn
 
 test("discarding an edit that arrived without its new photo restores the sent response on the server", async () => {
   const fixture = await sendEditableResponse();
-  const { api, media, account, responseLoader, responseService, attachmentService } = fixture;
+  const { api, account, responseService } = fixture;
   const [{ answers, attachments }] = api.listStoredResponses();
-  const { survey, response } = await responseLoader.openForEditing(account.id, fixture.sentId);
-  const photo = await attachmentService.importAttachment(
-    "photo",
-    media.createTemporaryFile("retake", "image/png"),
-  );
   api.interceptUpload = () => Promise.reject(new Error("connection reset"));
-  await responseService.submitResponse({
-    ...response,
-    attachments: { ...response.attachments, [photo.id]: photo },
-    formState: setAnswer(survey, response.formState, { name: "site_photo" }, photo.id),
-  });
-  await flushPromises();
+  const { editId } = await submitRetakenPhoto(fixture);
   await fixture.sentResponseService.downloadPage(account, SURVEY_ID);
   await fixture.storageService.clearDownloadedData(account.id);
 
-  await responseService.discardResponse(response.identity.id);
+  await responseService.discardResponse(editId);
   await flushPromises();
 
   expect(api.listStoredResponses()).toMatchObject([{ answers, attachments }]);

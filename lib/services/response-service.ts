@@ -16,6 +16,7 @@ import type { SentResponseRepository } from "@/lib/db/repositories/sent-response
 import type { SurveyRepository } from "@/lib/db/repositories/survey-repository";
 import type { Clock } from "@/lib/device/clock";
 import type { AttachmentService } from "./attachment-service";
+import { isDeletedOnServer } from "./failure-category";
 import type { ServiceEvents } from "./service-events";
 import type { SurveyService } from "./survey-service";
 import type { SyncService } from "./sync-service";
@@ -103,6 +104,8 @@ export class ResponseService {
     await this.draftMutex.waitForUnlock();
     const edit = await responseRepository.findResponseById(responseId);
     if (!edit?.remoteId || !edit.submission?.baseRevisionIds) return this.deleteResponse(responseId);
+    // The server would refuse the sent response too, which would put it back in Failed after every discard.
+    if (isDeletedOnServer(edit.failure)) return this.deleteResponse(responseId);
     const sent = await sentResponseRepository.findSentResponse(edit.accountId, edit.remoteId);
     if (!sent?.submission) return this.deleteResponse(responseId);
 
