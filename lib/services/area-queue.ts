@@ -7,10 +7,11 @@ import type { DeviceServices } from "@/lib/device/device-services";
 import type { NetworkState } from "@/lib/device/network-monitor";
 import { AreaDownloader, type AreaDownloaderDependencies } from "./area-downloader";
 import type { AuthService } from "./auth-service";
+import { findNetworkBlocker, type NetworkBlocker } from "./network-policy";
 import type { PreferenceService } from "./preference-service";
-import { getTileRetryDelayMs } from "./tile-fetcher";
+import { getRetryAfterMs } from "./retry-policy";
 
-export type AreaBlocker = "offline" | "cellular" | "signed_out";
+export type AreaBlocker = NetworkBlocker | "signed_out";
 
 interface AreaQueueDependencies
   extends AreaDownloaderDependencies, Pick<DeviceServices, "network" | "keepScreenAwake"> {
@@ -81,9 +82,8 @@ export class AreaQueue {
   /** What keeps the account's areas from downloading now, if anything. */
   async findBlocker(accountId: string): Promise<AreaBlocker | undefined> {
     const { accountRepository, authService, network, preferenceService } = this.dependencies;
-    const { status, isCellular } = await network.getState();
-    if (status === "offline") return "offline";
-    if (isCellular && preferenceService.getPreferences().isWifiOnly) return "cellular";
+    const networkBlocker = findNetworkBlocker(await network.getState(), preferenceService.getPreferences());
+    if (networkBlocker) return networkBlocker;
     if (accountId === authService.getAuthenticatedAccountId()) return undefined;
     const { role } = await accountRepository.getAccountById(accountId);
     return role === "anonymous" ? undefined : "signed_out";
@@ -105,7 +105,7 @@ export class AreaQueue {
       const download = this.downloadArea(area, signal);
       await keepScreenAwake(download);
       const failure = await download;
-      if (failure && isTemporary(failure)) retryDelaysMs.push(getTileRetryDelayMs(failure));
+      if (failure && isTemporary(failure)) retryDelaysMs.push(getRetryAfterMs(failure));
     }
     if (retryDelaysMs.length === 0 || signal.aborted) return;
     this.cancelRetryTimer = clock.startTimer(() => void this.restartDownloads(), Math.min(...retryDelaysMs));

@@ -1,5 +1,5 @@
 import { addMilliseconds, secondsToMilliseconds } from "date-fns";
-import type { RequestFailure } from "@/lib/api/request-failure";
+import { hasHttpStatus, type RequestFailure } from "@/lib/api/request-failure";
 import type { AttemptOutcome } from "@/lib/db/repositories/response-queue-repository";
 import type { NetworkStatus } from "@/lib/device/network-monitor";
 
@@ -23,6 +23,12 @@ function isPermanent(failure: RequestFailure): boolean {
   return failure.kind === "http" && failure.status < 500 && failure.code !== undefined;
 }
 
+/** The reply's Retry-After, at most MAX_RETRY_AFTER_MS, or MIN_RETRY_DELAY_MS when it has none. */
+export function getRetryAfterMs(failure: RequestFailure): number {
+  if (failure.kind !== "http" || !failure.retryAfterSeconds) return MIN_RETRY_DELAY_MS;
+  return Math.min(secondsToMilliseconds(failure.retryAfterSeconds), MAX_RETRY_AFTER_MS);
+}
+
 /** Decides the status of a response after a failed attempt, and when it is next sent. */
 export function getAttemptOutcome({
   failure,
@@ -41,13 +47,8 @@ export function getAttemptOutcome({
   });
 
   // Only a proxy answers an anonymous request with 401, and no sign-in would end that wait.
-  if (failure.kind === "http" && failure.status === 401 && !isAnonymous) return returnToOutbox();
-  if (failure.kind === "http" && failure.status === 429) {
-    const delayMs = failure.retryAfterSeconds
-      ? secondsToMilliseconds(failure.retryAfterSeconds)
-      : MIN_RETRY_DELAY_MS;
-    return returnToOutbox(Math.min(delayMs, MAX_RETRY_AFTER_MS));
-  }
+  if (hasHttpStatus(failure, 401) && !isAnonymous) return returnToOutbox();
+  if (hasHttpStatus(failure, 429)) return returnToOutbox(getRetryAfterMs(failure));
   const isConnectionFailure = failure.kind !== "http" && failure.kind !== "missing_file";
   if (isConnectionFailure && networkStatus === "offline") return returnToOutbox();
   if (isConnectionFailure && networkStatus === "no_internet") return returnToOutbox(MIN_RETRY_DELAY_MS);

@@ -11,6 +11,7 @@ import type {
 import type { DeviceServices } from "@/lib/device/device-services";
 import type { NetworkState } from "@/lib/device/network-monitor";
 import type { AuthService } from "./auth-service";
+import { findNetworkBlocker } from "./network-policy";
 import type { PreferenceService } from "./preference-service";
 import type { ResponseSender } from "./response-sender";
 import { getAttemptOutcome, MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from "./retry-policy";
@@ -180,8 +181,8 @@ export class SyncService {
   }
 
   private canSend(): boolean {
-    const { isWifiOnly } = this.dependencies.preferenceService.getPreferences();
-    return this.networkState?.status !== "offline" && !(isWifiOnly && this.networkState?.isCellular);
+    const preferences = this.dependencies.preferenceService.getPreferences();
+    return findNetworkBlocker(this.networkState, preferences) === undefined;
   }
 
   private getQueueScope(): QueueScope {

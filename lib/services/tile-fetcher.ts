@@ -1,12 +1,11 @@
 import { Semaphore } from "async-mutex";
-import { secondsToMilliseconds } from "date-fns";
 import { hasHttpStatus, RequestError, type RequestFailure } from "@/lib/api/request-failure";
 import { fetchTile } from "@/lib/api/tiles";
 import type { Clock } from "@/lib/device/clock";
 import type { TileAddress } from "@/lib/device/tile-store";
 import { getTileKey } from "@/lib/geo/tiles";
 import type { AuthService } from "./auth-service";
-import { MIN_RETRY_DELAY_MS } from "./retry-policy";
+import { getRetryAfterMs } from "./retry-policy";
 import type { DownloadedTile } from "./tile-cache";
 
 // Android runs five requests to one host at a time, so one is always left for sync.
@@ -32,12 +31,6 @@ interface SharedRequest {
   reply: Promise<Uint8Array | null>;
   controller: AbortController;
   callerCount: number;
-}
-
-/** How long to wait before fetching tiles again after `failure`. */
-export function getTileRetryDelayMs(failure: RequestFailure): number {
-  const retryAfterSeconds = failure.kind === "http" ? failure.retryAfterSeconds : undefined;
-  return retryAfterSeconds ? secondsToMilliseconds(retryAfterSeconds) : MIN_RETRY_DELAY_MS;
 }
 
 /** The one queue of tile requests. Callers that need the same tile share a request. */
@@ -134,10 +127,7 @@ export class TileFetcher {
     } catch (error) {
       if (error instanceof RequestError && hasHttpStatus(error.failure, 429)) {
         this.rateLimitsByAccountId.set(accountId, error);
-        clock.startTimer(
-          () => this.rateLimitsByAccountId.delete(accountId),
-          getTileRetryDelayMs(error.failure),
-        );
+        clock.startTimer(() => this.rateLimitsByAccountId.delete(accountId), getRetryAfterMs(error.failure));
       }
       throw error;
     }

@@ -187,6 +187,17 @@ test("sends no tile request for any viewport until Retry-After has passed", asyn
   expect(listTileRequests()).toEqual([]);
 });
 
+test("waits at most a day for a Retry-After", async () => {
+  const { api, clock, showViewport } = await createMapFixture();
+  api.fault = { status: 429, headers: { "retry-after": "31536000" } };
+  await showViewport();
+  api.fault = undefined;
+
+  await clock.advanceTime(24 * 60 * 60_000);
+
+  expect((await showViewport(buildViewport(DISTANT_CENTER))).coverage).toBe("complete");
+});
+
 test("a captive portal's page is not stored", async () => {
   const { api, tileStore, showViewport } = await createMapFixture();
   api.fault = CAPTIVE_PORTAL_PAGE;

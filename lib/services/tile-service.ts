@@ -6,8 +6,8 @@ import type { TileSetRepository } from "@/lib/db/repositories/tile-set-repositor
 import type { MapTileLayer } from "@/lib/device/map-view";
 import type { NetworkMonitor, NetworkState } from "@/lib/device/network-monitor";
 import { LayerLoader, type LayerLoaderDependencies, type LayerState } from "./layer-loader";
+import { getRetryAfterMs } from "./retry-policy";
 import { combineCoverages, type MapViewport, type TileCoverage } from "./tile-coverage";
-import { getTileRetryDelayMs } from "./tile-fetcher";
 
 export interface ViewportRequest {
   key: SurveyKey;
@@ -64,7 +64,7 @@ export class TileService {
       networkState = await network.getState();
       const { failure } = await this.loadViewport(request, networkState, signal, listener);
       if (!failure || signal.aborted) return;
-      cancelRetryTimer = clock.startTimer(startLoading, getTileRetryDelayMs(failure));
+      cancelRetryTimer = clock.startTimer(startLoading, getRetryAfterMs(failure));
     };
     const startLoading = (): void => {
       stopLoading();
