@@ -1,8 +1,10 @@
+import { COLLEAGUE_LOGIN, PORTAL, WORKER_LOGIN } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
 import { openFormInStore } from "@/test/form-fixture";
 import { createServiceFixture } from "@/test/service-fixture";
 import { addRow, deleteRow } from "./answer-thunks";
-import { captureAudio, capturePhoto } from "./capture-thunks";
+import { signIn } from "./auth-thunks";
+import { captureAudio, capturePhoto, takeInterruptedForm } from "./capture-thunks";
 import { discardForm, saveDraft, submitForm } from "./form-thunks";
 
 const PHOTO_SURVEY = {
@@ -125,4 +127,18 @@ test("deletes at launch a file whose answer was never saved", async () => {
   await restartApp();
 
   expect(media.listStoredContents()).toEqual(["first"]);
+});
+
+test.each([
+  ["its author", WORKER_LOGIN, expect.objectContaining({ pendingPhotoPath: { name: "site_photo" } })],
+  ["no other user", COLLEAGUE_LOGIN, undefined],
+])("a form with an unanswered photo request reopens for %s", async (_description, login, expectedTarget) => {
+  const form = await openFormInStore(await createServiceFixture(PHOTO_SURVEY));
+  form.media.isCameraLeftOpen = true;
+  void takePhoto(form, "first");
+  await flushPromises();
+
+  await form.store.dispatch(signIn(PORTAL, login));
+
+  expect(await form.store.dispatch(takeInterruptedForm())).toEqual(expectedTarget);
 });

@@ -1,3 +1,4 @@
+import { RequestError } from "@/lib/api/request-failure";
 import { PORTAL, WORKER_LOGIN } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
 import { createFakeDevice, silenceLogs } from "@/test/fake-device";
@@ -53,4 +54,16 @@ test("gives a returning user their earlier account", async () => {
   await authService.signOut();
 
   expect(await authService.signIn(PORTAL, WORKER_LOGIN)).toEqual(account);
+});
+
+test("a 401 to an earlier token does not expire a later sign-in", async () => {
+  const { authService, account } = await createServiceFixture();
+
+  const request = authService.callAsAccount(account.id, async () => {
+    await authService.signIn(PORTAL, WORKER_LOGIN);
+    throw new RequestError({ kind: "http", status: 401 });
+  });
+
+  await expect(request).rejects.toThrow(RequestError);
+  expect(authService.getAuthenticatedAccountId()).toBe(account.id);
 });

@@ -1,4 +1,4 @@
-import { SERVER_ERROR } from "@/test/fake-api";
+import { COLLEAGUE_LOGIN, PORTAL, SERVER_ERROR } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
 import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
 import { BILINGUAL_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
@@ -41,6 +41,15 @@ test("does not open a sent response where the survey forbids edits", async () =>
   const responseId = await submitResponse();
 
   expect(await responseLoader.openForEditing(account.id, responseId)).toBeUndefined();
+});
+
+test("does not open another account's draft", async () => {
+  const { saveDraft, authService, responseLoader } = await createServiceFixture();
+  const responseId = await saveDraft();
+
+  const colleague = await authService.signIn(PORTAL, COLLEAGUE_LOGIN);
+
+  expect(await responseLoader.openForEditing(colleague.id, responseId)).toBeUndefined();
 });
 
 test("refuses to overwrite a submitted response with a draft", async () => {
