@@ -1,7 +1,11 @@
 /** A native permission. A prompt is shown only while `status` is undetermined, and sets it to `userChoice`. */
 function createNativePermission() {
   const permission = {
-    getResponse: async () => ({ status: permission.status, granted: permission.status === "granted" }),
+    getResponse: async () => ({
+      status: permission.status,
+      granted: permission.status === "granted",
+      android: permission.android,
+    }),
     requestPermission: () => {
       permission.requestCount += 1;
       if (permission.status === "undetermined") permission.status = permission.userChoice;
@@ -39,7 +43,12 @@ const { expoPermissions } = jest.requireActual("./permissions");
 
 beforeEach(() => {
   for (const permission of Object.values(nativePermissions)) {
-    Object.assign(permission, { status: "undetermined", userChoice: undefined, requestCount: 0 });
+    Object.assign(permission, {
+      status: "undetermined",
+      userChoice: undefined,
+      android: undefined,
+      requestCount: 0,
+    });
   }
 });
 
@@ -62,4 +71,15 @@ describe.each(["camera", "microphone", "location"])("%s", (name) => {
     expect(await expoPermissions.requestPermission(name)).toBe("granted");
     expect(nativePermissions[name].requestCount).toBe(0);
   });
+});
+
+test.each([
+  ["coarse", 1],
+  ["fine", 0],
+])("with Android's %s location granted, makes %d native requests", async (accuracy, expectedRequestCount) => {
+  Object.assign(nativePermissions.location, { status: "granted", android: { accuracy } });
+
+  await expoPermissions.requestPermission("location");
+
+  expect(nativePermissions.location.requestCount).toBe(expectedRequestCount);
 });

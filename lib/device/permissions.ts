@@ -1,6 +1,10 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
-import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
+import {
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  type LocationPermissionResponse,
+} from "expo-location";
 import { Linking } from "react-native";
 
 /** `location` covers the foreground only. */
@@ -9,7 +13,7 @@ export type PermissionStatus = "granted" | "denied" | "undetermined";
 
 export interface Permissions {
   getStatus: (name: PermissionName) => Promise<PermissionStatus>;
-  /** Shows the system prompt unless the permission is granted or the system no longer asks. */
+  /** Shows the system prompt unless the permission is granted in full or the system no longer asks. */
   requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
   openSystemSettings: () => Promise<void>;
 }
@@ -21,12 +25,17 @@ const PERMISSION_APIS = {
   location: { getResponse: getForegroundPermissionsAsync, showPrompt: requestForegroundPermissionsAsync },
 };
 
+/** Android's approximate location is kilometres off. Asking again offers the user the precise one. */
+function isGrantedInFull({ granted, android }: LocationPermissionResponse): boolean {
+  return granted && android?.accuracy !== "coarse";
+}
+
 export const expoPermissions: Permissions = {
   getStatus: async (name) => (await PERMISSION_APIS[name].getResponse()).status,
   requestPermission: async (name) => {
     const { getResponse, showPrompt } = PERMISSION_APIS[name];
     // On Android a request can take the app out of the foreground even when it shows no prompt.
-    if ((await getResponse()).granted) return "granted";
+    if (isGrantedInFull(await getResponse())) return "granted";
     return (await showPrompt()).status;
   },
   openSystemSettings: () => Linking.openSettings(),
