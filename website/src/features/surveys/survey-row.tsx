@@ -61,7 +61,7 @@ export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
       <Table.Td>
         <Group gap="sm" wrap="nowrap">
           <ThemeIcon variant="light" color={isInactive ? "neutral" : "primary"} size={48} visibleFrom="xs">
-            <SurveyIcon survey={survey} size={22} />
+            <SurveyIcon survey={survey} size={20} />
           </ThemeIcon>
           <div>
             <Link to={`/surveys/${survey.id}`} className={classes.title}>

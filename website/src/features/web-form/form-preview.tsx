@@ -22,7 +22,7 @@ function buildDeviceOption(value: string, Icon: IconType): { value: string; labe
     value,
     label: (
       <Group gap={4} px={4} wrap="nowrap">
-        <Icon size={15} style={{ flex: "none" }} aria-hidden />
+        <Icon size={14} style={{ flex: "none" }} aria-hidden />
         {value}
       </Group>
     ),

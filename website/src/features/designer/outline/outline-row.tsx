@@ -106,14 +106,14 @@ function OutlineRow(props: OutlineRowProps): ReactNode {
         {hasIssues && <IoAlertCircle size={16} color="var(--cf-error)" title="Has a problem" />}
         {isHidden && <IoEyeOffOutline size={14} title="Hidden" />}
         {hasSkipLogic && <IoGitBranchOutline size={14} title="Has skip logic" />}
-        {isRequired && <IoMedical size={9} color="var(--cf-brand)" title="Required" />}
+        {isRequired && <IoMedical size="0.65em" color="var(--cf-brand)" title="Required" />}
         {isExpanded !== undefined && (
           <span
             className={classes.chevron}
             title={isExpanded ? "Collapse" : "Expand"}
             onClick={toggleExpansion}
           >
-            <IoChevronDown size={15} />
+            <IoChevronDown size={16} />
           </span>
         )}
       </span>

@@ -18,7 +18,7 @@ export function SaveStatus({ saver }: { saver: DraftSaver }): ReactNode {
   const { icon: Icon, text, color } = APPEARANCE_BY_STATUS[status];
   return (
     <Group role="group" aria-label="Save status" gap={6} c={color} miw={76} wrap="nowrap">
-      <Icon size={17} aria-hidden />
+      <Icon size={18} aria-hidden />
       <Text size="sm">{text}</Text>
     </Group>
   );
