@@ -1,52 +1,6 @@
-import { randomUUID } from "node:crypto";
-import type { Answers } from "@cairnfield/form-engine";
-import { expect, type Page } from "@playwright/test";
-import { buildChoiceList, type SurveyOutline } from "@/dev/demo/survey-builder";
+import { expect } from "@playwright/test";
 import { MARKUP_TEXT } from "../support/website-driver";
-import { test as websiteTest } from "./fixtures";
-
-const STREETS = Array.from({ length: 1_200 }, (_, index) => [`s${index}`, { en: `Street ${index}` }]);
-
-const TREE_SURVEY: SurveyOutline = {
-  questions: [
-    { name: "tag", type: "text", labels: { en: "Tag" } },
-    { name: "street", type: "select_one", choiceListId: "streets", labels: { en: "Street" } },
-    { name: "location", type: "geopoint", labels: { en: "Location" } },
-  ],
-  choiceLists: [buildChoiceList("streets", Object.fromEntries(STREETS))],
-};
-
-/** `openResponses` submits the answers, oldest first, and opens the survey's Responses tab from the list. */
-const test = websiteTest.extend<{ openResponses: (answerSets: Answers[]) => Promise<void> }>({
-  openResponses: async ({ site, page, admin, publishSurvey }, provide) => {
-    await provide(async (answerSets) => {
-      const surveyId = await publishSurvey(TREE_SURVEY);
-      const now = new Date().toISOString();
-      for (const answers of answerSets) {
-        const ids = { id: randomUUID(), revisionId: randomUUID(), surveyVersion: 1 };
-        await admin.submitResponse(surveyId, {
-          ...ids,
-          answers,
-          createdAt: now,
-          submittedAt: now,
-          attachments: [],
-        });
-      }
-      await site.openPage(`/surveys/${surveyId}`);
-      await page.waitForURL(/overview$/);
-      await page.getByRole("link", { name: `Responses ${answerSets.length}` }).click();
-      await page.getByRole("table", { name: "Responses" }).waitFor();
-    });
-  },
-});
-
-function getTagCells(page: Page) {
-  return page.getByRole("table", { name: "Responses" }).getByRole("button", { name: /^Open / });
-}
-
-function buildLocation(lat: number, lon: number) {
-  return { lat, lon, accuracyM: 4, source: "gps" } as const;
-}
+import { getTagCells, test } from "./response-table-fixtures";
 
 test("a filter on a long choice list lasts through Overview, Reports and a reload", async ({
   site,
@@ -95,36 +49,6 @@ test("Next response continues onto the next page", async ({ site, page, openResp
   await expect(page.getByRole("heading", { name: "T-1", exact: true })).toBeVisible();
   await expect(site.getText("51–52 of 52 responses")).toBeVisible();
   expect(await site.listAccessibilityViolations()).toEqual([]);
-});
-
-test("the table follows the map's area", async ({ site, page, openResponses }) => {
-  await openResponses([
-    { tag: "South", location: buildLocation(52, -4) },
-    { tag: "Middle", location: buildLocation(52.1, -4) },
-    { tag: "North", location: buildLocation(52.2, -4) },
-  ]);
-  await page.getByRole("checkbox", { name: "Filter by map area" }).click();
-  await site.getText("1–3 of 3 matching responses").waitFor();
-
-  await page.getByTitle("Zoom in").click();
-
-  await expect(getTagCells(page)).toHaveText(["Middle"]);
-});
-
-test("a reload keeps the area of the map filter", async ({ site, page, openResponses }) => {
-  await openResponses([
-    { tag: "South", location: buildLocation(52, -4) },
-    { tag: "North", location: buildLocation(52.2, -4) },
-  ]);
-  const areaCheckbox = page.getByRole("checkbox", { name: "Filter by map area" });
-  await areaCheckbox.click();
-  await site.getText("1–2 of 2 matching responses").waitFor();
-  const expectedUrl = page.url();
-
-  await page.reload();
-
-  await expect(areaCheckbox).toBeEnabled();
-  expect(page.url()).toBe(expectedUrl);
 });
 
 test("deleting the selected rows can be undone", async ({ site, page, openResponses }) => {

@@ -1,9 +1,17 @@
 .frame {
   position: relative;
+  display: grid;
+  grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
   height: 100%;
   border-radius: inherit;
   overflow: hidden;
   isolation: isolate;
+}
+
+.map,
+.actions,
+.message {
+  grid-row: 2 / 3;
 }
 
 .map {
@@ -22,7 +30,7 @@
 
 /* Only the controls take the pointer, so that the map can be dragged between them. */
 .controls {
-  right: 80px;
+  right: 5rem;
   left: 64px;
   flex-wrap: wrap;
   pointer-events: none;
@@ -53,7 +61,7 @@
 .legend {
   bottom: 1.625rem;
   left: 12px;
-  gap: 2px 14px;
+  gap: 0.125rem 0.875rem;
   max-width: calc(100% - 1.5rem);
   margin: 0;
   list-style: none;
@@ -110,4 +118,23 @@
   text-overflow: ellipsis;
   white-space: nowrap;
   transform: translateX(-50%);
+}
+
+/* On a phone the controls and the legend would hide most of the map, so they go above and below it. */
+@media (width < 36em) {
+  .controls,
+  .legend {
+    position: static;
+    max-width: none;
+    box-shadow: none;
+  }
+
+  .controls:not(:empty) {
+    grid-row: 1;
+    padding: 0.5rem;
+  }
+
+  .legend {
+    grid-row: 3;
+  }
 }

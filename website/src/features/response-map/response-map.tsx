@@ -5,19 +5,19 @@ import View from "ol/View";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { IoScanOutline } from "react-icons/io5";
 import type { DatasetQuestion, ResponseFilter } from "~/api/datasets";
-import { getMapPointsQuery, getMapSummaryQuery, type BoundingBox, type MapWindow } from "~/api/response-map";
+import { getMapPointsQuery, getMapSummaryQuery, type MapWindow } from "~/api/response-map";
 import { getSurveyMapQuery } from "~/api/surveys";
 import { createMapLayers } from "~/components/map/map-layers";
 import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
 import { useSurvey } from "~/features/survey/survey-layout";
+import { getFitPadding } from "./fit-padding";
 import { MapLegend } from "./map-legend";
 import classes from "./response-map.module.css";
 import { SelectionMarker } from "./selection-marker";
 import { useIsLoadingTiles } from "./use-is-loading-tiles";
-import { fitMapToArea, useMapWindow } from "./use-map-window";
+import { fitMapToArea, useMapWindow, type AreaListener } from "./use-map-window";
 import { usePointLayer } from "./use-point-layer";
 
-const FIT_PADDING_PX = 36;
 const MAX_FIT_ZOOM = 17;
 const WORLD_WINDOW: MapWindow = { area: { west: -180, south: -90, east: 180, north: 90 }, zoom: 0 };
 const VIEW_OPTIONS = { center: [0, 0], zoom: 1, maxZoom: 20, multiWorld: true, enableRotation: false };
@@ -35,8 +35,8 @@ interface ResponseMapProps {
   /** Ringed, labelled and brought into view. */
   selection?: MapSelection;
   onSelect: (responseId: string) => void;
-  /** Called with the visible area after each move. */
-  onAreaChange?: (area: BoundingBox) => void;
+  /** Called with the visible area after each move or resize. */
+  onAreaChange?: AreaListener;
   /** Controls to show beside the zoom buttons. */
   children?: ReactNode;
 }
@@ -61,10 +61,12 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
   const legendRef = useRef<HTMLUListElement>(null);
 
   function fitAllLocations(): void {
-    const bottomPadding = FIT_PADDING_PX + (legendRef.current?.offsetHeight ?? 0);
-    const topPadding = FIT_PADDING_PX + (controlsRef.current?.offsetHeight ?? 0) / 2;
-    const padding = [topPadding, FIT_PADDING_PX, bottomPadding, FIT_PADDING_PX];
-    if (bounds) fitMapToArea(map, bounds, { padding, maxZoom: MAX_FIT_ZOOM });
+    const mapElement = map.getTargetElement();
+    if (!bounds || !mapElement) return;
+    // The legend may just have taken a row from the map.
+    map.updateSize();
+    const padding = getFitPadding(mapElement, controlsRef.current, legendRef.current);
+    fitMapToArea(map, bounds, { padding, maxZoom: MAX_FIT_ZOOM });
   }
 
   const mapWindow = useMapWindow(map, filter.area, bounds ? fitAllLocations : undefined, onAreaChange);

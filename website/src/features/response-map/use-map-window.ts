@@ -2,9 +2,12 @@ import type OpenLayersMap from "ol/Map";
 import { unByKey } from "ol/Observable";
 import { transformExtent } from "ol/proj";
 import type { FitOptions } from "ol/View";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { BoundingBox, MapWindow } from "~/api/response-map";
 import { convertToArea, getMapWindow } from "./map-window";
+
+/** `hasMoved` is false for the first view, and when only the map's size has changed. */
+export type AreaListener = (area: BoundingBox, hasMoved: boolean) => void;
 
 export function fitMapToArea(
   map: OpenLayersMap,
@@ -20,9 +23,10 @@ export function useMapWindow(
   map: OpenLayersMap,
   filterArea: BoundingBox | undefined,
   fitAllLocations: (() => void) | undefined,
-  onAreaChange: ((area: BoundingBox) => void) | undefined,
+  onAreaChange: AreaListener | undefined,
 ): MapWindow | undefined {
   const [mapWindow, setMapWindow] = useState<MapWindow>();
+  const viewpointRef = useRef<string>(undefined);
   const hasInitialArea = filterArea !== undefined || fitAllLocations !== undefined;
 
   const fitInitialArea = useEffectEvent(() => {
@@ -36,7 +40,10 @@ export function useMapWindow(
     const view = map.getView();
     const extent = view.calculateExtent(map.getSize());
     setMapWindow(getMapWindow(extent, view.getZoom() ?? 0));
-    onAreaChange?.(convertToArea(extent));
+    const viewpoint = JSON.stringify([view.getCenter(), view.getResolution()]);
+    const hasMoved = viewpointRef.current !== undefined && viewpointRef.current !== viewpoint;
+    viewpointRef.current = viewpoint;
+    onAreaChange?.(convertToArea(extent), hasMoved);
   });
 
   useEffect(() => {

@@ -29,10 +29,9 @@ export function LinkedMap({
   const [visibleArea, setVisibleArea] = useState<Schemas["BoundingBox"]>();
   const { row } = openResponse;
 
-  function followArea(area: Schemas["BoundingBox"]): void {
+  function followArea(area: Schemas["BoundingBox"], hasMoved: boolean): void {
     setVisibleArea(area);
-    // The first call reports the initial view, which must not replace an area from the address.
-    if (filter.area && visibleArea) updateFilter({ area });
+    if (filter.area && hasMoved) updateFilter({ area });
   }
 
   return (
@@ -58,7 +57,8 @@ export function LinkedMap({
             aria-label="Colour by"
             classNames={{ input: classes.colorSelect }}
             size="xs"
-            w={220}
+            maw={{ xs: 220 }}
+            flex="1 1 6.5rem"
             leftSection={<IoColorPaletteOutline size={16} aria-hidden />}
             searchable={colorQuestions.length > MAX_SHOWN_QUESTION_COUNT}
             limit={MAX_SHOWN_QUESTION_COUNT}
