@@ -1,6 +1,5 @@
-import { AdminClient } from "@/dev/admin-client";
-import { DEMO_ADMIN } from "@/dev/demo/logins";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
+import { signInToDemoSurvey } from "./demo-survey";
 import { test } from "./website-fixtures";
 
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -12,10 +11,8 @@ const UNFINISHED_STATES = [
 ];
 
 test("Exports", async ({ visitor, page, captureScreen }) => {
-  const demoAdmin = await AdminClient.signIn(process.env.SERVER_URL, DEMO_ADMIN);
-  const survey = (await demoAdmin.listSurveys()).find(({ title }) => title === STREET_TREE_INVENTORY.title);
-  await visitor.startSession(DEMO_ADMIN);
-  await visitor.openPage(`/surveys/${survey.id}/responses`);
+  const surveyId = await signInToDemoSurvey(visitor, STREET_TREE_INVENTORY.title);
+  await visitor.openPage(`/surveys/${surveyId}/responses`);
   await visitor.pressButton("Export");
   await page.getByRole("menuitem", { name: "Shapefile" }).hover();
   await captureScreen("export-menu");
@@ -30,7 +27,7 @@ test("Exports", async ({ visitor, page, captureScreen }) => {
   await page.getByRole("link", { name: "Download Shapefile" }).first().waitFor();
   await captureScreen("export-completed");
 
-  const reply = await page.request.get(`${process.env.SERVER_URL}/surveys/${survey.id}/exports`);
+  const reply = await page.request.get(`${process.env.SERVER_URL}/surveys/${surveyId}/exports?kind=data`);
   const [completed] = (await reply.json()).items;
   const unfinished = UNFINISHED_STATES.map((state) => ({
     ...completed,

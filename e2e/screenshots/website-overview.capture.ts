@@ -1,15 +1,12 @@
-import { AdminClient } from "@/dev/admin-client";
-import { DEMO_ADMIN } from "@/dev/demo/logins";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
+import { signInToDemoSurvey } from "./demo-survey";
 import { test } from "./website-fixtures";
 
 async function openDemoOverview(visitor, title: string, filter = {}) {
-  const demoAdmin = await AdminClient.signIn(process.env.SERVER_URL, DEMO_ADMIN);
-  const survey = (await demoAdmin.listSurveys()).find((candidate) => candidate.title === title);
-  await visitor.startSession(DEMO_ADMIN);
+  const surveyId = await signInToDemoSurvey(visitor, title);
   const search = new URLSearchParams({ filter: JSON.stringify(filter) });
-  await visitor.openPage(`/surveys/${survey.id}/overview?${search}`);
+  await visitor.openPage(`/surveys/${surveyId}/overview?${search}`);
 }
 
 test("Overview", async ({ visitor, page, captureScreen }) => {

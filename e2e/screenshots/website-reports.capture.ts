@@ -1,14 +1,11 @@
-import { AdminClient } from "@/dev/admin-client";
-import { DEMO_ADMIN } from "@/dev/demo/logins";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { captureDownload, uploadTemplate } from "../website/report-fixtures";
+import { signInToDemoSurvey } from "./demo-survey";
 import { test } from "./website-fixtures";
 
 test("Reports", async ({ visitor, page, captureScreen }) => {
-  const demoAdmin = await AdminClient.signIn(process.env.SERVER_URL, DEMO_ADMIN);
-  const survey = (await demoAdmin.listSurveys()).find(({ title }) => title === STREET_TREE_INVENTORY.title);
-  await visitor.startSession(DEMO_ADMIN);
-  await visitor.openPage(`/surveys/${survey.id}/reports`);
+  const surveyId = await signInToDemoSurvey(visitor, STREET_TREE_INVENTORY.title);
+  await visitor.openPage(`/surveys/${surveyId}/reports`);
   await uploadTemplate(visitor, "{speceis}", "{#if @map}", "{{submitted_by}}");
   await page.getByRole("list", { name: "Placeholders to correct" }).waitFor({ timeout: 60_000 });
   await captureScreen("report-issues");

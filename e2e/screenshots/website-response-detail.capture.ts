@@ -47,5 +47,7 @@ test("A demo response", async ({ visitor, page, captureScreen }, { project }) =>
   await visitor.openPage(`/surveys/${survey.id}/responses/${id}/print`);
   await visitor.getText("Response ID").waitFor();
   await captureScreen("detail-print");
-  await page.pdf({ path: `screenshots/${project.name}/detail-print.pdf`, format: "A4" });
+  if (project.metadata.savesScreenshots) {
+    await page.pdf({ path: `screenshots/${project.name}/detail-print.pdf`, format: "A4" });
+  }
 });

@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
-import { DEMO_ADMIN } from "@/dev/demo/logins";
+import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
+import { signInToDemoSurvey } from "./demo-survey";
 import { test } from "./website-fixtures";
 
 async function waitForPopover(page: Page) {
@@ -7,10 +8,8 @@ async function waitForPopover(page: Page) {
 }
 
 test("Response table", async ({ visitor: site, page, captureScreen }) => {
-  await site.startSession(DEMO_ADMIN);
-  await site.openPage("/surveys");
-  await page.getByRole("table").getByRole("link", { name: "Street tree inventory" }).click();
-  await page.getByRole("link", { name: /^Responses/ }).click();
+  const surveyId = await signInToDemoSurvey(site, STREET_TREE_INVENTORY.title);
+  await site.openPage(`/surveys/${surveyId}/responses`);
   await page.getByRole("table", { name: "Responses" }).waitFor();
   await captureScreen("table");
 
@@ -40,6 +39,7 @@ test("Response table", async ({ visitor: site, page, captureScreen }) => {
     .getByRole("checkbox", { name: /^Select / })
     .nth(1)
     .check();
+  await captureScreen("table-selection");
   await site.pressButton("Columns");
   await waitForPopover(page);
   await captureScreen("table-columns");
@@ -48,4 +48,10 @@ test("Response table", async ({ visitor: site, page, captureScreen }) => {
   await page.getByRole("searchbox").fill("no such tree");
   await site.getText("No responses match").waitFor();
   await captureScreen("table-no-match");
+
+  await site.pressButton("Clear filters");
+  await page.getByRole("checkbox", { name: "Select this page" }).check();
+  await page.getByRole("link", { name: "Create reports" }).click();
+  await site.getText("50 matching responses").waitFor();
+  await captureScreen("reports-selection");
 });
