@@ -35,6 +35,13 @@ function isSuccess<Body>(reply: Reply<Body>): reply is Extract<Reply<Body>, { da
   return reply.response.ok;
 }
 
+/** Also true for an id in the address that is not a UUID, which is refused as an invalid path parameter. */
+export function isNotFoundError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  const refusal = error.problem?.refusal;
+  return error.status === 404 || (refusal?.reason === "invalid_field" && refusal.path.startsWith("params."));
+}
+
 export function hasProblemCode(error: unknown, code: Schemas["ProblemCode"]): boolean {
   return error instanceof ApiError && error.problem?.code === code;
 }

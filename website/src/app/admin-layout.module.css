@@ -1,14 +1,14 @@
 .layout {
   display: grid;
-  grid-template: minmax(0, 1fr) / 216px minmax(0, 1fr);
+  grid-template: minmax(0, 1fr) / 13.5rem minmax(0, 1fr);
   height: 100dvh;
 }
 
 .topBar {
   display: none;
   align-items: center;
-  gap: 12px;
-  padding: 8px 12px;
+  gap: 0.75rem;
+  padding: 0.5rem 0.75rem;
   border-bottom: 1px solid var(--cf-border);
   background: var(--cf-tinted-background);
   color: var(--cf-brand);

@@ -3,7 +3,7 @@
   flex-direction: column;
   gap: 2px;
   height: 100dvh;
-  padding: 20px 10px 8px;
+  padding: 1.25rem 0.625rem 0.5rem;
   overflow-y: auto;
   background: var(--cf-tinted-background);
 }
@@ -12,17 +12,17 @@
   display: flex;
   flex: none;
   align-items: center;
-  gap: 10px;
+  gap: 0.625rem;
   text-decoration: none;
 }
 
 .brand {
-  padding-inline: 8px;
+  padding-inline: 0.5rem;
   color: var(--cf-brand);
 }
 
 .heading {
-  margin: 20px 14px 4px;
+  margin: 1.25rem 0.875rem 0.25rem;
   color: var(--cf-secondary-text);
   font-size: 0.6875rem;
   font-weight: 600;
@@ -32,7 +32,7 @@
 
 .section,
 .survey {
-  padding: 8px 13px;
+  padding: 0.5rem 0.8125rem;
   border: 1px solid transparent;
   border-radius: var(--mantine-radius-md);
   color: var(--cf-secondary-text);
@@ -53,7 +53,7 @@
 }
 
 .survey {
-  padding-block: 5px;
+  padding-block: 0.3125rem;
   font-size: 0.8125rem;
   font-weight: 400;
 }
@@ -76,6 +76,6 @@
 
 .account {
   margin-top: auto;
-  padding-top: 8px;
+  padding-top: 0.5rem;
   border-top: 1px solid var(--cf-border);
 }

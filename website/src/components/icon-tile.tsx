@@ -13,7 +13,7 @@ interface IconTileProps {
 export function IconTile({ icon: Icon, tone = "primary", size = 36, isRound }: IconTileProps): ReactNode {
   return (
     <ThemeIcon variant="light" color={tone} size={size} radius={isRound ? size : size * 0.32}>
-      <Icon size={size / 2} aria-hidden />
+      <Icon size="50%" aria-hidden />
     </ThemeIcon>
   );
 }

@@ -28,7 +28,7 @@ export function Notice({ tone, title, action, children }: NoticeProps): ReactNod
       bg={`var(--cf-${tone}-container)`}
       bdrs="md"
     >
-      <Group gap="xs" align="flex-start" wrap="nowrap" flex="1 1 220px" miw={0}>
+      <Group gap="xs" align="flex-start" wrap="nowrap" flex="1 1 12rem" miw={0}>
         <Icon size={20} color={color} aria-hidden style={{ flex: "none" }} />
         <Text component="div" size="sm" miw={0}>
           {title !== undefined && (

@@ -28,7 +28,7 @@ export function Page({ title, description, actions, isNarrow, children }: PagePr
             </Text>
           )}
         </div>
-        <Group gap="xs">{actions}</Group>
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -10,20 +10,20 @@
 }
 
 .section {
-  padding: 16px 20px;
+  padding: 1rem 1.25rem;
 }
 
 .heading {
-  flex: 1 1 200px;
+  flex: 1 1 12.5rem;
   min-width: 0;
 }
 
 .row {
   display: flex;
   align-items: center;
-  gap: 12px;
-  min-height: 56px;
-  padding: 8px 20px;
+  gap: 0.75rem;
+  min-height: 3.5rem;
+  padding: 0.5rem 1.25rem;
 }
 
 .rowText {
@@ -34,6 +34,6 @@
 @media (width < 36em) {
   .section,
   .row {
-    padding-inline: 12px;
+    padding-inline: 0.75rem;
   }
 }

@@ -3,9 +3,8 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoCompassOutline, IoLockClosedOutline, IoRefreshOutline, IoWarningOutline } from "react-icons/io5";
 import { Link } from "react-router";
-import { ApiError } from "~/api/client";
+import { ApiError, isNotFoundError } from "~/api/client";
 import { describeError } from "~/api/error-text";
-import { findRefusal } from "~/api/refusal-text";
 import { LoadingState, StateMessage } from "./state-message";
 
 export function NotFoundState(): ReactNode {
@@ -22,16 +21,9 @@ export function NotFoundState(): ReactNode {
   );
 }
 
-/** An id in the address that is not a UUID is refused as an invalid path parameter. */
-function hasMalformedId(error: unknown): boolean {
-  const refusal = findRefusal(error);
-  return refusal?.reason === "invalid_field" && refusal.path.startsWith("params.");
-}
-
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const status = error instanceof ApiError ? error.status : undefined;
-  if (status === 404 || hasMalformedId(error)) return <NotFoundState />;
-  if (status === 403) {
+  if (isNotFoundError(error)) return <NotFoundState />;
+  if (error instanceof ApiError && error.status === 403) {
     return (
       <StateMessage
         icon={IoLockClosedOutline}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { IconType } from "react-icons";
 import type { Tone } from "~/theme/theme";
 import { IconTile } from "./icon-tile";
+import classes from "./state-message.module.css";
 
 interface StateMessageProps {
   icon: IconType;
@@ -16,7 +17,16 @@ interface StateMessageProps {
 /** An empty or error state. */
 export function StateMessage({ icon, tone, title, message, children }: StateMessageProps): ReactNode {
   return (
-    <Stack align="center" justify="center" gap="md" flex={1} px="lg" py={56} ta="center">
+    <Stack
+      className={classes.state}
+      role={tone === "error" ? "alert" : undefined}
+      align="center"
+      justify="center"
+      gap="md"
+      px="lg"
+      py={56}
+      ta="center"
+    >
       <IconTile icon={icon} tone={tone} size={72} isRound />
       <div>
         <Title order={2} fz="lg" fw={700}>
@@ -33,7 +43,7 @@ export function StateMessage({ icon, tone, title, message, children }: StateMess
 
 export function LoadingState({ label = "Loading" }: { label?: string }): ReactNode {
   return (
-    <Center role="status" aria-label={label} flex={1} py={80}>
+    <Center className={classes.state} role="status" aria-label={label} py={80}>
       <Loader />
     </Center>
   );

@@ -95,7 +95,7 @@ export const theme = createTheme({
   },
   components: {
     ActionIcon: { defaultProps: { variant: "subtle", color: "neutral", size: 36 } },
-    Checkbox: { defaultProps: { radius: "xs", iconColor: "var(--cf-on-brand)" } },
+    Checkbox: { defaultProps: { radius: 4, iconColor: "var(--cf-on-brand)" } },
     Radio: { defaultProps: { iconColor: "var(--cf-on-brand)" } },
     Switch: { defaultProps: { withThumbIndicator: false } },
     Menu: { defaultProps: { position: "bottom-end", shadow: "md", withInitialFocusPlaceholder: false } },

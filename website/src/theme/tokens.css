@@ -41,6 +41,15 @@ body {
   --input-bg: var(--cf-background);
 }
 
+/* In the error colour a placeholder would read as the refused value. */
+.mantine-Input-input::placeholder {
+  color: var(--cf-secondary-text);
+}
+
+input.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
 }

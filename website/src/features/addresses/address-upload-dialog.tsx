@@ -13,7 +13,7 @@ import { showToast } from "~/components/toasts";
 import { formatCount } from "~/text/quantities";
 import { describeAddressFileError } from "./address-errors";
 
-const EXAMPLE_CSV = "number,street,city,lat,lon\n4,Mill Lane,Ashby,52.7329,-1.4730";
+const EXAMPLE_CSV = "number,street,city,lat,lon\n4,Mill Rd,Ely,52.399,0.262";
 
 interface UploadValues {
   file: File | null;

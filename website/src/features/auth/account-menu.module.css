@@ -1,9 +1,9 @@
 .button {
   display: flex;
   align-items: center;
-  gap: 10px;
+  gap: 0.625rem;
   width: 100%;
-  padding: 6px 8px;
+  padding: 0.375rem 0.5rem;
   border-radius: var(--mantine-radius-md);
 }
 

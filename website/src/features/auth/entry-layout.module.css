@@ -8,8 +8,8 @@
   display: flex;
   flex-direction: column;
   justify-content: space-between;
-  gap: 48px;
-  padding: 48px 56px 56px;
+  gap: 3rem;
+  padding: 3rem 3.5rem 3.5rem;
   background:
     url("../../components/contour-lines.svg") 0 -8rem / max(170%, 40rem) no-repeat,
     var(--cf-brand-gradient);
@@ -18,12 +18,12 @@
 
 .introduction {
   display: grid;
-  gap: 10px;
+  gap: 0.625rem;
   max-width: 27.5rem;
 }
 
 .tagline {
-  margin: 0 0 18px;
+  margin: 0 0 1.125rem;
   font-size: 2.5rem;
   font-weight: 700;
   line-height: 1.12;
@@ -33,8 +33,8 @@
 .feature {
   display: flex;
   align-items: center;
-  gap: 14px;
-  padding: 12px 14px;
+  gap: 0.875rem;
+  padding: 0.75rem 0.875rem;
   border: 1px solid color-mix(in srgb, currentColor 20%, transparent);
   border-radius: var(--mantine-radius-lg);
   background: color-mix(in srgb, currentColor 10%, transparent);
@@ -42,9 +42,9 @@
 
 .featureIcon {
   flex: none;
-  width: 38px;
-  height: 38px;
-  padding: 9px;
+  width: 2.375rem;
+  height: 2.375rem;
+  padding: 0.5625rem;
   border-radius: 50%;
   background: var(--mantine-color-white);
   color: var(--mantine-color-primary-6);
@@ -54,7 +54,7 @@
   display: grid;
   grid-template-columns: minmax(0, 23.75rem);
   place-content: center;
-  padding: 40px 20px;
+  padding: 2.5rem 1.25rem;
 }
 
 @media (width < 56em) {
@@ -64,7 +64,7 @@
 
   .hero {
     align-items: center;
-    padding: 36px 20px;
+    padding: 2.25rem 1.25rem;
   }
 
   .introduction {
@@ -73,6 +73,6 @@
 
   .main {
     align-content: start;
-    padding-top: 28px;
+    padding-top: 1.75rem;
   }
 }

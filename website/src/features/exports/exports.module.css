@@ -8,8 +8,8 @@
   display: grid;
   grid-template-columns: auto minmax(0, 1fr) auto;
   align-items: center;
-  gap: 8px 12px;
-  padding-block: 12px;
+  gap: 0.5rem 0.75rem;
+  padding-block: 0.75rem;
 }
 
 .row + .row {
@@ -36,9 +36,9 @@
 
 .notices ul {
   display: grid;
-  gap: 6px;
-  margin: 6px 0 0;
-  padding: 10px 12px 10px 28px;
+  gap: 0.375rem;
+  margin: 0.375rem 0 0;
+  padding: 0.625rem 0.75rem 0.625rem 1.75rem;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-warning-container);
   font-size: var(--mantine-font-size-xs);

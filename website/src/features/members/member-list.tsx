@@ -59,14 +59,14 @@ export function MemberList({ members, groups, onInvite }: MemberListProps): Reac
               aria-label="Filter by role"
               data={ROLE_OPTIONS}
               value={filter.role}
-              flex={{ base: 1, sm: "0 0 160px" }}
+              flex={{ base: 1, sm: "0 0 10rem" }}
               onChange={(role) => updateFilter({ role: role ?? ANY })}
             />
             <Select
               aria-label="Filter by status"
               data={STATUS_OPTIONS}
               value={filter.status}
-              flex={{ base: 1, sm: "0 0 160px" }}
+              flex={{ base: 1, sm: "0 0 10rem" }}
               onChange={(status) => updateFilter({ status: status ?? ANY })}
             />
           </Row>

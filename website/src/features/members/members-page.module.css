@@ -1,6 +1,6 @@
 .list {
-  gap: 26px;
-  margin-top: -8px;
+  gap: 1.625rem;
+  margin-top: -0.5rem;
   --tab-border-color: var(--cf-border);
 }
 
@@ -9,7 +9,7 @@
 }
 
 .tab {
-  padding: 12px 0;
+  padding: 0.75rem 0;
   color: var(--cf-secondary-text);
   font-weight: 500;
 }
@@ -25,5 +25,5 @@
 }
 
 .panel {
-  padding-top: 20px;
+  padding-top: 1.25rem;
 }

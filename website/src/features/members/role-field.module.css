@@ -1,8 +1,8 @@
 .card {
   display: flex;
   align-items: center;
-  gap: 12px;
-  padding: 10px 14px;
+  gap: 0.75rem;
+  padding: 0.625rem 0.875rem;
   border-color: var(--cf-control-border);
 }
 

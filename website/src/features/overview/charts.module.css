@@ -9,21 +9,21 @@
 .barList,
 .legend {
   display: grid;
-  column-gap: 8px;
+  column-gap: 0.5rem;
 }
 
 .barList {
   grid-template-columns: fit-content(52%) minmax(0, 1fr) auto;
-  margin-inline: -6px;
+  margin-inline: -0.375rem;
 }
 
 .legend {
   flex: 1;
   grid-template-columns: auto minmax(0, 1fr) auto;
-  column-gap: 6px;
+  column-gap: 0.375rem;
   min-width: 0;
   max-width: 12.5rem;
-  margin-right: -6px;
+  margin-right: -0.375rem;
 }
 
 .item,
@@ -36,7 +36,7 @@
 .row.row {
   align-items: center;
   min-height: 1.8125rem;
-  padding-inline: 6px;
+  padding-inline: 0.375rem;
   border-radius: var(--mantine-radius-xs);
   font-size: 0.8125rem;
 }
@@ -72,7 +72,7 @@ button.row[aria-pressed="true"] {
 .bar {
   min-width: 2px;
   max-width: 100%;
-  height: 14px;
+  height: 0.875rem;
   border-radius: 2px 4px 4px 2px;
   background: var(--bar-color);
 }
@@ -101,8 +101,8 @@ button.row[aria-pressed="true"] {
   justify-content: center;
   gap: 3px;
   min-height: 9.25rem;
-  margin-bottom: 22px;
-  padding-top: 20px;
+  margin-bottom: 1.375rem;
+  padding-top: 1.25rem;
   border-bottom: 1px solid var(--cf-control-border);
   font-size: 0.75rem;
 }
@@ -126,7 +126,7 @@ button.row[aria-pressed="true"] {
 }
 
 .tick {
-  top: calc(100% + 5px);
+  top: calc(100% + 0.3125rem);
   color: var(--cf-secondary-text);
 }
 
@@ -135,7 +135,7 @@ button.row[aria-pressed="true"] {
 }
 
 .histogram[data-has-edge-ticks] li:first-child .tick {
-  transform: translateX(max(-50%, -12px));
+  transform: translateX(max(-50%, -0.75rem));
 }
 
 .donut {
@@ -143,7 +143,7 @@ button.row[aria-pressed="true"] {
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: 8px;
+  gap: 0.5rem;
 }
 
 .ring {
@@ -154,7 +154,7 @@ button.row[aria-pressed="true"] {
 
 .ringText {
   position: absolute;
-  inset: 24px;
+  inset: 1.5rem;
   display: flex;
   flex-direction: column;
   align-items: center;
@@ -175,7 +175,7 @@ button.row[aria-pressed="true"] {
   flex-direction: column;
   align-items: center;
   justify-content: center;
-  gap: 10px;
+  gap: 0.625rem;
   color: var(--cf-secondary-text);
   font-size: 0.875rem;
 }
@@ -186,8 +186,8 @@ button.row[aria-pressed="true"] {
 }
 
 .tableArea {
-  max-height: 280px;
-  margin-inline: -6px;
+  max-height: 17.5rem;
+  margin-inline: -0.375rem;
   overflow-y: auto;
 }
 
@@ -195,8 +195,8 @@ button.row[aria-pressed="true"] {
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
-  gap: 4px 12px;
-  margin: 0 6px 8px;
+  gap: 0.25rem 0.75rem;
+  margin: 0 0.375rem 0.5rem;
   font-size: 0.75rem;
 }
 

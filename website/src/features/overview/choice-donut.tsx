@@ -1,13 +1,16 @@
 import { DonutChart } from "@mantine/charts";
-import { ColorSwatch } from "@mantine/core";
+import { ColorSwatch, rem } from "@mantine/core";
 import type { ReactNode } from "react";
 import type { Schemas } from "~/api/client";
 import type { DatasetQuestion } from "~/api/datasets";
 import { getChoiceColor } from "~/features/responses/choice-colors";
+import { scaleWithText } from "~/theme/text-scale";
 import { AnswerRow } from "./answer-row";
 import classes from "./charts.module.css";
 import { formatShare } from "./number-text";
 import { useChoiceFilter } from "./use-choice-filter";
+
+const RING_SIZE_PX = 124;
 
 interface ChoiceDonutProps {
   question: DatasetQuestion;
@@ -27,8 +30,10 @@ export function ChoiceDonut({ question, summary: { items, answeredCount } }: Cho
     <div className={classes.donut}>
       <div className={classes.ring} aria-hidden>
         <DonutChart
-          size={124}
-          thickness={18}
+          size={scaleWithText(RING_SIZE_PX)}
+          // The ring is drawn in pixels, but its box takes `size` as rem and would be scaled twice.
+          vars={() => ({ root: { "--chart-size": rem(RING_SIZE_PX) } })}
+          thickness={scaleWithText(18)}
           startAngle={90}
           endAngle={-270}
           strokeWidth={2}

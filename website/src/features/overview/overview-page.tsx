@@ -47,7 +47,11 @@ function Dashboard({ dataset }: { dataset: Dataset }): ReactNode {
     return (
       <div className={classes.dashboard}>
         <div className={classes.topRow} data-has-map={hasLocations || undefined}>
-          <div className={classes.activity} aria-busy={!totals || isPlaceholderData}>
+          <div
+            className={classes.activity}
+            aria-busy={!totals || isPlaceholderData}
+            data-is-stale={isPlaceholderData || undefined}
+          >
             <TotalsCard totals={totals} hasAccuracy={hasLocations} />
             <TimelineCard totals={totals} />
           </div>

@@ -2,11 +2,11 @@
   --bar-color: light-dark(#d472b0, #b8558d);
 
   display: grid;
-  gap: 14px;
+  gap: 0.875rem;
   container-type: inline-size;
 }
 
-.dashboard [aria-busy="true"] {
+.dashboard [data-is-stale] {
   opacity: 0.6;
   transition: opacity 150ms 200ms;
 }
@@ -16,7 +16,7 @@
 .questionGrid {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 16px;
+  gap: 1rem;
 }
 
 .activity {
@@ -33,19 +33,19 @@
 }
 
 .totals {
-  padding-block: 12px;
+  padding-block: 0.75rem;
   background: var(--cf-surface);
 }
 
 .totals dl {
   display: grid;
   grid-template-columns: 1fr 1fr;
-  row-gap: 16px;
+  row-gap: 1rem;
   margin: 0;
 }
 
 .statistic {
-  padding-inline: 20px 8px;
+  padding-inline: 1.25rem 0.5rem;
   color: var(--cf-secondary-text);
 }
 
@@ -101,17 +101,17 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 4px 8px;
+  gap: 0.25rem 0.5rem;
   min-height: 3.25rem;
-  padding: 8px 12px 8px 20px;
+  padding: 0.5rem 0.75rem 0.5rem 1.25rem;
 }
 
 .timelineBody {
-  padding: 4px 16px 8px 4px;
+  padding: 0.25rem 1rem 0.5rem 0.25rem;
 }
 
 .timelineBody > p {
-  padding-left: 16px;
+  padding-left: 1rem;
 }
 
 .activeBar {
@@ -119,7 +119,7 @@
 }
 
 .tooltip {
-  padding: 5px 10px;
+  padding: 0.3125rem 0.625rem;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-text);
   color: var(--cf-background);
@@ -128,7 +128,7 @@
 }
 
 .tooltip b {
-  margin-left: 4px;
+  margin-left: 0.25rem;
 }
 
 .locations {
@@ -168,7 +168,7 @@
   align-items: center;
   justify-content: space-between;
   min-height: 1.75rem;
-  margin-bottom: 6px;
+  margin-bottom: 0.375rem;
 }
 
 .questions {
@@ -177,7 +177,7 @@
 
 /* The column count divides the batch size, so that consecutive batches look like one grid. */
 .questionGrid + .questionGrid {
-  margin-top: 16px;
+  margin-top: 1rem;
 }
 
 .questionGrid[data-is-deferred] {
@@ -187,15 +187,15 @@
 .question {
   display: flex;
   flex-direction: column;
-  gap: 12px;
+  gap: 0.75rem;
   min-height: 16rem;
-  padding: 14px 20px 16px;
+  padding: 0.875rem 1.25rem 1rem;
 }
 
 .questionHeader {
   display: flex;
   align-items: flex-start;
-  gap: 4px;
+  gap: 0.25rem;
 }
 
 .questionHeader > div {
@@ -204,10 +204,16 @@
 }
 
 .questionHeader > button {
-  margin: -5px -8px 0 0;
+  margin: -0.3125rem -0.5rem 0 0;
 }
 
-@container (width >= 520px) {
+@media (width < 36em) {
+  .map {
+    min-height: 25rem;
+  }
+}
+
+@container (width >= 32.5rem) {
   .totals dl {
     grid-template-columns: none;
     grid-auto-columns: 1fr;
@@ -219,19 +225,19 @@
   }
 }
 
-@container (width >= 560px) {
+@container (width >= 35rem) {
   .questionGrid {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 }
 
-@container (width >= 980px) {
+@container (width >= 61.25rem) {
   .topRow[data-has-map] {
     grid-template-columns: minmax(0, 31fr) minmax(0, 25fr);
   }
 }
 
-@container (width >= 1080px) {
+@container (width >= 67.5rem) {
   .questionGrid {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }

@@ -39,6 +39,7 @@ function QuestionBatch({ questions, isFirst }: QuestionBatchProps): ReactNode {
       ref={ref}
       className={classes.questionGrid}
       data-is-deferred={isDeferred || undefined}
+      data-is-stale={isPlaceholderData || undefined}
       aria-busy={!summaries || isPlaceholderData}
     >
       {!isDeferred &&

@@ -3,6 +3,7 @@ import { SegmentedControl, Skeleton, Text, Title } from "@mantine/core";
 import { useId, useState, type ReactNode } from "react";
 import type { ResponseTotals } from "~/api/dashboards";
 import { formatCount } from "~/text/quantities";
+import { scaleWithText } from "~/theme/text-scale";
 import { formatCompactCount } from "./number-text";
 import classes from "./overview.module.css";
 import { getDefaultUnit, groupDays, TIMELINE_UNITS, type TimelineBar, type TimelineUnit } from "./timeline";
@@ -21,6 +22,7 @@ function BarTooltip({ bar }: { bar: TimelineBar | undefined }): ReactNode {
 
 function TimelineChart({ bars, title }: { bars: TimelineBar[]; title: string }): ReactNode {
   const barsByFirstDay = new Map<unknown, TimelineBar>(bars.map((bar) => [bar.firstDay, bar]));
+  const tick = { fontSize: scaleWithText(12), fill: "currentColor" };
   return (
     <BarChart
       h={CHART_HEIGHT}
@@ -34,12 +36,24 @@ function TimelineChart({ bars, title }: { bars: TimelineBar[]; title: string }):
       textColor="var(--cf-secondary-text)"
       barChartProps={{
         barCategoryGap: "15%",
-        margin: { top: 10 },
+        margin: { top: scaleWithText(10) },
         desc: `${title}. The arrow keys move between the bars.`,
       }}
       barProps={{ radius: [4, 4, 0, 0], activeBar: { className: classes.activeBar } }}
-      xAxisProps={{ minTickGap: 48, tickFormatter: (firstDay) => barsByFirstDay.get(firstDay)?.tick ?? "" }}
-      yAxisProps={{ allowDecimals: false, width: 44, tickFormatter: formatCompactCount }}
+      xAxisProps={{
+        tick,
+        tickMargin: 8,
+        height: scaleWithText(30),
+        minTickGap: 48,
+        tickFormatter: (firstDay) => barsByFirstDay.get(firstDay)?.tick ?? "",
+      }}
+      yAxisProps={{
+        tick,
+        tickMargin: 8,
+        allowDecimals: false,
+        width: scaleWithText(44),
+        tickFormatter: formatCompactCount,
+      }}
       tooltipProps={{ cursor: false, content: ({ label }) => <BarTooltip bar={barsByFirstDay.get(label)} /> }}
     />
   );
@@ -81,7 +95,11 @@ export function TimelineCard({ totals }: { totals: ResponseTotals | undefined })
         />
       </div>
       <div className={classes.timelineBody}>
-        {totals ? <TimelineChart bars={bars} title={title} /> : <Skeleton h={CHART_HEIGHT} />}
+        {totals ? (
+          <TimelineChart bars={bars} title={title} />
+        ) : (
+          <Skeleton h={CHART_HEIGHT} w="auto" ml="md" mb={8} />
+        )}
         {implausibleDateCount > 0 && (
           <Text size="xs" c="dimmed" mt={4}>
             Not shown: {formatCount(implausibleDateCount, "response")} from a device whose clock was wrong.

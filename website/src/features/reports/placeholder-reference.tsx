@@ -117,7 +117,7 @@ export function PlaceholderReference(): ReactNode {
             leftSection={<IoSearchOutline size={16} aria-hidden />}
             value={searchText}
             onChange={(event) => setSearchText(event.target.value)}
-            flex="1 1 140px"
+            flex="1 1 8.75rem"
           />
           <SegmentedControl
             aria-label="Kind of template"

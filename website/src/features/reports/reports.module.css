@@ -1,6 +1,6 @@
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(440px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(27.5rem, 100%), 1fr));
   gap: var(--mantine-spacing-md);
   align-items: start;
   max-width: 87.5rem;
@@ -22,28 +22,28 @@
 }
 
 .issues {
-  max-height: 280px;
+  max-height: 17.5rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-md);
 }
 
 .issues > li {
-  padding: 10px 12px;
+  padding: 0.625rem 0.75rem;
 }
 
 .placeholders {
-  max-height: 450px;
+  max-height: 28.125rem;
 }
 
 .placeholder {
   display: flex;
   align-items: center;
-  gap: 8px;
-  padding: 8px 20px;
+  gap: 0.5rem;
+  padding: 0.5rem 1.25rem;
 }
 
 .placeholder[data-is-nested="true"] {
-  padding-inline-start: 36px;
+  padding-inline-start: 2.25rem;
 }
 
 .placeholder > :first-child {
@@ -59,8 +59,8 @@
 
 .guide dl {
   display: grid;
-  gap: 10px;
-  margin: 12px 0 0;
+  gap: 0.625rem;
+  margin: 0.75rem 0 0;
 }
 
 .guide dd {
@@ -71,6 +71,6 @@
 
 @media (width < 36em) {
   .placeholder {
-    padding-inline: 12px;
+    padding-inline: 0.75rem;
   }
 }

@@ -7,7 +7,7 @@
 }
 
 .header {
-  padding: 18px 20px 10px;
+  padding: 1.125rem 1.25rem 0.625rem;
 }
 
 .header .stepButton:disabled {
@@ -28,7 +28,7 @@
 }
 
 .section {
-  padding: 4px 20px 12px;
+  padding: 0.25rem 1.25rem 0.75rem;
 }
 
 .section + .section {
@@ -37,7 +37,7 @@
 }
 
 .sectionTitle {
-  margin: 16px 0 6px;
+  margin: 1rem 0 0.375rem;
   color: var(--cf-secondary-text);
   font-size: 0.6875rem;
   font-weight: 700;
@@ -46,7 +46,7 @@
 }
 
 .footer {
-  padding: 14px 20px;
+  padding: 0.875rem 1.25rem;
   border-top: 1px solid var(--cf-border);
   background: var(--cf-surface);
 }
@@ -59,16 +59,16 @@
 }
 
 .timeline {
-  padding-top: 4px;
+  padding-top: 0.25rem;
 }
 
 .event {
   position: relative;
   display: grid;
   grid-template: auto 1fr / auto minmax(0, 1fr) auto;
-  column-gap: 10px;
+  column-gap: 0.625rem;
   min-height: 2.875rem;
-  padding-bottom: 10px;
+  padding-bottom: 0.625rem;
 }
 
 .event > :first-child {
@@ -78,9 +78,9 @@
 .event:not(:last-child)::before {
   content: "";
   position: absolute;
-  top: 30px;
-  bottom: 4px;
-  left: 12.5px;
+  top: 1.875rem;
+  bottom: 0.25rem;
+  left: calc(0.8125rem - 0.5px);
   border-left: 1px solid var(--cf-control-border);
 }
 
@@ -92,7 +92,7 @@
 }
 
 .changes > li + li {
-  margin-top: 4px;
+  margin-top: 0.25rem;
 }
 
 .changes b {
@@ -105,6 +105,13 @@
   .header,
   .section,
   .footer {
-    padding-inline: 16px;
+    padding-inline: 1rem;
+  }
+}
+
+/* Without their icons the four actions fit on one row. */
+@media (width < 22.5em) {
+  .footer :global(.mantine-Button-section) {
+    display: none;
   }
 }

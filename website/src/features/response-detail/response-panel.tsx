@@ -1,10 +1,12 @@
 import { ActionIcon, Group, Text, Title } from "@mantine/core";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { IoChevronDown, IoChevronUp, IoClose } from "react-icons/io5";
+import { IoChevronDown, IoChevronUp, IoClose, IoCompassOutline } from "react-icons/io5";
+import { isNotFoundError } from "~/api/client";
 import type { Dataset } from "~/api/datasets";
 import { getResponseQuery } from "~/api/responses";
 import { QueryState } from "~/components/query-state";
+import { StateMessage } from "~/components/state-message";
 import { formatTimestamp } from "~/text/quantities";
 import { PanelBody } from "./panel-body";
 import { ResponseActions } from "./response-actions";
@@ -21,6 +23,18 @@ interface ResponsePanelProps {
   onNext?: () => void;
   /** Called after the response is deleted or restored. */
   onDeletionChange: () => void;
+}
+
+function PendingState({ query }: { query: UseQueryResult }): ReactNode {
+  if (!isNotFoundError(query.error)) return <QueryState query={query}>{() => null}</QueryState>;
+  return (
+    <StateMessage
+      icon={IoCompassOutline}
+      tone="neutral"
+      title="Response not found"
+      message="The link may be wrong, or the response was deleted more than 30 days ago."
+    />
+  );
 }
 
 /** Fills its parent, which sets the width and the height. The header's buttons keep the focus between responses. */
@@ -84,7 +98,7 @@ export function ResponsePanel({
           </div>
         </>
       ) : (
-        <QueryState query={pendingQuery}>{() => null}</QueryState>
+        <PendingState query={pendingQuery} />
       )}
     </section>
   );

@@ -1,7 +1,7 @@
 .dropdown.dropdown {
   max-width: calc(100vw - 1.5rem);
   max-height: calc(100dvh - 24px);
-  padding: 12px;
+  padding: 0.75rem;
   overflow-y: auto;
   border-color: var(--cf-border);
   background: var(--cf-background);
@@ -12,7 +12,7 @@
   align-items: center;
   max-width: min(100%, 26.25rem);
   height: 2.25rem;
-  padding-right: 4px;
+  padding-right: 0.25rem;
   border-radius: var(--mantine-radius-md);
   background: var(--cf-primary-container);
   color: var(--cf-primary);
@@ -21,10 +21,10 @@
 .chipText.chipText {
   display: flex;
   align-items: center;
-  gap: 4px;
+  gap: 0.25rem;
   min-width: 0;
   height: 100%;
-  padding-inline: 14px 2px;
+  padding-inline: 0.875rem 2px;
   border-radius: inherit;
   font-size: 0.875rem;
   font-weight: 500;
@@ -46,18 +46,18 @@
 }
 
 .list {
-  max-height: min(300px, 40dvh);
-  margin-inline: -6px;
+  max-height: min(18.75rem, 40dvh);
+  margin-inline: -0.375rem;
   overflow-y: auto;
 }
 
 .option.option {
   display: flex;
   align-items: center;
-  gap: 10px;
+  gap: 0.625rem;
   width: 100%;
   min-height: 2.25rem;
-  padding: 4px 8px;
+  padding: 0.25rem 0.5rem;
   border-radius: var(--mantine-radius-sm);
   font-size: 0.875rem;
   overflow-wrap: anywhere;

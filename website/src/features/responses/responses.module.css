@@ -1,5 +1,5 @@
 .page {
-  --detail-width: 376px;
+  --detail-width: 23.5rem;
 
   position: relative;
   display: flex;
@@ -35,7 +35,7 @@
   flex: 1 1 0;
   flex-direction: column;
   min-height: 32.5rem;
-  margin-bottom: 8px;
+  margin-bottom: 0.5rem;
   overflow: hidden;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-lg);
@@ -70,8 +70,8 @@
 .mapControl {
   display: flex;
   align-items: center;
-  gap: 8px;
-  padding-inline: 10px;
+  gap: 0.5rem;
+  padding-inline: 0.625rem;
   cursor: pointer;
 }
 
@@ -80,7 +80,7 @@
   flex: 1 1 0;
   flex-direction: column;
   overflow: auto;
-  scroll-padding-top: 36px;
+  scroll-padding-top: 2.25rem;
 }
 
 .rows[aria-busy="true"] tbody {
@@ -104,7 +104,7 @@
 
 .table :is(th, td) {
   height: 2.3125rem;
-  padding: 0 10px;
+  padding: 0 0.625rem;
   border-bottom: 1px solid var(--cf-border);
   background: var(--row-background, var(--cf-surface));
 }
@@ -136,7 +136,7 @@
   display: flex;
   align-items: center;
   height: 2.25rem;
-  padding-inline: 18px 8px;
+  padding-inline: 1.125rem 0.5rem;
   cursor: pointer;
 }
 
@@ -159,7 +159,7 @@
 .sortButton.sortButton {
   display: inline-flex;
   align-items: center;
-  gap: 4px;
+  gap: 0.25rem;
   min-height: 1.5rem;
   color: var(--cf-text);
   font: inherit;
@@ -168,7 +168,7 @@
 .cellContent {
   display: inline-flex;
   align-items: center;
-  gap: 8px;
+  gap: 0.5rem;
   vertical-align: middle;
 }
 
@@ -199,6 +199,14 @@
   }
 }
 
+/* A message alone must not start below the window's edge. */
+.card:not(:has(.table)),
+.card:not(:has(.table)) > .rows {
+  flex-basis: auto;
+  flex-shrink: 0;
+  min-height: 0;
+}
+
 @media (width < 48em) {
   .card {
     min-height: 48.75rem;
@@ -210,5 +218,21 @@
 
   .table td {
     height: 2.75rem;
+  }
+}
+
+/* The map's controls and legend take rows of their own. */
+@media (width < 36em) {
+  .card {
+    min-height: 56rem;
+  }
+
+  .map {
+    flex-basis: 30rem;
+  }
+
+  .mapControl,
+  .colorSelect.colorSelect {
+    box-shadow: none;
   }
 }

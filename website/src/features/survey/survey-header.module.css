@@ -1,13 +1,13 @@
 .header {
   flex: none;
-  padding: 16px 24px 0;
+  padding: 1rem 1.5rem 0;
   border-bottom: 1px solid var(--cf-border);
 }
 
 .tabs {
   display: flex;
-  gap: 26px;
-  margin-top: 8px;
+  gap: 1.625rem;
+  margin-top: 0.5rem;
   overflow-x: auto;
   scrollbar-width: thin;
 }
@@ -16,8 +16,8 @@
   display: flex;
   flex: none;
   align-items: center;
-  gap: 6px;
-  padding-block: 10px 8px;
+  gap: 0.375rem;
+  padding-block: 0.625rem 0.5rem;
   border-bottom: 2px solid transparent;
   color: var(--cf-secondary-text);
   font-size: 0.875rem;
@@ -33,7 +33,7 @@
 }
 
 .count {
-  padding-inline: 7px;
+  padding-inline: 0.4375rem;
   border-radius: 10px;
   background: var(--cf-neutral-container);
   font-size: 0.75rem;
@@ -48,12 +48,13 @@
 
 @media (width < 48em) {
   .header {
-    padding-inline: 16px;
+    padding-inline: 1rem;
   }
 
   .tabs {
-    gap: 20px;
-    margin-inline: -16px;
-    padding-inline: 16px;
+    gap: 1.25rem;
+    margin-inline: -1rem;
+    padding-inline: 1rem;
+    mask-image: linear-gradient(to right, transparent, #000 1rem calc(100% - 1rem), transparent);
   }
 }

@@ -39,7 +39,7 @@ export function SurveyHeader({ title, status, actions }: SurveyHeaderProps): Rea
     <div className={classes.header}>
       <DocumentTitle title={shownTitle} />
       <Group justify="space-between" gap="sm" mih={36}>
-        <Group gap="xs" miw={0} flex={{ base: "1 1 240px", sm: "0 1 auto" }}>
+        <Group gap="xs" miw={0} flex={{ base: "1 1 15rem", sm: "0 1 auto" }}>
           <Title order={1} fz="xl" lineClamp={2}>
             {shownTitle}
           </Title>

@@ -32,7 +32,7 @@ export function SurveyMapPanel(): ReactNode {
               <Group gap="xs">
                 <Select
                   aria-label="Web map"
-                  flex="1 1 200px"
+                  flex="1 1 12.5rem"
                   data={[
                     { value: NO_MAP_VALUE, label: "No web map" },
                     ...webMaps.map(({ id, title }) => ({ value: id, label: title })),

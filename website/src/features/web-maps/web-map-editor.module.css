@@ -2,16 +2,16 @@
   display: flex;
   flex: none;
   align-items: center;
-  gap: 8px;
-  padding: 14px 20px 14px 12px;
+  gap: 0.5rem;
+  padding: 0.875rem 1.25rem 0.875rem 0.75rem;
   border-bottom: 1px solid var(--cf-border);
 }
 
 .body {
   display: grid;
   flex: 1 0 0;
-  grid-template: minmax(0, 1fr) / 380px minmax(0, 1fr);
-  min-height: 420px;
+  grid-template: minmax(0, 1fr) / 23.75rem minmax(0, 1fr);
+  min-height: 26.25rem;
 }
 
 .sidePanel {
@@ -23,8 +23,8 @@
 .section {
   display: flex;
   flex-direction: column;
-  gap: 10px;
-  padding: 16px 20px;
+  gap: 0.625rem;
+  padding: 1rem 1.25rem;
 }
 
 .section + .section {
@@ -32,7 +32,7 @@
 }
 
 .list {
-  margin: 0 -12px;
+  margin: 0 -0.75rem;
   padding: 0;
   list-style: none;
 }
@@ -41,7 +41,7 @@
   position: relative;
   display: flex;
   align-items: flex-start;
-  padding-block: 4px;
+  padding-block: 0.25rem;
   border-radius: var(--mantine-radius-md);
   background: var(--cf-background);
 }
@@ -60,8 +60,8 @@
   display: grid;
   flex: none;
   place-items: center;
-  width: 28px;
-  height: 44px;
+  width: 1.75rem;
+  height: 2.75rem;
   border-radius: var(--mantine-radius-sm);
   color: var(--cf-secondary-text);
   cursor: grab;
@@ -72,18 +72,18 @@
   display: flex;
   flex: 1;
   align-items: center;
-  gap: 4px;
+  gap: 0.25rem;
   min-width: 0;
-  min-height: 44px;
+  min-height: 2.75rem;
 }
 
 .rowButton {
   display: flex;
   flex: 1;
   align-items: center;
-  gap: 10px;
+  gap: 0.625rem;
   min-width: 0;
-  min-height: 44px;
+  min-height: 2.75rem;
   border-radius: var(--mantine-radius-sm);
   overflow-wrap: anywhere;
 }
@@ -99,11 +99,11 @@
 
 .readout {
   position: absolute;
-  top: 12px;
-  right: 12px;
+  top: 0.75rem;
+  right: 0.75rem;
   display: flex;
-  gap: 12px;
-  padding: 8px 12px;
+  gap: 0.75rem;
+  padding: 0.5rem 0.75rem;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-background);
   box-shadow: var(--mantine-shadow-md);
@@ -120,12 +120,12 @@
 
 @media (width < 48em) {
   .header {
-    padding: 8px;
+    padding: 0.5rem;
   }
 
   .body {
     grid-template: minmax(0, 2fr) minmax(0, 3fr) / minmax(0, 1fr);
-    min-height: 520px;
+    min-height: 32.5rem;
   }
 
   .preview {
@@ -138,6 +138,6 @@
   }
 
   .section {
-    padding-inline: 16px;
+    padding-inline: 1rem;
   }
 }

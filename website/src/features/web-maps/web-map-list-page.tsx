@@ -37,7 +37,9 @@ function WebMapRow({ webMap }: { webMap: WebMap }): ReactNode {
     <Table.Tr>
       <Table.Td>
         <Group gap="sm" wrap="nowrap">
-          <IconTile icon={IoMapOutline} size={48} />
+          <Box visibleFrom="xs" lh={0}>
+            <IconTile icon={IoMapOutline} size={48} />
+          </Box>
           <div>
             <Anchor component={Link} to={`/web-maps/${id}`} c="var(--cf-text)" fw={600}>
               {title}

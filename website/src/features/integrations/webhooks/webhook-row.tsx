@@ -55,7 +55,7 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
       <Group gap={12} wrap="nowrap" align="flex-start">
         <IconTile icon={IoFlashOutline} tone={webhook.isPaused ? "neutral" : "primary"} />
         <Group gap="xs" flex={1} miw={0} mih={36}>
-          <Stack gap={0} flex="1 1 200px" miw={0}>
+          <Stack gap={0} flex="1 1 12.5rem" miw={0}>
             <Text size="sm" fw={500} truncate>
               {endpoint}
             </Text>

@@ -1,7 +1,7 @@
 .code {
-  max-height: 320px;
+  max-height: 20rem;
   margin: 0;
-  padding: 12px;
+  padding: 0.75rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-surface);
@@ -17,7 +17,7 @@
 
 /* Lines up with the text beside the row's icon. */
 .rowBody {
-  padding-left: 48px;
+  padding-left: 3rem;
 }
 
 @media (width < 36em) {
@@ -32,7 +32,7 @@
 
 .deliveryControl,
 .deliveryContent {
-  padding-inline: 8px;
+  padding-inline: 0.5rem;
 }
 
 .deliveryControl:hover {

@@ -1,9 +1,9 @@
 .entry {
   display: grid;
   grid-template-columns: minmax(0, 5fr) minmax(0, 6fr);
-  gap: 4px 12px;
+  gap: 0.25rem 0.75rem;
   margin: 0;
-  padding-block: 5px;
+  padding-block: 0.3125rem;
   font-size: 0.8125rem;
   line-height: 1.4;
   break-inside: avoid;
@@ -15,7 +15,7 @@
 }
 
 .entry[data-full-width] > dt {
-  margin-bottom: 4px;
+  margin-bottom: 0.25rem;
   break-after: avoid;
 }
 
@@ -34,7 +34,7 @@
 }
 
 .heading {
-  margin-block: 12px 2px;
+  margin-block: 0.75rem 2px;
   font-size: 0.8125rem;
   font-weight: 700;
   break-after: avoid;
@@ -51,9 +51,9 @@
 
 .dot {
   display: inline-block;
-  width: 10px;
-  height: 10px;
-  margin-inline-end: 8px;
+  width: 0.625rem;
+  height: 0.625rem;
+  margin-inline-end: 0.5rem;
   border-radius: 50%;
 }
 
@@ -69,17 +69,17 @@
 }
 
 .card {
-  padding: 0 10px 4px;
+  padding: 0 0.625rem 0.25rem;
   break-inside: avoid;
 }
 
 .card + .card {
-  margin-top: 8px;
+  margin-top: 0.5rem;
 }
 
 .cardTitle {
-  margin: 0 -10px 4px;
-  padding: 6px 10px;
+  margin: 0 -0.625rem 0.25rem;
+  padding: 0.375rem 0.625rem;
   border-bottom: 1px solid var(--cf-border);
   background: var(--cf-surface);
   color: var(--cf-secondary-text);
@@ -90,9 +90,9 @@
 .missingFile {
   display: flex;
   align-items: center;
-  gap: 8px;
+  gap: 0.5rem;
   max-width: 15rem;
-  padding: 8px 10px;
+  padding: 0.5rem 0.625rem;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-warning-container);
   color: var(--cf-warning);
@@ -158,8 +158,8 @@
 
 .enlargeMark {
   position: absolute;
-  top: 8px;
-  right: 8px;
+  top: 0.5rem;
+  right: 0.5rem;
   display: grid;
   place-items: center;
   width: 1.875rem;
@@ -176,15 +176,15 @@
 
 .caption {
   position: absolute;
-  bottom: 8px;
-  left: 8px;
+  bottom: 0.5rem;
+  left: 0.5rem;
   display: flex;
   align-items: center;
-  gap: 4px;
+  gap: 0.25rem;
   max-width: calc(100% - 1rem);
-  padding: 3px 10px;
+  padding: 3px 0.625rem;
   border-radius: var(--mantine-radius-md);
-  background: rgb(34 20 29 / 80%);
+  background: #22141d;
   color: white;
   font-size: 0.75rem;
   font-weight: 600;
@@ -196,6 +196,7 @@
 }
 
 .caption > bdi {
+  background: inherit;
   overflow: hidden;
   text-overflow: ellipsis;
 }

@@ -5,7 +5,7 @@
 }
 
 .header {
-  padding: 20px max(20px, (100% - 680px) / 2) 16px;
+  padding: 1.25rem max(1.25rem, (100% - 42.5rem) / 2) 1rem;
   border-bottom: 1px solid var(--cf-border);
 }
 
@@ -19,9 +19,9 @@
 
 /* Keeps a focused field from scrolling in behind the footer. */
 :has(> .footer) {
-  scroll-padding-bottom: 120px;
+  scroll-padding-bottom: 7.5rem;
 }
 
 .notice:not(:empty) {
-  padding: 12px 20px 0;
+  padding: 0.75rem 1.25rem 0;
 }

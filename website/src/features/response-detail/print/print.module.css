@@ -14,14 +14,14 @@ html:root:has(.page) {
 
 .page {
   min-height: 100dvh;
-  padding: 16px 12px 40px;
+  padding: 1rem 0.75rem 2.5rem;
   background: var(--cf-neutral-container);
   print-color-adjust: exact;
 }
 
 .toolbar,
 .sheet {
-  max-width: 210mm;
+  max-width: max(210mm, 49.5rem);
   margin-inline: auto;
 }
 
@@ -29,8 +29,8 @@ html:root:has(.page) {
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
-  gap: 8px;
-  margin-bottom: 16px;
+  gap: 0.5rem;
+  margin-bottom: 1rem;
 }
 
 .sheet {
@@ -41,27 +41,27 @@ html:root:has(.page) {
 }
 
 .header {
-  padding-bottom: 12px;
+  padding-bottom: 0.75rem;
   border-bottom: 2px solid var(--cf-brand);
 }
 
 .summary {
   display: flex;
   flex-wrap: wrap;
-  gap: 16px;
-  margin-block: 16px 20px;
+  gap: 1rem;
+  margin-block: 1rem 1.25rem;
 }
 
 .facts {
-  flex: 1 1 280px;
+  flex: 1 1 17.5rem;
   margin: 0;
   font-size: 0.8125rem;
 }
 
 .facts > div {
   display: grid;
-  grid-template-columns: 104px minmax(0, 1fr);
-  padding-block: 4px;
+  grid-template-columns: 6.5rem minmax(0, 1fr);
+  padding-block: 0.25rem;
 }
 
 .facts dt {
@@ -76,8 +76,9 @@ html:root:has(.page) {
 .mapFrame {
   position: relative;
   flex: none;
-  width: 280px;
-  height: 180px;
+  width: 17.5rem;
+  max-width: 100%;
+  height: 11.25rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-sm);
   overflow: hidden;
@@ -102,7 +103,7 @@ html:root:has(.page) {
 }
 
 .answers > dl {
-  padding-block: 7px;
+  padding-block: 0.4375rem;
   border-top: 1px solid var(--cf-border);
 }
 

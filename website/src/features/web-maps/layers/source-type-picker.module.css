@@ -2,8 +2,8 @@
   display: flex;
   flex-direction: column;
   align-items: center;
-  gap: 4px;
-  padding: 12px 2px 10px;
+  gap: 0.25rem;
+  padding: 0.75rem 2px 0.625rem;
   border-color: var(--cf-control-border);
   font-size: 0.75rem;
   font-weight: 600;
