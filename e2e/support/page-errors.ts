@@ -20,6 +20,8 @@ const EXPECTED_WARNINGS = [
   /disk is full|no space left on device|disk I\/O error/,
   // react-native-web alone deprecates this prop, which libraries pass.
   /^props\.pointerEvents is deprecated/,
+  // A development build of Reanimated reports that it obeys the setting.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Returns a live list of the page's console warnings. */
