@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import type { ScreenProps } from "@/app/routes";
 import { BottomBar, Screen, ScreenScrollView } from "@/components/shared/screen";
 import { ScreenHeader } from "@/components/shared/screen-header";
@@ -35,6 +36,13 @@ export function PortalChoiceScreen({ navigation, route }: ScreenProps<"PortalCho
   const isSigningIn = route.params.nextScreen === "SignIn";
   const { check, runCheck } = usePortalCheck(selectedKind, address);
   const errorMessage = check.status === "failed" ? t(`portal.errors.${check.error}`) : undefined;
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The result is last on the page, which a small screen or large text puts out of view.
+  useEffect(() => {
+    if (check.status === "failed" || check.status === "verified")
+      scrollView.current?.scrollToEnd({ animated: false });
+  }, [check.status]);
 
   async function confirmPortal(): Promise<void> {
     const result = check.status === "verified" ? check : await runCheck();
@@ -50,7 +58,7 @@ export function PortalChoiceScreen({ navigation, route }: ScreenProps<"PortalCho
         title={t(isSigningIn ? "welcome.signIn" : "public.choosePortal")}
         onBack={() => navigation.goBack()}
       />
-      <ScreenScrollView hasBottomBar contentStyle={styles.content}>
+      <ScreenScrollView ref={scrollView} hasBottomBar contentStyle={styles.content}>
         <View style={styles.introduction}>
           <Text role="heading" variant="heading">
             {t("portal.question")}
@@ -84,6 +92,7 @@ export function PortalChoiceScreen({ navigation, route }: ScreenProps<"PortalCho
             onChangeText={setAddress}
             onSubmitEditing={() => void runCheck()}
             readOnly={check.status === "checking"}
+            autoFocus={address === ""}
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}

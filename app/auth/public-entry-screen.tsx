@@ -56,12 +56,13 @@ export function PublicEntryScreen({ navigation, route }: ScreenProps<"PublicEntr
               onPress={() => navigation.navigate("PortalChoice", { nextScreen: "PublicEntry" })}
               style={styles.portalLink}
             >
-              <Text variant="secondary" isMuted isCentered>
-                {entry.defaultPortalUrl !== undefined &&
-                  `${t("public.portal", { host: new URL(entry.defaultPortalUrl).host })} `}
-                <Text variant="secondaryStrong" color={colors.primary}>
-                  {t("public.choosePortal")}
+              {entry.defaultPortalUrl !== undefined && (
+                <Text variant="secondary" isMuted isCentered>
+                  {t("public.portal", { host: new URL(entry.defaultPortalUrl).host })}
                 </Text>
+              )}
+              <Text variant="secondaryStrong" color={colors.primary} isCentered>
+                {t("public.choosePortal")}
               </Text>
             </ScalePressable>
           )}
@@ -97,8 +98,7 @@ const styles = StyleSheet.create({
   portalLink: {
     minHeight: size.minTarget,
     justifyContent: "center",
-    marginTop: spacing.sm,
-    marginBottom: -spacing.md,
+    marginTop: spacing.md,
   },
   surveys: { gap: spacing.md },
 });

@@ -4,34 +4,39 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ScreenProps } from "@/app/routes";
 import { WelcomeFeatures } from "@/components/account/welcome-features";
 import { LogoMark, Wordmark } from "@/components/shared/brand";
 import { ContourLines } from "@/components/shared/contour-lines";
-import { BottomBar, ScreenScrollView } from "@/components/shared/screen";
+import { ScreenScrollView } from "@/components/shared/screen";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { brandColors, lightColorScheme } from "@/constants/color-schemes";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { ThemeContext } from "@/contexts/theme-context";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { getAccountPortal } from "@/lib/services/auth-service";
 import { useListUnsentWorkQuery } from "@/store/local-data-api";
+
+// The height of the whole screen at the default text size.
+const FULL_LAYOUT_HEIGHT_DP = 740;
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { data: unsentWork = [] } = useListUnsentWorkQuery(undefined);
+  const fontScale = useFontScale();
+  // Where the screen scrolls, the features follow the buttons so that those stay in view.
+  const fitsWindow = useSafeAreaFrame().height >= FULL_LAYOUT_HEIGHT_DP * fontScale;
+  const features = unsentWork.length === 0 && <WelcomeFeatures />;
 
   return (
     <LinearGradient colors={brandColors.gradient} style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <ScreenScrollView
-        hasBottomBar
-        contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}
-      >
+      <ScreenScrollView contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}>
         <View style={styles.brand}>
           <View>
             <ContourLines color={brandColors.onBrand} opacity={0.2} />
@@ -44,7 +49,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             {t("welcome.tagline")}
           </Text>
         </View>
-        {unsentWork.length === 0 && <WelcomeFeatures />}
+        {fitsWindow && features}
         {/* The brand gradient is the same in dark mode, so the notices on it stay light. */}
         <ThemeContext value={lightColorScheme}>
           {unsentWork.map(({ account, responseCount }) => (
@@ -62,23 +67,24 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             />
           ))}
         </ThemeContext>
+        <View style={styles.actions}>
+          <Button
+            label={t("welcome.signIn")}
+            trailingIcon="arrow-forward"
+            variant="onBrand"
+            onPress={() => navigation.navigate("PortalChoice", { nextScreen: "SignIn" })}
+            style={styles.button}
+          />
+          <Button
+            label={t("public.title")}
+            icon="globe-outline"
+            variant="outlineOnBrand"
+            onPress={() => navigation.navigate("PublicEntry")}
+            style={styles.button}
+          />
+        </View>
+        {!fitsWindow && features}
       </ScreenScrollView>
-      <BottomBar isTransparent contentStyle={[styles.content, styles.actions]}>
-        <Button
-          label={t("welcome.signIn")}
-          trailingIcon="arrow-forward"
-          variant="onBrand"
-          onPress={() => navigation.navigate("PortalChoice", { nextScreen: "SignIn" })}
-          style={styles.button}
-        />
-        <Button
-          label={t("public.title")}
-          icon="globe-outline"
-          variant="outlineOnBrand"
-          onPress={() => navigation.navigate("PublicEntry")}
-          style={styles.button}
-        />
-      </BottomBar>
     </LinearGradient>
   );
 }
@@ -89,7 +95,7 @@ const styles = StyleSheet.create({
     maxWidth: size.narrowContentWidth,
     gap: spacing.xxl,
     paddingHorizontal: spacing.xxl,
-    paddingBottom: spacing.xxl,
+    paddingBottom: spacing.md,
   },
   brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.md },
   logoCircle: {
@@ -102,6 +108,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 12px 28px ${brandColors.shadow}`,
   },
   tagline: { marginTop: -spacing.md, fontWeight: "500" },
-  actions: { gap: spacing.md, paddingBottom: spacing.md },
+  actions: { gap: spacing.md },
   button: { borderRadius: radius.full },
 });

@@ -49,7 +49,6 @@ export function PublicSurveyWork({ survey, onStartResponse, onOpenForm }: Public
         <ResponseCard
           key={response.id}
           response={response}
-          surveyTitle={survey.title}
           onPress={response.status === "draft" ? () => onOpenForm(getFormTarget(response)) : undefined}
           onOpenForm={onOpenForm}
         >

@@ -11,6 +11,12 @@ test("Public entry", async ({ app, page, admin, captureScreen }) => {
   await page.getByRole("alert").waitFor();
   await captureScreen("public-unknown-code");
 
+  await app.setSwitch("Airplane mode", true);
+  await app.openPublicCode(publicCode);
+  await app.getText(t("errors.request.network")).waitFor();
+  await captureScreen("public-offline");
+  await app.setSwitch("Airplane mode", false);
+
   await app.openPublicCode(publicCode);
   await app.selectChoice("Millmead Park");
   await app.selectChoice(t("form.rating", { value: 4, maxValue: 5 }));
@@ -29,6 +35,12 @@ test("Public entry", async ({ app, page, admin, captureScreen }) => {
   await app.getText(t("result.sent.title")).waitFor();
   await captureScreen("public-result-sent");
   await app.pressButton(t("common.done"));
+
+  await app.openPublicCode(publicCode);
+  await app.selectChoice("Priory Fields");
+  await app.pressButton(t("form.close"));
+  await app.getText(t("public.notKept")).scrollIntoViewIfNeeded();
+  await captureScreen("public-draft");
 
   await admin.updateSurvey(surveyId, { isClosed: true });
   await app.openPublicCode(publicCode);
