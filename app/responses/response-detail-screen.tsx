@@ -1,21 +1,29 @@
+import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
 import { AnswerList } from "@/components/responses/answer-list";
 import { ResponseCard } from "@/components/responses/response-card";
 import { ResponseEditBar } from "@/components/responses/response-edit-bar";
+import { UnsentEditNotice } from "@/components/responses/unsent-edit-notice";
 import { Screen } from "@/components/shared/screen";
 import { ScreenHeader } from "@/components/shared/screen-header";
 import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
 import { useSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { getFormTarget, type FormTarget } from "@/store/form-slice";
-import { useFindResponseQuery } from "@/store/local-data-api";
+import { useFindEditQuery, useFindResponseQuery } from "@/store/local-data-api";
 
 export function ResponseDetailScreen({ navigation, route }: ScreenProps<"ResponseDetail">): ReactNode {
   const { t } = useTranslation();
   const { data: summary, isError, refetch } = useFindResponseQuery(route.params.responseId);
   const survey = useSurvey(summary?.surveyId);
+  // Undefined unless the response is sent, and null when it has no unsent edit.
+  const { currentData: unsentEdit } = useFindEditQuery(
+    summary?.status === "sent" && summary.remoteId !== null
+      ? { accountId: summary.accountId, remoteId: summary.remoteId }
+      : skipToken,
+  );
 
   // The form replaces this screen, because the response that it shows may not exist after the edit.
   function openForm(target: FormTarget): void {
@@ -41,13 +49,21 @@ export function ResponseDetailScreen({ navigation, route }: ScreenProps<"Respons
         />
       )}
       {summary && (
-        <AnswerList summary={summary} header={<ResponseCard response={summary} onOpenForm={openForm} />} />
+        <AnswerList
+          summary={summary}
+          header={
+            <>
+              {unsentEdit && <UnsentEditNotice edit={unsentEdit} />}
+              <ResponseCard response={summary} onOpenForm={openForm} />
+            </>
+          }
+        />
       )}
-      {summary?.status === "sent" && summary.remoteId !== null && (
+      {summary && survey && unsentEdit !== undefined && (
         <ResponseEditBar
-          response={{ ...summary, remoteId: summary.remoteId }}
-          onEdit={() => openForm(getFormTarget(summary))}
-          onOpenEdit={openEdit}
+          isEditAllowed={survey.allowEdit}
+          hasUnsentEdit={unsentEdit !== null}
+          onEdit={() => (unsentEdit ? openEdit(unsentEdit) : openForm(getFormTarget(summary)))}
         />
       )}
     </Screen>

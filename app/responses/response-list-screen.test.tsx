@@ -219,3 +219,11 @@ describe("Failed", () => {
     expect(api.submissions).toMatchObject([{ id: expect.not.stringMatching(responseIds[0]) }]);
   });
 });
+
+test("says that Sent lists only this device's responses while offline", async () => {
+  await renderOfflineOutbox();
+
+  await pressControl("tab", "Sent, 0");
+
+  expect(screen.getByText("Only the responses on this device are listed.")).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import { ScreenHeader } from "@/components/shared/screen-header";
 import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
 import { SurveyVersionLine } from "@/components/survey-list/survey-version-line";
 import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
 import { spacing } from "@/constants/design-tokens";
 import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useSentDownload } from "@/hooks/use-sent-download";
@@ -25,7 +26,7 @@ import { selectAccount, selectIsSessionExpired } from "@/store/auth-slice";
 import { getFormTarget, type FormTarget } from "@/store/form-slice";
 import { useListResponsesInfiniteQuery, useListSurveysQuery } from "@/store/local-data-api";
 import { requeueResponses } from "@/store/service-thunks";
-import { selectIsNetworkBlocked } from "@/store/sync-slice";
+import { selectIsNetworkBlocked, selectIsOffline } from "@/store/sync-slice";
 
 export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseList">): ReactNode {
   const { surveyId, status } = route.params;
@@ -34,6 +35,7 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
   const { showError } = useToast();
   const accountId = useAppSelector(selectAccount).id;
   const isNetworkBlocked = useAppSelector(selectIsNetworkBlocked);
+  const isOffline = useAppSelector(selectIsOffline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const { data: surveys = [] } = useListSurveysQuery(accountId);
   const survey = surveys.find(({ id }) => id === surveyId);
@@ -96,6 +98,14 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
               onSelect={(selectedStatus) => navigation.setParams({ status: selectedStatus })}
             />
             {hasQueuedResponses && <ConnectionNotice status={status} responseCount={counts[status]} />}
+            {status === "sent" && isOffline && (
+              <Notice
+                tone="warning"
+                icon="cloud-offline-outline"
+                title={t("sync.offlineTitle")}
+                message={t("responses.offline.sent")}
+              />
+            )}
             {(hasQueuedResponses || status === "sent") && (
               <SessionExpiredNotice onSignIn={() => navigation.navigate("RenewSession")} />
             )}
@@ -107,12 +117,12 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
         onEndReached={listQuery.hasNextPage ? () => void listQuery.fetchNextPage() : undefined}
       />
       {status === "sent" && (
-        <BottomBar>
+        <BottomBar contentStyle={styles.bottomBar}>
           <SentDownloadButton download={sentDownload} />
         </BottomBar>
       )}
       {hasQueuedResponses && (
-        <BottomBar>
+        <BottomBar contentStyle={styles.bottomBar}>
           <Button
             label={t("responses.sendAll")}
             icon={isNetworkBlocked ? "cloud-offline-outline" : "cloud-upload-outline"}
@@ -127,4 +137,5 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
 
 const styles = StyleSheet.create({
   listHeader: { gap: spacing.md, paddingTop: 6 },
+  bottomBar: { paddingHorizontal: spacing.lg },
 });

@@ -116,3 +116,22 @@ test("reports unsent work on Welcome after a confirmed sign-out", async () => {
 
   expect(await screen.findByText("1 response has not been sent")).toBeOnTheScreen();
 });
+
+test("shows a download in progress in Survey home's header too", async () => {
+  const { api } = await renderTwoSurveys();
+  api.fault = "no_reply";
+
+  await pressButton(/^Árboles/);
+
+  expect(screen.queryByText("Not downloaded")).toBeNull();
+});
+
+test("opens a list from its count with large text", async () => {
+  const { device, saveDraft } = await createServiceFixture();
+  await saveDraft();
+  await renderApp({ ...device, getFontScale: () => 2 });
+
+  await pressButton("Drafts, 1");
+
+  expect(await screen.findByRole("tab", { name: "Drafts, 1" })).toBeSelected();
+});

@@ -4,6 +4,7 @@ import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { radius, size } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 
 interface AccountSummaryProps {
   displayName: string;
@@ -22,17 +23,20 @@ function getInitials(displayName: string): string {
 
 export function AccountSummary({ displayName, details, isCompact }: AccountSummaryProps): ReactNode {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const textLimits = isCompact && { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
   return (
     <Row>
-      <View
-        aria-hidden
-        style={[styles.avatar, !isCompact && styles.largeAvatar, { backgroundColor: colors.primary }]}
-      >
-        <Text variant={isCompact ? "title" : "heading"} color={colors.onPrimary} allowFontScaling={false}>
-          {getInitials(displayName)}
-        </Text>
-      </View>
+      {!isTextLarge && (
+        <View
+          aria-hidden
+          style={[styles.avatar, !isCompact && styles.largeAvatar, { backgroundColor: colors.primary }]}
+        >
+          <Text variant={isCompact ? "title" : "heading"} color={colors.onPrimary} allowFontScaling={false}>
+            {getInitials(displayName)}
+          </Text>
+        </View>
+      )}
       <RowContent>
         <Text variant="label" {...textLimits}>
           {displayName}

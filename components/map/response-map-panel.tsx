@@ -38,7 +38,7 @@ export function ResponseMapPanel({
   );
 
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, !isEmpty && styles.growingPanel]}>
       <Row gap="xs" justify="space-between" isWrapping style={styles.heading}>
         <Text role="heading" variant="bodyStrong">
           {t("map.responses.title")}
@@ -66,8 +66,9 @@ export function ResponseMapPanel({
 
 const styles = StyleSheet.create({
   panel: { gap: 0, padding: 0, borderRadius: radius.tile, overflow: "hidden" },
+  growingPanel: { flexGrow: 1 },
   heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  map: { height: 300 },
+  map: { minHeight: 300, flexGrow: 1 },
   emptyMap: { height: 104 },
   expandButton: { position: "absolute", right: spacing.md, bottom: spacing.xxl + spacing.xs },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocationCard } from "@/components/location/location-card";
 import { ContentColumn } from "@/components/shared/screen";
 import { LoadingState, LocalErrorState } from "@/components/shared/state-message";
+import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useStoredSurvey } from "@/hooks/use-survey";
@@ -53,6 +54,9 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
           <>
             {header}
             {geometry && storedSurvey && <LocationCard survey={storedSurvey} geopoint={geometry} />}
+            <Text role="heading" variant="label" style={styles.answersTitle}>
+              {t("detail.answers")}
+            </Text>
           </>
         }
         ListHeaderComponentStyle={[styles.header, { direction: "ltr" }]}
@@ -66,6 +70,7 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
-  header: { gap: spacing.md, marginBottom: spacing.sm },
+  header: { gap: spacing.md },
+  answersTitle: { marginTop: spacing.md },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });

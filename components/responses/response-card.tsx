@@ -55,10 +55,17 @@ export function ResponseCard({
   const summary = (
     <View style={styles.summary}>
       <ResponseHeading response={response} surveyTitle={surveyTitle} hasChevron={onPress !== undefined} />
-      <Row gap="sm" isWrapping style={isDraft && styles.besideDeleteButton}>
-        <ResponseStatusPill response={response} />
-        {isEdit && <Pill tone="neutral" label={t("responses.editOfSent")} />}
-        <Text variant="caption" isMuted style={!isDraft && styles.trailingCaption}>
+      <Row
+        gap="sm"
+        isWrapping
+        justify={isDraft ? "flex-start" : "space-between"}
+        style={isDraft && styles.besideDeleteButton}
+      >
+        <Row gap="sm" isWrapping style={styles.pills}>
+          <ResponseStatusPill response={response} />
+          {isEdit && <Pill tone="neutral" label={t("responses.editOfSent")} />}
+        </Row>
+        <Text variant="caption" isMuted>
           {getCaption(t, response)}
         </Text>
       </Row>
@@ -94,7 +101,7 @@ export function ResponseCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.lg },
   summary: { gap: spacing.md },
-  trailingCaption: { marginStart: "auto" },
+  pills: { maxWidth: "100%" },
   besideDeleteButton: { paddingEnd: size.minTarget },
   deleteButton: { position: "absolute", right: 2, bottom: spacing.xs },
 });

@@ -8,8 +8,12 @@ import { Panel } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useColumnCount } from "@/hooks/use-column-count";
 import { LISTED_STATUSES, type CountsByStatus, type ListedStatus } from "@/lib/services/response-counts";
 import { STATUS_APPEARANCE } from "./status-appearance";
+import { StatusCountRow } from "./status-count-row";
+
+const GRID = { columnCounts: [4, 2], minColumnWidthDp: 140 };
 
 interface StatusTilesProps {
   counts: CountsByStatus;
@@ -19,11 +23,23 @@ interface StatusTilesProps {
 export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isSingleColumn = useColumnCount(GRID.columnCounts, GRID.minColumnWidthDp) === 1;
 
   return (
-    <Grid columnCounts={[4, 2]} minColumnWidthDp={140} gapDp={spacing.md}>
+    <Grid {...GRID} gapDp={spacing.md}>
       {LISTED_STATUSES.map((status) => {
         const label = t(`responses.lists.${status}`);
+        if (isSingleColumn) {
+          return (
+            <StatusCountRow
+              key={status}
+              status={status}
+              label={label}
+              count={counts[status]}
+              onPress={() => onSelect(status)}
+            />
+          );
+        }
         return (
           <Panel
             key={status}
@@ -36,7 +52,6 @@ export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactNode {
               <Text variant="secondary" isMuted numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Text>
-
               <Text style={styles.figure} variant="figure" numberOfLines={1} adjustsFontSizeToFit>
                 {counts[status]}
               </Text>

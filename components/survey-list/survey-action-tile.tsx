@@ -17,7 +17,7 @@ interface SurveyActionTileProps {
   description: string;
   /** The tinted form, for the second of two tiles. */
   isSecondary?: boolean;
-  /** A tile that shares its row has no room for the arrow. */
+  /** A tile that shares its row has no room for the arrow, and takes the row's height. */
   isNarrow?: boolean;
   isBusy?: boolean;
   onPress: () => void;
@@ -41,7 +41,7 @@ export function SurveyActionTile({
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
-      style={styles.fill}
+      style={isNarrow && styles.fill}
     >
       <LinearGradient
         colors={isSecondary ? [container, container] : colors.accentGradient}

@@ -11,6 +11,7 @@ import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useSurveyDownload } from "@/hooks/use-survey-download";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
@@ -26,6 +27,7 @@ interface SurveyCardProps {
 export function SurveyCard({ survey, onOpen }: SurveyCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const counts = useResponseCounts(survey.id);
   const { isDownloading, startDownload } = useSurveyDownload(survey.id);
   const isDownloaded = survey.downloadedVersion !== null;
@@ -42,13 +44,15 @@ export function SurveyCard({ survey, onOpen }: SurveyCardProps): ReactNode {
     <View style={styles.card}>
       <Panel onPress={handlePress} style={styles.card}>
         <Row style={[styles.heading, !isDownloaded && styles.headingBesideButton]}>
-          <IconTile
-            icon={isPublic ? "globe-outline" : "clipboard-outline"}
-            tone={isDownloaded ? "primary" : "neutral"}
-          />
+          {!isTextLarge && (
+            <IconTile
+              icon={isPublic ? "globe-outline" : "clipboard-outline"}
+              tone={isDownloaded ? "primary" : "neutral"}
+            />
+          )}
           <RowContent>
             <Text variant="label">{survey.title}</Text>
-            <SurveyVersionLine survey={survey} isDownloading={isDownloading} variant="secondary" />
+            <SurveyVersionLine survey={survey} variant="secondary" />
           </RowContent>
           {isDownloaded && <Icon name="chevron-forward" color={colors.secondaryText} />}
         </Row>

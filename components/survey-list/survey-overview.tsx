@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
+import { StatusCountRow } from "@/components/responses/status-count-row";
 import { Grid } from "@/components/ui/grid";
 import { Icon } from "@/components/ui/icon";
 import { GradientPanel, Panel } from "@/components/ui/panel";
@@ -9,8 +10,11 @@ import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useColumnCount } from "@/hooks/use-column-count";
 import type { CountsByStatus, ListedStatus } from "@/lib/services/response-counts";
 import { SyncStatusPill } from "./sync-status-pill";
+
+const GRID = { columnCounts: [3], minColumnWidthDp: 80 };
 
 interface SurveyOverviewProps {
   counts: CountsByStatus;
@@ -21,6 +25,7 @@ interface SurveyOverviewProps {
 export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverviewProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isSingleColumn = useColumnCount(GRID.columnCounts, GRID.minColumnWidthDp) === 1;
   const figures = [
     { status: "draft", count: counts.draft, label: t("responses.lists.draft") },
     { status: "outbox", count: counts.outbox, label: t("responses.lists.outbox") },
@@ -35,8 +40,19 @@ export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverv
         </Text>
         <SyncStatusPill counts={counts} />
       </Row>
-      <Grid columnCounts={[3]} minColumnWidthDp={80} gapDp={spacing.sm}>
+      <Grid {...GRID} gapDp={spacing.sm}>
         {figures.map(({ status, count, label }) => {
+          if (isSingleColumn) {
+            return (
+              <StatusCountRow
+                key={status}
+                status={status}
+                label={label}
+                count={count}
+                onPress={() => onSelect(status)}
+              />
+            );
+          }
           const { tone, icon } = STATUS_APPEARANCE[status];
           const color = colors.tones[count > 0 ? tone : "neutral"].foreground;
           return (

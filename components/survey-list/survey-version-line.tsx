@@ -5,31 +5,37 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/contexts/theme-context";
+import { useSurveyDownload } from "@/hooks/use-survey-download";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
+
+const DOWNLOAD_APPEARANCE = {
+  downloaded: { icon: "checkmark-circle", tone: "success" },
+  downloading: { icon: "arrow-down-circle", tone: "info" },
+  notDownloaded: { icon: "cloud-outline", tone: "neutral" },
+} as const;
 
 interface SurveyVersionLineProps {
   survey: Survey;
-  isDownloading?: boolean;
   variant: "secondary" | "caption";
 }
 
-export function SurveyVersionLine({ survey, isDownloading, variant }: SurveyVersionLineProps): ReactNode {
+export function SurveyVersionLine({ survey, variant }: SurveyVersionLineProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const isDownloaded = survey.downloadedVersion !== null;
-  const downloadLabel = t(isDownloaded ? "surveys.downloaded" : "surveys.notDownloaded");
+  const { isDownloading } = useSurveyDownload(survey.id);
+  const storedStatus = survey.downloadedVersion === null ? "notDownloaded" : "downloaded";
+  const downloadStatus = isDownloading ? "downloading" : storedStatus;
+  const { icon, tone } = DOWNLOAD_APPEARANCE[downloadStatus];
 
   return (
-    <Row gap="xs" isWrapping style={styles.line}>
+    <Row gap="sm" isWrapping style={styles.line}>
       <Text variant={variant} isMuted>
-        {`${t("surveys.version", { version: survey.downloadedVersion ?? survey.latestVersion })} ·`}
+        {t("surveys.version", { version: survey.downloadedVersion ?? survey.latestVersion })}
       </Text>
-      <Row gap="xs" style={styles.downloadState}>
-        {isDownloaded && !isDownloading && (
-          <Icon name="checkmark-circle" size={15} color={colors.tones.success.foreground} />
-        )}
+      <Row gap="xs" style={styles.downloadStatus}>
+        <Icon name={icon} size={15} color={colors.tones[tone].foreground} />
         <Text variant={variant} isMuted>
-          {isDownloading ? t("surveys.downloading") : downloadLabel}
+          {t(`surveys.${downloadStatus}`)}
         </Text>
       </Row>
     </Row>
@@ -38,5 +44,5 @@ export function SurveyVersionLine({ survey, isDownloading, variant }: SurveyVers
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  downloadState: { maxWidth: "100%" },
+  downloadStatus: { maxWidth: "100%" },
 });
