@@ -8,6 +8,12 @@ import { usePreferenceUpdater } from "@/hooks/use-preference-updater";
 import { APP_LANGUAGES, TEXT_SCALES, THEMES } from "@/lib/services/preferences";
 import { OptionSetting } from "./option-setting";
 
+const ICONS_BY_THEME = {
+  system: "phone-portrait-outline",
+  light: "sunny-outline",
+  dark: "moon-outline",
+} as const;
+
 export function DisplaySettings(): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferences();
@@ -43,6 +49,7 @@ export function DisplaySettings(): ReactNode {
         options={THEMES.map((value) => ({
           value,
           label: value === "system" ? systemLabel : t(`settings.themes.${value}`),
+          icon: ICONS_BY_THEME[value],
         }))}
         selectedValue={preferences.theme}
         onSelect={(theme) => updatePreferences({ theme })}

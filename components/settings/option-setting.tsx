@@ -2,14 +2,14 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
-import { ChoiceCard } from "@/components/ui/choice-card";
+import { ChoiceCard, type ChoiceCardProps } from "@/components/ui/choice-card";
 import { SettingRow, type SettingRowProps } from "./setting-row";
 
-interface SettingOption<Value> {
+interface SettingOption<Value> extends Pick<
+  ChoiceCardProps,
+  "label" | "description" | "icon" | "swatchColor"
+> {
   value: Value;
-  label: string;
-  description?: string;
-  swatchColor?: string;
 }
 
 interface OptionSettingProps<Value> extends Pick<SettingRowProps, "icon" | "title" | "isFirst" | "isLast"> {
@@ -31,7 +31,12 @@ export function OptionSetting<Value>({
 
   return (
     <>
-      <SettingRow {...rowProps} value={selectedOption?.label} onPress={() => setIsSheetOpen(true)} />
+      <SettingRow
+        {...rowProps}
+        value={selectedOption?.label}
+        swatchColor={selectedOption?.swatchColor}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <BottomSheet title={rowProps.title} onClose={() => setIsSheetOpen(false)}>
           {options.map(({ value, ...cardProps }) => (
