@@ -20,6 +20,7 @@ test("Response detail and an edit conflict", async ({ app, page, admin, openNewR
   await submitWithPhoto(app, "12 Harbour Street");
   await openListFromResult(app, "sent");
   await app.getText("12 Harbour Street").click();
+  await app.waitForMapTiles();
   await captureScreen("detail-edit-not-allowed");
 
   await admin.updateSurvey(surveyId, { allowEdit: true });
@@ -35,6 +36,7 @@ test("Response detail and an edit conflict", async ({ app, page, admin, openNewR
   await app.pressButton(t("form.submit"));
   await openListFromResult(app, "failed");
   await app.getText("12a Harbour Street").click();
+  await app.waitForMapTiles();
   await captureScreen("detail-conflict");
   await app.pressButton(t("responses.actions.overwrite"));
   await captureScreen("detail-confirm-overwrite");
@@ -44,6 +46,9 @@ test("Response detail and an edit conflict", async ({ app, page, admin, openNewR
   await page.reload();
   await app.pressButton(new RegExp(`^${t("surveys.sentToday")}`));
   await app.getText("12 Harbour Street").click();
+  await app.getText(t("detail.unsentEdit.title")).waitFor();
+  await captureScreen("detail-unsent-edit");
+  await app.getText("Notes for the repair team").scrollIntoViewIfNeeded();
   await captureScreen("detail-file-on-server");
 });
 
@@ -61,6 +66,10 @@ test("Wi-Fi only and a retired version", async ({ app, page, admin, member, capt
   await captureScreen("result-wifi");
   await openListFromResult(app, "outbox");
   await captureScreen("list-outbox-wifi");
+  await app.goBack();
+  await app.goBack();
+  await captureScreen("my-surveys-wifi");
+  await app.pressButton(`${t("responses.lists.outbox")}, 1`);
 
   await admin.publishVersion(surveyId, ROAD_DEFECTS);
   await admin.retireVersion(surveyId, 1);

@@ -1,6 +1,7 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
+import { setQueryFault } from "../support/device-faults";
 import { failRequests } from "../support/faults";
 import { fillRoadDefect, submitRoadDefect } from "../support/road-defects";
 import { test } from "./fixtures";
@@ -13,6 +14,7 @@ test("Surveys and response lists", async ({ app, page, member, publishSurvey, ca
   await app.signIn(member);
   await app.pressButton(t("surveys.downloadNamed", { title: STREET_TREE_INVENTORY.title }));
   await app.openSurvey(ROAD_DEFECTS.title);
+  await app.waitForMapTiles();
   await captureScreen("survey-home-empty");
 
   await app.startResponse();
@@ -45,12 +47,18 @@ test("Surveys and response lists", async ({ app, page, member, publishSurvey, ca
   await captureScreen("list-outbox-offline");
   await page.getByRole("tab").nth(0).click();
   await captureScreen("list-drafts");
+  await app.pressButton(new RegExp(`^${t("common.delete")}:`));
+  await captureScreen("list-drafts-delete");
+  await app.pressButton(t("common.keep"));
   await page.getByRole("tab").nth(2).click();
   await captureScreen("list-sent");
   await app.goBack();
   await captureScreen("survey-home");
   await app.goBack();
   await captureScreen("my-surveys-offline");
+  await app.pressButton(`${t("responses.lists.outbox")}, 2`);
+  await captureScreen("list-all-surveys");
+  await app.goBack();
 
   await app.pressButton(t("settings.title"));
   await app.pressButton(t("account.signOut"));
@@ -68,6 +76,19 @@ test("Empty response lists", async ({ app, page, member, captureScreen }) => {
   }
 });
 
+test("A response list that fails to load", async ({ app, page, member, captureScreen }) => {
+  await app.signIn(member);
+  await setQueryFault(page, /from "responses".* limit /is, "failure");
+  await app.pressButton(app.t("sync.nothingToSend"));
+  await app.getText(app.t("errors.local.title")).waitFor();
+  await captureScreen("list-error");
+
+  await setQueryFault(page, /from "responses".* limit /is, "no_reply");
+  await page.getByRole("tab").first().click();
+  await page.getByRole("progressbar", { name: app.t("common.loading") }).waitFor();
+  await captureScreen("list-loading");
+});
+
 test("Expired sign-in", async ({ app, page, openNewResponse, captureScreen }) => {
   await openNewResponse(ROAD_DEFECTS);
   await failRequests(page, "**/responses", 401, "unauthenticated");
@@ -78,25 +99,7 @@ test("Expired sign-in", async ({ app, page, openNewResponse, captureScreen }) =>
   await captureScreen("list-outbox-expired");
   await app.pressButton(app.t("account.expired.action"));
   await captureScreen("sign-in-expired");
-});
-
-test("Survey updated and unshared", async ({ app, page, admin, openNewResponse, captureScreen }) => {
-  const id = await openNewResponse(ROAD_DEFECTS);
-  await fillRoadDefect(app, "12 Harbour Street");
-  await app.pressButton(app.t("form.close"));
-  const reconnectDevice = () =>
-    app.setSwitch("Airplane mode", true).then(() => app.setSwitch("Airplane mode", false));
-
-  const items = [
-    { id, title: ROAD_DEFECTS.title, version: 2, access: "org", allowEdit: false, isClosed: false },
-  ];
-  await page.route("**/surveys", (route) => route.fulfill({ json: { items } }), { times: 1 });
-  await reconnectDevice();
-  await app.getText(app.t("surveys.updateAvailable")).waitFor();
-  await captureScreen("survey-home-update-available");
-
-  await admin.shareSurvey(id, { userIds: [] });
-  await reconnectDevice();
-  await app.getText(app.t("surveyHome.notShared.title")).waitFor();
-  await captureScreen("survey-home-not-shared");
+  for (let screenCount = 0; screenCount < 3; screenCount++) await app.goBack();
+  await app.getText(app.t("sync.paused")).waitFor();
+  await captureScreen("my-surveys-expired");
 });

@@ -11,19 +11,27 @@ test("Settings", async ({ app, page, openNewResponse, captureScreen }) => {
   await page.getByRole("switch", { name: t("settings.wifiOnly") }).click();
   await captureScreen("settings");
 
-  await openSetting("settings.accuracy.title");
-  await captureScreen("settings-accuracy");
-  await app.pressButton(t("common.done"));
+  for (const [name, key] of [
+    ["language", "form.language"],
+    ["theme", "settings.theme"],
+    ["units", "settings.units"],
+    ["accuracy", "settings.accuracy.title"],
+  ]) {
+    await openSetting(key);
+    await captureScreen(`settings-${name}`);
+    await app.pressButton(t("common.done"));
+  }
   await openSetting("settings.clearData.title");
   await captureScreen("settings-clear-data");
   await app.pressButton(t("common.keep"));
 
-  for (const scheme of ["blue", "green", "sunlight"]) {
+  for (const scheme of ["blue", "green", "sunlight", "magenta"]) {
     await openSetting("settings.colorScheme");
     await app.selectChoice(new RegExp(`^${t(`settings.colorSchemes.${scheme}`)}`));
     await captureScreen(`settings-scheme-${scheme}`);
     await app.pressButton(t("common.done"));
     await app.goBack();
+    await captureScreen(`my-surveys-${scheme}`);
     await app.openSurvey(STREET_TREE_INVENTORY.title);
     await captureScreen(`survey-home-${scheme}`);
     await app.goBack();
