@@ -15,3 +15,12 @@ test.each([
 ])("Spanish has every English %s key, with the same placeholders", (_name, translations) => {
   expect(extractPlaceholders(translations.es)).toEqual(extractPlaceholders(translations.en));
 });
+
+// i18next's `list` and `relativetime` formats need `Intl` constructors that Hermes lacks.
+test("no translation uses a format other than number or datetime", () => {
+  const placeholders = JSON.stringify([en, es, FORM_TRANSLATIONS]).matchAll(/{{\w+, *(\w+)/g);
+
+  const formatNames = new Set(Array.from(placeholders, ([, formatName]) => formatName));
+
+  expect(formatNames).toEqual(new Set(["number", "datetime"]));
+});
