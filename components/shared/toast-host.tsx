@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Row, RowContent } from "@/components/ui/row";
@@ -61,11 +61,22 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) => isVisible && renderToast("error", text1),
 };
 
+/** The host that mounted last shows the toasts. One that unmounts passes its toast to the host before it. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  const visibleToastRef = useRef<ToastShowParams>(undefined);
+  useEffect(
+    () => () => {
+      if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+    },
+    [],
+  );
+
   return (
     <Toast
+      onShow={(toast) => (visibleToastRef.current = toast)}
+      onHide={() => (visibleToastRef.current = undefined)}
       config={TOAST_CONFIG}
       animationConfig={animationConfig}
       position="bottom"

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Modal, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ToastHost } from "@/components/shared/toast-host";
 
 interface ModalWindowProps {
   backgroundColor: string;
@@ -8,7 +9,7 @@ interface ModalWindowProps {
   children: ReactNode;
 }
 
-/** An edge-to-edge native modal. On Android it is a separate window, which needs its own gesture root. */
+/** An edge-to-edge native modal. It is a separate window, which needs its own gesture root and toast host. */
 export function ModalWindow({ backgroundColor, onClose, children }: ModalWindowProps): ReactNode {
   return (
     <Modal
@@ -19,7 +20,10 @@ export function ModalWindow({ backgroundColor, onClose, children }: ModalWindowP
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[styles.root, { backgroundColor }]}>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView style={[styles.root, { backgroundColor }]}>
+        {children}
+        <ToastHost />
+      </GestureHandlerRootView>
     </Modal>
   );
 }
