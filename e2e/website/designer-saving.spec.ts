@@ -19,6 +19,21 @@ test("an edit made offline is saved when the connection returns", async ({
   expect((await getSavedDraft()).questions[0].labels.en).toBe("Kind");
 });
 
+test("a narrow window shows a failed save however far it is scrolled", async ({
+  site,
+  page,
+  context,
+  designer,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await designer.selectQuestion("Girth");
+  await context.setOffline(true);
+
+  await designer.editor.getByRole("checkbox", { name: "Hidden" }).check();
+
+  await expect(site.getText("Changes are not saved yet")).toBeInViewport();
+});
+
 test("leaving at once saves first", async ({ page, designer, admin, surveyId }) => {
   await designer.setLabel("Kind");
 

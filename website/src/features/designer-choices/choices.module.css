@@ -4,7 +4,7 @@
 }
 
 .content {
-  min-width: calc(var(--link-count) * 6.5rem + 13.75rem);
+  min-width: calc(var(--link-count) * 9.5rem + 13.75rem);
 }
 
 .viewport {

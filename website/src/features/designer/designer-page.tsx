@@ -52,7 +52,7 @@ function Designer({ draft }: { draft: Draft }): ReactNode {
       <DraftReviewProvider>
         <DesignerHeader saver={saver} />
         <SaveNotice saver={saver} />
-        <DesignerPanes />
+        <DesignerPanes saver={saver} />
         <LeaveGuard saver={saver} />
       </DraftReviewProvider>
     </DesignerContext>

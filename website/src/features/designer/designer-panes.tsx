@@ -7,6 +7,8 @@ import classes from "./designer-panes.module.css";
 import { EditorPane } from "./editor/editor-pane";
 import { findQuestion } from "./edits/question-edits";
 import { OutlinePane } from "./outline/outline-pane";
+import type { DraftSaver } from "./saving/draft-saver";
+import { UnsavedReminder } from "./saving/save-status";
 import { useDesigner, useDesignerStore } from "./state/designer-context";
 import { getSelectedId, type Pane } from "./state/designer-store";
 import { useDraftReview } from "./state/draft-review";
@@ -45,7 +47,7 @@ function Announcer(): ReactNode {
   return <VisuallyHidden aria-live="assertive">{useDesigner((state) => state.announcement)}</VisuallyHidden>;
 }
 
-export function DesignerPanes(): ReactNode {
+export function DesignerPanes({ saver }: { saver: DraftSaver }): ReactNode {
   const store = useDesignerStore();
   const pane = useDesigner((state) => state.pane);
   const hasOnePane = useMediaQuery("(width < 48em)");
@@ -60,6 +62,7 @@ export function DesignerPanes(): ReactNode {
           value={pane === "outline" && !hasOnePane ? "editor" : pane}
           onChange={(value) => store.setState({ pane: value })}
         />
+        <UnsavedReminder saver={saver} />
       </div>
       <section className={classes.outline} aria-label="Outline">
         <OutlinePane />

@@ -1,5 +1,5 @@
 import type { DefinitionIssue, SurveyDefinition } from "@cairnfield/form-engine";
-import { Button } from "@mantine/core";
+import { Box, Button } from "@mantine/core";
 import type { ReactNode } from "react";
 import { IoAlertCircleOutline } from "react-icons/io5";
 import { IconTile } from "~/components/icon-tile";
@@ -25,7 +25,11 @@ export function IssueList({ definition, issues, onGoToIssue }: IssueListProps): 
         return (
           <PanelRow
             key={index}
-            leading={<IconTile icon={IoAlertCircleOutline} tone="error" />}
+            leading={
+              <Box visibleFrom="xs">
+                <IconTile icon={IoAlertCircleOutline} tone="error" />
+              </Box>
+            }
             title={title}
             description={describeIssue(issue, definition)}
           >

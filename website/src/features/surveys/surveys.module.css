@@ -1,6 +1,5 @@
 .filters {
-  max-width: 100%;
-  overflow-x: auto;
+  flex-wrap: wrap;
 }
 
 .table td {

@@ -23,3 +23,18 @@ export function SaveStatus({ saver }: { saver: DraftSaver }): ReactNode {
     </Group>
   );
 }
+
+/** For a window in which `SaveStatus` and `SaveNotice` scroll out of view. */
+export function UnsavedReminder({ saver }: { saver: DraftSaver }): ReactNode {
+  const isUnsaved = useStore(saver.stateStore, ({ status }) => status === "failed" || status === "conflict");
+  const { icon: Icon, color } = UNSAVED_APPEARANCE;
+  if (!isUnsaved) return null;
+  return (
+    <Group hiddenFrom="sm" justify="center" gap={6} pt={6} c={color} wrap="nowrap">
+      <Icon size={16} aria-hidden />
+      <Text size="xs" fw={600}>
+        Changes are not saved yet
+      </Text>
+    </Group>
+  );
+}

@@ -5,6 +5,8 @@
 }
 
 .map {
+  /* OpenLayers logs a warning for a width of 0, which the page has for a moment in a full-page screenshot. */
+  min-width: 1px;
   height: 100%;
 }
 
