@@ -1,17 +1,17 @@
 import { expect } from "@playwright/test";
 import { DEMO_FIELD_WORKER, DEMO_NEW_MEMBER } from "@/dev/demo/logins";
-import { buildDefinition } from "@/dev/demo/survey-builder";
 import {
   AGE_SURVEY,
   AREA_SURVEY,
   BARCODE_SURVEY,
   BILINGUAL_SURVEY,
+  LOCATION_SURVEY,
   ONE_QUESTION_SURVEY,
+  QUICK_CAPTURE_SURVEY,
   REPEAT_TABLE_SURVEY,
   SKIP_LOGIC_SURVEY,
 } from "@/test/surveys";
-import { listStoredAnswers } from "./support/database";
-import { failRequests } from "./support/faults";
+import { failResponseInserts, listStoredAnswers } from "./support/database";
 import { test } from "./support/fixtures";
 import { submitRoadDefect } from "./support/road-defects";
 
@@ -102,6 +102,31 @@ test("acceptance 5: a failing constraint blocks Submit and shows its message", a
   expect(await listStoredAnswers(member.email)).toEqual([]);
 });
 
+test("acceptance 6: a point dragged to in the map picker shows with source map", async ({
+  app,
+  page,
+  admin,
+  openNewResponse,
+}) => {
+  const surveyId = await openNewResponse(LOCATION_SURVEY);
+  await app.getText(/^GPS ready/).waitFor();
+  await app.pressButton("Map");
+
+  // At zoom 17, 100 dp are 0.001073° of longitude and, here, 0.000650° of latitude.
+  await app.dragMap(-100, 100);
+  await app.pressButton("Confirm");
+
+  await expect(page.getByTestId("lat-figure")).toHaveText("52.73103");
+  await expect(page.getByTestId("lon-figure")).toHaveText("−4.07804");
+  await expect(app.getText("Source: map")).toBeVisible();
+  await app.pressButton("Submit");
+  await app.getText("Response sent").waitFor();
+  const geopoint = { lat: 52.73103, lon: -4.078037, accuracyM: null, source: "map" };
+  expect(await admin.listResponses(surveyId)).toMatchObject([
+    { answers: { site_location: geopoint }, geometry: geopoint },
+  ]);
+});
+
 test("acceptance 7: a scanned EAN-13 code is the 13-digit answer", async ({
   app,
   member,
@@ -118,11 +143,14 @@ test("acceptance 7: a scanned EAN-13 code is the 13-digit answer", async ({
   expect(await listStoredAnswers(member.email)).toEqual([{ tag: "0012345678905" }]);
 });
 
-test("acceptance 8: a public response is sent without an account and is not kept after a restart", async ({
+test("acceptance 8: a public response is sent without an account and is not under Sent after a restart", async ({
   app,
+  page,
   admin,
+  member,
+  publishSurvey,
 }) => {
-  const surveyId = await admin.publishSurvey(buildDefinition(ONE_QUESTION_SURVEY), {});
+  const surveyId = await publishSurvey(ONE_QUESTION_SURVEY);
   const { publicCode } = await admin.updateSurvey(surveyId, { access: "public" });
   await app.openPublicEntry();
   await app.openPublicCode(publicCode.toLowerCase());
@@ -137,6 +165,10 @@ test("acceptance 8: a public response is sent without an account and is not kept
   await app.openPublicEntry();
   await app.getText("Site visit").waitFor();
   await expect(app.getText("Mill pond")).toBeHidden();
+  await app.signIn(member);
+  await app.openSurvey("Site visit");
+  await page.getByRole("button", { name: "Sent, 0" }).click();
+  await expect(app.getText("Nothing sent yet")).toBeVisible();
 });
 
 test("acceptance 9: switching to Spanish translates labels and falls back to English", async ({
@@ -153,6 +185,26 @@ test("acceptance 9: switching to Spanish translates labels and falls back to Eng
   await expect(app.getText("Remarks")).toBeVisible();
 });
 
+test("acceptance 10: three taps in Quick capture give three outbox responses with geometry", async ({
+  app,
+  admin,
+  openSurveyHome,
+}) => {
+  const surveyId = await openSurveyHome(QUICK_CAPTURE_SURVEY);
+  await app.pressButton("Quick capture");
+
+  for (let tapCount = 0; tapCount < 3; tapCount++) await app.pressButton(/^Pothole/);
+
+  await expect(app.getText("3 in Outbox")).toBeVisible();
+  await app.goBack();
+  await expect(app.getText("3 with a location")).toBeVisible();
+  await app.pressButton("Outbox, 3");
+  await app.pressButton("Send all");
+  await app.getText("Nothing waiting to send").waitFor();
+  const response = { geometry: { lat: 52.73038, lon: -4.07911, accuracyM: 4, source: "gps" } };
+  expect(await admin.listResponses(surveyId)).toMatchObject([response, response, response]);
+});
+
 test("acceptance 11: a response fails after three retries, and Retry sends it once the server recovers", async ({
   app,
   page,
@@ -160,8 +212,7 @@ test("acceptance 11: a response fails after three retries, and Retry sends it on
   openNewResponse,
 }) => {
   await page.clock.install();
-  await openNewResponse(ONE_QUESTION_SURVEY);
-  await failRequests(page, "**/responses", 500, "internal_error");
+  const endServerFault = await failResponseInserts(await openNewResponse(ONE_QUESTION_SURVEY));
   await app.fillField("Site name", "Mill pond");
   await app.pressButton("Submit");
   await app.getText("View Failed").click();
@@ -173,7 +224,7 @@ test("acceptance 11: a response fails after three retries, and Retry sends it on
 
   await expect(app.getText("Not sent")).toBeVisible();
   await expect(app.getText("The server had a problem (error 500).")).toBeVisible();
-  await page.unroute("**/responses");
+  await endServerFault();
   await app.pressButton("Retry");
   await expect(page.getByRole("tab", { name: "Sent, 1" })).toBeVisible();
   expect(await listStoredAnswers(member.email)).toEqual([{ site_name: "Mill pond" }]);

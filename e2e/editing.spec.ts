@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { buildDefinition } from "@/dev/demo/survey-builder";
-import { SITE_MEDIA_SURVEY } from "@/test/surveys";
+import { ONE_QUESTION_SURVEY, SITE_MEDIA_SURVEY } from "@/test/surveys";
 import { AppDriver } from "./support/app-driver";
 import { test } from "./support/fixtures";
 import { createTreePhoto } from "./support/photos";
@@ -63,4 +63,32 @@ test("a response on a retired version arrives once, with its photo, on the new v
   expect(await admin.listResponses(surveyId)).toMatchObject([
     { surveyVersion: 2, answers: { site_name: "Mill pond" }, attachments: [{ isReceived: true }] },
   ]);
+});
+
+test("an edit of a response that an admin has deleted can be sent as a new one", async ({
+  app,
+  admin,
+  member,
+  publishSurvey,
+}) => {
+  const surveyId = await publishSurvey(ONE_QUESTION_SURVEY);
+  await admin.updateSurvey(surveyId, { allowEdit: true });
+  await app.signIn(member);
+  await app.openSurvey("Site visit");
+  await app.startResponse();
+  await app.fillField("Site name", "Mill pond");
+  await app.pressButton("Submit");
+  await app.getText("Response sent").waitFor();
+  const [{ id: deletedId }] = await admin.listResponses(surveyId);
+  await admin.deleteResponse(surveyId, deletedId);
+  for (const name of ["Back to survey", /Mill pond/, "Edit"]) await app.pressButton(name);
+  await app.fillField("Site name", "Mill race");
+  await app.pressButton("Submit");
+  await app.getText("View Failed").click();
+
+  await app.pressButton("Send as new");
+
+  await expect
+    .poll(() => admin.listResponses(surveyId))
+    .toMatchObject([{ answers: { site_name: "Mill race" } }]);
 });
