@@ -51,6 +51,15 @@ test("Next response continues onto the next page", async ({ site, page, openResp
   expect(await site.listAccessibilityViolations()).toEqual([]);
 });
 
+test("the selection's actions are in view on a phone", async ({ page, openResponses }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openResponses([{ tag: "T-1" }]);
+
+  await page.getByRole("checkbox", { name: "Select T-1" }).check();
+
+  await expect(page.getByRole("group", { name: "Selection" })).toBeInViewport();
+});
+
 test("deleting the selected rows can be undone", async ({ site, page, openResponses }) => {
   await openResponses([{ tag: "T-1" }, { tag: "T-2" }]);
   await page.getByRole("checkbox", { name: "Select this page" }).check();

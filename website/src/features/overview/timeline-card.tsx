@@ -42,7 +42,7 @@ function TimelineChart({ bars, title }: { bars: TimelineBar[]; title: string }):
       barProps={{ radius: [4, 4, 0, 0], activeBar: { className: classes.activeBar } }}
       xAxisProps={{
         tick,
-        tickMargin: 8,
+        tickMargin: scaleWithText(8),
         height: scaleWithText(30),
         minTickGap: 48,
         tickFormatter: (firstDay) => barsByFirstDay.get(firstDay)?.tick ?? "",

@@ -58,7 +58,7 @@ export function LinkedMap({
             classNames={{ input: classes.colorSelect }}
             size="xs"
             maw={{ xs: 220 }}
-            flex="1 1 6.5rem"
+            flex="1 1 9rem"
             leftSection={<IoColorPaletteOutline size={16} aria-hidden />}
             searchable={colorQuestions.length > MAX_SHOWN_QUESTION_COUNT}
             limit={MAX_SHOWN_QUESTION_COUNT}

@@ -36,7 +36,7 @@
   flex-direction: column;
   min-height: 32.5rem;
   margin-bottom: 0.5rem;
-  overflow: hidden;
+  overflow: clip;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-lg);
 }
@@ -86,6 +86,14 @@
 .rows[aria-busy="true"] tbody {
   opacity: 0.55;
   transition: opacity 150ms 150ms;
+}
+
+/* In a short window the end of the card is out of view. */
+.selectionBar {
+  position: sticky;
+  z-index: 3;
+  bottom: 0;
+  background: var(--cf-tinted-background);
 }
 
 .table.table {

@@ -10,6 +10,7 @@ import { UNDO_TOAST_DURATION_MS, UndoMessage } from "~/components/undo-message";
 import type { ReportSelection } from "~/features/reports/use-report-selection";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount, formatNumber } from "~/text/quantities";
+import classes from "./responses.module.css";
 import type { RowSelection } from "./use-row-selection";
 
 function showUndoToast(text: string, onUndo: () => void): void {
@@ -56,7 +57,7 @@ export function SelectionBar({ selection, isDeletedView }: SelectionBarProps): R
 
   if (selection.ids.length === 0) return null;
   return (
-    <Group role="group" aria-label="Selection" gap={4} pl="md" pr={8} py={6} bg="var(--cf-tinted-background)">
+    <Group role="group" aria-label="Selection" gap={4} pl="md" pr={8} py={6} className={classes.selectionBar}>
       <Text role="status" fz={13} flex="1 1 14rem">
         <b>{formatNumber(selection.ids.length)} selected.</b> Export takes only these.
       </Text>

@@ -39,7 +39,7 @@ export function ConnectionGuide({ tables, feedUrl }: ConnectionGuideProps): Reac
     <Tabs defaultValue={PROGRAMS[0].id} keepMounted={false}>
       <Tabs.List aria-label="Program">
         {PROGRAMS.map(({ id, name }) => (
-          <Tabs.Tab key={id} value={id} px={{ base: 6, xs: "md" }}>
+          <Tabs.Tab key={id} value={id} miw={32} px={{ base: 6, xs: "md" }}>
             {name}
           </Tabs.Tab>
         ))}

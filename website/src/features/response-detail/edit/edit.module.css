@@ -5,7 +5,7 @@
 }
 
 .header {
-  padding: 1.25rem max(1.25rem, (100% - 42.5rem) / 2) 1rem;
+  padding: 1.25rem calc(20px + max(0px, (100% - 45rem) / 2)) 1rem;
   border-bottom: 1px solid var(--cf-border);
 }
 
