@@ -17,7 +17,7 @@ export function collectPageErrors(page: Page): string[] {
 
 const EXPECTED_WARNINGS = [
   // The app logs each storage error that a test injects.
-  /disk is full|no space left on device|disk I\/O error/,
+  /disk is full|no space left on device|disk I\/O error|is below minFreeBytes/,
   // react-native-web alone deprecates this prop, which libraries pass.
   /^props\.pointerEvents is deprecated/,
   // A development build of Reanimated reports that it obeys the setting.
