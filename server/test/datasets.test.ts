@@ -148,6 +148,14 @@ test("gives a file's cell its path in an export", () => {
   expect(row.photo).toBe(`attachments/${RESPONSE_ID}/${PHOTO.id}.jpg`);
 });
 
+test("finds the file of an answer whose id is in uppercase", () => {
+  const [row] = convertAnswers(buildVersions([[buildQuestion("photo", { type: "photo" })]]), {
+    photo: PHOTO.id.toUpperCase(),
+  });
+
+  expect(row.photo).toBe(`attachments/${RESPONSE_ID}/${PHOTO.id}.jpg`);
+});
+
 test("leaves an unanswered question named constructor empty", () => {
   const [row] = convertAnswers(buildVersions([[buildQuestion("constructor")]]), {});
 

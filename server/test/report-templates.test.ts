@@ -115,7 +115,10 @@ test("refuses a survey's 51st template", async ({ admin, database, surveyId }) =
 
   const { body: problem } = await uploadTemplate(admin, surveyId, TEMPLATE).expect(422);
 
-  expect(problem.detail).toBe("survey already has 50 templates");
+  expect(problem).toMatchObject({
+    detail: "survey already has 50 templates",
+    refusal: { reason: "count_limit", maxCount: 50 },
+  });
 });
 
 test.for(["response", "summary"] as const)(

@@ -49,11 +49,19 @@ function createAgents(allowPrivateIPAddress: boolean): Agents {
 /** Its message quotes nothing of the request's URL. */
 class OutboundError extends Error {}
 
+/** The request's signal aborted while the body was being read. */
+class BodyTimeoutError extends OutboundError {}
+
+/** Whether `sendRequest` ran out of time, before or after the reply's headers arrived. */
+export function isRequestTimeout(error: unknown): boolean {
+  return error instanceof BodyTimeoutError || (isAxiosError(error) && error.code === AxiosError.ERR_CANCELED);
+}
+
 /** Names the cause of a rejected `sendRequest` without the host or URL that the error's message quotes. */
 export function describeRequestFailure(error: unknown): string {
+  if (isRequestTimeout(error)) return "timeout";
   if (error instanceof OutboundError) return error.message;
   if (!isAxiosError(error)) return "internal error";
-  if (error.code === AxiosError.ERR_CANCELED) return "timeout";
   // The filtering agent's refusal has no code.
   return error.code ?? "private address not in OUTBOUND_ALLOWED_HOSTS";
 }
@@ -73,7 +81,8 @@ async function readBody(
       if (sizeBytes > maxBodyBytes) break;
     }
   } catch (cause) {
-    throw new OutboundError(signal.aborted ? "timeout" : INCOMPLETE_REPLY_CAUSE, { cause });
+    if (signal.aborted) throw new BodyTimeoutError("timeout", { cause });
+    throw new OutboundError(INCOMPLETE_REPLY_CAUSE, { cause });
   }
   return Buffer.concat(chunks);
 }

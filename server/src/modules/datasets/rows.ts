@@ -52,7 +52,9 @@ function formatText(source: RowSource, name: string, values: string[]): string {
     return labeler.getLabel(response, name, repeatRowId, values);
   }
   const text = values.join(" ");
-  const attachment = type && isAttachmentType(type) && response.attachments.find(({ id }) => id === text);
+  if (!type || !isAttachmentType(type)) return text;
+  // A declaration's id is lowercase, whereas an answer keeps the case that was sent.
+  const attachment = response.attachments.find(({ id }) => id === text.toLowerCase());
   return attachment ? getAttachmentPath(response.id, attachment) : text;
 }
 

@@ -7,7 +7,9 @@ import {
 import type { Bounds } from "../projections/schemas.ts";
 import type { ProjectionService } from "../projections/service.ts";
 import type { ArcgisCacheTileSource, TileSource } from "../tiles/tile-source.ts";
-import { createInvalidSourceError, setQueryParameters, type SourceClient } from "./source-client.ts";
+import { setQueryParameters } from "./query-parameters.ts";
+import type { SourceClient } from "./source-client.ts";
+import { createInvalidSourceError } from "./source-errors.ts";
 
 const MAX_TILE_SIZE_PIXELS = 1024;
 const MAX_LEVEL_COUNT = 100;

@@ -4,8 +4,10 @@ import type { ProjectionService } from "../projections/service.ts";
 import { inspectArcgisService } from "./arcgis-inspection.ts";
 import { addCredentials, splitCredentials, type SourceCredentials } from "./credentials.ts";
 import type { LayerRow } from "./queries.ts";
+import { setQueryParameters } from "./query-parameters.ts";
 import type { CredentialsInput, LayerSource, LayerSourceInput } from "./schemas.ts";
-import { createInvalidSourceError, setQueryParameters, SourceClient } from "./source-client.ts";
+import { SourceClient } from "./source-client.ts";
+import { createInvalidSourceError } from "./source-errors.ts";
 import { createWmsTileSource } from "./wms-inspection.ts";
 
 export type ResolvedSource = Pick<LayerRow, "source" | "credentials" | "tileSource" | "bounds">;

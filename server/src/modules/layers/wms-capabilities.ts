@@ -4,7 +4,7 @@ import { XMLParser } from "fast-xml-parser";
 import { z } from "zod";
 import { normalizeBounds, unwrapEast } from "../projections/geometry.ts";
 import type { Bounds } from "../projections/schemas.ts";
-import { createInvalidSourceError } from "./source-client.ts";
+import { createInvalidSourceError } from "./source-errors.ts";
 
 const MAX_LISTED_NAME_COUNT = 20;
 const LIST_ELEMENT_NAMES = ["Layer", "CRS", "SRS", "Format"];

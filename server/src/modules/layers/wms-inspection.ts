@@ -2,7 +2,7 @@ import { limitToUsableBounds, WGS84_DEFINITION } from "../projections/coordinate
 import type { Bounds } from "../projections/schemas.ts";
 import type { ProjectionService } from "../projections/service.ts";
 import type { WmsTileSource } from "../tiles/tile-source.ts";
-import { createInvalidSourceError } from "./source-client.ts";
+import { createInvalidSourceError } from "./source-errors.ts";
 import type { WmsCapabilities } from "./wms-capabilities.ts";
 
 const WEB_MERCATOR_CRS_NAMES = [

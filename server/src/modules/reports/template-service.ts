@@ -63,7 +63,9 @@ export class ReportTemplateService {
     await database.transaction(async (transaction) => {
       await lockOrganization(transaction, orgId);
       if ((await countTemplates(transaction, surveyId)) >= MAX_TEMPLATE_COUNT) {
-        throw new ProblemError("invalid_request", `survey already has ${MAX_TEMPLATE_COUNT} templates`);
+        throw new ProblemError("invalid_request", `survey already has ${MAX_TEMPLATE_COUNT} templates`, {
+          refusal: { reason: "count_limit", maxCount: MAX_TEMPLATE_COUNT },
+        });
       }
       await insertTemplate(transaction, {
         id,

@@ -1,5 +1,6 @@
 import sharp from "sharp";
-import { MAX_BODY_BYTES, setQueryParameters, type SourceClient } from "../layers/source-client.ts";
+import { setQueryParameters } from "../layers/query-parameters.ts";
+import { MAX_BODY_BYTES, type SourceClient } from "../layers/source-client.ts";
 import { WEB_MERCATOR_WKID } from "../projections/coordinate-system.ts";
 import type { Extent } from "../projections/geometry.ts";
 import { CHANNEL_COUNT, decodePixels, MAX_SOURCE_PIXEL_COUNT } from "./images.ts";

@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from "file-type";
 import sharp, { type Sharp } from "sharp";
 import type { EncodedImage } from "../../http/file-route.ts";
-import { createSourceError } from "../layers/source-client.ts";
+import { createSourceError } from "../layers/source-errors.ts";
 import { TILE_SIZE_PIXELS } from "./tile-grid.ts";
 
 export const CHANNEL_COUNT = 4;

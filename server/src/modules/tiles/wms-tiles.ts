@@ -1,4 +1,5 @@
-import { setQueryParameters, type SourceClient } from "../layers/source-client.ts";
+import { setQueryParameters } from "../layers/query-parameters.ts";
+import type { SourceClient } from "../layers/source-client.ts";
 import type { Extent } from "../projections/geometry.ts";
 import { decodePixels } from "./images.ts";
 import type { WmsTileSource } from "./tile-source.ts";
