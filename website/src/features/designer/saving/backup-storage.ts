@@ -32,7 +32,7 @@ async function logFailure<Result>(request: () => Promise<Result>): Promise<Resul
 export function createBackupStorage(userId: string, surveyId: string): BackupStorage {
   function readFirstBackup(store: IDBObjectStore): Promise<DraftBackup | undefined> {
     // An array sorts after every string.
-    const request: IDBRequest = store.get(IDBKeyRange.bound([userId, surveyId], [userId, surveyId, []]));
+    const request = store.get(IDBKeyRange.bound([userId, surveyId], [userId, surveyId, []]));
     return promisifyRequest<DraftBackup | undefined>(request);
   }
 
