@@ -152,6 +152,7 @@ test("Map of responses that does not open", async ({ app, page, openSurveyHome, 
 test("Quick capture that does not save", async ({ app, admin, openSurveyHome, captureScreen }) => {
   const { t } = app;
   const surveyId = await openSurveyHome(ROAD_DEFECTS);
+  await app.waitForMapTiles();
   await app.pressButton(t("quickCapture.title"));
   await app.setSwitch("Storage full", true);
   await app.pressButton(/^Pothole,/);
@@ -172,7 +173,9 @@ test("Quick capture and the map of responses", async ({ app, page, openSurveyHom
     await app.setGpsPosition(position);
     for (const label of labels) await app.pressButton(new RegExp(`^${label},`));
   }
-  async function sendOutbox() {
+  /** Waits for every capture's write first, because Send all does not release one that is stored later. */
+  async function sendOutbox(count: number) {
+    await app.getText(t("responses.count.outbox", { count })).waitFor();
     await app.goBack();
     await app.pressButton(new RegExp(`^${t("responses.lists.outbox")},`));
     await app.pressButton(t("responses.sendAll"));
@@ -200,14 +203,15 @@ test("Quick capture and the map of responses", async ({ app, page, openSurveyHom
 
   await captureDefects("52.7300, -4.0862", ["Debris"]);
   await captureDefects(CLUSTER_POSITION, ["Pothole", "Crack", "Debris"]);
-  await sendOutbox();
+  await sendOutbox(4);
   await failRequests(page, "**/responses", 500, "internal_error");
   await captureDefects("52.7322, -4.0855", ["Blocked drain"]);
-  await sendOutbox();
+  await sendOutbox(1);
   await app.setSwitch("Mobile data", true);
   for (const [index, position] of DEFECT_POSITIONS.entries()) {
     await captureDefects(position, index === 3 ? ["Crack", "Pothole"] : ["Pothole"]);
   }
+  await app.getText(t("responses.count.outbox", { count: 5 })).waitFor();
   await captureScreen("quick-capture");
 
   await app.goBack();
