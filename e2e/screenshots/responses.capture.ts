@@ -1,6 +1,7 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
+import { MIN_RETRY_DELAY_MS } from "@/lib/services/retry-policy";
 import { setQueryFault } from "../support/device-faults";
 import { failRequests } from "../support/faults";
 import { fillRoadDefect, submitRoadDefect } from "../support/road-defects";
@@ -87,6 +88,23 @@ test("A response list that fails to load", async ({ app, page, member, captureSc
   await page.getByRole("tab").first().click();
   await page.getByRole("progressbar", { name: app.t("common.loading") }).waitFor();
   await captureScreen("list-loading");
+});
+
+test("Second automatic retry", async ({ app, page, openNewResponse, captureScreen }) => {
+  await page.clock.install();
+  await openNewResponse(ROAD_DEFECTS);
+  await failRequests(page, "**/responses", 500, "internal_error");
+  await submitRoadDefect(app, "3 Glovers Row");
+  await app.getText(app.t("result.failed.title")).waitFor();
+  await app.getText("3 Glovers Row").click();
+  await page.clock.fastForward(MIN_RETRY_DELAY_MS);
+  await app.getText(app.t("responses.status.retryInMinutes", { minutes: 2 })).waitFor();
+  await captureScreen("list-failed-retrying");
+
+  await app.setSwitch("Airplane mode", true);
+  await captureScreen("list-failed-offline");
+  await app.getText("3 Glovers Row").click();
+  await captureScreen("detail-failed");
 });
 
 test("Expired sign-in", async ({ app, page, openNewResponse, captureScreen }) => {
