@@ -5,6 +5,7 @@ import { responses } from "../src/db/schema/responses.ts";
 import { buildFile, declareFiles, downloadFile, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { test } from "./support/public-surveys.ts";
+import { ID_TAKEN_REPLY, NOT_FOUND_REPLY } from "./support/replies.ts";
 import {
   countByStatus,
   createDraftSurvey,
@@ -17,8 +18,6 @@ import {
 } from "./support/requests.ts";
 
 const UNAUTHENTICATED_REPLY = { status: 401, body: { code: "unauthenticated" } };
-const NOT_FOUND_REPLY = { status: 404, body: { code: "not_found" } };
-const ID_TAKEN_REPLY = { status: 409, body: { code: "response_id_taken" } };
 
 describe("a new anonymous response", () => {
   test("is refused without a code", async ({ admin, anonymous, surveyId }) => {

@@ -1,10 +1,9 @@
 import { describe, expect } from "vitest";
 import { buildDefinition } from "./support/factories.ts";
 import { test } from "./support/public-surveys.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import { createDraftSurvey, enablePublicAccess, publishVersion, updateSurvey } from "./support/requests.ts";
 import { EMPTY_SURVEY_MAP } from "./support/web-maps.ts";
-
-const NOT_FOUND_REPLY = { status: 404, body: { code: "not_found" } };
 
 describe("GET /public/:code", () => {
   test.for(["2222222222", "short", "%00"])("does not find the code %s", async (code, { anonymous }) => {

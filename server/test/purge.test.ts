@@ -25,6 +25,7 @@ import { buildEdit } from "./support/factories.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { createFeed } from "./support/feeds.ts";
 import type { Client } from "./support/fixtures.ts";
+import { ID_TAKEN_REPLY, NOT_FOUND_REPLY } from "./support/replies.ts";
 import { createTemplate } from "./support/reports.ts";
 import {
   createGroup,
@@ -37,8 +38,6 @@ import {
 import { createWebhook, Receiver } from "./support/webhooks.ts";
 
 const RESTORE_PERIOD_MS = 30 * DAY_MS;
-const ID_TAKEN_REPLY = { status: 409, body: { code: "response_id_taken" } };
-const NOT_FOUND_REPLY = { status: 404, body: { code: "not_found" } };
 
 async function deleteSurvey(admin: Client, surveyId: string): Promise<void> {
   await admin.delete(`/surveys/${surveyId}`).expect(204);

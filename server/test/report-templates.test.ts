@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { reportTemplates } from "../src/db/schema/reports.ts";
+import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { AWKWARD_DEFINITION } from "./support/awkward-survey.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/fixtures.ts";
@@ -8,7 +9,6 @@ import { createTemplate, uploadTemplate } from "./support/reports.ts";
 import { createDraftSurvey, createPublishedSurvey } from "./support/requests.ts";
 import { buildParagraphs, buildRun, buildWordFile, buildZip } from "./support/word-files.ts";
 
-const MEGABYTE = 1024 * 1024;
 const COMPOUND_FILE_HEADER = Buffer.from("d0cf11e0a1b11ae1".padEnd(1024, "0"), "hex");
 const BODY = buildParagraphs("{species}");
 const TEMPLATE = await buildWordFile(BODY);
@@ -188,12 +188,15 @@ const REFUSED_FILES: [string, () => Buffer | Promise<Buffer>, string][] = [
   ],
   [
     "31 MB of XML",
-    () => buildWordFile(BODY, { otherFiles: { "word/styles.xml": Buffer.alloc(31 * MEGABYTE) } }),
+    () => buildWordFile(BODY, { otherFiles: { "word/styles.xml": Buffer.alloc(31 * BYTES_PER_MEGABYTE) } }),
     "file exceeds 30 MB of XML",
   ],
   [
     "251 MB unpacked",
-    () => buildWordFile(BODY, { otherFiles: { "word/media/image1.bmp": Buffer.alloc(251 * MEGABYTE) } }),
+    () =>
+      buildWordFile(BODY, {
+        otherFiles: { "word/media/image1.bmp": Buffer.alloc(251 * BYTES_PER_MEGABYTE) },
+      }),
     "file exceeds 250 MB unpacked",
   ],
 ];
@@ -209,5 +212,5 @@ test.for(REFUSED_FILES)(
 );
 
 test("refuses a file over 25 MB", async ({ admin, surveyId }) => {
-  await uploadTemplate(admin, surveyId, Buffer.alloc(25 * MEGABYTE + 1)).expect(413);
+  await uploadTemplate(admin, surveyId, Buffer.alloc(25 * BYTES_PER_MEGABYTE + 1)).expect(413);
 });

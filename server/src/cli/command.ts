@@ -1,6 +1,6 @@
 import { describeError } from "../logger.ts";
 
-/** A failure that the operator can mend; its message is one line that says how. */
+/** A failure that the operator can correct; its message is one line that says how. */
 export class CommandError extends Error {}
 
 /** Runs an entry point. On failure, prints the cause and exits with status 1. */

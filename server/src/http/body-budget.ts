@@ -16,7 +16,7 @@ function estimateBodyBytes(request: Request, maxBodyBytes: number): number {
 
 /** Bounds the request bodies that one IP address has in memory. Its other large requests wait, unread. */
 export class BodyBudget {
-  private readonly semaphoresByAddress = new Map<string, Semaphore>();
+  private readonly semaphoresByIpAddress = new Map<string, Semaphore>();
 
   /** `maxBodyBytes` is the most that `handleRequest` reads into memory. */
   async runRequest(
@@ -28,14 +28,14 @@ export class BodyBudget {
     if (bodyBytes <= MAX_UNCOUNTED_BYTES) return handleRequest();
 
     const ipAddress = getIpAddress(request);
-    const semaphore = this.semaphoresByAddress.get(ipAddress) ?? new Semaphore(BUDGET_BYTES);
-    this.semaphoresByAddress.set(ipAddress, semaphore);
+    const semaphore = this.semaphoresByIpAddress.get(ipAddress) ?? new Semaphore(BUDGET_BYTES);
+    this.semaphoresByIpAddress.set(ipAddress, semaphore);
     const weight = Math.min(bodyBytes, BUDGET_BYTES);
     try {
       // Smallest first, so that a response never waits behind a definition that waits for a stalled client.
       await semaphore.runExclusive(handleRequest, { weight, priority: -weight });
     } finally {
-      if (semaphore.getValue() === BUDGET_BYTES) this.semaphoresByAddress.delete(ipAddress);
+      if (semaphore.getValue() === BUDGET_BYTES) this.semaphoresByIpAddress.delete(ipAddress);
     }
   }
 }

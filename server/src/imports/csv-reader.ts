@@ -4,7 +4,7 @@
 import { findHeaderLayout, inferHeaderLayout, inferTableLayout, type TableLayout } from "./csv-layout.ts";
 import { decodeCsvText, MAX_HEADER_ROW_NUMBER, parseCsvRows, quoteCell, type CsvRow } from "./csv-records.ts";
 import { normalizeDecimalCommas } from "./decimal-commas.ts";
-import { createInvalidFileError } from "./text-file.ts";
+import { createInvalidFileError } from "./errors.ts";
 
 interface CsvTable {
   columnNames: string[];

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
-import { createInvalidFileError, decodeTextFile, quoteFirstLine } from "./text-file.ts";
+import { createInvalidFileError } from "./errors.ts";
+import { decodeTextFile, quoteFirstLine } from "./text-file.ts";
 
 export const MAX_HEADER_ROW_NUMBER = 20;
 const HEADER_SEARCH_LENGTH = 100_000;

@@ -1,12 +1,7 @@
 import { isUtf8 } from "node:buffer";
-import { ProblemError } from "../http/problem.ts";
-import type { Refusal } from "../http/refusal.ts";
+import { createInvalidFileError } from "./errors.ts";
 
 const MAX_QUOTED_LINE_LENGTH = 40;
-
-export function createInvalidFileError(detail: string, refusal?: Refusal): ProblemError {
-  return new ProblemError("invalid_file", detail, { refusal });
-}
 
 /** Drops a byte order mark. `formatName` is the format to save the file in, such as "CSV". */
 export function decodeTextFile(content: Uint8Array, formatName: string): string {

@@ -2,15 +2,11 @@ import { finished } from "node:stream/promises";
 import { fromBufferPromise, type Entry, type ZipFile } from "yauzl";
 import { ProblemError } from "../http/problem.ts";
 import { BYTES_PER_MEGABYTE } from "../units.ts";
-import { createInvalidFileError } from "./text-file.ts";
+import { createDamagedFileError, createInvalidFileError } from "./errors.ts";
 
 const MAX_UNPACKED_MEGABYTES = 250;
 const MAX_ENTRY_COUNT = 5_000;
 const XML_ENTRY_PATTERN = /\.(?:xml|rels)$/i;
-
-export function createDamagedFileError(description: string, cause: unknown): ProblemError {
-  return new ProblemError("invalid_file", `${description} is damaged or truncated`, { cause });
-}
 
 function sumUnpackedMegabytes(entries: Entry[]): number {
   return entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) / BYTES_PER_MEGABYTE;

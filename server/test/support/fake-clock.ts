@@ -1,7 +1,7 @@
 import type { Clock } from "../../src/clock.ts";
 
-export const MINUTE_MS = 60 * 1000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export { DAY_MS, MINUTE_MS } from "../../src/units.ts";
+
 export const START_TIME = "2026-03-02T12:00:00.000Z";
 
 export class FakeClock implements Clock {

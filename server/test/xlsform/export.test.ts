@@ -20,7 +20,7 @@ function buildDefinition(question, overrides = {}) {
 }
 
 /** Replaces each id by its owner's index. */
-function withoutIds(definition) {
+function removeIds(definition) {
   const findIndex = (items, id) => (id === undefined ? undefined : items.findIndex((item) => item.id === id));
   const { questions, choiceLists } = definition;
   return {
@@ -52,7 +52,7 @@ test("export then import gives the same definition apart from its ids", async ()
     const conversion = await exportAndImport(definition);
 
     expect(conversion.issues.filter(({ severity }) => severity === "error")).toEqual([]);
-    expect(withoutIds(conversion.definition)).toEqual(withoutIds(definition));
+    expect(removeIds(conversion.definition)).toEqual(removeIds(definition));
   });
 
   await fc.assert(property, { seed: 8, numRuns: 200 });
@@ -64,7 +64,7 @@ test("the quick-capture question survives", async () => {
     { quickCaptureFieldId: "1" },
   );
 
-  expect(withoutIds((await exportAndImport(definition)).definition).quickCaptureFieldId).toBe(0);
+  expect(removeIds((await exportAndImport(definition)).definition).quickCaptureFieldId).toBe(0);
 });
 
 test.each([

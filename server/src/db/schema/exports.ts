@@ -28,7 +28,7 @@ export const exportJobs = pgTable(
     sizeBytes: bigint({ mode: "number" }),
     sha256: text(),
     createdAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
-    /** The last sign of life from the server that runs the export. */
+    /** Updated periodically by the server that runs the export. */
     heartbeatAt: timestamp(TIMESTAMP_OPTIONS),
     expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
   },

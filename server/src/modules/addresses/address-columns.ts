@@ -1,4 +1,4 @@
-import { createInvalidFileError } from "../../imports/text-file.ts";
+import { createInvalidFileError } from "../../imports/errors.ts";
 import { getWords } from "./search-words.ts";
 
 /** Each role's column names, in order of preference, without case, spaces or punctuation. */

@@ -1,7 +1,7 @@
 import { readCsvTable } from "../../imports/csv-reader.ts";
 import { quoteCell, type CsvRow } from "../../imports/csv-records.ts";
 import { isAmbiguousNumber, isCommaDecimal, toPointDecimal } from "../../imports/decimal-commas.ts";
-import { createInvalidFileError } from "../../imports/text-file.ts";
+import { createInvalidFileError } from "../../imports/errors.ts";
 import type { GeocodeResult } from "../geocoding/schemas.ts";
 import {
   isMistakenForProjected,

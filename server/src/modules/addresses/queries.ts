@@ -51,7 +51,7 @@ export async function replaceAddresses(
   { addressCount, addressBatches, termBatches }: AddressImport,
   updatedAt: Date,
 ): Promise<void> {
-  // First, because the row's lock makes parallel imports take turns.
+  // First, because the row's lock serializes parallel imports.
   await transaction
     .insert(addressLists)
     .values({ orgId, addressCount, updatedAt })

@@ -3,10 +3,10 @@ import type { Pool } from "pg";
 import type { RateLimiterPostgres } from "rate-limiter-flexible";
 import { createCounters, createRateLimitError } from "../rate-limits/counters.ts";
 
-const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
+const MAX_FAILURES_PER_EMAIL_AND_IP_ADDRESS = 10;
 const MAX_FAILURES_PER_EMAIL = 50;
 // A crew of 40 behind one address can each use up their own allowance without blocking the rest.
-const MAX_FAILURES_PER_ADDRESS = 500;
+const MAX_FAILURES_PER_IP_ADDRESS = 500;
 
 interface LoginAttempt {
   email: string;
@@ -18,9 +18,12 @@ function listLimits({ email, ipAddress }: LoginAttempt): { key: string; maxFailu
   // Hashed because people sometimes type their password into the e-mail field.
   const emailHash = hash("sha256", email);
   return [
-    { key: `email-address:${emailHash}:${ipAddress}`, maxFailureCount: MAX_FAILURES_PER_EMAIL_AND_ADDRESS },
+    {
+      key: `email-address:${emailHash}:${ipAddress}`,
+      maxFailureCount: MAX_FAILURES_PER_EMAIL_AND_IP_ADDRESS,
+    },
     { key: `email:${emailHash}`, maxFailureCount: MAX_FAILURES_PER_EMAIL },
-    { key: `address:${ipAddress}`, maxFailureCount: MAX_FAILURES_PER_ADDRESS },
+    { key: `address:${ipAddress}`, maxFailureCount: MAX_FAILURES_PER_IP_ADDRESS },
   ];
 }
 

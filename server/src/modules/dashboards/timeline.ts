@@ -38,8 +38,9 @@ export function trimEmptyDays(days: Days, { from, before }: ResponseFilter): Day
   const lastIndex = days.findLastIndex(({ count }) => count > 0);
   if (firstIndex === -1) return from === undefined ? days.slice(-MIN_DAY_COUNT) : days;
 
-  const isDormant = before === undefined && days.length - 1 - lastIndex > MAX_EMPTY_TRAILING_DAY_COUNT;
-  const endIndex = isDormant && from === undefined ? lastIndex + 1 : days.length;
+  const exceedsTrailingDayLimit =
+    before === undefined && days.length - 1 - lastIndex > MAX_EMPTY_TRAILING_DAY_COUNT;
+  const endIndex = exceedsTrailingDayLimit && from === undefined ? lastIndex + 1 : days.length;
   const startIndex = from === undefined ? Math.max(0, Math.min(firstIndex, endIndex - MIN_DAY_COUNT)) : 0;
   return days.slice(startIndex, endIndex);
 }

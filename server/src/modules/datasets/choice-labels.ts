@@ -1,11 +1,8 @@
-import { createFormState, getAnswerText, type CompiledSurvey, type FormState } from "@cairnfield/form-engine";
+import { getAnswerText, type CompiledSurvey, type FormState } from "@cairnfield/form-engine";
 import { getLabelsByValue } from "./choice-lists.ts";
-import type { DatasetResponse } from "./queries.ts";
+import { restoreFormState, type StoredAnswers } from "./stored-answers.ts";
 
 const LABEL_SEPARATOR = ", ";
-
-/** One revision's answers, with the context that they were validated in. */
-export type StoredAnswers = Pick<DatasetResponse, "answers" | "submittedAt" | "userEmail" | "deviceId">;
 
 /** Labels a response's choices as its own version did. */
 export class ChoiceLabeler {
@@ -30,13 +27,4 @@ export class ChoiceLabeler {
     this.statesByResponse.set(response, state);
     return state;
   }
-}
-
-/** The form as the server validated it. */
-export function restoreFormState(survey: CompiledSurvey, response: StoredAnswers): FormState {
-  return createFormState(survey, response.answers, {
-    now: response.submittedAt,
-    username: response.userEmail ?? undefined,
-    deviceId: response.deviceId ?? undefined,
-  });
 }

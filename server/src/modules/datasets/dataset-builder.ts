@@ -1,6 +1,7 @@
-import { getGenericLabel, listNumericQuestionNames, type CompiledSurvey } from "@cairnfield/form-engine";
+import { listNumericQuestionNames, type CompiledSurvey } from "@cairnfield/form-engine";
 import type { Dataset, DatasetTable } from "./dataset.ts";
 import { PARENT_ROW_ID_COLUMN, RESPONSE_ID_COLUMN, ROW_ID_COLUMN } from "./metadata-columns.ts";
+import { getLabelOrName } from "./questions.ts";
 import { TableBuilder } from "./table-builder.ts";
 import { allocateUniqueName } from "./unique-names.ts";
 
@@ -58,7 +59,7 @@ export function buildDataset(
       const childTable =
         table.childTablesByRepeatName.get(name) ??
         createTable(allocateUniqueName(name, usedTableNames), [...table.repeatPath, name], table);
-      childTable.label = getGenericLabel(survey, name, language).trim() || name;
+      childTable.label = getLabelOrName(survey, name, language);
       table.childTablesByRepeatName.set(name, childTable);
       addQuestions(childTable, survey, rowQuestions, numericNames);
     }

@@ -98,3 +98,8 @@ export interface DatasetRow {
 export function getLatestVersion({ surveysByVersion }: Dataset): number {
   return Math.max(...surveysByVersion.keys());
 }
+
+/** A question that moved into or out of a repeat is in two tables. This returns the first table's. */
+export function findQuestion({ tables }: Dataset, questionName: string): DatasetQuestion | undefined {
+  return tables.flatMap(({ questions }) => questions).find(({ name }) => name === questionName);
+}

@@ -22,6 +22,10 @@ export interface QuestionUse {
   isNumeric: boolean;
 }
 
+export function getLabelOrName(survey: CompiledSurvey, name: string, language: string): string {
+  return getGenericLabel(survey, name, language).trim() || name;
+}
+
 function mergeColumnTypes(name: string, uses: QuestionUse[]): ColumnType {
   const types = uses.map(
     ({ survey, isNumeric }) =>
@@ -44,7 +48,7 @@ export function mergeQuestionUses(
   let choices: DatasetChoice[] | undefined;
   return {
     name,
-    label: getGenericLabel(survey, name, language).trim() || name,
+    label: getLabelOrName(survey, name, language),
     type: getQuestion(survey, name).type,
     columnType: mergeColumnTypes(name, uses),
     // Merged on first use, because a list can have 200,000 choices.

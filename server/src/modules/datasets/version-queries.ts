@@ -1,7 +1,8 @@
 import { and, eq, gt, lte } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { responseRevisions, responses } from "../../db/schema/responses.ts";
-import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
+import { surveys } from "../../db/schema/surveys.ts";
+import { isOrganizationSurvey } from "../surveys/queries.ts";
 import { getLatestVersion, type Dataset } from "./dataset.ts";
 
 /** Undefined if the organization has no such survey, and null if it is unpublished. */
@@ -13,12 +14,12 @@ export async function findLatestVersion(
   const [survey] = await database
     .select({ latestVersion: surveys.latestVersion })
     .from(surveys)
-    .where(and(eq(surveys.id, surveyId), eq(surveys.orgId, orgId), IS_SURVEY_UNDELETED));
+    .where(isOrganizationSurvey(orgId, surveyId));
   return survey?.latestVersion;
 }
 
 /** Whether an edit has moved a response from one of the dataset's versions to a newer one, and so out of it. */
-export async function hasLostResponses(database: Database, dataset: Dataset): Promise<boolean> {
+export async function hasResponseMovedToNewerVersion(database: Database, dataset: Dataset): Promise<boolean> {
   const latestVersion = getLatestVersion(dataset);
   const rows = await database
     .select({ id: responses.id })

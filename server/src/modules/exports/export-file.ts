@@ -3,21 +3,11 @@ import { extname, join } from "node:path";
 import type { FileStorage } from "../../storage/file-storage.ts";
 import { readAttachmentList } from "./attachment-list.ts";
 import { getDownloadName } from "./file-names.ts";
+import { getFileMime } from "./media-types.ts";
 import type { ExportJob } from "./queries.ts";
 import type { ExportRequest } from "./schemas.ts";
 import type { WorkDirectory } from "./work-directory.ts";
 import { generateZip, listDirectoryEntries, type ZipEntry } from "./zip/zip-archive.ts";
-
-export const XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
-
-const MIMES_BY_EXTENSION = new Map([
-  [".csv", "text/csv; charset=utf-8"],
-  [".xlsx", XLSX_MIME],
-  [".docx", "application/vnd.openxmlformats-officedocument.wordprocessingml.document"],
-  [".gpkg", "application/geopackage+sqlite3"],
-  [".geojson", "application/geo+json"],
-  [".zip", "application/zip"],
-]);
 
 // GDAL and QGIS open an archive with one of these extensions without unpacking it.
 const ZIP_EXTENSIONS_BY_FORMAT: Partial<Record<ExportRequest["format"], string>> = {
@@ -100,6 +90,5 @@ export async function storeExportFile(
     await stagedFile.discard();
   }
   const fileName = getDownloadName(title, createdAt, extension);
-  const mime = MIMES_BY_EXTENSION.get(extname(fileName)) ?? "application/octet-stream";
-  return { fileName, mime, sizeBytes, sha256: hash.digest("hex") };
+  return { fileName, mime: getFileMime(fileName), sizeBytes, sha256: hash.digest("hex") };
 }

@@ -4,7 +4,7 @@ import type { Services } from "../../services.ts";
 import { HOUR_MS } from "../../units.ts";
 import type { Dataset } from "../datasets/dataset.ts";
 import { countResponses } from "../datasets/queries.ts";
-import { hasLostResponses } from "../datasets/version-queries.ts";
+import { hasResponseMovedToNewerVersion } from "../datasets/version-queries.ts";
 import { WGS84_WKID } from "../projections/coordinate-system.ts";
 import { writeReports } from "../reports/report-export.ts";
 import { getExportStorageKey, storeExportFile, type StoredExportFile } from "./export-file.ts";
@@ -66,7 +66,7 @@ export class ExportRun {
       const dataset = await datasetService.getDataset(orgId, surveyId, request.language);
       await this.updateJob({ responseCount: await countResponses(database, dataset, request.filter) });
       const outcome = await this.writeOutput(dataset, directory);
-      if (await hasLostResponses(database, dataset)) return undefined;
+      if (await hasResponseMovedToNewerVersion(database, dataset)) return undefined;
       await deleteDirectory(directory.scratchDirectory);
       return { ...outcome, ...(await storeExportFile(storage, this.job, dataset.title, directory, signal)) };
     } finally {
@@ -100,7 +100,7 @@ export class ExportRun {
     return { ...source.getOutcome(), processedCount: this.processedCount };
   }
 
-  /** Stores the progress until the run ends, and aborts it once the export is deleted or taken for dead. */
+  /** Stores the progress until the run ends, and aborts it once the export is deleted or marked as failed. */
   private async sendHeartbeats(directory: WorkDirectory): Promise<void> {
     const { clock, logger } = this.dependencies;
     const { signal } = this.abortController;

@@ -4,7 +4,9 @@ const MAX_BASE_NAME_LENGTH = 40;
 const MAX_TITLE_LENGTH = 50;
 const FALLBACK_NAME = "survey";
 // Windows has no file with one of these names, whatever its extension.
-const DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/;
+export const WINDOWS_DEVICE_NAMES = ["con", "prn", "aux", "nul"].concat(
+  ["com", "lpt"].flatMap((device) => Array.from({ length: 10 }, (_, index) => `${device}${index}`)),
+);
 // Includes the bidirectional overrides, which can disguise an extension.
 const UNSAFE_CHARACTER_PATTERN = /[\s\p{Cc}\u202a-\u202e\u2066-\u2069/\\:*?"<>|%]+/gu;
 
@@ -14,7 +16,7 @@ export function getBaseName(title: string): string {
     anyAscii(title)
       .toLowerCase()
       .match(/[a-z0-9]+/g) ?? [];
-  const isUsable = /^[a-z]/.test(words.join("_")) && !DEVICE_NAME_PATTERN.test(words.join("_"));
+  const isUsable = /^[a-z]/.test(words.join("_")) && !WINDOWS_DEVICE_NAMES.includes(words.join("_"));
   const name = (isUsable ? words : [FALLBACK_NAME, ...words]).join("_");
   return name.slice(0, MAX_BASE_NAME_LENGTH).replace(/_$/, "");
 }

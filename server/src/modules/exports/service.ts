@@ -6,7 +6,7 @@ import type { Services } from "../../services.ts";
 import { DAY_MS } from "../../units.ts";
 import { buildFilterCondition } from "../datasets/filter.ts";
 import { WGS84_WKID } from "../projections/coordinate-system.ts";
-import { hasSurvey } from "../surveys/queries.ts";
+import { assertSurveyExists } from "../surveys/access.ts";
 import type { User } from "../users/schemas.ts";
 import { getExportStorageKey } from "./export-file.ts";
 import { enqueueExportRun } from "./export-queue.ts";
@@ -92,7 +92,7 @@ export class ExportService {
 
   async listExports(orgId: string, surveyId: string, kind: ExportKind): Promise<Export[]> {
     const { database, clock } = this.dependencies;
-    if (!(await hasSurvey(database, orgId, surveyId))) throw createNotFoundError("survey", surveyId);
+    await assertSurveyExists(database, orgId, surveyId);
     const now = clock.getCurrentTime();
     await failInterruptedExports(database, orgId, now);
     return (await selectRecentExports(database, orgId, surveyId, kind, now)).map(describeExport);

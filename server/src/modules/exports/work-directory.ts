@@ -3,10 +3,11 @@ import { mkdir, mkdtemp, readdir, rm, utimes } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { MINUTE_MS } from "../../units.ts";
+import { TASK_DIRECTORY_PREFIXES } from "../../workers/task-directory.ts";
 
 const NAME_PREFIX = "cairnfield-export-";
-// The worker tasks that use the last two end within 5 minutes.
-const ALL_NAME_PREFIXES = [NAME_PREFIX, "cairnfield-xlsform-", "cairnfield-projection-"];
+const ALL_NAME_PREFIXES = [NAME_PREFIX, ...TASK_DIRECTORY_PREFIXES];
+// Above the timeout of a worker task, which never touches its directory.
 const MAX_IDLE_TIME_MS = 10 * MINUTE_MS;
 
 /** The temporary files of one run of an export. */

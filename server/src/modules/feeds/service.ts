@@ -8,7 +8,7 @@ import { buildFilterCondition } from "../datasets/filter.ts";
 import { selectResponses, streamResponses, type DatasetResponse } from "../datasets/queries.ts";
 import { createResponseConverter } from "../datasets/rows.ts";
 import type { ResponseFilter } from "../datasets/schemas.ts";
-import { hasLostResponses } from "../datasets/version-queries.ts";
+import { hasResponseMovedToNewerVersion } from "../datasets/version-queries.ts";
 import { formatCsvHeader, formatCsvRows } from "../exports/csv-text.ts";
 import { estimateRepeatArea, selectResponseExtent } from "./extent-queries.ts";
 import { createFeatureFormatter, formatFeaturePage } from "./feature-text.ts";
@@ -89,7 +89,7 @@ export class FeedService {
       yield formatCsvRows(responses.flatMap(listRows).map(({ cells }) => cells));
     }
     // The header is sent, so the reply can only fail. The client's next request has the new version's columns.
-    if (await this.limitQueries(hasLostResponses, this.dependencies.database, feed.dataset)) {
+    if (await this.limitQueries(hasResponseMovedToNewerVersion, this.dependencies.database, feed.dataset)) {
       throw new Error(
         `a response of survey ${feed.dataset.surveyId} moved to a new version during a download`,
       );

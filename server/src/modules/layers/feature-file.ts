@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import { z } from "zod";
-import { createInvalidFileError, decodeTextFile, quoteFirstLine } from "../../imports/text-file.ts";
+import { createInvalidFileError } from "../../imports/errors.ts";
+import { decodeTextFile, quoteFirstLine } from "../../imports/text-file.ts";
 import { describeError } from "../../logger.ts";
 import { findCoordinateSystem } from "../projections/catalogue.ts";
 import {

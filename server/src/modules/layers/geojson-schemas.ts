@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createInvalidFileError } from "../../imports/text-file.ts";
+import { createInvalidFileError } from "../../imports/errors.ts";
 import type { Point } from "../projections/geometry.ts";
 
 const MAX_COLLECTION_DEPTH = 10;

@@ -1,8 +1,8 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import escapeHtml from "escape-html";
 import type initializeGdal from "gdal3.js/node.js";
+import { runInTaskDirectory } from "../../workers/task-directory.ts";
 import type { Point } from "./geometry.ts";
 
 /**
@@ -20,8 +20,7 @@ async function loadGdal(): ReturnType<typeof initializeGdal> {
 /** Returns `gdalinfo -json OPTIONS` of a one-pixel raster in `definition`: gdal3.js has no `gdalsrsinfo`. */
 export async function readDefinitionInfo(definition: string, options?: string[]): Promise<object> {
   const gdal = await loadGdal();
-  const directory = await mkdtemp(join(tmpdir(), "cairnfield-projection-"));
-  try {
+  return runInTaskDirectory("cairnfield-projection-", async (directory) => {
     const path = join(directory, "pixel.vrt");
     await writeFile(
       path,
@@ -33,9 +32,7 @@ export async function readDefinitionInfo(definition: string, options?: string[])
     const info = options ? await gdal.gdalinfo(dataset, options) : dataset.info;
     await gdal.close(dataset);
     return info;
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  });
 }
 
 /** Both definitions must be known to GDAL. A point that cannot be transformed is not finite in the result. */

@@ -1,11 +1,9 @@
-import type { Dataset } from "../datasets/dataset.ts";
+import { findQuestion, type Dataset } from "../datasets/dataset.ts";
 import type { AnswerCondition, ResponseFilter } from "../datasets/schemas.ts";
 import { formatTimestamp } from "./placeholders/text-formats.ts";
 
-function describeAnswerCondition({ tables }: Dataset, condition: AnswerCondition): string {
-  const question = tables
-    .flatMap(({ questions }) => questions)
-    .find(({ name }) => name === condition.questionName);
+function describeAnswerCondition(dataset: Dataset, condition: AnswerCondition): string {
+  const question = findQuestion(dataset, condition.questionName);
   const subject = `“${question?.label ?? condition.questionName}”`;
   const getLabel = (value: string | number): string =>
     question?.choices.find((choice) => choice.value === value)?.label ?? String(value);

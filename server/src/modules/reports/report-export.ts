@@ -34,8 +34,8 @@ async function writeSummary(context: ReportExportContext, renderer: ReportRender
   context.onProgress(responseCount);
 }
 
-function listImageNotices({ unavailableFileCount, mapPainter }: ReportImageSource): string[] {
-  const messages = [...mapPainter.failedLayers].map(
+function listImageNotices({ unavailableFileCount, mapRenderer }: ReportImageSource): string[] {
+  const messages = [...mapRenderer.failedLayers].map(
     ({ title }) => `The map layer “${title}” could not be loaded, so maps are drawn without it.`,
   );
   if (unavailableFileCount > 0) {

@@ -4,7 +4,7 @@ import type { Dataset } from "../datasets/dataset.ts";
 import type { DatasetResponse } from "../datasets/queries.ts";
 import type { ResponseFilter } from "../datasets/schemas.ts";
 import { ReportImageSource } from "./images/image-source.ts";
-import { MapPainter } from "./images/map-painter.ts";
+import { MapRenderer } from "./images/map-renderer.ts";
 import { bindTemplate, listUsedFields, type BoundNode } from "./placeholders/binding.ts";
 import { listFields } from "./placeholders/catalogue.ts";
 import { evaluateTemplate } from "./placeholders/evaluation.ts";
@@ -48,7 +48,7 @@ export class ReportRenderer {
       organizationName: survey.organizationName,
       generatedAt: clock.getCurrentTime().toISOString(),
       timeZone,
-      imageSource: new ReportImageSource(database, storage, logger, new MapPainter(tileService, layers)),
+      imageSource: new ReportImageSource(database, storage, logger, new MapRenderer(tileService, layers)),
       rowsByTable: new Map(),
     });
   }

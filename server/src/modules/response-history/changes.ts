@@ -1,13 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import {
-  getGenericLabel,
-  getQuestion,
-  type AnswerValue,
-  type CompiledSurvey,
-  type RepeatRow,
-} from "@cairnfield/form-engine";
-import type { ChoiceLabeler, StoredAnswers } from "../datasets/choice-labels.ts";
+import { getQuestion, type AnswerValue, type CompiledSurvey, type RepeatRow } from "@cairnfield/form-engine";
+import type { ChoiceLabeler } from "../datasets/choice-labels.ts";
+import { getLabelOrName } from "../datasets/questions.ts";
 import { listRepeatRows } from "../datasets/rows.ts";
+import type { StoredAnswers } from "../datasets/stored-answers.ts";
 import type { ChangedValue, ResponseChange } from "./schemas.ts";
 
 type RowPath = ResponseChange["rowPath"];
@@ -82,7 +78,7 @@ function* generateScopeChanges(before: Scope, after: Scope, rowPath: RowPath): G
     if (isDeepStrictEqual(before.answers.get(name), after.answers.get(name))) continue;
     const { survey, language } = (after.answers.has(name) ? after : before).revision;
     const questionType = getQuestion(survey, name).type;
-    const label = getGenericLabel(survey, name, language).trim() || name;
+    const label = getLabelOrName(survey, name, language);
     if (questionType === "repeat") {
       yield* generateRowChanges(before, after, { name, label }, rowPath);
     } else {

@@ -2,7 +2,7 @@ import { and, count, desc, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { responses } from "../../db/schema/responses.ts";
 import { executeAggregate } from "../dashboards/aggregate-query.ts";
-import { MAX_MERCATOR_LATITUDE } from "./grid.ts";
+import { MAX_MERCATOR_LATITUDE } from "../tiles/tile-grid.ts";
 import type { MapPoint, MapSummary } from "./schemas.ts";
 
 const MAX_LEGEND_ENTRY_COUNT = 50;

@@ -1,20 +1,14 @@
-import { getResponseTitle } from "@cairnfield/form-engine";
 import { ProblemError } from "../../http/problem.ts";
-import { restoreFormState } from "../datasets/choice-labels.ts";
 import type { Dataset } from "../datasets/dataset.ts";
 import type { DatasetResponse } from "../datasets/queries.ts";
 import { createResponseConverter } from "../datasets/rows.ts";
+import { findResponseTitle } from "../datasets/stored-answers.ts";
 import type { ResponseRow, RowPageRequest } from "./schemas.ts";
 
 function getColumnIndex({ rootTable }: Dataset, columnName: string): number {
   const index = rootTable.columns.findIndex(({ name }) => name === columnName);
   if (index >= 0) return index;
   throw new ProblemError("invalid_request", `columnNames: no version has a column "${columnName}"`);
-}
-
-function findTitle({ surveysByVersion, language }: Dataset, response: DatasetResponse): string | undefined {
-  const survey = surveysByVersion.get(response.surveyVersion);
-  return survey && getResponseTitle(survey, restoreFormState(survey, response), language);
 }
 
 /** Throws `invalid_request` if the request names an unknown column. */
@@ -30,7 +24,7 @@ export function createRowBuilder(
     const colorAnswer = colorQuestionName === undefined ? undefined : answers[colorQuestionName];
     return {
       id: response.id,
-      title: findTitle(dataset, response) ?? null,
+      title: findResponseTitle(dataset, response) ?? null,
       authorName: response.userDisplayName,
       receivedAt: response.receivedAt,
       position: geometry && { lat: geometry.lat, lon: geometry.lon },

@@ -1,6 +1,6 @@
 import type { DataDependencies } from "../../data-services.ts";
 import { ProblemError } from "../../http/problem.ts";
-import type { DatasetChoice } from "../datasets/dataset.ts";
+import { findQuestion, type DatasetChoice } from "../datasets/dataset.ts";
 import { hasUnindexedConditions } from "../datasets/filter.ts";
 import { countResponses, selectResponsePage, type ResponseOrder } from "../datasets/queries.ts";
 import type { ResponseFilter } from "../datasets/schemas.ts";
@@ -69,9 +69,9 @@ export class ResponseTableService {
   }
 
   async searchChoices(orgId: string, surveyId: string, request: ChoiceSearch): Promise<DatasetChoice[]> {
-    const { tables } = await this.dependencies.datasetService.getDataset(orgId, surveyId);
+    const dataset = await this.dependencies.datasetService.getDataset(orgId, surveyId);
     const { questionName, search, selectedValues } = request;
-    const question = tables.flatMap(({ questions }) => questions).find(({ name }) => name === questionName);
+    const question = findQuestion(dataset, questionName);
     if (!question) {
       throw new ProblemError("invalid_request", `questionName: no version has a question "${questionName}"`);
     }

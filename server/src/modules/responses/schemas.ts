@@ -14,7 +14,7 @@ const MAX_PAGE_SIZE = 200;
 const MIN_DEVICE_YEAR = 1900;
 const MAX_DEVICE_YEAR = 2999;
 
-// The range is wide because a wrong device clock must not strand a response.
+// The range is wide because a wrong device clock must not get a response refused.
 const deviceTimestampSchema = timestampSchema.refine((timestamp) => {
   const year = new Date(timestamp).getUTCFullYear();
   return year >= MIN_DEVICE_YEAR && year <= MAX_DEVICE_YEAR;

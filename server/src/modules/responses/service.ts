@@ -2,7 +2,7 @@ import { MAX_RESPONSE_BYTES } from "@cairnfield/form-engine";
 import type { Clock } from "../../clock.ts";
 import type { Database } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/problem.ts";
-import { hasSurvey } from "../surveys/queries.ts";
+import { assertSurveyExists } from "../surveys/access.ts";
 import type { User } from "../users/schemas.ts";
 import { encodeCursor } from "./cursor.ts";
 import { markResponsesDeleted, markResponsesRestored } from "./deletion-queries.ts";
@@ -30,7 +30,7 @@ export class ResponseService {
 
   /** A member can still list their own responses after the survey is unshared. */
   async listResponses(user: User, surveyId: string, { limit, cursor }: PageQuery): Promise<ResponsePage> {
-    await this.assertSurveyExists(user, surveyId);
+    await assertSurveyExists(this.database, user.orgId, surveyId);
     const answersSizes = await selectAnswersSizes(this.database, user, surveyId, { limit, cursor });
     const itemCount = getPageItemCount(answersSizes, limit);
     // The extra row shows whether another page follows.
@@ -51,18 +51,13 @@ export class ResponseService {
   }
 
   async deleteResponses(user: User, surveyId: string, responseIds: string[]): Promise<number> {
-    await this.assertSurveyExists(user, surveyId);
+    await assertSurveyExists(this.database, user.orgId, surveyId);
     const deletion = { deletedAt: this.clock.getCurrentTime(), deletedBy: user.id };
     return markResponsesDeleted(this.database, surveyId, responseIds, deletion);
   }
 
   async restoreResponses(user: User, surveyId: string, responseIds: string[]): Promise<number> {
-    await this.assertSurveyExists(user, surveyId);
+    await assertSurveyExists(this.database, user.orgId, surveyId);
     return markResponsesRestored(this.database, surveyId, responseIds, this.clock.getCurrentTime());
-  }
-
-  private async assertSurveyExists(user: User, surveyId: string): Promise<void> {
-    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
-      throw createNotFoundError("survey", surveyId);
   }
 }

@@ -20,7 +20,7 @@ export type SubmissionAction =
 
 function hasGrant(submission: ResponseSubmission, { isShared, formerGrant }: SubmissionState): boolean {
   if (isShared) return true;
-  // Unsharing strands no work: a response that was started under a grant is accepted after it ends.
+  // A response that was started under a grant is accepted after it ends.
   return (
     formerGrant !== null &&
     new Date(submission.createdAt) <= formerGrant.heldUntil &&
@@ -52,7 +52,7 @@ function assertCanInsert(request: SubmissionRequest, state: SubmissionState): vo
   if (user?.role === "member" && !hasGrant(submission, state)) {
     throw new ProblemError("survey_not_shared", `survey ${surveyId} is not shared with user ${user.id}`);
   }
-  // Closing strands no member's work either. An anonymous caller's createdAt is not trusted.
+  // A user's response that was started before closedAt is accepted. An anonymous caller's createdAt is not trusted.
   if (state.closedAt && (!user || new Date(submission.createdAt) > state.closedAt)) {
     throw createSurveyClosedError(surveyId);
   }

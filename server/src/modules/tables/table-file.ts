@@ -1,6 +1,6 @@
 import { MAX_CHOICE_COUNT } from "@cairnfield/form-engine";
 import { readCsvRows } from "../../imports/csv-reader.ts";
-import { createInvalidFileError } from "../../imports/text-file.ts";
+import { createInvalidFileError } from "../../imports/errors.ts";
 import type { ParsedTable } from "./schemas.ts";
 
 /** A survey's choices, and a header. */

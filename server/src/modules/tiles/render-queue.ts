@@ -2,7 +2,7 @@ import pLimit, { type LimitFunction } from "p-limit";
 import { ProblemError } from "../../http/problem.ts";
 
 const MAX_ACTIVE_COUNT = 48;
-/** Spares each source, and keeps one that hangs from taking every slot. */
+/** Limits the load on each source, and keeps one that hangs from taking every slot. */
 const MAX_ACTIVE_COUNT_PER_SOURCE = 8;
 const MAX_PENDING_COUNT_PER_SOURCE = 256;
 const RETRY_AFTER_SECONDS = 5;

@@ -2,6 +2,7 @@ import { unwrapEast, type Extent, type Point } from "../projections/geometry.ts"
 import type { Bounds } from "../projections/schemas.ts";
 
 export const TILE_SIZE_PIXELS = 256;
+export const MAX_MERCATOR_LATITUDE = 85.06;
 export const HALF_WORLD_METRES = Math.PI * 6_378_137;
 /** A symbol or line at the edge of a layer's bounds reaches this far beyond them. */
 const BOUNDS_MARGIN_PIXELS = 16;
@@ -19,6 +20,11 @@ export interface PixelWindow {
   top: number;
   right: number;
   bottom: number;
+}
+
+/** Web Mercator puts the poles at infinity. */
+export function clampLatitude(latitude: number): number {
+  return Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, latitude));
 }
 
 /** In Web Mercator metres per pixel. */

@@ -1,6 +1,7 @@
 import type { Database } from "../../db/database.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
-import { findSurveyForUpdate, hasSurvey } from "../surveys/queries.ts";
+import { assertSurveyExists } from "../surveys/access.ts";
+import { findSurveyForUpdate } from "../surveys/queries.ts";
 import type { User } from "../users/schemas.ts";
 import { findVisibleVersion, selectPublishedQuestions, selectVersions, updateVersion } from "./queries.ts";
 import type { PublishedQuestion, SurveyVersion, VersionSummary, VersionUpdate } from "./schemas.ts";
@@ -13,14 +14,12 @@ export class VersionService {
   constructor(private readonly database: Database) {}
 
   async listVersions(user: User, surveyId: string): Promise<VersionSummary[]> {
-    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
-      throw createNotFoundError("survey", surveyId);
+    await assertSurveyExists(this.database, user.orgId, surveyId);
     return selectVersions(this.database, surveyId);
   }
 
   async listPublishedQuestions(user: User, surveyId: string): Promise<PublishedQuestion[]> {
-    if (!(await hasSurvey(this.database, user.orgId, surveyId)))
-      throw createNotFoundError("survey", surveyId);
+    await assertSurveyExists(this.database, user.orgId, surveyId);
     return selectPublishedQuestions(this.database, surveyId);
   }
 

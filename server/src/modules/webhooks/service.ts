@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { DataDependencies } from "../../data-services.ts";
 import { createNotFoundError, ProblemError } from "../../http/problem.ts";
 import { DAY_MS } from "../../units.ts";
-import { findSurveyForUpdate, hasSurvey } from "../surveys/queries.ts";
+import { assertSurveyExists } from "../surveys/access.ts";
+import { findSurveyForUpdate } from "../surveys/queries.ts";
 import {
   countWebhooks,
   deleteWebhook,
@@ -25,7 +26,7 @@ export class WebhookService {
 
   async listWebhooks(orgId: string, surveyId: string): Promise<Webhook[]> {
     const { database } = this.dependencies;
-    if (!(await hasSurvey(database, orgId, surveyId))) throw createNotFoundError("survey", surveyId);
+    await assertSurveyExists(database, orgId, surveyId);
     return selectSurveyWebhooks(database, surveyId);
   }
 

@@ -1,5 +1,5 @@
+import { createInvalidFileError } from "../../imports/errors.ts";
 import type { NamedFile } from "../../imports/named-file.ts";
-import { createInvalidFileError } from "../../imports/text-file.ts";
 import { BYTES_PER_MEGABYTE } from "../../units.ts";
 import { MAX_DEFINITION_BYTES } from "../surveys/limits.ts";
 import { convertXlsform } from "./import/convert-xlsform.ts";

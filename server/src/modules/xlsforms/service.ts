@@ -4,13 +4,13 @@ import { ProblemError, type ProblemCode } from "../../http/problem.ts";
 import type { NamedFile } from "../../imports/named-file.ts";
 import { WorkerLimitError, type Workers } from "../../workers/worker-process.ts";
 import type { DraftService } from "../drafts/service.ts";
-import { XLSX_MIME } from "../exports/export-file.ts";
 import { getDownloadName } from "../exports/file-names.ts";
+import { XLSX_MIME } from "../exports/media-types.ts";
 import type { User } from "../users/schemas.ts";
 import type { VersionService } from "../versions/service.ts";
 import type { XlsformConversion } from "./schemas.ts";
 
-/** Blames the input, not the server, for a task that runs out of time or memory. */
+/** Reports a task that exceeds its time or memory limit as the client error `code`. */
 async function mapWorkerLimitError<Result>(
   task: Promise<Result>,
   code: ProblemCode,

@@ -22,7 +22,7 @@ function recordGdalMessage(message: string): void {
   if (gdalMessages.length < MAX_QUOTED_MESSAGE_COUNT) gdalMessages.push(message);
 }
 
-interface Conversion {
+export interface Conversion {
   sourcePath: string;
   /** Absolute. */
   targetPath: string;
@@ -34,7 +34,7 @@ interface Conversion {
 }
 
 /** Runs ogr2ogr. GDAL often loses data with only a warning, so any message fails the conversion. */
-export class Converter {
+export class GdalConverter {
   private constructor(
     private readonly gdal: Gdal,
     /** The target projection, as GDAL takes it. */
@@ -42,7 +42,7 @@ export class Converter {
   ) {}
 
   /** Must precede any other use of GDAL in the process, because only the first configuration applies. */
-  static async create({ outputDirectory, wkid }: ExportContext): Promise<Converter> {
+  static async create({ outputDirectory, wkid }: ExportContext): Promise<GdalConverter> {
     const gdal = await initializeGdal({
       // Without it, gdal3.js keeps its output in memory.
       dest: parse(outputDirectory).root,
@@ -50,10 +50,10 @@ export class Converter {
       env: { OGR2OGR_USE_ARROW_API: "NO" },
       errorHandler: recordGdalMessage,
     });
-    return new Converter(gdal, await getProjectionDefinition(wkid));
+    return new GdalConverter(gdal, await getProjectionDefinition(wkid));
   }
 
-  async convert({ sourcePath, targetPath, driver, options, layers }: Conversion): Promise<void> {
+  async convertDataset({ sourcePath, targetPath, driver, options, layers }: Conversion): Promise<void> {
     const srsOptions = layers.some(({ spool }) => spool.hasGeometry) ? ["-a_srs", this.definition] : [];
     gdalMessages.length = 0;
     try {

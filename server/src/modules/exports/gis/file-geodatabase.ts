@@ -1,11 +1,9 @@
 import { join } from "node:path";
 import type { ExportContext } from "../export-writer.ts";
-import { Converter } from "./converter.ts";
-import { planDatabaseLayers, UTC_DATETIME_FORMAT, type DatabaseFormat } from "./database-layers.ts";
+import { UTC_DATETIME_FORMAT, type DatabaseFormat } from "./database-layers.ts";
+import { writeDatabase } from "./database-writer.ts";
 import { GEODATABASE_FIELD_NAME_RULES, GEODATABASE_TABLE_NAME_RULES } from "./names.ts";
 import { writeFieldMapping } from "./side-files.ts";
-import { writeStagingFile } from "./staging.ts";
-import { spoolTables } from "./table-spool.ts";
 
 /** ArcGIS's default. A text field takes only the space of its values. */
 const MIN_TEXT_WIDTH = 255;
@@ -31,16 +29,10 @@ const FORMAT: DatabaseFormat = {
 };
 
 export async function writeFileGeodatabase(context: ExportContext): Promise<void> {
-  const converter = await Converter.create(context);
-  const layers = planDatabaseLayers(context, await spoolTables(context, converter.definition), FORMAT);
-  const stagingPath = join(context.scratchDirectory, "staging.gpkg");
-  await writeStagingFile(stagingPath, layers);
-  await converter.convert({
-    sourcePath: stagingPath,
+  const layers = await writeDatabase(context, FORMAT, {
     targetPath: join(context.outputDirectory, `${context.baseName}.gdb`),
     driver: "OpenFileGDB",
     options: ["-lco", "FID=OBJECTID", "-lco", "GEOMETRY_NAME=SHAPE", "-lco", "TIME_IN_UTC=YES"],
-    layers,
   });
   await writeFieldMapping(context, layers);
 }

@@ -1,12 +1,10 @@
 import { join } from "node:path";
 import type { ExportContext } from "../export-writer.ts";
-import { Converter } from "./converter.ts";
-import { planDatabaseLayers, type DatabaseFormat } from "./database-layers.ts";
+import type { DatabaseFormat } from "./database-layers.ts";
+import { writeDatabase } from "./database-writer.ts";
 import { GEOPACKAGE_FIELD_NAME_RULES, GEOPACKAGE_TABLE_NAME_RULES } from "./names.ts";
 import { listFieldRenames, MAX_LISTED_ITEM_COUNT } from "./notices.ts";
 import { writeFieldMapping } from "./side-files.ts";
-import { writeStagingFile } from "./staging.ts";
-import { spoolTables } from "./table-spool.ts";
 
 const FORMAT: DatabaseFormat = {
   tableNameRules: GEOPACKAGE_TABLE_NAME_RULES,
@@ -23,19 +21,13 @@ const FORMAT: DatabaseFormat = {
 const MAX_SPATIAL_INDEX_MEMORY_BYTES = 50_000_000;
 
 export async function writeGeoPackage(context: ExportContext): Promise<void> {
-  const converter = await Converter.create(context);
-  const layers = planDatabaseLayers(context, await spoolTables(context, converter.definition), FORMAT);
-  const stagingPath = join(context.scratchDirectory, "staging.gpkg");
-  await writeStagingFile(stagingPath, layers);
-  await converter.convert({
-    sourcePath: stagingPath,
+  const layers = await writeDatabase(context, FORMAT, {
     targetPath: join(context.outputDirectory, `${context.baseName}.gpkg`),
     driver: "GPKG",
     options: [
       ...["-lco", "FID=fid", "-lco", "GEOMETRY_NAME=geom"],
       ...["--config", "OGR_GPKG_MAX_RAM_USAGE_RTREE", String(MAX_SPATIAL_INDEX_MEMORY_BYTES)],
     ],
-    layers,
   });
   // A second file makes the download an archive, so there is none while the notice lists every rename.
   if (listFieldRenames(layers).length > MAX_LISTED_ITEM_COUNT) await writeFieldMapping(context, layers);

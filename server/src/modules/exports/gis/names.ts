@@ -1,5 +1,5 @@
 import anyAscii from "any-ascii";
-import { allocateCaseInsensitiveName } from "../file-names.ts";
+import { allocateCaseInsensitiveName, WINDOWS_DEVICE_NAMES } from "../file-names.ts";
 
 export interface NameRules {
   maxLength: number;
@@ -16,10 +16,6 @@ const GEODATABASE_KEYWORDS = (
   "add alter and as asc between by column create date delete desc drop exists for from group in " +
   "insert into is like not null or order select set table update values where objectid"
 ).split(" ");
-
-const WINDOWS_DEVICE_NAMES = ["con", "prn", "aux", "nul"].concat(
-  ["com", "lpt"].flatMap((device) => Array.from({ length: 10 }, (_, index) => `${device}${index}`)),
-);
 
 /** Keeps the letters and digits of every script, and starts with a letter. */
 function convertToIdentifier(name: string): string {

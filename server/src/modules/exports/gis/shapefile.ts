@@ -1,7 +1,7 @@
 import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { ExportContext } from "../export-writer.ts";
-import { Converter } from "./converter.ts";
+import { GdalConverter } from "./converter.ts";
 import { planLayers, type Field, type FieldType, type Layer, type LayerLimits } from "./layers.ts";
 import { FILE_NAME_RULES } from "./names.ts";
 import { reportItems, reportLayout } from "./notices.ts";
@@ -43,13 +43,13 @@ function formatVirtualLayer({ name, fields }: Layer, stagingFileName: string): s
   );
 }
 
-async function writeLayer(context: ExportContext, converter: Converter, layer: Layer): Promise<void> {
+async function writeLayer(context: ExportContext, converter: GdalConverter, layer: Layer): Promise<void> {
   const stagingFileName = `${layer.name}.gpkg`;
   const stagingPath = join(context.scratchDirectory, stagingFileName);
   const virtualLayerPath = join(context.scratchDirectory, `${layer.name}.vrt`);
   await writeStagingFile(stagingPath, [layer]);
   await writeFile(virtualLayerPath, formatVirtualLayer(layer, stagingFileName));
-  await converter.convert({
+  await converter.convertDataset({
     sourcePath: virtualLayerPath,
     targetPath: join(context.outputDirectory, `${layer.name}.${layer.spool.hasGeometry ? "shp" : "dbf"}`),
     driver: "ESRI Shapefile",
@@ -77,7 +77,7 @@ function reportFieldChanges(context: ExportContext, fields: Field[]): void {
 
 /** Writes a shapefile for each table with a geometry, and a dBase table for each other. */
 export async function writeShapefile(context: ExportContext, limits = SHAPEFILE_LIMITS): Promise<void> {
-  const converter = await Converter.create(context);
+  const converter = await GdalConverter.create(context);
   const spools = await spoolTables(context, converter.definition);
   const tables = spools.map((spool) => ({ spool, fields: buildShapefileFields(spool) }));
   const layers = planLayers(tables, FILE_NAME_RULES, limits);

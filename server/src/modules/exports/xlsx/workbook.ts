@@ -3,10 +3,10 @@ import { dirname, join } from "node:path";
 import escapeHtml from "escape-html";
 import { allocateCaseInsensitiveName } from "../file-names.ts";
 import { generateZip, listDirectoryEntries } from "../zip/zip-archive.ts";
+import { MAX_SHEET_NAME_LENGTH } from "./limits.ts";
 import { SPREADSHEET_NAMESPACE, STYLES_XML, XML_DECLARATION } from "./styles.ts";
 import { Worksheet, type SheetColumn } from "./worksheet.ts";
 
-const MAX_SHEET_NAME_LENGTH = 31;
 const RESERVED_SHEET_NAME = "history";
 const PACKAGE_NAMESPACE = "http://schemas.openxmlformats.org/package/2006";
 const RELATIONSHIP_NAMESPACE = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";

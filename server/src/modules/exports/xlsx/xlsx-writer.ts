@@ -2,6 +2,7 @@ import { join } from "node:path";
 import type { Cell, DatasetRow, DatasetTable } from "../../datasets/dataset.ts";
 import type { ExportContext, ExportNotice } from "../export-writer.ts";
 import { writeTables, type TableWriter } from "../table-batches.ts";
+import { MAX_CELL_LENGTH } from "./limits.ts";
 import { SplitTable, type SheetLimits } from "./split-table.ts";
 import { Workbook } from "./workbook.ts";
 import type { SheetColumn } from "./worksheet.ts";
@@ -13,9 +14,8 @@ const EXCEL_LIMITS: SheetLimits = {
   maxSizeBytes: 3_500_000_000,
 };
 
-// A cell holds 32,767 UTF-16 code units. The lookbehind keeps a surrogate pair together.
-const MAX_TEXT_LENGTH = 32_767;
-const TEXT_PART_PATTERN = new RegExp(`.{1,${MAX_TEXT_LENGTH}}(?<![\\ud800-\\udbff])`, "gs");
+// The lookbehind keeps a surrogate pair together.
+const TEXT_PART_PATTERN = new RegExp(`.{1,${MAX_CELL_LENGTH}}(?<![\\ud800-\\udbff])`, "gs");
 const LONG_TEXT_SHEET_NAME = "long_text";
 const LONG_TEXT_COLUMNS: SheetColumn[] = [
   { name: "row_id", type: "text" },
@@ -65,7 +65,7 @@ class XlsxTable implements TableWriter {
   private fitCells({ rowId, cells }: DatasetRow, longTextRows: Cell[][]): Cell[] {
     return this.table.columns.map(({ name }, index) => {
       const cell = cells[index] ?? null;
-      if (typeof cell !== "string" || cell.length <= MAX_TEXT_LENGTH) return cell;
+      if (typeof cell !== "string" || cell.length <= MAX_CELL_LENGTH) return cell;
       const parts = cell.match(TEXT_PART_PATTERN) ?? [];
       longTextRows.push(...parts.map((part, partIndex) => [rowId, name, partIndex + 1, part]));
       this.longTextColumnNames.add(name);

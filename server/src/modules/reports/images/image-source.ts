@@ -7,7 +7,7 @@ import type { AttachmentDeclaration } from "../../attachments/schemas.ts";
 import type { ImageSource } from "../placeholders/fields.ts";
 import type { ReportImage } from "../placeholders/template-tree.ts";
 import { findStorageKey } from "../queries.ts";
-import type { MapPainter } from "./map-painter.ts";
+import type { MapRenderer } from "./map-renderer.ts";
 import type { MapPosition } from "./map-viewport.ts";
 import { preparePicture } from "./pictures.ts";
 
@@ -19,7 +19,7 @@ export class ReportImageSource implements ImageSource {
     private readonly database: Database,
     private readonly storage: FileStorage,
     private readonly logger: Logger,
-    readonly mapPainter: MapPainter,
+    readonly mapRenderer: MapRenderer,
   ) {}
 
   async loadAttachment(
@@ -46,6 +46,6 @@ export class ReportImageSource implements ImageSource {
   }
 
   drawMap(positions: MapPosition[], widthCm: number): Promise<ReportImage> {
-    return this.mapPainter.drawMap(positions, widthCm);
+    return this.mapRenderer.drawMap(positions, widthCm);
   }
 }

@@ -10,7 +10,7 @@ const MAX_OVERZOOM_LEVEL_COUNT = 5;
 
 export type TileProvider = Pick<TileService, "getTile">;
 
-interface PlacedTile {
+interface PositionedTile {
   address: TileAddress;
   left: number;
   top: number;
@@ -23,7 +23,7 @@ function listTileIndexes(startPixel: number, pixelCount: number): number[] {
 }
 
 /** The world repeats from west to east, and ends at the top and bottom. */
-function listTiles({ zoom, left, top }: MapViewport): PlacedTile[] {
+function listTiles({ zoom, left, top }: MapViewport): PositionedTile[] {
   const tileCount = 2 ** zoom;
   const rows = listTileIndexes(top, MAP_HEIGHT_PIXELS).filter((y) => y >= 0 && y < tileCount);
   return listTileIndexes(left, MAP_WIDTH_PIXELS).flatMap((x) =>
@@ -38,7 +38,7 @@ function listTiles({ zoom, left, top }: MapViewport): PlacedTile[] {
 async function loadTile(
   tileProvider: TileProvider,
   layer: ServedLayer,
-  { address: { z, x, y }, left, top }: PlacedTile,
+  { address: { z, x, y }, left, top }: PositionedTile,
 ): Promise<OverlayOptions[]> {
   const sourceZoom = Math.min(z, layer.maxZoom);
   const scale = 2 ** (z - sourceZoom);

@@ -1,7 +1,6 @@
 import type { Geopoint } from "@cairnfield/form-engine";
-import type { Point } from "../../projections/geometry.ts";
-import { MAX_MERCATOR_LATITUDE } from "../../response-map/grid.ts";
-import { convertPixelToPosition, convertPositionToPixel } from "../../tiles/tile-grid.ts";
+import { getExtent, type Point } from "../../projections/geometry.ts";
+import { clampLatitude, convertPixelToPosition, convertPositionToPixel } from "../../tiles/tile-grid.ts";
 
 export const MAP_WIDTH_PIXELS = 1024;
 export const MAP_HEIGHT_PIXELS = 480;
@@ -18,8 +17,7 @@ export interface MapViewport {
 }
 
 export function projectPosition({ zoom, left, top }: MapViewport, { lat, lon }: MapPosition): Point {
-  const latitude = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
-  const [x, y] = convertPositionToPixel({ z: zoom, x: 0, y: 0 }, [lon, latitude]);
+  const [x, y] = convertPositionToPixel({ z: zoom, x: 0, y: 0 }, [lon, clampLatitude(lat)]);
   return [x - left, y - top];
 }
 
@@ -31,18 +29,15 @@ export function unprojectPixel({ zoom, left, top }: MapViewport, [x, y]: Point):
 /** The closest view, up to `maxZoom`, that shows all of `positions`, which is not empty. */
 export function fitViewport(positions: MapPosition[], maxZoom: number): MapViewport {
   const pixels = positions.map((position) => projectPosition({ zoom: 0, left: 0, top: 0 }, position));
-  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y] of pixels) {
-    [minX, minY, maxX, maxY] = [Math.min(minX, x), Math.min(minY, y), Math.max(maxX, x), Math.max(maxY, y)];
-  }
+  const { xmin, ymin, xmax, ymax } = getExtent(pixels);
   const maxScale = Math.min(
-    (MAP_WIDTH_PIXELS - 2 * MARGIN_PIXELS) / (maxX - minX),
-    (MAP_HEIGHT_PIXELS - 2 * MARGIN_PIXELS) / (maxY - minY),
+    (MAP_WIDTH_PIXELS - 2 * MARGIN_PIXELS) / (xmax - xmin),
+    (MAP_HEIGHT_PIXELS - 2 * MARGIN_PIXELS) / (ymax - ymin),
   );
   const zoom = Math.max(0, Math.min(maxZoom, Math.floor(Math.log2(maxScale))));
   return {
     zoom,
-    left: Math.round(((minX + maxX) * 2 ** zoom - MAP_WIDTH_PIXELS) / 2),
-    top: Math.round(((minY + maxY) * 2 ** zoom - MAP_HEIGHT_PIXELS) / 2),
+    left: Math.round(((xmin + xmax) * 2 ** zoom - MAP_WIDTH_PIXELS) / 2),
+    top: Math.round(((ymin + ymax) * 2 ** zoom - MAP_HEIGHT_PIXELS) / 2),
   };
 }

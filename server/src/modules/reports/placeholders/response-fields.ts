@@ -1,9 +1,9 @@
-import { getResponseTitle, type Geopoint } from "@cairnfield/form-engine";
-import { restoreFormState } from "../../datasets/choice-labels.ts";
+import type { Geopoint } from "@cairnfield/form-engine";
 import type { Cell, DatasetColumn, DatasetQuestion, DatasetTable } from "../../datasets/dataset.ts";
 import type { DatasetResponse } from "../../datasets/queries.ts";
 import { getAttachmentPath } from "../../datasets/rows.ts";
 import type { AttachmentDeclaration } from "../../attachments/schemas.ts";
+import { findResponseTitle } from "../../datasets/stored-answers.ts";
 import type { MapPosition } from "../images/map-viewport.ts";
 import { DEFAULT_MAP_WIDTH_CM } from "./common-fields.ts";
 import { defineTextField, type Field, type FieldContext, type ImageField, type TextField } from "./fields.ts";
@@ -34,7 +34,7 @@ function createCellReader(table: DatasetTable, index: number, cells: "valueCells
 
 function formatCell(cell: Cell, { type, source }: DatasetColumn, { timeZone }: FieldContext): string {
   if (type !== "datetime" || typeof cell !== "string") return String(cell ?? "");
-  // An answer keeps the offset of the place where it was given.
+  // An answer keeps the device's UTC offset.
   return formatTimestamp(cell, source.kind === "metadata" ? timeZone : undefined);
 }
 
@@ -188,10 +188,7 @@ function listTableFields(table: DatasetTable): Field[] {
 
 /** One short line, although it can come from a long text answer. */
 export function readResponseTitle(context: FieldContext): string {
-  const response = getResponse(context);
-  const { surveysByVersion, language } = context.dataset;
-  const survey = surveysByVersion.get(response.surveyVersion);
-  const title = (survey && getResponseTitle(survey, restoreFormState(survey, response), language)) ?? "";
+  const title = findResponseTitle(context.dataset, getResponse(context)) ?? "";
   const characters = Array.from(title.replace(/\s+/g, " "));
   return characters.slice(0, MAX_TITLE_LENGTH).join("") + (characters.length > MAX_TITLE_LENGTH ? "…" : "");
 }

@@ -25,7 +25,7 @@ const NUMBER_STATISTICS = [
   ["max", "highest"],
 ] as const;
 
-type UnsharedCount = Omit<AnswerCount, "share">;
+type CountWithoutShare = Omit<AnswerCount, "share">;
 
 function getSummaryData({ summary }: FieldContext): SummaryData {
   if (!summary) throw new Error("context.summary is undefined");
@@ -59,7 +59,7 @@ const COUNT_FIELDS: Field[] = [
 function defineCountLoop(
   name: string,
   label: string,
-  readCounts: (context: FieldContext) => { counts: UnsharedCount[]; total: number },
+  readCounts: (context: FieldContext) => { counts: CountWithoutShare[]; total: number },
 ): LoopField {
   return {
     type: "loop",
@@ -80,7 +80,7 @@ function formatRange(first: string | number, last: string | number): string {
   return first === last ? String(first) : `${first} to ${last}`;
 }
 
-function listAnswerCounts(summary: QuestionSummary | undefined): UnsharedCount[] {
+function listAnswerCounts(summary: QuestionSummary | undefined): CountWithoutShare[] {
   switch (summary?.kind) {
     case "frequencies":
       return [

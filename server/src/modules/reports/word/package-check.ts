@@ -1,6 +1,6 @@
 import { fileTypeFromBuffer } from "file-type";
 import type { ProblemError } from "../../../http/problem.ts";
-import { createInvalidFileError } from "../../../imports/text-file.ts";
+import { createInvalidFileError } from "../../../imports/errors.ts";
 import { assertZipIntact } from "../../../imports/zip-check.ts";
 
 /** Parsed XML takes about 20 times its size in memory. */

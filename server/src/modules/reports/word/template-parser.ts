@@ -1,7 +1,6 @@
 import type { Docx, XmlNode } from "easy-template-x";
 import { ProblemError } from "../../../http/problem.ts";
-import { createInvalidFileError } from "../../../imports/text-file.ts";
-import { createDamagedFileError } from "../../../imports/zip-check.ts";
+import { createDamagedFileError, createInvalidFileError } from "../../../imports/errors.ts";
 import type { ParsedTemplate, PlaceholderValues, TemplateNode } from "../placeholders/template-tree.ts";
 import { openDocument } from "./document.ts";
 import { assertReadablePackage, createFileTypeError } from "./package-check.ts";

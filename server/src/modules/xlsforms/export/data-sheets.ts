@@ -1,8 +1,8 @@
 import type { DataTable } from "@cairnfield/form-engine/authoring";
 import { allocateCaseInsensitiveName } from "../../exports/file-names.ts";
+import { MAX_SHEET_NAME_LENGTH } from "../../exports/xlsx/limits.ts";
 import { assertTrimmed, type OutputSheet } from "./output-sheet.ts";
 
-const MAX_SHEET_NAME_LENGTH = 31;
 const FORBIDDEN_SHEET_NAME_PATTERN = /[[\]:*?/\\']/;
 
 /** Each sheet is named like its CSV file. Where Excel forbids that name, it goes in the sheet's first row. */

@@ -1,8 +1,9 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { ProblemError } from "../../../http/problem.ts";
+import { runInTaskDirectory } from "../../../workers/task-directory.ts";
+import { MAX_CELL_LENGTH } from "../../exports/xlsx/limits.ts";
 import { Workbook } from "../../exports/xlsx/workbook.ts";
 import type { SheetColumn } from "../../exports/xlsx/worksheet.ts";
 import { buildChoicesSheet, nameChoiceLists } from "./choices-sheet.ts";
@@ -10,7 +11,6 @@ import { buildDataSheets } from "./data-sheets.ts";
 import { buildSheet, type OutputSheet } from "./output-sheet.ts";
 import { buildSurveySheet } from "./survey-sheet.ts";
 
-const MAX_CELL_LENGTH = 32_767;
 const WIDTH_SAMPLE_ROW_COUNT = 200;
 
 function buildSettingsSheet(definition: SurveyDefinition): OutputSheet {
@@ -69,14 +69,11 @@ export async function writeXlsform(definition: SurveyDefinition): Promise<Uint8A
   ];
   sheets.forEach(assertCellsFit);
 
-  const directory = await mkdtemp(join(tmpdir(), "cairnfield-xlsform-"));
-  try {
+  return runInTaskDirectory("cairnfield-xlsform-", async (directory) => {
     const workbook = await Workbook.create(directory);
     for (const sheet of sheets) addSheet(workbook, sheet);
     const path = join(directory, "form.xlsx");
     await workbook.save(path);
-    return await readFile(path);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+    return readFile(path);
+  });
 }

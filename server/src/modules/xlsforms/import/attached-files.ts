@@ -56,7 +56,7 @@ export class AttachedFiles {
   readFile(fileName: string, expectedColumnNames: string[], format: SheetFormat): FileResult {
     const resultsByFormat = getOrCreateValue(this.resultsByKey, toFileKey(fileName), () => new Map());
     return getOrCreateValue(resultsByFormat, format, () =>
-      this.readFirstTime(fileName, expectedColumnNames, format),
+      this.readUncachedFile(fileName, expectedColumnNames, format),
     );
   }
 
@@ -67,7 +67,7 @@ export class AttachedFiles {
     }
   }
 
-  private readFirstTime(fileName: string, expectedColumnNames: string[], format: SheetFormat): FileResult {
+  private readUncachedFile(fileName: string, expectedColumnNames: string[], format: SheetFormat): FileResult {
     const hasName = ({ name }: { name: string }): boolean => toFileKey(name) === toFileKey(fileName);
     const csvFile = this.csvFiles.find(hasName);
     if (csvFile) return readCsvFile(csvFile, expectedColumnNames, format);

@@ -1,6 +1,6 @@
 import { parse } from "node:path";
+import { createInvalidFileError } from "../../../imports/errors.ts";
 import type { NamedFile } from "../../../imports/named-file.ts";
-import { createInvalidFileError } from "../../../imports/text-file.ts";
 import type { XlsformConversion } from "../schemas.ts";
 import { AttachedFiles } from "./attached-files.ts";
 import { listFilterWords } from "./choices/choice-filters.ts";

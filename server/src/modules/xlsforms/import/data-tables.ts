@@ -1,26 +1,19 @@
 import { getOrCreateValue, type DataTable } from "@cairnfield/form-engine/authoring";
 import { removeCsvExtension, toFileKey, type AttachedFiles } from "./attached-files.ts";
-import { quoteExcerpt, type IssueLog } from "./issue-log.ts";
+import type { IssueLog } from "./issue-log.ts";
 import { DATA_FILE_FORMAT } from "./sheets/headers.ts";
-import { checkTable, type Column, type Table } from "./sheets/table.ts";
+import {
+  checkTable,
+  describeMissingColumn,
+  findColumnByHeader,
+  type Column,
+  type Table,
+} from "./sheets/table.ts";
 
 interface TableUse {
   table: Table;
   /** The spelling that `pulldata()` uses, where it differs from the header's. */
   namesByColumn: Map<Column, string>;
-}
-
-/** Prefers the same letter case. */
-export function findColumnByHeader({ columns }: Table, header: string): Column | undefined {
-  return (
-    columns.find((column) => column.header === header) ??
-    columns.find((column) => column.header.toLowerCase() === header.toLowerCase())
-  );
-}
-
-export function describeMissingColumn(table: Table, header: string): string {
-  const headers = table.columns.map((column) => column.header).join(", ");
-  return `needs the column ${quoteExcerpt(header)} in ${quoteExcerpt(table.name)}, which has only ${quoteExcerpt(headers)}.`;
 }
 
 function buildDataTable(id: string, { table, namesByColumn }: TableUse, log: IssueLog): DataTable {

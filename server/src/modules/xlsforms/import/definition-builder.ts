@@ -1,6 +1,6 @@
 import { validateDefinition, type Question, type SurveyDefinition } from "@cairnfield/form-engine";
 import { indexItems } from "@cairnfield/form-engine/authoring";
-import { createInvalidFileError } from "../../../imports/text-file.ts";
+import { createInvalidFileError } from "../../../imports/errors.ts";
 import { rejectIssue, reportResponseTitle } from "./engine-issues.ts";
 import { convertExpression } from "./expressions/convert-expression.ts";
 import { quoteExcerpt, type CellLocation } from "./issue-log.ts";
@@ -10,7 +10,7 @@ import type { QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";
 import { replaceTextReferences } from "./text/text-references.ts";
 
-/** Each round validates the whole form, and interlocking cycles come to light one in a round. */
+/** Each round validates the whole form, and reports only one of several overlapping cycles. */
 const MAX_ROUND_COUNT = 50;
 
 /** Gives the questions that remain their order and parent ids. */

@@ -1,6 +1,6 @@
 import { MAX_NESTING_DEPTH, type DefinitionIssue, type SurveyDefinition } from "@cairnfield/form-engine";
 import { findTokenAt, listTokens } from "@cairnfield/form-engine/authoring";
-import { createInvalidFileError } from "../../../imports/text-file.ts";
+import { createInvalidFileError } from "../../../imports/errors.ts";
 import { quoteExcerpt, type CellLocation, type IssueLog } from "./issue-log.ts";
 import { isRuleField, RULES, type QuestionDraft } from "./questions/question-draft.ts";
 import type { Settings } from "./settings.ts";

@@ -1,13 +1,12 @@
 import { MAX_CHOICE_COUNT, type Choice, type ChoiceList } from "@cairnfield/form-engine";
 import { getOrCreateValue, groupItems } from "@cairnfield/form-engine/authoring";
-import { createInvalidFileError } from "../../../../imports/text-file.ts";
+import { createInvalidFileError } from "../../../../imports/errors.ts";
 import { allocateUniqueName } from "../../../datasets/unique-names.ts";
 import { removeCsvExtension, toFileKey, type AttachedFiles } from "../attached-files.ts";
-import { describeMissingColumn, findColumnByHeader } from "../data-tables.ts";
 import { quoteExcerpt, type CellLocation } from "../issue-log.ts";
 import { normalizeSpacing, type SelectType } from "../questions/row-types.ts";
 import { CHOICE_FILE_FORMAT } from "../sheets/headers.ts";
-import { checkTable, type Table } from "../sheets/table.ts";
+import { checkTable, describeMissingColumn, findColumnByHeader, type Table } from "../sheets/table.ts";
 import { ChoiceReader, type ChoiceContext, type RowChoice } from "./choice-reader.ts";
 
 export const OTHER_VALUE = "other";

@@ -54,7 +54,7 @@ function lowercaseKeywords(source: string): string {
   );
 }
 
-/** Undoes a spreadsheet's habits: smart quotes, `TRUE` for `true()`, and `AND`, `OR` or `IF(` in capitals. */
+/** Normalizes spreadsheet syntax: smart quotes, `TRUE` for `true()`, and `AND`, `OR` or `IF(` in capitals. */
 export function normalizeSpelling(cell: string): string {
   if (/^(?:yes|no|true|false)$/i.test(cell)) return `${String(parseBoolean(cell))}()`;
   const source = lowercaseKeywords(removePasteArtifacts(cell));

@@ -1,5 +1,5 @@
 import { MAX_QUESTION_COUNT } from "@cairnfield/form-engine";
-import { createInvalidFileError } from "../../../../imports/text-file.ts";
+import { createInvalidFileError } from "../../../../imports/errors.ts";
 import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import { DATA_FIELDS } from "../sheets/headers.ts";
 import type { Table } from "../sheets/table.ts";

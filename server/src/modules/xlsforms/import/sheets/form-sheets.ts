@@ -1,4 +1,4 @@
-import { createInvalidFileError } from "../../../../imports/text-file.ts";
+import { createInvalidFileError } from "../../../../imports/errors.ts";
 import { quoteExcerpt, type IssueLog } from "../issue-log.ts";
 import { findSimilarWord } from "../similar-words.ts";
 import {

@@ -56,6 +56,19 @@ export class Table {
   }
 }
 
+/** Prefers the same letter case. */
+export function findColumnByHeader({ columns }: Table, header: string): Column | undefined {
+  return (
+    columns.find((column) => column.header === header) ??
+    columns.find((column) => column.header.toLowerCase() === header.toLowerCase())
+  );
+}
+
+export function describeMissingColumn(table: Table, header: string): string {
+  const headers = table.columns.map((column) => column.header).join(", ");
+  return `needs the column ${quoteExcerpt(header)} in ${quoteExcerpt(table.name)}, which has only ${quoteExcerpt(headers)}.`;
+}
+
 function listColumns(headerRow: SheetRow, rows: SheetRow[], format: SheetFormat): Column[] {
   const sparseColumns: Column[] = [];
   function createColumn(index: number, header = ""): Column {

@@ -1,6 +1,6 @@
 import { read, SSF, type CellObject, type Range, type WorkBook } from "@e965/xlsx";
-import { createInvalidFileError } from "../../../../imports/text-file.ts";
-import { assertZipIntact, createDamagedFileError } from "../../../../imports/zip-check.ts";
+import { createDamagedFileError, createInvalidFileError } from "../../../../imports/errors.ts";
+import { assertZipIntact } from "../../../../imports/zip-check.ts";
 
 const ZIP_SIGNATURE = Buffer.from("504b0304", "hex");
 /** Of a compound file, which holds an .xls workbook or an encrypted .xlsx. */

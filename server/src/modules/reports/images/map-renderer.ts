@@ -17,7 +17,7 @@ const BACKGROUND_COLOR = "#F7F3F5";
 const JPEG_OPTIONS = { quality: 85, chromaSubsampling: "4:4:4" };
 
 /** Draws the maps of one report or batch on a survey's visible layers. */
-export class MapPainter {
+export class MapRenderer {
   /** Not asked again, so that a source that hangs costs a batch one timeout. */
   readonly failedLayers = new Set<ServedLayer>();
   private readonly layers: ServedLayer[];
