@@ -123,8 +123,16 @@ test("stores no response when its event cannot be stored", async ({ admin, surve
   expect((await admin.get(`/responses/${submission.id}`)).status).toBe(404);
 });
 
-test("accepts a response while its webhook is being deleted", async ({ admin, surveyId, webhook, pool }) => {
+test("accepts a response while its webhook is being deleted", async ({
+  admin,
+  surveyId,
+  webhook,
+  pool,
+  signal,
+}) => {
   const connection = await pool.connect();
+  // A blocked submission would otherwise outlive the test's timeout and keep the pool from ending.
+  signal.addEventListener("abort", () => connection.release(true));
   await connection.query("begin");
   await connection.query("delete from webhooks where id = $1", [webhook.id]);
 
