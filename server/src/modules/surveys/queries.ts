@@ -2,12 +2,13 @@ import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { and, eq, gt, isNotNull, not, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { IS_SURVEY_UNDELETED, surveys, surveyVersions } from "../../db/schema/surveys.ts";
+import { DAY_MS } from "../../units.ts";
 import { isSharedWithUser } from "../sharing/queries.ts";
 import type { User } from "../users/schemas.ts";
 import { WEBHOOK_IDS } from "../webhooks/event-queries.ts";
 import type { Survey, SurveySummary } from "./schemas.ts";
 
-const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const RESTORE_PERIOD_MS = 30 * DAY_MS;
 
 type SurveyRow = typeof surveys.$inferSelect;
 

@@ -40,6 +40,7 @@ export const surveyRoutes = [
       schema: surveySchema,
       statuses: { 201: "The new survey, or on a retry the one that has `id`" },
     },
+    problems: ["not_found"],
     handle: async ({ user, body }, { surveyService }) => ({
       status: 201,
       body: await surveyService.createSurvey(user, body.definition, { surveyId: body.id }),

@@ -70,10 +70,7 @@ export const draftContentSchema = z
 
 export const surveyCreationSchema = draftContentSchema
   .extend({
-    id: z
-      .uuid()
-      .optional()
-      .meta({ description: "Chosen by the client, so that a retry creates no second survey" }),
+    id: idSchema.optional().describe("Chosen by the client, so that a retry creates no second survey."),
   })
   .meta({ id: "SurveyCreation", description: draftContentSchema.description });
 

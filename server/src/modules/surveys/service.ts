@@ -53,7 +53,7 @@ export class SurveyService {
     return this.surveyMapService.getSurveyMap({ type: "member", orgId: user.orgId }, survey.webMapId);
   }
 
-  /** Changes nothing when `surveyId` exists. */
+  /** Changes nothing when `surveyId` exists. Throws `not_found` if that survey is deleted or another organization's. */
   async createSurvey(
     user: User,
     definition: SurveyDefinition,
