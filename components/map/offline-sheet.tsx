@@ -49,7 +49,6 @@ export function OfflineSheet({
     ({ bounds }) => !areas.some((area) => isEqual(area.bounds, bounds)),
   );
 
-  // A toast would be hidden behind the sheet.
   function reportWrite(write: Promise<void>): Promise<void> {
     setHasWriteFailed(false);
     return write.catch((error: unknown) => {
