@@ -96,6 +96,10 @@
   background: var(--cf-tinted-background);
 }
 
+.scrollArea:has(.selectionBar) {
+  scroll-padding-bottom: 5rem;
+}
+
 .table.table {
   border-collapse: separate;
   border-spacing: 0;
