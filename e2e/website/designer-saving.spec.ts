@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { MARKUP_TEXT } from "../support/website-driver";
 import { test, TREE_SURVEY } from "./designer-fixtures";
 
@@ -74,22 +74,51 @@ test("closing the tab with an unsaved change asks first", async ({ page, designe
   expect((await dialogPromise).type()).toBe("beforeunload");
 });
 
-test("a change that could not be saved is restored after a reload", async ({
-  site,
-  page,
-  designer,
-  admin,
-  surveyId,
-}) => {
-  await page.route("**/draft?*", (route) => route.abort());
-  await designer.setLabel("Kind");
-  await site.getText(FAILURE_TEXT).waitFor();
+test.describe("a change that could not be saved", () => {
+  const DAY_MS = 24 * 60 * 60 * 1000;
 
-  await page.reload();
-  await site.getText("Your unsaved changes from last time are restored.").waitFor();
-  await page.unroute("**/draft?*");
+  function countBackups(page: Page) {
+    return page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          const openRequest = indexedDB.open("cairnfield-designer");
+          openRequest.onsuccess = () => {
+            const countRequest = openRequest.result.transaction("backups").objectStore("backups").count();
+            countRequest.onsuccess = () => resolve(countRequest.result);
+          };
+        }),
+    );
+  }
 
-  await expect.poll(async () => (await admin.getDraft(surveyId)).questions[0].labels.en).toBe("Kind");
+  test.beforeEach(async ({ site, page, designer }) => {
+    await page.route("**/draft?*", (route) => route.abort());
+    await designer.setLabel("Kind");
+    await site.getText(FAILURE_TEXT).waitFor();
+    await expect.poll(() => countBackups(page)).toBe(1);
+  });
+
+  test("is restored after a reload", async ({ site, page, admin, surveyId }) => {
+    await page.reload();
+    await site.getText("Your unsaved changes from last time are restored.").waitFor();
+    await page.unroute("**/draft?*");
+
+    await expect.poll(async () => (await admin.getDraft(surveyId)).questions[0].labels.en).toBe("Kind");
+  });
+
+  test("is deleted from the browser by a sign-out", async ({ site, page }) => {
+    await site.chooseMenuItem(/^Account menu/, "Sign out");
+    await site.getButton("Sign in").waitFor();
+
+    await expect.poll(() => countBackups(page)).toBe(0);
+  });
+
+  test("expires after a week", async ({ page }) => {
+    await page.clock.setSystemTime(Date.now() + 8 * DAY_MS);
+
+    await page.reload();
+
+    await expect.poll(() => countBackups(page)).toBe(0);
+  });
 });
 
 test("a change that was given up on leaving is not restored", async ({

@@ -1,4 +1,5 @@
 import { client, readReply, type Schemas } from "./client";
+import { deleteUserBackups } from "./draft-backups";
 import { queryClient } from "./query-client";
 import type { ApiQuery } from "./query-options";
 
@@ -70,10 +71,12 @@ export async function signInWithSsoCode(exchange: Schemas["SingleSignOnCodeExcha
   await storeSession(advanceSession(user));
 }
 
-/** Signs out of a session that the server has already ended. */
+/** Signs out of a session that the server has already ended, and removes its user's data from the browser. */
 export async function forgetSession(): Promise<void> {
+  const user = queryClient.getQueryData<Session>(SESSION_KEY)?.user;
   await storeSession({ status: "signedOut" });
   removeUserQueries();
+  if (user) await deleteUserBackups(user.id);
 }
 
 export async function signOut(): Promise<void> {

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
+import { createBackupStorage } from "~/api/draft-backups";
 import { getDraft, getDraftQuery, POLL_INTERVAL_MS, putDraft } from "~/api/drafts";
 import { queryClient } from "~/api/query-client";
 import { getSurveyQuery, surveyListQuery } from "~/api/surveys";
@@ -10,7 +11,6 @@ import { SurveyHeader } from "~/features/survey/survey-header";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { DesignerPanes } from "./designer-panes";
 import { DesignerHeader } from "./header/designer-header";
-import { createBackupStorage } from "./saving/backup-storage";
 import { DraftSaver, type Draft, type DraftGateway } from "./saving/draft-saver";
 import { LeaveGuard } from "./saving/leave-guard";
 import { SaveNotice } from "./saving/save-notice";

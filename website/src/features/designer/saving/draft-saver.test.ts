@@ -1,11 +1,17 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { ApiError } from "~/api/client";
+import type { DraftBackup } from "~/api/draft-backups";
 import { updateQuestion } from "../edits/question-edits";
 import { createDesignerStore } from "../state/designer-store";
 import { buildSurvey } from "../test/definitions";
-import type { DraftBackup } from "./backup-storage";
-import { DraftSaver, MAX_SAVE_DELAY_MS, RETRY_DELAY_MS, SAVE_DELAY_MS } from "./draft-saver";
+import {
+  DraftSaver,
+  MAX_REJECTION_COUNT,
+  MAX_SAVE_DELAY_MS,
+  RETRY_DELAY_MS,
+  SAVE_DELAY_MS,
+} from "./draft-saver";
 
 const SURVEY = buildSurvey(["a"]);
 const REMOTE_SURVEY = updateQuestion(SURVEY, "a", { required: true });
@@ -151,6 +157,61 @@ test("merges another admin's change to something else", async () => {
   expect(server.draft.definition).toEqual({ ...REMOTE_SURVEY, title: "Oaks" });
 });
 
+test("waits before retrying a save whose revision is rejected every time", async () => {
+  const server = new FakeDraftServer();
+  server.requestError = new ApiError(409, { code: "draft_conflict" });
+  const putDraft = vi.spyOn(server, "putDraft");
+  const { saver, setTitle } = createFixture({ server });
+  setTitle("Oaks");
+
+  await expect(saver.saveNow()).rejects.toBe(server.requestError);
+
+  expect(putDraft).toHaveBeenCalledTimes(MAX_REJECTION_COUNT);
+  expect(saver.stateStore.getState()).toMatchObject({ status: "failed", isRetrying: true });
+});
+
+test("backs up an edit made during a save against the revision of that save", async () => {
+  const { server, backupStorage, saver, setTitle } = createFixture();
+  setTitle("Elms");
+  saver.saveInBackground();
+  server.requestError = NETWORK_ERROR;
+  setTitle("Oaks");
+
+  await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS / 2);
+
+  expect(await backupStorage.findBackup()).toMatchObject({
+    base: { revision: 2 },
+    definition: { title: "Oaks" },
+  });
+});
+
+test("a retry does not recreate a deleted backup", async () => {
+  const { server, backupStorage, saver, setTitle } = createFixture();
+  server.requestError = NETWORK_ERROR;
+  setTitle("Oaks");
+  await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+  saver.deleteBackup();
+
+  await vi.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(backupStorage.backupsById.size).toBe(0);
+});
+
+test("a tab that restored an open tab's backup does not delete that tab's next one", async () => {
+  const { server, backupStorage, setTitle } = createFixture();
+  server.requestError = NETWORK_ERROR;
+  setTitle("Elms");
+  await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+  const otherTab = createFixture({ server, backupStorage });
+  await otherTab.saver.restoreBackup();
+  setTitle("Oaks");
+  await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+
+  otherTab.saver.deleteBackup();
+
+  expect(await backupStorage.findBackup()).toMatchObject({ definition: { title: "Oaks" } });
+});
+
 test("changes neither side while a conflict is unresolved", async () => {
   const { server, store, saver, setTitle } = createFixture();
   server.storeDefinition({ ...SURVEY, title: "Elms" });
@@ -249,6 +310,38 @@ describe("after a session that ended with an unsaved title", () => {
     const isRestored = await createFixture({ server, backupStorage }).saver.restoreBackup();
 
     expect(isRestored).toBe(false);
+  });
+
+  test("does not restore a backup that the server has among later changes", async () => {
+    const { server, backupStorage } = await abandonEdit("Oaks");
+    server.storeDefinition({ ...REMOTE_SURVEY, title: "Oaks" });
+
+    const isRestored = await createFixture({ server, backupStorage }).saver.restoreBackup();
+
+    expect(isRestored).toBe(false);
+  });
+
+  test("merges the backup with different content that has its base's revision", async () => {
+    const { server, backupStorage } = await abandonEdit("Oaks");
+    // A database restore reuses revision numbers.
+    server.draft = { definition: REMOTE_SURVEY, revision: 1 };
+
+    await createFixture({ server, backupStorage }).saver.restoreBackup();
+    await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+
+    expect(server.draft.definition).toEqual({ ...REMOTE_SURVEY, title: "Oaks" });
+  });
+
+  test("saves the backup's side of a conflict when it is chosen", async () => {
+    const { server, backupStorage } = await abandonEdit("Oaks");
+    server.storeDefinition({ ...REMOTE_SURVEY, title: "Elms" });
+    const { saver } = createFixture({ server, backupStorage });
+    await saver.restoreBackup();
+
+    saver.resolveConflicts(() => "local");
+    await saver.saveNow();
+
+    expect(server.draft.definition).toEqual({ ...REMOTE_SURVEY, title: "Oaks" });
   });
 
   test("keeps the backup when another session saves", async () => {

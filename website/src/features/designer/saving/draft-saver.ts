@@ -3,15 +3,17 @@ import isEqual from "fast-deep-equal";
 import { v4 as createUuid } from "uuid";
 import { createStore } from "zustand";
 import { ApiError, hasProblemCode } from "~/api/client";
+import type { BackupStorage, DraftBackup } from "~/api/draft-backups";
 import { mergeDefinitions, normalizeJson } from "../merge/merge-definitions";
-import type { ConflictResolver, MergeConflict } from "../merge/merge-values";
+import type { ConflictResolver, MergeConflict, Versions } from "../merge/merge-values";
 import type { DesignerStore } from "../state/designer-store";
-import type { BackupStorage } from "./backup-storage";
 
 export const SAVE_DELAY_MS = 800;
 /** Continuous typing is still saved this often. */
 export const MAX_SAVE_DELAY_MS = 10_000;
 export const RETRY_DELAY_MS = 5000;
+/** After this many consecutive `draft_conflict` replies, a save fails and is retried after `RETRY_DELAY_MS`. */
+export const MAX_REJECTION_COUNT = 5;
 
 export interface Draft {
   definition: SurveyDefinition;
@@ -32,7 +34,27 @@ export interface DraftGateway {
   onRemoteChange: () => void;
 }
 
+interface MergePreview {
+  definition: SurveyDefinition;
+  conflicts: MergeConflict[];
+}
+
+/** Takes the remote side of each conflict. */
+function buildMergePreview(versions: Versions<SurveyDefinition>): MergePreview {
+  const conflicts: MergeConflict[] = [];
+  const definition = mergeDefinitions(versions, (conflict) => {
+    conflicts.push(conflict);
+    return "remote";
+  });
+  return { definition, conflicts };
+}
+
+function hasDefinition(draft: Draft, definition: SurveyDefinition): boolean {
+  return isEqual(normalizeJson(definition), draft.definition);
+}
+
 function isRetryable(error: unknown): boolean {
+  if (hasProblemCode(error, "draft_conflict")) return true;
   if (!(error instanceof ApiError)) return false;
   const { status } = error;
   return status === undefined || status === 401 || status === 408 || status === 429 || status >= 500;
@@ -50,7 +72,8 @@ export class DraftSaver {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private saveDeadlineMs: number | undefined;
   private isStarted = false;
-  private backupId = createUuid();
+  private readonly backupId = createUuid();
+  private lastBackup: DraftBackup | undefined;
 
   constructor(
     private readonly store: DesignerStore,
@@ -76,15 +99,11 @@ export class DraftSaver {
   async restoreBackup(): Promise<boolean> {
     const backup = await this.backupStorage.findBackup();
     if (!backup || !this.isStarted || this.hasUnsavedChanges()) return false;
-    this.backupId = backup.id;
-    if (isEqual(normalizeJson(backup.definition), this.savedDraft.definition)) {
-      this.deleteBackup();
-      return false;
-    }
-    // The save then conflicts with any later revision, and merges it.
-    this.savedDraft = backup.base;
-    this.store.getState().applyEdit(backup.definition);
-    return true;
+    this.applyBackup(backup);
+    // The tab that wrote `backup` may still be open, so its id is not reused.
+    this.saveBackup();
+    void this.backupStorage.deleteBackup(backup.id);
+    return this.hasUnsavedChanges();
   }
 
   deleteBackup(): void {
@@ -100,7 +119,7 @@ export class DraftSaver {
   saveNow(): Promise<number> {
     clearTimeout(this.timer);
     this.saveDeadlineMs = undefined;
-    if (this.hasUnsavedChanges()) this.saveBackup();
+    this.saveBackup();
     this.activeSave ??= this.saveEdits().finally(() => (this.activeSave = undefined));
     return this.activeSave;
   }
@@ -119,20 +138,15 @@ export class DraftSaver {
   }
 
   /** Merges the current edits with `remoteDraft`, taking its side of each conflict. Changes nothing. */
-  previewMerge(remoteDraft: Draft): { definition: SurveyDefinition; conflicts: MergeConflict[] } {
-    const conflicts: MergeConflict[] = [];
-    const definition = this.mergeDraft(remoteDraft, (conflict) => {
-      conflicts.push(conflict);
-      return "remote";
-    });
-    return { definition, conflicts };
+  previewMerge(remoteDraft: Draft): MergePreview {
+    return buildMergePreview(this.getVersions(remoteDraft));
   }
 
   resolveConflicts(resolve: ConflictResolver): void {
     const state = this.stateStore.getState();
     if (state.status !== "conflict") return;
     this.setState({ status: "saving" });
-    this.adoptDraft(state.remoteDraft, this.mergeDraft(state.remoteDraft, resolve));
+    this.adoptDraft(state.remoteDraft, mergeDefinitions(this.getVersions(state.remoteDraft), resolve));
     this.saveInBackground();
   }
 
@@ -140,9 +154,27 @@ export class DraftSaver {
     this.stateStore.setState(state, true);
   }
 
+  private applyBackup({ base, definition: local }: DraftBackup): void {
+    const remoteDraft = this.savedDraft;
+    if (hasDefinition(remoteDraft, local)) return;
+    const versions = { base: base.definition, local, remote: remoteDraft.definition };
+    const { definition, conflicts } = buildMergePreview(versions);
+    if (conflicts.length > 0) {
+      this.savedDraft = base;
+      this.setState({ status: "conflict", remoteDraft });
+      this.store.getState().applyEdit(local);
+    } else if (!hasDefinition(remoteDraft, definition)) {
+      this.store.getState().applyEdit(definition);
+    }
+  }
+
+  /** Writes each state once, so that a retry does not recreate a backup after a discard or a sign-out. */
   private saveBackup(): void {
     const { definition } = this.store.getState();
-    void this.backupStorage.saveBackup({ id: this.backupId, base: this.savedDraft, definition });
+    const isWritten = this.lastBackup?.base === this.savedDraft && this.lastBackup.definition === definition;
+    if (isWritten || !this.isStarted || !this.hasUnsavedChanges()) return;
+    this.lastBackup = { id: this.backupId, base: this.savedDraft, definition };
+    void this.backupStorage.saveBackup(this.lastBackup);
   }
 
   private scheduleSave(delayMs: number): void {
@@ -160,7 +192,7 @@ export class DraftSaver {
 
   private async saveEdits(): Promise<number> {
     try {
-      while (this.hasUnsavedChanges() && !this.hasConflict()) await this.sendDefinition();
+      await this.sendUntilSaved();
     } catch (error) {
       this.setState({ status: "failed", error, isRetrying: isRetryable(error) });
       if (isRetryable(error)) this.scheduleSave(RETRY_DELAY_MS);
@@ -176,21 +208,33 @@ export class DraftSaver {
     return this.stateStore.getState().status === "conflict";
   }
 
+  /** Also stops at a merge conflict. */
+  private async sendUntilSaved(): Promise<void> {
+    let rejectionCount = 0;
+    while (this.hasUnsavedChanges() && !this.hasConflict()) {
+      try {
+        await this.sendDefinition();
+        rejectionCount = 0;
+      } catch (error) {
+        rejectionCount += 1;
+        if (!hasProblemCode(error, "draft_conflict") || rejectionCount === MAX_REJECTION_COUNT) throw error;
+        this.reconcileDraft(await this.gateway.getDraft());
+      }
+    }
+  }
+
   private async sendDefinition(): Promise<void> {
     const { definition } = this.store.getState();
     this.unconfirmedDefinitions.add(definition);
-    try {
-      const revision = await this.gateway.putDraft(definition, this.savedDraft.revision);
-      this.confirmDraft({ definition, revision });
-    } catch (error) {
-      if (!hasProblemCode(error, "draft_conflict")) throw error;
-      this.reconcileDraft(await this.gateway.getDraft());
-    }
+    // An earlier request may have advanced `savedDraft`, and a backup with an older base would merge wrongly.
+    this.saveBackup();
+    const revision = await this.gateway.putDraft(definition, this.savedDraft.revision);
+    this.confirmDraft({ definition, revision });
   }
 
   private reconcileDraft(remoteDraft: Draft): void {
     const ownDefinition = [...this.unconfirmedDefinitions].find((definition) =>
-      isEqual(normalizeJson(definition), remoteDraft.definition),
+      hasDefinition(remoteDraft, definition),
     );
     if (ownDefinition) {
       this.confirmDraft({ definition: ownDefinition, revision: remoteDraft.revision });
@@ -201,10 +245,10 @@ export class DraftSaver {
     else this.adoptDraft(remoteDraft, definition);
   }
 
-  private mergeDraft(remoteDraft: Draft, resolve: ConflictResolver): SurveyDefinition {
+  private getVersions(remoteDraft: Draft): Versions<SurveyDefinition> {
     const base = this.savedDraft.definition;
     const local = this.store.getState().definition;
-    return mergeDefinitions({ base, local, remote: remoteDraft.definition }, resolve);
+    return { base, local, remote: remoteDraft.definition };
   }
 
   private confirmDraft(draft: Draft): void {
