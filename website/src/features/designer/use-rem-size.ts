@@ -1,11 +1,8 @@
 import { useState } from "react";
-
-function readRootFontSize(): number {
-  return Number.parseFloat(getComputedStyle(document.documentElement).fontSize);
-}
+import { getRootFontSizePx } from "~/theme/text-scale";
 
 /** The pixels in one `rem`, for virtual lists whose rows grow with the browser's font size. */
 export function useRemSize(): number {
-  const [remSizePx] = useState(readRootFontSize);
+  const [remSizePx] = useState(getRootFontSizePx);
   return remSizePx;
 }
