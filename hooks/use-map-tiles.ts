@@ -2,10 +2,15 @@ import isEqual from "fast-deep-equal";
 import { useEffect, useState } from "react";
 import type { MapLayer } from "@/lib/api/web-maps";
 import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
+import { getViewOffset } from "@/lib/geo/map-target";
 import type { MapViewport } from "@/lib/services/tile-coverage";
 import type { MapTiles } from "@/lib/services/tile-service";
 import { watchMapTiles } from "@/store/map-data-api";
 import { useAppDispatch } from "./use-store";
+
+// A platform's map reports its camera again after a resize, with rounding errors.
+const MAX_CENTER_OFFSET_DP = 2;
+const MAX_ZOOM_DIFFERENCE = 0.01;
 
 const INITIAL_TILES: MapTiles = {
   tileLayers: [],
@@ -13,6 +18,16 @@ const INITIAL_TILES: MapTiles = {
   failure: undefined,
   isStorageFull: false,
 };
+
+function isShrunkViewport({ camera, size }: MapViewport, original: MapViewport): boolean {
+  const { x, y } = getViewOffset(camera.center, original.camera, { width: 0, height: 0 });
+  return (
+    size.width === original.size.width &&
+    size.height < original.size.height &&
+    Math.hypot(x, y) <= MAX_CENTER_OFFSET_DP &&
+    Math.abs(camera.zoom - original.camera.zoom) <= MAX_ZOOM_DIFFERENCE
+  );
+}
 
 /** The tiles of the visible `layers`. Arguments are compared by value, and a change keeps the drawn tiles. */
 export function useMapTiles(
@@ -24,7 +39,10 @@ export function useMapTiles(
   const [request, setRequest] = useState(viewport && { key, layers, viewport });
   const [mapTiles, setMapTiles] = useState(INITIAL_TILES);
 
-  const nextRequest = viewport && { key, layers, viewport };
+  // A failure's notice shrinks the map. Loading again would clear the notice and enlarge the map, in a loop.
+  const nextViewport =
+    viewport && request && isShrunkViewport(viewport, request.viewport) ? request.viewport : viewport;
+  const nextRequest = nextViewport && { key, layers, viewport: nextViewport };
   if (!isEqual(nextRequest, request)) {
     setRequest(nextRequest);
     if (!isEqual(nextRequest?.key, request?.key)) setMapTiles(INITIAL_TILES);

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { ResponseLocationRepository } from "@/lib/db/repositories/response-location-repository";
+import { TileService } from "@/lib/services/tile-service";
 import { silenceLogs } from "@/test/fake-device";
 import { getMapProps } from "@/test/fake-map-view";
 import {
@@ -207,6 +208,18 @@ test("reports a layer whose source fails", async () => {
   });
 
   expect(await screen.findByText("Part of the map did not load")).toBeOnTheScreen();
+});
+
+test("a map that its failure notice shrinks does not load its tiles again", async () => {
+  await renderFullMap();
+  const watchViewport = jest.spyOn(TileService.prototype, "watchViewport");
+  const layout = { width: 390, height: 480 };
+
+  await runAndSettle(() =>
+    fireEvent(screen.getAllByTestId("map-canvas").at(-1), "layout", { nativeEvent: { layout } }),
+  );
+
+  expect(watchViewport).not.toHaveBeenCalled();
 });
 
 test("Download this area saves the visible area", async () => {
