@@ -1,10 +1,9 @@
 .layout {
   display: grid;
   flex: 1;
-  grid-template: "outline editor preview" minmax(0, 1fr) / clamp(16.875rem, 25%, 21.25rem) minmax(
-      0,
-      1fr
-    ) clamp(21.25rem, 33.3%, 32.5rem);
+  grid-template:
+    "outline editor preview" minmax(0, 1fr) / clamp(16.875rem, 25%, 21.25rem) minmax(0, 1fr)
+    clamp(21.25rem, 33.3%, 32.5rem);
   min-height: 26.25rem;
 }
 
