@@ -17,6 +17,12 @@ test.describe("the account menu", () => {
     await expect(site.getButton("Sign in")).toBeVisible();
   });
 
+  test("is the only way to sign out: the address alone does not", async ({ site, page }) => {
+    await site.openPage("/sign-out");
+
+    await expect(page).toHaveURL(/\/account$/);
+  });
+
   test("leaves no cached data for the next user", async ({ site, adminLogin, page }) => {
     await site.openPage("/members");
     await expect(site.getText(adminLogin.email)).toBeVisible();

@@ -105,7 +105,16 @@ test.describe("a change that could not be saved", () => {
     await expect.poll(async () => (await admin.getDraft(surveyId)).questions[0].labels.en).toBe("Kind");
   });
 
-  test("is deleted from the browser by a sign-out", async ({ site, page }) => {
+  test("makes a sign-out ask first", async ({ site, designer }) => {
+    await site.chooseMenuItem(/^Account menu/, "Sign out");
+
+    await site.pressDialogButton("Stay here");
+
+    await expect(designer.getField("Label in English")).toHaveValue("Kind");
+  });
+
+  test("is deleted from the browser by a sign-out after its tab has closed", async ({ site, page }) => {
+    await site.openPage("/members");
     await site.chooseMenuItem(/^Account menu/, "Sign out");
     await site.getButton("Sign in").waitFor();
 

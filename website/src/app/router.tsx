@@ -4,6 +4,7 @@ import { LoadingState } from "~/components/state-message";
 import { SessionGate } from "~/features/auth/session-gate";
 import { SetPasswordPage } from "~/features/auth/set-password-page";
 import { SignInPage } from "~/features/auth/sign-in-page";
+import { SignOutPage } from "~/features/auth/sign-out-page";
 import { SsoReturnPage } from "~/features/auth/sso-return-page";
 import { SurveyIndex, SurveyLayout } from "~/features/survey/survey-layout";
 import { SurveyListPage } from "~/features/surveys/survey-list-page";
@@ -83,6 +84,7 @@ const SIGNED_IN_ROUTES: RouteObject[] = [
     path: "account",
     lazy: async () => ({ Component: (await import("~/features/auth/account-page")).AccountPage }),
   },
+  { path: "sign-out", Component: SignOutPage },
   { path: "*", Component: NotFoundState },
 ];
 

@@ -1,5 +1,4 @@
 import { Avatar, Menu, Text, UnstyledButton, useMantineColorScheme } from "@mantine/core";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import {
   IoCodeOutline,
@@ -10,10 +9,10 @@ import {
   IoSunnyOutline,
 } from "react-icons/io5";
 import { Link } from "react-router";
-import { signOut } from "~/api/session";
 import { ROLE_LABELS } from "~/features/members/roles";
 import classes from "./account-menu.module.css";
 import { useCurrentUser } from "./session-gate";
+import { SIGN_OUT_STATE } from "./sign-out-page";
 
 const COLOR_SCHEMES = [
   { value: "light", label: "Light", icon: IoSunnyOutline },
@@ -24,7 +23,6 @@ const COLOR_SCHEMES = [
 export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const user = useCurrentUser();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
-  const signOutMutation = useMutation({ mutationFn: signOut, meta: { keepsQueries: true } });
 
   return (
     <Menu position="top-start" width="target">
@@ -66,8 +64,11 @@ export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactN
         ))}
         <Menu.Divider />
         <Menu.Item
+          component={Link}
+          to="/sign-out"
+          state={SIGN_OUT_STATE}
           leftSection={<IoLogOutOutline size={16} aria-hidden />}
-          onClick={() => signOutMutation.mutate()}
+          onClick={onNavigate}
         >
           Sign out
         </Menu.Item>
