@@ -8,6 +8,8 @@ export const baseConfig = defineConfig({
   globalSetup: require.resolve("./e2e/support/start-environment"),
   outputDir: `${__dirname}/test-results`,
   fullyParallel: true,
+  // The remaining processors are for the server and Metro.
+  workers: "75%",
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -2,6 +2,7 @@ import { AdminClient } from "@/dev/admin-client";
 import { DEMO_ADMIN } from "@/dev/demo/logins";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { createInspection } from "../website/response-detail-fixtures";
+import { signInToDemoSurvey } from "./demo-survey";
 import { test } from "./website-fixtures";
 
 test("Response detail", async ({ site, page, admin, captureScreen }) => {
@@ -33,18 +34,17 @@ test("Response detail", async ({ site, page, admin, captureScreen }) => {
 
 test("A demo response", async ({ visitor, page, captureScreen }, { project }) => {
   const demoAdmin = await AdminClient.signIn(process.env.SERVER_URL, DEMO_ADMIN);
-  const survey = (await demoAdmin.listSurveys()).find(({ title }) => title === STREET_TREE_INVENTORY.title);
-  const responses = await demoAdmin.listResponses(survey.id);
+  const surveyId = await signInToDemoSurvey(visitor, STREET_TREE_INVENTORY.title);
+  const responses = await demoAdmin.listResponses(surveyId);
   const { id } = responses.find(({ attachments }) => attachments.every(({ isReceived }) => isReceived));
-  await visitor.startSession(DEMO_ADMIN);
 
-  await visitor.openPage(`/surveys/${survey.id}/responses?response=${id}`);
+  await visitor.openPage(`/surveys/${surveyId}/responses?response=${id}`);
   await visitor.getText("Survey version 1").waitFor();
   await captureScreen("detail");
-  await visitor.openPage(`/surveys/${survey.id}/responses/${id}/edit`);
+  await visitor.openPage(`/surveys/${surveyId}/responses/${id}/edit`);
   await visitor.getButton("Save changes").waitFor();
   await captureScreen("detail-edit");
-  await visitor.openPage(`/surveys/${survey.id}/responses/${id}/print`);
+  await visitor.openPage(`/surveys/${surveyId}/responses/${id}/print`);
   await visitor.getText("Response ID").waitFor();
   await captureScreen("detail-print");
   if (project.metadata.savesScreenshots) {
