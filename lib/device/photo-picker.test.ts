@@ -96,6 +96,16 @@ test("leaves only the converted file behind", async () => {
   expect(unreleasedObjects.size).toBe(0);
 });
 
+test("keeps a gallery file that the picker did not copy", async () => {
+  const uri = "content://com.example.documents/document/7";
+  imagesByUri.set(uri, { width: 800, height: 600 });
+  nativeResults.gallery = { canceled: false, assets: [{ uri, type: null }] };
+
+  await photoPicker.pickPhoto("gallery");
+
+  expect(imagesByUri.has(uri)).toBe(true);
+});
+
 test("leaves nothing behind when the photo cannot be decoded", async () => {
   nativeResults.gallery = storeOriginal({ isCorrupt: true });
 

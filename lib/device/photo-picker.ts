@@ -54,7 +54,8 @@ export function createExpoPhotoPicker(deleteOriginal: (uri: string) => void): Ph
     try {
       return await convertPhoto(asset);
     } finally {
-      deleteOriginal(asset.uri);
+      // When Android cannot tell a file's type, the picker returns the user's own file instead of a copy.
+      if (!asset.uri.startsWith("content:")) deleteOriginal(asset.uri);
     }
   }
 
