@@ -14,6 +14,8 @@ export class FakeMedia {
   isCameraLeftOpen = false;
   pendingPhoto: string | undefined;
   isRecording = false;
+  /** A player that is created while this is set never plays. */
+  isDecoderFailing = false;
   private readonly contentsByUri = new Map<string, string>();
 
   constructor(private readonly clock: FakeClock) {}
@@ -66,11 +68,15 @@ export class FakeMedia {
     };
   };
 
-  createAudioPlayer: DeviceServices["createAudioPlayer"] = (_fileUri, onStatus) => ({
-    startPlayback: async () => onStatus({ isPlaying: true, positionMs: 0 }),
-    pausePlayback: () => onStatus({ isPlaying: false, positionMs: 0 }),
-    releasePlayer: () => undefined,
-  });
+  createAudioPlayer: DeviceServices["createAudioPlayer"] = (_fileUri, onStatus, onError) => {
+    const hasFailed = this.isDecoderFailing;
+    return {
+      startPlayback: async () =>
+        hasFailed ? onError(new Error("decoder failed")) : onStatus({ isPlaying: true, positionMs: 0 }),
+      pausePlayback: () => onStatus({ isPlaying: false, positionMs: 0 }),
+      releasePlayer: () => undefined,
+    };
+  };
 }
 
 /** A text field whose text stands for the strokes. */

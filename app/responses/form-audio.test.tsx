@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { silenceLogs } from "@/test/fake-device";
 import { pressButton, renderNewResponse, runAndSettle, submitAndSend } from "@/test/render-app";
 import { MEDIA_SURVEY, ONE_QUESTION_SURVEY } from "@/test/surveys";
 
@@ -29,6 +30,32 @@ test("plays a recording back", async () => {
   await pressButton("Play");
 
   expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
+});
+
+describe("after the decoder has failed", () => {
+  async function playWithFailingDecoder() {
+    silenceLogs();
+    const { media } = await recordAudio(42_000);
+    await pressButton("Stop");
+    media.isDecoderFailing = true;
+    await pressButton("Play");
+    return media;
+  }
+
+  test("says that the recording could not be played", async () => {
+    await playWithFailingDecoder();
+
+    expect(await screen.findByText("The recording could not be played.")).toBeOnTheScreen();
+  });
+
+  test("plays on the next attempt", async () => {
+    const media = await playWithFailingDecoder();
+    media.isDecoderFailing = false;
+
+    await pressButton("Play");
+
+    expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
+  });
 });
 
 test("asks before it records over a recording", async () => {

@@ -13,6 +13,8 @@ import { useAppSelector } from "@/hooks/use-store";
 import { useToast } from "@/hooks/use-toast";
 import type { AudioPlayer, PlaybackStatus } from "@/lib/device/audio-player";
 
+const STOPPED_STATUS: PlaybackStatus = { isPlaying: false, positionMs: 0 };
+
 interface PlaybackBarProps {
   /** Fixed while mounted. */
   uri: string;
@@ -26,10 +28,7 @@ export function PlaybackBar({ uri, recordedDurationMs }: PlaybackBarProps): Reac
   const { createAudioPlayer } = useDeviceServices();
   const { showToast } = useToast();
   const player = useRef<AudioPlayer>(null);
-  const [status, setStatus] = useState<PlaybackStatus>({
-    isPlaying: false,
-    positionMs: 0,
-  });
+  const [status, setStatus] = useState(STOPPED_STATUS);
   const { isPlaying, positionMs } = status;
   const durationMs = recordedDurationMs ?? status.durationMs;
   // On iOS, playback ends a recording in progress.
@@ -39,13 +38,22 @@ export function PlaybackBar({ uri, recordedDurationMs }: PlaybackBarProps): Reac
   }, [isCaptureActive]);
   useEffect(() => () => player.current?.releasePlayer(), []);
 
+  function reportFailure(error: unknown): void {
+    console.warn(`playback of ${uri} failed`, error);
+    showToast("error", t("media.audio.playbackFailed"));
+  }
+
+  function handlePlayerError(error: Error): void {
+    player.current?.releasePlayer();
+    player.current = null;
+    setStatus(STOPPED_STATUS);
+    reportFailure(error);
+  }
+
   function startPlayback(): void {
     // Created on first use, because the system has few decoders and a page can hold many recordings.
-    player.current = player.current ?? createAudioPlayer(uri, setStatus);
-    player.current.startPlayback().catch((error: unknown) => {
-      console.warn(`playback of ${uri} failed`, error);
-      showToast("error", t("media.audio.playbackFailed"));
-    });
+    player.current = player.current ?? createAudioPlayer(uri, setStatus, handlePlayerError);
+    player.current.startPlayback().catch(reportFailure);
   }
 
   return (

@@ -47,8 +47,13 @@ const { createExpoAudioPlayer } = jest.requireActual("./audio-player");
 
 function createPlayer() {
   const statuses = [];
-  const player = createExpoAudioPlayer("file:///documents/a.m4a", (status) => statuses.push(status));
-  return { player, statuses, nativePlayer: nativePlayers.at(-1) };
+  const errors = [];
+  const player = createExpoAudioPlayer(
+    "file:///documents/a.m4a",
+    (status) => statuses.push(status),
+    (error) => errors.push(error),
+  );
+  return { player, statuses, errors, nativePlayer: nativePlayers.at(-1) };
 }
 
 async function startPlayer() {
@@ -99,6 +104,14 @@ test("starts from the beginning after the end", async () => {
   await player.startPlayback();
 
   expect(statuses.at(-1)).toMatchObject({ isPlaying: true, positionMs: 0 });
+});
+
+test("reports a file that cannot be decoded", async () => {
+  const { nativePlayer, errors } = await startPlayer();
+
+  nativePlayer.emit("playbackStatusUpdate", { playing: false, currentTime: 0, error: "Source error" });
+
+  expect(errors).toEqual([new Error("Source error")]);
 });
 
 test("stops and frees the native player on release", async () => {

@@ -16,8 +16,15 @@ export interface AudioPlayer {
   releasePlayer: () => void;
 }
 
-/** At the end of the file `onStatus` receives `{ isPlaying: false, positionMs: 0 }`. */
-export type CreateAudioPlayer = (fileUri: string, onStatus: (status: PlaybackStatus) => void) => AudioPlayer;
+/**
+ * At the end of the file `onStatus` receives `{ isPlaying: false, positionMs: 0 }`.
+ * `onError` is called when the file cannot be read or decoded. That player never plays again.
+ */
+export type CreateAudioPlayer = (
+  fileUri: string,
+  onStatus: (status: PlaybackStatus) => void,
+  onError: (error: Error) => void,
+) => AudioPlayer;
 
 const PLAYER_OPTIONS = {
   updateInterval: 100,
@@ -25,13 +32,16 @@ const PLAYER_OPTIONS = {
   keepAudioSessionActive: true,
 };
 
-export const createExpoAudioPlayer: CreateAudioPlayer = (fileUri, onStatus) => {
+export const createExpoAudioPlayer: CreateAudioPlayer = (fileUri, onStatus, onError) => {
   const player = createAudioPlayer({ uri: fileUri }, PLAYER_OPTIONS);
   let isAtEnd = false;
   let isPlaybackRequested = false;
 
   const subscription = player.addListener("playbackStatusUpdate", (status) => {
-    if (status.error) console.warn(`playback of fileUri ${fileUri} failed`, status.error);
+    if (status.error) {
+      onError(new Error(status.error));
+      return;
+    }
     // The native player stays at the end and keeps reporting that position.
     isAtEnd ||= status.didJustFinish;
     const durationMs =
