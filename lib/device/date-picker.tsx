@@ -45,7 +45,10 @@ function AndroidPickerDialog({ mode, value, onChange, onClose }: DatePickerProps
         onClose();
       },
       onDismiss: onClose,
-      onError: onClose,
+      onError: (error) => {
+        console.warn(`opening the ${mode} dialog failed`, error);
+        onClose();
+      },
     });
   });
   useEffect(() => openDialog(), []);
