@@ -50,7 +50,7 @@ test("useMapTiles loads again on retry", async () => {
   expect(result.current).toMatchObject({ coverage: "none", failure: { status: 500 } });
   api.fault = undefined;
 
-  await runAndSettle(result.current.retry);
+  await runAndSettle(result.current.reloadTiles);
   await runAndSettle(() => undefined);
 
   expect(result.current).toMatchObject({ coverage: "complete", failure: undefined });

@@ -1,15 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { MapCamera } from "@/lib/geo/camera";
-import { getViewOffset } from "@/lib/geo/map-target";
+import { isCenteredOn } from "@/lib/geo/map-target";
 import type { LatLon } from "@/lib/geo/web-mercator";
 import type { MapController } from "./use-map";
-
-const MAX_OFFSET_DP = 2;
-
-function isCenteredOn(camera: MapCamera, position: LatLon): boolean {
-  const { x, y } = getViewOffset(position, camera, { width: 0, height: 0 });
-  return Math.hypot(x, y) <= MAX_OFFSET_DP;
-}
 
 /** Moves the map back when it comes to rest beside `position`, as it does when a tap interrupts its animation. */
 export function useKeepCentered(map: MapController, position: LatLon | undefined): void {

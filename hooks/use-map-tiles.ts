@@ -2,14 +2,13 @@ import isEqual from "fast-deep-equal";
 import { useEffect, useState } from "react";
 import type { MapLayer } from "@/lib/api/web-maps";
 import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
-import { getViewOffset } from "@/lib/geo/map-target";
+import { isCenteredOn } from "@/lib/geo/map-target";
 import type { MapViewport } from "@/lib/services/tile-coverage";
 import type { MapTiles } from "@/lib/services/tile-service";
 import { watchMapTiles } from "@/store/map-data-api";
 import { useAppDispatch } from "./use-store";
 
 // A platform's map reports its camera again after a resize, with rounding errors.
-const MAX_CENTER_OFFSET_DP = 2;
 const MAX_ZOOM_DIFFERENCE = 0.01;
 
 const INITIAL_TILES: MapTiles = {
@@ -20,11 +19,10 @@ const INITIAL_TILES: MapTiles = {
 };
 
 function isShrunkViewport({ camera, size }: MapViewport, original: MapViewport): boolean {
-  const { x, y } = getViewOffset(camera.center, original.camera, { width: 0, height: 0 });
   return (
     size.width === original.size.width &&
     size.height < original.size.height &&
-    Math.hypot(x, y) <= MAX_CENTER_OFFSET_DP &&
+    isCenteredOn(original.camera, camera.center) &&
     Math.abs(camera.zoom - original.camera.zoom) <= MAX_ZOOM_DIFFERENCE
   );
 }
@@ -34,7 +32,7 @@ export function useMapTiles(
   key: SurveyKey,
   layers: MapLayer[],
   viewport: MapViewport | undefined,
-): MapTiles & { retry: () => void } {
+): MapTiles & { reloadTiles: () => void } {
   const dispatch = useAppDispatch();
   const [request, setRequest] = useState(viewport && { key, layers, viewport });
   const [mapTiles, setMapTiles] = useState(INITIAL_TILES);
@@ -59,6 +57,6 @@ export function useMapTiles(
 
   return {
     ...mapTiles,
-    retry: () => setRequest((currentRequest) => currentRequest && { ...currentRequest }),
+    reloadTiles: () => setRequest((currentRequest) => currentRequest && { ...currentRequest }),
   };
 }

@@ -17,17 +17,21 @@ export function useResponseLocations({ accountId, surveyId }: SurveyKey): Respon
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const [locations, setLocations] = useState<ResponseLocation[]>();
-  const [attempt, setAttempt] = useState(0);
-  const [failedAttempt, setFailedAttempt] = useState<number>();
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [failedAttemptIndex, setFailedAttemptIndex] = useState<number>();
 
   useEffect(() => {
     if (!isFocused) return undefined;
     function handleError(error: unknown): void {
       console.warn(`reading the response locations failed for surveyId ${surveyId}`, error);
-      setFailedAttempt(attempt);
+      setFailedAttemptIndex(attemptIndex);
     }
     return dispatch(watchResponseLocations({ accountId, surveyId }, setLocations, handleError));
-  }, [dispatch, accountId, surveyId, isFocused, attempt]);
+  }, [dispatch, accountId, surveyId, isFocused, attemptIndex]);
 
-  return { locations, hasReadFailed: failedAttempt === attempt, retryRead: () => setAttempt(attempt + 1) };
+  return {
+    locations,
+    hasReadFailed: failedAttemptIndex === attemptIndex,
+    retryRead: () => setAttemptIndex(attemptIndex + 1),
+  };
 }

@@ -1,8 +1,5 @@
 import type { TileAddress, TileStore } from "@/lib/device/tile-store";
-
-function formatTileKey({ z, x, y }: TileAddress): string {
-  return `${z}/${x}/${y}`;
-}
+import { getTileKey } from "@/lib/geo/tiles";
 
 export class FakeTileStore implements TileStore {
   freeBytes = 10_000_000_000;
@@ -12,11 +9,11 @@ export class FakeTileStore implements TileStore {
 
   writeTile = async (tileSetName: string, tile: TileAddress, bytes: Uint8Array) => {
     const tileSet = this.tileSets.get(tileSetName) ?? new Map<string, Uint8Array>();
-    this.tileSets.set(tileSetName, tileSet.set(formatTileKey(tile), bytes));
+    this.tileSets.set(tileSetName, tileSet.set(getTileKey(tile), bytes));
   };
 
   deleteTiles = async (tileSetName: string, tiles: TileAddress[]) => {
-    for (const tile of tiles) this.tileSets.get(tileSetName)?.delete(formatTileKey(tile));
+    for (const tile of tiles) this.tileSets.get(tileSetName)?.delete(getTileKey(tile));
   };
 
   deleteTileSet = async (tileSetName: string) => void this.tileSets.delete(tileSetName);
@@ -26,7 +23,7 @@ export class FakeTileStore implements TileStore {
   getFreeBytes = () => this.freeBytes;
 
   findTile(tileSetName: string, tile: TileAddress): Uint8Array | undefined {
-    return this.tileSets.get(tileSetName)?.get(formatTileKey(tile));
+    return this.tileSets.get(tileSetName)?.get(getTileKey(tile));
   }
 
   /** The tiles of one set, or of all sets, as "z/x/y" in the order written. */

@@ -16,7 +16,7 @@ export function MapProblemNotice({ map, alternative }: MapProblemNoticeProps): R
   if (!problem) return null;
   const canRetry = problem !== "unavailable" && problem !== "notSaved";
   const offered = problem === "layerFailed" ? undefined : alternative;
-  const retryAction = canRetry ? { label: t("common.tryAgain"), onPress: map.tiles.retry } : undefined;
+  const retryAction = canRetry ? { label: t("common.tryAgain"), onPress: map.tiles.reloadTiles } : undefined;
 
   return (
     <Notice

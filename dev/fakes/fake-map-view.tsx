@@ -1,11 +1,12 @@
 import type { ComponentType, CSSProperties, ReactNode } from "react";
 import type { MapCircle, MapMarker, MapViewProps } from "@/lib/device/map-view";
 import { getWorldSize, type MapSize } from "@/lib/geo/camera";
+import { getCenterOffset } from "@/lib/geo/map-target";
 import { getWorldWidthM, type LatLon } from "@/lib/geo/web-mercator";
 import { TileLayer } from "./fake-map/tile-layer";
 import { useMapCamera } from "./fake-map/use-map-camera";
 import { useMapGestures } from "./fake-map/use-map-gestures";
-import { getOffset, type Viewport } from "./fake-map/viewport";
+import type { Viewport } from "./fake-map/viewport";
 import type { TileImages } from "./fake-tile-store";
 
 const BACKDROP_COLORS = { light: "#EAE7E2", dark: "#26242A" };
@@ -13,7 +14,7 @@ const BUTTON_RESET: CSSProperties = { padding: 0, border: 0, background: "none",
 
 /** The style of a box of `boxSize` whose centre is at `position`. */
 function getBoxStyle({ camera, size }: Viewport, position: LatLon, boxSize: MapSize): CSSProperties {
-  const { x, y } = getOffset(camera, position);
+  const { x, y } = getCenterOffset(position, camera);
   const left = x + (size.width - boxSize.width) / 2;
   const top = y + (size.height - boxSize.height) / 2;
   return { position: "absolute", boxSizing: "border-box", left, top, ...boxSize };

@@ -12,6 +12,8 @@ export interface MapMargins {
 
 // Margins shrink in a short view, as in landscape, where they would leave no room for the bounds.
 const MIN_INNER_SIZE_RATIO = 1 / 3;
+// A platform's map reports its camera with rounding errors.
+const MAX_CENTER_OFFSET_DP = 2;
 
 export const WORLD_TARGET: MapTarget = { center: { lat: 20, lon: 0 }, zoom: MIN_ZOOM };
 
@@ -40,10 +42,21 @@ export function findEnclosingBounds(positions: LatLon[]): Bounds | undefined {
   return { ...bounds, west: wrapLongitude(bounds.west), east: wrapLongitude(bounds.east) };
 }
 
-/** The offset of `position` from the view's top left corner, in dp. */
-export function getViewOffset(position: LatLon, camera: MapCamera, size: MapSize): { x: number; y: number } {
+/** The offset of the nearest copy of `position` from the view's centre, in dp. */
+export function getCenterOffset(position: LatLon, camera: MapCamera): { x: number; y: number } {
   const lonOffset = wrapLongitude(position.lon - camera.center.lon);
   const yOffset = projectPosition(position).y - projectPosition(camera.center).y;
   const worldSize = getWorldSize(camera.zoom);
-  return { x: size.width / 2 + (lonOffset / 360) * worldSize, y: size.height / 2 + yOffset * worldSize };
+  return { x: (lonOffset / 360) * worldSize, y: yOffset * worldSize };
+}
+
+/** The offset of `position` from the view's top left corner, in dp. */
+export function getViewOffset(position: LatLon, camera: MapCamera, size: MapSize): { x: number; y: number } {
+  const { x, y } = getCenterOffset(position, camera);
+  return { x: size.width / 2 + x, y: size.height / 2 + y };
+}
+
+export function isCenteredOn(camera: MapCamera, position: LatLon): boolean {
+  const { x, y } = getCenterOffset(position, camera);
+  return Math.hypot(x, y) <= MAX_CENTER_OFFSET_DP;
 }

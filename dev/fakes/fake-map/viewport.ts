@@ -1,5 +1,6 @@
 import { getWorldSize, MAX_ZOOM, MIN_ZOOM, type MapCamera, type MapSize } from "@/lib/geo/camera";
-import { clampNumber, projectPosition, unprojectPoint, type LatLon } from "@/lib/geo/web-mercator";
+import { getCenterOffset } from "@/lib/geo/map-target";
+import { clampNumber, projectPosition, unprojectPoint } from "@/lib/geo/web-mercator";
 
 /** In px from the view's centre. */
 export interface Offset {
@@ -12,14 +13,6 @@ export const CENTER_OFFSET: Offset = { x: 0, y: 0 };
 export interface Viewport {
   camera: MapCamera;
   size: MapSize;
-}
-
-/** The offset of the copy of `position` that is nearest to the view's centre. */
-export function getOffset({ center, zoom }: MapCamera, position: LatLon): Offset {
-  const from = projectPosition(center);
-  const to = projectPosition(position);
-  const deltaX = to.x - from.x;
-  return { x: (deltaX - Math.round(deltaX)) * getWorldSize(zoom), y: (to.y - from.y) * getWorldSize(zoom) };
 }
 
 /** The camera after the point at `from` has moved to `to`, and the zoom has changed by `zoomDelta`. */
@@ -37,7 +30,7 @@ export function transformCamera(camera: MapCamera, from: Offset, to: Offset, zoo
 export function interpolateCamera(from: MapCamera, to: MapCamera, progress: number): MapCamera {
   if (progress >= 1) return to;
   const fraction = 1 - (1 - progress) ** 3;
-  const start = getOffset(from, to.center);
+  const start = getCenterOffset(to.center, from);
   const end = { x: start.x * (1 - fraction), y: start.y * (1 - fraction) };
   return transformCamera(from, start, end, (to.zoom - from.zoom) * fraction);
 }
