@@ -68,17 +68,21 @@ export async function seedDemoResponses(
 
   faker.seed(RANDOM_SEED);
   const surveys = await admin.listSurveys();
-  const work: { survey: SurveySummary; response: DemoResponse }[] = [];
+  const surveyResponses: { survey: SurveySummary; response: DemoResponse }[] = [];
   for (const demoSurvey of DEMO_SURVEYS) {
     const survey = surveys.find(({ title }) => title === demoSurvey.definition.title);
     if (!survey || !("buildResponses" in demoSurvey)) continue;
-    work.push(...(await demoSurvey.buildResponses(faker)).map((response) => ({ survey, response })));
+    surveyResponses.push(
+      ...(await demoSurvey.buildResponses(faker)).map((response) => ({ survey, response })),
+    );
   }
   await Promise.all(
     DEMO_CREW.map(async (login, crewIndex) => {
       const author = await AdminClient.signIn(serverUrl, login);
       if (!author) throw new Error(`sign-in as ${login.email} failed after its creation`);
-      for (const { survey, response } of work.filter((_, index) => index % DEMO_CREW.length === crewIndex)) {
+      for (const { survey, response } of surveyResponses.filter(
+        (_, index) => index % DEMO_CREW.length === crewIndex,
+      )) {
         await submitDemoResponse(author, admin, survey, response);
       }
     }),

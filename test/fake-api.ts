@@ -118,7 +118,7 @@ export class FakeApi {
   followAuthorizationUrl = (authorizationUrl: string) =>
     this.server.singleSignOn.getReturnUrl(authorizationUrl.split("/").at(-1));
 
-  adapter: AxiosAdapter = async (config) => {
+  httpAdapter: AxiosAdapter = async (config) => {
     const { method, data, headers } = config;
     const reply = await new Promise<FakeReply>((resolve, reject) => {
       config.signal?.addEventListener("abort", () => reject(new CanceledError()));

@@ -44,7 +44,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
       setItem: (key, value) => secureItems.set(key, value),
       removeItem: (key) => secureItems.delete(key),
     }),
-    httpAdapter: network.wrapHttpAdapter(api.adapter),
+    httpAdapter: network.wrapHttpAdapter(api.httpAdapter),
     uploadFile: network.wrapUploadFile(api.uploadFile),
     downloadFile: network.wrapDownloadFile(async (request) => {
       const { status, content } = await api.downloadFile(request);

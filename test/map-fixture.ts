@@ -65,24 +65,25 @@ export async function createMapFixture(
     await flushPromises();
   }
 
-  /** Watches `viewport` until `stop` is called. `states` holds every report. */
+  /** Watches `viewport` until `stopWatching` is called. `states` holds every report. */
   async function watchViewport(
     viewport = buildViewport(),
     { services = fixture.services, key = surveyKey } = {},
   ) {
     const { webMap } = await surveyRepository.getSurvey(key);
     const states: MapTiles[] = [];
-    const stop = services.tileService.watchViewport({ key, layers: webMap.layers, viewport }, (state) =>
-      states.push(state),
+    const stopWatching = services.tileService.watchViewport(
+      { key, layers: webMap.layers, viewport },
+      (state) => states.push(state),
     );
     await flushPromises();
-    return { states, stop };
+    return { states, stopWatching };
   }
 
   /** Resolves to the last report for `viewport` and stops watching. */
   async function showViewport(...watchArguments: Parameters<typeof watchViewport>) {
-    const { states, stop } = await watchViewport(...watchArguments);
-    stop();
+    const { states, stopWatching } = await watchViewport(...watchArguments);
+    stopWatching();
     return states.at(-1);
   }
 
@@ -120,17 +121,17 @@ export async function createMapFixture(
   };
 }
 
-/** A `renderTile` that serves `tileCount` tiles and then holds every request until `release` is called. */
+/** A `renderTile` that serves `tileCount` tiles and then holds every request until `releaseRequests` is called. */
 export function createStallingSource(tileCount: number) {
-  let release: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
+  let releaseRequests: () => void;
+  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
   let requestCount = 0;
   async function renderTile() {
     requestCount += 1;
     if (requestCount > tileCount) await released;
     return buildPng();
   }
-  return { renderTile, release };
+  return { renderTile, releaseRequests };
 }
 
 export function failTile(): never {

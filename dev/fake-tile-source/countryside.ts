@@ -3,15 +3,15 @@ import type { LatLon } from "@/lib/geo/web-mercator";
 import { createFeature, intersectsBounds, type Feature } from "./features";
 import { TOWN } from "./town";
 
-const TOWN_CENTRE = { lat: 52.73, lon: -4.08 };
-const METRES_PER_DEGREE = { lat: 111_300, lon: 67_500 };
+const TOWN_CENTER = { lat: 52.73, lon: -4.08 };
+const METERS_PER_DEGREE = { lat: 111_300, lon: 67_500 };
 const STEP_M = 100;
 const STEPS_PER_FEATURE = 10;
 const EXTENSION_STEP_COUNT = 1000;
 const OPEN_SEA_LON = -6;
 
 function offsetPosition({ lat, lon }: LatLon, eastM: number, northM: number): LatLon {
-  return { lat: lat + northM / METRES_PER_DEGREE.lat, lon: lon + eastM / METRES_PER_DEGREE.lon };
+  return { lat: lat + northM / METERS_PER_DEGREE.lat, lon: lon + eastM / METERS_PER_DEGREE.lon };
 }
 
 /** From 0 to 1, and the same for the same `keys`, so that every start draws the same tiles. */
@@ -72,7 +72,7 @@ function buildCells(
 ): Feature[] {
   const getCorner = (column: number, row: number): LatLon =>
     offsetPosition(
-      TOWN_CENTRE,
+      TOWN_CENTER,
       (column - cellsPerSide / 2 + 0.6 * getPseudoRandom("east", column, row)) * sizeM,
       (row - cellsPerSide / 2 + 0.6 * getPseudoRandom("north", column, row)) * sizeM,
     );

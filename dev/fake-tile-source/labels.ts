@@ -18,7 +18,7 @@ interface Label {
   sizePx: number;
   style: Style;
   /** In world pixels. */
-  centre: Pixel;
+  center: Pixel;
   angleRadians: number;
 }
 
@@ -75,16 +75,16 @@ function sampleLine(line: Pixel[]): Pixel[] {
 }
 
 function sampleLabelAxis(label: Label): Pixel[] {
-  const { centre, angleRadians } = label;
+  const { center, angleRadians } = label;
   const ends = [-0.5, 0.5].map((fraction) => ({
-    x: centre.x + fraction * estimateTextWidth(label) * Math.cos(angleRadians),
-    y: centre.y + fraction * estimateTextWidth(label) * Math.sin(angleRadians),
+    x: center.x + fraction * estimateTextWidth(label) * Math.cos(angleRadians),
+    y: center.y + fraction * estimateTextWidth(label) * Math.sin(angleRadians),
   }));
   return sampleLine(ends);
 }
 
 function hasConflict(left: Label, right: Label): boolean {
-  const distancePx = getDistance(left.centre, right.centre);
+  const distancePx = getDistance(left.center, right.center);
   if (left.text === right.text && left.style === right.style) return distancePx < REPEAT_DISTANCE_PX;
   const clearancePx = (left.sizePx + right.sizePx) / 2 + LABEL_GAP_PX;
   if (distancePx > (estimateTextWidth(left) + estimateTextWidth(right)) / 2 + clearancePx) return false;
@@ -98,7 +98,7 @@ function listPlaceCandidates(zoom: number): Label[] {
       text: name ?? "",
       sizePx: sizePx * (1 + clampNumber(zoom - 15, 0, 3) * PLACE_GROWTH_PER_ZOOM),
       style,
-      centre: projectToWorldPixel({ lat: bounds.north, lon: bounds.west }, zoom),
+      center: projectToWorldPixel({ lat: bounds.north, lon: bounds.west }, zoom),
       angleRadians: 0,
     })),
   );
@@ -109,7 +109,7 @@ function listStraightStretches(
   road: LatLon[],
   zoom: number,
   textWidthPx: number,
-): Pick<Label, "centre" | "angleRadians">[] {
+): Pick<Label, "center" | "angleRadians">[] {
   const samples = sampleLine(road.map((position) => projectToWorldPixel(position, zoom)));
   const halfSpan = Math.ceil(textWidthPx / 2 / SAMPLE_SPACING_PX);
   return [...samples.entries()]
@@ -121,7 +121,7 @@ function listStraightStretches(
       if (getDistance(middle, chordMiddle) > MAX_ROAD_DEVIATION_PX) return [];
       // The arctangent keeps the text upright.
       const angleRadians = Math.atan((end.y - start.y) / (end.x - start.x));
-      return { centre: interpolatePixel(middle, chordMiddle, 0.5), angleRadians };
+      return { center: interpolatePixel(middle, chordMiddle, 0.5), angleRadians };
     });
 }
 
@@ -154,10 +154,10 @@ function layOutLabels(zoom: number): Label[] {
 
 export function drawLabels({ z, x, y }: TileAddress): string[] {
   return layOutLabels(z).flatMap((label) => {
-    const centre = { x: label.centre.x - x * TILE_SIZE_PX, y: label.centre.y - y * TILE_SIZE_PX };
-    const tileCentre = { x: TILE_SIZE_PX / 2, y: TILE_SIZE_PX / 2 };
-    if (getDistance(centre, tileCentre) > TILE_SIZE_PX * Math.SQRT1_2 + estimateTextWidth(label)) return [];
+    const center = { x: label.center.x - x * TILE_SIZE_PX, y: label.center.y - y * TILE_SIZE_PX };
+    const tileCenter = { x: TILE_SIZE_PX / 2, y: TILE_SIZE_PX / 2 };
+    if (getDistance(center, tileCenter) > TILE_SIZE_PX * Math.SQRT1_2 + estimateTextWidth(label)) return [];
     const style = { "font-size": label.sizePx, ...label.style };
-    return drawText(label.text, centre, (label.angleRadians * 180) / Math.PI, style);
+    return drawText(label.text, center, (label.angleRadians * 180) / Math.PI, style);
   });
 }

@@ -50,7 +50,7 @@ function drawLandUse(viewport: Viewport, zoom: number): string[] {
 }
 
 function drawWater(viewport: Viewport): string[] {
-  const riverWidthPx = Math.max(RIVER_WIDTH_M / viewport.metresPerPixel, 1);
+  const riverWidthPx = Math.max(RIVER_WIDTH_M / viewport.metersPerPixel, 1);
   return [
     ...[...COUNTRYSIDE.sea, ...TOWN.water].map((feature) =>
       drawFeatures(viewport, [feature], { fill: WATER_COLOR, stroke: WATER_COLOR, "stroke-width": 0.5 }),
@@ -84,7 +84,7 @@ function drawRoads(viewport: Viewport, zoom: number): string[] {
   const roadClasses = ROAD_STYLES.filter(({ minZoom }) => zoom >= minZoom).map((roadClass) => ({
     ...roadClass,
     features: filterByKind(ROADS, roadClass.kind),
-    widthPx: Math.max(roadClass.widthM / viewport.metresPerPixel, roadClass.minWidthPx),
+    widthPx: Math.max(roadClass.widthM / viewport.metersPerPixel, roadClass.minWidthPx),
   }));
   const buildStyle = (stroke: string, widthPx: number): Style => ({
     stroke,

@@ -10,8 +10,8 @@ export const PLAN_BOUNDS = getEnclosingBounds(listGridCorners(PLAN_EXTENT));
 
 const GRID_COLOR = "#1663b0";
 const OUTLINE_COLOR = "#3f444c";
-const MAX_DETAIL_METRES_PER_PIXEL = 4;
-const MAX_REFERENCE_METRES_PER_PIXEL = 1;
+const MAX_DETAIL_METERS_PER_PIXEL = 4;
+const MAX_REFERENCE_METERS_PER_PIXEL = 1;
 
 function listMultiples(min: number, max: number, step: number): number[] {
   return Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
@@ -36,7 +36,7 @@ function buildGrid(spacingM: number): { lines: Feature[]; intersections: Feature
   };
 }
 
-const KILOMETRE_GRID = buildGrid(1000);
+const KILOMETER_GRID = buildGrid(1000);
 const DETAIL_GRID = buildGrid(200);
 
 function drawGridReferences(viewport: Viewport): string[] {
@@ -54,18 +54,18 @@ function drawGridReferences(viewport: Viewport): string[] {
 
 /** Building outlines and the National Grid, on a transparent background. */
 export function renderSurveyPlan(viewport: Viewport): Sharp {
-  const { metresPerPixel } = viewport;
+  const { metersPerPixel } = viewport;
   const buildingStyle = {
     fill: OUTLINE_COLOR,
     "fill-opacity": 0.15,
     stroke: OUTLINE_COLOR,
-    "stroke-width": Math.min(1 / metresPerPixel, 1),
+    "stroke-width": Math.min(1 / metersPerPixel, 1),
   };
-  const detailLines = metresPerPixel <= MAX_DETAIL_METRES_PER_PIXEL ? DETAIL_GRID.lines : [];
+  const detailLines = metersPerPixel <= MAX_DETAIL_METERS_PER_PIXEL ? DETAIL_GRID.lines : [];
   return rasterizeElements(viewport, [
     drawFeatures(viewport, TOWN.buildings, buildingStyle),
-    drawFeatures(viewport, KILOMETRE_GRID.lines, { stroke: GRID_COLOR, "stroke-width": 1.5 }),
+    drawFeatures(viewport, KILOMETER_GRID.lines, { stroke: GRID_COLOR, "stroke-width": 1.5 }),
     drawFeatures(viewport, detailLines, { stroke: GRID_COLOR, "stroke-width": 0.7 }),
-    ...(metresPerPixel <= MAX_REFERENCE_METRES_PER_PIXEL ? drawGridReferences(viewport) : []),
+    ...(metersPerPixel <= MAX_REFERENCE_METERS_PER_PIXEL ? drawGridReferences(viewport) : []),
   ]);
 }

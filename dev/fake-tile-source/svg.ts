@@ -29,9 +29,9 @@ export function drawFeatures(viewport: Viewport, features: Feature[], style: Sty
   return pathData && `<path d="${pathData}" ${formatAttributes(style)}/>`;
 }
 
-/** Draws `text` centred on `centre`, over a halo. */
-export function drawText(text: string, centre: Pixel, angleDegrees: number, style: Style): string {
-  const transform = `translate(${formatPixel(centre)}) rotate(${angleDegrees.toFixed(1)})`;
+/** Draws `text` centred on `center`, over a halo. */
+export function drawText(text: string, center: Pixel, angleDegrees: number, style: Style): string {
+  const transform = `translate(${formatPixel(center)}) rotate(${angleDegrees.toFixed(1)})`;
   const halo = { stroke: "#fff", "stroke-opacity": 0.85, "stroke-width": 2.5, "paint-order": "stroke" };
   const attributes = formatAttributes({
     transform,

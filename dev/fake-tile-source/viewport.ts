@@ -22,7 +22,7 @@ export interface Pixel {
 export interface Viewport {
   widthPx: number;
   heightPx: number;
-  metresPerPixel: number;
+  metersPerPixel: number;
   /** Includes `MARGIN_PX` on every side. */
   bounds: Bounds;
   projectToPixel: (position: LatLon) => Pixel;
@@ -45,7 +45,7 @@ export function createTileViewport({ z, x, y }: TileAddress): Viewport {
   return {
     widthPx: TILE_SIZE_PX,
     heightPx: TILE_SIZE_PX,
-    metresPerPixel: getWorldWidthM(unprojectCorner(0.5).lat) / (tileCount * TILE_SIZE_PX),
+    metersPerPixel: getWorldWidthM(unprojectCorner(0.5).lat) / (tileCount * TILE_SIZE_PX),
     bounds: getEnclosingBounds([unprojectCorner(-margin), unprojectCorner(1 + margin)]),
     projectToPixel: (position) => {
       const pixel = projectToWorldPixel(position, z);
@@ -56,12 +56,12 @@ export function createTileViewport({ z, x, y }: TileAddress): Viewport {
 
 export function createGridViewport(extent: GridExtent, widthPx: number, heightPx: number): Viewport {
   const { xmin, ymin, xmax, ymax } = extent;
-  const metresPerPixel = (xmax - xmin) / widthPx;
-  const marginM = MARGIN_PX * metresPerPixel;
+  const metersPerPixel = (xmax - xmin) / widthPx;
+  const marginM = MARGIN_PX * metersPerPixel;
   return {
     widthPx,
     heightPx,
-    metresPerPixel,
+    metersPerPixel,
     bounds: getEnclosingBounds(
       listGridCorners({
         xmin: xmin - marginM,
@@ -72,7 +72,7 @@ export function createGridViewport(extent: GridExtent, widthPx: number, heightPx
     ),
     projectToPixel: (position) => {
       const { x, y } = projectToGrid(position);
-      return { x: (x - xmin) / metresPerPixel, y: ((ymax - y) / (ymax - ymin)) * heightPx };
+      return { x: (x - xmin) / metersPerPixel, y: ((ymax - y) / (ymax - ymin)) * heightPx };
     },
   };
 }

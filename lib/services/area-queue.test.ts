@@ -12,13 +12,13 @@ import {
 
 const STALLED_TILE_COUNT = 50;
 
-/** An area whose download hangs after `STALLED_TILE_COUNT` tiles, until `release` is called. */
+/** An area whose download hangs after `STALLED_TILE_COUNT` tiles, until `releaseRequests` is called. */
 async function createStalledArea() {
   const source = createStallingSource(STALLED_TILE_COUNT);
   const fixture = await createMapFixture([buildLayer(source)]);
   fixture.areaQueue.startAutomaticDownloads();
   const areaId = await fixture.saveArea();
-  return { ...fixture, areaId, release: source.release };
+  return { ...fixture, areaId, releaseRequests: source.releaseRequests };
 }
 
 async function advanceThroughTileRetries(clock) {
@@ -34,10 +34,10 @@ test("reports progress and keeps the screen awake while it downloads", async () 
 });
 
 test("pausing keeps the tiles that have arrived and lets the screen sleep", async () => {
-  const { areaId, offlineAreaService, system, release, listAreas } = await createStalledArea();
+  const { areaId, offlineAreaService, system, releaseRequests, listAreas } = await createStalledArea();
 
   await offlineAreaService.pauseArea(areaId);
-  release();
+  releaseRequests();
   await flushPromises();
 
   expect(await listAreas()).toMatchObject([{ status: "paused", savedTileCount: STALLED_TILE_COUNT }]);
@@ -45,11 +45,11 @@ test("pausing keeps the tiles that have arrived and lets the screen sleep", asyn
 });
 
 test("resumes after a reconnection and fetches no saved tile again", async () => {
-  const { api, network, release, listAreas, listTileRequests } = await createStalledArea();
+  const { api, network, releaseRequests, listAreas, listTileRequests } = await createStalledArea();
   network.setStatus("offline");
   await flushPromises();
   expect(await listAreas()).toMatchObject([{ status: "waiting_for_connection" }]);
-  release();
+  releaseRequests();
   api.requests.length = 0;
 
   network.setStatus("online");
@@ -73,10 +73,10 @@ test("resumes after a restart and fetches no saved tile again", async () => {
 });
 
 test("deleting an area during its download leaves no tile", async () => {
-  const { areaId, offlineAreaService, tileStore, release } = await createStalledArea();
+  const { areaId, offlineAreaService, tileStore, releaseRequests } = await createStalledArea();
 
   await offlineAreaService.deleteArea(areaId);
-  release();
+  releaseRequests();
   await flushPromises();
 
   expect(tileStore.listTileKeys()).toEqual([]);
@@ -163,9 +163,9 @@ test("behind a captive portal, waits and continues by itself", async () => {
 
 test("a full disk fails the area, and resumeArea finishes it once there is space", async () => {
   silenceLogs();
-  const { areaId, disk, offlineAreaService, release, listAreas } = await createStalledArea();
+  const { areaId, disk, offlineAreaService, releaseRequests, listAreas } = await createStalledArea();
   disk.isFull = true;
-  release();
+  releaseRequests();
   await flushPromises();
   expect(await listAreas()).toMatchObject([{ status: "failed", failure: { kind: "storage_full" } }]);
   disk.isFull = false;
@@ -177,10 +177,11 @@ test("a full disk fails the area, and resumeArea finishes it once there is space
 });
 
 test("sends no request after sign-out, and continues after sign-in", async () => {
-  const { api, areaQueue, authService, release, listAreas, listTileRequests } = await createStalledArea();
+  const { api, areaQueue, authService, releaseRequests, listAreas, listTileRequests } =
+    await createStalledArea();
   await authService.signOut();
   api.requests.length = 0;
-  release();
+  releaseRequests();
   await flushPromises();
   expect(listTileRequests()).toEqual([]);
 

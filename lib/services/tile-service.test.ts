@@ -114,8 +114,8 @@ test("two maps share their requests, which outlive the first map", async () => {
   const firstMap = await watchViewport();
   const secondMap = await watchViewport();
 
-  firstMap.stop();
-  source.release();
+  firstMap.stopWatching();
+  source.releaseRequests();
   await flushPromises();
 
   const urls = listTileRequests().map(({ url }) => url);

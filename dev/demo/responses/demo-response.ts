@@ -5,7 +5,7 @@ import { TOWN } from "../../fake-tile-source/town";
 
 const PERIOD_DAYS = 50;
 const WEEKEND_WORK_PROBABILITY = 0.15;
-const KERB_OFFSET_DEGREES = 0.00007;
+const MAX_STREET_OFFSET_DEGREES = 0.00007;
 
 interface DemoFile {
   questionName: string;
@@ -48,7 +48,7 @@ const STREET_POSITIONS = TOWN.roads.flatMap(({ kind, name, paths }) =>
 export function pickStreetLocation(faker: Faker): { street: string; location: Geopoint } {
   const { street, lat, lon } = faker.helpers.arrayElement(STREET_POSITIONS);
   function addOffset(degrees: number): number {
-    const offset = faker.number.float({ min: -KERB_OFFSET_DEGREES, max: KERB_OFFSET_DEGREES });
+    const offset = faker.number.float({ min: -MAX_STREET_OFFSET_DEGREES, max: MAX_STREET_OFFSET_DEGREES });
     return Number((degrees + offset).toFixed(6));
   }
   const accuracyM = faker.number.float({ min: 2, max: 6.5, fractionDigits: 1 });

@@ -28,8 +28,8 @@ const REMARKS = [
 ];
 
 /** A sum of two draws, so that middling sizes are the most frequent. */
-function pickPitSizeM(faker: Faker, minDecimetres: number): number {
-  return (minDecimetres + faker.number.int(minDecimetres) + faker.number.int(minDecimetres)) / 10;
+function pickPitSizeM(faker: Faker, minDecimeters: number): number {
+  return (minDecimeters + faker.number.int(minDecimeters) + faker.number.int(minDecimeters)) / 10;
 }
 
 function buildStem(faker: Faker, age: number, isHealthy: boolean): RepeatRow {
