@@ -6,14 +6,14 @@ import { SimulatedPhone } from "./phone/simulated-phone";
 import type { SimulationEvent } from "./runtime/event-log";
 import { createRuntime } from "./runtime/runtime";
 import type { Simulation } from "./simulation";
-import { recoverFromFaults } from "./story/recovery";
-import type { Scenario } from "./story/scenario";
-import { playStory } from "./story/story";
+import { recoverFromFaults } from "./workload/recovery";
+import type { Scenario } from "./workload/scenario";
+import { runWorkload } from "./workload/run-workload";
 
 const VIRTUAL_TIMEOUT_MS = 86_400_000;
 
 async function runPhases(simulation: Simulation): Promise<void> {
-  await playStory(simulation);
+  await runWorkload(simulation);
   await recoverFromFaults(simulation);
   checkCleanup(simulation);
   await checkServerState(simulation);

@@ -2,7 +2,7 @@ import type { AppServices } from "@/lib/services/app-services";
 import type { ResponseModel } from "./checks/response-model";
 import type { SimulatedPhone } from "./phone/simulated-phone";
 import type { Runtime } from "./runtime/runtime";
-import type { Scenario } from "./story/scenario";
+import type { Scenario } from "./workload/scenario";
 
 /** Everything that belongs to one seed. */
 export interface Simulation extends Runtime, Scenario {

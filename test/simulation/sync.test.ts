@@ -6,7 +6,7 @@ import { EventTotals } from "./event-totals";
 import { formatEvent, type SimulationEvent } from "./runtime/event-log";
 import { FAULT_PROBABILITIES } from "./runtime/fault-injector";
 import { simulateSeed } from "./simulate-seed";
-import { createScenario } from "./story/scenario";
+import { createScenario } from "./workload/scenario";
 
 const DEFAULT_SEED_COUNT = 36;
 const LONG_RUN_SEED_COUNT = 200;

@@ -51,20 +51,20 @@ export async function switchAccount(simulation: Simulation, services: AppService
   await signIn(simulation, services, simulation.random.drawItem(otherMembers));
 }
 
-export async function sendAll({ log }: Simulation, services: AppServices): Promise<void> {
-  log.recordEvent("action", "sendAll");
+export async function requeueAllResponses({ log }: Simulation, services: AppServices): Promise<void> {
+  log.recordEvent("action", "requeueAllResponses");
   for (const accountId of await listVisibleAccountIds(services))
     await services.syncService.requeueResponses({ accountId });
 }
 
 /** The user does not wait for the page, so it can arrive during a later action. */
-export async function refreshSent(simulation: Simulation, services: AppServices): Promise<void> {
+export async function downloadSentPage(simulation: Simulation, services: AppServices): Promise<void> {
   const { phone, random, log, surveyIds } = simulation;
   const account = await services.authService.restoreSession();
   if (!account) return;
   const surveyId = random.drawItem([surveyIds.editable, surveyIds.uneditable]);
   if ((await services.surveyRepository.listSurveys(account.id, surveyId)).length === 0) return;
-  log.recordEvent("action", "refreshSent");
+  log.recordEvent("action", "downloadSentPage");
   void phone.runAction(async () => void (await services.sentResponseService.downloadPage(account, surveyId)));
 }
 

@@ -1,15 +1,15 @@
 import type { Simulation, UserAction } from "../simulation";
 import {
   clearDownloadedData,
-  refreshSent,
+  downloadSentPage,
   renewSignIn,
-  sendAll,
+  requeueAllResponses,
   signOut,
   switchAccount,
   toggleWifiOnly,
 } from "./account-actions";
 import { changeNetwork, drawClockJump, editAsAdmin, retireVersion } from "./external-events";
-import { resolveOneFailure } from "./failure-actions";
+import { resolveRandomFailure } from "./failure-actions";
 import { collectResponse, createEditAction, downloadSurveys } from "./form-actions";
 import { performAction } from "./perform-action";
 
@@ -22,9 +22,9 @@ const ACTION_WEIGHTS: [UserAction, number][] = [
   [createEditAction("draft"), 3],
   [createEditAction("failed"), 9],
   [createEditAction("sent"), 8],
-  [resolveOneFailure, 4],
-  [sendAll, 1],
-  [refreshSent, 2],
+  [resolveRandomFailure, 4],
+  [requeueAllResponses, 1],
+  [downloadSentPage, 2],
   [clearDownloadedData, 1],
   [toggleWifiOnly, 1],
   [renewSignIn, 6],
@@ -44,7 +44,7 @@ async function varyEnvironment(simulation: Simulation, signal: AbortSignal): Pro
 }
 
 /** The user and the admin act at random while faults occur. */
-export async function playStory(simulation: Simulation): Promise<void> {
+export async function runWorkload(simulation: Simulation): Promise<void> {
   const { scheduler, random, faults } = simulation;
   await performAction(simulation, renewSignIn);
   await performAction(simulation, downloadSurveys);

@@ -1,7 +1,7 @@
 import { checkAllDrafts, checkAutomaticSending, listUnsentResponses } from "../checks/phone-checks";
 import { checkOrigins } from "../checks/server-checks";
 import type { Simulation } from "../simulation";
-import { sendAll, signIn } from "./account-actions";
+import { requeueAllResponses, signIn } from "./account-actions";
 import { resolveAllFailures } from "./failure-actions";
 import { submitAllDrafts } from "./form-actions";
 import { performAction, restartApp } from "./perform-action";
@@ -10,7 +10,7 @@ import { performAction, restartApp } from "./perform-action";
 const IDLE_DURATION_MS = 3_600_000;
 
 /** A draft can get a 409, and resolving a 409 can make a draft. */
-const RECOVERY_ACTIONS = [sendAll, submitAllDrafts, resolveAllFailures, submitAllDrafts];
+const RECOVERY_ACTIONS = [requeueAllResponses, submitAllDrafts, resolveAllFailures, submitAllDrafts];
 
 async function sendRemainingWork(simulation: Simulation): Promise<void> {
   const { phone, scheduler } = simulation;

@@ -70,7 +70,7 @@ const copyToLatestVersion: FailureAction = async ({ model }, services, failed) =
   }));
 };
 
-/** What the Failed list offers besides Edit. The story gives no cause for `idUnusable`. */
+/** What the Failed list offers besides Edit. The workload gives no cause for `idUnusable`. */
 const ACTIONS_BY_CATEGORY: Record<FailureCategory, FailureAction[]> = {
   versionRetired: [copyToLatestVersion],
   revisionConflict: [keepServerResponse, overwriteServerResponse],
@@ -89,7 +89,7 @@ async function resolveFailure(
   await runAction(simulation, services, failed);
 }
 
-export async function resolveOneFailure(simulation: Simulation, services: AppServices): Promise<void> {
+export async function resolveRandomFailure(simulation: Simulation, services: AppServices): Promise<void> {
   const responses = await listVisibleResponses(services, "failed");
   if (responses.length > 0) await resolveFailure(simulation, services, simulation.random.drawItem(responses));
 }
