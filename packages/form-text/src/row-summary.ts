@@ -1,11 +1,8 @@
 import { listQuestionErrors, listRowQuestionPaths } from "@cairnfield/form-engine";
-import {
-  describeErrorWithLabel,
-  formatAnswer,
-  getQuestionLabel,
-  isErrorVisible,
-  type FormView,
-} from "./form-text.ts";
+import { formatAnswer } from "./answer-text.ts";
+import { describeErrorWithLabel, isErrorVisible } from "./error-text.ts";
+import type { FormView } from "./form-view.ts";
+import { getQuestionLabel } from "./question-text.ts";
 
 const MAX_SUMMARY_ANSWER_COUNT = 4;
 
