@@ -1,9 +1,10 @@
 export { parseCoordinate, splitCoordinatePair } from "./answers/parse-coordinates.ts";
 export type { CoordinateAxis } from "./answers/parse-coordinates.ts";
+export type { QuestionPath } from "./answers/question-path.ts";
 export { answersSchema, geopointSchema } from "./answers/schema.ts";
 export type { Answers, AnswerValue, Geopoint, RepeatRow } from "./answers/schema.ts";
 export { RESPONSE_TOO_LARGE_ERROR, VALIDATION_ERROR_CODES } from "./answers/validation-error.ts";
-export type { QuestionPath, ValidationError, ValidationErrorCode } from "./answers/validation-error.ts";
+export type { ValidationError, ValidationErrorCode } from "./answers/validation-error.ts";
 export { DEFINITION_ISSUE_CODES } from "./definition/issue.ts";
 export type { DefinitionIssue } from "./definition/issue.ts";
 export { findLanguageCode, isSameLanguage } from "./definition/language-codes.ts";

@@ -1,4 +1,5 @@
 import { DEFAULT_RANGE, type Question } from "../definition/schema.ts";
+import { NUMERIC_TEXT_PATTERN } from "../expressions/values.ts";
 import { MAX_TEXT_ANSWER_LENGTH } from "../limits.ts";
 import { parseDate, parseDatetime, parseTime } from "../utils/calendar.ts";
 import { convertDigitsToAscii, sanitizeText } from "../utils/unicode.ts";
@@ -13,7 +14,6 @@ export type ParsedAnswer =
 
 const MAX_NUMBER_TEXT_LENGTH = 400;
 const INTEGER_PATTERN = /^[+-]?\d+$/;
-const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)$/;
 const GROUPED_NUMBER_PATTERN = /^[+-]?\d+(?:\.\d+){2,}$/;
 
 export function isStringArray(value: unknown): value is string[] {
@@ -96,7 +96,7 @@ function parseNumber(value: unknown, type: "integer" | "decimal"): ParsedAnswer 
     .replace(/[,\u066B]/g, ".");
   if (GROUPED_NUMBER_PATTERN.test(text)) return { errorCode: "ambiguous_number" };
   // An integer takes no separator at all: "1,000" must not be stored as 1.
-  const pattern = type === "integer" ? INTEGER_PATTERN : DECIMAL_PATTERN;
+  const pattern = type === "integer" ? INTEGER_PATTERN : NUMERIC_TEXT_PATTERN;
   return pattern.test(text) ? parseNumber(Number(text), type) : { errorCode };
 }
 

@@ -1,10 +1,5 @@
 import type { LocalizedText } from "../definition/schema.ts";
-
-export interface QuestionPath {
-  name: string;
-  /** The UUID of the nearest enclosing repeat row. Absent outside a repeat. */
-  rowId?: string;
-}
+import type { QuestionPath } from "./question-path.ts";
 
 export const VALIDATION_ERROR_CODES = [
   "required",
@@ -35,7 +30,3 @@ export interface ValidationError {
 }
 
 export const RESPONSE_TOO_LARGE_ERROR: ValidationError = { path: { name: "" }, code: "response_too_large" };
-
-export function createQuestionPath(name: string, rowId: string | undefined): QuestionPath {
-  return rowId === undefined ? { name } : { name, rowId };
-}

@@ -4,8 +4,10 @@ import type { ChoiceList, Question, SurveyDefinition } from "./schema.ts";
 
 /** Checks the choice lists and the questions that use them. */
 export function listChoiceIssues({ questions, choiceLists }: SurveyDefinition): DefinitionIssue[] {
-  const listUsers = indexListUsers(questions);
-  const issues = choiceLists.flatMap((list) => listChoiceValueIssues(list, listUsers.get(list.id)));
+  const questionNamesByListId = indexQuestionNamesByListId(questions);
+  const issues = choiceLists.flatMap((list) =>
+    listChoiceValueIssues(list, questionNamesByListId.get(list.id)),
+  );
   const listsById = new Map(choiceLists.map((list) => [list.id, list]));
   // Expressions read a multiple choice as space-separated values.
   const listsWithWhitespace = new Set(
@@ -31,7 +33,7 @@ export function listChoiceIssues({ questions, choiceLists }: SurveyDefinition): 
 }
 
 /** The name of the first question that uses each choice list, by the list's id. */
-export function indexListUsers(questions: readonly Question[]): Map<string | undefined, string> {
+export function indexQuestionNamesByListId(questions: readonly Question[]): Map<string | undefined, string> {
   return new Map([...questions].reverse().map(({ choiceListId, name }) => [choiceListId, name]));
 }
 

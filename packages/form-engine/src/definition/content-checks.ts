@@ -1,5 +1,5 @@
 import { listDuplicates } from "../utils/collections.ts";
-import { indexListUsers, listChoiceIssues } from "./choice-checks.ts";
+import { indexQuestionNamesByListId, listChoiceIssues } from "./choice-checks.ts";
 import type { DefinitionIssue } from "./issue.ts";
 import { findNameIssue, listFieldIssues } from "./question-checks.ts";
 import type { LocalizedText, SurveyDefinition } from "./schema.ts";
@@ -75,9 +75,9 @@ function listTextIssues({ questions, choiceLists }: SurveyDefinition): Definitio
     for (const field of TEXT_FIELDS)
       checkTexts(question[field] ?? {}, { questionName: question.name, field });
   }
-  const listUsers = indexListUsers(questions);
+  const questionNamesByListId = indexQuestionNamesByListId(questions);
   for (const { id, items } of choiceLists) {
-    const questionName = listUsers.get(id);
+    const questionName = questionNamesByListId.get(id);
     for (const choice of items) checkTexts(choice.labels, { questionName, field: "choiceLists" });
   }
   return issues;

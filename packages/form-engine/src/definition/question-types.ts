@@ -4,6 +4,8 @@ export function isSelectType(type: QuestionType): boolean {
   return type === "select_one" || type === "select_multiple";
 }
 
+export const NUMERIC_TYPES: readonly QuestionType[] = ["integer", "decimal", "range"];
+
 export const ATTACHMENT_KINDS = ["photo", "audio", "signature"] as const;
 export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
 
@@ -21,10 +23,7 @@ export function isComputableType(type: QuestionType): boolean {
   return isValueType(type) && !isAttachmentType(type);
 }
 
-const INTERCHANGEABLE_TYPES: QuestionType[][] = [
-  ["integer", "decimal", "range"],
-  ["text", "barcode"],
-];
+const INTERCHANGEABLE_TYPES: (readonly QuestionType[])[] = [NUMERIC_TYPES, ["text", "barcode"]];
 
 /** Whether an answer to a question of one type can be an answer to a question of the other. */
 export function areTypesInterchangeable(first: QuestionType, second: QuestionType): boolean {

@@ -1,6 +1,6 @@
 import { groupItems } from "../utils/collections.ts";
 import { createQuestionIssue, type DefinitionIssue } from "./issue.ts";
-import { areTypesInterchangeable } from "./question-types.ts";
+import { areTypesInterchangeable, NUMERIC_TYPES } from "./question-types.ts";
 import type { QuestionType, SurveyDefinition } from "./schema.ts";
 
 /** A name and type that a published version used. `version` is the latest that did. */
@@ -11,15 +11,15 @@ export interface PublishedQuestion {
 }
 
 // A calculation gives a number or text, and a single choice is stored as text.
-const TEXT_TYPES: QuestionType[] = ["text", "barcode", "select_one", "calculate"];
-const NUMBER_TYPES: QuestionType[] = ["integer", "decimal", "range", "calculate"];
+const TEXT_COLUMN_TYPES: QuestionType[] = ["text", "barcode", "select_one", "calculate"];
+const NUMBER_COLUMN_TYPES: QuestionType[] = [...NUMERIC_TYPES, "calculate"];
 const ANSWERLESS_TYPES: QuestionType[] = ["note", "group"];
 
 function canShareColumn(first: QuestionType, second: QuestionType): boolean {
   return (
     areTypesInterchangeable(first, second) ||
     [first, second].some((type) => ANSWERLESS_TYPES.includes(type)) ||
-    [TEXT_TYPES, NUMBER_TYPES].some((types) => types.includes(first) && types.includes(second))
+    [TEXT_COLUMN_TYPES, NUMBER_COLUMN_TYPES].some((types) => types.includes(first) && types.includes(second))
   );
 }
 

@@ -3,16 +3,16 @@ import { ExpressionSyntaxError, Scanner } from "./scanner.ts";
 import type { BinaryOperator, ChainNode, ExpressionNode } from "./syntax-tree.ts";
 
 export const NAME_PATTERN_SOURCE = String.raw`[\p{L}_][\p{L}\p{M}\p{N}_.\-]*`;
+export const NUMBER_PATTERN_SOURCE = String.raw`(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?`;
+export const PATH_PATTERN_SOURCE = String.raw`(?:current\(\)|\.\.?)(?:/(?:\.\.?(?!\d)|${NAME_PATTERN_SOURCE}))*`;
+export const IDENTIFIER_PATTERN_SOURCE = `(?:[a-z]+:)?${NAME_PATTERN_SOURCE}`;
 
-const NUMBER_PATTERN = /(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?/y;
+const NUMBER_PATTERN = new RegExp(NUMBER_PATTERN_SOURCE, "y");
 // A spreadsheet's autocorrect turns typed quotes into typographic ones.
 const STRING_PATTERN = /'[^']*'|"[^"]*"|[‘’][^‘’']*[‘’']|[“”][^“”"]*[“”"]/y;
 const REFERENCE_PATTERN = /\$\{[^{}]+\}/y;
-const PATH_PATTERN = new RegExp(
-  String.raw`(?:current\(\)|\.\.?)(?:/(?:\.\.?(?!\d)|${NAME_PATTERN_SOURCE}))*`,
-  "uy",
-);
-const IDENTIFIER_PATTERN = new RegExp(`(?:[a-z]+:)?${NAME_PATTERN_SOURCE}`, "uy");
+const PATH_PATTERN = new RegExp(PATH_PATTERN_SOURCE, "uy");
+const IDENTIFIER_PATTERN = new RegExp(IDENTIFIER_PATTERN_SOURCE, "uy");
 const OPERATOR_PATTERN = /[<>=]=?|!=|[-+*/]|(?:or|and|div|mod)(?![A-Za-z_])/y;
 
 /** XPath passes `.` to these functions when they are called with no argument. */

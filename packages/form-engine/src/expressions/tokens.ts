@@ -1,4 +1,4 @@
-import { NAME_PATTERN_SOURCE } from "./parser.ts";
+import { IDENTIFIER_PATTERN_SOURCE, NUMBER_PATTERN_SOURCE, PATH_PATTERN_SOURCE } from "./parser.ts";
 
 const TOKEN_KINDS = ["string", "reference", "number", "path", "keyword", "name", "symbol"] as const;
 
@@ -12,10 +12,10 @@ export interface Token {
 const PATTERNS_BY_KIND: Record<Token["kind"], string> = {
   string: `'[^']*'?|"[^"]*"?|[‘’][^‘’']*[‘’']?|[“”][^“”"]*[“”"]?`,
   reference: String.raw`\$\{(?:[^{}$]*\}|[\p{L}\p{M}\p{N}_.\-]*)`,
-  number: String.raw`(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?`,
-  path: String.raw`(?:current\(\)|\.\.?)(?:/(?:\.\.?(?!\d)|${NAME_PATTERN_SOURCE}))*`,
+  number: NUMBER_PATTERN_SOURCE,
+  path: PATH_PATTERN_SOURCE,
   keyword: String.raw`(?:or|and|not|div|mod)(?![\p{L}\p{N}_-])`,
-  name: `(?:[a-z]+:)?${NAME_PATTERN_SOURCE}`,
+  name: IDENTIFIER_PATTERN_SOURCE,
   symbol: String.raw`[<>=!]=|\S`,
 };
 

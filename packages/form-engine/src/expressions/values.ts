@@ -8,7 +8,7 @@ export type Value = Scalar | readonly Scalar[];
 
 const SIGNIFICANT_DIGIT_COUNT = 15;
 const MIN_ROUNDED_INTEGER = 10 ** SIGNIFICANT_DIGIT_COUNT;
-const NUMERIC_TEXT_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)$/;
+export const NUMERIC_TEXT_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)$/;
 
 export function toScalar(value: Value): Scalar {
   return typeof value === "object" ? (value[0] ?? "") : value;

@@ -1,4 +1,4 @@
-import { createQuestionPath, type QuestionPath } from "../answers/validation-error.ts";
+import { createQuestionPath, type QuestionPath } from "../answers/question-path.ts";
 import type { CompiledQuestion } from "../survey/compiled-survey.ts";
 import { getOwnValue } from "../utils/collections.ts";
 import type { ReadBudget } from "./read-budget.ts";

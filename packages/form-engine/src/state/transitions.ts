@@ -1,7 +1,7 @@
 import { areAnswersEqual } from "../answers/conversion.ts";
 import { sanitizeInput } from "../answers/parse-answer.ts";
 import type { Answers, AnswerValue } from "../answers/schema.ts";
-import type { QuestionPath } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
 import { isValueType } from "../definition/question-types.ts";
 import {
   EXPRESSION_FIELDS,

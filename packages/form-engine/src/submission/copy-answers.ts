@@ -26,7 +26,7 @@ export function copyCompatibleAnswers(
 ): CopiedAnswers {
   let isComplete = true;
 
-  function keepIfValid(question: CompiledQuestion, value: AnswerValue): boolean {
+  function checkAnswer(question: CompiledQuestion, value: AnswerValue): boolean {
     const isValid =
       isSelectType(question.definition.type) && typeof value === "string"
         ? findChoice(target, question.name, value) !== undefined
@@ -50,8 +50,8 @@ export function copyCompatibleAnswers(
       } else if (isRepeatRowArray(value)) {
         answers[name] = value.map((row) => ({ id: row.id, answers: copyScope(row.answers, name) }));
       } else if (isStringArray(value)) {
-        answers[name] = value.filter((choiceValue) => keepIfValid(question, choiceValue));
-      } else if (keepIfValid(question, value)) {
+        answers[name] = value.filter((choiceValue) => checkAnswer(question, choiceValue));
+      } else if (checkAnswer(question, value)) {
         answers[name] = value;
       }
     }

@@ -1,13 +1,13 @@
 import { parseAnswer } from "../answers/parse-answer.ts";
+import { createQuestionPath } from "../answers/question-path.ts";
 import { isRepeatRowArray } from "../answers/repeat-row.ts";
 import type { Answers } from "../answers/schema.ts";
 import {
-  createQuestionPath,
   RESPONSE_TOO_LARGE_ERROR,
   type ValidationError,
   type ValidationErrorCode,
 } from "../answers/validation-error.ts";
-import { isValueType } from "../definition/question-types.ts";
+import { isValueType, NUMERIC_TYPES } from "../definition/question-types.ts";
 import type { Question } from "../definition/schema.ts";
 import { MAX_QUESTION_INSTANCE_COUNT, MAX_REPEAT_ROW_COUNT, MAX_REPORTED_ERROR_COUNT } from "../limits.ts";
 import { getScopeSize } from "../state/scopes.ts";
@@ -57,6 +57,6 @@ export function listShapeErrors(survey: CompiledSurvey, rootAnswers: Answers): V
 /** A draft may hold a number as typed text, but a submission may not. */
 function hasSubmissionType(question: Question, value: unknown): boolean {
   const { type } = question;
-  if (type === "integer" || type === "decimal" || type === "range") return typeof value === "number";
+  if (NUMERIC_TYPES.includes(type)) return typeof value === "number";
   return isValueType(type) && parseAnswer(question, value).errorCode !== "invalid_type";
 }

@@ -1,4 +1,4 @@
-import type { QuestionPath } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
 import type { Choice, Question, SurveyDefinition } from "../definition/schema.ts";
 import type { ExpressionNode } from "../expressions/syntax-tree.ts";
 import type { ColumnIndex } from "../utils/column-index.ts";

@@ -1,8 +1,8 @@
+import { NUMERIC_TYPES } from "../definition/question-types.ts";
 import { NUMBER_FUNCTIONS } from "../expressions/functions/number-functions.ts";
 import type { BinaryOperator, CallNode, ExpressionNode } from "../expressions/syntax-tree.ts";
 import type { CompiledSurvey } from "./compiled-survey.ts";
 
-const NUMERIC_QUESTION_TYPES = ["integer", "decimal", "range"];
 const ARITHMETIC_OPERATORS: (BinaryOperator | undefined)[] = ["+", "-", "*", "div", "mod"];
 const NUMERIC_FUNCTION_NAMES = [
   ...Object.keys(NUMBER_FUNCTIONS),
@@ -43,7 +43,7 @@ export function listNumericQuestionNames(survey: CompiledSurvey): Set<string> {
       definition.type === "calculate" &&
       sources.length > 0 &&
       sources.every(({ root }) => isNumericNode(root, numericNames));
-    if (isNumericCalculation || NUMERIC_QUESTION_TYPES.includes(definition.type)) numericNames.add(name);
+    if (isNumericCalculation || NUMERIC_TYPES.includes(definition.type)) numericNames.add(name);
   }
   return numericNames;
 }

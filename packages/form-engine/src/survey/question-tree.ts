@@ -1,4 +1,4 @@
-import { createQuestionPath } from "../answers/validation-error.ts";
+import { createQuestionPath } from "../answers/question-path.ts";
 import { createQuestionIssue, type DefinitionIssue } from "../definition/issue.ts";
 import { hasAppearance } from "../definition/question-types.ts";
 import type { Question } from "../definition/schema.ts";

@@ -1,4 +1,4 @@
-import type { QuestionPath } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
 import type { Choice } from "../definition/schema.ts";
 import { listChoiceCandidates } from "../state/choice-candidates.ts";
 import { FormEnvironment, isChoiceAvailable, type QuestionSite } from "../state/form-environment.ts";

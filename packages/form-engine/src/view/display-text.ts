@@ -1,4 +1,4 @@
-import type { QuestionPath } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
 import { getLocalizedText } from "../definition/localized-text.ts";
 import { isSelectType } from "../definition/question-types.ts";
 import type { LocalizedText } from "../definition/schema.ts";

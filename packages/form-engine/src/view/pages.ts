@@ -1,4 +1,4 @@
-import type { QuestionPath } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
 import type { Question } from "../definition/schema.ts";
 import { getInstance, getPath, getScope, ROOT_SCOPE_ID } from "../state/scopes.ts";
 import type { CacheKey, FormState, Scope } from "../state/types.ts";

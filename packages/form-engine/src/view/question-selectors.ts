@@ -1,4 +1,5 @@
-import type { QuestionPath, ValidationError } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
+import type { ValidationError } from "../answers/validation-error.ts";
 import { NO_ROW_IDS, resolvePath } from "../state/scopes.ts";
 import type { FormState, QuestionState } from "../state/types.ts";
 import type { CompiledSurvey } from "../survey/compiled-survey.ts";

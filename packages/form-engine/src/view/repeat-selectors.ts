@@ -1,4 +1,4 @@
-import type { QuestionPath } from "../answers/validation-error.ts";
+import type { QuestionPath } from "../answers/question-path.ts";
 import { MAX_QUESTION_INSTANCE_COUNT, MAX_REPEAT_ROW_COUNT } from "../limits.ts";
 import { getInstance, getPath, getScopeSize, NO_ROW_IDS, resolvePath } from "../state/scopes.ts";
 import type { FormState } from "../state/types.ts";
