@@ -27,14 +27,6 @@ describe("submitting", () => {
     expect(await screen.findByText("Response sent")).toBeOnTheScreen();
   });
 
-  test("a form with no visible question has no Submit button", async () => {
-    await renderNewResponse({
-      questions: [{ name: "site", type: "text", relevant: "1 = 2", labels: { en: "Site" } }],
-    });
-
-    expect(screen.queryByRole("button", { name: "Submit" })).not.toBeOnTheScreen();
-  });
-
   test("confirms that an offline response is saved", async () => {
     const { network } = await renderNewResponse();
     await runAndSettle(() => network.setStatus("offline"));
@@ -144,6 +136,25 @@ describe("saving", () => {
     await pressButton(buttonName);
 
     expect(await listResponses()).toHaveLength(expectedCount);
+  });
+});
+
+describe("a form with no visible question", () => {
+  const survey = { questions: [{ name: "site", type: "text", relevant: "1 = 2", labels: { en: "Site" } }] };
+
+  test("has no Submit button", async () => {
+    await renderNewResponse(survey);
+
+    expect(screen.queryByRole("button", { name: "Submit" })).not.toBeOnTheScreen();
+  });
+
+  test("has no Go to question in its menu", async () => {
+    await renderNewResponse(survey);
+
+    await pressButton("More options");
+
+    expect(screen.getByRole("button", { name: "Discard" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Go to question" })).not.toBeOnTheScreen();
   });
 });
 

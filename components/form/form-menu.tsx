@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
+import { useFormPages } from "@/hooks/use-form-pages";
 
 const MENU_ITEMS = [
   { action: "saveDraft", icon: "save-outline", tone: "primary" },
@@ -16,15 +17,17 @@ interface FormMenuProps {
 
 export function FormMenu({ handlers }: FormMenuProps): ReactNode {
   const { t } = useTranslation();
+  const { pages } = useFormPages();
+  const items = MENU_ITEMS.filter(({ action }) => action !== "goToQuestion" || pages.length > 0);
   return (
     <View>
-      {MENU_ITEMS.map(({ action, icon, tone }, index) => (
+      {items.map(({ action, icon, tone }, index) => (
         <ListRow
           key={action}
           title={t(`form.actions.${action}`)}
           leading={<IconTile icon={icon} tone={tone} size={36} isRound />}
           isFirst={index === 0}
-          isLast={index === MENU_ITEMS.length - 1}
+          isLast={index === items.length - 1}
           onPress={handlers[action]}
         />
       ))}
