@@ -168,7 +168,7 @@ test("acceptance 8: a public response is sent without an account and is not unde
   await app.signIn(member);
   await app.openSurvey("Site visit");
   await page.getByRole("button", { name: "Sent, 0" }).click();
-  await expect(app.getText("Nothing sent yet")).toBeVisible();
+  await expect(app.getText("No sent responses on this device")).toBeVisible();
 });
 
 test("acceptance 9: switching to Spanish translates labels and falls back to English", async ({

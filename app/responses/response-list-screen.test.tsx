@@ -29,7 +29,7 @@ async function renderOfflineOutbox() {
 test.each([
   ["Drafts", "No drafts"],
   ["Outbox", "Nothing waiting to send"],
-  ["Sent", "Nothing sent yet"],
+  ["Sent", "No sent responses on this device"],
   ["Failed", "No failed responses"],
 ])("shows the empty state of %s", async (tabName, expectedTitle) => {
   await renderApp((await createServiceFixture()).device);
