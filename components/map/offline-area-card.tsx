@@ -53,7 +53,8 @@ export function OfflineAreaCard({ area, onShow, onWrite }: OfflineAreaCardProps)
   const percentage = t("units.percent", {
     value: Math.floor((100 * savedTileCount) / Math.max(tileCount, 1)),
   });
-  const summary = `${t(`offline.status.${status}`)} · ${isSaved ? formatByteCount(t, area.sizeBytes) : percentage}`;
+  const statusText = t(`offline.status.${status}`);
+  const summary = isSaved ? `${statusText} · ${formatByteCount(t, area.sizeBytes)}` : statusText;
 
   return (
     <Panel style={styles.card}>
@@ -88,6 +89,9 @@ export function OfflineAreaCard({ area, onShow, onWrite }: OfflineAreaCardProps)
       {!isSaved && (
         <Row style={styles.progress}>
           <ProgressBar label={name} value={savedTileCount} maxValue={tileCount} tone="info" />
+          <Text variant="captionStrong" isMuted>
+            {percentage}
+          </Text>
         </Row>
       )}
       {status === "failed" && failure && (

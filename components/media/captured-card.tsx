@@ -41,7 +41,7 @@ export function CapturedCard({
   return (
     <Panel style={styles.card}>
       {children}
-      <Row gap="sm" justify="flex-end" isWrapping style={[styles.footer, { borderColor: colors.border }]}>
+      <Row gap="sm" isWrapping style={[styles.footer, { borderColor: colors.border }]}>
         <View accessible style={styles.status}>
           <Row gap="xs">
             <Icon name="checkmark-circle" size={18} color={statusColor} />
@@ -81,7 +81,8 @@ export function CapturedCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   footer: { padding: spacing.sm, borderTopWidth: 1 },
-  status: { flexGrow: 1, maxWidth: "100%", paddingStart: spacing.sm },
-  actions: { maxWidth: "100%" },
-  replaceButton: { flexShrink: 1, paddingHorizontal: spacing.md },
+  // On one line the status takes the spare width. After a wrap the actions fill their own line.
+  status: { flexGrow: 1000, maxWidth: "100%", paddingStart: spacing.sm },
+  actions: { flexGrow: 1, maxWidth: "100%" },
+  replaceButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Icon } from "@/components/ui/icon";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useTimestampFormatter } from "@/hooks/use-timestamp-formatter";
@@ -15,17 +17,25 @@ interface ResponseHeadingProps {
   hasChevron?: boolean;
 }
 
+/** The icon separates a detail from the one before it. Unlike a dot, it also reads well at a line break. */
+function HeadingDetail({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  const colors = useColors();
+  return (
+    <Row style={styles.detail}>
+      <Icon name={icon} size={15} color={colors.secondaryText} />
+      <Text variant="secondary" isMuted>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 export function ResponseHeading({ response, surveyTitle, hasChevron }: ResponseHeadingProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const formatTimestamp = useTimestampFormatter();
   const { updatedAt, attachmentCount, thumbnailFileName, author } = response;
-  const details = [
-    formatTimestamp(updatedAt),
-    author && (author.displayName ?? t("responses.anonymousAuthor")),
-    attachmentCount > 0 && t("responses.attachmentCount", { count: attachmentCount }),
-  ];
 
   return (
     <Row>
@@ -35,11 +45,27 @@ export function ResponseHeading({ response, surveyTitle, hasChevron }: ResponseH
           {response.title ?? t("responses.untitled")}
         </Text>
         {surveyTitle !== undefined && <Text variant="secondary">{surveyTitle}</Text>}
-        <Text variant="secondary" isMuted>
-          {details.filter(Boolean).join(" · ")}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="secondary" isMuted>
+            {formatTimestamp(updatedAt)}
+          </Text>
+          {author && (
+            <HeadingDetail
+              icon="person-outline"
+              text={author.displayName ?? t("responses.anonymousAuthor")}
+            />
+          )}
+          {attachmentCount > 0 && (
+            <HeadingDetail icon="attach" text={t("responses.attachmentCount", { count: attachmentCount })} />
+          )}
+        </View>
       </RowContent>
       {hasChevron && <Icon name="chevron-forward" color={colors.secondaryText} />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  detail: { gap: 2, maxWidth: "100%" },
+});

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useSurveyDownload } from "@/hooks/use-survey-download";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
@@ -28,7 +29,7 @@ export function SurveyVersionLine({ survey, variant }: SurveyVersionLineProps): 
   const { icon, tone } = DOWNLOAD_APPEARANCE[downloadStatus];
 
   return (
-    <Row gap="sm" isWrapping style={styles.line}>
+    <View style={styles.line}>
       <Text variant={variant} isMuted>
         {t("surveys.version", { version: survey.downloadedVersion ?? survey.latestVersion })}
       </Text>
@@ -38,11 +39,11 @@ export function SurveyVersionLine({ survey, variant }: SurveyVersionLineProps): 
           {t(`surveys.${downloadStatus}`)}
         </Text>
       </Row>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   downloadStatus: { maxWidth: "100%" },
 });

@@ -123,7 +123,7 @@ test("Offline areas", async ({ app, page, openSurveyHome, captureScreen }) => {
   let requestCount = 0;
   await page.route("**/tiles/**", (route) => (++requestCount <= 60 ? route.fallback() : undefined));
   await app.pressButton(new RegExp(`^${t("offline.downloadThisArea")}`));
-  await app.getText(new RegExp(`^${t("offline.status.downloading")} · [1-9]`)).waitFor();
+  await app.getText(/^[1-9]\d?\s?%$/).waitFor();
   await captureScreen("offline-areas-downloading");
   await app.pressButton(`${t("common.delete")}: Millmead Park`);
   await captureScreen("offline-areas-delete");
