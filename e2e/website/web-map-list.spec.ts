@@ -36,3 +36,26 @@ test("names the surveys that lose a map before deleting it", async ({ site, admi
   await site.pressDialogButton("Delete map");
   await expect.poll(() => admin.listWebMaps()).toEqual([]);
 });
+
+test("keeps a new map's title after a click beside its dialog", async ({ site, admin }) => {
+  await site.openPage("/web-maps");
+  await site.pressButton("New web map");
+  await site.fillField("Title", "Highways");
+  await site.page.mouse.click(1, 1);
+  await site.pressDialogButton("Create map");
+
+  await expect(site.page.getByRole("heading", { name: "Highways" })).toBeVisible();
+  expect(await getStoredMap(admin)).toMatchObject({ title: "Highways" });
+});
+
+test("links a survey that uses a map to the tab where its map is chosen", async ({
+  site,
+  admin,
+  webMapId,
+}) => {
+  await admin.updateSurvey(await admin.publishSurvey(PARK_FEEDBACK, {}), { webMapId });
+  await site.openPage("/web-maps");
+  await site.page.getByRole("table").getByRole("link", { name: "Park feedback" }).click();
+
+  await expect(site.page.getByRole("link", { name: "Edit this map" })).toBeVisible();
+});

@@ -1,7 +1,8 @@
 // The engine's internals that the survey designer and the XLSForm converter need to read and write expressions.
 export { parseAnswer } from "./answers/parse-answer.ts";
-export { isComputableType, isSelectType } from "./definition/question-types.ts";
+export { isComputableType, isSelectType, NUMERIC_TYPES } from "./definition/question-types.ts";
 export type { DataTable } from "./definition/schema.ts";
+export { parseTextTemplate } from "./definition/text-template.ts";
 export { formatReference, quoteText, readLiteral } from "./expressions/formatting.ts";
 export { findFunction } from "./expressions/functions/registry.ts";
 export { NAME_PATTERN_SOURCE, parseExpression } from "./expressions/parser.ts";

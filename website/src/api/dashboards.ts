@@ -1,7 +1,7 @@
 import { client, readReply, type Schemas } from "./client";
 import type { ResponseFilter } from "./datasets";
 import type { ApiQuery } from "./query-options";
-import { getTimeZone } from "./surveys";
+import { getTimeZone } from "./time-zone";
 
 export type ResponseTotals = Schemas["ResponseTotals"];
 export type QuestionSummary = Schemas["QuestionSummary"];

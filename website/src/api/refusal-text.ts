@@ -10,11 +10,15 @@ export function findRefusal(error: unknown): Refusal | undefined {
   return error instanceof ApiError ? error.problem?.refusal : undefined;
 }
 
+export function findProblemDetail(error: unknown): string | undefined {
+  return error instanceof ApiError ? error.problem?.detail : undefined;
+}
+
 /** `text` may quote the pattern's groups as `$1`, `$2` and so on. */
 export type DetailRule = [pattern: RegExp, text: string];
 
 function matchProblemDetail(error: unknown, rules: DetailRule[]): string | undefined {
-  const detail = error instanceof ApiError ? error.problem?.detail : undefined;
+  const detail = findProblemDetail(error);
   if (detail === undefined) return undefined;
   for (const [pattern, text] of rules) {
     const matchedText = pattern.exec(detail)?.[0];
@@ -25,7 +29,7 @@ function matchProblemDetail(error: unknown, rules: DetailRule[]): string | undef
 
 /** A cause that no rule covers is quoted from the server, which names the row or feature. */
 export function describeFileError(error: unknown, rules: DetailRule[] = []): string {
-  const detail = error instanceof ApiError ? error.problem?.detail : undefined;
+  const detail = findProblemDetail(error);
   return (
     matchProblemDetail(error, [
       ...rules,

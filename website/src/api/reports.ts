@@ -1,6 +1,6 @@
 import { buildFileBody, client, readFileReply, readReply, type Schemas } from "./client";
 import type { ApiQuery } from "./query-options";
-import { getTimeZone } from "./surveys";
+import { getTimeZone } from "./time-zone";
 
 export type ReportTemplate = Schemas["ReportTemplate"];
 export type TemplateKind = Schemas["ReportTemplateKind"];

@@ -1,11 +1,8 @@
 import { client, readReply, type Schemas } from "./client";
 import type { ApiQuery } from "./query-options";
+import { getTimeZone } from "./time-zone";
 
 export type SurveyOverview = Schemas["SurveyOverview"];
-
-export function getTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 /** Includes the deleted surveys that can still be restored. */
 export const surveyListQuery: ApiQuery<SurveyOverview[]> = {

@@ -14,10 +14,12 @@ interface NoticeProps {
   tone: Tone;
   title?: string;
   action?: ReactNode;
+  /** Stays in the top corner, whereas `action` wraps below the text. */
+  closeButton?: ReactNode;
   children?: ReactNode;
 }
 
-export function Notice({ tone, title, action, children }: NoticeProps): ReactNode {
+export function Notice({ tone, title, action, closeButton, children }: NoticeProps): ReactNode {
   const Icon = ICONS_BY_TONE[tone] ?? IoInformationCircle;
   const color = `var(--cf-${tone})`;
   return (
@@ -30,7 +32,7 @@ export function Notice({ tone, title, action, children }: NoticeProps): ReactNod
     >
       <Group gap="xs" align="flex-start" wrap="nowrap" flex="1 1 12rem" miw={0}>
         <Icon size={20} color={color} aria-hidden style={{ flex: "none" }} />
-        <Text component="div" size="sm" miw={0}>
+        <Text component="div" size="sm" flex={1} miw={0}>
           {title !== undefined && (
             <Text inherit fw={600} c={color}>
               {title}
@@ -38,6 +40,7 @@ export function Notice({ tone, title, action, children }: NoticeProps): ReactNod
           )}
           {children}
         </Text>
+        {closeButton}
       </Group>
       {action}
     </Group>

@@ -5,7 +5,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoDocumentTextOutline } from "react-icons/io5";
 import { replaceAddresses } from "~/api/addresses";
-import { DialogActions } from "~/components/dialog-actions";
+import { DialogForm, openDialog } from "~/components/form-dialog";
 import { ProjectionSelect } from "~/components/map/projection-select";
 import { findFileSizeError } from "~/api/refusal-text";
 import { Notice } from "~/components/notice";
@@ -65,49 +65,50 @@ function AddressUploadForm({ storedCount }: { storedCount: number }): ReactNode 
   }
 
   return (
-    <form onSubmit={form.onSubmit(submitFile)}>
-      <Stack>
-        <ColumnGuide />
-        <FileInput
-          label="CSV file"
-          description="UTF-8, up to 25 MB"
-          placeholder="Choose a file"
-          accept=".csv,.tsv,.txt,text/csv"
-          leftSection={<IoDocumentTextOutline size={16} aria-hidden />}
-          errorProps={{ role: "alert" }}
-          fileInputProps={{ onClick: (event) => (event.currentTarget.value = "") }}
-          {...form.getInputProps("file")}
+    <DialogForm
+      submitLabel="Upload"
+      isPending={upload.isPending}
+      errorText={null}
+      onSubmit={form.onSubmit(submitFile)}
+    >
+      <ColumnGuide />
+      <FileInput
+        label="CSV file"
+        description="UTF-8, up to 25 MB"
+        placeholder="Choose a file"
+        accept=".csv,.tsv,.txt,text/csv"
+        leftSection={<IoDocumentTextOutline size={16} aria-hidden />}
+        errorProps={{ role: "alert" }}
+        fileInputProps={{ onClick: (event) => (event.currentTarget.value = "") }}
+        {...form.getInputProps("file")}
+      />
+      <Radio.Group label="Positions are given as" {...form.getInputProps("coordinateType")}>
+        <Stack gap="xs" mt={4}>
+          <Radio value="degrees" label="Latitude and longitude" />
+          <Radio value="projected" label="x and y in a projection" />
+        </Stack>
+      </Radio.Group>
+      {form.values.coordinateType === "projected" && (
+        <ProjectionSelect
+          label="Projection"
+          value={form.values.wkid}
+          error={form.errors.wkid}
+          onChange={(wkid) => form.setFieldValue("wkid", wkid)}
         />
-        <Radio.Group label="Positions are given as" {...form.getInputProps("coordinateType")}>
-          <Stack gap="xs" mt={4}>
-            <Radio value="degrees" label="Latitude and longitude" />
-            <Radio value="projected" label="x and y in a projection" />
-          </Stack>
-        </Radio.Group>
-        {form.values.coordinateType === "projected" && (
-          <ProjectionSelect
-            label="Projection"
-            value={form.values.wkid}
-            error={form.errors.wkid}
-            onChange={(wkid) => form.setFieldValue("wkid", wkid)}
-          />
-        )}
-        {storedCount > 0 && (
-          <Notice tone="info">
-            This replaces your {formatCount(storedCount, "address", "addresses")}. If the file is refused, the
-            list stays as it is.
-          </Notice>
-        )}
-        <DialogActions submitLabel="Upload" isPending={upload.isPending} onCancel={modals.closeAll} />
-      </Stack>
-    </form>
+      )}
+      {storedCount > 0 && (
+        <Notice tone="info">
+          This replaces your {formatCount(storedCount, "address", "addresses")}. If the file is refused, the
+          list stays as it is.
+        </Notice>
+      )}
+    </DialogForm>
   );
 }
 
 export function openAddressUploadDialog(storedCount: number): void {
-  modals.open({
-    title: storedCount > 0 ? "Replace the address list" : "Upload an address list",
-    size: 520,
-    children: <AddressUploadForm storedCount={storedCount} />,
-  });
+  openDialog(
+    storedCount > 0 ? "Replace the address list" : "Upload an address list",
+    <AddressUploadForm storedCount={storedCount} />,
+  );
 }

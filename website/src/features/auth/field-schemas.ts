@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { MAX_NAME_LENGTH } from "~/api/limits";
 
 // The server's limits, which its OpenAPI file states.
-const MAX_NAME_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;

@@ -18,7 +18,7 @@ import {
 import { createQuestionOption, findQuestionOptions } from "~/features/designer-logic/search-options";
 import { SearchSelect } from "~/features/designer-logic/search-select";
 import { formatCount } from "~/text/quantities";
-import { countOrphans, createLink, setCascade, type CascadeLink } from "./cascades";
+import { countOrphanedChoices, createLink, setCascade, type CascadeLink } from "./cascades";
 import { setQuestionField } from "./choice-lists";
 
 const TITLE = "Filter by the answer to";
@@ -120,7 +120,7 @@ function CascadeRow({ definition, question, link, filterNumber, onChange }: Casc
     [choices, column],
   );
   const orphanCount = useMemo(
-    () => (column === undefined ? 0 : countOrphans(choices, column, parentChoices)),
+    () => (column === undefined ? 0 : countOrphanedChoices(choices, column, parentChoices)),
     [choices, column, parentChoices],
   );
 

@@ -6,8 +6,8 @@ import {
   listNamedNodes,
   type ExpressionNode,
 } from "@cairnfield/form-engine/authoring";
-import { mapItems } from "~/features/designer-logic/expression-fields";
 import { findQuestionByName, getChoices, listChoiceColumns } from "~/features/designer-logic/question-lookup";
+import { mapItems } from "~/features/designer-logic/structural-sharing";
 import { isSourceOfTree, parseTree, splitOperands } from "~/features/designer-logic/syntax-trees";
 import { setChoices, setQuestionField } from "./choice-lists";
 import { deriveColumnName } from "./choice-values";
@@ -103,7 +103,7 @@ export function setCascade(
 }
 
 /** The choices that no answer to the parent would offer. */
-export function countOrphans(
+export function countOrphanedChoices(
   choices: readonly Choice[],
   column: string,
   parentChoices: readonly Choice[],

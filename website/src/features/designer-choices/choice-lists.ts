@@ -1,6 +1,6 @@
 import type { Choice, Question, SurveyDefinition } from "@cairnfield/form-engine";
 import { v4 as createUuid } from "uuid";
-import { mapItems, setField } from "~/features/designer-logic/expression-fields";
+import { mapItems, setField } from "~/features/designer-logic/structural-sharing";
 
 /** Removes the key when `value` is undefined. */
 export function setQuestionField(

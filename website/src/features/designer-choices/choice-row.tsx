@@ -112,7 +112,11 @@ export function ChoiceRow(props: ChoiceRowProps): ReactNode {
           if (key === "Enter") commitValue();
         }}
       />
-      <ActionIcon size={28} aria-label={`Delete choice ${index + 1}`} onClick={() => actions.remove(index)}>
+      <ActionIcon
+        size={28}
+        aria-label={`Delete choice ${index + 1}`}
+        onClick={() => actions.removeChoice(index)}
+      >
         <IoClose size={18} />
       </ActionIcon>
     </div>

@@ -61,7 +61,7 @@ export function ChoiceTable({
 
   function moveChoice(fromIndex: number, toIndex: number): void {
     if (toIndex === fromIndex || toIndex < 0 || toIndex >= choices.length) return;
-    actions.move(fromIndex, toIndex);
+    actions.moveChoice(fromIndex, toIndex);
     focusControl(toIndex, "button");
   }
 
@@ -141,7 +141,7 @@ export function ChoiceTable({
             : `Type a choice in ${getEnglishLanguageName(definition.defaultLang)}`
         }
         onAdd={(label) => {
-          flushSync(() => actions.append(label));
+          flushSync(() => actions.appendChoice(label));
           virtualizer.scrollToIndex(choices.length);
         }}
         onPasteLines={onPasteLines}

@@ -21,12 +21,12 @@ import { formatNames, listValueReaders } from "./value-references";
 export interface ChoiceActions {
   /** What the last action refused, or what the admin should know about it. */
   message: { tone: "error" | "warning"; text: string } | undefined;
-  append: (label: string) => void;
+  appendChoice: (label: string) => void;
   setLabel: (index: number, language: string, label: string) => void;
   setValue: (index: number, value: string) => void;
   setCell: (index: number, column: string, value: string) => void;
-  move: (fromIndex: number, toIndex: number) => void;
-  remove: (index: number) => void;
+  moveChoice: (fromIndex: number, toIndex: number) => void;
+  removeChoice: (index: number) => void;
 }
 
 function describeValueChange(scope: ChoiceScope, edited: SurveyDefinition, oldValue: string): string {
@@ -56,7 +56,7 @@ export function useChoiceActions(
 
   return {
     message,
-    append: (label) => {
+    appendChoice: (label) => {
       if (countSurveyChoices(definition) >= MAX_CHOICE_COUNT) {
         setMessage({ tone: "error", text: CHOICE_LIMIT_MESSAGE });
         return;
@@ -86,9 +86,9 @@ export function useChoiceActions(
           setChoices(definition, question, choices.with(index, setChoiceCell(choice, column, value))),
         );
     },
-    move: (fromIndex, toIndex) =>
+    moveChoice: (fromIndex, toIndex) =>
       applyEdit(setChoices(definition, question, arrayMove(choices, fromIndex, toIndex))),
-    remove: (index) => {
+    removeChoice: (index) => {
       const choice = choices[index];
       const nextChoices = choices.toSpliced(index, 1);
       const readers = listBrokenReaders(scope, nextChoices);

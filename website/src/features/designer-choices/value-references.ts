@@ -7,9 +7,10 @@ import {
   replaceTokens,
   type Token,
 } from "@cairnfield/form-engine/authoring";
-import { listExpressions, mapExpressions, mapItems } from "~/features/designer-logic/expression-fields";
+import { listExpressions, mapExpressions } from "~/features/designer-logic/expression-fields";
 import type { ExpressionSite } from "~/features/designer-logic/expression-fields";
 import { getChoices, getQuestionLabel } from "~/features/designer-logic/question-lookup";
+import { mapItems } from "~/features/designer-logic/structural-sharing";
 import { parseCascade, setChoiceCell } from "./cascades";
 import { listQuestionsWithSameList, setChoices } from "./choice-lists";
 

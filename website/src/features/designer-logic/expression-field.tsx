@@ -90,8 +90,8 @@ export function ExpressionField({
           </span>
         )}
       </div>
-      <Group gap="xs" align="flex-start" wrap="nowrap">
-        <Stack id={messagesId} gap={4} flex={1} miw={0} pt={6}>
+      <Group gap="0 10px" align="flex-start" justify="flex-end">
+        <Stack id={messagesId} gap={4} flex="1 1 12rem" miw={0} pt={6}>
           <IssueMessages definition={definition} issues={fieldIssues} />
           {description && !isInvalid && (
             <Text size="xs" c="dimmed">

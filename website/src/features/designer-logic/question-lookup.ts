@@ -6,6 +6,7 @@ import {
   type SurveyDefinition,
 } from "@cairnfield/form-engine";
 import { buildQuestionTree, getOrCreateValue, indexItems } from "@cairnfield/form-engine/authoring";
+import { removeEmphasis } from "~/text/markup";
 
 const NO_CHOICES: Choice[] = [];
 const orderedQuestionsCache = new WeakMap<Question[], Question[]>();
@@ -35,8 +36,10 @@ export function isReadable({ type }: Question): boolean {
   return type !== "note" && type !== "group";
 }
 
+/** The label in the default language, or else the name. */
 export function getQuestionLabel(definition: SurveyDefinition, question: Question): string {
-  return getLocalizedText({ definition }, question.labels, definition.defaultLang).trim() || question.name;
+  const label = getLocalizedText({ definition }, question.labels, definition.defaultLang);
+  return removeEmphasis(label).trim() || question.name;
 }
 
 export function getChoiceLabel(definition: SurveyDefinition, choice: Choice): string {

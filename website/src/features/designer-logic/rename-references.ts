@@ -1,8 +1,9 @@
 import type { ChoiceList, LocalizedText, Question, SurveyDefinition } from "@cairnfield/form-engine";
 import { formatReference, getReferenceName, replaceTokens } from "@cairnfield/form-engine/authoring";
-import { mapExpressions, mapItems, setField } from "./expression-fields";
+import { QUESTION_TEXT_FIELDS } from "~/features/translations/text-entries";
+import { mapExpressions } from "./expression-fields";
+import { mapItems, setField } from "./structural-sharing";
 
-const TEXT_FIELDS = ["labels", "hints", "requiredMsg", "constraintMsg"] as const;
 const TEXT_REFERENCE_PATTERN = /\$\{([^{}]+)\}/g;
 
 interface Rename {
@@ -59,7 +60,7 @@ function renameInTexts(texts: LocalizedText, rename: Rename): LocalizedText {
 }
 
 function renameInQuestion(question: Question, rename: Rename): Question {
-  return TEXT_FIELDS.reduce((result, field) => {
+  return QUESTION_TEXT_FIELDS.reduce((result, field) => {
     const texts = question[field];
     return texts ? setField(result, field, renameInTexts(texts, rename)) : result;
   }, question);

@@ -1,4 +1,5 @@
 import type { Question, QuestionType } from "@cairnfield/form-engine";
+import { NUMERIC_TYPES } from "@cairnfield/form-engine/authoring";
 import { ActionIcon, Tooltip } from "@mantine/core";
 import type { ReactNode } from "react";
 import { IoCreateOutline, IoLinkOutline } from "react-icons/io5";
@@ -11,9 +12,8 @@ import classes from "./rules.module.css";
 import { createQuestionOption, findQuestionOptions } from "./search-options";
 import { SearchSelect } from "./search-select";
 
-const NUMERIC_TYPES: QuestionType[] = ["integer", "decimal", "range"];
 const TEXT_TYPES: QuestionType[] = ["text", "barcode", "select_one"];
-const COMPARABLE_TYPES: Record<LiteralKind, QuestionType[]> = {
+const COMPARABLE_TYPES: Record<LiteralKind, readonly QuestionType[]> = {
   integer: NUMERIC_TYPES,
   decimal: NUMERIC_TYPES,
   text: TEXT_TYPES,

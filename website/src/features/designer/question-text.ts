@@ -2,6 +2,7 @@ import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
 import type { IconType } from "react-icons";
 import { IoDocumentTextOutline } from "react-icons/io5";
 import { QUESTION_TYPES } from "~/features/survey/question-types";
+import { removeEmphasis } from "~/text/markup";
 import { formatCount } from "~/text/quantities";
 import { getOutline } from "./edits/outline";
 import { getQuestionKind, isContainerKind, type QuestionKind } from "./edits/question-kinds";
@@ -56,7 +57,7 @@ export function getKindNoun(kind: QuestionKind): string {
 /** The label, or else a name that was chosen by hand. */
 export function getDisplayTitle(question: Question, language: string): string {
   const label = question.labels[language]?.trim();
-  if (label) return label;
+  if (label) return removeEmphasis(label);
   return hasDerivedName(question, language)
     ? `Untitled ${getKindNoun(getQuestionKind(question))}`
     : question.name;
@@ -77,16 +78,17 @@ export function describeBrokenReferences(before: SurveyDefinition, after: Survey
   const deletedNames = new Set(before.questions.map(({ name }) => name));
   for (const { name } of after.questions) deletedNames.delete(name);
   const questions = listReferringQuestions(after, deletedNames);
-  const users = questions
+  const dependents = questions
     .slice(0, MAX_LISTED_QUESTION_COUNT)
     .map((question) => `“${getDisplayTitle(question, after.defaultLang)}”`);
-  if (questions.length > users.length)
-    users.push(formatCount(questions.length - users.length, "other question"));
+  if (questions.length > dependents.length)
+    dependents.push(formatCount(questions.length - dependents.length, "other question"));
   if (listTextReferences(after.responseTitle).some((name) => deletedNames.has(name))) {
-    users.push("the response title");
+    dependents.push("the response title");
   }
   const sentences = [];
-  if (users.length > 0) sentences.push(`It is still used by ${new Intl.ListFormat("en-GB").format(users)}.`);
+  if (dependents.length > 0)
+    sentences.push(`It is still used by ${new Intl.ListFormat("en-GB").format(dependents)}.`);
   if (before.quickCaptureFieldId !== after.quickCaptureFieldId) sentences.push("Quick capture is now off.");
   return sentences.join(" ");
 }

@@ -46,13 +46,15 @@ function showUndoToast(store: DesignerStore, text: string, hasWarning: boolean):
   });
 }
 
-function deleteAndReport(store: DesignerStore, id: string): void {
+function deleteQuestionAndNotify(store: DesignerStore, id: string): void {
   const { definition, applyEdit } = store.getState();
   const { nodes, nodesById } = getOutline(definition);
   const node = nodesById.get(id);
   if (!node) return;
-  const neighbour = node.siblings[node.siblingIndex + 1] ?? nodes[node.index - 1];
-  const selection: Selection = neighbour ? { kind: "question", id: neighbour.question.id } : { kind: "none" };
+  const adjacentNode = node.siblings[node.siblingIndex + 1] ?? nodes[node.index - 1];
+  const selection: Selection = adjacentNode
+    ? { kind: "question", id: adjacentNode.question.id }
+    : { kind: "none" };
   const reducedDefinition = deleteQuestion(definition, id);
   applyEdit(reducedDefinition, { selection });
   // The delete button is unmounted with the question's editor.
@@ -65,7 +67,7 @@ function deleteAndReport(store: DesignerStore, id: string): void {
   showUndoToast(store, `“${title}” was deleted${contents}. ${warning}`.trim(), warning !== "");
 }
 
-function moveAndAnnounce(store: DesignerStore, id: string, placement: Placement | undefined): void {
+function moveQuestionAndAnnounce(store: DesignerStore, id: string, placement: Placement | undefined): void {
   const { definition, applyEdit } = store.getState();
   const movedDefinition = placement ? moveQuestion(definition, id, placement) : definition;
   applyEdit(movedDefinition, { selection: { kind: "question", id } });
@@ -98,11 +100,11 @@ export function useQuestionActions(): QuestionActions {
     },
     duplicateQuestion: (id) =>
       insertQuestion((copyId) => duplicateQuestion(store.getState().definition, id, copyId, publishedNames)),
-    deleteQuestion: (id) => deleteAndReport(store, id),
-    moveQuestion: (id, placement) => moveAndAnnounce(store, id, placement),
+    deleteQuestion: (id) => deleteQuestionAndNotify(store, id),
+    moveQuestion: (id, placement) => moveQuestionAndAnnounce(store, id, placement),
     stepQuestion: (id, direction) => {
       const node = getOutline(store.getState().definition).nodesById.get(id);
-      moveAndAnnounce(store, id, node && findMovePlacement(node, direction));
+      moveQuestionAndAnnounce(store, id, node && findMovePlacement(node, direction));
     },
   };
 }

@@ -2,16 +2,14 @@ import { QueryObserver } from "@tanstack/react-query";
 import { ApiError } from "~/api/client";
 import { getExportFileUrl, getExportQuery, isExportActive, type Export } from "~/api/exports";
 import { queryClient } from "~/api/query-client";
+import { downloadUrl } from "~/components/save-file";
 import { showErrorToast, showToast } from "~/components/toasts";
 import { formatCount } from "~/text/quantities";
 import { describeFailure } from "./export-text";
 
 /** The browser streams the file to disk, so its size does not matter. */
 function startDownload({ id, fileName, notices }: Export): void {
-  const link = document.createElement("a");
-  link.href = getExportFileUrl(id);
-  link.download = fileName ?? "";
-  link.click();
+  downloadUrl(getExportFileUrl(id), fileName ?? "");
   const noticeText =
     notices.length > 0 ? ` It has ${formatCount(notices.length, "note")} on what changed.` : "";
   showToast(`Your file is downloading.${noticeText}`);

@@ -105,7 +105,7 @@ interface ExportRowProps extends ExportProps {
 
 export function ExportRow({ job, title, isNewest }: ExportRowProps): ReactNode {
   const { status, responseCount, sizeBytes } = job;
-  const facts = [
+  const metadataTexts = [
     status === "completed" && responseCount !== null && formatCount(responseCount, "response"),
     sizeBytes !== null && formatFileSize(sizeBytes),
     job.createdByName,
@@ -122,7 +122,7 @@ export function ExportRow({ job, title, isNewest }: ExportRowProps): ReactNode {
           {title}
         </Text>
         <Text size="xs" c="dimmed">
-          {facts.filter(Boolean).join(" · ")}
+          {metadataTexts.filter(Boolean).join(" · ")}
         </Text>
       </div>
       <ExportActions job={job} title={title} />

@@ -1,12 +1,13 @@
-import { ActionIcon, Button, Menu } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import { useRef, type ReactNode } from "react";
-import { IoCreateOutline, IoEllipsisHorizontal, IoPeopleOutline, IoTrashOutline } from "react-icons/io5";
+import { IoCreateOutline, IoPeopleOutline, IoTrashOutline } from "react-icons/io5";
 import { deleteGroup, type Group } from "~/api/groups";
 import type { Member } from "~/api/members";
 import { confirmAction } from "~/components/confirmation";
 import { IconTile } from "~/components/icon-tile";
 import { Panel, PanelRow } from "~/components/panel";
+import { RowMenu } from "~/components/row-menu";
 import { StateMessage } from "~/components/state-message";
 import { showToast } from "~/components/toasts";
 import { formatCount, formatNumber } from "~/text/quantities";
@@ -47,28 +48,17 @@ function GroupRow({ group, members }: { group: Group; members: Member[] }): Reac
       title={group.name}
       description={describeMembers(group, members)}
     >
-      <Menu>
-        <Menu.Target>
-          <ActionIcon aria-label={`Actions for ${group.name}`}>
-            <IoEllipsisHorizontal size={18} aria-hidden />
-          </ActionIcon>
-        </Menu.Target>
-        <Menu.Dropdown>
-          <Menu.Item
-            leftSection={<IoCreateOutline size={16} aria-hidden />}
-            onClick={() => openGroupDialog(members, group)}
-          >
-            Edit name or members
-          </Menu.Item>
-          <Menu.Item
-            color="error"
-            leftSection={<IoTrashOutline size={16} aria-hidden />}
-            onClick={confirmDeletion}
-          >
-            Delete
-          </Menu.Item>
-        </Menu.Dropdown>
-      </Menu>
+      <RowMenu
+        name={group.name}
+        actions={[
+          {
+            label: "Edit name or members",
+            icon: IoCreateOutline,
+            onSelect: () => openGroupDialog(members, group),
+          },
+          { label: "Delete", icon: IoTrashOutline, isDestructive: true, onSelect: confirmDeletion },
+        ]}
+      />
     </PanelRow>
   );
 }

@@ -26,7 +26,7 @@ export function Histogram({ bins, hasEdgeTicks }: HistogramProps): ReactNode {
     bins.map(({ tick }) => tick),
     1,
   );
-  const hasRoomForCounts =
+  const showsEveryCount =
     countSpannedBins(
       bins.map(({ count }) => formatCompactCount(count)),
       0,
@@ -47,7 +47,7 @@ export function Histogram({ bins, hasEdgeTicks }: HistogramProps): ReactNode {
                 data-is-top={isTop || undefined}
                 aria-hidden
               >
-                {count > 0 && (hasRoomForCounts || isTop) && <b>{formatCompactCount(count)}</b>}
+                {count > 0 && (showsEveryCount || isTop) && <b>{formatCompactCount(count)}</b>}
               </span>
               {index % tickInterval === 0 && (
                 <span className={classes.tick} aria-hidden>

@@ -8,7 +8,7 @@ import { formatCompactCount } from "./number-text";
 import classes from "./overview.module.css";
 import { getDefaultUnit, groupDays, TIMELINE_UNITS, type TimelineBar, type TimelineUnit } from "./timeline";
 
-const CHART_HEIGHT = 216;
+const CHART_HEIGHT_PX = 216;
 const UNIT_LABELS: Record<TimelineUnit, string> = { day: "Day", week: "Week", month: "Month" };
 
 function BarTooltip({ bar }: { bar: TimelineBar | undefined }): ReactNode {
@@ -25,7 +25,7 @@ function TimelineChart({ bars, title }: { bars: TimelineBar[]; title: string }):
   const tick = { fontSize: scaleWithText(12), fill: "currentColor" };
   return (
     <BarChart
-      h={CHART_HEIGHT}
+      h={CHART_HEIGHT_PX}
       data={bars}
       dataKey="firstDay"
       series={[{ name: "count", label: "Responses", color: "var(--bar-color)" }]}
@@ -98,7 +98,7 @@ export function TimelineCard({ totals }: { totals: ResponseTotals | undefined })
         {totals ? (
           <TimelineChart bars={bars} title={title} />
         ) : (
-          <Skeleton h={CHART_HEIGHT} w="auto" ml="md" mb={8} />
+          <Skeleton h={CHART_HEIGHT_PX} w="auto" ml="md" mb={8} />
         )}
         {implausibleDateCount > 0 && (
           <Text size="xs" c="dimmed" mt={4}>

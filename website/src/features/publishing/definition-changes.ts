@@ -1,9 +1,9 @@
 import type { ChoiceList, Question, SurveyDefinition } from "@cairnfield/form-engine";
 import isEqual from "fast-deep-equal";
+import { getQuestionLabel } from "~/features/designer-logic/question-lookup";
 import { getEnglishLanguageName } from "~/text/language-names";
 import { formatCount } from "~/text/quantities";
 import { FIELD_NAMES } from "./field-names";
-import { getQuestionTitle } from "./question-label";
 
 export interface DefinitionChange {
   kind: "added" | "removed" | "changed";
@@ -90,7 +90,7 @@ function listQuestionChanges(before: SurveyDefinition, after: SurveyDefinition):
   for (const question of after.questions) {
     const earlier = earlierById.get(question.id);
     if (!earlier) {
-      changes.push({ kind: "added", title: getQuestionTitle(after, question) });
+      changes.push({ kind: "added", title: getQuestionLabel(after, question) });
       continue;
     }
     const details = describeQuestionChanges(earlier, question);
@@ -99,12 +99,12 @@ function listQuestionChanges(before: SurveyDefinition, after: SurveyDefinition):
     const laterList = laterLists?.get(question.choiceListId ?? "");
     if (earlierList && laterList) details.push(...describeChoiceChanges(earlierList, laterList));
     if (details.length > 0)
-      changes.push({ kind: "changed", title: getQuestionTitle(after, question), detail: details.join("; ") });
+      changes.push({ kind: "changed", title: getQuestionLabel(after, question), detail: details.join("; ") });
   }
   for (const question of before.questions.filter(({ id }) => !laterIds.has(id))) {
     changes.push({
       kind: "removed",
-      title: getQuestionTitle(before, question),
+      title: getQuestionLabel(before, question),
       detail: "its earlier answers are kept",
     });
   }

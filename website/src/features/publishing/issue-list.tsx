@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { IoAlertCircleOutline } from "react-icons/io5";
 import { IconTile } from "~/components/icon-tile";
 import { Panel, PanelRow } from "~/components/panel";
+import { getQuestionLabel } from "~/features/designer-logic/question-lookup";
 import { FIELD_NAMES } from "./field-names";
 import { describeIssue } from "./issue-text";
-import { getQuestionTitle } from "./question-label";
 
 const MAX_LISTED_ISSUE_COUNT = 100;
 
@@ -21,7 +21,7 @@ export function IssueList({ definition, issues, onGoToIssue }: IssueListProps): 
     <Panel>
       {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map((issue, index) => {
         const question = definition.questions.find(({ name }) => name === issue.questionName);
-        const title = `${question ? getQuestionTitle(definition, question) : "Survey"} · ${FIELD_NAMES[issue.field]}`;
+        const title = `${question ? getQuestionLabel(definition, question) : "Survey"} · ${FIELD_NAMES[issue.field]}`;
         return (
           <PanelRow
             key={index}

@@ -6,10 +6,10 @@ import { deleteTemplate, getTemplateFileUrl, renameTemplate, type ReportTemplate
 import { confirmAction } from "~/components/confirmation";
 import { IconTile } from "~/components/icon-tile";
 import { Panel, PanelRow } from "~/components/panel";
+import { RowMenu } from "~/components/row-menu";
 import { showToast } from "~/components/toasts";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { openNameDialog } from "~/features/web-maps/name-dialog";
-import { RowMenu } from "~/features/web-maps/row-menu";
 import { formatFileSize, formatTimeAgo } from "~/text/quantities";
 import { openTemplateDialog } from "./template-dialog";
 import { KIND_DESCRIPTIONS, STARTER_TEMPLATES, type TemplateOption } from "./template-kinds";
@@ -26,7 +26,7 @@ function TemplateMenu({ template }: { template: ReportTemplate }): ReactNode {
     onSuccess: () => showToast(`“${name}” was deleted.`),
   });
 
-  function askForName(): void {
+  function openRenameDialog(): void {
     const onSubmit = renaming.mutateAsync;
     openNameDialog({
       title: "Rename template",
@@ -55,7 +55,7 @@ function TemplateMenu({ template }: { template: ReportTemplate }): ReactNode {
           icon: IoCloudUploadOutline,
           onSelect: () => openTemplateDialog({ surveyId, template }),
         },
-        { label: "Rename", icon: IoCreateOutline, onSelect: askForName },
+        { label: "Rename", icon: IoCreateOutline, onSelect: openRenameDialog },
         { label: "Delete", icon: IoTrashOutline, isDestructive: true, onSelect: confirmDeletion },
       ]}
     />
@@ -64,21 +64,25 @@ function TemplateMenu({ template }: { template: ReportTemplate }): ReactNode {
 
 interface TemplateRowProps {
   template: TemplateOption;
-  facts: string[];
+  metadataTexts: string[];
   language: string;
   children?: ReactNode;
 }
 
 function TemplateRow({
   template: { id, name, kind },
-  facts,
+  metadataTexts,
   language,
   children,
 }: TemplateRowProps): ReactNode {
   const { id: surveyId } = useSurvey();
   const { icon, label } = KIND_DESCRIPTIONS[kind];
   return (
-    <PanelRow leading={<IconTile icon={icon} />} title={name} description={[label, ...facts].join(" · ")}>
+    <PanelRow
+      leading={<IconTile icon={icon} />}
+      title={name}
+      description={[label, ...metadataTexts].join(" · ")}
+    >
       {children}
       <Tooltip label="Download template">
         <ActionIcon
@@ -122,7 +126,7 @@ export function TemplatesPanel({ templates, language }: TemplatesPanelProps): Re
         <TemplateRow
           key={template.id}
           template={template}
-          facts={[formatFileSize(template.sizeBytes), formatTimeAgo(template.uploadedAt)]}
+          metadataTexts={[formatFileSize(template.sizeBytes), formatTimeAgo(template.uploadedAt)]}
           language={language}
         >
           <TemplateMenu template={template} />
@@ -132,7 +136,7 @@ export function TemplatesPanel({ templates, language }: TemplatesPanelProps): Re
         <TemplateRow
           key={template.id}
           template={template}
-          facts={["Follows the survey’s questions"]}
+          metadataTexts={["Follows the survey’s questions"]}
           language={language}
         />
       ))}

@@ -53,8 +53,10 @@ function ChangedValue({
     const { date, time } = splitDatetime(text);
     return <b>{`${formatCalendarDate(t, date)}, ${time}`}</b>;
   }
-  const isCut = !isExpanded && text.length > INITIAL_TEXT_LENGTH;
-  return <b dir="auto">{isCut ? `${Array.from(text).slice(0, INITIAL_TEXT_LENGTH).join("")}…` : text}</b>;
+  const isTruncated = !isExpanded && text.length > INITIAL_TEXT_LENGTH;
+  return (
+    <b dir="auto">{isTruncated ? `${Array.from(text).slice(0, INITIAL_TEXT_LENGTH).join("")}…` : text}</b>
+  );
 }
 
 function AnswerChangeText(props: ChangeProps): ReactNode {
@@ -79,7 +81,7 @@ export function ChangeList({
   const [isExpanded, setIsExpanded] = useState(false);
   if (changes.length === 0) return "No answer changed";
   const shownChanges = isExpanded ? changes : changes.slice(0, INITIAL_CHANGE_COUNT);
-  const isAbridged =
+  const isExpandable =
     changes.length > INITIAL_CHANGE_COUNT || omittedChangeCount > 0 || changes.some(hasLongText);
   return (
     <>
@@ -99,7 +101,7 @@ export function ChangeList({
           <li>And {formatCount(omittedChangeCount, "more change")}, too many to list</li>
         )}
       </ul>
-      {isAbridged && (
+      {isExpandable && (
         <Anchor
           component="button"
           inherit

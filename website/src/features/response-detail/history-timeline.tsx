@@ -8,11 +8,12 @@ import { describeError } from "~/api/error-text";
 import { fetchResponseHistory } from "~/api/responses";
 import { IconTile } from "~/components/icon-tile";
 import { Notice } from "~/components/notice";
+import { ANONYMOUS_AUTHOR_NAME } from "~/text/fallback-names";
 import { formatCount, formatTimestamp } from "~/text/quantities";
 import type { Tone } from "~/theme/theme";
 import { ChangeList } from "./change-list";
 import classes from "./response-panel.module.css";
-import { ANONYMOUS_AUTHOR_NAME, type ResponseRecord } from "./response-record";
+import { type ResponseRecord } from "./response-record";
 
 interface EventProps {
   icon: IconType;

@@ -4,13 +4,12 @@ import { addDays } from "date-fns";
 import type { ReactNode } from "react";
 import { IoArrowUndoOutline, IoCreateOutline, IoPrintOutline, IoTrashOutline } from "react-icons/io5";
 import { Link, useLocation } from "react-router";
+import { RESTORE_PERIOD_DAYS } from "~/api/limits";
 import { deleteResponses, restoreResponses, type SurveyResponse } from "~/api/responses";
 import { confirmAction } from "~/components/confirmation";
 import { showErrorToast, showToast } from "~/components/toasts";
 import { CreateReportButton } from "~/features/reports/create-report-button";
 import { formatDate } from "~/text/quantities";
-
-const RESTORE_PERIOD_DAYS = 30;
 
 interface ActionProps {
   response: SurveyResponse;

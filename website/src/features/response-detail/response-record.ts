@@ -8,6 +8,7 @@ import type { FormTextContext } from "@cairnfield/form-text";
 import type { TFunction } from "i18next";
 import { getAttachmentUrl, type SurveyResponse } from "~/api/responses";
 import type { StoredFile } from "~/features/web-form/state/form-store";
+import { ANONYMOUS_AUTHOR_NAME } from "~/text/fallback-names";
 
 /** A response in the form of its own survey version. */
 export interface ResponseRecord extends FormTextContext {
@@ -17,8 +18,6 @@ export interface ResponseRecord extends FormTextContext {
   /** Keyed by the id as the answers spell it. */
   storedFiles: Record<string, StoredFile>;
 }
-
-export const ANONYMOUS_AUTHOR_NAME = "Anonymous";
 
 /** A declaration's id is lowercase; an answer keeps the case that was sent. */
 function getStoredFiles(survey: CompiledSurvey, response: SurveyResponse): Record<string, StoredFile> {

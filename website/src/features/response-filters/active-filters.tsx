@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { Dataset } from "~/api/datasets";
 import { getAuthorsQuery } from "~/api/response-table";
 import { useSurvey } from "~/features/survey/survey-layout";
+import { ANONYMOUS_AUTHOR_NAME } from "~/text/fallback-names";
 import { formatCount } from "~/text/quantities";
 import { AnswerConditionForm } from "./answer-condition-form";
 import {
@@ -21,7 +22,7 @@ import { useResponseFilter } from "./use-response-filter";
 function AuthorChip({ userIds, onRemove }: { userIds: (string | null)[]; onRemove: () => void }): ReactNode {
   const { data: authors } = useQuery(getAuthorsQuery(useSurvey().id));
   const names = userIds.map((userId) =>
-    userId === null ? "Anonymous" : authors?.members.find(({ id }) => id === userId)?.displayName,
+    userId === null ? ANONYMOUS_AUTHOR_NAME : authors?.members.find(({ id }) => id === userId)?.displayName,
   );
   const hasEveryName = names.every((name) => name !== undefined);
   return (

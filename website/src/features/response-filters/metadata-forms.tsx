@@ -5,11 +5,16 @@ import type { Dataset } from "~/api/datasets";
 import { getAuthorsQuery } from "~/api/response-table";
 import { QueryState } from "~/components/query-state";
 import { useSurvey } from "~/features/survey/survey-layout";
+import { ANONYMOUS_AUTHOR_NAME } from "~/text/fallback-names";
 import { FilterForm, MAX_FILTER_VALUE_COUNT } from "./filter-form";
 import { Checklist, type Option } from "./option-lists";
 import { useResponseFilter } from "./use-response-filter";
 
-const ANONYMOUS_OPTION = { value: "anonymous", label: "Anonymous", description: "Through the public link" };
+const ANONYMOUS_OPTION = {
+  value: "anonymous",
+  label: ANONYMOUS_AUTHOR_NAME,
+  description: "Through the public link",
+};
 
 interface ChecklistFormProps {
   title: string;

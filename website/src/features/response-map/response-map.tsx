@@ -8,13 +8,13 @@ import type { DatasetQuestion, ResponseFilter } from "~/api/datasets";
 import { getMapPointsQuery, getMapSummaryQuery, type MapWindow } from "~/api/response-map";
 import { getSurveyMapQuery } from "~/api/surveys";
 import { createMapLayers } from "~/components/map/map-layers";
+import { useIsLoadingTiles } from "~/components/map/use-is-loading-tiles";
 import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { getFitPadding } from "./fit-padding";
 import { MapLegend } from "./map-legend";
 import classes from "./response-map.module.css";
 import { SelectionMarker } from "./selection-marker";
-import { useIsLoadingTiles } from "./use-is-loading-tiles";
 import { fitMapToArea, useMapWindow, type AreaListener } from "./use-map-window";
 import { usePointLayer } from "./use-point-layer";
 

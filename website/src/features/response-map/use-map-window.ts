@@ -4,17 +4,14 @@ import { transformExtent } from "ol/proj";
 import type { FitOptions } from "ol/View";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { BoundingBox, MapWindow } from "~/api/response-map";
+import { toDegreeExtent } from "~/components/map/degree-extent";
 import { convertToArea, getMapWindow } from "./map-window";
 
 /** `hasMoved` is false for the first view, and when only the map's size has changed. */
 export type AreaListener = (area: BoundingBox, hasMoved: boolean) => void;
 
-export function fitMapToArea(
-  map: OpenLayersMap,
-  { west, south, east, north }: BoundingBox,
-  options: FitOptions = {},
-): void {
-  const extent = [west, south, east < west ? east + 360 : east, north];
+export function fitMapToArea(map: OpenLayersMap, area: BoundingBox, options: FitOptions = {}): void {
+  const extent = toDegreeExtent(area);
   map.getView().fit(transformExtent(extent, "EPSG:4326", "EPSG:3857"), { ...options, size: map.getSize() });
 }
 

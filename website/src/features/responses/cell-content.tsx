@@ -6,6 +6,7 @@ import type { ResponseRow } from "~/api/response-table";
 import { UserAvatar } from "~/components/user-avatar";
 import { formatDay } from "~/features/response-filters/period-text";
 import { QUESTION_TYPES } from "~/features/survey/question-types";
+import { ANONYMOUS_AUTHOR_NAME } from "~/text/fallback-names";
 import { formatTimestamp } from "~/text/quantities";
 import { getChoiceColor } from "./choice-colors";
 import classes from "./responses.module.css";
@@ -41,7 +42,7 @@ interface CellContentProps {
 export function CellContent({ column, row, colorQuestion }: CellContentProps): ReactNode {
   const { name, question } = column;
   if (name === AUTHOR_COLUMN_NAME) {
-    const authorName = row.authorName ?? "Anonymous";
+    const authorName = row.authorName ?? ANONYMOUS_AUTHOR_NAME;
     return <DecoratedText decoration={<UserAvatar name={authorName} size={24} />} text={authorName} />;
   }
   const cell = row.cells[name] ?? null;

@@ -207,7 +207,9 @@
     position: sticky;
     z-index: 1;
     right: 0;
-    box-shadow: -6px 0 6px -2px var(--row-background, var(--cf-surface));
+    box-shadow:
+      inset 1px 0 var(--cf-border),
+      -6px 0 6px -2px var(--row-background, var(--cf-surface));
   }
 }
 

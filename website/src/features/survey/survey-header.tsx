@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { IoGlobeOutline } from "react-icons/io5";
 import { DocumentTitle } from "~/components/page";
 import { Pill } from "~/components/pill";
+import { formatSurveyTitle } from "~/text/fallback-names";
 import { getSurveyStatus, StatusPill } from "./survey-appearance";
 import classes from "./survey-header.module.css";
 import { useSurvey } from "./survey-layout";
@@ -18,7 +19,7 @@ interface SurveyHeaderProps {
 /** The top of each of a survey's tabs. */
 export function SurveyHeader({ title, status, actions }: SurveyHeaderProps): ReactNode {
   const survey = useSurvey();
-  const shownTitle = (title ?? survey.title).trim() || "Untitled survey";
+  const shownTitle = formatSurveyTitle(title ?? survey.title);
   const storedStatus = (
     <>
       <StatusPill status={getSurveyStatus(survey)} />

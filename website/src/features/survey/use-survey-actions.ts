@@ -42,13 +42,13 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
     showToast(`“${title}” is ${isClosed ? "closed" : "open again"}.`);
   }
 
-  async function deleteAndLeave(): Promise<void> {
+  async function deleteSurveyAndOpenList(): Promise<void> {
     await deleteSurvey(id);
     showToast(`“${title}” was deleted. Find it under Deleted for 30 days.`);
     await navigate("/surveys");
   }
 
-  async function restoreAndReport(): Promise<void> {
+  async function restoreSurveyAndNotify(): Promise<void> {
     await restoreSurvey(id);
     showToast(`“${title}” was restored.`);
   }
@@ -59,7 +59,7 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
     openImport: () => void navigate(getImportPath(id)),
     downloadXlsform: () => download.mutate(),
     reopen: () => runAction(() => setClosed(false)),
-    restore: () => runAction(restoreAndReport),
+    restore: () => runAction(restoreSurveyAndNotify),
     confirmClose: () =>
       confirmAction({
         title: `Close “${title}”?`,
@@ -73,7 +73,7 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
         title: `Delete “${title}”?`,
         message: `It has ${formatCount(responseCount, "response")}. Phones keep whatever they have not sent, but cannot send it while the survey is deleted. You can restore it for 30 days. To stop new responses only, close it instead.`,
         confirmLabel: "Delete survey",
-        onConfirm: () => runAction(deleteAndLeave),
+        onConfirm: () => runAction(deleteSurveyAndOpenList),
       }),
   };
 }

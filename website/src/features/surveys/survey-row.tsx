@@ -2,15 +2,15 @@ import { Group, Table, Text, ThemeIcon } from "@mantine/core";
 import { addDays } from "date-fns";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
+import { RESTORE_PERIOD_DAYS } from "~/api/limits";
 import type { SurveyOverview } from "~/api/surveys";
 import { summarizeAccess } from "~/features/sharing/access-summary";
 import { getSurveyStatus, StatusPill, SurveyIcon } from "~/features/survey/survey-appearance";
 import { SurveyMenu } from "~/features/survey/survey-menu";
+import { ANONYMOUS_AUTHOR_NAME, formatSurveyTitle } from "~/text/fallback-names";
 import { getEnglishLanguageName } from "~/text/language-names";
 import { formatCount, formatDate, formatNumber, formatTimeAgo } from "~/text/quantities";
 import classes from "./surveys.module.css";
-
-const RESTORABLE_DAY_COUNT = 30;
 
 function Caption({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -38,13 +38,13 @@ function DailyCounts({ counts }: { counts: number[] }): ReactNode {
 }
 
 function describeVersion({ deletedAt, version }: SurveyOverview): string {
-  if (deletedAt !== null) return `Kept until ${formatDate(addDays(deletedAt, RESTORABLE_DAY_COUNT))}`;
+  if (deletedAt !== null) return `Kept until ${formatDate(addDays(deletedAt, RESTORE_PERIOD_DAYS))}`;
   return version === null ? "Not published" : `Version ${version}`;
 }
 
 /** A survey with no response is sorted by its last edit, so that is what its row shows. */
 function describeLastActivity({ lastResponse, updatedAt }: SurveyOverview): string {
-  if (lastResponse) return lastResponse.authorName ?? "Anonymous";
+  if (lastResponse) return lastResponse.authorName ?? ANONYMOUS_AUTHOR_NAME;
   return `Edited ${formatDate(updatedAt)}`;
 }
 
@@ -65,7 +65,7 @@ export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
           </ThemeIcon>
           <div>
             <Link to={`/surveys/${survey.id}`} className={classes.title}>
-              {survey.title.trim() || "Untitled survey"}
+              {formatSurveyTitle(survey.title)}
             </Link>
             <Caption>{`${formatCount(survey.questionCount, "question")} · ${feature}`}</Caption>
           </div>

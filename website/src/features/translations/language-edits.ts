@@ -36,9 +36,9 @@ export function removeLanguage(definition: SurveyDefinition, language: string): 
 
 /** Other languages fall back to the default, so its gaps are filled from the previous default. */
 export function setDefaultLanguage(definition: SurveyDefinition, language: string): SurveyDefinition {
-  function fillGap(texts: LocalizedText): LocalizedText {
+  function fillMissingText(texts: LocalizedText): LocalizedText {
     const previousText = texts[definition.defaultLang];
     return texts[language]?.trim() || !previousText ? texts : { ...texts, [language]: previousText };
   }
-  return { ...mapTexts(definition, fillGap), defaultLang: language };
+  return { ...mapTexts(definition, fillMissingText), defaultLang: language };
 }

@@ -70,14 +70,14 @@ interface FormPreviewProps {
 
 /** The designer's preview pane. It fills its parent's height. */
 export function FormPreview({ definition, ...props }: FormPreviewProps): ReactNode {
-  const [settledDefinition] = useDebouncedValue(definition, COMPILE_DELAY_MS);
-  const compiledSurvey = useMemo(() => compileDraft(settledDefinition), [settledDefinition]);
+  const [debouncedDefinition] = useDebouncedValue(definition, COMPILE_DELAY_MS);
+  const compiledSurvey = useMemo(() => compileDraft(debouncedDefinition), [debouncedDefinition]);
   const [survey, setSurvey] = useState(compiledSurvey);
   if (compiledSurvey && compiledSurvey !== survey) setSurvey(compiledSurvey);
   const [restartCount, setRestartCount] = useState(0);
   const [device, setDevice] = useState("Phone");
-  const { ref: stageRef, width: stageWidth } = useElementSize();
-  const tabletStyle = { maxWidth: TABLET_WIDTH_PX, zoom: Math.min(stageWidth / TABLET_WIDTH_PX, 1) };
+  const { ref: containerRef, width: containerWidth } = useElementSize();
+  const tabletStyle = { maxWidth: TABLET_WIDTH_PX, zoom: Math.min(containerWidth / TABLET_WIDTH_PX, 1) };
 
   return (
     <section className={classes.pane} aria-label="Live preview">
@@ -104,7 +104,7 @@ export function FormPreview({ definition, ...props }: FormPreviewProps): ReactNo
           Showing the last version that worked. Fix the survey’s errors to see your changes.
         </Notice>
       )}
-      <div ref={stageRef} className={classes.stage}>
+      <div ref={containerRef} className={classes.frameContainer}>
         <div className={classes.frame} style={device === "Tablet" ? tabletStyle : undefined}>
           {survey && definition.questions.length > 0 ? (
             <RunningPreview

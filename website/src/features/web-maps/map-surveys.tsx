@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Fragment, type ReactNode } from "react";
 import { Link } from "react-router";
 import { surveyListQuery, type SurveyOverview } from "~/api/surveys";
+import { formatSurveyTitle } from "~/text/fallback-names";
 
 /** The surveys that use a web map; undefined until they have loaded. */
 export function useMapSurveys(webMapId: string): SurveyOverview[] | undefined {
@@ -18,8 +19,8 @@ export function MapSurveyLinks({ webMapId, emptyText }: { webMapId: string; empt
       {surveys?.map(({ id, title }, index) => (
         <Fragment key={id}>
           {index > 0 && ", "}
-          <Anchor component={Link} to={`/surveys/${id}/share`} inherit fw={500}>
-            {title || "Untitled survey"}
+          <Anchor component={Link} to={`/surveys/${id}/settings`} inherit fw={500}>
+            {formatSurveyTitle(title)}
           </Anchor>
         </Fragment>
       ))}

@@ -2,10 +2,9 @@ import { Stack, TextInput } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { modals } from "@mantine/modals";
 import type { ReactNode } from "react";
+import { MAX_NAME_LENGTH } from "~/api/limits";
 import { DialogActions } from "~/components/dialog-actions";
 import { describeMapError } from "./map-errors";
-
-export const MAX_NAME_LENGTH = 200;
 
 interface NameFormProps {
   label: string;

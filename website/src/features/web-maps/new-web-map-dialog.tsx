@@ -1,16 +1,15 @@
-import { Stack, TextInput } from "@mantine/core";
+import { TextInput } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { modals } from "@mantine/modals";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useNavigate } from "react-router";
+import { MAX_NAME_LENGTH } from "~/api/limits";
 import { WEB_MERCATOR_WKID } from "~/api/projections";
 import { createWebMap } from "~/api/web-maps";
-import { DialogActions } from "~/components/dialog-actions";
+import { DialogForm, openDialog } from "~/components/form-dialog";
 import { ProjectionSelect } from "~/components/map/projection-select";
-import { Notice } from "~/components/notice";
 import { describeMapError } from "./map-errors";
-import { MAX_NAME_LENGTH } from "./name-dialog";
 
 function NewWebMapForm(): ReactNode {
   const navigate = useNavigate();
@@ -28,28 +27,29 @@ function NewWebMapForm(): ReactNode {
   });
 
   return (
-    <form onSubmit={form.onSubmit((webMap) => creation.mutate(webMap))}>
-      <Stack>
-        <TextInput
-          label="Title"
-          placeholder="Such as Highways, north district"
-          maxLength={MAX_NAME_LENGTH}
-          data-autofocus
-          {...form.getInputProps("title")}
-        />
-        <ProjectionSelect
-          label="Projection"
-          description="Search for the one that your GIS uses. You can change it later."
-          value={form.values.projectionWkid}
-          onChange={(wkid) => form.setFieldValue("projectionWkid", wkid)}
-        />
-        {creation.isError && <Notice tone="error">{describeMapError(creation.error)}</Notice>}
-        <DialogActions submitLabel="Create map" isPending={creation.isPending} onCancel={modals.closeAll} />
-      </Stack>
-    </form>
+    <DialogForm
+      submitLabel="Create map"
+      isPending={creation.isPending}
+      errorText={creation.error && describeMapError(creation.error)}
+      onSubmit={form.onSubmit((webMap) => creation.mutate(webMap))}
+    >
+      <TextInput
+        label="Title"
+        placeholder="Such as Highways, north district"
+        maxLength={MAX_NAME_LENGTH}
+        data-autofocus
+        {...form.getInputProps("title")}
+      />
+      <ProjectionSelect
+        label="Projection"
+        description="Search for the one that your GIS uses. You can change it later."
+        value={form.values.projectionWkid}
+        onChange={(wkid) => form.setFieldValue("projectionWkid", wkid)}
+      />
+    </DialogForm>
   );
 }
 
 export function openNewWebMapDialog(): void {
-  modals.open({ title: "New web map", size: 520, children: <NewWebMapForm /> });
+  openDialog("New web map", <NewWebMapForm />);
 }

@@ -19,7 +19,7 @@ import { CSS } from "@dnd-kit/utilities";
 import { UnstyledButton } from "@mantine/core";
 import type { ReactNode } from "react";
 import { IoArrowDown, IoArrowUp, IoReorderTwoOutline } from "react-icons/io5";
-import type { MenuAction } from "./row-menu";
+import type { MenuAction } from "~/components/row-menu";
 import classes from "./web-map-editor.module.css";
 
 interface SortableItemProps {

@@ -1,7 +1,6 @@
 import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
-import { ApiError } from "~/api/client";
 import { describeError } from "~/api/error-text";
-import { describeFileError } from "~/api/refusal-text";
+import { describeFileError, findProblemDetail } from "~/api/refusal-text";
 import type { XlsformConversion } from "~/api/xlsforms";
 import { countQuestions } from "~/features/designer/edits/question-kinds";
 import { formatCount } from "~/text/quantities";
@@ -58,7 +57,7 @@ export function describeConversionError(error: unknown): string {
 }
 
 export function describeDownloadError(error: unknown): string {
-  const detail = error instanceof ApiError ? error.problem?.detail : undefined;
+  const detail = findProblemDetail(error);
   const reason = describeError(error, {
     invalid_request: `A workbook cannot hold this survey: ${detail ?? ""}.`,
   });

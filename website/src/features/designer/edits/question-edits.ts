@@ -1,4 +1,5 @@
-import type { Question, QuestionType, SurveyDefinition } from "@cairnfield/form-engine";
+import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
+import { NUMERIC_TYPES } from "@cairnfield/form-engine/authoring";
 import { addChoiceList, removeOrphanedChoiceLists } from "~/features/designer-choices/choice-lists";
 import { renameReferences } from "~/features/designer-logic/rename-references";
 import { getOutline, linkQuestions } from "./outline";
@@ -16,8 +17,6 @@ import {
 } from "./question-kinds";
 import { collectReservedNames, createUniqueName, deriveName, hasDerivedName } from "./question-names";
 import { collectReferencedNames } from "./references";
-
-const NUMERIC_TYPES: QuestionType[] = ["integer", "decimal", "range"];
 
 export function findQuestion(definition: SurveyDefinition, id: string | undefined): Question | undefined {
   return definition.questions.find((question) => question.id === id);

@@ -1,12 +1,11 @@
 import {
   hasAppearance,
-  isAttachmentType,
   type DefinitionIssue,
   type Question,
   type QuestionType,
   type SurveyDefinition,
 } from "@cairnfield/form-engine";
-import { isSelectType } from "@cairnfield/form-engine/authoring";
+import { isComputableType, isSelectType } from "@cairnfield/form-engine/authoring";
 
 /** What the designer offers to add. A page is stored as a group with `PAGE_APPEARANCE`. */
 export type QuestionKind = QuestionType | "page";
@@ -73,19 +72,15 @@ function isEditable(type: QuestionType): boolean {
   return isAnswerable(type) && type !== "calculate";
 }
 
-function isComputable(type: QuestionType): boolean {
-  return isAnswerable(type) && type !== "repeat" && !isAttachmentType(type);
-}
-
 const TYPE_PREDICATES_BY_FIELD = new Map<string, (type: QuestionType) => boolean>([
   ["required", isAnswerable],
   ["requiredMsg", isAnswerable],
   ["constraint", isAnswerable],
   ["constraintMsg", isAnswerable],
   ["readOnly", isEditable],
-  ["defaultValue", isComputable],
-  ["calculation", isComputable],
-  ["trigger", isComputable],
+  ["defaultValue", isComputableType],
+  ["calculation", isComputableType],
+  ["trigger", isComputableType],
   ["choiceListId", isSelectType],
   ["choiceFilter", isSelectType],
   ["repeatCount", (type) => type === "repeat"],

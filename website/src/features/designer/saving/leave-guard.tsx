@@ -26,7 +26,7 @@ export function LeaveGuard({ saver }: { saver: DraftSaver }): ReactNode {
   useWindowEvent("visibilitychange", () => saver.saveInBackground());
   useWindowEvent("online", () => saver.saveInBackground());
 
-  function discardAndLeave(): void {
+  function discardEditsAndProceed(): void {
     saver.deleteBackup();
     blocker.proceed?.();
   }
@@ -39,7 +39,7 @@ export function LeaveGuard({ saver }: { saver: DraftSaver }): ReactNode {
         <Button variant="default" data-autofocus onClick={blocker.reset}>
           Stay here
         </Button>
-        <Button color="error" onClick={discardAndLeave}>
+        <Button color="error" onClick={discardEditsAndProceed}>
           Leave and lose changes
         </Button>
       </Group>

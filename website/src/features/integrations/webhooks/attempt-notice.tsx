@@ -1,4 +1,4 @@
-import { Text } from "@mantine/core";
+import { CloseButton, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import type { WebhookAttempt } from "~/api/webhooks";
 import { Notice } from "~/components/notice";
@@ -15,20 +15,18 @@ export function ReplyExcerpt({ attempt }: { attempt: WebhookAttempt }): ReactNod
   );
 }
 
-interface AttemptNoticeProps {
-  /** What was sent, such as "Test event". */
-  subject: string;
+interface TestResultNoticeProps {
   attempt: WebhookAttempt;
-  action?: ReactNode;
+  onDismiss: () => void;
 }
 
-export function AttemptNotice({ subject, attempt, action }: AttemptNoticeProps): ReactNode {
+export function TestResultNotice({ attempt, onDismiss }: TestResultNoticeProps): ReactNode {
   const { isSuccessful, durationMs } = attempt;
   return (
     <Notice
       tone={isSuccessful ? "success" : "error"}
-      title={`${subject} ${isSuccessful ? "delivered" : "not delivered"}`}
-      action={action}
+      title={`Test event ${isSuccessful ? "delivered" : "not delivered"}`}
+      closeButton={<CloseButton aria-label="Dismiss the test’s result" flex="none" onClick={onDismiss} />}
     >
       {describeAttempt(attempt)} · {formatNumber(durationMs)} ms
       <ReplyExcerpt attempt={attempt} />

@@ -9,8 +9,8 @@ import {
 } from "react-icons/io5";
 import { deleteWebhook, updateWebhook, type Webhook } from "~/api/webhooks";
 import { confirmAction } from "~/components/confirmation";
+import { RowMenu } from "~/components/row-menu";
 import { showToast } from "~/components/toasts";
-import { RowMenu } from "~/features/web-maps/row-menu";
 import { formatCount } from "~/text/quantities";
 import { openSecretDialog } from "./secret-dialog";
 import { openWebhookDialog } from "./webhook-form";

@@ -1,4 +1,4 @@
-import { Button, CloseButton, Drawer, Group, Stack, Text } from "@mantine/core";
+import { Button, Drawer, Group, Stack, Text } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -9,7 +9,7 @@ import { Notice } from "~/components/notice";
 import { PanelSection } from "~/components/panel";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount, formatNumber, formatTimeAgo } from "~/text/quantities";
-import { AttemptNotice } from "./attempt-notice";
+import { TestResultNotice } from "./attempt-notice";
 import { DeliveryLog } from "./delivery-log";
 import { HealthPill } from "./status-pills";
 import { WebhookMenu } from "./webhook-menu";
@@ -89,13 +89,7 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
             Deliveries
           </Button>
         </Group>
-        {testAttempt && (
-          <AttemptNotice
-            subject="Test event"
-            attempt={testAttempt}
-            action={<CloseButton aria-label="Dismiss the test’s result" onClick={() => testEvent.reset()} />}
-          />
-        )}
+        {testAttempt && <TestResultNotice attempt={testAttempt} onDismiss={() => testEvent.reset()} />}
         {webhook.failedCount > 0 && <FailedDeliveriesNotice webhook={webhook} />}
       </Stack>
       <Drawer opened={isLogOpen} onClose={logDisclosure.close} title="Deliveries" size={640}>

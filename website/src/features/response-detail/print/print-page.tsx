@@ -23,7 +23,7 @@ function formatFullTime(timestamp: string): string {
   return format(timestamp, "d MMM yyyy, HH:mm O");
 }
 
-function listFacts({ response, authorName }: ResponseRecord): [label: string, text: string][] {
+function listMetadata({ response, authorName }: ResponseRecord): [label: string, text: string][] {
   const { id, createdAt, receivedAt, revisedAt, surveyVersion } = response;
   return [
     ["Submitted by", authorName],
@@ -53,7 +53,7 @@ function ResponseSheet({ record }: { record: ResponseRecord }): ReactNode {
       </header>
       <div className={classes.summary}>
         <dl className={classes.facts}>
-          {listFacts(record).map(([label, text]) => (
+          {listMetadata(record).map(([label, text]) => (
             <div key={label}>
               <dt>{label}</dt>
               <dd>

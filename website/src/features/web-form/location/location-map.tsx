@@ -7,9 +7,10 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "rea
 import { useTranslation } from "react-i18next";
 import { IoLocation } from "react-icons/io5";
 import type { Schemas } from "~/api/client";
+import { toDegreeExtent } from "~/components/map/degree-extent";
 import { createMapLayers } from "~/components/map/map-layers";
+import { useIsLoadingTiles } from "~/components/map/use-is-loading-tiles";
 import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
-import { useIsLoadingTiles } from "~/features/response-map/use-is-loading-tiles";
 import { useFormHost } from "../state/form-context";
 import classes from "./location.module.css";
 
@@ -42,8 +43,7 @@ function createView({ geopoint, surveyMap: { bookmarks, layers } }: LocationMapP
     view.setCenter(fromLonLat([geopoint.lon, geopoint.lat]));
     view.setZoom(POINT_ZOOM);
   } else if (bounds) {
-    const { west, south, east, north } = bounds;
-    const extent = [west, south, east < west ? east + 360 : east, north];
+    const extent = toDegreeExtent(bounds);
     view.fit(transformExtent(extent, "EPSG:4326", "EPSG:3857"), { size: FIT_SIZE_PX, maxZoom: POINT_ZOOM });
   }
   return view;

@@ -13,8 +13,8 @@ const WIDTH_PX = 900;
 const HEIGHT_PX = 420;
 const TYPED_NAME_MARGIN_PX = 40;
 // These are the stored file's colours, and so do not follow the theme.
-const PAPER_COLOR = "white";
-const INK_COLOR = "black";
+const BACKGROUND_COLOR = "white";
+const STROKE_COLOR = "black";
 
 function encodeSignature(canvas: HTMLCanvasElement): Attachment {
   const [, encodedBytes = ""] = canvas.toDataURL("image/png").split(",");
@@ -24,9 +24,9 @@ function encodeSignature(canvas: HTMLCanvasElement): Attachment {
 function drawTypedName(canvas: HTMLCanvasElement, name: string): void {
   const context = getDrawingContext(canvas);
   context.resetTransform();
-  context.fillStyle = PAPER_COLOR;
+  context.fillStyle = BACKGROUND_COLOR;
   context.fillRect(0, 0, WIDTH_PX, HEIGHT_PX);
-  context.fillStyle = INK_COLOR;
+  context.fillStyle = STROKE_COLOR;
   context.font = "96px Pacifico, cursive";
   context.textAlign = "center";
   context.textBaseline = "middle";
@@ -49,7 +49,7 @@ export function SignatureEditor({ onChange, onClose }: SignatureEditorProps): Re
   useEffect(() => {
     const canvas = canvasRef.current;
     if (!canvas) return undefined;
-    const pad = new SignaturePad(canvas, { backgroundColor: PAPER_COLOR, penColor: INK_COLOR });
+    const pad = new SignaturePad(canvas, { backgroundColor: BACKGROUND_COLOR, penColor: STROKE_COLOR });
     // The pad draws in CSS pixels, and the canvas keeps its resolution at any displayed size.
     pad.addEventListener("beginStroke", () => {
       const scale = WIDTH_PX / canvas.getBoundingClientRect().width;

@@ -8,7 +8,7 @@
   background: var(--cf-surface);
 }
 
-.stage {
+.frameContainer {
   display: flex;
   flex: 1;
   justify-content: center;

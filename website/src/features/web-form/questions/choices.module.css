@@ -45,8 +45,8 @@
   display: grid;
   flex: none;
   place-content: center;
-  width: 22px;
-  height: 22px;
+  width: 1.375rem;
+  height: 1.375rem;
   margin: 0;
   border: 2px solid var(--cf-outline);
   border-radius: 50%;
@@ -65,7 +65,7 @@
 
 .choice input[type="radio"]:checked::before {
   content: "";
-  border: 6px solid var(--cf-brand);
+  border: 0.375rem solid var(--cf-brand);
   border-radius: 50%;
 }
 
@@ -75,10 +75,10 @@
 
 .choice input[type="checkbox"]:checked::before {
   content: "";
-  width: 6px;
-  height: 11px;
+  width: 0.375rem;
+  height: 0.6875rem;
   border: solid var(--cf-on-brand);
-  border-width: 0 2px 2px 0;
+  border-width: 0 0.125rem 0.125rem 0;
   transform: translateY(-1px) rotate(45deg);
 }
 

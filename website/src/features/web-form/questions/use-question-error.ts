@@ -3,7 +3,7 @@ import { describeValidationError, isErrorVisible } from "@cairnfield/form-text";
 import { useDebouncedValue } from "@mantine/hooks";
 import { useFormSelector } from "../state/form-context";
 
-const TYPING_PAUSE_MS = 700;
+const ERROR_DEBOUNCE_MS = 700;
 
 /** Before a refused Submit an error appears only after a pause, so that "-" on the way to "-3" is none. */
 export function useQuestionError(path: QuestionPath): { message: string; isSilent: boolean } | undefined {
@@ -12,6 +12,6 @@ export function useQuestionError(path: QuestionPath): { message: string; isSilen
     if (!error || !isErrorVisible(form, error)) return undefined;
     return { message: describeValidationError(form, error), isSilent: form.isSubmitAttempted };
   });
-  const [hasPersisted] = useDebouncedValue(questionError !== undefined, TYPING_PAUSE_MS);
+  const [hasPersisted] = useDebouncedValue(questionError !== undefined, ERROR_DEBOUNCE_MS);
   return questionError?.isSilent || hasPersisted ? questionError : undefined;
 }

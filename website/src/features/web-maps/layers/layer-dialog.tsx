@@ -2,10 +2,10 @@ import { Modal, SimpleGrid, Stack, TextInput } from "@mantine/core";
 import { useForm, type FormErrors } from "@mantine/form";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
+import { MAX_NAME_LENGTH } from "~/api/limits";
 import type { Layer, WebMap } from "~/api/web-maps";
 import { DialogActions } from "~/components/dialog-actions";
 import { Notice } from "~/components/notice";
-import { MAX_NAME_LENGTH } from "../name-dialog";
 import { describeLayerRefusal } from "./layer-errors";
 import {
   changesTiles,

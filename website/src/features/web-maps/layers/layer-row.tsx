@@ -12,10 +12,10 @@ import {
 import { deleteLayer, updateLayer, type Layer, type WebMap } from "~/api/web-maps";
 import { confirmAction } from "~/components/confirmation";
 import { IconTile } from "~/components/icon-tile";
+import { RowMenu, type MenuAction } from "~/components/row-menu";
 import { formatCount } from "~/text/quantities";
 import type { Preview } from "../preview/use-preview";
 import { usePreviewLayer } from "../preview/use-preview-layer";
-import { RowMenu, type MenuAction } from "../row-menu";
 import classes from "../web-map-editor.module.css";
 import { LayerDialog } from "./layer-dialog";
 import { describeTileError } from "./layer-errors";

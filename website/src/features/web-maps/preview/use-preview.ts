@@ -5,16 +5,11 @@ import { useEffect, useEffectEvent, useMemo, type RefCallback } from "react";
 import type { Projection } from "~/api/projections";
 import type { WebMap } from "~/api/web-maps";
 import { getAnimationDurationMs } from "~/components/map/animation-duration";
+import { toDegreeExtent } from "~/components/map/degree-extent";
 import { useOpenLayersMap } from "~/components/map/use-open-layers-map";
 import { showErrorToast } from "~/components/toasts";
 import type { Bookmark, BookmarkExtent } from "../bookmarks/use-bookmarks";
-import {
-  findViewProjection,
-  projectExtent,
-  toDegreeExtent,
-  WORLD_BOUNDS,
-  type Bounds,
-} from "./view-projection";
+import { findViewProjection, projectExtent, WORLD_BOUNDS, type Bounds } from "./view-projection";
 
 const MIN_METRES_PER_PIXEL = 0.05;
 const LAYER_PADDING_PIXELS = [32, 32, 32, 32];
@@ -74,14 +69,14 @@ export function usePreview(
     else if (bounds) fitBounds(view, bounds, duration);
   }
 
-  const showHome = useEffectEvent(() => {
+  const fitInitialExtent = useEffectEvent(() => {
     const [bookmark] = webMap.bookmarks;
     const layerBounds = webMap.layers.findLast(({ bounds }) => bounds)?.bounds;
     if (bookmark) fitBookmark(bookmark, 0);
     else if (layerBounds && findViewExtent(view, layerBounds)) fitBounds(view, layerBounds, 0);
     else fitBounds(view, projection.areaOfUse?.bounds ?? WORLD_BOUNDS, 0);
   });
-  useEffect(() => showHome(), [view]);
+  useEffect(() => fitInitialExtent(), [view]);
 
   const preview: Preview = {
     map,

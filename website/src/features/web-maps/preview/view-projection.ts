@@ -5,6 +5,7 @@ import ViewProjection from "ol/proj/Projection";
 import proj4 from "proj4";
 import type { Schemas } from "~/api/client";
 import { WEB_MERCATOR_WKID, WGS84_WKID, type Projection } from "~/api/projections";
+import { toDegreeExtent } from "~/components/map/degree-extent";
 
 export type Bounds = Schemas["Bounds"];
 
@@ -13,11 +14,6 @@ export const WORLD_BOUNDS: Bounds = { west: -180, south: -85, east: 180, north: 
 /** The server accepts positions this far beyond a projection's area of use. */
 const AREA_MARGIN_DEGREES = 20;
 const SAMPLE_FRACTIONS = Array.from({ length: 17 }, (_, index) => index / 16);
-
-/** The east edge exceeds 180 across the antimeridian. */
-export function toDegreeExtent({ west, south, east, north }: Bounds): Extent {
-  return [west, south, west > east ? east + 360 : east, north];
-}
 
 function addAreaMargin(bounds: Bounds): Extent {
   const [west = 0, south = 0, east = 0, north = 0] = toDegreeExtent(bounds);
