@@ -1,5 +1,5 @@
 import { beforeEach, expect, test, vi } from "vitest";
-import { buildSurvey } from "~/features/designer/test/definitions";
+import { buildIndentedSurvey } from "~/test/indented-survey";
 import { createBackupStorage, deleteUserBackups } from "./draft-backups";
 
 const recordsByKey = vi.hoisted(() => new Map<string, unknown>());
@@ -12,7 +12,7 @@ vi.mock("idb-keyval", () => ({
   delMany: async (keys: string[]) => keys.forEach((key) => recordsByKey.delete(key)),
 }));
 
-const SURVEY = buildSurvey(["a"]);
+const SURVEY = buildIndentedSurvey(["a"]);
 const BACKUP = { id: "backup", base: { definition: SURVEY, revision: 1 }, definition: SURVEY };
 
 beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { compileSurvey, createFormState, listChoices, type SurveyDefinition } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
-import { buildChoice, buildScope, buildSurvey } from "~/features/designer-logic/testing/survey-builder";
+import { buildChoice, buildScope, buildSurvey } from "~/test/survey-builder";
 import { createLink, parseCascade, setCascade } from "./cascades";
 import { setChoiceValue } from "./choice-edits";
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { buildChoice, buildScope, buildSurvey } from "~/features/designer-logic/testing/survey-builder";
+import { buildChoice, buildScope, buildSurvey } from "~/test/survey-builder";
 import {
   appendChoice,
   findValueError,

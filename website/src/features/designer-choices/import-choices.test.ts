@@ -1,6 +1,6 @@
 import { MAX_CHOICE_COUNT, type Choice } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
-import { buildChoice, buildScope, buildSurvey } from "~/features/designer-logic/testing/survey-builder";
+import { buildChoice, buildScope, buildSurvey } from "~/test/survey-builder";
 import { createImportTarget, guessImportSettings, planImport, removeTitleRows } from "./import-choices";
 import { guessHasColumns } from "./pasted-text";
 

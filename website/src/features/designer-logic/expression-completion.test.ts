@@ -2,9 +2,9 @@ import { findFunction } from "@cairnfield/form-engine/authoring";
 import { CompletionContext } from "@codemirror/autocomplete";
 import { EditorState } from "@codemirror/state";
 import { expect, test } from "vitest";
+import { buildChoice, buildScope, buildSurvey } from "~/test/survey-builder";
 import { findCompletions } from "./expression-completion";
 import { DESCRIPTIONS_BY_SIGNATURE } from "./function-help";
-import { buildChoice, buildScope, buildSurvey } from "./testing/survey-builder";
 
 const DEFINITION = buildSurvey(
   [

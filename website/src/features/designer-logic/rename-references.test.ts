@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { buildChoice, buildSurvey } from "~/test/survey-builder";
 import { renameReferences } from "./rename-references";
-import { buildChoice, buildSurvey } from "./testing/survey-builder";
 
 test.each([
   ["${age}>1  and ${ age }<9", "${years}>1  and ${years}<9"],

@@ -2,10 +2,10 @@ import { compileSurvey, createFormState, getQuestionState } from "@cairnfield/fo
 import type { Answers, QuestionType } from "@cairnfield/form-engine";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { buildChoice, buildScope, buildSurvey } from "~/test/survey-builder";
 import type { LiteralKind } from "./literals";
 import { listOperators } from "./rule-operators";
 import { formatRuleSet, parseRuleSet, type Rule, type RuleSet } from "./rules";
-import { buildChoice, buildScope, buildSurvey } from "./testing/survey-builder";
 
 const PARAMETERS = { seed: 20_270_110, numRuns: 400 };
 const TODAY = "2026-03-10";

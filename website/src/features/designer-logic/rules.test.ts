@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { buildScope, buildSurvey } from "~/test/survey-builder";
 import { createRule, formatRuleSet, parseRuleSet, setRuleOperator, type Rule } from "./rules";
-import { buildScope, buildSurvey } from "./testing/survey-builder";
 
 const SCOPE = buildScope(
   buildSurvey([

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { getQuestionLabel } from "~/features/designer-logic/question-lookup";
-import { buildScope, buildSurvey } from "~/features/designer-logic/testing/survey-builder";
+import { buildScope, buildSurvey } from "~/test/survey-builder";
 import { getDisplayTitle } from "./question-text";
 
 function buildNoteScope(label: string): ReturnType<typeof buildScope> {

@@ -1,13 +1,13 @@
 import { expect, test } from "vitest";
 import type { XlsformConversion, XlsformIssue } from "~/api/xlsforms";
-import { buildSurvey } from "~/features/designer/test/definitions";
+import { buildIndentedSurvey } from "~/test/indented-survey";
 import { describeContents, describeQuestions, getImportOffer } from "./conversion-text";
 
 const ERROR: XlsformIssue = { severity: "error", sheet: "survey", row: 2, message: "Unsupported." };
 
 function buildConversion(fields: Partial<XlsformConversion>): XlsformConversion {
   return {
-    definition: buildSurvey(["a"]),
+    definition: buildIndentedSurvey(["a"]),
     issues: [ERROR],
     omittedQuestionNames: [],
     missingFileNames: [],
@@ -38,7 +38,7 @@ test.each([
 });
 
 test("offers no import when only a group is left", () => {
-  expect(getImportOffer(buildConversion({ definition: buildSurvey(["site:group"]) }))).toEqual({
+  expect(getImportOffer(buildConversion({ definition: buildIndentedSurvey(["site:group"]) }))).toEqual({
     kind: "none",
   });
 });
@@ -48,11 +48,11 @@ test.each([
   [["site:group"], "1 group"],
   [["stems:repeat", "  a"], "1 question and 1 group"],
 ])("describes %j as %s", (lines, expectedText) => {
-  expect(describeQuestions(buildSurvey(lines).questions)).toBe(expectedText);
+  expect(describeQuestions(buildIndentedSurvey(lines).questions)).toBe(expectedText);
 });
 
 test("counts the questions without their groups", () => {
-  expect(describeContents(buildSurvey(["site:group", "  species:select_one"]))).toBe(
+  expect(describeContents(buildIndentedSurvey(["site:group", "  species:select_one"]))).toBe(
     "1 question · 2 languages · 1 choice list",
   );
 });

@@ -1,12 +1,12 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
 import { renameQuestion } from "~/features/designer/edits/question-edits";
-import { buildSurvey, listIndentedNames } from "~/features/designer/test/definitions";
+import { buildIndentedSurvey, listIndentedNames } from "~/test/indented-survey";
 import { buildDraftReplacement } from "./draft-replacement";
 
-/** Gives the questions other ids than those of `buildSurvey`, as a conversion does. */
-function buildImportedSurvey(...parameters: Parameters<typeof buildSurvey>): SurveyDefinition {
-  const survey = buildSurvey(...parameters);
+/** Gives the questions other ids than those of `buildIndentedSurvey`, as a conversion does. */
+function buildImportedSurvey(...parameters: Parameters<typeof buildIndentedSurvey>): SurveyDefinition {
+  const survey = buildIndentedSurvey(...parameters);
   const addPrefix = (id?: string) => id && `imported-${id}`;
   const questions = survey.questions.map((question) => ({
     ...question,
@@ -25,23 +25,23 @@ describe("ids", () => {
   test("a workbook of the same survey gives the draft again", () => {
     const lines = ["site:group", "  stems:repeat", "    girth"];
 
-    const { definition } = buildDraftReplacement(buildImportedSurvey(lines), buildSurvey(lines));
+    const { definition } = buildDraftReplacement(buildImportedSurvey(lines), buildIndentedSurvey(lines));
 
-    expect(definition).toEqual(buildSurvey(lines));
+    expect(definition).toEqual(buildIndentedSurvey(lines));
   });
 
   test("a kept question follows its new parent", () => {
     const lines = ["site:group", "  girth"];
 
-    const { definition } = buildDraftReplacement(buildImportedSurvey(lines), buildSurvey(["girth"]));
+    const { definition } = buildDraftReplacement(buildImportedSurvey(lines), buildIndentedSurvey(["girth"]));
 
     expect(listIndentedNames(definition)).toEqual(["site", "  girth"]);
   });
 
   test("a new question does not take the id of a question with another name", () => {
-    const imported = buildSurvey(["height"], { height: { id: "girth" } });
+    const imported = buildIndentedSurvey(["height"], { height: { id: "girth" } });
 
-    expect(listIds(buildDraftReplacement(imported, buildSurvey(["girth"])).definition)).not.toContain(
+    expect(listIds(buildDraftReplacement(imported, buildIndentedSurvey(["girth"])).definition)).not.toContain(
       "girth",
     );
   });
@@ -49,13 +49,17 @@ describe("ids", () => {
   test("a question that only the published version has gets its published id", () => {
     const imported = buildImportedSurvey(["girth"]);
 
-    const { definition } = buildDraftReplacement(imported, buildSurvey([]), buildSurvey(["girth"]));
+    const { definition } = buildDraftReplacement(
+      imported,
+      buildIndentedSurvey([]),
+      buildIndentedSurvey(["girth"]),
+    );
 
     expect(listIds(definition)).toEqual(["girth"]);
   });
 
   test("the old and the new name of a renamed question do not share its id", () => {
-    const published = buildSurvey(["girth"]);
+    const published = buildIndentedSurvey(["girth"]);
     const draft = renameQuestion(published, "girth", "size");
 
     const { definition } = buildDraftReplacement(buildImportedSurvey(["girth", "size"]), draft, published);
@@ -66,7 +70,10 @@ describe("ids", () => {
 
 describe("changes", () => {
   test("lists added and removed questions only once", () => {
-    const replacement = buildDraftReplacement(buildImportedSurvey(["a", "c"]), buildSurvey(["a", "b"]));
+    const replacement = buildDraftReplacement(
+      buildImportedSurvey(["a", "c"]),
+      buildIndentedSurvey(["a", "b"]),
+    );
 
     expect(replacement).toMatchObject({
       addedQuestions: [{ name: "c" }],
@@ -76,13 +83,16 @@ describe("changes", () => {
   });
 
   test("lists what changes in a question that keeps its name", () => {
-    const { otherChanges } = buildDraftReplacement(buildImportedSurvey(["a:integer"]), buildSurvey(["a"]));
+    const { otherChanges } = buildDraftReplacement(
+      buildImportedSurvey(["a:integer"]),
+      buildIndentedSurvey(["a"]),
+    );
 
     expect(otherChanges).toEqual([{ kind: "changed", title: "a", detail: "type changed" }]);
   });
 
   test("lists a response title that the workbook lacks", () => {
-    const draft = { ...buildSurvey(["a"]), responseTitle: "${a}" };
+    const draft = { ...buildIndentedSurvey(["a"]), responseTitle: "${a}" };
 
     const { otherChanges } = buildDraftReplacement(buildImportedSurvey(["a"]), draft);
 
@@ -91,7 +101,10 @@ describe("changes", () => {
 });
 
 describe("quick capture", () => {
-  const draft = { ...buildSurvey(["defect:select_one", "side:select_one"]), quickCaptureFieldId: "defect" };
+  const draft = {
+    ...buildIndentedSurvey(["defect:select_one", "side:select_one"]),
+    quickCaptureFieldId: "defect",
+  };
 
   test("is carried over when the workbook names no question", () => {
     expect(buildDraftReplacement(buildImportedSurvey(["defect:select_one"]), draft)).toMatchObject({

@@ -1,14 +1,14 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
+import { buildIndentedSurvey } from "~/test/indented-survey";
 import { mergeDefinitions } from "../merge/merge-definitions";
-import { buildSurvey } from "../test/definitions";
 import { duplicateQuestion } from "./duplicate-question";
 import { renameQuestion } from "./question-edits";
 import { deleteQuestion } from "./structure-edits";
 
 describe("imported data tables", () => {
   const dataTables = [{ id: "prices", columns: ["name", "price"], rows: [["oak", "12"]] }];
-  const survey = { ...buildSurvey(["a", "b"]), dataTables };
+  const survey = { ...buildIndentedSurvey(["a", "b"]), dataTables };
 
   test.each<[string, () => SurveyDefinition]>([
     ["a rename", () => renameQuestion(survey, "a", "c")],
@@ -18,7 +18,7 @@ describe("imported data tables", () => {
       "a merge with another admin's edit",
       () =>
         mergeDefinitions(
-          { base: buildSurvey(["a", "b"]), local: survey, remote: buildSurvey(["a"]) },
+          { base: buildIndentedSurvey(["a", "b"]), local: survey, remote: buildIndentedSurvey(["a"]) },
           () => "remote",
         ),
     ],

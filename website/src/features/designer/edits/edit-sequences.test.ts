@@ -2,9 +2,9 @@ import { surveyDefinitionSchema, validateDefinition, type SurveyDefinition } fro
 import fc from "fast-check";
 import { v4 as createUuid } from "uuid";
 import { expect, test, vi } from "vitest";
+import { buildIndentedSurvey, listIndentedNames } from "~/test/indented-survey";
 import { mergeDefinitions } from "../merge/merge-definitions";
 import { QUESTION_KINDS } from "../question-text";
-import { buildSurvey, listIndentedNames } from "../test/definitions";
 import { duplicateQuestion } from "./duplicate-question";
 import { getOutline, linkQuestions } from "./outline";
 import {
@@ -17,7 +17,14 @@ import { changeQuestionKind, setLabels } from "./question-edits";
 import { addQuestion, deleteQuestion, moveQuestion } from "./structure-edits";
 
 const PARAMETERS = { seed: 20270110, numRuns: 300, endOnFailure: true };
-const SURVEY = buildSurvey(["a:select_one", "site:group", "  b", "  trees:repeat", "    c", "z:range"]);
+const SURVEY = buildIndentedSurvey([
+  "a:select_one",
+  "site:group",
+  "  b",
+  "  trees:repeat",
+  "    c",
+  "z:range",
+]);
 
 vi.setConfig({ testTimeout: 60_000 });
 

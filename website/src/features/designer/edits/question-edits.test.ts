@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { buildSurvey } from "../test/definitions";
+import { buildIndentedSurvey } from "~/test/indented-survey";
 import {
   changeQuestionKind,
   findQuestion,
@@ -33,13 +33,15 @@ describe("findNameIssue", () => {
     ["tree age", "invalid_value"],
     ["", "invalid_value"],
   ])("checks the name %j", (name, expectedCode) => {
-    expect(findNameIssue(buildSurvey(["age", "height"]), "age", name)?.code).toBe(expectedCode);
+    expect(findNameIssue(buildIndentedSurvey(["age", "height"]), "age", name)?.code).toBe(expectedCode);
   });
 });
 
 describe("setLabels", () => {
   test("makes a derived name and its references follow the label", () => {
-    const survey = buildSurvey(["age", "b"], { b: { relevant: "${age} > 1", hints: { en: "Aged ${age}" } } });
+    const survey = buildIndentedSurvey(["age", "b"], {
+      b: { relevant: "${age} > 1", hints: { en: "Aged ${age}" } },
+    });
 
     expect(setLabels(survey, "age", { en: "Tree age" }, NO_NAMES).questions).toMatchObject([
       { name: "tree_age" },
@@ -52,17 +54,22 @@ describe("setLabels", () => {
     { reason: "it is published", fields: {}, publishedNames: new Set(["age"]) },
     { reason: "the published names are loading", fields: {}, publishedNames: undefined },
   ])("keeps the name when $reason", ({ fields, publishedNames }) => {
-    const survey = setLabels(buildSurvey(["age"], { age: fields }), "age", { en: "Years" }, publishedNames);
+    const survey = setLabels(
+      buildIndentedSurvey(["age"], { age: fields }),
+      "age",
+      { en: "Years" },
+      publishedNames,
+    );
 
     expect(findQuestion(survey, "age").name).toBe("age");
   });
 
   test.each([
-    { owner: "another question", survey: buildSurvey(["a", "age"]), publishedNames: NO_NAMES },
-    { owner: "a published question", survey: buildSurvey(["a"]), publishedNames: new Set(["age"]) },
+    { owner: "another question", survey: buildIndentedSurvey(["a", "age"]), publishedNames: NO_NAMES },
+    { owner: "a published question", survey: buildIndentedSurvey(["a"]), publishedNames: new Set(["age"]) },
     {
       owner: "a dangling reference",
-      survey: buildSurvey(["a", "b"], { b: { relevant: "${age} > 1" } }),
+      survey: buildIndentedSurvey(["a", "b"], { b: { relevant: "${age} > 1" } }),
       publishedNames: NO_NAMES,
     },
   ])("avoids the name of $owner", ({ survey, publishedNames }) => {
@@ -72,7 +79,7 @@ describe("setLabels", () => {
 
 describe("renameQuestion", () => {
   test("leaves references with the other question that has the old name", () => {
-    const survey = buildSurvey(["age", "copy", "b"], {
+    const survey = buildIndentedSurvey(["age", "copy", "b"], {
       copy: { name: "age" },
       b: { relevant: "${age} > 1" },
     });
@@ -84,41 +91,45 @@ describe("renameQuestion", () => {
 describe("changeQuestionKind", () => {
   test("drops what a text question cannot have", () => {
     const fields = { appearance: "minimal", choiceFilter: "true()", defaultValue: "'yes'", required: true };
-    const survey = { ...buildSurvey(["a:select_one"], { a: fields }), quickCaptureFieldId: "a" };
+    const survey = { ...buildIndentedSurvey(["a:select_one"], { a: fields }), quickCaptureFieldId: "a" };
 
-    expect(changeQuestionKind(survey, "a", "text")).toEqual(buildSurvey(["a"], { a: { required: true } }));
+    expect(changeQuestionKind(survey, "a", "text")).toEqual(
+      buildIndentedSurvey(["a"], { a: { required: true } }),
+    );
   });
 
   test("keeps the choices and the dropdown between choice types", () => {
     const fields = { a: { appearance: "minimal" } };
 
-    expect(changeQuestionKind(buildSurvey(["a:select_one"], fields), "a", "select_multiple")).toEqual(
-      buildSurvey(["a:select_multiple"], fields),
+    expect(changeQuestionKind(buildIndentedSurvey(["a:select_one"], fields), "a", "select_multiple")).toEqual(
+      buildIndentedSurvey(["a:select_multiple"], fields),
     );
   });
 
   test("keeps a hidden group hidden when it becomes a page", () => {
-    const survey = buildSurvey(["inputs:group"], { inputs: { appearance: "hidden" } });
+    const survey = buildIndentedSurvey(["inputs:group"], { inputs: { appearance: "hidden" } });
 
     expect(changeQuestionKind(survey, "inputs", "page").questions[0].appearance).toBe("field-list hidden");
   });
 
   test("a note that becomes a question stops blocking", () => {
-    const survey = buildSurvey(["check:note"], { check: { blocking: true } });
+    const survey = buildIndentedSurvey(["check:note"], { check: { blocking: true } });
 
-    expect(changeQuestionKind(survey, "check", "text")).toEqual(buildSurvey(["check"]));
+    expect(changeQuestionKind(survey, "check", "text")).toEqual(buildIndentedSurvey(["check"]));
   });
 
   test("relinks the children of a page that becomes a repeat", () => {
-    const survey = buildSurvey(["site:group", "  a"], { site: { appearance: "field-list" } });
+    const survey = buildIndentedSurvey(["site:group", "  a"], { site: { appearance: "field-list" } });
 
-    expect(changeQuestionKind(survey, "site", "repeat")).toEqual(buildSurvey(["site:repeat", "  a"]));
+    expect(changeQuestionKind(survey, "site", "repeat")).toEqual(buildIndentedSurvey(["site:repeat", "  a"]));
   });
 });
 
 describe("toggleAppearance", () => {
   test("removes an option's synonyms and keeps unknown tokens", () => {
-    const [question] = buildSurvey(["a:select_one"], { a: { appearance: "autocomplete likert" } }).questions;
+    const [question] = buildIndentedSurvey(["a:select_one"], {
+      a: { appearance: "autocomplete likert" },
+    }).questions;
 
     expect(toggleAppearance(question, APPEARANCE_OPTIONS.select_one[0], false)).toBe("likert");
   });

@@ -1,13 +1,13 @@
 import { MAX_NESTING_DEPTH, MAX_QUESTION_COUNT } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
-import { buildSurvey, listIndentedNames } from "../test/definitions";
+import { buildIndentedSurvey, listIndentedNames } from "~/test/indented-survey";
 import { duplicateQuestion } from "./duplicate-question";
 import { getOutline } from "./outline";
 import { findMovePlacement, getInsertionPlacement, SURVEY_END } from "./placement";
 import { findQuestion } from "./question-edits";
 import { addQuestion, deleteQuestion, moveQuestion } from "./structure-edits";
 
-const SURVEY = buildSurvey(["a", "site:group", "  b", "  c", "z"]);
+const SURVEY = buildIndentedSurvey(["a", "site:group", "  b", "  c", "z"]);
 
 function getNode(id: string) {
   return getOutline(SURVEY).nodesById.get(id);
@@ -15,7 +15,7 @@ function getNode(id: string) {
 
 describe("getOutline", () => {
   test("lists questions with cyclic parents instead of dropping them", () => {
-    const survey = buildSurvey(["a:group", "b:group"]);
+    const survey = buildIndentedSurvey(["a:group", "b:group"]);
     const questions = survey.questions.map((question) => ({
       ...question,
       parentGroupId: question.id === "a" ? "b" : "a",
@@ -45,7 +45,7 @@ describe("addQuestion", () => {
   });
 
   test("refuses to exceed MAX_QUESTION_COUNT", () => {
-    const survey = buildSurvey(Array.from({ length: MAX_QUESTION_COUNT }, (_, index) => `q${index}`));
+    const survey = buildIndentedSurvey(Array.from({ length: MAX_QUESTION_COUNT }, (_, index) => `q${index}`));
 
     expect(addQuestion(survey, { id: "new", kind: "text", placement: SURVEY_END })).toBe(survey);
   });
@@ -67,7 +67,7 @@ describe("moveQuestion", () => {
   });
 
   test("gives the descendants of a moved group their new repeat", () => {
-    const survey = buildSurvey(["trees:repeat", "site:group", "  b"]);
+    const survey = buildIndentedSurvey(["trees:repeat", "site:group", "  b"]);
 
     const movedSurvey = moveQuestion(survey, "site", { parentId: "trees", beforeId: undefined });
 
@@ -75,7 +75,7 @@ describe("moveQuestion", () => {
   });
 
   test("refuses to move a group into its own descendant", () => {
-    const survey = buildSurvey(["outer:group", "  inner:group"]);
+    const survey = buildIndentedSurvey(["outer:group", "  inner:group"]);
 
     expect(moveQuestion(survey, "outer", { parentId: "inner", beforeId: undefined })).toBe(survey);
   });
@@ -85,7 +85,7 @@ describe("moveQuestion", () => {
       { length: MAX_NESTING_DEPTH },
       (_, depth) => `${"  ".repeat(depth)}g${depth}:group`,
     );
-    const survey = buildSurvey([...groups, "site:group", "  b"]);
+    const survey = buildIndentedSurvey([...groups, "site:group", "  b"]);
 
     expect(moveQuestion(survey, "site", { parentId: `g${MAX_NESTING_DEPTH - 1}`, beforeId: undefined })).toBe(
       survey,
@@ -95,7 +95,7 @@ describe("moveQuestion", () => {
 
 describe("deleteQuestion", () => {
   test("keeps a choice list that no question used", () => {
-    const survey = buildSurvey(["kind:select_one"]);
+    const survey = buildIndentedSurvey(["kind:select_one"]);
     const spareList = { id: "spare", items: [] };
 
     const { choiceLists } = deleteQuestion(
@@ -107,9 +107,12 @@ describe("deleteQuestion", () => {
   });
 
   test("deletes the descendants, their choices and their quick capture", () => {
-    const survey = { ...buildSurvey(["a", "site:group", "  kind:select_one"]), quickCaptureFieldId: "kind" };
+    const survey = {
+      ...buildIndentedSurvey(["a", "site:group", "  kind:select_one"]),
+      quickCaptureFieldId: "kind",
+    };
 
-    expect(deleteQuestion(survey, "site")).toEqual(buildSurvey(["a"]));
+    expect(deleteQuestion(survey, "site")).toEqual(buildIndentedSurvey(["a"]));
   });
 });
 
@@ -128,7 +131,7 @@ describe("duplicateQuestion", () => {
   });
 
   test("points references inside the copy at the copied questions only", () => {
-    const survey = buildSurvey(["a", "site:group", "  b", "  c"], { c: { relevant: "${a} = ${b}" } });
+    const survey = buildIndentedSurvey(["a", "site:group", "  b", "  c"], { c: { relevant: "${a} = ${b}" } });
 
     const expressions = duplicateQuestion(survey, "site", "copy").questions.flatMap(
       ({ relevant }) => relevant ?? [],
@@ -138,7 +141,7 @@ describe("duplicateQuestion", () => {
   });
 
   test("copies a choice list that only the original uses", () => {
-    const survey = duplicateQuestion(buildSurvey(["kind:select_one"]), "kind", "copy");
+    const survey = duplicateQuestion(buildIndentedSurvey(["kind:select_one"]), "kind", "copy");
 
     expect(survey.choiceLists.map(({ id }) => id)).toEqual([
       "kind",
@@ -147,7 +150,9 @@ describe("duplicateQuestion", () => {
   });
 
   test("keeps sharing a shared choice list", () => {
-    const survey = buildSurvey(["kind:select_one", "other:select_one"], { other: { choiceListId: "kind" } });
+    const survey = buildIndentedSurvey(["kind:select_one", "other:select_one"], {
+      other: { choiceListId: "kind" },
+    });
 
     expect(findQuestion(duplicateQuestion(survey, "other", "copy"), "copy").choiceListId).toBe("kind");
   });

@@ -1,12 +1,12 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
+import { buildIndentedSurvey, listIndentedNames } from "~/test/indented-survey";
 import { findQuestion, renameQuestion, updateQuestion } from "../edits/question-edits";
 import { deleteQuestion } from "../edits/structure-edits";
-import { buildSurvey, listIndentedNames } from "../test/definitions";
 import { mergeDefinitions } from "./merge-definitions";
 import type { MergeSide } from "./merge-values";
 
-const BASE = buildSurvey(["a", "site:group", "  b", "z"]);
+const BASE = buildIndentedSurvey(["a", "site:group", "  b", "z"]);
 
 function mergeEdits(
   local: SurveyDefinition,
@@ -33,8 +33,8 @@ test("keeps both sides' changes to different languages of one label", () => {
 });
 
 test("keeps both sides' new questions where they were added", () => {
-  const local = buildSurvey(["a", "site:group", "  b", "  local", "z"]);
-  const remote = buildSurvey(["remote", "a", "site:group", "  b", "z"]);
+  const local = buildIndentedSurvey(["a", "site:group", "  b", "  local", "z"]);
+  const remote = buildIndentedSurvey(["remote", "a", "site:group", "  b", "z"]);
 
   expect(listIndentedNames(mergeEdits(local, remote).merged)).toEqual([
     "remote",
@@ -47,14 +47,14 @@ test("keeps both sides' new questions where they were added", () => {
 });
 
 test("keeps a local move and a remote addition", () => {
-  const local = buildSurvey(["site:group", "  b", "  a", "z"]);
-  const remote = buildSurvey(["a", "site:group", "  b", "z", "remote"]);
+  const local = buildIndentedSurvey(["site:group", "  b", "  a", "z"]);
+  const remote = buildIndentedSurvey(["a", "site:group", "  b", "z", "remote"]);
 
   expect(listIndentedNames(mergeEdits(local, remote).merged)).toEqual(["site", "  b", "  a", "z", "remote"]);
 });
 
 test("keeps a question that was added to a group which the other side deleted", () => {
-  const local = buildSurvey(["a", "site:group", "  b", "  local", "z"]);
+  const local = buildIndentedSurvey(["a", "site:group", "  b", "  local", "z"]);
 
   expect(listIndentedNames(mergeEdits(local, deleteQuestion(BASE, "site")).merged)).toEqual([
     "a",
@@ -64,8 +64,8 @@ test("keeps a question that was added to a group which the other side deleted", 
 });
 
 test("renames the local question when both sides add the same name", () => {
-  const local = buildSurvey(["local"], { local: { name: "age" } });
-  const remote = buildSurvey(["remote"], { remote: { name: "age" } });
+  const local = buildIndentedSurvey(["local"], { local: { name: "age" } });
+  const remote = buildIndentedSurvey(["remote"], { remote: { name: "age" } });
 
   expect(findQuestion(mergeEdits(local, remote).merged, "local").name).toBe("age_2");
 });
@@ -92,8 +92,8 @@ test.each([
   { path: "title", local: { ...BASE, title: "Oaks" }, remote: { ...BASE, title: "Elms" } },
   {
     path: "arrangement",
-    local: buildSurvey(["z", "a", "site:group", "  b"]),
-    remote: buildSurvey(["a", "b", "site:group", "z"]),
+    local: buildIndentedSurvey(["z", "a", "site:group", "  b"]),
+    remote: buildIndentedSurvey(["a", "b", "site:group", "z"]),
   },
 ])("lets the resolver decide a conflict at $path", ({ path, local, remote }) => {
   expect(mergeEdits(local, remote, "local")).toEqual({ merged: local, conflictPaths: [path] });
@@ -101,14 +101,14 @@ test.each([
 });
 
 test("restores the choices of a question that is kept against a deletion", () => {
-  const base = buildSurvey(["kind:select_one", "z"]);
+  const base = buildIndentedSurvey(["kind:select_one", "z"]);
   const local = updateQuestion(base, "kind", { required: true });
 
   expect(mergeEdits(local, deleteQuestion(base, "kind"), "local", base).merged).toEqual(local);
 });
 
 test("restores the question of choices that are kept against a deletion", () => {
-  const base = buildSurvey(["kind:select_one", "z"]);
+  const base = buildIndentedSurvey(["kind:select_one", "z"]);
   const local = { ...base, choiceLists: [{ id: "kind", items: [{ value: "oak", labels: { en: "Oak" } }] }] };
 
   expect(mergeEdits(local, deleteQuestion(base, "kind"), "local", base).merged).toEqual(local);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
+import { buildIndentedSurvey, listIndentedNames } from "~/test/indented-survey";
 import { getOutline } from "../edits/outline";
 import { moveQuestion } from "../edits/structure-edits";
-import { buildSurvey, listIndentedNames } from "../test/definitions";
 import {
   findDropTarget,
   INDENT_REM,
@@ -10,7 +10,7 @@ import {
   ROW_HEIGHT_REM,
 } from "./outline-rows";
 
-const SURVEY = buildSurvey(["a", "site:group", "  b", "  c", "z"], { c: { labels: { es: "Copa" } } });
+const SURVEY = buildIndentedSurvey(["a", "site:group", "  b", "  c", "z"], { c: { labels: { es: "Copa" } } });
 const OUTLINE = getOutline(SURVEY);
 
 function findTarget(id: string, rowOffset: number, depthOffset = 0, collapsedIds: string[] = []) {

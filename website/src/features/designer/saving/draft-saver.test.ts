@@ -2,9 +2,9 @@ import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { ApiError } from "~/api/client";
 import type { DraftBackup } from "~/api/draft-backups";
+import { buildIndentedSurvey } from "~/test/indented-survey";
 import { updateQuestion } from "../edits/question-edits";
 import { createDesignerStore } from "../state/designer-store";
-import { buildSurvey } from "../test/definitions";
 import {
   DraftSaver,
   MAX_REJECTION_COUNT,
@@ -13,7 +13,7 @@ import {
   SAVE_DELAY_MS,
 } from "./draft-saver";
 
-const SURVEY = buildSurvey(["a"]);
+const SURVEY = buildIndentedSurvey(["a"]);
 const REMOTE_SURVEY = updateQuestion(SURVEY, "a", { required: true });
 const NETWORK_ERROR = new ApiError(undefined, undefined);
 

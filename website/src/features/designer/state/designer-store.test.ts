@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
+import { buildIndentedSurvey } from "~/test/indented-survey";
 import { updateQuestion } from "../edits/question-edits";
 import { deleteQuestion } from "../edits/structure-edits";
-import { buildSurvey } from "../test/definitions";
 import { createDesignerStore } from "./designer-store";
 
-const SURVEY = buildSurvey(["a", "site:group", "  b"]);
+const SURVEY = buildIndentedSurvey(["a", "site:group", "  b"]);
 
 function createFixture() {
   const store = createDesignerStore(SURVEY);

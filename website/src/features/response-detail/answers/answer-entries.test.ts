@@ -1,6 +1,6 @@
 import type { Geopoint } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
-import { buildRecord } from "../testing/record-builder";
+import { buildRecord } from "~/test/record-builder";
 import { listAnswerEntries } from "./answer-entries";
 
 const FIX: Geopoint = { lat: 52.73, lon: -4.08, accuracyM: 3, source: "gps" };

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import type { Submission, SurveyResponse } from "~/api/responses";
 import { changeAnswer } from "~/features/web-form/state/answer-actions";
 import { validateForm } from "~/features/web-form/state/navigation";
-import { buildRecord } from "../testing/record-builder";
+import { buildRecord } from "~/test/record-builder";
 import { buildEditSubmission, createEditStore } from "./edit-session";
 
 const QUESTIONS: Parameters<typeof buildRecord>[0] = [

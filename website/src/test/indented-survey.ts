@@ -1,11 +1,12 @@
 import { surveyDefinitionSchema, type Question, type SurveyDefinition } from "@cairnfield/form-engine";
-import { getOutline, linkQuestions } from "../edits/outline";
+import { getOutline, linkQuestions } from "~/features/designer/edits/outline";
+import { buildChoice, buildSurvey } from "./survey-builder";
 
 /**
  * Builds a survey from lines such as "  age:integer", where two spaces are one level and the type defaults to
  * text. A question's id and English label are its name.
  */
-export function buildSurvey(
+export function buildIndentedSurvey(
   lines: string[],
   fieldsByName: Record<string, Partial<Question>> = {},
 ): SurveyDefinition {
@@ -25,10 +26,8 @@ export function buildSurvey(
     return { question, depth: line.search(/\S/) / 2 };
   });
   const questions = linkQuestions(entries);
-  const choiceLists = questions
-    .filter(({ id, choiceListId }) => choiceListId === id)
-    .map(({ id }) => ({ id, items: [{ value: "yes", labels: { en: "Yes" } }] }));
-  return { title: "Trees", defaultLang: "en", languages: ["en", "es"], questions, choiceLists };
+  const listIds = questions.filter(({ id, choiceListId }) => choiceListId === id).map(({ id }) => id);
+  return buildSurvey(questions, Object.fromEntries(listIds.map((id) => [id, [buildChoice("yes", "Yes")]])));
 }
 
 /** The questions' names in order, indented by two spaces for each level. */

@@ -1,8 +1,8 @@
 import { compileSurvey } from "@cairnfield/form-engine";
 import { t } from "i18next";
 import type { SurveyResponse } from "~/api/responses";
-import { buildSurvey } from "~/features/designer-logic/testing/survey-builder";
-import { buildResponseRecord, type ResponseRecord } from "../response-record";
+import { buildResponseRecord, type ResponseRecord } from "~/features/response-detail/response-record";
+import { buildSurvey } from "./survey-builder";
 
 const TIMESTAMP = "2026-03-02T12:00:00.000Z";
 
