@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { listAnnouncements } from "@/test/announcements";
+import { silenceLogs } from "@/test/console-logs";
 import { EXPIRED_TOKEN, SERVER_ERROR, WORKER_LOGIN } from "@/test/fake-api";
-import { createFakeDevice, silenceLogs } from "@/test/fake-device";
+import { createFakeDevice } from "@/test/fake-device";
 import {
   fillField,
   pressButton,

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { createFakeDevice, silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
+import { createFakeDevice } from "@/test/fake-device";
 import { fillField, pressButton, renderApp, renderNewResponse } from "@/test/render-app";
 import { createServiceFixture } from "@/test/service-fixture";
 import { groupOnOnePage, ONE_QUESTION_SURVEY } from "@/test/surveys";

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { Modal } from "react-native";
+import { silenceLogs } from "@/test/console-logs";
 import { pressButton, pressControl, renderApp } from "@/test/render-app";
 import { createServiceFixture } from "@/test/service-fixture";
 
@@ -10,7 +11,7 @@ async function failToSaveInSheet() {
   await renderApp(device);
   await pressButton("Settings");
   await pressButton(/^Units,/);
-  jest.spyOn(console, "warn").mockImplementation();
+  silenceLogs();
   disk.isFull = true;
   await pressControl("radio", /^Imperial/);
 }

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns";
+import { silenceLogs } from "@/test/console-logs";
 import { SERVER_ERROR } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
-import { silenceLogs } from "@/test/fake-device";
 import { openFormInStore } from "@/test/form-fixture";
 import { createServiceFixture } from "@/test/service-fixture";
 import { TWO_PAGE_SURVEY } from "@/test/surveys";

@@ -1,4 +1,4 @@
-import { silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
 import { createServiceFixture } from "@/test/service-fixture";
 import { createAppStore } from "./store";
 import { refreshSurveys } from "./surveys-slice";

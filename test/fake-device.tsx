@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import LibsqlDatabase from "libsql";
 import { TextInput } from "react-native";
 import { FakeDisk } from "@/dev/fakes/fake-disk";
 import { FakeLinks } from "@/dev/fakes/fake-links";
@@ -9,17 +8,12 @@ import { FakePermissions } from "@/dev/fakes/fake-permissions";
 import { createFakeSecureStore } from "@/dev/fakes/fake-secure-store";
 import { ExpoBarcodeScanner } from "@/lib/device/barcode-scanner";
 import type { DeviceServices } from "@/lib/device/device-services";
-import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 import { createFakeServer, FakeApi, PORTAL } from "./fake-api";
 import { FakeClock } from "./fake-clock";
 import { FakeMapView } from "./fake-map-view";
 import { createFakeSignaturePad, FakeMedia } from "./fake-media";
 import { FakeTileStore } from "./fake-tile-store";
-import { createLibsqlConnection } from "./libsql-connection";
-
-export function createMemoryConnection(): SqliteConnection {
-  return createLibsqlConnection(new LibsqlDatabase(":memory:"));
-}
+import { createMemoryConnection } from "./libsql-connection";
 
 /** A device with real SQLite. Its storage outlives the services, so creating them again is an app restart. */
 export function createFakeDevice(overrides: Partial<DeviceServices> = {}, sharedServer?) {
@@ -116,12 +110,4 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
   };
 }
 
-/** For a test that provokes a failure that the app logs. */
-export function silenceLogs() {
-  jest.spyOn(console, "warn").mockImplementation();
-  jest.spyOn(console, "info").mockImplementation();
-}
-
-afterEach(() => {
-  for (const method of [console.warn, console.info]) if (jest.isMockFunction(method)) method.mockRestore();
-});
+export { silenceLogs } from "./console-logs";

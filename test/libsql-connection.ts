@@ -1,4 +1,4 @@
-import type LibsqlDatabase from "libsql";
+import LibsqlDatabase from "libsql";
 import type { SqliteConnection } from "@/lib/device/sqlite-connection";
 
 export function createLibsqlConnection(database: LibsqlDatabase.Database): SqliteConnection {
@@ -10,4 +10,8 @@ export function createLibsqlConnection(database: LibsqlDatabase.Database): Sqlit
       return [];
     },
   };
+}
+
+export function createMemoryConnection(): SqliteConnection {
+  return createLibsqlConnection(new LibsqlDatabase(":memory:"));
 }

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { silenceLogs } from "@/test/console-logs";
 import { EXPIRED_TOKEN, WORKER_LOGIN } from "@/test/fake-api";
-import { createFakeDevice, silenceLogs } from "@/test/fake-device";
+import { createFakeDevice } from "@/test/fake-device";
 import { fillField, pressButton, renderApp } from "@/test/render-app";
 import { createServiceFixture } from "@/test/service-fixture";
 

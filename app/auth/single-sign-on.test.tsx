@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { FakeLinks } from "@/dev/fakes/fake-links";
+import { silenceLogs } from "@/test/console-logs";
 import { WORKER_LOGIN } from "@/test/fake-api";
-import { createFakeDevice, silenceLogs } from "@/test/fake-device";
+import { createFakeDevice } from "@/test/fake-device";
 import { fillField, pressButton, renderApp } from "@/test/render-app";
 import { createServiceFixture } from "@/test/service-fixture";
 

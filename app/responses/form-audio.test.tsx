@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
 import { pressButton, renderNewResponse, runAndSettle, submitAndSend } from "@/test/render-app";
 import { MEDIA_SURVEY, ONE_QUESTION_SURVEY } from "@/test/surveys";
 

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
 import { pressButton, renderApp, renderNewResponse, runAndSettle, submitAndSend } from "@/test/render-app";
 import { MEDIA_SURVEY, SITE_MEDIA_SURVEY } from "@/test/surveys";
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
 import { fillField, pressButton, pressControl, renderNewResponse, runAndSettle } from "@/test/render-app";
 import { AGE_SURVEY, BILINGUAL_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { silenceLogs } from "@/test/console-logs";
 import { EXPIRED_TOKEN, SERVER_ERROR } from "@/test/fake-api";
-import { silenceLogs } from "@/test/fake-device";
 import { fillField, pressButton, pressControl, renderApp, runAndSettle } from "@/test/render-app";
 import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
 import { MEDIA_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
 import { emitNativeLocation, expoLocation } from "@/test/native-location";
 import { pressButton, renderSurveyHome, runAndSettle } from "@/test/render-app";
 import { QUICK_CAPTURE_SURVEY } from "@/test/surveys";

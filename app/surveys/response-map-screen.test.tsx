@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { ResponseLocationRepository } from "@/lib/db/repositories/response-location-repository";
 import { TileService } from "@/lib/services/tile-service";
-import { silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
 import { getMapProps } from "@/test/fake-map-view";
 import {
   buildBounds,

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
-import { createMemoryConnection, silenceLogs } from "@/test/fake-device";
+import { silenceLogs } from "@/test/console-logs";
+import { createMemoryConnection } from "@/test/libsql-connection";
 import { createDatabase } from "./database";
 import { migrateDatabase } from "./migrate";
 

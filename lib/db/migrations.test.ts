@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { EMPTY_SURVEY_MAP } from "@/lib/api/web-maps";
-import { createMemoryConnection } from "@/test/fake-device";
+import { createMemoryConnection } from "@/test/libsql-connection";
 import { createDatabase } from "./database";
 import { migrateDatabase } from "./migrate";
 import migrationBundle from "./migrations/migrations";

@@ -1,4 +1,4 @@
-import { createMemoryConnection } from "@/test/fake-device";
+import { createMemoryConnection } from "@/test/libsql-connection";
 import { createDatabase } from "./database";
 import { migrateDatabase } from "./migrate";
 import { createRepositories, type Repositories } from "./repositories/create-repositories";

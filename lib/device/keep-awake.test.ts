@@ -1,3 +1,4 @@
+import { silenceLogs } from "@/test/console-logs";
 import { flushPromises } from "@/test/fake-clock";
 import { keepExpoScreenAwake } from "./keep-awake";
 
@@ -31,7 +32,7 @@ function startWork() {
 
 beforeEach(() => {
   mockSystem.hasActivity = true;
-  jest.spyOn(console, "warn").mockImplementation();
+  silenceLogs();
 });
 
 test("keeps the screen on until the work resolves", async () => {

@@ -1,4 +1,5 @@
 import { AppState, Linking, Platform } from "react-native";
+import { silenceLogs } from "@/test/console-logs";
 import { flushPromises } from "@/test/fake-clock";
 import {
   emitNativeLocation,
@@ -125,7 +126,7 @@ if (Platform.OS === "android") {
   });
 
   test("opens the location settings when the dialog is unavailable", async () => {
-    jest.spyOn(console, "info").mockImplementation();
+    silenceLogs();
     nativeLocation.showSettingsDialog = () => Promise.reject(dialogError);
 
     await expoLocation.requestEnable();

@@ -3,6 +3,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Component, createRef } from "react";
 import { Platform } from "react-native";
+import { silenceLogs } from "@/test/console-logs";
 
 const BACKGROUND_COLOR = "#FFFFFF";
 
@@ -145,7 +146,7 @@ test("reports the start of each stroke", () => {
 });
 
 test("restarts with a blank pad after the WebView's process is killed", async () => {
-  jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
+  silenceLogs();
   const pad = renderPad();
   const webView = getWebView();
   webView.canvas.drawDot();

@@ -1,6 +1,6 @@
+import { silenceLogs } from "@/test/console-logs";
 import { CAPTIVE_PORTAL_PAGE, PORTAL, WORKER_LOGIN } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
-import { silenceLogs } from "@/test/fake-device";
 import {
   buildBounds,
   buildLayer,

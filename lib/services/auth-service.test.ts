@@ -1,7 +1,8 @@
 import { RequestError } from "@/lib/api/request-failure";
+import { silenceLogs } from "@/test/console-logs";
 import { PORTAL, WORKER_LOGIN } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
-import { createFakeDevice, silenceLogs } from "@/test/fake-device";
+import { createFakeDevice } from "@/test/fake-device";
 import { createServiceFixture } from "@/test/service-fixture";
 import { createAppServices } from "./app-services";
 

@@ -1,4 +1,5 @@
 import { addMinutes, addSeconds, subDays } from "date-fns";
+import { silenceLogs } from "@/test/console-logs";
 import {
   CAPTIVE_PORTAL_PAGE,
   COLLEAGUE_LOGIN,
@@ -8,7 +9,6 @@ import {
   WORKER_LOGIN,
 } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
-import { silenceLogs } from "@/test/fake-device";
 import { createServiceFixture } from "@/test/service-fixture";
 
 async function submitDuringFault(fault) {

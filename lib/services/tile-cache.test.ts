@@ -1,6 +1,6 @@
 import { minutesToMilliseconds } from "date-fns";
+import { silenceLogs } from "@/test/console-logs";
 import { flushPromises } from "@/test/fake-clock";
-import { silenceLogs } from "@/test/fake-device";
 import { buildPng, buildViewport, createMapFixture } from "@/test/map-fixture";
 import { TileCache } from "./tile-cache";
 

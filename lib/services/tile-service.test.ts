@@ -1,7 +1,7 @@
 import { hoursToMilliseconds } from "date-fns";
+import { silenceLogs } from "@/test/console-logs";
 import { CAPTIVE_PORTAL_PAGE, COLLEAGUE_LOGIN, PORTAL, SERVER_ERROR } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
-import { silenceLogs } from "@/test/fake-device";
 import {
   buildLayer,
   buildPng,

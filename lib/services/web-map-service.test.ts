@@ -1,7 +1,7 @@
 import { EMPTY_SURVEY_MAP } from "@/lib/api/web-maps";
+import { silenceLogs } from "@/test/console-logs";
 import { SERVER_ERROR } from "@/test/fake-api";
 import { flushPromises } from "@/test/fake-clock";
-import { silenceLogs } from "@/test/fake-device";
 import { buildLayer, createMapFixture } from "@/test/map-fixture";
 import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
 
