@@ -54,11 +54,59 @@ const featureFileRefusalSchemas = [
   }),
 ] as const;
 
+const fileRefusalSchemas = [
+  z.object({ reason: z.enum(["not_utf8", "file_encrypted", "file_damaged"]) }),
+  z.object({ reason: z.literal("unpacked_size_limit"), maxMegabytes: z.int() }),
+] as const;
+
+const rowNumberSchema = z.int().describe("Counted from 1, as in a spreadsheet.");
+
+const addressFileRefusalSchemas = [
+  z.object({ reason: z.enum(["header_missing", "no_addresses"]) }),
+  z.object({ reason: z.literal("duplicate_column"), columnName: z.string() }),
+  z.object({ reason: z.enum(["xy_columns_missing", "xy_in_degrees"]), projectionName: z.string() }),
+  z.object({ reason: z.literal("address_missing"), rowNumber: rowNumberSchema }),
+  z.object({ reason: z.literal("address_too_long"), rowNumber: rowNumberSchema, maxLength: z.int() }),
+  z.object({
+    reason: z.enum(["extra_cell", "split_position"]),
+    rowNumber: rowNumberSchema,
+    text: z.string(),
+  }),
+  z.object({
+    reason: z.enum(["invalid_coordinate", "ambiguous_coordinate"]),
+    rowNumber: rowNumberSchema,
+    columnName: z.string(),
+    text: z.string(),
+  }),
+  z.object({
+    reason: z.literal("degrees_out_of_range"),
+    rowNumber: rowNumberSchema,
+    position: z.array(z.number()),
+  }),
+  z.object({
+    reason: z.literal("address_outside_area"),
+    rowNumber: rowNumberSchema,
+    position: z.array(z.number()),
+    projectionName: z.string(),
+  }),
+] as const;
+
+const templateFileRefusalSchemas = [
+  z.object({ reason: z.enum(["no_placeholders", "template_not_fillable"]) }),
+  z.object({
+    reason: z.literal("not_docx"),
+    extension: z.string().describe("Of the type detected from the content, or `unknown`."),
+  }),
+] as const;
+
 export const refusalSchema = z
   .discriminatedUnion("reason", [
     ...requestRefusalSchemas,
     ...sourceRefusalSchemas,
+    ...fileRefusalSchemas,
     ...featureFileRefusalSchemas,
+    ...addressFileRefusalSchemas,
+    ...templateFileRefusalSchemas,
   ])
   .meta({ id: "Refusal", description: "Tells apart the causes that share a problem code." });
 

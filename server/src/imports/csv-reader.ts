@@ -2,7 +2,14 @@
 // call it in a worker process.
 
 import { findHeaderLayout, inferHeaderLayout, inferTableLayout, type TableLayout } from "./csv-layout.ts";
-import { decodeCsvText, MAX_HEADER_ROW_NUMBER, parseCsvRows, quoteCell, type CsvRow } from "./csv-records.ts";
+import {
+  decodeCsvText,
+  MAX_HEADER_ROW_NUMBER,
+  parseCsvRows,
+  quoteCell,
+  truncateCell,
+  type CsvRow,
+} from "./csv-records.ts";
 import { normalizeDecimalCommas } from "./decimal-commas.ts";
 import { createInvalidFileError } from "./errors.ts";
 
@@ -25,6 +32,7 @@ function assertWithinColumns({ rowNumber, cells }: CsvRow, columnCount: number):
   throw createInvalidFileError(
     `row ${rowNumber}: ${quoteCell(extraCell)} is beyond the header's ${columnCount} columns; ` +
       "put quotes around a value that contains the delimiter",
+    { reason: "extra_cell", rowNumber, text: truncateCell(extraCell) },
   );
 }
 
@@ -52,6 +60,7 @@ export function readCsvTable(content: Uint8Array, headerRule: HeaderRule): CsvTa
   if (layout) return parseTable(text, layout);
   throw createInvalidFileError(
     `rows 1 to ${MAX_HEADER_ROW_NUMBER}: expected a header row with ${headerRule.description}`,
+    { reason: "header_missing" },
   );
 }
 

@@ -19,9 +19,13 @@ export interface CsvRow {
   cells: string[];
 }
 
-/** Quotes a cell for an error's detail, shortened so that the cause after it is not cut off. */
+/** Shortens a cell for an error, so that the cause after it is not cut off. */
+export function truncateCell(cell: string): string {
+  return cell.slice(0, MAX_QUOTED_CELL_LENGTH);
+}
+
 export function quoteCell(cell: string): string {
-  return `"${cell.slice(0, MAX_QUOTED_CELL_LENGTH)}"`;
+  return `"${truncateCell(cell)}"`;
 }
 
 export function trimCells(cells: string[]): string[] {

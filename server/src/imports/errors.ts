@@ -6,5 +6,8 @@ export function createInvalidFileError(detail: string, refusal?: Refusal): Probl
 }
 
 export function createDamagedFileError(description: string, cause: unknown): ProblemError {
-  return new ProblemError("invalid_file", `${description} is damaged or truncated`, { cause });
+  return new ProblemError("invalid_file", `${description} is damaged or truncated`, {
+    cause,
+    refusal: { reason: "file_damaged" },
+  });
 }

@@ -7,9 +7,14 @@ const MAX_QUOTED_LINE_LENGTH = 40;
 export function decodeTextFile(content: Uint8Array, formatName: string): string {
   const remedy = `save it as ${formatName} with encoding UTF-8`;
   // A zero byte is valid UTF-8, but no text has one.
-  if (content.includes(0))
-    throw createInvalidFileError(`file is binary or UTF-16, not UTF-8 text; ${remedy}`);
-  if (!isUtf8(content)) throw createInvalidFileError(`file is not UTF-8 text; ${remedy}`);
+  if (content.includes(0)) {
+    throw createInvalidFileError(`file is binary or UTF-16, not UTF-8 text; ${remedy}`, {
+      reason: "not_utf8",
+    });
+  }
+  if (!isUtf8(content)) {
+    throw createInvalidFileError(`file is not UTF-8 text; ${remedy}`, { reason: "not_utf8" });
+  }
   return new TextDecoder().decode(content);
 }
 

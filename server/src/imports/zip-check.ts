@@ -22,15 +22,22 @@ async function listEntries(archive: ZipFile, description: string): Promise<Entry
 }
 
 function assertWithinLimits(entries: Entry[], description: string, maxXmlMegabytes: number): void {
-  if (entries.some((entry) => entry.isEncrypted()))
-    throw createInvalidFileError(`${description} is encrypted`);
+  if (entries.some((entry) => entry.isEncrypted())) {
+    throw createInvalidFileError(`${description} is encrypted`, { reason: "file_encrypted" });
+  }
   if (sumUnpackedMegabytes(entries) > MAX_UNPACKED_MEGABYTES) {
-    throw createInvalidFileError(`${description} exceeds ${MAX_UNPACKED_MEGABYTES} MB unpacked`);
+    throw createInvalidFileError(`${description} exceeds ${MAX_UNPACKED_MEGABYTES} MB unpacked`, {
+      reason: "unpacked_size_limit",
+      maxMegabytes: MAX_UNPACKED_MEGABYTES,
+    });
   }
   if (
     sumUnpackedMegabytes(entries.filter(({ fileName }) => XML_ENTRY_PATTERN.test(fileName))) > maxXmlMegabytes
   ) {
-    throw createInvalidFileError(`${description} exceeds ${maxXmlMegabytes} MB of XML`);
+    throw createInvalidFileError(`${description} exceeds ${maxXmlMegabytes} MB of XML`, {
+      reason: "unpacked_size_limit",
+      maxMegabytes: maxXmlMegabytes,
+    });
   }
 }
 

@@ -30,12 +30,11 @@ function matchProblemDetail(error: unknown, rules: DetailRule[]): string | undef
 /** A cause that no rule covers is quoted from the server, which names the row or feature. */
 export function describeFileError(error: unknown, rules: DetailRule[] = []): string {
   const detail = findProblemDetail(error);
-  return (
-    matchProblemDetail(error, [
-      ...rules,
-      [/^file is not UTF-8/, "The file is not UTF-8 text. Save it again with the encoding UTF-8."],
-    ]) ?? describeError(error, { invalid_file: `The file could not be read: ${detail ?? ""}.` })
-  );
+  const defaultText =
+    findRefusal(error)?.reason === "not_utf8"
+      ? "The file is not UTF-8 text. Save it again with the encoding UTF-8."
+      : `The file could not be read: ${detail ?? ""}.`;
+  return matchProblemDetail(error, rules) ?? describeError(error, { invalid_file: defaultText });
 }
 
 export function findFileSizeError(file: File): string | null {

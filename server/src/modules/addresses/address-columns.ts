@@ -72,7 +72,11 @@ export class AddressColumns {
   assertNoDuplicates(): void {
     for (const index of this.indexByRole.values()) {
       if (this.names.lastIndexOf(this.names[index] ?? "") !== index) {
-        throw createInvalidFileError(`header: column "${this.columnNames[index] ?? ""}" appears twice`);
+        const columnName = this.columnNames[index] ?? "";
+        throw createInvalidFileError(`header: column "${columnName}" appears twice`, {
+          reason: "duplicate_column",
+          columnName,
+        });
       }
     }
   }

@@ -1,5 +1,5 @@
 import { readCsvTable } from "../../imports/csv-reader.ts";
-import { quoteCell, type CsvRow } from "../../imports/csv-records.ts";
+import { quoteCell, truncateCell, type CsvRow } from "../../imports/csv-records.ts";
 import { isAmbiguousNumber, isCommaDecimal, toPointDecimal } from "../../imports/decimal-commas.ts";
 import { createInvalidFileError } from "../../imports/errors.ts";
 import type { GeocodeResult } from "../geocoding/schemas.ts";
@@ -40,22 +40,25 @@ function selectAxisRoles(columns: AddressColumns, coordinateSystem: CoordinateSy
   if (coordinateSystem && !coordinateSystem.isGeographic) {
     throw createInvalidFileError(
       `header: ${coordinateSystem.name} needs the columns x and y; omit wkid for lat and lon`,
+      { reason: "xy_columns_missing", projectionName: coordinateSystem.name },
     );
   }
   return columns.hasColumns("lon", "lat") ? ["lon", "lat"] : ["x", "y"];
 }
 
-function parseCoordinate(cell: string, location: string, isProjected: boolean): number {
+function parseCoordinate(cell: string, rowNumber: number, columnName: string, isProjected: boolean): number {
   const text = cell.replace("−", "-").replace(/ ?°$/, "");
   const pointText = toPointDecimal(text);
-  if (!NUMBER_PATTERN.test(pointText)) {
+  if (!NUMBER_PATTERN.test(pointText) || !Number.isFinite(Number(pointText))) {
     throw createInvalidFileError(
-      `${location} ${quoteCell(cell)} is not a decimal number with no thousands separator`,
+      `row ${rowNumber}: ${columnName} ${quoteCell(cell)} is not a decimal number with no thousands separator`,
+      { reason: "invalid_coordinate", rowNumber, columnName, text: truncateCell(cell) },
     );
   }
   if (isProjected && isCommaDecimal(text) && isAmbiguousNumber(text)) {
     throw createInvalidFileError(
-      `${location} ${quoteCell(cell)} is ambiguous; use a decimal point and no thousands separator`,
+      `row ${rowNumber}: ${columnName} ${quoteCell(cell)} is ambiguous; use a decimal point and no thousands separator`,
+      { reason: "ambiguous_coordinate", rowNumber, columnName, text: truncateCell(cell) },
     );
   }
   return Number(pointText);
@@ -68,6 +71,7 @@ function assertUnsplitDegrees({ rowNumber, cells }: CsvRow, startIndex: number):
   if (positionCells.length < 4 || !SPLIT_POSITION_PATTERN.test(text)) return;
   throw createInvalidFileError(
     `row ${rowNumber}: position ${quoteCell(text)} is ambiguous; use decimal points, or quote decimal commas`,
+    { reason: "split_position", rowNumber, text: truncateCell(text) },
   );
 }
 
@@ -85,10 +89,13 @@ function parseRows(
     if (label === "" || label.length > MAX_LABEL_LENGTH) {
       throw createInvalidFileError(
         `row ${rowNumber}: address has ${label.length} characters, expected 1 to ${MAX_LABEL_LENGTH}`,
+        label === ""
+          ? { reason: "address_missing", rowNumber }
+          : { reason: "address_too_long", rowNumber, maxLength: MAX_LABEL_LENGTH },
       );
     }
-    const x = parseCoordinate(columns.getCell(cells, xRole), `row ${rowNumber}: ${xRole}`, isProjected);
-    const y = parseCoordinate(columns.getCell(cells, yRole), `row ${rowNumber}: ${yRole}`, isProjected);
+    const x = parseCoordinate(columns.getCell(cells, xRole), rowNumber, xRole, isProjected);
+    const y = parseCoordinate(columns.getCell(cells, yRole), rowNumber, yRole, isProjected);
     return { rowNumber, label, point: [x, y] };
   });
 }
@@ -98,6 +105,7 @@ function readDegrees({ rowNumber, label, point: [lon, lat] }: AddressRow): Geoco
     throw createInvalidFileError(
       `row ${rowNumber}: longitude ${lon}, latitude ${lat} are outside ±180, ±90; ` +
         "check the columns' order, or pass wkid for projected coordinates",
+      { reason: "degrees_out_of_range", rowNumber, position: [lon, lat] },
     );
   }
   return { label, lat, lon };
@@ -109,7 +117,10 @@ async function transformRows(
 ): Promise<GeocodeResult[]> {
   const points = rows.map(({ point }) => point);
   if (isMistakenForProjected(coordinateSystem, points)) {
-    throw createInvalidFileError(`x and y look like degrees, not ${coordinateSystem.name}; omit wkid`);
+    throw createInvalidFileError(`x and y look like degrees, not ${coordinateSystem.name}; omit wkid`, {
+      reason: "xy_in_degrees",
+      projectionName: coordinateSystem.name,
+    });
   }
   const positions = await transformPoints(points, coordinateSystem.definition, WGS84_DEFINITION);
   return rows.map(({ rowNumber, label, point: [x, y] }, index) => {
@@ -117,6 +128,12 @@ async function transformRows(
     if (!position || !isUsablePosition(coordinateSystem, position)) {
       throw createInvalidFileError(
         `row ${rowNumber}: x ${x}, y ${y} is outside the area of ${coordinateSystem.name}`,
+        {
+          reason: "address_outside_area",
+          rowNumber,
+          position: [x, y],
+          projectionName: coordinateSystem.name,
+        },
       );
     }
     return { label, lat: position[1], lon: wrapLongitude(position[0]) };
@@ -138,7 +155,9 @@ export async function parseAddressFile(
     matchesRow: (cells) => new AddressColumns(cells).isComplete(),
     description: HEADER_DESCRIPTION,
   });
-  if (table.rows.length === 0) throw createInvalidFileError("file has a header row but no addresses");
+  if (table.rows.length === 0) {
+    throw createInvalidFileError("file has a header row but no addresses", { reason: "no_addresses" });
+  }
   const columns = new AddressColumns(table.columnNames);
   columns.assertNoDuplicates();
 

@@ -1,44 +1,37 @@
-import { describeFileError, type DetailRule } from "~/api/refusal-text";
-
-const ADDRESS_FILE_RULES: DetailRule[] = [
-  [
-    /expected a header row/,
-    "No header row was found. It needs the columns lat and lon (or x and y), and label, address or street.",
-  ],
-  [/^file has a header row but no addresses/, "The file has a header row but no addresses."],
-  [/^header: column (".*") appears twice/s, "The header row has the column $1 twice. Remove one of them."],
-  [
-    /^header: (.+) needs the columns x and y/,
-    "$1 needs the columns x and y, which the file lacks. For lat and lon, choose “Latitude and longitude”.",
-  ],
-  [/^row (\d+): address has 0 characters/, "Row $1 has no address."],
-  [
-    /^row (\d+): address has \d+ characters, expected 1 to (\d+)/,
-    "Row $1: the address is over $2 characters.",
-  ],
-  [/^row (\d+): (\w+) "" is not a decimal/, "Row $1: the column $2 is empty."],
-  [
-    /^row (\d+): (\w+) (".*") is not a decimal/s,
-    "Row $1: $3 in the column $2 is not a number. Write it as a decimal, with no thousands separator.",
-  ],
-  [
-    /^row (\d+): (\w+) (".*") is ambiguous/s,
-    "Row $1: $3 in the column $2 can be read two ways. Use a decimal point and no thousands separator.",
-  ],
-  [
-    /^row (\d+): longitude (\S+), latitude (\S+) are outside/,
-    "Row $1: $2, $3 is not a longitude and latitude. Check that the columns are not swapped, or choose “x and y in a projection”.",
-  ],
-  [
-    /^row (\d+): (x .+) is outside the area of (.+)/,
-    "Row $1: $2 is outside the area of $3. Check the projection, and that x and y are not swapped.",
-  ],
-  [
-    /^row (\d+): (".*") is beyond the header's/s,
-    "Row $1 has more columns than the header, from $2 on. Put quotes around a value that contains a comma.",
-  ],
-];
+import { describeFileError, findRefusal } from "~/api/refusal-text";
 
 export function describeAddressFileError(error: unknown): string {
-  return describeFileError(error, ADDRESS_FILE_RULES);
+  const refusal = findRefusal(error);
+  switch (refusal?.reason) {
+    case "header_missing":
+      return "No header row was found. It needs the columns lat and lon (or x and y), and label, address or street.";
+    case "no_addresses":
+      return "The file has a header row but no addresses.";
+    case "duplicate_column":
+      return `The header row has the column "${refusal.columnName}" twice. Remove one of them.`;
+    case "xy_columns_missing":
+      return `${refusal.projectionName} needs the columns x and y, which the file lacks. For lat and lon, choose “Latitude and longitude”.`;
+    case "xy_in_degrees":
+      return `The columns x and y look like degrees, not ${refusal.projectionName}. Choose “Latitude and longitude”.`;
+    case "address_missing":
+      return `Row ${refusal.rowNumber} has no address.`;
+    case "address_too_long":
+      return `Row ${refusal.rowNumber}: the address is over ${refusal.maxLength} characters.`;
+    case "invalid_coordinate":
+      return refusal.text === ""
+        ? `Row ${refusal.rowNumber}: the column ${refusal.columnName} is empty.`
+        : `Row ${refusal.rowNumber}: "${refusal.text}" in the column ${refusal.columnName} is not a number. Write it as a decimal, with no thousands separator.`;
+    case "ambiguous_coordinate":
+      return `Row ${refusal.rowNumber}: "${refusal.text}" in the column ${refusal.columnName} can be read two ways. Use a decimal point and no thousands separator.`;
+    case "split_position":
+      return `Row ${refusal.rowNumber}: "${refusal.text}" can be read two ways. Write the position with decimal points.`;
+    case "degrees_out_of_range":
+      return `Row ${refusal.rowNumber}: ${refusal.position.join(", ")} is not a longitude and latitude. Check that the columns are not swapped, or choose “x and y in a projection”.`;
+    case "address_outside_area":
+      return `Row ${refusal.rowNumber}: ${refusal.position.join(", ")} is outside the area of ${refusal.projectionName}. Check the projection, and that x and y are not swapped.`;
+    case "extra_cell":
+      return `Row ${refusal.rowNumber} has more columns than the header, from "${refusal.text}" on. Put quotes around a value that contains a comma.`;
+    default:
+      return describeFileError(error);
+  }
 }

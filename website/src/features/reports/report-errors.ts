@@ -1,31 +1,10 @@
 import { ApiError } from "~/api/client";
 import { describeError } from "~/api/error-text";
-import { describeFileError, type DetailRule } from "~/api/refusal-text";
+import { describeFileError, findRefusal } from "~/api/refusal-text";
 import type { TemplateIssue } from "~/api/reports";
 import { EXPORT_ERROR_TEXTS } from "~/features/exports/export-text";
 
 const SAVE_AS_TEXT = "In Word, choose Save As, then Word Document (.docx).";
-
-const TEMPLATE_FILE_RULES: DetailRule[] = [
-  [/^file type is doc,/, `This is an old Word file (.doc). ${SAVE_AS_TEXT}`],
-  [/^file type is pdf,/, "This is a PDF. Upload the Word document (.docx) that it was made from."],
-  [/^file type is/, `This is not a .docx file. ${SAVE_AS_TEXT}`],
-  [
-    /^file is encrypted/,
-    "The file is protected by a password. Remove the password in Word, and save it again.",
-  ],
-  [/^file is damaged/, `The file is damaged or incomplete. ${SAVE_AS_TEXT}`],
-  [/^file has no placeholders/, "The file has no placeholders. Write each one in braces, such as {@survey}."],
-  [
-    /^file exceeds (\d+ MB)/,
-    "Unpacked, the file exceeds the limit of $1. Shorten it or compress its pictures.",
-  ],
-  [
-    /^file cannot be filled/,
-    "A placeholder is where it cannot be filled, such as partly inside a link or a field. Type it again as plain text.",
-  ],
-  [/^survey already has (\d+)/, "A survey can have $1 templates. Delete one first."],
-];
 
 export const LOCATION_TEXTS: Record<TemplateIssue["location"], string> = {
   body: "In the text",
@@ -42,8 +21,32 @@ export function listTemplateIssues(error: unknown): TemplateIssue[] {
   return (error instanceof ApiError ? error.problem?.templateIssues : undefined) ?? [];
 }
 
+function describeWrongFileType(extension: string): string {
+  if (extension === "pdf") return "This is a PDF. Upload the Word document (.docx) that it was made from.";
+  if (extension === "doc") return `This is an old Word file (.doc). ${SAVE_AS_TEXT}`;
+  return `This is not a .docx file. ${SAVE_AS_TEXT}`;
+}
+
 export function describeTemplateFileError(error: unknown): string {
-  return describeFileError(error, TEMPLATE_FILE_RULES);
+  const refusal = findRefusal(error);
+  switch (refusal?.reason) {
+    case "not_docx":
+      return describeWrongFileType(refusal.extension);
+    case "file_encrypted":
+      return "The file is protected by a password. Remove the password in Word, and save it again.";
+    case "file_damaged":
+      return `The file is damaged or incomplete. ${SAVE_AS_TEXT}`;
+    case "no_placeholders":
+      return "The file has no placeholders. Write each one in braces, such as {@survey}.";
+    case "unpacked_size_limit":
+      return `Unpacked, the file exceeds the limit of ${refusal.maxMegabytes} MB. Shorten it or compress its pictures.`;
+    case "template_not_fillable":
+      return "A placeholder is where it cannot be filled, such as partly inside a link or a field. Type it again as plain text.";
+    case "count_limit":
+      return `A survey can have ${refusal.maxCount} templates. Delete one first.`;
+    default:
+      return describeFileError(error);
+  }
 }
 
 export function describeReportError(error: unknown): string {

@@ -10,7 +10,10 @@ const CONTENT_TYPES_PATH = "[Content_Types].xml";
 const ENCRYPTED_STREAM_NAME = Buffer.from("EncryptedPackage", "utf16le");
 
 export function createFileTypeError(extension: string): ProblemError {
-  return createInvalidFileError(`file type is ${extension}, expected docx`);
+  return createInvalidFileError(`file type is ${extension}, expected docx`, {
+    reason: "not_docx",
+    extension,
+  });
 }
 
 async function assertFileType(content: Buffer): Promise<void> {
@@ -19,7 +22,7 @@ async function assertFileType(content: Buffer): Promise<void> {
   // A truncated document, or one that lists its content types late, is detected as a plain ZIP archive.
   if (extension === "docx" || extension === "zip") return;
   if (extension === "cfb" && content.includes(ENCRYPTED_STREAM_NAME)) {
-    throw createInvalidFileError("file is encrypted");
+    throw createInvalidFileError("file is encrypted", { reason: "file_encrypted" });
   }
   throw createFileTypeError(extension === "cfb" ? "doc" : extension);
 }

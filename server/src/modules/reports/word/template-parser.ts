@@ -36,7 +36,9 @@ export async function parseTemplate(content: Buffer): Promise<ParsedTemplate> {
   }
   const tokenLists = [...parts.map(({ root }) => root), ...(await readNoteRoots(docx))].map(scanTokens);
   const tokenCount = tokenLists.flat().length;
-  if (tokenCount === 0) throw createInvalidFileError("file has no placeholders");
+  if (tokenCount === 0) {
+    throw createInvalidFileError("file has no placeholders", { reason: "no_placeholders" });
+  }
   if (tokenCount > MAX_PLACEHOLDER_COUNT) {
     throw createInvalidFileError(`file exceeds ${MAX_PLACEHOLDER_COUNT} placeholders`);
   }
@@ -62,6 +64,6 @@ export async function assertTemplateFillable(content: Buffer, values: Placeholde
     await fillTemplate(content, values);
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
-    throw createInvalidFileError(`file cannot be filled: ${reason}`);
+    throw createInvalidFileError(`file cannot be filled: ${reason}`, { reason: "template_not_fillable" });
   }
 }
