@@ -1,4 +1,6 @@
-import { expect, test } from "vitest";
+import { once } from "node:events";
+import type { Server } from "node:http";
+import { describe, expect, test } from "vitest";
 import { describeRequestFailure, OutboundClient } from "../src/http/outbound-client.ts";
 import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { getBaseUrl, LOOPBACK_POLICY, startLoopbackServer } from "./support/loopback-server.ts";
@@ -56,6 +58,35 @@ test("reports a body that stalls as a timeout", async () => {
   const result = new OutboundClient(LOOPBACK_POLICY).sendRequest(getBaseUrl(server), { timeoutMs: 500 });
 
   expect(await result.catch(describeRequestFailure)).toBe("timeout");
+});
+
+describe("with truncatesBody", () => {
+  function sendTruncatingRequest(server: Server): Promise<Response> {
+    return new OutboundClient(LOOPBACK_POLICY).sendRequest(getBaseUrl(server), { truncatesBody: true });
+  }
+
+  test("returns the status of a reply that ends before its Content-Length", async () => {
+    const server = await startLoopbackServer((_request, response) => {
+      response.writeHead(202, { "content-length": 100 }).write("partial", () => response.destroy());
+    });
+
+    expect((await sendTruncatingRequest(server)).status).toBe(202);
+  });
+
+  test.each(["identity", "gzip"])(
+    "closes the connection when a body in %s encoding stalls",
+    async (encoding) => {
+      const server = await startLoopbackServer((_request, response) => {
+        response.writeHead(202, { "content-encoding": encoding }).flushHeaders();
+      });
+      const connectionClosed = once(server, "connection").then(([socket]) => once(socket, "close"));
+
+      const response = await sendTruncatingRequest(server);
+
+      expect(response.status).toBe(202);
+      await expect(connectionClosed).resolves.toBeDefined();
+    },
+  );
 });
 
 test("reports a status that HTTP does not define", async () => {

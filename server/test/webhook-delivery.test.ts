@@ -158,6 +158,26 @@ describe("retries", () => {
     },
   );
 
+  test.for([
+    { statusCode: 200, expectedStatus: "succeeded" },
+    { statusCode: 503, expectedStatus: "pending" },
+  ])(
+    "status $statusCode with a body that never ends leaves the delivery $expectedStatus",
+    async ({ statusCode, expectedStatus }, { admin, webhook, deliveryId, dispatcher, receiver }) => {
+      receiver.setStalledReply(statusCode, "partial");
+
+      await dispatcher.sendDueDeliveries();
+
+      expect(await listDeliveries(admin, webhook.id)).toMatchObject([
+        {
+          id: deliveryId,
+          status: expectedStatus,
+          attempts: [{ statusCode, replyExcerpt: "partial", error: null }],
+        },
+      ]);
+    },
+  );
+
   test("a redirect is a failure and is not followed", async ({
     admin,
     webhook,

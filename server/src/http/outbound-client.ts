@@ -6,6 +6,7 @@ import packageManifest from "../../package.json" with { type: "json" };
 
 const MAX_RESPONSE_BODY_BYTES = BYTES_PER_MEGABYTE;
 const REQUEST_TIMEOUT_MS = 10_000;
+const TRUNCATED_BODY_TIMEOUT_MS = 1_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 4_000;
 // Tile servers and Nominatim refuse a library's default User-Agent.
 const USER_AGENT = `Cairnfield/${packageManifest.version}`;
@@ -25,7 +26,7 @@ interface OutboundRequest {
   headers?: Record<string, string>;
   body?: unknown;
   maxBodyBytes?: number;
-  /** Resolves with the first `maxBodyBytes` of a larger body, instead of rejecting. */
+  /** Resolves with the start of a body that is too large, stalls or is incomplete, instead of rejecting. */
   truncatesBody?: boolean;
   timeoutMs?: number;
   /** Replaces `timeoutMs`. */
@@ -66,12 +67,14 @@ export function describeRequestFailure(error: unknown): string {
   return error.code ?? "private address not in OUTBOUND_ALLOWED_HOSTS";
 }
 
+interface BodyReadResult {
+  content: Buffer<ArrayBuffer>;
+  /** Set if the stream failed before its end. */
+  error?: unknown;
+}
+
 /** Closes the connection after the first chunk that exceeds `maxBodyBytes`. */
-async function readBody(
-  body: AsyncIterable<Buffer>,
-  maxBodyBytes: number,
-  signal: AbortSignal,
-): Promise<Buffer<ArrayBuffer>> {
+async function readBody(body: AsyncIterable<Buffer>, maxBodyBytes: number): Promise<BodyReadResult> {
   const chunks: Buffer[] = [];
   let sizeBytes = 0;
   try {
@@ -80,11 +83,30 @@ async function readBody(
       sizeBytes += chunk.length;
       if (sizeBytes > maxBodyBytes) break;
     }
-  } catch (cause) {
-    if (signal.aborted) throw new BodyTimeoutError("timeout", { cause });
-    throw new OutboundError(INCOMPLETE_REPLY_CAUSE, { cause });
+    return { content: Buffer.concat(chunks) };
+  } catch (error) {
+    return { content: Buffer.concat(chunks), error };
   }
-  return Buffer.concat(chunks);
+}
+
+async function readCompleteBody(
+  body: Readable,
+  maxBodyBytes: number,
+  signal: AbortSignal,
+): Promise<Buffer<ArrayBuffer>> {
+  const { content, error } = await readBody(body, maxBodyBytes);
+  if (error && signal.aborted) throw new BodyTimeoutError("timeout", { cause: error });
+  if (error || content.length > maxBodyBytes)
+    throw new OutboundError(INCOMPLETE_REPLY_CAUSE, { cause: error });
+  return content;
+}
+
+/** Returns what arrives within TRUNCATED_BODY_TIMEOUT_MS, up to `maxBodyBytes` or the stream's failure. */
+async function readTruncatedBody(body: Readable, maxBodyBytes: number): Promise<Buffer<ArrayBuffer>> {
+  const timeout = setTimeout(() => body.destroy(), TRUNCATED_BODY_TIMEOUT_MS);
+  const { content } = await readBody(body, maxBodyBytes);
+  clearTimeout(timeout);
+  return content.subarray(0, maxBodyBytes);
 }
 
 function toFetchResponse({ status, headers }: AxiosResponse, content: Buffer<ArrayBuffer>): Response {
@@ -132,8 +154,9 @@ export class OutboundClient {
       responseType: "stream",
       validateStatus: null,
     });
-    const content = await readBody(response.data, maxBodyBytes, signal);
-    if (content.length > maxBodyBytes && !truncatesBody) throw new OutboundError(INCOMPLETE_REPLY_CAUSE);
-    return toFetchResponse(response, content.subarray(0, maxBodyBytes));
+    const content = truncatesBody
+      ? await readTruncatedBody(response.data, maxBodyBytes)
+      : await readCompleteBody(response.data, maxBodyBytes, signal);
+    return toFetchResponse(response, content);
   }
 }

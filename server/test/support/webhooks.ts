@@ -43,6 +43,11 @@ export class Receiver {
     this.sendReply = (response) => response.writeHead(status, headers).end(body);
   }
 
+  /** Sends `status` and `bodyStart`, and never ends the body. */
+  setStalledReply(status: number, bodyStart: string): void {
+    this.sendReply = (response) => response.writeHead(status).write(bodyStart);
+  }
+
   disableReplies(): void {
     this.sendReply = () => undefined;
   }
