@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { LoadingState } from "~/components/state-message";
 import { createFormI18n } from "~/features/web-form/form-i18n";
+import { BrandHeader } from "./brand-header";
 import { LoadFailure } from "./failure-messages";
 import { PageFrame } from "./page-frame";
 import { ResponsePage } from "./response-page";
@@ -40,7 +41,7 @@ export function PublicFormPage(): ReactNode {
   return (
     <I18nextProvider i18n={i18n}>
       <div lang={i18n.language}>
-        <PageFrame>
+        <PageFrame header={<BrandHeader />}>
           {result ? (
             <LoadFailure failure={result} onRetry={() => reopenPage({ ...request })} />
           ) : (

@@ -1,6 +1,10 @@
-.frame {
-  --column-width: 40rem;
+.headerContent,
+.column {
+  max-width: 40rem;
+  margin-inline: auto;
+}
 
+.frame {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
@@ -15,8 +19,6 @@
 }
 
 .headerContent {
-  max-width: var(--column-width);
-  margin-inline: auto;
   padding: 12px 20px 18px;
 }
 
@@ -34,8 +36,6 @@
   display: flex;
   flex-direction: column;
   width: 100%;
-  max-width: var(--column-width);
-  margin-inline: auto;
 }
 
 .column [data-question-name] {
@@ -76,11 +76,11 @@
     background: var(--cf-tinted-background);
   }
 
-  .headerContent {
+  .frame .headerContent {
     padding: 20px 0 68px;
   }
 
-  .title {
+  .frame .title {
     margin-top: 12px;
     font-size: 1.875rem;
   }

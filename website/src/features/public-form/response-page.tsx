@@ -1,4 +1,4 @@
-import { Button, Group, Text } from "@mantine/core";
+import { Button, Group } from "@mantine/core";
 import { useDocumentTitle, useWindowEvent } from "@mantine/hooks";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,8 +8,8 @@ import { Notice } from "~/components/notice";
 import { DeleteButton } from "~/features/web-form/controls/delete-button";
 import { FormButton } from "~/features/web-form/controls/form-button";
 import { FormDirection } from "~/features/web-form/layout/form-direction";
-import { LanguageSwitch } from "~/features/web-form/layout/language-switch";
 import { FormProvider } from "~/features/web-form/state/form-context";
+import { PublicFormHeader } from "./brand-header";
 import { PageFrame } from "./page-frame";
 import classes from "./public-form.module.css";
 import { ResponseBody } from "./response-body";
@@ -80,25 +80,13 @@ function EditingFooter({ response, onRestart }: ResponsePageProps): ReactNode {
 }
 
 function ResponseFrame({ response, onRestart }: ResponsePageProps): ReactNode {
-  const { t } = useTranslation();
   const phase = useStore(response.phaseStore);
   const { definition, orgName } = response.publicSurvey;
   useDocumentTitle(`${definition.title} · ${orgName}`);
-  const heading = (
-    <>
-      <h1 className={classes.title}>
-        <bdi>{definition.title}</bdi>
-      </h1>
-      <Text size="sm" mt={2}>
-        <bdi>{orgName}</bdi> · {t("page.noAccount")}
-      </Text>
-    </>
-  );
   return (
     <FormDirection>
       <PageFrame
-        action={<LanguageSwitch />}
-        heading={heading}
+        header={<PublicFormHeader orgName={orgName} />}
         footer={phase.status === "editing" && <EditingFooter response={response} onRestart={onRestart} />}
       >
         <SaveFailureNotice response={response} />

@@ -6,6 +6,7 @@ import type { Schemas } from "~/api/client";
 import { groupListQuery } from "~/api/groups";
 import { memberListQuery } from "~/api/members";
 import { getSharingQuery } from "~/api/surveys";
+import { EmailAddress } from "~/components/email-address";
 import { IconTile } from "~/components/icon-tile";
 import { Panel, PanelRow, PanelSection } from "~/components/panel";
 import { QueryState } from "~/components/query-state";
@@ -100,7 +101,12 @@ function SharingEditor({ storedSharing, members, groups }: SharingEditorProps): 
             key={id}
             leading={<UserAvatar name={displayName} />}
             title={displayName}
-            description={email + STATUS_SUFFIXES[status]}
+            description={
+              <>
+                <EmailAddress address={email} />
+                {STATUS_SUFFIXES[status]}
+              </>
+            }
           >
             {renderRemoveButton("userIds", id, displayName)}
           </PanelRow>

@@ -1,11 +1,9 @@
-import { Group, Stack, Text } from "@mantine/core";
 import { useRef, useState, type ReactNode, type SyntheticEvent } from "react";
 import { Notice } from "~/components/notice";
 import { FormDirection } from "../layout/form-direction";
 import { FormFooter } from "../layout/form-footer";
 import { FormPage } from "../layout/form-page";
 import { FormProgress } from "../layout/form-progress";
-import { LanguageSwitch } from "../layout/language-switch";
 import { useFormHost, useFormSelector } from "../state/form-context";
 import type { FormSession } from "../state/form-store";
 import classes from "./preview.module.css";
@@ -21,12 +19,17 @@ const ABSENCE_TEXTS: Partial<Record<QuestionLocation["status"], string>> = {
   empty_group: "This group has no question to show.",
 };
 
+interface PreviewScreenProps {
+  header: ReactNode;
+  /** Called when a question is clicked or answered. */
+  onSelectQuestion?: (name: string) => void;
+}
+
 /** The form inside the preview's frame. Submit validates and stores nothing. */
-export function PreviewScreen({ onSelectQuestion }: { onSelectQuestion: (name: string) => void }): ReactNode {
+export function PreviewScreen({ header, onSelectQuestion }: PreviewScreenProps): ReactNode {
   const { store } = useFormHost();
   const scrollerRef = useRef<HTMLDivElement>(null);
   const [validState, setValidState] = useState<FormSession["formState"]>();
-  const title = useFormSelector(({ survey }) => survey.definition.title);
   const isValidated = useFormSelector(({ formState }) => formState === validState);
   const absenceText = useFormSelector((form) =>
     form.markedQuestionName === undefined
@@ -46,20 +49,15 @@ export function PreviewScreen({ onSelectQuestion }: { onSelectQuestion: (name: s
   function selectTargetQuestion({ target }: SyntheticEvent): void {
     const name =
       target instanceof Element && target.closest<HTMLElement>("[data-question-name]")?.dataset.questionName;
-    if (name) onSelectQuestion(name);
+    if (name) onSelectQuestion?.(name);
   }
 
   return (
     <FormDirection className={classes.screen}>
-      <Stack gap={8} className={classes.header}>
-        <Group justify="space-between" gap="xs" wrap="nowrap" mih={48}>
-          <Text fz={17} fw={700} lh={1.25} lineClamp={2}>
-            <bdi>{title}</bdi>
-          </Text>
-          <LanguageSwitch isCompact />
-        </Group>
+      {header}
+      <div className={classes.progress}>
         <FormProgress />
-      </Stack>
+      </div>
       {absenceText !== undefined && (
         <div className={classes.notice} dir="ltr" lang="en">
           <Notice tone="info">{absenceText}</Notice>

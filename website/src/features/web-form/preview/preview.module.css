@@ -18,6 +18,7 @@
 .frame {
   display: flex;
   flex: 1;
+  flex-direction: column;
   min-width: 0;
   max-width: 24.375rem;
   border: 1px solid var(--cf-control-border);
@@ -34,9 +35,18 @@
   min-width: 0;
 }
 
-.header {
-  padding: 10px 20px 12px;
+.progress {
+  padding: 10px 20px;
   border-bottom: 1px solid var(--cf-border);
+}
+
+.progress:empty {
+  padding-top: 0;
+}
+
+/* The brand header's colour already separates it from the questions. */
+header + .progress:empty {
+  display: none;
 }
 
 .scroller {

@@ -5,6 +5,7 @@ import { getSurveyMapQuery } from "~/api/surveys";
 import { FormProvider } from "../state/form-context";
 import { createFormStore } from "../state/form-store";
 import { replaceSurvey } from "../state/replace-survey";
+import { AppHeader } from "./app-header";
 import { PreviewScreen } from "./preview-screen";
 import { revealQuestion } from "./selected-question";
 
@@ -52,7 +53,7 @@ export function RunningPreview({
 
   return (
     <FormProvider store={store} surveyMap={surveyMap}>
-      <PreviewScreen onSelectQuestion={selectQuestion} />
+      <PreviewScreen header={<AppHeader />} onSelectQuestion={selectQuestion} />
     </FormProvider>
   );
 }
