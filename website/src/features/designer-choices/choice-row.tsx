@@ -74,44 +74,46 @@ export function ChoiceRow(props: ChoiceRowProps): ReactNode {
       >
         <IoReorderTwoOutline size={18} />
       </ActionIcon>
-      <TextInput
-        className={classes.label}
-        aria-label={`${name} label`}
-        autoComplete="off"
-        dir="auto"
-        placeholder={isDefaultLanguage ? "Label" : getChoiceLabel(definition, choice)}
-        value={label}
-        error={isDefaultLanguage && label.trim() === ""}
-        onChange={({ currentTarget }) => actions.setLabel(index, language, currentTarget.value)}
-        onKeyDown={({ key, nativeEvent }) => {
-          if (key === "Enter" && !nativeEvent.isComposing) onEnter();
-        }}
-      />
-      {links.map(({ parent, column }, linkIndex) => (
-        <ChoiceSelect
-          key={linkIndex}
-          className={classes.cell}
-          definition={definition}
-          choices={getChoices(definition, parent)}
-          label={`${name} ${getQuestionLabel(definition, parent)}`}
-          value={getChoiceCell(choice, column)}
-          onChange={(value) => actions.setCell(index, column, value)}
+      <div className={classes.fields}>
+        <TextInput
+          className={classes.label}
+          aria-label={`${name} label`}
+          autoComplete="off"
+          dir="auto"
+          placeholder={isDefaultLanguage ? "Label" : getChoiceLabel(definition, choice)}
+          value={label}
+          error={isDefaultLanguage && label.trim() === ""}
+          onChange={({ currentTarget }) => actions.setLabel(index, language, currentTarget.value)}
+          onKeyDown={({ key, nativeEvent }) => {
+            if (key === "Enter" && !nativeEvent.isComposing) onEnter();
+          }}
         />
-      ))}
-      <TextInput
-        className={classes.cell}
-        classNames={{ input: classes.valueInput }}
-        aria-label={`${name} stored value`}
-        autoComplete="off"
-        spellCheck={false}
-        value={valueDraft ?? choice.value}
-        error={choice.value.trim() === ""}
-        onChange={({ currentTarget }) => setValueDraft(currentTarget.value, choice.value)}
-        onBlur={commitValue}
-        onKeyDown={({ key }) => {
-          if (key === "Enter") commitValue();
-        }}
-      />
+        {links.map(({ parent, column }, linkIndex) => (
+          <ChoiceSelect
+            key={linkIndex}
+            className={classes.cell}
+            definition={definition}
+            choices={getChoices(definition, parent)}
+            label={`${name} ${getQuestionLabel(definition, parent)}`}
+            value={getChoiceCell(choice, column)}
+            onChange={(value) => actions.setCell(index, column, value)}
+          />
+        ))}
+        <TextInput
+          className={classes.cell}
+          classNames={{ input: classes.valueInput }}
+          aria-label={`${name} stored value`}
+          autoComplete="off"
+          spellCheck={false}
+          value={valueDraft ?? choice.value}
+          error={choice.value.trim() === ""}
+          onChange={({ currentTarget }) => setValueDraft(currentTarget.value, choice.value)}
+          onBlur={commitValue}
+          onKeyDown={({ key }) => {
+            if (key === "Enter") commitValue();
+          }}
+        />
+      </div>
       <ActionIcon
         size={28}
         aria-label={`Delete choice ${index + 1}`}

@@ -1,8 +1,9 @@
 import type { Choice, SurveyDefinition } from "@cairnfield/form-engine";
 import { closestCenter, DndContext, PointerSensor, useSensor, useSensors } from "@dnd-kit/core";
 import { SortableContext, verticalListSortingStrategy } from "@dnd-kit/sortable";
+import { useElementSize } from "@mantine/hooks";
 import { defaultRangeExtractor, useVirtualizer } from "@tanstack/react-virtual";
-import { useRef, useState, type CSSProperties, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { flushSync } from "react-dom";
 import { useRemSize } from "~/features/designer/use-rem-size";
 import { getQuestionLabel } from "~/features/designer-logic/question-lookup";
@@ -12,9 +13,9 @@ import { ChoiceRow } from "./choice-row";
 import { ChoiceSearch } from "./choice-search";
 import classes from "./choices.module.css";
 import { NewChoiceInput } from "./new-choice-input";
+import { getRowLayout } from "./row-layout";
 import type { ChoiceActions } from "./use-choice-actions";
 
-const ROW_HEIGHT_REM = 2.625;
 const VISIBLE_ROW_COUNT = 10;
 const OVERSCAN_ROW_COUNT = 4;
 const SENSOR_OPTIONS = { activationConstraint: { distance: 4 } };
@@ -41,17 +42,20 @@ export function ChoiceTable({
   const [matchIndex, setMatchIndex] = useState<number>();
   const [draggedIndex, setDraggedIndex] = useState<number>();
   const remSizePx = useRemSize();
+  const { ref: tableRef, width: tableWidthPx } = useElementSize();
+  const { isStacked, heightRem } = getRowLayout(links.length, tableWidthPx / remSizePx);
   const sensors = useSensors(useSensor(PointerSensor, SENSOR_OPTIONS));
   // eslint-disable-next-line react-hooks/incompatible-library -- The virtualizer is not passed to memoized code.
   const virtualizer = useVirtualizer({
     count: choices.length,
     getScrollElement: () => viewportRef.current,
-    estimateSize: () => ROW_HEIGHT_REM * remSizePx,
+    estimateSize: () => heightRem * remSizePx,
     overscan: OVERSCAN_ROW_COUNT,
     // A row stays mounted while it is dragged out of view.
     rangeExtractor: (range) =>
       [...new Set([...defaultRangeExtractor(range), draggedIndex ?? range.startIndex])].sort((a, b) => a - b),
   });
+  useLayoutEffect(() => virtualizer.measure(), [virtualizer, heightRem]);
   const rows = virtualizer.getVirtualItems();
 
   function focusControl(index: number, selector: "input" | "button"): void {
@@ -65,7 +69,6 @@ export function ChoiceTable({
     focusControl(toIndex, "button");
   }
 
-  const contentStyle: CSSProperties & { "--link-count": number } = { "--link-count": links.length };
   return (
     <div>
       {choices.length > VISIBLE_ROW_COUNT && (
@@ -78,10 +81,10 @@ export function ChoiceTable({
           }}
         />
       )}
-      <div className={classes.table}>
-        <div className={classes.content} style={contentStyle}>
-          {choices.length > 0 && (
-            <div className={classes.headings} aria-hidden>
+      <div ref={tableRef} data-stacked={isStacked}>
+        {choices.length > 0 && (
+          <div className={classes.headings} aria-hidden>
+            <div className={classes.fields}>
               <span className={classes.label}>Label</span>
               {links.map(({ parent }, index) => (
                 <span key={index} className={classes.cell}>
@@ -90,48 +93,45 @@ export function ChoiceTable({
               ))}
               <span className={classes.cell}>Stored value</span>
             </div>
-          )}
-          <DndContext
-            sensors={sensors}
-            collisionDetection={closestCenter}
-            onDragStart={({ active }) => setDraggedIndex(Number(active.id) - 1)}
-            onDragCancel={() => setDraggedIndex(undefined)}
-            onDragEnd={({ active, over }) => {
-              setDraggedIndex(undefined);
-              if (over) moveChoice(Number(active.id) - 1, Number(over.id) - 1);
-            }}
-          >
-            <SortableContext
-              items={rows.map(({ index }) => index + 1)}
-              strategy={verticalListSortingStrategy}
-            >
-              <div ref={viewportRef} className={classes.viewport}>
-                <div style={{ position: "relative", height: virtualizer.getTotalSize() }}>
-                  {rows.map(({ index, start }) => {
-                    const choice = choices[index];
-                    return (
-                      choice && (
-                        <ChoiceRow
-                          key={index}
-                          definition={definition}
-                          choice={choice}
-                          index={index}
-                          topPx={start}
-                          language={language}
-                          links={links}
-                          isHighlighted={index === matchIndex}
-                          actions={actions}
-                          onMove={(offset) => moveChoice(index, index + offset)}
-                          onEnter={() => focusControl(index + 1, "input")}
-                        />
-                      )
-                    );
-                  })}
-                </div>
+          </div>
+        )}
+        <DndContext
+          sensors={sensors}
+          collisionDetection={closestCenter}
+          onDragStart={({ active }) => setDraggedIndex(Number(active.id) - 1)}
+          onDragCancel={() => setDraggedIndex(undefined)}
+          onDragEnd={({ active, over }) => {
+            setDraggedIndex(undefined);
+            if (over) moveChoice(Number(active.id) - 1, Number(over.id) - 1);
+          }}
+        >
+          <SortableContext items={rows.map(({ index }) => index + 1)} strategy={verticalListSortingStrategy}>
+            <div ref={viewportRef} className={classes.viewport}>
+              <div style={{ position: "relative", height: virtualizer.getTotalSize() }}>
+                {rows.map(({ index, start }) => {
+                  const choice = choices[index];
+                  return (
+                    choice && (
+                      <ChoiceRow
+                        key={index}
+                        definition={definition}
+                        choice={choice}
+                        index={index}
+                        topPx={start}
+                        language={language}
+                        links={links}
+                        isHighlighted={index === matchIndex}
+                        actions={actions}
+                        onMove={(offset) => moveChoice(index, index + offset)}
+                        onEnter={() => focusControl(index + 1, "input")}
+                      />
+                    )
+                  );
+                })}
               </div>
-            </SortableContext>
-          </DndContext>
-        </div>
+            </div>
+          </SortableContext>
+        </DndContext>
       </div>
       <NewChoiceInput
         ref={newChoiceRef}

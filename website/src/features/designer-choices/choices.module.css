@@ -1,12 +1,3 @@
-.table {
-  overflow-x: auto;
-  scrollbar-width: thin;
-}
-
-.content {
-  min-width: calc(var(--link-count) * 9.5rem + 13.75rem);
-}
-
 .viewport {
   max-height: 26.25rem;
   overflow: hidden auto;
@@ -15,20 +6,34 @@
 
 .row {
   display: flex;
-  align-items: center;
   gap: 6px;
-  height: 2.625rem;
+  padding-block: 0.1875rem;
+}
+
+.fields {
+  display: flex;
+  flex: 1;
+  gap: 0.375rem;
+  min-width: 0;
+}
+
+[data-stacked="true"] .fields {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
 }
 
 .headings {
   composes: row;
-  height: 1.375rem;
   padding-inline: calc(1.5rem + 6px) calc(1.75rem + 6px);
   color: var(--cf-secondary-text);
   font-size: 0.75rem;
 }
 
-.headings > * {
+.headings .fields {
+  row-gap: 0;
+}
+
+.headings span {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -39,6 +44,10 @@
   position: absolute;
   inset-inline: 0;
   border-radius: var(--mantine-radius-md);
+}
+
+.choice > button {
+  margin-top: calc((2.25rem - var(--ai-size)) / 2);
 }
 
 .choice[data-highlighted="true"] {
@@ -53,6 +62,7 @@
 
 .label {
   flex: 3 1 0;
+  grid-column: 1 / -1;
   min-width: 0;
 }
 
