@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
@@ -8,6 +8,7 @@ import { ScalePressable } from "./scale-pressable";
 interface PanelProps extends ViewProps {
   /** Makes the whole panel a button. */
   onPress?: () => void;
+  ref?: Ref<View>;
 }
 
 export function Panel({ onPress, style, ...viewProps }: PanelProps): ReactNode {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { spacing } from "@/constants/design-tokens";
 
@@ -7,6 +7,7 @@ interface RowProps extends ViewProps {
   justify?: ViewStyle["justifyContent"];
   /** Moves children to a new line when large text leaves no room for them. */
   isWrapping?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Row({ gap = "md", justify, isWrapping, style, ...viewProps }: RowProps): ReactNode {
