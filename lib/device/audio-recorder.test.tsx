@@ -54,6 +54,7 @@ globalThis.expo.modules.ExpoAudio = {
   AudioPlayer: jest.fn(),
   AudioRecorder: FakeNativeRecorder,
   setAudioModeAsync: async (mode) => (nativeState.audioMode = mode),
+  setIsAudioActiveAsync: async (isActive) => (nativeState.isAudioActive = isActive),
 };
 globalThis.expo.modules.ExpoKeepAwake = {
   activate: async () => (nativeState.isScreenAwake = true),
@@ -81,7 +82,13 @@ async function startRecording() {
 }
 
 beforeEach(() => {
-  nativeState = { recorders: [], audioMode: {}, isMicrophoneAvailable: true, hasActivity: true };
+  nativeState = {
+    recorders: [],
+    audioMode: {},
+    isAudioActive: true,
+    isMicrophoneAvailable: true,
+    hasActivity: true,
+  };
   render(<AudioRecorderHost />);
 });
 
@@ -177,6 +184,14 @@ test("releases the microphone and the screen on stop", async () => {
   expect(nativeRecorder.isReleased).toBe(true);
   expect(nativeState.audioMode.allowsRecording).toBeFalsy();
   expect(nativeState.isScreenAwake).toBe(false);
+});
+
+test("deactivates the audio session on stop on iOS only", async () => {
+  const { stopRecording } = await startRecording();
+
+  await stopRecording();
+
+  expect(nativeState.isAudioActive).toBe(Platform.select({ ios: false, android: true }));
 });
 
 test("reports the final status after the stop", async () => {

@@ -5,7 +5,7 @@ import {
   type RecordingStatus as FinishEvent,
 } from "expo-audio";
 import { Platform } from "react-native";
-import { enterPlaybackMode, enterRecordingMode } from "./audio-mode";
+import { enterRecordingMode, leaveRecordingMode } from "./audio-mode";
 import { mountRecorder, unmountRecorder } from "./audio-recorder-host";
 import type { CapturedFile } from "./file-store";
 
@@ -51,7 +51,7 @@ async function stopRecorder(recorder: AudioRecorder): Promise<void> {
 async function releaseRecorder(): Promise<void> {
   unmountRecorder();
   // The file is complete by now, so a failure here must not reject `stopRecording`.
-  await enterPlaybackMode().catch((error: unknown) => console.warn("enterPlaybackMode failed", error));
+  await leaveRecordingMode().catch((error: unknown) => console.warn("leaveRecordingMode failed", error));
   isRecorderInUse = false;
 }
 
