@@ -1,5 +1,5 @@
-import { hasAppearance, listChoices, type Choice } from "@cairnfield/form-engine";
-import { formatAnswer, getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
+import { hasAppearance, listChoices, listSelectedValues, type Choice } from "@cairnfield/form-engine";
+import { formatAnswer, usesChoiceSearch } from "@cairnfield/form-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -31,7 +31,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
   const scheduleAdvance = useDebouncedCallback(() => onAdvance?.(), QUICK_ADVANCE_DELAY_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isMultiple = question.type === "select_multiple";
-  const selectedValues = getSelectedValues(value);
+  const selectedValues = listSelectedValues(value);
   const usesSheet = usesChoiceSearch(question, choices.length);
 
   function selectChoice(choice: Choice): void {

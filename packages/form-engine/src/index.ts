@@ -1,3 +1,4 @@
+export { listSelectedValues } from "./answers/conversion.ts";
 export { parseCoordinate, splitCoordinatePair } from "./answers/parse-coordinates.ts";
 export type { CoordinateAxis } from "./answers/parse-coordinates.ts";
 export type { QuestionPath } from "./answers/question-path.ts";

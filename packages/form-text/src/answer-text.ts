@@ -17,10 +17,6 @@ export function getScalarText(value: AnswerValue | undefined): string {
   return value === undefined || typeof value === "object" ? "" : String(value);
 }
 
-export function getSelectedValues(value: AnswerValue | undefined): string[] {
-  return [value].flat().filter((item) => typeof item === "string");
-}
-
 /** An answer as the user reads it, such as choices by their labels. "" when there is none. */
 export function formatAnswer(
   { t, survey, formState, language }: FormTextContext,

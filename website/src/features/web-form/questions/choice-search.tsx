@@ -1,5 +1,5 @@
-import type { Choice } from "@cairnfield/form-engine";
-import { createSearchIndex, formatAnswer, getChoiceLabel, getSelectedValues } from "@cairnfield/form-text";
+import { listSelectedValues, type Choice } from "@cairnfield/form-engine";
+import { createSearchIndex, formatAnswer, getChoiceLabel } from "@cairnfield/form-text";
 import { Combobox, Group, ScrollArea, useCombobox } from "@mantine/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,7 +40,7 @@ export function ChoiceSearch(props: ChoiceSearchProps): ReactNode {
   );
   const matches = findMatches?.(query ?? "", matchLimit) ?? [];
   const isMultiple = question.type === "select_multiple";
-  const selectedValues = getSelectedValues(value);
+  const selectedValues = listSelectedValues(value);
   const answerText = useFormSelector((form) => (isMultiple ? "" : formatAnswer(form, path)));
 
   function submitOption(choiceValue: string): void {

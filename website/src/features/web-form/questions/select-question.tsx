@@ -1,5 +1,5 @@
-import { hasAppearance, listChoices } from "@cairnfield/form-engine";
-import { getChoiceLabel, getSelectedValues, usesChoiceSearch } from "@cairnfield/form-text";
+import { hasAppearance, listChoices, listSelectedValues } from "@cairnfield/form-engine";
+import { getChoiceLabel, usesChoiceSearch } from "@cairnfield/form-text";
 import { Text } from "@mantine/core";
 import { useDebouncedCallback } from "@mantine/hooks";
 import { useId, type ReactNode } from "react";
@@ -30,7 +30,7 @@ export function SelectQuestion(props: QuestionInputProps): ReactNode {
       : choices.map((choice) => ({ value: choice.value, label: getChoiceLabel(form, path, choice) })),
   );
   const isMultiple = question.type === "select_multiple";
-  const selectedValues = getSelectedValues(value);
+  const selectedValues = listSelectedValues(value);
   const scheduleAdvance = useDebouncedCallback(() => {
     if (getPosition(store.getState()).page?.name === path.name) movePage(store, 1);
   }, QUICK_ADVANCE_DELAY_MS);
