@@ -162,3 +162,27 @@ test("an unanswered required geopoint blocks Submit", async () => {
 
   expect(screen.getByText("This question needs an answer.")).toBeOnTheScreen();
 });
+
+describe("with Precise Location off", () => {
+  async function renderWithApproximateLocation() {
+    const fixture = await renderNewResponse(LOCATION_SURVEY);
+    await runAndSettle(() => fixture.permissions.setLocationApproximate(true));
+    return fixture;
+  }
+
+  test("the question says so and offers the settings", async () => {
+    await renderWithApproximateLocation();
+
+    expect(screen.getByText("Precise Location is off")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+  });
+
+  test("turning it on restores GPS", async () => {
+    const { permissions, location } = await renderWithApproximateLocation();
+
+    await runAndSettle(() => permissions.setLocationApproximate(false));
+    await runAndSettle(() => location.emitFix({ accuracyM: 4 }));
+
+    expect(screen.getByText("GPS ready · ±4 m")).toBeOnTheScreen();
+  });
+});

@@ -22,6 +22,7 @@ export function LocationBlockerNotice({ blocker, alternative }: LocationBlockerN
   const remedies: Record<LocationBlocker, () => Promise<void>> = {
     undetermined: () => tracker.requestPermission(),
     denied: () => permissions.openSystemSettings(),
+    approximate: () => permissions.openSystemSettings(),
     disabled: () => tracker.requestEnable(),
   };
 

@@ -70,7 +70,7 @@ export function GeopointQuestion({
     }
     if (geopoint)
       return isPoor && <PoorAccuracyNotice message={t("location.poorAccuracy.questionMessage")} />;
-    if (location.status === "denied" || location.status === "disabled") {
+    if (location.status === "denied" || location.status === "disabled" || location.status === "approximate") {
       return <LocationBlockerNotice blocker={location.status} alternative={alternative} />;
     }
     return (

@@ -8,11 +8,14 @@ export class FakePermissions implements Permissions {
     microphone: "granted",
     location: "granted",
   };
+  private isLocationApproximate = false;
   private readonly foregroundListeners = new Set<(isInForeground: boolean) => void>();
 
   getStatus = (name: PermissionName): Promise<PermissionStatus> => Promise.resolve(this.statuses[name]);
 
   requestPermission = this.getStatus;
+
+  isPreciseLocationOff = (): Promise<boolean> => Promise.resolve(this.isLocationApproximate);
 
   openSystemSettings = (): Promise<void> => {
     alert("A phone opens its settings here. In the preview, use the switches beside the app.");
@@ -20,12 +23,14 @@ export class FakePermissions implements Permissions {
   };
 
   setDenied(name: PermissionName, isDenied: boolean): void {
-    for (const listener of this.foregroundListeners) listener(false);
-    this.statuses[name] = isDenied ? "denied" : "granted";
-    for (const listener of this.foregroundListeners) listener(true);
+    this.changeSystemSetting(() => (this.statuses[name] = isDenied ? "denied" : "granted"));
   }
 
-  /** Reports each `setDenied` as a visit to the system settings: the app leaves the foreground and returns. */
+  setLocationApproximate(isApproximate: boolean): void {
+    this.changeSystemSetting(() => (this.isLocationApproximate = isApproximate));
+  }
+
+  /** Reports each change as a visit to the system settings: the app leaves the foreground and returns. */
   wrapLifecycle(lifecycle: AppLifecycle): AppLifecycle {
     return {
       addForegroundListener: (listener) => {
@@ -37,5 +42,11 @@ export class FakePermissions implements Permissions {
         };
       },
     };
+  }
+
+  private changeSystemSetting(applyChange: () => void): void {
+    for (const listener of this.foregroundListeners) listener(false);
+    applyChange();
+    for (const listener of this.foregroundListeners) listener(true);
   }
 }

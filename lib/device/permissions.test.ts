@@ -5,6 +5,7 @@ function createNativePermission() {
       status: permission.status,
       granted: permission.status === "granted",
       android: permission.android,
+      ios: permission.ios,
     }),
     requestPermission: () => {
       permission.requestCount += 1;
@@ -47,6 +48,7 @@ beforeEach(() => {
       status: "undetermined",
       userChoice: undefined,
       android: undefined,
+      ios: undefined,
       requestCount: 0,
     });
   }
@@ -82,4 +84,14 @@ test.each([
   await expoPermissions.requestPermission("location");
 
   expect(nativePermissions.location.requestCount).toBe(expectedRequestCount);
+});
+
+test.each([
+  [{ ios: { accuracy: "reduced" } }, true],
+  [{ ios: { accuracy: "full" } }, false],
+  [{ android: { accuracy: "coarse" } }, false],
+])("with %j, isPreciseLocationOff resolves to %s", async (details, expectedResult) => {
+  Object.assign(nativePermissions.location, { status: "granted", ...details });
+
+  expect(await expoPermissions.isPreciseLocationOff()).toBe(expectedResult);
 });

@@ -15,6 +15,8 @@ export interface Permissions {
   getStatus: (name: PermissionName) => Promise<PermissionStatus>;
   /** Shows the system prompt unless the permission is granted in full or the system no longer asks. */
   requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
+  /** Whether iOS's Precise Location is off. Only the system settings can turn it on; Android asks again instead. */
+  isPreciseLocationOff: () => Promise<boolean>;
   openSystemSettings: () => Promise<void>;
 }
 
@@ -38,5 +40,6 @@ export const expoPermissions: Permissions = {
     if (isGrantedInFull(await getResponse())) return "granted";
     return (await showPrompt()).status;
   },
+  isPreciseLocationOff: async () => (await getForegroundPermissionsAsync()).ios?.accuracy === "reduced",
   openSystemSettings: () => Linking.openSettings(),
 };

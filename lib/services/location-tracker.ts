@@ -6,7 +6,7 @@ import { getFixAgeMs, MAX_FIX_AGE_MS, type FixTiming } from "./fix-freshness";
 /** At this interval the permission and the system setting are read, and a silent watch is probed. */
 const CHECK_INTERVAL_MS = 3000;
 
-export type LocationBlocker = "undetermined" | "denied" | "disabled";
+export type LocationBlocker = "undetermined" | "denied" | "disabled" | "approximate";
 /** Only a fresh fix is ever `ready`. */
 export type LocationState =
   { status: LocationBlocker | "searching" } | { status: "ready"; geopoint: Geopoint };
@@ -88,7 +88,9 @@ export class LocationTracker {
     // First, because iOS reports the permission as denied while location services are off.
     if (!(await location.isEnabled())) return "disabled";
     const status = await permissions.getStatus("location");
-    return status === "granted" ? undefined : status;
+    if (status !== "granted") return status;
+    // Without Precise Location, iOS gives a few fixes an hour, each kilometres off.
+    return (await permissions.isPreciseLocationOff()) ? "approximate" : undefined;
   }
 
   private async checkAvailability(): Promise<void> {
