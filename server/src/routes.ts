@@ -21,6 +21,7 @@ import { responseMapRoutes } from "./modules/response-map/routes.ts";
 import { responseTableRoutes } from "./modules/response-table/routes.ts";
 import { responseRoutes } from "./modules/responses/routes.ts";
 import { ssoRoutes } from "./modules/sso/routes.ts";
+import { surveyActivityRoutes } from "./modules/survey-activity/routes.ts";
 import { surveyOverviewRoutes } from "./modules/survey-overviews/routes.ts";
 import { surveyRoutes } from "./modules/surveys/routes.ts";
 import { tableRoutes } from "./modules/tables/routes.ts";
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   ...groupRoutes,
   ...surveyRoutes,
   ...surveyOverviewRoutes,
+  ...surveyActivityRoutes,
   ...draftRoutes,
   ...tableRoutes,
   ...versionRoutes,

@@ -19,6 +19,7 @@ import { SubmissionService } from "./modules/responses/submission-service.ts";
 import { SsoLoginService } from "./modules/sso/login-service.ts";
 import { OidcClient } from "./modules/sso/oidc-client.ts";
 import { SsoSettingsService } from "./modules/sso/settings-service.ts";
+import { SurveyActivityService } from "./modules/survey-activity/service.ts";
 import { SurveyOverviewService } from "./modules/survey-overviews/service.ts";
 import { SurveyService } from "./modules/surveys/service.ts";
 import { TableService } from "./modules/tables/service.ts";
@@ -45,6 +46,7 @@ export interface Services extends MapServices, DataServices {
   ssoLoginService: SsoLoginService;
   ssoSettingsService: SsoSettingsService;
   submissionService: SubmissionService;
+  surveyActivityService: SurveyActivityService;
   surveyOverviewService: SurveyOverviewService;
   surveyService: SurveyService;
   tableService: TableService;
@@ -94,6 +96,7 @@ export function createServices(baseDependencies: ServiceDependencies): Services 
     ]),
     ssoSettingsService: new SsoSettingsService(database, oidcClient),
     submissionService: new SubmissionService(database, clock),
+    surveyActivityService: new SurveyActivityService(database),
     surveyOverviewService: new SurveyOverviewService(database, clock, config.PUBLIC_URL),
     surveyService: new SurveyService(database, clock, surveyMapService),
     tableService: new TableService(dependencies.workers),

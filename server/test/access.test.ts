@@ -83,6 +83,8 @@ const ACCESS_TABLE = [
   { statuses: [401, 404, 403, 403, 200], route: "POST /surveys/{id}/public-code" },
   { statuses: [401, 200, 403, 403, 200], route: "GET /survey-overviews" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /survey-overviews/{id}" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /latest-responses" },
+  { statuses: [401, 200, 403, 403, 200], route: "GET /survey-alerts" },
   { statuses: [401, 404, 403, 403, 200], route: "GET /surveys/{id}/published-questions" },
   { statuses: [401, 200, 403, 403, 200], route: "POST /tables/parse" },
   { statuses: [401, 200, 403, 403, 200], route: "POST /xlsforms/convert" },

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildDefinition, buildEdit, buildSharing, buildSubmission } from "./support/factories.ts";
@@ -15,6 +16,15 @@ describe("a duplicate", () => {
     expect((await admin.get(`/surveys/${copy.id}/draft`)).body.definition).toEqual(
       buildDefinition({ title: "Park trees" }),
     );
+  });
+
+  test("is created once when the request is repeated with its id", async ({ admin, surveyId }) => {
+    const copy = { id: randomUUID(), title: "Park trees" };
+    await admin.post(`/surveys/${surveyId}/duplicate`).send(copy).expect(201);
+
+    await admin.post(`/surveys/${surveyId}/duplicate`).send(copy).expect(201);
+
+    expect((await admin.get("/survey-overviews")).body.items).toMatchObject([copy, { id: surveyId }]);
   });
 
   test("keeps the web map, and is unpublished and unshared", async ({ admin, surveyId }) => {

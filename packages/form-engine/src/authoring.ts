@@ -1,7 +1,16 @@
-// The engine's internals that the survey designer and the XLSForm converter need to read and write expressions.
+// The engine's internals that the survey designer and the XLSForm converter need to edit a definition.
 export { parseAnswer } from "./answers/parse-answer.ts";
 export { isComputableType, isSelectType, NUMERIC_TYPES } from "./definition/question-types.ts";
 export type { DataTable } from "./definition/schema.ts";
+export {
+  countMissingTexts,
+  findTexts,
+  getText,
+  isTextMissing,
+  listTextEntries,
+  QUESTION_TEXT_FIELDS,
+} from "./definition/text-entries.ts";
+export type { TextEntry } from "./definition/text-entries.ts";
 export { parseTextTemplate } from "./definition/text-template.ts";
 export { formatReference, quoteText, readLiteral } from "./expressions/formatting.ts";
 export { findFunction } from "./expressions/functions/registry.ts";

@@ -3,6 +3,9 @@ import type { ApiQuery } from "./query-options";
 import { getTimeZone } from "./time-zone";
 
 export type SurveyOverview = Schemas["SurveyOverview"];
+export type LatestResponse = Schemas["LatestResponse"];
+export type SurveyAlerts = Schemas["SurveyAlerts"];
+export type IncompleteTranslation = Schemas["IncompleteTranslation"];
 
 /** Includes the deleted surveys that can still be restored. */
 export const surveyListQuery: ApiQuery<SurveyOverview[]> = {
@@ -10,6 +13,16 @@ export const surveyListQuery: ApiQuery<SurveyOverview[]> = {
   queryFn: async () =>
     (await readReply(client.GET("/survey-overviews", { params: { query: { timeZone: getTimeZone() } } })))
       .items,
+};
+
+export const latestResponsesQuery: ApiQuery<LatestResponse[]> = {
+  queryKey: ["latest-responses"],
+  queryFn: async () => (await readReply(client.GET("/latest-responses"))).items,
+};
+
+export const surveyAlertsQuery: ApiQuery<SurveyAlerts> = {
+  queryKey: ["survey-alerts"],
+  queryFn: () => readReply(client.GET("/survey-alerts")),
 };
 
 export function getSurveyQuery(id: string): ApiQuery<SurveyOverview> {
@@ -43,8 +56,8 @@ export async function updateSurvey(id: string, update: Schemas["SurveyUpdate"]):
   await readReply(client.PATCH("/surveys/{id}", { params: { path: { id } }, body: update }));
 }
 
-export function duplicateSurvey(id: string, title: string): Promise<{ id: string }> {
-  return readReply(client.POST("/surveys/{id}/duplicate", { params: { path: { id } }, body: { title } }));
+export function duplicateSurvey(id: string, copy: Schemas["SurveyCopy"]): Promise<{ id: string }> {
+  return readReply(client.POST("/surveys/{id}/duplicate", { params: { path: { id } }, body: copy }));
 }
 
 export async function deleteSurvey(id: string): Promise<void> {

@@ -118,7 +118,7 @@ export const surveyRoutes = [
     problems: ["not_found"],
     handle: async ({ user, params, body }, { surveyService }) => ({
       status: 201,
-      body: await surveyService.duplicateSurvey(user, params.id, body.title),
+      body: await surveyService.duplicateSurvey(user, params.id, body),
     }),
   }),
 

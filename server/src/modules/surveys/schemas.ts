@@ -68,16 +68,19 @@ export const draftContentSchema = z
   .object({ definition: z.preprocess(deleteNullProperties, surveyDefinitionSchema) })
   .describe("A null property anywhere in `definition` counts as absent.");
 
+const newSurveyIdSchema = idSchema
+  .optional()
+  .describe("Chosen by the client, so that a retry creates no second survey.");
+
 export const surveyCreationSchema = draftContentSchema
-  .extend({
-    id: idSchema.optional().describe("Chosen by the client, so that a retry creates no second survey."),
-  })
+  .extend({ id: newSurveyIdSchema })
   .meta({ id: "SurveyCreation", description: draftContentSchema.description });
 
 export const surveyCopySchema = z
-  .object({ title: surveyDefinitionSchema.shape.title })
+  .object({ title: surveyDefinitionSchema.shape.title, id: newSurveyIdSchema })
   .meta({ id: "SurveyCopy" });
 
 export type SurveySummary = z.output<typeof surveySummarySchema>;
 export type Survey = z.output<typeof surveySchema>;
+export type SurveyCopy = z.output<typeof surveyCopySchema>;
 export type SurveyUpdate = z.output<typeof surveyUpdateSchema>;

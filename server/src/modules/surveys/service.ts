@@ -24,7 +24,7 @@ import {
   setSurveyDeleted,
   updateSurvey,
 } from "./queries.ts";
-import type { Survey, SurveySummary, SurveyUpdate } from "./schemas.ts";
+import type { Survey, SurveyCopy, SurveySummary, SurveyUpdate } from "./schemas.ts";
 
 export class SurveyService {
   constructor(
@@ -103,11 +103,15 @@ export class SurveyService {
     return sharing;
   }
 
-  async duplicateSurvey(user: User, surveyId: string, title: string): Promise<Survey> {
+  async duplicateSurvey(user: User, surveyId: string, { id, title }: SurveyCopy): Promise<Survey> {
     const original = await findVisibleSummary(this.database, user, surveyId);
     const draft = await findDraft(this.database, user.orgId, surveyId);
     if (!original || !draft) throw createNotFoundError("survey", surveyId);
-    return this.createSurvey(user, { ...draft.definition, title }, { webMapId: original.webMapId });
+    return this.createSurvey(
+      user,
+      { ...draft.definition, title },
+      { surveyId: id, webMapId: original.webMapId },
+    );
   }
 
   deleteSurvey(user: User, surveyId: string): Promise<void> {

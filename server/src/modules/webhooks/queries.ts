@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, isNotNull, ne, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { IS_SURVEY_UNDELETED, surveys } from "../../db/schema/surveys.ts";
 import { webhookDeliveries, webhooks } from "../../db/schema/webhooks.ts";
@@ -46,6 +46,15 @@ async function selectWebhooks(database: Database, condition: SQL): Promise<Webho
 
 export function selectSurveyWebhooks(database: Database, surveyId: string): Promise<Webhook[]> {
   return selectWebhooks(database, eq(webhooks.surveyId, surveyId));
+}
+
+/** Leaves out the webhooks of deleted surveys. */
+export function selectOrganizationWebhooks(database: Database, orgId: string): Promise<Webhook[]> {
+  const surveyIds = database
+    .select({ id: surveys.id })
+    .from(surveys)
+    .where(and(eq(surveys.orgId, orgId), IS_SURVEY_UNDELETED));
+  return selectWebhooks(database, inArray(webhooks.surveyId, surveyIds));
 }
 
 /** Searches every organization. The caller checks access. */

@@ -1,6 +1,10 @@
 import type { ChoiceList, LocalizedText, Question, SurveyDefinition } from "@cairnfield/form-engine";
-import { formatReference, getReferenceName, replaceTokens } from "@cairnfield/form-engine/authoring";
-import { QUESTION_TEXT_FIELDS } from "~/features/translations/text-entries";
+import {
+  formatReference,
+  getReferenceName,
+  QUESTION_TEXT_FIELDS,
+  replaceTokens,
+} from "@cairnfield/form-engine/authoring";
 import { mapExpressions } from "./expression-fields";
 import { mapItems, setField } from "./structural-sharing";
 

@@ -1,4 +1,5 @@
 import { compileSurvey, type DefinitionIssue, type SurveyDefinition } from "@cairnfield/form-engine";
+import { countMissingTexts, listTextEntries } from "@cairnfield/form-engine/authoring";
 import { Button, Group, Modal, Stack, Text } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -10,7 +11,6 @@ import { Notice } from "~/components/notice";
 import { StateMessage } from "~/components/state-message";
 import { isSharedWithAnyone } from "~/features/sharing/access-summary";
 import { useSurvey } from "~/features/survey/survey-layout";
-import { countMissingTexts, listTextEntries } from "~/features/translations/text-entries";
 import { getEnglishLanguageName } from "~/text/language-names";
 import { formatCount } from "~/text/quantities";
 import { ChangeList } from "./change-list";

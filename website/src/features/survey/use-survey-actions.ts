@@ -1,5 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 import { useNavigate } from "react-router";
+import { v4 as createUuid } from "uuid";
 import {
   deleteSurvey,
   duplicateSurvey,
@@ -30,9 +32,13 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
     mutationFn: (action: () => Promise<void>) => action(),
   });
   const download = useXlsformDownload(id);
+  /** Kept until the server replies, so that a retry after a lost reply creates no second copy. */
+  const pendingCopy = useRef<{ originalId: string; id: string }>(undefined);
 
   async function openDuplicate(): Promise<void> {
-    const copy = await duplicateSurvey(id, `${title} (copy)`);
+    if (pendingCopy.current?.originalId !== id) pendingCopy.current = { originalId: id, id: createUuid() };
+    const copy = await duplicateSurvey(id, { id: pendingCopy.current.id, title: `${title} (copy)` });
+    pendingCopy.current = undefined;
     showToast("This is the copy. It is not published or shared yet.");
     await navigate(`/surveys/${copy.id}/design`);
   }

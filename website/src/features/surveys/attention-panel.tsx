@@ -1,69 +1,79 @@
-import { Button } from "@mantine/core";
-import type { ReactNode } from "react";
-import { IoCreateOutline, IoEyeOffOutline } from "react-icons/io5";
+import { Button, Group, Text } from "@mantine/core";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { IoCheckmarkCircleOutline } from "react-icons/io5";
 import { Link } from "react-router";
-import type { SurveyOverview } from "~/api/surveys";
+import { surveyAlertsQuery, type SurveyOverview } from "~/api/surveys";
 import { IconTile } from "~/components/icon-tile";
-import { Panel, PanelRow } from "~/components/panel";
-import { isSharedWithAnyone } from "~/features/sharing/access-summary";
-import { getSurveyStatus } from "~/features/survey/survey-appearance";
-import { formatTimeAgo } from "~/text/quantities";
+import { Panel, PanelRow, PanelSection } from "~/components/panel";
+import { Pill } from "~/components/pill";
+import { QueryState } from "~/components/query-state";
+import { formatSurveyTitle } from "~/text/fallback-names";
+import { formatNumber } from "~/text/quantities";
+import { listAttentionItems, type AttentionItem } from "./attention-items";
+import { ShowAllButton } from "./show-all-button";
 
-function AttentionRows({ survey }: { survey: SurveyOverview }): ReactNode {
-  const { id, title, version, hasUnpublishedChanges, updatedAt } = survey;
+const COLLAPSED_ITEM_COUNT = 4;
+
+function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
+  const surveyTitle = formatSurveyTitle(item.survey.title);
+  return (
+    <PanelSection>
+      <Group gap="sm" wrap="nowrap" align="flex-start">
+        <IconTile icon={item.icon} tone={item.tone} />
+        <Group gap="xs" flex={1} miw={0}>
+          <Text component="div" flex="1 1 12rem" miw={0} size="sm" fw={500}>
+            {item.title}
+            <Text size="xs" c="dimmed" mt={2}>{`${surveyTitle} · ${item.detail}`}</Text>
+          </Text>
+          <Button
+            component={Link}
+            to={item.path}
+            variant="default"
+            miw={96}
+            px="sm"
+            aria-label={`${item.actionLabel}: ${surveyTitle}, ${item.title}`}
+          >
+            {item.actionLabel}
+          </Button>
+        </Group>
+      </Group>
+    </PanelSection>
+  );
+}
+
+function AttentionRows({ items }: { items: AttentionItem[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (items.length === 0) {
+    return (
+      <PanelRow
+        leading={<IconTile icon={IoCheckmarkCircleOutline} tone="success" />}
+        title="All is well"
+        description="Failing webhooks, unpublished changes and missing translations will appear here."
+      />
+    );
+  }
   return (
     <>
-      {!isSharedWithAnyone(survey) && (
-        <PanelRow
-          leading={<IconTile icon={IoEyeOffOutline} tone="warning" />}
-          title="Published, but not shared with anyone"
-          description={title}
-        >
-          <Button
-            component={Link}
-            to={`/surveys/${id}/share`}
-            variant="default"
-            flex="none"
-            aria-label={`Share ${title}`}
-          >
-            Share
-          </Button>
-        </PanelRow>
-      )}
-      {hasUnpublishedChanges && (
-        <PanelRow
-          leading={<IconTile icon={IoCreateOutline} tone="info" />}
-          title={`Version ${(version ?? 0) + 1} is not published yet`}
-          description={`${title} · ${formatTimeAgo(updatedAt)}`}
-        >
-          <Button
-            component={Link}
-            to={`/surveys/${id}/design`}
-            variant="default"
-            flex="none"
-            aria-label={`Review ${title}`}
-          >
-            Review
-          </Button>
-        </PanelRow>
+      {items.slice(0, isExpanded ? undefined : COLLAPSED_ITEM_COUNT).map((item) => (
+        <AttentionRow key={item.path} item={item} />
+      ))}
+      {items.length > COLLAPSED_ITEM_COUNT && (
+        <ShowAllButton rowCount={items.length} isExpanded={isExpanded} onChange={setIsExpanded} />
       )}
     </>
   );
 }
 
-/** Published surveys whose latest state has not reached the crews. */
 export function AttentionPanel({ surveys }: { surveys: SurveyOverview[] }): ReactNode {
-  const pendingSurveys = surveys.filter(
-    (survey) =>
-      getSurveyStatus(survey) === "published" &&
-      (survey.hasUnpublishedChanges || !isSharedWithAnyone(survey)),
-  );
-  if (pendingSurveys.length === 0) return null;
+  const query = useQuery(surveyAlertsQuery);
+  const items = query.data ? listAttentionItems(surveys, query.data) : [];
   return (
-    <Panel title="Needs attention">
-      {pendingSurveys.map((survey) => (
-        <AttentionRows key={survey.id} survey={survey} />
-      ))}
+    <Panel
+      title="Needs attention"
+      action={items.length > 0 && <Pill tone="neutral">{formatNumber(items.length)}</Pill>}
+    >
+      <QueryState query={query}>{() => <AttentionRows items={items} />}</QueryState>
     </Panel>
   );
 }

@@ -10,11 +10,12 @@ import { StateMessage } from "~/components/state-message";
 import { NewSurveyImport } from "~/features/xlsform/new-survey-import";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { AttentionPanel } from "./attention-panel";
+import { LatestResponsesPanel } from "./latest-responses-panel";
 import { NewSurveyDialog } from "./new-survey-dialog";
 import { SurveyTable } from "./survey-table";
+import classes from "./surveys.module.css";
 
-function describeTotals(allSurveys: SurveyOverview[]): ReactNode {
-  const surveys = allSurveys.filter(({ deletedAt }) => deletedAt === null);
+function describeTotals(surveys: SurveyOverview[]): ReactNode {
   if (surveys.length === 0) return undefined;
   const responseCount = surveys.reduce((total, survey) => total + survey.responseCount, 0);
   const todayCount = surveys.reduce((total, survey) => total + (survey.dailyResponseCounts.at(-1) ?? 0), 0);
@@ -32,6 +33,7 @@ export function SurveyListPage(): ReactNode {
   const query = useQuery(surveyListQuery);
   const [dialogName, setDialogName] = useState<"new" | "import">();
   const importButtonRef = useRef<HTMLButtonElement>(null);
+  const undeletedSurveys = query.data?.filter(({ deletedAt }) => deletedAt === null) ?? [];
 
   // A dialog that is unmounted, instead of closed, does not return the focus itself.
   function closeImport(): void {
@@ -61,7 +63,7 @@ export function SurveyListPage(): ReactNode {
   return (
     <Page
       title="Surveys"
-      description={describeTotals(query.data ?? [])}
+      description={describeTotals(undeletedSurveys)}
       actions={
         <>
           <Button
@@ -79,13 +81,14 @@ export function SurveyListPage(): ReactNode {
       }
     >
       <QueryState query={query}>
-        {(surveys) => (
-          <>
-            {surveys.length === 0 ? emptyState : <SurveyTable surveys={surveys} />}
-            <AttentionPanel surveys={surveys} />
-          </>
-        )}
+        {(surveys) => (surveys.length === 0 ? emptyState : <SurveyTable surveys={surveys} />)}
       </QueryState>
+      {undeletedSurveys.length > 0 && (
+        <div className={classes.panels}>
+          <LatestResponsesPanel surveys={undeletedSurveys} />
+          <AttentionPanel surveys={undeletedSurveys} />
+        </div>
+      )}
       {dialogName === "new" && (
         <NewSurveyDialog onImport={() => setDialogName("import")} onClose={() => setDialogName(undefined)} />
       )}

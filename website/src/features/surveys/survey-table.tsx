@@ -13,12 +13,18 @@ import { IoArrowDown, IoArrowUp, IoSearchOutline } from "react-icons/io5";
 import type { SurveyOverview } from "~/api/surveys";
 import { Panel, PanelSection } from "~/components/panel";
 import { StateMessage } from "~/components/state-message";
+import { summarizeAccess } from "~/features/sharing/access-summary";
 import { getSurveyStatus, type SurveyStatus } from "~/features/survey/survey-appearance";
+import { AccessFilter, type AccessChoice } from "./access-filter";
+import { ShowAllButton } from "./show-all-button";
 import { SurveyRow } from "./survey-row";
 import classes from "./surveys.module.css";
 
 type StatusFilter = SurveyStatus | "all";
 type SortColumn = "title" | "responses" | "activity";
+
+/** Keeps the panels below the table within reach when there are hundreds of surveys. */
+const COLLAPSED_ROW_COUNT = 10;
 
 const FILTER_LABELS: [StatusFilter, string][] = [
   ["all", "All"],
@@ -48,6 +54,8 @@ function filterByStatus(surveys: SurveyOverview[], filter: StatusFilter): Survey
 export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNode {
   const [chosenFilter, setChosenFilter] = useState<StatusFilter>("all");
   const [query, setQuery] = useState("");
+  const [access, setAccess] = useState<AccessChoice>("any");
+  const [isExpanded, setIsExpanded] = useState(false);
   const [sortColumn, setSortColumn] = useState<SortColumn>("activity");
   const filters = FILTER_LABELS.map(([value, label]) => ({
     value,
@@ -57,6 +65,7 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
   const filter = filters.some(({ value }) => value === chosenFilter) ? chosenFilter : "all";
   const rows = filterByStatus(surveys, filter)
     .filter(({ title }) => title.toLowerCase().includes(query.trim().toLowerCase()))
+    .filter((survey) => access === "any" || summarizeAccess(survey).kind === access)
     .toSorted(COMPARATORS[sortColumn]);
 
   function renderSortHeading(column: SortColumn, label: string, cellProps?: TableThProps): ReactNode {
@@ -95,14 +104,18 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
               ),
             }))}
           />
-          <TextInput
-            aria-label="Search surveys"
-            placeholder="Search surveys"
-            leftSection={<IoSearchOutline size={16} aria-hidden />}
-            w={{ base: "100%", sm: 260 }}
-            value={query}
-            onChange={(event) => setQuery(event.target.value)}
-          />
+          <Group gap="xs" flex={{ base: "1 1 100%", sm: "0 1 auto" }}>
+            <TextInput
+              aria-label="Search surveys"
+              placeholder="Search surveys"
+              leftSection={<IoSearchOutline size={16} aria-hidden />}
+              w={{ sm: 260 }}
+              flex="1 1 auto"
+              value={query}
+              onChange={(event) => setQuery(event.target.value)}
+            />
+            <AccessFilter value={access} onChange={setAccess} />
+          </Group>
         </Group>
       </PanelSection>
       {rows.length === 0 ? (
@@ -112,8 +125,8 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
           title="No surveys here"
           message={
             query
-              ? "Check the spelling, or choose another status."
-              : "Choose another status to see the others."
+              ? "Check the spelling, or choose another status or access."
+              : "Choose another status or access to see the others."
           }
         />
       ) : (
@@ -134,11 +147,14 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
             </Table.Tr>
           </Table.Thead>
           <Table.Tbody>
-            {rows.map((survey) => (
+            {rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((survey) => (
               <SurveyRow key={survey.id} survey={survey} />
             ))}
           </Table.Tbody>
         </Table>
+      )}
+      {rows.length > COLLAPSED_ROW_COUNT && (
+        <ShowAllButton rowCount={rows.length} isExpanded={isExpanded} onChange={setIsExpanded} />
       )}
     </Panel>
   );

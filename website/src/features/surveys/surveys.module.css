@@ -74,6 +74,25 @@
   opacity: 0.45;
 }
 
+.showAll {
+  padding: 0.25rem;
+}
+
+.panels {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: var(--mantine-spacing-lg);
+}
+
+.panels > :first-child {
+  flex: 6 1 31.5rem;
+}
+
+.panels > :last-child {
+  flex: 5 1 25rem;
+}
+
 .template {
   display: flex;
   align-items: center;

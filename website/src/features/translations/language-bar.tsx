@@ -1,4 +1,5 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { countMissingTexts, type TextEntry } from "@cairnfield/form-engine/authoring";
 import { ActionIcon, Group, Menu, Text, UnstyledButton } from "@mantine/core";
 import type { ReactNode } from "react";
 import { IoAdd, IoEllipsisHorizontal, IoStarOutline, IoTrashOutline } from "react-icons/io5";
@@ -7,7 +8,6 @@ import { getEnglishLanguageName } from "~/text/language-names";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { addLanguage, removeLanguage, setDefaultLanguage } from "./language-edits";
 import { LanguageSelect } from "./language-select";
-import { countMissingTexts, type TextEntry } from "./text-entries";
 import classes from "./translations.module.css";
 
 interface LanguageBarProps {

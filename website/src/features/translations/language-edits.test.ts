@@ -1,7 +1,7 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { countMissingTexts, listTextEntries } from "@cairnfield/form-engine/authoring";
 import { expect, test } from "vitest";
 import { removeLanguage, setDefaultLanguage } from "./language-edits";
-import { countMissingTexts, listTextEntries } from "./text-entries";
 
 const QUESTION = { type: "select_one", choiceListId: "answers", order: 0 } as const;
 const DEFINITION: SurveyDefinition = {

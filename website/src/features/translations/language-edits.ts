@@ -1,5 +1,6 @@
 import type { LocalizedText, SurveyDefinition } from "@cairnfield/form-engine";
-import { QUESTION_TEXT_FIELDS } from "./text-entries";
+import { findTexts, QUESTION_TEXT_FIELDS, type TextEntry } from "@cairnfield/form-engine/authoring";
+import { produce } from "immer";
 
 function mapTexts(
   definition: SurveyDefinition,
@@ -41,4 +42,16 @@ export function setDefaultLanguage(definition: SurveyDefinition, language: strin
     return texts[language]?.trim() || !previousText ? texts : { ...texts, [language]: previousText };
   }
   return { ...mapTexts(definition, fillMissingText), defaultLang: language };
+}
+
+export function setText(
+  definition: SurveyDefinition,
+  entry: TextEntry,
+  language: string,
+  text: string,
+): SurveyDefinition {
+  return produce(definition, (draft) => {
+    const texts = findTexts(draft, entry);
+    if (texts) texts[language] = text;
+  });
 }

@@ -1,10 +1,12 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { getText, isTextMissing, listTextEntries, type TextEntry } from "@cairnfield/form-engine/authoring";
 import { Checkbox, Group, Modal, TextInput } from "@mantine/core";
 import { useState, type ReactNode } from "react";
 import { IoCheckmarkCircleOutline, IoLanguageOutline, IoSearchOutline } from "react-icons/io5";
 import { StateMessage } from "~/components/state-message";
+import { useSearchParameter } from "~/components/use-search-parameter";
 import { LanguageBar } from "./language-bar";
-import { getText, isTextMissing, listTextEntries, type TextEntry } from "./text-entries";
+import { TRANSLATE_PARAMETER } from "./translation-path";
 import { TranslationTable } from "./translation-table";
 import classes from "./translations.module.css";
 
@@ -55,9 +57,10 @@ function useStableRows(
 }
 
 export function TranslationDialog({ definition, onChange, onClose }: TranslationDialogProps): ReactNode {
-  const [chosenLanguage, setChosenLanguage] = useState<string>();
+  const [linkedLanguage] = useSearchParameter(TRANSLATE_PARAMETER);
+  const [chosenLanguage, setChosenLanguage] = useState(linkedLanguage);
   const [query, setQuery] = useState("");
-  const [showsMissingOnly, setShowsMissingOnly] = useState(false);
+  const [showsMissingOnly, setShowsMissingOnly] = useState(linkedLanguage !== null);
   const otherLanguages = definition.languages.filter((language) => language !== definition.defaultLang);
   const targetLanguage = otherLanguages.find((language) => language === chosenLanguage) ?? otherLanguages[0];
   const languages = [definition.defaultLang, targetLanguage ?? []].flat();

@@ -1,11 +1,12 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
+import { getText, isTextMissing, type TextEntry } from "@cairnfield/form-engine/authoring";
 import { Text, Textarea } from "@mantine/core";
 import { useVirtualizer } from "@tanstack/react-virtual";
 import { useRef, type ReactNode } from "react";
 import { IoWarningOutline } from "react-icons/io5";
 import { FIELD_NAMES } from "~/features/publishing/field-names";
 import { getEnglishLanguageName } from "~/text/language-names";
-import { getText, isTextMissing, setText, type TextEntry } from "./text-entries";
+import { setText } from "./language-edits";
 import classes from "./translations.module.css";
 
 const ESTIMATED_ROW_HEIGHT_PX = 54;

@@ -2,9 +2,11 @@ import { Button, Group, Menu, Text } from "@mantine/core";
 import { useMediaQuery } from "@mantine/hooks";
 import { useRef, useState, type ReactNode } from "react";
 import { IoAlertCircle, IoArrowUpCircleOutline, IoLanguageOutline, IoTimeOutline } from "react-icons/io5";
+import { useSearchParameter } from "~/components/use-search-parameter";
 import { getSurveyStatus, StatusPill } from "~/features/survey/survey-appearance";
 import { SurveyHeader } from "~/features/survey/survey-header";
 import { useSurvey } from "~/features/survey/survey-layout";
+import { TRANSLATE_PARAMETER } from "~/features/translations/translation-path";
 import { formatCount } from "~/text/quantities";
 import type { DraftSaver } from "../saving/draft-saver";
 import { SaveStatus } from "../saving/save-status";
@@ -54,7 +56,10 @@ function DraftStatus({ onShowIssues }: { onShowIssues: () => void }): ReactNode 
 export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
   const { version } = useSurvey();
   const title = useDesigner((state) => state.definition.title);
-  const [dialog, setDialog] = useState<{ name: DialogName; opener: Element | null }>();
+  const [linkedLanguage, updateLinkedLanguage] = useSearchParameter(TRANSLATE_PARAMETER);
+  const [dialog, setDialog] = useState<{ name: DialogName; opener: Element | null } | undefined>(
+    linkedLanguage === null ? undefined : { name: "languages", opener: null },
+  );
   const isNarrow = useMediaQuery("(width < 48em)", false, { getInitialValueInEffect: false });
   const menuButtonRef = useRef<HTMLButtonElement>(null);
   const publishLabel = `Publish version ${(version ?? 0) + 1}`;
@@ -66,6 +71,7 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
   // A dialog that is unmounted, instead of closed, does not return the focus itself.
   function closeDialog(): void {
     setDialog(undefined);
+    if (linkedLanguage !== null) updateLinkedLanguage(() => undefined, { replace: true });
     if (dialog?.opener instanceof HTMLElement) dialog.opener.focus();
   }
 

@@ -7,10 +7,12 @@ import { retryFailedDeliveries, sendTestEvent, type Webhook } from "~/api/webhoo
 import { IconTile } from "~/components/icon-tile";
 import { Notice } from "~/components/notice";
 import { PanelSection } from "~/components/panel";
+import { useSearchParameter } from "~/components/use-search-parameter";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount, formatNumber, formatTimeAgo } from "~/text/quantities";
 import { TestResultNotice } from "./attempt-notice";
 import { DeliveryLog } from "./delivery-log";
+import { DELIVERIES_PARAMETER } from "./delivery-log-path";
 import { HealthPill } from "./status-pills";
 import { WebhookMenu } from "./webhook-menu";
 import { describeAttempt, describeEvents, formatEndpoint } from "./webhook-text";
@@ -45,10 +47,16 @@ function FailedDeliveriesNotice({ webhook }: { webhook: Webhook }): ReactNode {
 
 export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
   const isPublished = useSurvey().version !== null;
-  const [isLogOpen, logDisclosure] = useDisclosure();
+  const [linkedWebhookId, updateLinkedWebhookId] = useSearchParameter(DELIVERIES_PARAMETER);
+  const [isLogOpen, logDisclosure] = useDisclosure(linkedWebhookId === webhook.id);
   const testEvent = useMutation({ mutationFn: () => sendTestEvent(webhook.id) });
   const testAttempt = testEvent.data?.attempts.at(-1);
   const endpoint = formatEndpoint(webhook.url);
+
+  function closeLog(): void {
+    logDisclosure.close();
+    if (linkedWebhookId !== null) updateLinkedWebhookId(() => undefined, { replace: true });
+  }
 
   return (
     <PanelSection>
@@ -92,7 +100,7 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
         {testAttempt && <TestResultNotice attempt={testAttempt} onDismiss={() => testEvent.reset()} />}
         {webhook.failedCount > 0 && <FailedDeliveriesNotice webhook={webhook} />}
       </Stack>
-      <Drawer opened={isLogOpen} onClose={logDisclosure.close} title="Deliveries" size={640}>
+      <Drawer opened={isLogOpen} onClose={closeLog} title="Deliveries" size={640}>
         <DeliveryLog webhook={webhook} />
       </Drawer>
     </PanelSection>

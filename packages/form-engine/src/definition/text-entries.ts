@@ -1,5 +1,5 @@
-import type { LocalizedText, SurveyDefinition } from "@cairnfield/form-engine";
-import { produce } from "immer";
+import { getOwnValue } from "../utils/collections.ts";
+import type { LocalizedText, SurveyDefinition } from "./schema.ts";
 
 export const QUESTION_TEXT_FIELDS = ["labels", "hints", "requiredMsg", "constraintMsg"] as const;
 
@@ -8,7 +8,7 @@ export type TextEntry =
   | { questionIndex: number; field: (typeof QUESTION_TEXT_FIELDS)[number] }
   | { questionIndex: number; field: "choice"; listIndex: number; choiceIndex: number };
 
-function findTexts(
+export function findTexts(
   { questions, choiceLists }: SurveyDefinition,
   entry: TextEntry,
 ): LocalizedText | undefined {
@@ -18,7 +18,7 @@ function findTexts(
 }
 
 export function getText(definition: SurveyDefinition, entry: TextEntry, language: string): string {
-  return findTexts(definition, entry)?.[language] ?? "";
+  return getOwnValue(findTexts(definition, entry), language) ?? "";
 }
 
 export function isTextMissing(definition: SurveyDefinition, entry: TextEntry, language: string): boolean {
@@ -55,16 +55,4 @@ export function countMissingTexts(
   language: string,
 ): number {
   return entries.filter((entry) => isTextMissing(definition, entry, language)).length;
-}
-
-export function setText(
-  definition: SurveyDefinition,
-  entry: TextEntry,
-  language: string,
-  text: string,
-): SurveyDefinition {
-  return produce(definition, (draft) => {
-    const texts = findTexts(draft, entry);
-    if (texts) texts[language] = text;
-  });
 }
