@@ -102,7 +102,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: "absolute",
-    top: -5,
+    // Large text grows the badge upwards, away from the icon.
+    bottom: 29,
     right: -5,
     minWidth: 22,
     minHeight: 22,

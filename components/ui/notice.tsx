@@ -5,7 +5,8 @@ import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { Button } from "./button";
-import { Icon, type IconName } from "./icon";
+import { FirstLineIcon } from "./first-line-icon";
+import type { IconName } from "./icon";
 import { Row, RowContent } from "./row";
 import { Text } from "./text";
 
@@ -30,8 +31,8 @@ export function Notice({ tone, icon, title, message, action, secondaryAction }: 
   useAnnouncement(`${title}. ${message}`);
   return (
     <View style={[styles.notice, { backgroundColor: container }]}>
-      <Row accessible style={styles.summary}>
-        <Icon name={icon} size={22} color={foreground} />
+      <Row accessible>
+        <FirstLineIcon name={icon} size={22} color={foreground} />
         <RowContent>
           <Text variant="secondaryStrong" color={foreground}>
             {title}
@@ -54,5 +55,4 @@ export function Notice({ tone, icon, title, message, action, secondaryAction }: 
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, padding: spacing.md, borderRadius: radius.control },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  summary: { alignItems: "flex-start" },
 });
