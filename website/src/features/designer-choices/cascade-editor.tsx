@@ -3,9 +3,10 @@ import { isSelectType } from "@cairnfield/form-engine/authoring";
 import { ActionIcon, Group, Select, Stack } from "@mantine/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { IoAdd, IoClose } from "react-icons/io5";
+import { FieldMessage } from "~/components/field-message";
 import { ExpressionField } from "~/features/designer-logic/expression-field";
 import { ExpressionOnlyNotice } from "~/features/designer-logic/expression-only-notice";
-import { FieldMessage, InlineButton, IssueMessages, ModeHeader } from "~/features/designer-logic/field-parts";
+import { InlineButton, IssueMessages, ModeHeader } from "~/features/designer-logic/field-parts";
 import type { EditorMode } from "~/features/designer-logic/field-parts";
 import {
   findQuestionByName,

@@ -2,8 +2,9 @@ import type { DefinitionIssue, Question, SurveyDefinition } from "@cairnfield/fo
 import { Divider, Group, Select, Stack, Title } from "@mantine/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { IoClipboardOutline, IoLanguageOutline } from "react-icons/io5";
+import { FieldMessage } from "~/components/field-message";
 import { Pill } from "~/components/pill";
-import { FieldMessage, InlineButton, IssueMessages } from "~/features/designer-logic/field-parts";
+import { InlineButton, IssueMessages } from "~/features/designer-logic/field-parts";
 import { getChoices } from "~/features/designer-logic/question-lookup";
 import { getEnglishLanguageName } from "~/text/language-names";
 import { formatNumber } from "~/text/quantities";

@@ -1,8 +1,9 @@
 import type { DefinitionIssue, SurveyDefinition } from "@cairnfield/form-engine";
-import { Button, Group, SegmentedControl, Text, Title, type ButtonProps } from "@mantine/core";
+import { Button, Group, SegmentedControl, Title, type ButtonProps } from "@mantine/core";
 import type { ReactNode } from "react";
 import type { IconType } from "react-icons";
-import { IoAlertCircle, IoCodeSlashOutline, IoWarningOutline } from "react-icons/io5";
+import { IoCodeSlashOutline } from "react-icons/io5";
+import { FieldMessage } from "~/components/field-message";
 import { describeIssue } from "~/features/publishing/issue-text";
 
 export type EditorMode = "guided" | "expression";
@@ -58,24 +59,6 @@ export function InlineButton({ icon: Icon, ...props }: InlineButtonProps): React
       leftSection={<Icon size={16} aria-hidden />}
       {...props}
     />
-  );
-}
-
-export function FieldMessage({
-  tone,
-  children,
-}: {
-  tone: "error" | "warning";
-  children: ReactNode;
-}): ReactNode {
-  const Icon = tone === "error" ? IoAlertCircle : IoWarningOutline;
-  return (
-    <Group role="status" gap={6} wrap="nowrap" align="flex-start" c={`var(--cf-${tone})`}>
-      <Icon size={16} aria-hidden style={{ flex: "none" }} />
-      <Text size="xs" miw={0}>
-        {children}
-      </Text>
-    </Group>
   );
 }
 

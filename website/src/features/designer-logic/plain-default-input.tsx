@@ -2,8 +2,8 @@ import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
 import { splitWords } from "@cairnfield/form-engine/authoring";
 import { Checkbox, CloseButton, MultiSelect, Stack } from "@mantine/core";
 import { useMemo, type ReactNode } from "react";
+import { FieldMessage } from "~/components/field-message";
 import type { DefaultValueFormat, PlainDefault } from "./default-values";
-import { FieldMessage } from "./field-parts";
 import { findLiteralError, LiteralInput } from "./literal-input";
 import { getChoices } from "./question-lookup";
 

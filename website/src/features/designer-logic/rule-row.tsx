@@ -1,7 +1,7 @@
 import { ActionIcon, Select, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import { IoClose } from "react-icons/io5";
-import { FieldMessage } from "./field-parts";
+import { FieldMessage } from "~/components/field-message";
 import { findLiteralError } from "./literal-input";
 import { getChoices } from "./question-lookup";
 import { listOperators } from "./rule-operators";

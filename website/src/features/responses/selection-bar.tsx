@@ -1,32 +1,16 @@
 import { Button, Group, Text } from "@mantine/core";
-import { notifications } from "@mantine/notifications";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoArrowUndoOutline, IoDocumentTextOutline, IoTrashOutline } from "react-icons/io5";
 import { Link, useLocation } from "react-router";
 import { deleteResponses, restoreResponses } from "~/api/responses";
 import { showToast } from "~/components/toasts";
-import { UNDO_TOAST_DURATION_MS, UndoMessage } from "~/components/undo-message";
+import { showUndoToast } from "~/components/undo-toast";
 import type { ReportSelection } from "~/features/reports/use-report-selection";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount, formatNumber } from "~/text/quantities";
 import classes from "./responses.module.css";
 import type { RowSelection } from "./use-row-selection";
-
-function showUndoToast(text: string, onUndo: () => void): void {
-  const toastId = notifications.show({
-    role: "status",
-    color: "var(--cf-success)",
-    withBorder: true,
-    autoClose: UNDO_TOAST_DURATION_MS,
-    message: <UndoMessage text={text} onUndo={undoOnce} />,
-  });
-
-  function undoOnce(): void {
-    notifications.hide(toastId);
-    onUndo();
-  }
-}
 
 interface SelectionBarProps {
   selection: RowSelection;
@@ -48,7 +32,10 @@ export function SelectionBar({ selection, isDeletedView }: SelectionBarProps): R
     mutationFn: (responseIds: string[]) => deleteResponses(surveyId, responseIds),
     onSuccess: (count, responseIds) => {
       selection.setSelected(responseIds, false);
-      showUndoToast(`${formatCount(count, "response")} deleted.`, () => restoration.mutate(responseIds));
+      showUndoToast({
+        text: `${formatCount(count, "response")} deleted.`,
+        onUndo: () => restoration.mutate(responseIds),
+      });
     },
   });
   const action = isDeletedView

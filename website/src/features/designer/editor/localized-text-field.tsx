@@ -1,7 +1,8 @@
 import type { DefinitionIssue, LocalizedText, SurveyDefinition } from "@cairnfield/form-engine";
 import { Group, Textarea, Title } from "@mantine/core";
 import { useId, type ReactNode } from "react";
-import { FieldMessage, IssueMessages } from "~/features/designer-logic/field-parts";
+import { FieldMessage } from "~/components/field-message";
+import { IssueMessages } from "~/features/designer-logic/field-parts";
 import { getEnglishLanguageName } from "~/text/language-names";
 import { FieldAnchor } from "./editor-parts";
 import classes from "./editor.module.css";

@@ -2,7 +2,7 @@ import { MAX_NESTING_DEPTH, MAX_QUESTION_COUNT, type SurveyDefinition } from "@c
 import { notifications } from "@mantine/notifications";
 import { v4 as createUuid } from "uuid";
 import { showErrorToast } from "~/components/toasts";
-import { UNDO_TOAST_DURATION_MS, UndoMessage } from "~/components/undo-message";
+import { showUndoToast } from "~/components/undo-toast";
 import { formatCount, formatNumber } from "~/text/quantities";
 import { duplicateQuestion } from "./edits/duplicate-question";
 import { getOutline } from "./edits/outline";
@@ -32,17 +32,15 @@ interface QuestionActions {
 }
 
 /** The toast closes at the next edit, because its button would then undo that edit instead. */
-function showUndoToast(store: DesignerStore, text: string, hasWarning: boolean): void {
+function showDeletionToast(store: DesignerStore, text: string, hasWarning: boolean): void {
   const unsubscribe = store.subscribe((state, previousState) => {
     if (state.undoStack !== previousState.undoStack) notifications.hide(toastId);
   });
-  const toastId = notifications.show({
-    role: "status",
-    color: hasWarning ? "var(--cf-warning)" : "var(--cf-success)",
-    withBorder: true,
-    autoClose: UNDO_TOAST_DURATION_MS,
+  const toastId = showUndoToast({
+    text,
+    tone: hasWarning ? "warning" : "success",
+    onUndo: store.getState().undoEdit,
     onClose: unsubscribe,
-    message: <UndoMessage text={text} onUndo={store.getState().undoEdit} />,
   });
 }
 
@@ -64,7 +62,7 @@ function deleteQuestionAndNotify(store: DesignerStore, id: string): void {
   const descendantCount = node.endIndex - node.index - 1;
   const contents = descendantCount > 0 ? `, with the ${formatCount(descendantCount, "question")} in it` : "";
   const warning = describeBrokenReferences(definition, reducedDefinition);
-  showUndoToast(store, `“${title}” was deleted${contents}. ${warning}`.trim(), warning !== "");
+  showDeletionToast(store, `“${title}” was deleted${contents}. ${warning}`.trim(), warning !== "");
 }
 
 function moveQuestionAndAnnounce(store: DesignerStore, id: string, placement: Placement | undefined): void {
