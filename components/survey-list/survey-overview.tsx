@@ -2,19 +2,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { STATUS_APPEARANCE } from "@/components/responses/status-appearance";
-import { StatusCountRow } from "@/components/responses/status-count-row";
-import { Grid } from "@/components/ui/grid";
+import { StatusCountGrid, type StatusCount } from "@/components/responses/status-count-grid";
 import { Icon } from "@/components/ui/icon";
-import { GradientPanel, Panel } from "@/components/ui/panel";
+import { GradientPanel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { radius, spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
-import { useColumnCount } from "@/hooks/use-column-count";
 import type { CountsByStatus, ListedStatus } from "@/lib/services/response-counts";
 import { SyncStatusPill } from "./sync-status-pill";
 
-const GRID = { columnCounts: [3], minColumnWidthDp: 80 };
+const GRID_LAYOUT = { columnCounts: [3], minColumnWidthDp: 80, gapDp: spacing.sm };
 
 interface SurveyOverviewProps {
   counts: CountsByStatus;
@@ -22,15 +20,32 @@ interface SurveyOverviewProps {
   onSelect: (status: ListedStatus) => void;
 }
 
+function TileContent({ status, label, count }: StatusCount): ReactNode {
+  const { tone, icon } = STATUS_APPEARANCE[status];
+  const color = useColors().tones[count > 0 ? tone : "neutral"].foreground;
+  return (
+    <>
+      <Row gap="xs" justify="space-between">
+        <Text variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          {count}
+        </Text>
+        <Icon name={icon} color={color} />
+      </Row>
+      <Text variant="caption" isMuted>
+        {label}
+      </Text>
+    </>
+  );
+}
+
 export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverviewProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const isSingleColumn = useColumnCount(GRID.columnCounts, GRID.minColumnWidthDp) === 1;
-  const figures = [
+  const statusCounts: StatusCount[] = [
     { status: "draft", count: counts.draft, label: t("responses.lists.draft") },
     { status: "outbox", count: counts.outbox, label: t("responses.lists.outbox") },
     { status: "sent", count: sentTodayCount, label: t("surveys.sentToday") },
-  ] as const;
+  ];
 
   return (
     <GradientPanel>
@@ -40,48 +55,20 @@ export function SurveyOverview({ counts, sentTodayCount, onSelect }: SurveyOverv
         </Text>
         <SyncStatusPill counts={counts} />
       </Row>
-      <Grid {...GRID} gapDp={spacing.sm}>
-        {figures.map(({ status, count, label }) => {
-          if (isSingleColumn) {
-            return (
-              <StatusCountRow
-                key={status}
-                status={status}
-                label={label}
-                count={count}
-                onPress={() => onSelect(status)}
-              />
-            );
-          }
-          const { tone, icon } = STATUS_APPEARANCE[status];
-          const color = colors.tones[count > 0 ? tone : "neutral"].foreground;
-          return (
-            <Panel
-              key={status}
-              aria-label={`${label}, ${count}`}
-              onPress={() => onSelect(status)}
-              style={[styles.figure, { backgroundColor: colors.background }]}
-            >
-              <Row gap="xs" justify="space-between">
-                <Text variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                  {count}
-                </Text>
-                <Icon name={icon} color={color} />
-              </Row>
-              <Text variant="caption" isMuted>
-                {label}
-              </Text>
-            </Panel>
-          );
-        })}
-      </Grid>
+      <StatusCountGrid
+        statusCounts={statusCounts}
+        layout={GRID_LAYOUT}
+        TileContent={TileContent}
+        tileStyle={[styles.tile, { backgroundColor: colors.background }]}
+        onSelect={onSelect}
+      />
     </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: spacing.xs },
-  figure: {
+  tile: {
     flexGrow: 1,
     gap: 0,
     paddingHorizontal: 10,

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColumnCount } from "@/hooks/use-column-count";
 
-interface GridProps {
+export interface GridProps {
   /** The counts that leave no row part-filled, largest first. */
   columnCounts: number[];
   minColumnWidthDp: number;
