@@ -17,6 +17,7 @@ import { brandColors, lightColorScheme } from "@/constants/color-schemes";
 import { radius, size, spacing } from "@/constants/design-tokens";
 import { ThemeContext } from "@/contexts/theme-context";
 import { useFontScale } from "@/hooks/use-font-scale";
+import { addEmailBreakPoints } from "@/lib/i18n/line-breaks";
 import { getAccountPortal } from "@/lib/services/auth-service";
 import { useListUnsentWorkQuery } from "@/store/local-data-api";
 
@@ -58,7 +59,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
               tone="warning"
               icon="cloud-upload-outline"
               title={t("welcome.unsentWork.title", { count: responseCount })}
-              message={t("welcome.unsentWork.message", { email: account.email })}
+              message={t("welcome.unsentWork.message", { email: addEmailBreakPoints(account.email) })}
               action={{
                 label: t("welcome.unsentWork.action", { displayName: account.displayName }),
                 onPress: () =>

@@ -17,6 +17,7 @@ import { spacing } from "@/constants/design-tokens";
 import { useDeviceServices } from "@/contexts/services-context";
 import { ThemeContext, useColors } from "@/contexts/theme-context";
 import { useAppSelector } from "@/hooks/use-store";
+import { addEmailBreakPoints } from "@/lib/i18n/line-breaks";
 import { selectAccount } from "@/store/auth-slice";
 
 function AccentSurface({ children }: { children: ReactNode }): ReactNode {
@@ -44,7 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <AccentSurface>
           <ContentColumn style={styles.account}>
-            <AccountSummary displayName={displayName} details={[email, orgName]} />
+            <AccountSummary displayName={displayName} details={[addEmailBreakPoints(email), orgName]} />
           </ContentColumn>
         </AccentSurface>
         <ContentColumn style={styles.content}>
