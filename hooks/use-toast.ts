@@ -4,29 +4,31 @@ import Toast from "react-native-toast-message";
 import { RequestError } from "@/lib/api/request-failure";
 import { useFailureText } from "./use-failure-text";
 
+const MIN_TOAST_DURATION_MS = 4000;
+const READING_MS_PER_CHARACTER = 60;
+
 interface ToastActions {
   showToast: typeof showToast;
-  /** Reports a rejected action in the user's words. */
-  showError: (error: unknown) => void;
+  /** Reports a rejected action in the user's words, after `outcome`, a sentence that says what did not happen. */
+  showError: (error: unknown, outcome?: string) => void;
 }
 
 function showToast(type: "success" | "error", message: string): void {
-  Toast.show({ type, text1: message });
+  const visibilityTime = Math.max(MIN_TOAST_DURATION_MS, message.length * READING_MS_PER_CHARACTER);
+  Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function useToast(): ToastActions {
   const { t } = useTranslation();
   const describeFailure = useFailureText();
-  return {
-    showToast,
-    showError: (error) => {
-      if (error instanceof RequestError) {
-        showToast("error", describeFailure(error.failure));
-      } else {
-        console.warn("a user action failed locally", error);
-        showToast("error", t("errors.storage"));
-      }
-    },
-  };
+
+  function showError(error: unknown, outcome?: string): void {
+    const isRequestError = error instanceof RequestError;
+    if (!isRequestError) console.warn("a user action failed locally", error);
+    const explanation = isRequestError ? describeFailure(error.failure) : t("errors.storage");
+    showToast("error", outcome ? `${outcome} ${explanation}` : explanation);
+  }
+
+  return { showToast, showError };
 }

@@ -1,4 +1,3 @@
-import { findQuickCaptureName } from "@cairnfield/form-engine";
 import { startOfDay } from "date-fns";
 import type { ChoiceCount } from "@/lib/db/repositories/quick-capture-repository";
 import type { SurveyKey } from "@/lib/db/repositories/survey-repository";
@@ -8,28 +7,24 @@ import type { AreaEstimate } from "@/lib/services/offline-area-service";
 import type { QuickCaptureSetup } from "@/lib/services/quick-capture-service";
 import { localDataApi } from "./local-data-api";
 
-interface LocationFeatures {
-  hasGeopoint: boolean;
-  hasQuickCapture: boolean;
-}
-
 export const {
-  useGetLocationFeaturesQuery,
+  useHasGeopointQuery,
+  useHasQuickCaptureQuery,
   useFindQuickCaptureSetupQuery,
   useCountTodayByChoiceQuery,
   useEstimateAreaQuery,
 } = localDataApi.injectEndpoints({
   endpoints: (build) => ({
-    getLocationFeatures: build.query<LocationFeatures, SurveyVersionKey>({
+    hasGeopoint: build.query<boolean, SurveyVersionKey>({
       query:
         (key) =>
-        async ({ surveyService }): Promise<LocationFeatures> => {
-          const survey = await surveyService.loadCompiledSurvey(key);
-          return {
-            hasGeopoint: survey.definition.questions.some(({ type }) => type === "geopoint"),
-            hasQuickCapture: findQuickCaptureName(survey) !== undefined,
-          };
+        async ({ surveyService }) => {
+          const { definition } = await surveyService.loadCompiledSurvey(key);
+          return definition.questions.some(({ type }) => type === "geopoint");
         },
+    }),
+    hasQuickCapture: build.query<boolean, SurveyVersionKey>({
+      query: (key) => (services) => services.surveyVersionRepository.hasQuickCapture(key),
     }),
     findQuickCaptureSetup: build.query<QuickCaptureSetup | null, SurveyKey>({
       query: (key) => (services) => services.quickCaptureService.findSetup(key),

@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
+import { IconTile } from "@/components/ui/icon-tile";
+import { silenceLogs } from "@/test/console-logs";
 import { SERVER_ERROR } from "@/test/fake-api";
-import { silenceLogs } from "@/test/fake-device";
 import { fillField, pressButton, renderApp, runAndSettle } from "@/test/render-app";
 import { createServiceFixture, SURVEY_ID } from "@/test/service-fixture";
-import { ONE_QUESTION_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
+import { ONE_QUESTION_SURVEY, QUICK_CAPTURE_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
 
 /** "Site visit" is downloaded and "Árboles" is not. */
 async function renderTwoSurveys() {
@@ -31,6 +32,18 @@ test("shows a survey's version, downloaded flag and counts", async () => {
   );
 });
 
+test.each([
+  ["with quick capture", QUICK_CAPTURE_SURVEY, "flash-outline"],
+  ["without quick capture", ONE_QUESTION_SURVEY, "clipboard-outline"],
+])("marks a survey %s by its icon", async (_description, outline, expectedIcon) => {
+  const { device } = await createServiceFixture(outline);
+
+  await renderApp(device);
+
+  const card = within(await screen.findByRole("button", { name: /Site visit/ }));
+  await waitFor(() => expect(card.UNSAFE_getByType(IconTile).props.icon).toBe(expectedIcon));
+});
+
 test("downloads a survey from its row", async () => {
   await renderTwoSurveys();
 
@@ -39,13 +52,15 @@ test("downloads a survey from its row", async () => {
   expect(screen.getAllByText("Downloaded")).toHaveLength(2);
 });
 
-test("says why a download failed", async () => {
+test("says why a download failed and what to do next", async () => {
   const { api } = await renderTwoSurveys();
   api.fault = SERVER_ERROR;
 
   await pressButton("Download Árboles");
 
-  expect(await screen.findByText("The server had a problem (error 500).")).toBeOnTheScreen();
+  expect(await screen.findByText(/^“Árboles” was not downloaded/)).toHaveTextContent(
+    /The server had a problem \(error 500\)\. Try again in a few minutes\.$/,
+  );
 });
 
 test("lists only downloaded surveys while offline", async () => {

@@ -1,4 +1,3 @@
-import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactNode } from "react";
 import { navigateToResponse, type ScreenProps } from "@/app/routes";
 import { SessionExpiredNotice } from "@/components/account/session-expired-notice";
@@ -13,23 +12,21 @@ import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useResponseLocations } from "@/hooks/use-response-locations";
 import { useAppSelector } from "@/hooks/use-store";
 import { useSurvey } from "@/hooks/use-survey";
+import { useHasGeopoint, useHasQuickCapture } from "@/hooks/use-survey-features";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { selectAccount } from "@/store/auth-slice";
 import { useListRecentResponsesQuery } from "@/store/local-data-api";
-import { useGetLocationFeaturesQuery } from "@/store/location-api";
 
 export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome">): ReactNode {
   const { surveyId } = route.params;
   const key = { accountId: useAppSelector(selectAccount).id, surveyId };
   const survey = useSurvey(surveyId);
-  const surveyVersion = survey?.downloadedVersion;
-  const { data: features } = useGetLocationFeaturesQuery(
-    surveyVersion ? { ...key, surveyVersion } : skipToken,
-  );
+  const hasGeopoint = useHasGeopoint(survey);
+  const hasQuickCapture = useHasQuickCapture(survey);
   const { data: recentResponses } = useListRecentResponsesQuery(key);
   const counts = useResponseCounts(surveyId);
   const { locations } = useResponseLocations(key);
-  const hasMap = Boolean(features?.hasGeopoint || features?.hasQuickCapture || locations?.length);
+  const hasMap = hasGeopoint || hasQuickCapture || Boolean(locations?.length);
 
   function openResponse({ id, status }: Pick<ResponseSummary, "id" | "status">): void {
     navigateToResponse(navigation, { ...key, id, status });
@@ -49,7 +46,7 @@ export function SurveyHomeScreen({ navigation, route }: ScreenProps<"SurveyHome"
             survey={survey}
             onStartResponse={() => navigation.navigate("Form", key)}
             onStartQuickCapture={
-              features?.hasQuickCapture ? () => navigation.navigate("QuickCapture", { surveyId }) : undefined
+              hasQuickCapture ? () => navigation.navigate("QuickCapture", { surveyId }) : undefined
             }
           />
         )}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/contexts/theme-context";
-import { useFailureText } from "@/hooks/use-failure-text";
+import { describeFailureReason } from "@/hooks/use-failure-text";
 import { classifyFailure } from "@/lib/services/failure-category";
 import { useListQuestionLabelsQuery } from "@/store/local-data-api";
 import { FailureActions, type FailureActionsProps } from "./failure-actions";
@@ -13,7 +13,6 @@ import { FailureActions, type FailureActionsProps } from "./failure-actions";
 export function FailureDetails({ response, onOpenForm }: FailureActionsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const describeFailure = useFailureText();
   const { status, failure, accountId, surveyId, surveyVersion } = response;
   const questionNames = failure && "questionNames" in failure ? failure.questionNames : undefined;
   const { currentData: questionLabels = [] } = useListQuestionLabelsQuery(
@@ -27,7 +26,7 @@ export function FailureDetails({ response, onOpenForm }: FailureActionsProps): R
       <View>
         <Text variant="secondaryStrong" color={colors.tones.error.foreground}>
           {category === "other"
-            ? describeFailure(failure)
+            ? describeFailureReason(t, failure)
             : t(`responses.failures.${category}.reason`, { surveyVersion })}
         </Text>
         {questionLabels.length > 0 && (

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radius.panel,
     borderWidth: 1,
-    borderColor: darkColorScheme.border,
+    borderColor: darkColorScheme.outline,
     backgroundColor: darkColorScheme.tones.neutral.container,
   },
   cardWithAction: { paddingVertical: spacing.sm, paddingEnd: spacing.xs },

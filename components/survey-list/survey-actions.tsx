@@ -22,7 +22,7 @@ export function SurveyActions({
   onStartQuickCapture,
 }: SurveyActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { isDownloading, startDownload } = useSurveyDownload(survey.id);
+  const { isDownloading, startDownload } = useSurveyDownload(survey);
 
   if (!acceptsNewResponses(survey)) {
     const reason = survey.isShared ? "closed" : "notShared";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CountPills } from "@/components/responses/count-pills";
-import { Icon } from "@/components/ui/icon";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Panel } from "@/components/ui/panel";
@@ -14,6 +14,7 @@ import { useColors } from "@/contexts/theme-context";
 import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useResponseCounts } from "@/hooks/use-response-counts";
 import { useSurveyDownload } from "@/hooks/use-survey-download";
+import { useHasQuickCapture } from "@/hooks/use-survey-features";
 import type { Survey } from "@/lib/db/repositories/survey-repository";
 import { countUnsentResponses } from "@/lib/services/response-counts";
 import { acceptsNewResponses, hasUpdate } from "@/lib/services/survey-service";
@@ -24,12 +25,18 @@ interface SurveyCardProps {
   onOpen: () => void;
 }
 
+function getSurveyIcon(isPublic: boolean, hasQuickCapture: boolean): IconName {
+  if (isPublic) return "globe-outline";
+  return hasQuickCapture ? "flash-outline" : "clipboard-outline";
+}
+
 export function SurveyCard({ survey, onOpen }: SurveyCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const counts = useResponseCounts(survey.id);
-  const { isDownloading, startDownload } = useSurveyDownload(survey.id);
+  const { isDownloading, startDownload } = useSurveyDownload(survey);
+  const hasQuickCapture = useHasQuickCapture(survey);
   const isDownloaded = survey.downloadedVersion !== null;
   const isPublic = survey.access === "public";
   const hasPills =
@@ -46,7 +53,7 @@ export function SurveyCard({ survey, onOpen }: SurveyCardProps): ReactNode {
         <Row style={[styles.heading, !isDownloaded && styles.headingBesideButton]}>
           {!isTextLarge && (
             <IconTile
-              icon={isPublic ? "globe-outline" : "clipboard-outline"}
+              icon={getSurveyIcon(isPublic, hasQuickCapture)}
               tone={isDownloaded ? "primary" : "neutral"}
             />
           )}

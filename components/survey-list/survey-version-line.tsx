@@ -23,7 +23,7 @@ interface SurveyVersionLineProps {
 export function SurveyVersionLine({ survey, variant }: SurveyVersionLineProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isDownloading } = useSurveyDownload(survey.id);
+  const { isDownloading } = useSurveyDownload(survey);
   const storedStatus = survey.downloadedVersion === null ? "notDownloaded" : "downloaded";
   const downloadStatus = isDownloading ? "downloading" : storedStatus;
   const { icon, tone } = DOWNLOAD_APPEARANCE[downloadStatus];

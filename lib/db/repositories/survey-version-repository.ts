@@ -1,5 +1,5 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../database";
 import { surveyVersions } from "../schema";
 import type { SurveyKey } from "./survey-repository";
@@ -26,6 +26,15 @@ export class SurveyVersionRepository {
 
   async hasVersion(key: SurveyVersionKey): Promise<boolean> {
     return (await this.database.runQuery((db) => db.$count(surveyVersions, matchVersion(key)))) > 0;
+  }
+
+  /** Evaluated by SQLite, so that a list of surveys neither loads nor compiles their definitions. */
+  async hasQuickCapture(key: SurveyVersionKey): Promise<boolean> {
+    const condition = and(
+      matchVersion(key),
+      sql`json_extract(${surveyVersions.definition}, '$.quickCaptureFieldId') is not null`,
+    );
+    return (await this.database.runQuery((db) => db.$count(surveyVersions, condition))) > 0;
   }
 
   async getDefinition(key: SurveyVersionKey): Promise<SurveyDefinition> {
