@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { ResponseLoader } from "@/lib/services/response-loader";
+import { silenceLogs } from "@/test/console-logs";
 import { fillField, pressButton, renderApp, submitAndSend } from "@/test/render-app";
 import { createServiceFixture, signInOnSecondDevice } from "@/test/service-fixture";
 import { MEDIA_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
@@ -32,6 +34,25 @@ test("leaves out a hidden question", async () => {
 
   expect(await screen.findByText("Remarks")).toBeOnTheScreen();
   expect(screen.queryByText("Source")).toBeNull();
+});
+
+describe("a response whose answers fail to load", () => {
+  beforeEach(async () => {
+    silenceLogs();
+    jest.spyOn(ResponseLoader.prototype, "openForViewing").mockRejectedValueOnce(new Error("disk I/O error"));
+    await renderSentResponse({ allowEdit: false });
+    await screen.findByText("Something went wrong");
+  });
+
+  test("still shows its title", () => {
+    expect(screen.getByText("Mill pond")).toBeOnTheScreen();
+  });
+
+  test("shows its answers after Try again", async () => {
+    await pressButton("Try again");
+
+    expect(await screen.findByText("Site name")).toBeOnTheScreen();
+  });
 });
 
 test("offers no Edit where the survey does not allow it", async () => {

@@ -73,7 +73,8 @@ export function ResponseListScreen({ navigation, route }: ScreenProps<"ResponseL
     if (!listQuery.currentData) return <LoadingState />;
     return (
       <StateMessage
-        {...STATUS_APPEARANCE[status]}
+        // An empty Failed list is good news, so it must not look like an error.
+        {...STATUS_APPEARANCE[status === "failed" ? "sent" : status]}
         title={t(`responses.empty.${status}.title`)}
         message={t(`responses.empty.${status}.message`)}
       />

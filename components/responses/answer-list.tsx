@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocationCard } from "@/components/location/location-card";
-import { ContentColumn } from "@/components/shared/screen";
+import { ContentColumn, ScreenScrollView } from "@/components/shared/screen";
 import { LoadingState, LocalErrorState } from "@/components/shared/state-message";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
@@ -38,8 +38,14 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
     });
   }, [dispatch, responseId, content]);
 
-  if (content === "loading") return <LoadingState />;
-  if (content === "failed") return <LocalErrorState onRetry={() => setContent("loading")} />;
+  if (content === "loading" || content === "failed") {
+    return (
+      <ScreenScrollView contentStyle={styles.content}>
+        {header}
+        {content === "loading" ? <LoadingState /> : <LocalErrorState onRetry={() => setContent("loading")} />}
+      </ScreenScrollView>
+    );
+  }
 
   const { survey, response } = content;
   const direction = getLanguageDirection(survey.definition, response.language);

@@ -1,12 +1,22 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import type { AppDriver } from "../support/app-driver";
+import { setQueryFault } from "../support/device-faults";
 import { createTreePhoto } from "../support/photos";
-import { fillRoadDefect } from "../support/road-defects";
+import { fillRoadDefect, submitRoadDefect } from "../support/road-defects";
 import { test } from "./fixtures";
+
+const ANSWERS_QUERY_PATTERN = /^select .*"draft_answers".* from "responses"/s;
 
 async function submitWithPhoto(app: AppDriver, street: string) {
   await fillRoadDefect(app, street, "Debris");
   await app.takePhoto(await createTreePhoto());
+  await app.pressButton(app.t("form.submit"));
+}
+
+/** Starts on Response detail. */
+async function submitEdit(app: AppDriver, street: string) {
+  for (const key of ["responses.actions.edit", "form.next", "form.next"]) await app.pressButton(app.t(key));
+  await app.fillField("Street or landmark", street);
   await app.pressButton(app.t("form.submit"));
 }
 
@@ -30,10 +40,7 @@ test("Response detail and an edit conflict", async ({ app, page, admin, openNewR
 
   const [{ id: responseId }] = await admin.listResponses(surveyId);
   await admin.editResponse(responseId, { street: "14 Harbour Street" });
-  await app.pressButton(t("responses.actions.edit"));
-  for (const key of ["form.next", "form.next"]) await app.pressButton(t(key));
-  await app.fillField("Street or landmark", "12a Harbour Street");
-  await app.pressButton(t("form.submit"));
+  await submitEdit(app, "12a Harbour Street");
   await openListFromResult(app, "failed");
   await app.getText("12a Harbour Street").click();
   await app.waitForMapTiles();
@@ -50,6 +57,73 @@ test("Response detail and an edit conflict", async ({ app, page, admin, openNewR
   await captureScreen("detail-unsent-edit");
   await app.getText("Notes for the repair team").scrollIntoViewIfNeeded();
   await captureScreen("detail-file-on-server");
+});
+
+test("Response detail with a missing attachment", async ({ app, page, openNewResponse, captureScreen }) => {
+  const { t } = app;
+  await openNewResponse(ROAD_DEFECTS);
+  await app.setSwitch("Airplane mode", true);
+  await submitWithPhoto(app, "12 Harbour Street");
+  await app.getText(t("result.connection.title")).waitFor();
+
+  await page.evaluate(() => caches.delete("attachments"));
+  await page.reload();
+  await app.pressButton(`${t("responses.lists.outbox")}, 1`);
+  await app.setSwitch("Airplane mode", false);
+  await page.getByRole("tab", { name: `${t("responses.lists.failed")}, 1` }).click();
+  await app.getText(t("errors.request.missing_file")).waitFor();
+  await captureScreen("list-failed-missing-file");
+  await app.getText("12 Harbour Street").click();
+  await app
+    .getText(t("media.missingFile.title"))
+    .evaluate((title) => title.scrollIntoView({ block: "center" }));
+  await captureScreen("detail-missing-file");
+});
+
+test("Response detail that does not load", async ({ app, page, openNewResponse, captureScreen }) => {
+  const { t } = app;
+  await openNewResponse(ROAD_DEFECTS);
+  await submitRoadDefect(app, "12 Harbour Street");
+  await openListFromResult(app, "sent");
+  await app.getText(t("responses.download.idle")).waitFor();
+
+  await setQueryFault(page, ANSWERS_QUERY_PATTERN, "failure");
+  await app.getText("12 Harbour Street").click();
+  await app.getText(t("errors.local.title")).waitFor();
+  await captureScreen("detail-error");
+
+  await setQueryFault(page, ANSWERS_QUERY_PATTERN, "no_reply");
+  await app.pressButton(t("common.tryAgain"));
+  await page.getByRole("progressbar", { name: t("common.loading") }).waitFor();
+  await captureScreen("detail-loading");
+});
+
+test("Response detail replaced by its edit", async ({
+  app,
+  page,
+  admin,
+  member,
+  publishSurvey,
+  captureScreen,
+}) => {
+  const { t } = app;
+  await admin.updateSurvey(await publishSurvey(ROAD_DEFECTS), { allowEdit: true });
+  await app.signIn(member);
+  await app.openSurvey(ROAD_DEFECTS.title);
+  await app.startResponse();
+  await submitRoadDefect(app, "12 Harbour Street");
+  await openListFromResult(app, "sent");
+  await app.getText("12 Harbour Street").click();
+  await app.setSwitch("Airplane mode", true);
+  await submitEdit(app, "12a Harbour Street");
+  await openListFromResult(app, "outbox");
+  await page.getByRole("tab", { name: `${t("responses.lists.sent")}, 1` }).click();
+  await app.getText("12 Harbour Street").click();
+  await app.getText(t("detail.unsentEdit.title")).waitFor();
+
+  await app.setSwitch("Airplane mode", false);
+  await app.getText(t("detail.missing.title")).waitFor();
+  await captureScreen("detail-replaced");
 });
 
 test("Wi-Fi only and a retired version", async ({ app, page, admin, member, captureScreen }) => {
