@@ -1,18 +1,19 @@
-import { findFirstGeopoint, getSubmissionAnswers } from "@cairnfield/form-engine";
-import { getLanguageDirection } from "@cairnfield/form-text";
+import { findFirstGeopoint, getSubmissionAnswers, type Geopoint } from "@cairnfield/form-engine";
+import { getLanguageDirection, type TextDirection } from "@cairnfield/form-text";
+import type { TFunction } from "i18next";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocationCard } from "@/components/location/location-card";
-import { ContentColumn, ScreenScrollView } from "@/components/shared/screen";
+import { ContentColumn } from "@/components/shared/screen";
 import { LoadingState, LocalErrorState } from "@/components/shared/state-message";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useAppDispatch } from "@/hooks/use-store";
 import { useStoredSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
-import { listAnswerEntries } from "@/lib/i18n/answer-entries";
+import { listAnswerEntries, type AnswerEntry } from "@/lib/i18n/answer-entries";
 import type { OpenedResponse } from "@/lib/services/response-loader";
 import { loadResponseForViewing } from "@/store/service-thunks";
 import { AnswerListItem } from "./answer-list-item";
@@ -20,6 +21,23 @@ import { AnswerListItem } from "./answer-list-item";
 interface AnswerListProps {
   summary: ResponseSummary;
   header: ReactElement;
+}
+
+interface AnswerView {
+  entries: AnswerEntry[];
+  direction: TextDirection;
+  geometry: Geopoint | null;
+}
+
+const NO_ANSWERS: AnswerView = { entries: [], direction: "ltr", geometry: null };
+
+function buildAnswerView(t: TFunction, { survey, response }: OpenedResponse): AnswerView {
+  const { formState, language, capturedGeometry } = response;
+  return {
+    entries: listAnswerEntries({ t, survey, formState, language }),
+    direction: getLanguageDirection(survey.definition, language),
+    geometry: findFirstGeopoint(survey, getSubmissionAnswers(survey, formState)) ?? capturedGeometry,
+  };
 }
 
 export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
@@ -38,34 +56,34 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
     });
   }, [dispatch, responseId, content]);
 
-  if (content === "loading" || content === "failed") {
-    return (
-      <ScreenScrollView contentStyle={styles.content}>
-        {header}
-        {content === "loading" ? <LoadingState /> : <LocalErrorState onRetry={() => setContent("loading")} />}
-      </ScreenScrollView>
-    );
+  function renderEmptyState(): ReactElement | undefined {
+    if (content === "loading") return <LoadingState />;
+    return content === "failed" ? <LocalErrorState onRetry={() => setContent("loading")} /> : undefined;
   }
 
-  const { survey, response } = content;
-  const direction = getLanguageDirection(survey.definition, response.language);
-  const geometry =
-    findFirstGeopoint(survey, getSubmissionAnswers(survey, response.formState)) ?? response.capturedGeometry;
+  const opened = typeof content === "object" ? content : undefined;
+  const { entries, direction, geometry } = opened ? buildAnswerView(t, opened) : NO_ANSWERS;
+  // One list for every state, so that `header` keeps its own state when the answers arrive.
   return (
     <ContentColumn style={styles.column}>
       <FlatList
-        data={listAnswerEntries({ t, survey, formState: response.formState, language: response.language })}
-        renderItem={({ item }) => <AnswerListItem entry={item} response={response} direction={direction} />}
+        data={entries}
+        renderItem={({ item }) =>
+          opened ? <AnswerListItem entry={item} response={opened.response} direction={direction} /> : null
+        }
         ListHeaderComponent={
           <>
             {header}
             {geometry && storedSurvey && <LocationCard survey={storedSurvey} geopoint={geometry} />}
-            <Text role="heading" variant="label" style={styles.answersTitle}>
-              {t("detail.answers")}
-            </Text>
+            {opened && (
+              <Text role="heading" variant="label" style={styles.answersTitle}>
+                {t("detail.answers")}
+              </Text>
+            )}
           </>
         }
         ListHeaderComponentStyle={[styles.header, { direction: "ltr" }]}
+        ListEmptyComponent={renderEmptyState()}
         // A mounted attachment starts its download.
         windowSize={5}
         contentContainerStyle={[styles.content, { direction, paddingBottom: insets.bottom + spacing.lg }]}
@@ -78,5 +96,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   header: { gap: spacing.md },
   answersTitle: { marginTop: spacing.md },
-  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });
