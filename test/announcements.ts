@@ -1,10 +1,10 @@
 import { AccessibilityInfo } from "react-native";
 
-const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
-beforeEach(() => announce.mockClear());
+beforeEach(() => announceMock.mockClear());
 
 /** What the screen reader has been given to speak in this test, in order. */
 export function listAnnouncements() {
-  return announce.mock.calls.map(([message]) => message);
+  return announceMock.mock.calls.map(([message]) => message);
 }

@@ -60,14 +60,6 @@ export class FakeApi {
     readonly server = createFakeServer(),
   ) {}
 
-  get isSingleSignOnEnabled() {
-    return this.server.singleSignOn.isEnabled;
-  }
-
-  set isSingleSignOnEnabled(isEnabled: boolean) {
-    this.server.singleSignOn.isEnabled = isEnabled;
-  }
-
   /** Publishes the next version. A new survey is shared with the worker and the colleague. */
   publishSurvey(surveyId: string, outline: SurveyOutline) {
     const definition = buildDefinition(outline);

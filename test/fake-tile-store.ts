@@ -22,10 +22,6 @@ export class FakeTileStore implements TileStore {
 
   getFreeBytes = () => this.freeBytes;
 
-  findTile(tileSetName: string, tile: TileAddress): Uint8Array | undefined {
-    return this.tileSets.get(tileSetName)?.get(getTileKey(tile));
-  }
-
   /** The tiles of one set, or of all sets, as "z/x/y" in the order written. */
   listTileKeys(tileSetName?: string): string[] {
     const tileSetNames = tileSetName === undefined ? this.listTileSetNames() : [tileSetName];

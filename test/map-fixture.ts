@@ -4,7 +4,6 @@ import { getVisibleBounds } from "@/lib/geo/camera";
 import type { LatLon } from "@/lib/geo/web-mercator";
 import type { MapViewport } from "@/lib/services/tile-coverage";
 import type { MapTiles } from "@/lib/services/tile-service";
-import { PORTAL } from "./fake-api";
 import { flushPromises } from "./fake-clock";
 import { createServiceFixture, SURVEY_ID } from "./service-fixture";
 import { ONE_QUESTION_SURVEY } from "./surveys";
@@ -93,11 +92,6 @@ export async function createMapFixture(
     return areaId;
   }
 
-  async function openPublicSurvey() {
-    const { publicCode } = api.updateSurvey(SURVEY_ID, { access: "public" });
-    return { publicCode, key: await fixture.publicSurveyService.openSurvey(PORTAL.baseUrl, publicCode) };
-  }
-
   /** Downloads another survey, whose web map is `webMapId`. */
   async function addSurvey(surveyId: string, webMapId = WEB_MAP_ID) {
     api.publishSurvey(surveyId, ONE_QUESTION_SURVEY);
@@ -114,7 +108,6 @@ export async function createMapFixture(
     watchViewport,
     showViewport,
     saveArea,
-    openPublicSurvey,
     addSurvey,
     listAreas: (key = surveyKey) => offlineAreaService.listAreas(key),
     listTileRequests: () => api.requests.filter(({ url }) => url.startsWith("/layers/")),

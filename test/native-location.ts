@@ -7,6 +7,7 @@
 import { act } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import type { LocationProvider } from "@/lib/device/location";
+import { replaceNativeModule } from "./native-modules";
 
 export const nativeLocation = {
   areServicesEnabled: true,
@@ -27,10 +28,7 @@ const nativeModule = Object.assign(new globalThis.expo.EventEmitter(), {
   removeWatchAsync: async (watchId: number) => void nativeLocation.watches.delete(watchId),
 });
 
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-modulesCore.requireNativeModule = (name: string) =>
-  name === "ExpoLocation" ? nativeModule : requireNativeModule(name);
+replaceNativeModule("ExpoLocation", nativeModule);
 
 export const expoLocation: LocationProvider = jest.requireActual("@/lib/device/location").expoLocation;
 

@@ -28,6 +28,13 @@ export function signInOnSecondDevice(fixture, login = WORKER_LOGIN) {
   return signInOnDevice(createFakeDevice({}, fixture.api.server), login);
 }
 
+/** A new device that has downloaded the first page of the survey's sent responses. */
+export async function downloadSentOnSecondDevice(fixture, login = WORKER_LOGIN) {
+  const secondDevice = await signInOnSecondDevice(fixture, login);
+  const nextCursor = await secondDevice.sentResponseService.downloadPage(secondDevice.account, SURVEY_ID);
+  return { ...secondDevice, nextCursor };
+}
+
 async function signInOnDevice(fakes: ReturnType<typeof createFakeDevice>, login: typeof WORKER_LOGIN) {
   const services = await createAppServices(fakes.device);
   const { authService, surveyService, responseLoader, responseService, responseRepository } = services;
@@ -86,6 +93,12 @@ async function signInOnDevice(fakes: ReturnType<typeof createFakeDevice>, login:
     return submitAndSync(response);
   }
 
+  /** Makes the survey public and opens it by its code. `key` is the anonymous account's. */
+  async function openPublicSurvey() {
+    const { publicCode } = fakes.api.updateSurvey(SURVEY_ID, { access: "public" });
+    return { publicCode, key: await services.publicSurveyService.openSurvey(PORTAL.baseUrl, publicCode) };
+  }
+
   async function restartApp() {
     const restartedServices = await createAppServices(fakes.device);
     await restartedServices.authService.restoreSession();
@@ -108,6 +121,7 @@ async function signInOnDevice(fakes: ReturnType<typeof createFakeDevice>, login:
     saveDraft,
     submitResponse,
     submitMediaResponse,
+    openPublicSurvey,
     restartApp,
     getResponse: (responseId: string) => responseRepository.findResponseById(responseId),
     listResponses: () => responseRepository.listSummaries({ accountId: account.id }, 1000),

@@ -11,7 +11,7 @@ const SITE_NAME: QuestionOutline = {
   required: true,
   labels: { en: "Site name" },
 };
-const REMARKS: QuestionOutline = { name: "remarks", type: "text", labels: { en: "Remarks" } };
+export const REMARKS: QuestionOutline = { name: "remarks", type: "text", labels: { en: "Remarks" } };
 
 export function groupOnOnePage(questions: QuestionOutline[]): QuestionOutline[] {
   return [

@@ -80,7 +80,7 @@ test("explains a refusal by the provider", async () => {
 
 test("explains that single sign-on is not set up", async () => {
   const fakes = createFakeDevice();
-  fakes.api.isSingleSignOnEnabled = false;
+  fakes.api.server.singleSignOn.isEnabled = false;
 
   await startSingleSignOn(fakes);
 

@@ -1,9 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { listAnnouncements } from "@/test/announcements";
 import { fillField, pressButton, renderNewResponse } from "@/test/render-app";
-import { AGE_CHECK, AGE_QUESTIONS, BLOCKING_NOTE_SURVEY, groupOnOnePage } from "@/test/surveys";
-
-const REMARKS = { name: "remarks", type: "text", labels: { en: "Remarks" } };
+import { AGE_CHECK, AGE_QUESTIONS, BLOCKING_NOTE_SURVEY, groupOnOnePage, REMARKS } from "@/test/surveys";
 
 async function renderNoteAfterNext(outline = BLOCKING_NOTE_SURVEY) {
   const fixture = await renderNewResponse(outline);
@@ -21,8 +19,8 @@ test("a blocking note disables Next on its own page", async () => {
 test("a blocking note is announced with what to do", async () => {
   await renderNoteAfterNext();
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    expect.stringMatching(/^Correct your answers to continue\. Nobody can have lived here/),
+  expect(listAnnouncements().at(-1)).toMatch(
+    /^Correct your answers to continue\. Nobody can have lived here/,
   );
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { listAnnouncements } from "@/test/announcements";
 import { fillField, pressButton, renderNewResponse, submitAndSend } from "@/test/render-app";
-import { groupOnOnePage, REPEAT_TABLE_SURVEY } from "@/test/surveys";
+import { groupOnOnePage, REMARKS, REPEAT_TABLE_SURVEY } from "@/test/surveys";
 
 const [STEMS, DIAMETER] = REPEAT_TABLE_SURVEY.questions;
 const NESTED_SURVEY = {
@@ -9,7 +9,7 @@ const NESTED_SURVEY = {
     { name: "trees", type: "repeat", labels: { en: "Trees" } },
     { ...STEMS, parentRepeatId: "trees" },
     DIAMETER,
-    { name: "remarks", type: "text", labels: { en: "Remarks" } },
+    REMARKS,
   ],
 };
 const COUNTED_SURVEY = {
@@ -97,9 +97,7 @@ test("a refused Submit announces its first error last", async () => {
 
   await pressButton("Submit");
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    "Not submitted. Diameter: This question needs an answer.",
-  );
+  expect(listAnnouncements().at(-1)).toBe("Not submitted. Diameter: This question needs an answer.");
 });
 
 test("Go to question marks a page by the error in one of its rows", async () => {

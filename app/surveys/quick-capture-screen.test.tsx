@@ -49,19 +49,37 @@ test("Undo removes the last capture", async () => {
   expect(await listResponses()).toMatchObject([{ title: "Pothole" }]);
 });
 
-test("a failed write gives the error haptic and says that nothing was saved", async () => {
+test("a capture is confirmed by a toast", async () => {
+  await renderWithFix();
+
+  await pressButton(/^Pothole/);
+
+  expect(screen.getByText("Pothole saved to Outbox")).toBeOnTheScreen();
+});
+
+test("a failed write says that nothing was saved", async () => {
   silenceLogs();
-  const playedFeedback = [];
-  const { disk } = await renderWithFix(
-    {},
-    { haptics: { playFeedback: (name) => playedFeedback.push(name) } },
-  );
+  const { disk } = await renderWithFix();
   disk.isFull = true;
 
   await pressButton(/^Pothole/);
 
   expect(screen.getByText(/Pothole was not saved/)).toBeOnTheScreen();
-  expect(playedFeedback).toEqual(["error"]);
+});
+
+test.each([
+  ["a capture", "success", false],
+  ["a failed write", "error", true],
+])("%s gives the %s haptic", async (_description, expectedFeedback, isDiskFull) => {
+  silenceLogs();
+  const playedFeedback = [];
+  const haptics = { playFeedback: (name) => playedFeedback.push(name) };
+  const { disk } = await renderWithFix({}, { haptics });
+  disk.isFull = isDiskFull;
+
+  await pressButton(/^Pothole/);
+
+  expect(playedFeedback).toEqual([expectedFeedback]);
 });
 
 test("disables the buttons and says why when the fix goes stale", async () => {

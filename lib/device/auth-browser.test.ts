@@ -1,15 +1,13 @@
 import { AppState, Linking, Platform } from "react-native";
 import appConfig from "@/app.config";
+import { replaceNativeModule } from "@/test/native-modules";
 
 const AUTHORIZATION_URL = "https://surveys.example.org/auth/sso";
 const REDIRECT_URL = "cairnfield://sso?code=abc";
 
 // The real expo-web-browser runs on a fake native module. On Android it listens to React Native's events.
 const nativeModule = {};
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-modulesCore.requireNativeModule = (name) =>
-  name === "ExpoWebBrowser" ? nativeModule : requireNativeModule(name);
+replaceNativeModule("ExpoWebBrowser", nativeModule);
 const { expoAuthBrowser } = jest.requireActual("./auth-browser");
 
 function mockIosBrowser() {

@@ -1,4 +1,5 @@
 import { Platform } from "react-native";
+import { replaceNativeModule } from "@/test/native-modules";
 
 const mockSystem = { status: undefined, executeTask: undefined, registration: undefined, error: undefined };
 
@@ -20,10 +21,7 @@ jest.mock("expo-task-manager", () => ({
 }));
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-modulesCore.requireNativeModule = (name) =>
-  name === "ExpoBackgroundTask" ? nativeModule : requireNativeModule(name);
+replaceNativeModule("ExpoBackgroundTask", nativeModule);
 const { BackgroundTaskResult, BackgroundTaskStatus } = jest.requireActual("expo-background-task");
 const { defineBackgroundSyncTask } = jest.requireActual("./background-sync");
 

@@ -77,13 +77,13 @@ test("leaves the 12/24-hour format to the device", () => {
 
 if (Platform.OS === "android") {
   test("logs a dialog that cannot open", async () => {
-    const warn = jest.spyOn(console, "warn").mockImplementation();
+    const warnSpy = jest.spyOn(console, "warn").mockImplementation();
     const error = new Error("not attached to an Activity");
     androidModule.open.mockRejectedValueOnce(error);
 
     renderPicker();
     await flushPromises();
 
-    expect(warn).toHaveBeenCalledWith("opening the date dialog failed", error);
+    expect(warnSpy).toHaveBeenCalledWith("opening the date dialog failed", error);
   });
 }

@@ -1,3 +1,5 @@
+import { extendNativeModule } from "@/test/native-modules";
+
 const DOWNLOAD = {
   url: "https://surveys.example.org/attachments/1",
   headers: { Authorization: "Bearer token" },
@@ -26,10 +28,7 @@ class FakeNativeDownloadTask extends globalThis.expo.SharedObject {
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
 // The real library runs on jest-expo's in-memory native module, with only the download task replaced.
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-modulesCore.requireNativeModule = (name) =>
-  Object.assign(requireNativeModule(name), { FileSystemDownloadTask: FakeNativeDownloadTask });
+extendNativeModule("FileSystem", { FileSystemDownloadTask: FakeNativeDownloadTask });
 const { File } = jest.requireActual("expo-file-system");
 const { downloadExpoFile } = jest.requireActual("./file-downloader");
 

@@ -1,3 +1,5 @@
+import { extendNativeModule } from "@/test/native-modules";
+
 const UPLOAD_URL = "https://surveys.example.org/responses/1/attachments";
 const FILE_SIZE_BYTES = 1000;
 
@@ -19,10 +21,7 @@ class FakeNativeUploadTask extends globalThis.expo.SharedObject {
 }
 
 // The real library runs on jest-expo's in-memory native module, with only the upload task replaced.
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-modulesCore.requireNativeModule = (name) =>
-  Object.assign(requireNativeModule(name), { FileSystemUploadTask: FakeNativeUploadTask });
+extendNativeModule("FileSystem", { FileSystemUploadTask: FakeNativeUploadTask });
 const { File, Paths, UploadType } = jest.requireActual("expo-file-system");
 const { uploadExpoFile } = jest.requireActual("./file-uploader");
 

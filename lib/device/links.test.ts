@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, Linking } from "react-native";
+import { replaceNativeModule } from "@/test/native-modules";
 
 const SURVEY_URL = "cairnfield://s/ABC?server=https%3A%2F%2Fx.example";
 
@@ -11,10 +12,7 @@ const nativeModule = {
     nativeInitialUrl = null;
   },
 };
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-modulesCore.requireNativeModule = (name) =>
-  name === "ExpoLinking" ? nativeModule : requireNativeModule(name);
+replaceNativeModule("ExpoLinking", nativeModule);
 const { expoLinks } = jest.requireActual("./links");
 
 function receiveUrl(url) {

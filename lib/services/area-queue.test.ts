@@ -11,6 +11,8 @@ import {
 } from "@/test/map-fixture";
 
 const STALLED_TILE_COUNT = 50;
+/** Tiles are saved in batches of 32, so a stalled download has saved its first batch only. */
+const FIRST_BATCH_TILE_COUNT = 32;
 
 /** An area whose download hangs after `STALLED_TILE_COUNT` tiles, until `releaseRequests` is called. */
 async function createStalledArea() {
@@ -26,22 +28,40 @@ async function advanceThroughTileRetries(clock) {
   await clock.advanceTime(4000);
 }
 
-test("reports progress and keeps the screen awake while it downloads", async () => {
-  const { system, listAreas } = await createStalledArea();
+test("reports progress while it downloads", async () => {
+  const { listAreas } = await createStalledArea();
 
-  expect(await listAreas()).toMatchObject([{ status: "downloading", savedTileCount: 32, sizeBytes: 3200 }]);
+  expect(await listAreas()).toMatchObject([
+    { status: "downloading", savedTileCount: FIRST_BATCH_TILE_COUNT, sizeBytes: 3200 },
+  ]);
+});
+
+test("keeps the screen awake while it downloads", async () => {
+  const { system } = await createStalledArea();
+
   expect(system.isScreenKeptAwake).toBe(true);
 });
 
-test("pausing keeps the tiles that have arrived and lets the screen sleep", async () => {
-  const { areaId, offlineAreaService, system, releaseRequests, listAreas } = await createStalledArea();
+describe("pausing", () => {
+  async function createPausedArea() {
+    const fixture = await createStalledArea();
+    await fixture.offlineAreaService.pauseArea(fixture.areaId);
+    fixture.releaseRequests();
+    await flushPromises();
+    return fixture;
+  }
 
-  await offlineAreaService.pauseArea(areaId);
-  releaseRequests();
-  await flushPromises();
+  test("keeps the tiles that have arrived", async () => {
+    const { listAreas } = await createPausedArea();
 
-  expect(await listAreas()).toMatchObject([{ status: "paused", savedTileCount: STALLED_TILE_COUNT }]);
-  expect(system.isScreenKeptAwake).toBe(false);
+    expect(await listAreas()).toMatchObject([{ status: "paused", savedTileCount: STALLED_TILE_COUNT }]);
+  });
+
+  test("stops keeping the screen awake", async () => {
+    const { system } = await createPausedArea();
+
+    expect(system.isScreenKeptAwake).toBe(false);
+  });
 });
 
 test("resumes after a reconnection and fetches no saved tile again", async () => {
@@ -69,7 +89,7 @@ test("resumes after a restart and fetches no saved tile again", async () => {
   await flushPromises();
 
   const [{ status, tileCount }] = await listAreas();
-  expect([status, listTileRequests().length]).toEqual(["complete", tileCount - 32]);
+  expect([status, listTileRequests().length]).toEqual(["complete", tileCount - FIRST_BATCH_TILE_COUNT]);
 });
 
 test("deleting an area during its download leaves no tile", async () => {
@@ -82,19 +102,31 @@ test("deleting an area during its download leaves no tile", async () => {
   expect(tileStore.listTileKeys()).toEqual([]);
 });
 
-test("with Wi-Fi only, waits on mobile data and downloads on Wi-Fi", async () => {
-  const { areaQueue, network, preferenceService, saveArea, listAreas, listTileRequests } =
-    await createMapFixture();
-  areaQueue.startAutomaticDownloads();
-  await preferenceService.updatePreferences({ isWifiOnly: true });
-  network.setCellular(true);
-  await saveArea();
-  expect([await listAreas(), listTileRequests()]).toMatchObject([[{ status: "waiting_for_wifi" }], []]);
+describe("with Wi-Fi only", () => {
+  async function saveAreaOnCellular() {
+    const fixture = await createMapFixture();
+    fixture.areaQueue.startAutomaticDownloads();
+    await fixture.preferenceService.updatePreferences({ isWifiOnly: true });
+    fixture.network.setCellular(true);
+    await fixture.saveArea();
+    return fixture;
+  }
 
-  network.setCellular(false);
-  await flushPromises();
+  test("waits on mobile data", async () => {
+    const { listAreas, listTileRequests } = await saveAreaOnCellular();
 
-  expect(await listAreas()).toMatchObject([{ status: "complete" }]);
+    expect(await listAreas()).toMatchObject([{ status: "waiting_for_wifi" }]);
+    expect(listTileRequests()).toEqual([]);
+  });
+
+  test("downloads on Wi-Fi", async () => {
+    const { network, listAreas } = await saveAreaOnCellular();
+
+    network.setCellular(false);
+    await flushPromises();
+
+    expect(await listAreas()).toMatchObject([{ status: "complete" }]);
+  });
 });
 
 test("waits for Retry-After", async () => {
@@ -112,8 +144,8 @@ test("waits for Retry-After", async () => {
 });
 
 test("retries a tile that fails twice", async () => {
-  const failures = [failTile, failTile];
-  const renderTile = async ({ z }) => (z === 5 && failures.pop()?.()) || buildPng();
+  let attemptCount = 0;
+  const renderTile = async ({ z }) => (z === 5 && ++attemptCount <= 2 ? failTile() : buildPng());
   const { clock, saveArea, listAreas } = await createMapFixture([buildLayer({ renderTile })]);
   await saveArea();
 
@@ -148,47 +180,82 @@ test("a layer whose source is down does not stop the next layer", async () => {
   expect(area).toMatchObject({ status: "failed", savedTileCount: area.tileCount / 2 });
 });
 
-test("behind a captive portal, waits and continues by itself", async () => {
-  const { api, clock, saveArea, listAreas } = await createMapFixture();
-  api.fault = CAPTIVE_PORTAL_PAGE;
-  await saveArea();
-  await advanceThroughTileRetries(clock);
-  expect(await listAreas()).toMatchObject([{ status: "waiting_for_connection", savedTileCount: 0 }]);
-  api.fault = undefined;
+describe("behind a captive portal", () => {
+  async function saveAreaBehindCaptivePortal() {
+    const fixture = await createMapFixture();
+    fixture.api.fault = CAPTIVE_PORTAL_PAGE;
+    await fixture.saveArea();
+    await advanceThroughTileRetries(fixture.clock);
+    return fixture;
+  }
 
-  await clock.advanceTime(30_000);
+  test("waits for a connection", async () => {
+    const { listAreas } = await saveAreaBehindCaptivePortal();
 
-  expect(await listAreas()).toMatchObject([{ status: "complete" }]);
+    expect(await listAreas()).toMatchObject([{ status: "waiting_for_connection", savedTileCount: 0 }]);
+  });
+
+  test("continues automatically once the server is reachable", async () => {
+    const { api, clock, listAreas } = await saveAreaBehindCaptivePortal();
+    api.fault = undefined;
+
+    await clock.advanceTime(30_000);
+
+    expect(await listAreas()).toMatchObject([{ status: "complete" }]);
+  });
 });
 
-test("a full disk fails the area, and resumeArea finishes it once there is space", async () => {
-  silenceLogs();
-  const { areaId, disk, offlineAreaService, releaseRequests, listAreas } = await createStalledArea();
-  disk.isFull = true;
-  releaseRequests();
-  await flushPromises();
-  expect(await listAreas()).toMatchObject([{ status: "failed", failure: { kind: "storage_full" } }]);
-  disk.isFull = false;
+describe("on a full disk", () => {
+  async function fillDiskDuringDownload() {
+    silenceLogs();
+    const fixture = await createStalledArea();
+    fixture.disk.isFull = true;
+    fixture.releaseRequests();
+    await flushPromises();
+    return fixture;
+  }
 
-  await offlineAreaService.resumeArea(areaId);
-  await flushPromises();
+  test("the area fails", async () => {
+    const { listAreas } = await fillDiskDuringDownload();
 
-  expect(await listAreas()).toMatchObject([{ status: "complete", failure: null }]);
+    expect(await listAreas()).toMatchObject([{ status: "failed", failure: { kind: "storage_full" } }]);
+  });
+
+  test("resumeArea finishes the area once there is space", async () => {
+    const { areaId, disk, offlineAreaService, listAreas } = await fillDiskDuringDownload();
+    disk.isFull = false;
+
+    await offlineAreaService.resumeArea(areaId);
+    await flushPromises();
+
+    expect(await listAreas()).toMatchObject([{ status: "complete", failure: null }]);
+  });
 });
 
-test("sends no request after sign-out, and continues after sign-in", async () => {
-  const { api, areaQueue, authService, releaseRequests, listAreas, listTileRequests } =
-    await createStalledArea();
-  await authService.signOut();
-  api.requests.length = 0;
-  releaseRequests();
-  await flushPromises();
-  expect(listTileRequests()).toEqual([]);
+describe("after a sign-out", () => {
+  async function signOutDuringDownload() {
+    const fixture = await createStalledArea();
+    await fixture.authService.signOut();
+    fixture.api.requests.length = 0;
+    fixture.releaseRequests();
+    await flushPromises();
+    return fixture;
+  }
 
-  await authService.signIn(PORTAL, WORKER_LOGIN);
-  await areaQueue.restartDownloads();
+  test("sends no request", async () => {
+    const { listTileRequests } = await signOutDuringDownload();
 
-  expect(await listAreas()).toMatchObject([{ status: "complete" }]);
+    expect(listTileRequests()).toEqual([]);
+  });
+
+  test("continues after the next sign-in", async () => {
+    const { areaQueue, authService, listAreas } = await signOutDuringDownload();
+
+    await authService.signIn(PORTAL, WORKER_LOGIN);
+    await areaQueue.restartDownloads();
+
+    expect(await listAreas()).toMatchObject([{ status: "complete" }]);
+  });
 });
 
 test("a public survey's area downloads with no token and nobody signed in", async () => {

@@ -12,11 +12,10 @@ const ELEVEN_PHOTO_SURVEY = {
   })),
 };
 
-async function openPublicSurvey() {
+async function createPublicFixture() {
   const fixture = await createServiceFixture(ELEVEN_PHOTO_SURVEY);
-  const { publicCode } = fixture.api.updateSurvey(SURVEY_ID, { access: "public" });
-  const publicKey = await fixture.publicSurveyService.openSurvey(PORTAL.baseUrl, publicCode);
-  return { ...fixture, publicCode, publicKey };
+  const { publicCode, key } = await fixture.openPublicSurvey();
+  return { ...fixture, publicCode, publicKey: key };
 }
 
 /** Each photo is recorded as PHOTO_BYTES long. */
@@ -37,7 +36,7 @@ test.each([
   [10, "queued"],
   [11, "invalid"],
 ])("a public response with %i photos of 10 MB is %s", async (photoCount, expectedStatus) => {
-  const fixture = await openPublicSurvey();
+  const fixture = await createPublicFixture();
   fixture.network.setStatus("offline");
 
   const { status } = await submitPhotos(fixture, fixture.publicKey, photoCount);
@@ -46,7 +45,7 @@ test.each([
 });
 
 test("a member's response to a public survey may have more than 100 MB of files", async () => {
-  const fixture = await openPublicSurvey();
+  const fixture = await createPublicFixture();
   await fixture.surveyService.refreshSurveyList(fixture.account.id);
   await flushPromises();
   fixture.network.setStatus("offline");
@@ -57,7 +56,7 @@ test("a member's response to a public survey may have more than 100 MB of files"
 });
 
 test("a 401 fails a public response, which no sign-in would send", async () => {
-  const fixture = await openPublicSurvey();
+  const fixture = await createPublicFixture();
   jest
     .spyOn(fixture.api.server, "handleRequest")
     .mockResolvedValueOnce({ status: 401, body: "Proxy sign-in required" });
@@ -69,7 +68,7 @@ test("a 401 fails a public response, which no sign-in would send", async () => {
 });
 
 test("a downloaded survey that has closed no longer opens offline", async () => {
-  const { api, network, publicCode, publicSurveyService } = await openPublicSurvey();
+  const { api, network, publicCode, publicSurveyService } = await createPublicFixture();
   api.updateSurvey(SURVEY_ID, { isClosed: true });
   await expect(publicSurveyService.openSurvey(PORTAL.baseUrl, publicCode)).rejects.toThrow("survey_closed");
 

@@ -1,7 +1,7 @@
 import { setAnswer } from "@cairnfield/form-engine";
 import { startOfDay } from "date-fns";
 import { flushPromises } from "@/test/fake-clock";
-import { createServiceFixture, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
+import { createServiceFixture, downloadSentOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
 import { buildLocatedCaptureSurvey, QUICK_CAPTURE_SURVEY } from "@/test/surveys";
 import { CAPTURE_HOLD_MS } from "./quick-capture-service";
 
@@ -124,13 +124,12 @@ test("an edit on another device keeps a geometry that no answer holds", async ()
   const fixture = await createCaptureFixture();
   await fixture.updateSurvey({ allowEdit: true });
   await fixture.captureAndSend();
-  const tablet = await signInOnSecondDevice(fixture);
-  await tablet.sentResponseService.downloadPage(tablet.account, SURVEY_ID);
-  const [downloaded] = await tablet.listResponses();
+  const secondDevice = await downloadSentOnSecondDevice(fixture);
+  const [downloadedResponse] = await secondDevice.listResponses();
 
-  await tablet.submitEdit(downloaded.id, "Mill Road");
+  await secondDevice.submitEdit(downloadedResponse.id, "Mill Road");
 
-  expect(tablet.api.submissions).toMatchObject([{ geometry: FIX }]);
+  expect(secondDevice.api.submissions).toMatchObject([{ geometry: FIX }]);
 });
 
 test("an edit that clears the geopoint clears the geometry", async () => {

@@ -1,11 +1,12 @@
 import { setAnswer } from "@cairnfield/form-engine";
 import { flushPromises } from "@/test/fake-clock";
-import { sendEditableResponse, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
+import { downloadSentOnSecondDevice, sendEditableResponse, SURVEY_ID } from "@/test/service-fixture";
 
-async function downloadOnSecondDevice(fixture) {
-  const secondDevice = await signInOnSecondDevice(fixture);
-  await secondDevice.sentResponseService.downloadPage(secondDevice.account, SURVEY_ID);
-  return { ...secondDevice, sentId: (await secondDevice.listResponses())[0].id };
+/** A second device, with the local id that the sent response has there. */
+async function createSecondDeviceFixture(fixture) {
+  const secondDevice = await downloadSentOnSecondDevice(fixture);
+  const [{ id: sentId }] = await secondDevice.listResponses();
+  return { ...secondDevice, sentId };
 }
 
 async function submitRetakenPhoto({
@@ -99,7 +100,7 @@ test("a working copy still conflicts with an edit that was downloaded after it w
 
 test("a replacement device edits a response without downloading its files", async () => {
   const fixture = await sendEditableResponse();
-  const { submitEdit, sentId } = await downloadOnSecondDevice(fixture);
+  const { submitEdit, sentId } = await createSecondDeviceFixture(fixture);
 
   await submitEdit(sentId, "Mill race");
 
@@ -127,7 +128,7 @@ test("discarding an edit that arrived without its new photo restores the sent re
 test("an edit is sent although its author has not uploaded the files yet", async () => {
   const fixture = await sendEditableResponse();
   fixture.api.deleteStoredFiles();
-  const { submitEdit, listResponses, sentId } = await downloadOnSecondDevice(fixture);
+  const { submitEdit, listResponses, sentId } = await createSecondDeviceFixture(fixture);
 
   await submitEdit(sentId, "Mill race");
 
@@ -136,7 +137,7 @@ test("an edit is sent although its author has not uploaded the files yet", async
 
 test("a refused edit is sent as new with the files that were only on the server", async () => {
   const fixture = await sendEditableResponse();
-  const { api, submitEdit, refusalService, sentId } = await downloadOnSecondDevice(fixture);
+  const { api, submitEdit, refusalService, sentId } = await createSecondDeviceFixture(fixture);
   await fixture.updateSurvey({ allowEdit: false });
 
   await refusalService.resubmitAsNewResponse(await submitEdit(sentId, "Mill race"));

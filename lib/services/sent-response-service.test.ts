@@ -1,14 +1,8 @@
 import { ADMIN_LOGIN, CAPTIVE_PORTAL_PAGE, COLLEAGUE_LOGIN, PORTAL, WORKER_LOGIN } from "@/test/fake-api";
-import { createServiceFixture, signInOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
+import { createServiceFixture, downloadSentOnSecondDevice, SURVEY_ID } from "@/test/service-fixture";
 import { MEDIA_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
 
-async function downloadSentOnSecondDevice(fixture, login = WORKER_LOGIN) {
-  const secondDevice = await signInOnSecondDevice(fixture, login);
-  const nextCursor = await secondDevice.sentResponseService.downloadPage(secondDevice.account, SURVEY_ID);
-  return { ...secondDevice, nextCursor };
-}
-
-async function getRemotePhoto() {
+async function createRemotePhotoFixture() {
   const fixture = await createServiceFixture(MEDIA_SURVEY);
   const remoteId = await fixture.submitMediaResponse();
   const secondDevice = await downloadSentOnSecondDevice(fixture);
@@ -64,7 +58,7 @@ test("updates the local copy with another user's edit, without a duplicate", asy
   expect(await listResponses()).toMatchObject([{ id, title: "Mill race" }]);
 });
 
-test("leaves alone a response whose files have not all been sent", async () => {
+test("does not overwrite a response whose files have not all been sent", async () => {
   const { api, submitMediaResponse, sentResponseService, account, listResponses } =
     await createServiceFixture(MEDIA_SURVEY);
   api.interceptUpload = () => Promise.reject(new Error("connection reset"));
@@ -88,13 +82,13 @@ test("an admin's download leaves the author's copy on a shared device", async ()
 });
 
 test("downloads a file of a downloaded response", async () => {
-  const { attachmentService, media, remoteFile } = await getRemotePhoto();
+  const { attachmentService, media, remoteFile } = await createRemotePhotoFixture();
 
   expect(media.readFile(await attachmentService.downloadAttachment(remoteFile))).toBe("photo");
 });
 
 test("downloads a file once when it is requested twice", async () => {
-  const { api, attachmentService, remoteFile } = await getRemotePhoto();
+  const { api, attachmentService, remoteFile } = await createRemotePhotoFixture();
 
   await Promise.all([remoteFile, remoteFile].map((file) => attachmentService.downloadAttachment(file)));
 
@@ -102,7 +96,7 @@ test("downloads a file once when it is requested twice", async () => {
 });
 
 test("does not keep a captive portal's page as a downloaded file", async () => {
-  const { api, attachmentService, media, remoteFile } = await getRemotePhoto();
+  const { api, attachmentService, media, remoteFile } = await createRemotePhotoFixture();
   api.fault = CAPTIVE_PORTAL_PAGE;
 
   await expect(attachmentService.downloadAttachment(remoteFile)).rejects.toThrow("unexpected_reply");

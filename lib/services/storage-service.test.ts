@@ -45,16 +45,25 @@ test("measures nothing that a draft needs", async () => {
   expect(await storageService.measureDownloadedData(account.id)).toBe(0);
 });
 
-test("measures and clears tiles and offline areas", async () => {
-  const { account, storageService, tileStore, saveArea, showViewport, listAreas } = await createMapFixture();
+test("measures viewed tiles and offline areas", async () => {
+  const { account, storageService, tileStore, saveArea, showViewport } = await createMapFixture();
   const surveyBytes = await storageService.measureDownloadedData(account.id);
+
   await saveArea();
   await showViewport(buildViewport(DISTANT_CENTER));
+
   expect(await storageService.measureDownloadedData(account.id)).toBe(surveyBytes + tileStore.getUsedBytes());
+});
+
+test("clears viewed tiles and offline areas", async () => {
+  const { account, storageService, tileStore, saveArea, showViewport, listAreas } = await createMapFixture();
+  await saveArea();
+  await showViewport(buildViewport(DISTANT_CENTER));
 
   await storageService.clearDownloadedData(account.id);
 
-  expect([await listAreas(), tileStore.listTileSetNames()]).toEqual([[], []]);
+  expect(await listAreas()).toEqual([]);
+  expect(tileStore.listTileSetNames()).toEqual([]);
 });
 
 test("a survey with unsent work keeps its offline area and loses its viewed tiles", async () => {

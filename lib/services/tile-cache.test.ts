@@ -6,7 +6,7 @@ import { TileCache } from "./tile-cache";
 
 const TILE_BYTES = 10_000;
 
-/** A cache with room for three tiles and a half. Tiles are named by their column at level 10. */
+/** A cache with a capacity of 3.5 tiles. A tile is identified by its column at level 10. */
 async function createCacheFixture() {
   const fixture = await createMapFixture();
   const { services, device, account, clock, tileSetRepository } = fixture;

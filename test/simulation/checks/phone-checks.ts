@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { Simulation } from "../simulation";
 import { listAttachmentIds, type ExpectedResponse } from "./response-model";
 
-/** Reads SQLite directly, so that a defect in a repository cannot hide itself. */
+/** Reads SQLite directly, so that a defect in a repository cannot mask a violation. */
 function selectColumn({ phone }: Simulation, sql: string, ...parameters: string[]): string[] {
   const rows = phone.storage.database.prepare(sql).raw().all(parameters);
   return z.array(z.string()).parse(rows.flat());
@@ -47,7 +47,7 @@ export function checkAllDrafts(simulation: Simulation): void {
   for (const response of simulation.model.responses) checkDraft(simulation, response);
 }
 
-/** Whatever the app says that it will send by itself must be gone without any action by the user. */
+/** Every response that is queued or has a scheduled retry must be sent with no user action. */
 export function checkAutomaticSending(simulation: Simulation, authenticatedAccountId = ""): void {
   const labels = selectColumn(
     simulation,

@@ -26,7 +26,7 @@ export function listAttachmentIds(answers: Answers): string[] {
   return ATTACHMENT_KINDS.map((kind) => answers[kind]).filter((answer) => typeof answer === "string");
 }
 
-/** What the app has promised the user. It knows nothing of the queue, local ids or the protocol. */
+/** The expected state of each response, independent of the queue, local ids and the protocol. */
 export class ResponseModel {
   readonly responses: ExpectedResponse[] = [];
   readonly contentsByAttachmentId = new Map<string, Buffer>();

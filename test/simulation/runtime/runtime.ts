@@ -3,7 +3,7 @@ import { FaultInjector } from "./fault-injector";
 import { Scheduler } from "./scheduler";
 import { SeededRandom } from "./seeded-random";
 
-/** One seed's only sources of time and chance. */
+/** One seed's only sources of time and randomness. */
 export interface Runtime {
   random: SeededRandom;
   scheduler: Scheduler;

@@ -23,7 +23,7 @@ export class Scheduler {
     return new Promise((resolve) => this.startTimer(resolve, durationMs));
   }
 
-  /** Virtual time stands still until `operation` settles. All real I/O must go through here. */
+  /** Virtual time does not advance until `operation` settles. All real I/O must go through here. */
   runRealIo<Result>(operation: () => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => this.startTimer(() => operation().then(resolve, reject), 0));
   }

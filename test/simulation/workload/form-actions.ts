@@ -84,7 +84,7 @@ async function editResponse(
       listAttachmentIds(form.answers).forEach((fileId) => model.sentAttachmentIds.add(fileId));
     if (opened.isStoredDraft) checkDraft(simulation, model.getResponse(form.answers));
 
-    // Discarding a submitted new response withdraws the app's promise, so the server could hold anything.
+    // After a submitted new response is discarded, the server's state is unspecified.
     const isDiscardable = lastSubmission === null || identity.remoteId !== null;
     if (isDiscardable && random.drawBoolean(0.2)) await form.discardResponse();
     else await fillForm(simulation, services, form);

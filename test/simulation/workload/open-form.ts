@@ -63,7 +63,7 @@ export class OpenForm {
     await this.simulation.model.trackWrite(answers, write, () => ({ draft: undefined, submitted: answers }));
   }
 
-  /** Discarding a submitted edit promises that the server returns to the copy in Sent. */
+  /** After a submitted edit is discarded, the server must hold the answers of the sent response again. */
   async discardResponse(): Promise<void> {
     const { responseService, sentResponseRepository } = this.services;
     const { id, accountId, remoteId } = this.response.identity;
