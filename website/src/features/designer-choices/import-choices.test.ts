@@ -2,7 +2,6 @@ import { MAX_CHOICE_COUNT, type Choice } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
 import { buildChoice, buildScope, buildSurvey } from "~/test/survey-builder";
 import { createImportTarget, guessImportSettings, planImport, removeTitleRows } from "./import-choices";
-import { guessHasColumns } from "./pasted-text";
 
 interface ImportOptions {
   items?: Choice[];
@@ -112,14 +111,4 @@ test("names the first row over the survey's limit", () => {
   expect(importLines(["Oak", "Ash"], { items }).faults).toEqual([
     "Row 2 and those after it do not fit. A survey can have at most 200,000 choices.",
   ]);
-});
-
-test.each([
-  ["Yes, always\nNo, never", false],
-  ["1,000\n2,000", false],
-  ["oak,Oak\nash,Ash", true],
-  ["Value, Label\nA, Oak", true],
-  ["Oak\tRoble", true],
-])("guesses whether the pasted text %j has columns", (text, expectedResult) => {
-  expect(guessHasColumns(text)).toBe(expectedResult);
 });

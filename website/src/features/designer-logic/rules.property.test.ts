@@ -42,10 +42,10 @@ const ANSWERS_BY_TYPE = {
 const ANSWERED_TYPES = Object.keys(ANSWERS_BY_TYPE) as QuestionType[];
 const ALL_TYPES: QuestionType[] = [...ANSWERED_TYPES, "calculate", "photo", "repeat"];
 
-type Meaning = (answer: string | number | string[], value: string | number) => boolean;
+type OperatorPredicate = (answer: string | number | string[], value: string | number) => boolean;
 
-/** What each operator's words say about an answer that is not empty. */
-const MEANINGS: Record<string, Meaning> = {
+/** The reference implementation of each operator label, for an answer that is not empty. */
+const PREDICATES_BY_OPERATOR: Record<string, OperatorPredicate> = {
   is: (answer, value) => answer === value,
   "is not": (answer, value) => answer !== value,
   "is at least": (answer, value) => answer >= value,
@@ -82,19 +82,22 @@ const MEANINGS: Record<string, Meaning> = {
   "is empty": () => false,
 };
 
-function evaluateWords({ subjectName, operatorLabel, value }: Rule, answers: Answers): boolean {
+function evaluateRule({ subjectName, operatorLabel, value }: Rule, answers: Answers): boolean {
   const answer = answers[subjectName];
   const { valueKind } = listOperators(subjectName).find(({ label }) => label === operatorLabel);
   const operand = valueKind === "integer" || valueKind === "decimal" ? Number(value.text) : value.text;
   if (answer === undefined) {
     const isCount = /^(length|count) /.test(operatorLabel);
-    return isCount ? MEANINGS[operatorLabel]("", operand) : / not|is empty/.test(operatorLabel);
+    return isCount ? PREDICATES_BY_OPERATOR[operatorLabel]("", operand) : / not|is empty/.test(operatorLabel);
   }
   const isDayComparison = subjectName === "datetime" && !/now|future/.test(operatorLabel);
-  return MEANINGS[operatorLabel](isDayComparison ? answer.slice(0, TODAY.length) : answer, operand);
+  return PREDICATES_BY_OPERATOR[operatorLabel](
+    isDayComparison ? answer.slice(0, TODAY.length) : answer,
+    operand,
+  );
 }
 
-function generateRuleSets(types: QuestionType[]): fc.Arbitrary<RuleSet> {
+function createRuleSetArbitrary(types: QuestionType[]): fc.Arbitrary<RuleSet> {
   const rules = types.flatMap((type) =>
     listOperators(type).map(({ label, valueKind }) =>
       (valueKind ? VALUES_BY_KIND[valueKind] : fc.constant("")).map((text): Rule => ({
@@ -127,25 +130,25 @@ test("rules survive the round trip through their expression", () => {
   const scope = buildScope(buildTypeSurvey(ALL_TYPES), "target");
 
   fc.assert(
-    fc.property(generateRuleSets(ALL_TYPES), (ruleSet) => {
+    fc.property(createRuleSetArbitrary(ALL_TYPES), (ruleSet) => {
       expect(parseRuleSet(formatRuleSet(ruleSet, scope), scope)).toEqual(ruleSet);
     }),
     PARAMETERS,
   );
 });
 
-test("the engine evaluates rules as their words say", () => {
+test("the engine evaluates rules as their operator labels state", () => {
   const scope = buildScope(buildTypeSurvey(ANSWERED_TYPES), "target");
 
   fc.assert(
     fc.property(
-      generateRuleSets(ANSWERED_TYPES),
+      createRuleSetArbitrary(ANSWERED_TYPES),
       fc.record(ANSWERS_BY_TYPE, { requiredKeys: [] }),
       (ruleSet, answers) => {
         const survey = compileSurvey(buildTypeSurvey(ANSWERED_TYPES, formatRuleSet(ruleSet, scope)));
         const state = createFormState(survey, answers, { now: NOW });
 
-        const results = ruleSet.rules.map((rule) => evaluateWords(rule, answers));
+        const results = ruleSet.rules.map((rule) => evaluateRule(rule, answers));
         const expectedResult = ruleSet.connective === "and" ? results.every(Boolean) : results.some(Boolean);
         expect(getQuestionState(state, { name: "target" }).isRelevant).toBe(expectedResult);
       },

@@ -10,7 +10,7 @@ afterEach(() => {
   vi.unstubAllEnvs();
 });
 
-test("a state survives the address", () => {
+test("a state is equal after serializing and parsing", () => {
   const state: FilterState = {
     period: { dayCount: 7 },
     userIds: [null],

@@ -28,22 +28,22 @@ const SURVEY = buildIndentedSurvey([
 
 vi.setConfig({ testTimeout: 60_000 });
 
-const EDITS = {
-  add: (survey, { node, kind }) =>
+const EDITS_BY_ACTION = {
+  addQuestion: (survey, { node, kind }) =>
     addQuestion(survey, { id: createUuid(), kind, placement: getInsertionPlacement(node, kind) }),
-  delete: (survey, { id }) => deleteQuestion(survey, id),
-  duplicate: (survey, { id }) => duplicateQuestion(survey, id, createUuid()),
+  deleteQuestion: (survey, { id }) => deleteQuestion(survey, id),
+  duplicateQuestion: (survey, { id }) => duplicateQuestion(survey, id, createUuid()),
   changeKind: (survey, { id, kind }) => changeQuestionKind(survey, id, kind),
   setLabel: (survey, { id, label }) => setLabels(survey, id, { en: label }, new Set()),
   dropBefore: (survey, { id, target }) => moveQuestion(survey, id, getPlacementBefore(target)),
   dropInside: (survey, { id, target }) => moveQuestion(survey, id, getPlacementInside(target)),
-  step: (survey, { id, node, direction }) =>
+  moveByStep: (survey, { id, node, direction }) =>
     moveQuestion(survey, id, findMovePlacement(node, direction) ?? getPlacementBefore(node)),
 };
 
 const editsArbitrary = fc.array(
   fc.record({
-    action: fc.constantFrom(...Object.keys(EDITS)),
+    action: fc.constantFrom(...Object.keys(EDITS_BY_ACTION)),
     nodeIndex: fc.nat(),
     targetIndex: fc.nat(),
     kind: fc.oneof(
@@ -61,12 +61,17 @@ function applyEdits(edits): SurveyDefinition {
     const { nodes } = getOutline(survey);
     const node = nodes[edit.nodeIndex % nodes.length];
     const target = nodes[edit.targetIndex % nodes.length];
-    return EDITS[node ? edit.action : "add"](survey, { ...edit, node, target, id: node?.question.id });
+    return EDITS_BY_ACTION[node ? edit.action : "addQuestion"](survey, {
+      ...edit,
+      node,
+      target,
+      id: node?.question.id,
+    });
   }, SURVEY);
 }
 
-/** Leaves out what the admin has yet to fill in, such as choices and calculations. */
-function listDefects(survey: SurveyDefinition) {
+/** Omits `missing_value` issues, such as those of empty choice lists and calculations. */
+function listStructuralIssues(survey: SurveyDefinition) {
   return validateDefinition(surveyDefinitionSchema.parse(survey)).filter(
     ({ code }) => code !== "missing_value",
   );
@@ -77,7 +82,7 @@ test("any sequence of edits keeps the structure valid", () => {
     fc.property(editsArbitrary, (edits) => {
       const survey = applyEdits(edits);
 
-      expect(listDefects(survey)).toEqual([]);
+      expect(listStructuralIssues(survey)).toEqual([]);
       expect(linkQuestions(getOutline(survey).nodes)).toEqual(survey.questions);
     }),
     PARAMETERS,
@@ -93,7 +98,7 @@ test("merging any two sequences of edits keeps names unique and parents valid", 
       (localEdits, remoteEdits, side) => {
         const versions = { base: SURVEY, local: applyEdits(localEdits), remote: applyEdits(remoteEdits) };
 
-        expect(listDefects(mergeDefinitions(versions, () => side))).toEqual([]);
+        expect(listStructuralIssues(mergeDefinitions(versions, () => side))).toEqual([]);
       },
     ),
     PARAMETERS,

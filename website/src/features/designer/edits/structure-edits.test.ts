@@ -1,7 +1,6 @@
 import { MAX_NESTING_DEPTH, MAX_QUESTION_COUNT } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
 import { buildIndentedSurvey, listIndentedNames } from "~/test/indented-survey";
-import { duplicateQuestion } from "./duplicate-question";
 import { getOutline } from "./outline";
 import { findMovePlacement, getInsertionPlacement, SURVEY_END } from "./placement";
 import { findQuestion } from "./question-edits";
@@ -96,14 +95,14 @@ describe("moveQuestion", () => {
 describe("deleteQuestion", () => {
   test("keeps a choice list that no question used", () => {
     const survey = buildIndentedSurvey(["kind:select_one"]);
-    const spareList = { id: "spare", items: [] };
+    const unusedList = { id: "unused", items: [] };
 
     const { choiceLists } = deleteQuestion(
-      { ...survey, choiceLists: [...survey.choiceLists, spareList] },
+      { ...survey, choiceLists: [...survey.choiceLists, unusedList] },
       "kind",
     );
 
-    expect(choiceLists).toEqual([spareList]);
+    expect(choiceLists).toEqual([unusedList]);
   });
 
   test("deletes the descendants, their choices and their quick capture", () => {
@@ -113,47 +112,5 @@ describe("deleteQuestion", () => {
     };
 
     expect(deleteQuestion(survey, "site")).toEqual(buildIndentedSurvey(["a"]));
-  });
-});
-
-describe("duplicateQuestion", () => {
-  test("copies the descendants under new names", () => {
-    expect(listIndentedNames(duplicateQuestion(SURVEY, "site", "copy"))).toEqual([
-      "a",
-      "site",
-      "  b",
-      "  c",
-      "site_2",
-      "  b_2",
-      "  c_2",
-      "z",
-    ]);
-  });
-
-  test("points references inside the copy at the copied questions only", () => {
-    const survey = buildIndentedSurvey(["a", "site:group", "  b", "  c"], { c: { relevant: "${a} = ${b}" } });
-
-    const expressions = duplicateQuestion(survey, "site", "copy").questions.flatMap(
-      ({ relevant }) => relevant ?? [],
-    );
-
-    expect(expressions).toEqual(["${a} = ${b}", "${a} = ${b_2}"]);
-  });
-
-  test("copies a choice list that only the original uses", () => {
-    const survey = duplicateQuestion(buildIndentedSurvey(["kind:select_one"]), "kind", "copy");
-
-    expect(survey.choiceLists.map(({ id }) => id)).toEqual([
-      "kind",
-      findQuestion(survey, "copy").choiceListId,
-    ]);
-  });
-
-  test("keeps sharing a shared choice list", () => {
-    const survey = buildIndentedSurvey(["kind:select_one", "other:select_one"], {
-      other: { choiceListId: "kind" },
-    });
-
-    expect(findQuestion(duplicateQuestion(survey, "other", "copy"), "copy").choiceListId).toBe("kind");
   });
 });

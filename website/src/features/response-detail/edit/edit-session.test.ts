@@ -13,7 +13,7 @@ const QUESTIONS: Parameters<typeof buildRecord>[0] = [
   { name: "stamp", type: "calculate", calculation: "concat(property('username'), ' ', ${remark})" },
 ];
 const FIX: Geopoint = { lat: 52.73, lon: -4.08, accuracyM: 3, source: "gps" };
-const PIN: Geopoint = { lat: 52.74, lon: -4.09, accuracyM: null, source: "map" };
+const MAP_POINT: Geopoint = { lat: 52.74, lon: -4.09, accuracyM: null, source: "map" };
 const PHOTO = {
   id: "5f0c1b9e-3a52-4c7d-9d1e-7b6a2c4e8f10",
   questionName: "photo",
@@ -26,18 +26,20 @@ const PHOTO = {
 function buildEdit(
   response: Partial<SurveyResponse>,
   changes: Partial<Answers>,
-  earlier?: Submission,
+  earlierSubmission?: Submission,
 ): Submission {
   const record = buildRecord(QUESTIONS, response);
   const store = createEditStore(record);
   for (const [name, value] of Object.entries(changes)) changeAnswer(store, { name }, value);
   validateForm(store);
-  return buildEditSubmission(record, store.getState(), earlier);
+  return buildEditSubmission(record, store.getState(), earlierSubmission);
 }
 
 describe("geometry", () => {
   test("follows a moved geopoint", () => {
-    expect(buildEdit({ answers: { location: FIX }, geometry: FIX }, { location: PIN }).geometry).toEqual(PIN);
+    expect(
+      buildEdit({ answers: { location: FIX }, geometry: FIX }, { location: MAP_POINT }).geometry,
+    ).toEqual(MAP_POINT);
   });
 
   test("is dropped with a cleared geopoint", () => {
@@ -62,16 +64,16 @@ test("evaluates expressions as the response's author", () => {
 });
 
 test("repeats an earlier attempt whose answers are the same", () => {
-  const earlier = buildEdit({}, { remark: "Deep" });
+  const earlierSubmission = buildEdit({}, { remark: "Deep" });
 
-  expect(buildEdit({}, { remark: "Deep" }, earlier).revisionId).toBe(earlier.revisionId);
+  expect(buildEdit({}, { remark: "Deep" }, earlierSubmission).revisionId).toBe(earlierSubmission.revisionId);
 });
 
 test("bases a changed attempt on the earlier one too", () => {
-  const earlier = buildEdit({}, { remark: "Deep" });
+  const earlierSubmission = buildEdit({}, { remark: "Deep" });
 
-  expect(buildEdit({}, { remark: "Wide" }, earlier).baseRevisionIds).toEqual([
+  expect(buildEdit({}, { remark: "Wide" }, earlierSubmission).baseRevisionIds).toEqual([
     "base-revision-id",
-    earlier.revisionId,
+    earlierSubmission.revisionId,
   ]);
 });

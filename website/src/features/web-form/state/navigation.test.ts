@@ -1,5 +1,6 @@
 import { compileSurvey } from "@cairnfield/form-engine";
 import { expect, test } from "vitest";
+import { buildSurvey } from "~/test/survey-builder";
 import { createFormStore } from "./form-store";
 import { getPosition, goToNextPage } from "./navigation";
 
@@ -7,10 +8,9 @@ const AGE = { name: "age", type: "integer", defaultValue: "130" };
 const AGE_CHECK = { name: "age_check", type: "note", blocking: true, relevant: "${age} > 120" };
 const REMARK = { name: "remark", type: "text" };
 
-function openNotePage(outlines) {
-  const questions = outlines.map((outline, order) => ({ ...outline, id: outline.name, order, labels: {} }));
-  const definition = { title: "Census", defaultLang: "en", languages: ["en"], choiceLists: [], questions };
-  return createFormStore({ survey: compileSurvey(definition), language: "en", pageName: "age_check" });
+function openNotePage(questions) {
+  const survey = compileSurvey(buildSurvey(questions));
+  return createFormStore({ survey, language: "en", pageName: "age_check" });
 }
 
 test("Next does not pass a blocking note", () => {

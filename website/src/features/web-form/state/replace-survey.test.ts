@@ -11,7 +11,7 @@ function compileHeightSurvey(fields: Partial<Question> = {}) {
 
 test.each([
   ["an untouched default follows the new definition", 1, { height: 2 }],
-  ["an entered answer outranks the new default", "7", { height: "7" }],
+  ["an entered answer overrides the new default", "7", { height: "7" }],
   ["a cleared default stays cleared", undefined, {}],
 ])("%s", (_title, answer, expectedAnswers) => {
   const store = createFormStore({ survey: compileHeightSurvey({ defaultValue: "1" }), language: "en" });
