@@ -1,5 +1,6 @@
+import { silenceLogs } from "@/test/console-logs";
 import { flushPromises } from "@/test/fake-clock";
-import { createFakeDevice, silenceLogs } from "@/test/fake-device";
+import { createFakeDevice } from "@/test/fake-device";
 import { LocationTracker } from "./location-tracker";
 
 const HOUR_MS = 3_600_000;
@@ -10,7 +11,7 @@ async function startTracker() {
   const stopListening = tracker.addListener(() => undefined);
   await flushPromises();
 
-  async function waitSeconds(secondCount: number, onEachSecond = () => undefined) {
+  async function advanceSeconds(secondCount: number, onEachSecond = () => undefined) {
     for (let second = 0; second < secondCount; second++) {
       await fakes.clock.advanceTime(1000);
       onEachSecond();
@@ -19,7 +20,7 @@ async function startTracker() {
   function emitOffsetFix(offsetMs: number) {
     fakes.location.emitFix({ timestampMs: fakes.clock.getCurrentTime().getTime() + offsetMs });
   }
-  return { ...fakes, tracker, stopListening, waitSeconds, emitOffsetFix };
+  return { ...fakes, tracker, stopListening, advanceSeconds, emitOffsetFix };
 }
 
 test("offers a new fix as a GPS geopoint", async () => {
@@ -39,10 +40,10 @@ test("does not offer the system's cached position", async () => {
 });
 
 test("does not offer a cached position that is delivered again", async () => {
-  const { tracker, location, clock, waitSeconds } = await startTracker();
+  const { tracker, location, clock, advanceSeconds } = await startTracker();
   const timestampMs = clock.getCurrentTime().getTime() - HOUR_MS;
 
-  await waitSeconds(3, () => location.emitFix({ timestampMs }));
+  await advanceSeconds(3, () => location.emitFix({ timestampMs }));
 
   expect(tracker.getState().status).toBe("searching");
 });
@@ -50,33 +51,33 @@ test("does not offer a cached position that is delivered again", async () => {
 test.each([HOUR_MS, -HOUR_MS])(
   "offers live fixes on a device whose clock is off by %d ms",
   async (offsetMs) => {
-    const { tracker, emitOffsetFix, waitSeconds } = await startTracker();
+    const { tracker, emitOffsetFix, advanceSeconds } = await startTracker();
 
-    await waitSeconds(2, () => emitOffsetFix(offsetMs));
+    await advanceSeconds(2, () => emitOffsetFix(offsetMs));
 
     expect(tracker.getState().status).toBe("ready");
   },
 );
 
 test("withdraws a fix 10 s after the signal is lost", async () => {
-  const { tracker, location, waitSeconds } = await startTracker();
+  const { tracker, location, advanceSeconds } = await startTracker();
   location.emitFix();
 
-  await waitSeconds(10);
+  await advanceSeconds(10);
 
   expect(tracker.getState().status).toBe("searching");
 });
 
 test("stays ready while the same position is reported", async () => {
-  const { tracker, location, waitSeconds } = await startTracker();
+  const { tracker, location, advanceSeconds } = await startTracker();
 
-  await waitSeconds(120, () => location.emitFix());
+  await advanceSeconds(120, () => location.emitFix());
 
   expect(tracker.getState().status).toBe("ready");
 });
 
-test("stays ready on a still phone that reports only when a watch starts", async () => {
-  const { tracker, location, waitSeconds } = await startTracker();
+test("stays ready on a stationary phone that reports only when a watch starts", async () => {
+  const { tracker, location, advanceSeconds } = await startTracker();
   const { watchPosition } = location;
   location.watchPosition = (onFix, onError) => {
     void Promise.resolve().then(() => location.emitFix());
@@ -85,12 +86,12 @@ test("stays ready on a still phone that reports only when a watch starts", async
   location.emitFix();
   const statuses = new Set();
 
-  await waitSeconds(120, () => void statuses.add(tracker.getState().status));
+  await advanceSeconds(120, () => void statuses.add(tracker.getState().status));
 
   expect([...statuses]).toEqual(["ready"]);
 });
 
-test("forgets the fix and stops the receiver in the background", async () => {
+test("discards the fix and stops the receiver in the background", async () => {
   const { tracker, location, setForeground } = await startTracker();
   location.emitFix();
 
@@ -101,26 +102,26 @@ test("forgets the fix and stops the receiver in the background", async () => {
 });
 
 test("stops the receiver with the last listener", async () => {
-  const { location, stopListening, waitSeconds } = await startTracker();
-  await waitSeconds(4);
+  const { location, stopListening, advanceSeconds } = await startTracker();
+  await advanceSeconds(4);
 
   stopListening();
-  await waitSeconds(10);
+  await advanceSeconds(10);
 
   expect(location.activeWatchCount).toBe(0);
 });
 
-test("notices that location services were switched off", async () => {
-  const { tracker, location, waitSeconds } = await startTracker();
+test("detects that location services were switched off", async () => {
+  const { tracker, location, advanceSeconds } = await startTracker();
   location.emitFix();
 
   location.setEnabled(false);
-  await waitSeconds(3);
+  await advanceSeconds(3);
 
   expect(tracker.getState().status).toBe("disabled");
 });
 
-test("notices that the permission was withdrawn", async () => {
+test("detects that the permission was withdrawn", async () => {
   const { tracker, permissions } = await startTracker();
 
   permissions.setDenied("location", true);
@@ -131,10 +132,10 @@ test("notices that the permission was withdrawn", async () => {
 
 test("starts again after a watch fails", async () => {
   silenceLogs();
-  const { tracker, location, waitSeconds } = await startTracker();
+  const { tracker, location, advanceSeconds } = await startTracker();
   location.failWatches(new Error("location is unknown"));
 
-  await waitSeconds(3);
+  await advanceSeconds(3);
   location.emitFix();
 
   expect(tracker.getState().status).toBe("ready");

@@ -10,7 +10,7 @@ import {
   type LocalizedText,
   type TextSegment,
 } from "../src/index.ts";
-import { buildQuestion } from "./builders.ts";
+import { buildCascade, buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
 function createTreeForm(answers: Answers, responseTitle?: string): FormScenario {
@@ -123,10 +123,7 @@ test("a generic label has no markup and an ellipsis for each reference", () => {
 });
 
 test("an answer's text is the label under its own parent when a cascade repeats the value", () => {
-  const form = new FormScenario([
-    buildQuestion("district", "select_one", { choiceListId: "districts" }),
-    buildQuestion("ward", "select_one", { choiceListId: "wards", choiceFilter: "district = ${district}" }),
-  ]);
+  const form = new FormScenario(buildCascade());
 
   form.setAnswers({ district: "south", ward: "central" });
 

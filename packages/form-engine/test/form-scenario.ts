@@ -92,6 +92,10 @@ export class FormScenario {
     return engine.listChoices(this.survey, this.state, { name, rowId }).map((choice) => choice.value);
   }
 
+  listPageNames(): string[] {
+    return engine.listPages(this.survey, this.state).map((page) => page.name);
+  }
+
   listErrors(): ValidationError[] {
     return engine.listValidationErrors(this.survey, this.state);
   }

@@ -1,12 +1,5 @@
 import { expect, test } from "vitest";
-import {
-  applyQuickCapture,
-  findFirstGeopoint,
-  getDraftAnswers,
-  getResponseTitle,
-  listPages,
-  type Question,
-} from "../src/index.ts";
+import { applyQuickCapture, findFirstGeopoint, getDraftAnswers, getResponseTitle } from "../src/index.ts";
 import { buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
@@ -18,13 +11,8 @@ const GEOPOINTS = [
 ];
 const FIX = { lat: 48, lon: -123, accuracyM: 5, source: "gps" } as const;
 
-function listPageNames(questions: Question[]) {
-  const form = new FormScenario(questions);
-  return listPages(form.survey, form.state).map(({ name }) => name);
-}
-
 test("a question with appearance hidden has no page", () => {
-  expect(listPageNames([SOURCE, buildQuestion("species", "text")])).toEqual(["species"]);
+  expect(new FormScenario([SOURCE, buildQuestion("species", "text")]).listPageNames()).toEqual(["species"]);
 });
 
 test("a group with appearance hidden hides its questions", () => {
@@ -33,20 +21,20 @@ test("a group with appearance hidden hides its questions", () => {
     buildQuestion("code", "text", { parentGroupId: "inputs" }),
   ];
 
-  expect(listPageNames(questions)).toEqual([]);
+  expect(new FormScenario(questions).listPageNames()).toEqual([]);
 });
 
-test("its answer is submitted", () => {
+test("a hidden question's answer is submitted", () => {
   expect(new FormScenario([SOURCE]).getSubmission()).toEqual({ source: "phone" });
 });
 
-test("it is never required", () => {
+test("a hidden question is never required", () => {
   const form = new FormScenario([buildQuestion("code", "text", { appearance: "hidden", required: true })]);
 
   expect(form.listErrors()).toEqual([]);
 });
 
-test("its invalid result counts as empty", () => {
+test("a hidden question's invalid result counts as empty", () => {
   const form = new FormScenario([
     buildQuestion("tree", "select_one", {
       appearance: "hidden",
@@ -58,7 +46,7 @@ test("its invalid result counts as empty", () => {
   expect({ errors: form.listErrors(), answers: form.getSubmission() }).toEqual({ errors: [], answers: {} });
 });
 
-test("it does not name the response", () => {
+test("a hidden question does not name the response", () => {
   const form = new FormScenario([SOURCE, buildQuestion("owner", "text")]);
 
   form.setAnswer("owner", "Maya");

@@ -4,10 +4,6 @@ import { listEnclosingGroups, listPages, listRowQuestionPaths } from "../src/ind
 import { buildCalculate, buildQuestion } from "./builders.ts";
 import { FormScenario } from "./form-scenario.ts";
 
-function listPageNames(form: FormScenario): string[] {
-  return listPages(form.survey, form.state).map((page) => page.name);
-}
-
 function createSiteForm(): FormScenario {
   return new FormScenario([
     buildQuestion("status", "text"),
@@ -24,7 +20,7 @@ test("gives each question of a plain group its own page, sorted by order", () =>
     buildQuestion("section", "group", { order: 1 }),
   ]);
 
-  expect(listPageNames(form)).toEqual(["first", "second", "third"]);
+  expect(form.listPageNames()).toEqual(["first", "second", "third"]);
 });
 
 test("puts a field-list group on one page, with a repeat as one question", () => {
@@ -47,17 +43,17 @@ test("displays a calculate only when it has a label", () => {
     buildCalculate("internal", "2", { labels: { en: "" } }),
   ]);
 
-  expect(listPageNames(form)).toEqual(["area"]);
+  expect(form.listPageNames()).toEqual(["area"]);
 });
 
 test("leaves out a page until one of its questions is visible", () => {
   const form = createSiteForm();
-  const initialNames = listPageNames(form);
+  const initialNames = form.listPageNames();
 
   form.setAnswer("status", "open");
 
   expect(initialNames).toEqual(["status"]);
-  expect(listPageNames(form)).toEqual(["status", "details"]);
+  expect(form.listPageNames()).toEqual(["status", "details"]);
 });
 
 test("returns the identical pages while no relevance changes", () => {
@@ -100,5 +96,5 @@ test("gives no page to a note that has neither label nor hint", () => {
     buildQuestion("advice", "note", { labels: {}, hints: { en: "Wear gloves" } }),
   ]);
 
-  expect(listPageNames(form)).toEqual(["advice"]);
+  expect(form.listPageNames()).toEqual(["advice"]);
 });

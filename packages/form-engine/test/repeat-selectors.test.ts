@@ -96,7 +96,7 @@ describe("hasRowCapacity", () => {
   test.each([
     [2, true],
     [1, false],
-  ])("for a row of two questions, with room for %i in the response, is %s", (remainingCount, expected) => {
+  ])("for a row of two questions, with capacity for %i more instances, is %s", (remainingCount, expected) => {
     const { form, plotId } = createNestedRows();
 
     const state = { ...form.state, instanceCount: MAX_QUESTION_INSTANCE_COUNT - remainingCount };

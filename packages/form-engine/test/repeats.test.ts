@@ -216,7 +216,7 @@ describe("a repeat count", () => {
     expect(form.getSubmission()).toEqual({ size: 1, members: [{ id, answers: { age: 10 } }], ages: "10" });
   });
 
-  test("brings surplus rows back when it rises again", () => {
+  test("restores surplus rows when it increases again", () => {
     const form = createHouseholdForm();
     form.setAnswer("age", 7, form.listRowIds("members")[2]);
     form.setAnswer("size", "");
@@ -245,7 +245,7 @@ describe("a repeat count", () => {
     expect(form.listErrors()).toEqual([{ path: { name: "rows" }, code: "too_many_rows" }]);
   });
 
-  test("forbids adding a row by hand", () => {
+  test("forbids addRepeatRow", () => {
     expect(() => createHouseholdForm().addRow("members")).toThrow("repeatCount");
   });
 });

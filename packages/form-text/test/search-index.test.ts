@@ -1,4 +1,5 @@
-import { createSearchIndex } from "@cairnfield/form-text";
+import { expect, test } from "vitest";
+import { createSearchIndex } from "../src/index.ts";
 
 const findTrees = createSearchIndex(["Árbol de Judas", "English oak", "Holm oak", ""], String);
 const findVillages = createSearchIndex(
