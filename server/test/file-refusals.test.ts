@@ -1,7 +1,9 @@
+import { MAX_CHOICE_COUNT } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
 import { parseAddressFile } from "../src/modules/addresses/address-file.ts";
 import { findCoordinateSystem } from "../src/modules/projections/catalogue.ts";
 import { parseUploadedTemplate } from "../src/modules/reports/word/template-parser.ts";
+import { parseTableFile } from "../src/modules/tables/table-file.ts";
 import { buildParagraphs, buildWordFile } from "./support/word-files.ts";
 
 const BRITISH_GRID = await findCoordinateSystem(27700);
@@ -59,4 +61,16 @@ test.each([
   [{ reason: "no_placeholders" }, TEMPLATE_WITHOUT_PLACEHOLDERS],
 ])("a report template is refused with %o", async (refusal, content) => {
   await expect(parseUploadedTemplate(content)).rejects.toMatchObject({ options: { refusal } });
+});
+
+test.each([
+  [{ reason: "not_csv" }, '{"name": "oak"}'],
+  [{ reason: "unclosed_quote", rowNumber: 2 }, 'name,label\noak,"Oak\nelm,Elm\n'],
+  [
+    { reason: "last_row_truncated", rowNumber: 4 },
+    "name,label,genus\noak,Oak,Quercus\nelm,Elm,Ulmus\nash,As",
+  ],
+  [{ reason: "row_limit", maxCount: MAX_CHOICE_COUNT }, "oak\n".repeat(MAX_CHOICE_COUNT + 2)],
+])("a choice file is refused with %o", (refusal, csv) => {
+  expect(() => parseTableFile(Buffer.from(csv))).toThrow(expect.objectContaining({ options: { refusal } }));
 });

@@ -4,6 +4,7 @@ import type { Request } from "express";
 import type { NamedFile } from "../imports/named-file.ts";
 import { describeError } from "../logger.ts";
 import { ProblemError } from "./problem.ts";
+import type { Refusal } from "./refusal.ts";
 
 export const FILE_PART_NAME = "file";
 /** The allowance for boundaries, part headers and text parts. */
@@ -39,9 +40,11 @@ function createMalformedBodyError(cause: unknown): ProblemError {
   return new ProblemError("malformed_request", `invalid multipart body: ${describeError(cause).message}`);
 }
 
-function createFilePartError({ maxFileCount }: MultipartLimits): ProblemError {
+function createFilePartError({ maxFileCount }: MultipartLimits, refusal?: Refusal): ProblemError {
   const expectedParts = maxFileCount === 1 ? "one file part" : `1 to ${maxFileCount} file parts`;
-  return new ProblemError("invalid_request", `body: expected ${expectedParts}, named "${FILE_PART_NAME}"`);
+  return new ProblemError("invalid_request", `body: expected ${expectedParts}, named "${FILE_PART_NAME}"`, {
+    refusal,
+  });
 }
 
 /** Checks the request's headers, and reads nothing. */
@@ -84,7 +87,9 @@ function addParserListeners(
     if (partName === FILE_PART_NAME) onFile(part, filename);
     else onError(createFilePartError(limits));
   });
-  parser.on("filesLimit", () => onError(createFilePartError(limits)));
+  parser.on("filesLimit", () =>
+    onError(createFilePartError(limits, { reason: "count_limit", maxCount: limits.maxFileCount })),
+  );
   parser.on("error", (error) => onError(createMalformedBodyError(error)));
   parser.on("finish", () => (hasFilePart ? onFinish() : onError(createFilePartError(limits))));
 }

@@ -61,6 +61,12 @@ const fileRefusalSchemas = [
 
 const rowNumberSchema = z.int().describe("Counted from 1, as in a spreadsheet.");
 
+const csvFileRefusalSchemas = [
+  z.object({ reason: z.literal("not_csv") }),
+  z.object({ reason: z.enum(["unclosed_quote", "last_row_truncated"]), rowNumber: rowNumberSchema }),
+  z.object({ reason: z.enum(["row_limit", "cell_limit"]), maxCount: z.int() }),
+] as const;
+
 const addressFileRefusalSchemas = [
   z.object({ reason: z.enum(["header_missing", "no_addresses"]) }),
   z.object({ reason: z.literal("duplicate_column"), columnName: z.string() }),
@@ -105,6 +111,7 @@ export const refusalSchema = z
     ...sourceRefusalSchemas,
     ...fileRefusalSchemas,
     ...featureFileRefusalSchemas,
+    ...csvFileRefusalSchemas,
     ...addressFileRefusalSchemas,
     ...templateFileRefusalSchemas,
   ])

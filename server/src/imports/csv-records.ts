@@ -37,7 +37,9 @@ export function trimCells(cells: string[]): string[] {
 export function decodeCsvText(content: Uint8Array): string {
   const text = decodeTextFile(content, "CSV");
   if (OTHER_FORMAT_PATTERN.test(text)) {
-    throw createInvalidFileError(`file is not CSV: it starts with ${quoteFirstLine(text)}`);
+    throw createInvalidFileError(`file is not CSV: it starts with ${quoteFirstLine(text)}`, {
+      reason: "not_csv",
+    });
   }
   return text.replaceAll(/\r\n?/g, "\n").replace(DELIMITER_LINE_PATTERN, "");
 }
@@ -58,6 +60,7 @@ function assertNotTruncated(records: string[][], startIndex: number): void {
   throw createInvalidFileError(
     `row ${records.length}: file ends after ${lastRecord.length} of ${columnCount} columns; ` +
       "if it is not truncated, add a line break at its end",
+    { reason: "last_row_truncated", rowNumber: records.length },
   );
 }
 
@@ -66,11 +69,18 @@ export function parseCsvRows(text: string, delimiter: string, startIndex: number
   const { data: records, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_ROW_COUNT + 1 });
   const [error] = errors;
   if (error) {
+    const rowNumber = (error.row ?? 0) + 1;
     throw createInvalidFileError(
-      `row ${(error.row ?? 0) + 1}: ${error.message}; close the cell's quotes, and double any quote inside it`,
+      `row ${rowNumber}: ${error.message}; close the cell's quotes, and double any quote inside it`,
+      { reason: "unclosed_quote", rowNumber },
     );
   }
-  if (records.length > MAX_ROW_COUNT) throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`);
+  if (records.length > MAX_ROW_COUNT) {
+    throw createInvalidFileError(`file exceeds ${MAX_ROW_COUNT} rows`, {
+      reason: "row_limit",
+      maxCount: MAX_ROW_COUNT,
+    });
+  }
   assertNotTruncated(records, startIndex);
 
   return records

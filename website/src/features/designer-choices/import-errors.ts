@@ -1,26 +1,24 @@
-import { describeFileError, type DetailRule } from "~/api/refusal-text";
+import { describeFileError, findRefusal } from "~/api/refusal-text";
+import { formatCount } from "~/text/quantities";
 
-const SAVE_AS_TEXT = "In your spreadsheet, choose Save As, then CSV UTF-8.";
-
-const CHOICE_FILE_RULES: DetailRule[] = [
-  [
-    /^file is binary/,
-    `This is not a CSV file in UTF-8. ${SAVE_AS_TEXT} Or copy the cells and paste them here.`,
-  ],
-  [/^file is not UTF-8/, `The file is not UTF-8 text. ${SAVE_AS_TEXT}`],
-  [/^file is not CSV: it starts with (.+)/, `This is not a CSV file: it starts with $1. ${SAVE_AS_TEXT}`],
-  [
-    /^row (\d+): .*close the cell's quotes/,
-    "Row $1 has a cell whose quotes are not closed. Close them, and write a quote inside a cell twice.",
-  ],
-  [
-    /^row (\d+): file ends after (\d+) of (\d+) columns/,
-    "The file looks cut off: row $1 has $2 of $3 columns. If it is complete, add a line break at its end.",
-  ],
-  [/^file exceeds (\d+ \w+)/, "The file has more than $1. Shorten the list."],
-  [/^upload exceeds/, "The file is larger than the limit of 25 MB."],
-];
+const SAVE_AS_TEXT =
+  "In your spreadsheet, choose Save As, then CSV UTF-8. Or copy the cells and paste them here.";
 
 export function describeChoiceFileError(error: unknown): string {
-  return describeFileError(error, CHOICE_FILE_RULES);
+  const refusal = findRefusal(error);
+  switch (refusal?.reason) {
+    case "not_utf8":
+    case "not_csv":
+      return `This is not a CSV file in UTF-8. ${SAVE_AS_TEXT}`;
+    case "unclosed_quote":
+      return `Row ${refusal.rowNumber} has a cell whose quotes are not closed. Close them, and write a quote inside a cell twice.`;
+    case "last_row_truncated":
+      return `The file looks cut off: row ${refusal.rowNumber} lacks some columns. If it is complete, add a line break at its end.`;
+    case "row_limit":
+      return `The file has more than ${formatCount(refusal.maxCount, "row")}. Shorten the list.`;
+    case "cell_limit":
+      return `The file has more than ${formatCount(refusal.maxCount, "cell")}. Remove some rows or columns.`;
+    default:
+      return describeFileError(error);
+  }
 }

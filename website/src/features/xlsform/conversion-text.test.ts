@@ -1,7 +1,13 @@
 import { expect, test } from "vitest";
 import type { XlsformConversion, XlsformIssue } from "~/api/xlsforms";
+import { buildApiError } from "~/test/api-error";
 import { buildIndentedSurvey } from "~/test/indented-survey";
-import { describeContents, describeQuestions, getImportOffer } from "./conversion-text";
+import {
+  describeContents,
+  describeConversionError,
+  describeQuestions,
+  getImportOffer,
+} from "./conversion-text";
 
 const ERROR: XlsformIssue = { severity: "error", sheet: "survey", row: 2, message: "Unsupported." };
 
@@ -55,4 +61,18 @@ test("counts the questions without their groups", () => {
   expect(describeContents(buildIndentedSurvey(["site:group", "  species:select_one"]))).toBe(
     "1 question · 2 languages · 1 choice list",
   );
+});
+
+test.each([
+  [
+    buildApiError("invalid_file", undefined, "sheet “survey” has no questions"),
+    "Sheet “survey” has no questions.",
+  ],
+  [buildApiError("payload_too_large"), "Together, the files are larger than the limit of 50 MB."],
+  [
+    buildApiError("invalid_request", { reason: "count_limit", maxCount: 100 }),
+    "A form can have at most 100 files. Remove some.",
+  ],
+])("explains failed conversion %#", (error, expectedText) => {
+  expect(describeConversionError(error)).toBe(expectedText);
 });

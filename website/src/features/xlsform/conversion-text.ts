@@ -1,6 +1,7 @@
 import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
+import { upperFirst } from "@mantine/hooks";
 import { describeError } from "~/api/error-text";
-import { describeFileError, findProblemDetail } from "~/api/refusal-text";
+import { findProblemDetail, findRefusal } from "~/api/refusal-text";
 import type { XlsformConversion } from "~/api/xlsforms";
 import { countQuestions } from "~/features/designer/edits/question-kinds";
 import { formatCount } from "~/text/quantities";
@@ -48,12 +49,15 @@ export function describeQuestions(questions: Question[]): string {
   return `${formatCount(questionCount, "question")} and ${formatCount(groupCount, "group")}`;
 }
 
+/** The server words an `invalid_file` detail for the form's author, as it does the conversion's issues. */
 export function describeConversionError(error: unknown): string {
-  return describeFileError(error, [
-    [/^(?:file|workbook|sheet|form|converted survey) .*/s, "The $&."],
-    [/^upload exceeds the limit/, "Together, the files are larger than the limit of 50 MB."],
-    [/expected 1 to (\d+) file parts/, "A form can have at most $1 files. Remove some."],
-  ]);
+  const refusal = findRefusal(error);
+  if (refusal?.reason === "count_limit")
+    return `A form can have at most ${refusal.maxCount} files. Remove some.`;
+  return describeError(error, {
+    invalid_file: `${upperFirst(findProblemDetail(error) ?? "")}.`,
+    payload_too_large: "Together, the files are larger than the limit of 50 MB.",
+  });
 }
 
 export function describeDownloadError(error: unknown): string {

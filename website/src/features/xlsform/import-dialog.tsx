@@ -2,6 +2,7 @@ import { Button, Group, Loader, Modal, Stack, Text } from "@mantine/core";
 import { useMediaQuery } from "@mantine/hooks";
 import { useEffect, useRef, type ReactNode } from "react";
 import { hasProblemCode } from "~/api/client";
+import { findRefusal } from "~/api/refusal-text";
 import { Notice } from "~/components/notice";
 import { ConversionReview } from "./conversion-review";
 import { describeConversionError } from "./conversion-text";
@@ -29,7 +30,10 @@ function RefusalNotice({ refusals }: { refusals: FileRefusal[] }): ReactNode {
 }
 
 function FailureNotice({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
-  const isFileRefused = hasProblemCode(error, "invalid_file") || hasProblemCode(error, "payload_too_large");
+  const isFileRefused =
+    hasProblemCode(error, "invalid_file") ||
+    hasProblemCode(error, "payload_too_large") ||
+    findRefusal(error)?.reason === "count_limit";
   const retryButton = (
     <Button variant="default" size="xs" onClick={onRetry}>
       Try again

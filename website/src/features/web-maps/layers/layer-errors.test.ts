@@ -1,11 +1,7 @@
 import { expect, test } from "vitest";
-import { ApiError, type Schemas } from "~/api/client";
 import type { Refusal } from "~/api/refusal-text";
+import { buildApiError } from "~/test/api-error";
 import { describeLayerRefusal, describeTileError } from "./layer-errors";
-
-function buildError(code: Schemas["ProblemCode"], refusal?: Refusal): ApiError {
-  return new ApiError(422, { type: "", title: "", status: 422, code, detail: "any wording", refusal });
-}
 
 test.each<[Refusal, string | undefined, RegExp]>([
   [{ reason: "source_status", status: 403 }, "url", /refused the sign-in \(error 403\)/],
@@ -15,7 +11,7 @@ test.each<[Refusal, string | undefined, RegExp]>([
   [{ reason: "invalid_field", path: "body.source.credentials.name" }, "credentialName", /only letters/],
   [{ reason: "count_limit", maxCount: 50 }, undefined, /50 layers at most/],
 ])("describes %o at the field %s", (refusal, field, expectedText) => {
-  const description = describeLayerRefusal(buildError("invalid_layer_source", refusal), "wms");
+  const description = describeLayerRefusal(buildApiError("invalid_layer_source", refusal), "wms");
 
   expect(description).toEqual({ field, text: expect.stringMatching(expectedText) });
 });
@@ -23,14 +19,14 @@ test.each<[Refusal, string | undefined, RegExp]>([
 test("names the feature whose coordinates are swapped", () => {
   const refusal: Refusal = { reason: "swapped_coordinates", featureNumber: 3, position: [35, 139] };
 
-  expect(describeLayerRefusal(buildError("invalid_file", refusal), "geojson")).toEqual({
+  expect(describeLayerRefusal(buildApiError("invalid_file", refusal), "geojson")).toEqual({
     field: "file",
     text: "Feature 3 has its latitude first, at [35, 139]. GeoJSON puts longitude first.",
   });
 });
 
 test("describes a failed tile by its refusal", () => {
-  const error = buildError("layer_source_unavailable", { reason: "source_timeout" });
+  const error = buildApiError("layer_source_unavailable", { reason: "source_timeout" });
 
   expect(describeTileError(error)).toMatch(/^Tiles did not load. The service took too long/);
 });
