@@ -65,6 +65,40 @@ test("search narrows the list", async ({ site, page, publishSurvey }) => {
   await expect(page.getByRole("table").getByRole("link")).toHaveText(["Water points"]);
 });
 
+test("the access filter narrows the list", async ({ site, admin, page, publishSurvey }) => {
+  await publishSurvey(ONE_QUESTION_SURVEY);
+  const publicId = await publishSurvey({ ...ONE_QUESTION_SURVEY, title: "Park feedback" });
+  await admin.updateSurvey(publicId, { access: "public" });
+  await site.openPage("/surveys");
+  await site.pressButton("Access Any");
+
+  await page.getByRole("menuitemradio", { name: "Public" }).click();
+
+  await expect(page.getByRole("table").getByRole("link")).toHaveText(["Park feedback"]);
+});
+
+test("an eleventh survey is shown on request", async ({ site, page, publishSurvey }) => {
+  for (let index = 0; index < 11; index++) await publishSurvey(ONE_QUESTION_SURVEY);
+  await site.openPage("/surveys");
+
+  await site.pressButton("Show all 11");
+
+  await expect(page.getByRole("table").getByRole("link")).toHaveCount(11);
+});
+
+test("duplicating again after a lost reply makes one copy", async ({ site, admin, page, publishSurvey }) => {
+  await publishSurvey(ONE_QUESTION_SURVEY);
+  await site.openPage("/surveys");
+  await site.dropNextReply("**/duplicate");
+  await site.chooseMenuItem(ACTIONS_MENU, "Duplicate");
+  await page.getByText(/^The server could not be reached/).waitFor();
+
+  await site.chooseMenuItem(ACTIONS_MENU, "Duplicate");
+
+  await page.waitForURL(/design$/);
+  expect(await admin.listSurveys()).toHaveLength(2);
+});
+
 test("a duplicate is an unpublished copy", async ({ site, admin, page, publishSurvey }) => {
   await publishSurvey(ONE_QUESTION_SURVEY);
   await site.openPage("/surveys");

@@ -48,7 +48,7 @@ function buildSharingItem(survey: SurveyOverview): AttentionItem {
     icon: IoEyeOffOutline,
     tone: "warning",
     title: "Published, but not shared with anyone",
-    detail: "Only administrators see it",
+    detail: "No member sees it",
     actionLabel: "Share",
     path: `/surveys/${survey.id}/share`,
   };

@@ -1,4 +1,4 @@
-import { Button, Group, Text } from "@mantine/core";
+import { Box, Button, Group, Text } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { IoCheckmarkCircleOutline } from "react-icons/io5";
@@ -22,10 +22,12 @@ function AttentionRow({ item }: { item: AttentionItem }): ReactNode {
       <Group gap="sm" wrap="nowrap" align="flex-start">
         <IconTile icon={item.icon} tone={item.tone} />
         <Group gap="xs" flex={1} miw={0}>
-          <Text component="div" flex="1 1 12rem" miw={0} size="sm" fw={500}>
-            {item.title}
+          <Box flex="1 1 12rem" miw={0}>
+            <Text size="sm" fw={500}>
+              {item.title}
+            </Text>
             <Text size="xs" c="dimmed" mt={2}>{`${surveyTitle} · ${item.detail}`}</Text>
-          </Text>
+          </Box>
           <Button
             component={Link}
             to={item.path}
@@ -49,7 +51,7 @@ function AttentionRows({ items }: { items: AttentionItem[] }): ReactNode {
       <PanelRow
         leading={<IconTile icon={IoCheckmarkCircleOutline} tone="success" />}
         title="All is well"
-        description="Failing webhooks, unpublished changes and missing translations will appear here."
+        description="No failing webhooks, unpublished changes or missing translations."
       />
     );
   }

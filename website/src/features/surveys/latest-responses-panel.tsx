@@ -62,7 +62,7 @@ export function LatestResponsesPanel({ surveys }: { surveys: SurveyOverview[] })
         <PanelRow
           leading={<IconTile icon={IoFileTrayOutline} tone="neutral" />}
           title="Nothing has arrived yet"
-          description="Publish and share a survey, and its responses will appear here."
+          description="Responses to your published surveys will appear here."
         />
       );
     }

@@ -68,13 +68,18 @@ export function SurveyListPage(): ReactNode {
         <>
           <Button
             ref={importButtonRef}
+            className={classes.pageAction}
             variant="default"
             leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
             onClick={() => setDialogName("import")}
           >
             Import XLSForm
           </Button>
-          <Button leftSection={<IoAdd size={18} aria-hidden />} onClick={() => setDialogName("new")}>
+          <Button
+            className={classes.pageAction}
+            leftSection={<IoAdd size={18} aria-hidden />}
+            onClick={() => setDialogName("new")}
+          >
             New survey
           </Button>
         </>

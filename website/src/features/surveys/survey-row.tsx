@@ -68,6 +68,14 @@ export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
               {formatSurveyTitle(survey.title)}
             </Link>
             <Caption>{`${formatCount(survey.questionCount, "question")} · ${feature}`}</Caption>
+            <Group hiddenFrom="xs" gap={6} mt={6}>
+              <StatusPill status={status} />
+              <Caption>
+                {status === "deleted"
+                  ? describeVersion(survey)
+                  : formatCount(survey.responseCount, "response")}
+              </Caption>
+            </Group>
           </div>
         </Group>
       </Table.Td>
@@ -77,7 +85,7 @@ export function SurveyRow({ survey }: { survey: SurveyOverview }): ReactNode {
       <Table.Td visibleFrom="lg" pl="xl">
         <DailyCounts counts={survey.dailyResponseCounts} />
       </Table.Td>
-      <Table.Td miw={118}>
+      <Table.Td visibleFrom="xs" miw={118}>
         <StatusPill status={status} />
         <Caption>{describeVersion(survey)}</Caption>
       </Table.Td>

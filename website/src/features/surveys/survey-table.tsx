@@ -97,7 +97,7 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
               label: (
                 <>
                   {label}{" "}
-                  <Text span inherit fw={400} ml={2}>
+                  <Text span inherit fw={400} ml={2} className={classes.filterCount}>
                     {count}
                   </Text>
                 </>
@@ -138,7 +138,7 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
               <Table.Th visibleFrom="lg" pl="xl">
                 Last 30 days
               </Table.Th>
-              <Table.Th>Status</Table.Th>
+              <Table.Th visibleFrom="xs">Status</Table.Th>
               <Table.Th visibleFrom="sm">Access</Table.Th>
               {renderSortHeading("activity", "Last response", { visibleFrom: "sm" })}
               <Table.Th>

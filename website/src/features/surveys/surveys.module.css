@@ -3,11 +3,11 @@
 }
 
 .table td {
-  padding-block: 16px;
+  padding-block: 1rem;
 }
 
 .table :is(td, th):first-child {
-  padding-left: 20px;
+  padding-left: 1.25rem;
 }
 
 .sortButton {
@@ -81,7 +81,6 @@
 .panels {
   display: flex;
   flex-wrap: wrap;
-  align-items: flex-start;
   gap: var(--mantine-spacing-lg);
 }
 
@@ -110,10 +109,23 @@
 
 @media (width < 36em) {
   .table :is(td, th):first-child {
-    padding-left: 12px;
+    padding-left: 0.75rem;
+  }
+
+  .pageAction {
+    padding-inline: 0.5rem;
+  }
+
+  .filters {
+    width: 100%;
   }
 
   .filters label {
-    padding-inline: 7px;
+    padding-inline: 0.1875rem;
+    font-size: 0.8125rem;
+  }
+
+  .filterCount {
+    display: block;
   }
 }
