@@ -3,8 +3,9 @@ import type { LayoutChangeEvent } from "react-native";
 import { useDeviceServices } from "@/contexts/services-context";
 import type { MapLayer } from "@/lib/api/web-maps";
 import type { Survey, SurveyKey } from "@/lib/db/repositories/survey-repository";
-import type { MapCamera, MapSize } from "@/lib/geo/camera";
+import { MAX_ZOOM, MIN_ZOOM, type MapCamera, type MapSize } from "@/lib/geo/camera";
 import { getTargetCamera, type MapTarget } from "@/lib/geo/map-target";
+import { clampNumber } from "@/lib/geo/web-mercator";
 import { listVisibleLayers } from "@/lib/services/map-layers";
 import { getExtentFraction, type MapViewport } from "@/lib/services/tile-coverage";
 import { useMapTiles } from "./use-map-tiles";
@@ -24,6 +25,8 @@ export interface MapController {
   viewport: MapViewport | undefined;
   isUnavailable: boolean;
   moveTo: (target: MapTarget) => void;
+  /** Keeps the centre. A negative `levelCount` zooms out. */
+  changeZoom: (levelCount: number) => void;
   handleLayout: (event: LayoutChangeEvent) => void;
   handleSettled: (camera: MapCamera) => void;
   handleReady: () => void;
@@ -66,6 +69,11 @@ export function useMap(survey: Survey, initialTarget: MapTarget): MapController 
     setSettledCamera(undefined);
   }
 
+  function changeZoom(levelCount: number): void {
+    if (!camera) return;
+    moveTo({ center: camera.center, zoom: clampNumber(camera.zoom + levelCount, MIN_ZOOM, MAX_ZOOM) });
+  }
+
   return {
     survey,
     surveyKey,
@@ -75,6 +83,7 @@ export function useMap(survey: Survey, initialTarget: MapTarget): MapController 
     viewport,
     isUnavailable,
     moveTo,
+    changeZoom,
     handleLayout,
     handleSettled: setSettledCamera,
     handleReady: () => setStatus("ready"),

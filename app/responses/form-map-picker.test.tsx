@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
+import { MAX_ZOOM } from "@/lib/geo/camera";
 import { flushPromises } from "@/test/fake-clock";
 import { dragMap, getMapProps } from "@/test/fake-map-view";
 import {
@@ -117,6 +118,41 @@ describe("without dragging", () => {
 
     expect(await submitGeopoint(api)).toEqual({ lat: 11, lon: 20, accuracyM: null, source: "manual" });
   });
+});
+
+test.each([
+  ["Zoom in", 16],
+  ["Zoom out", 14],
+])("%s changes the zoom by one level around the crosshair", async (buttonName, expectedZoom) => {
+  await renderNewResponse(LOCATION_SURVEY);
+  await openMapPicker();
+  await dragPicker(DRAGGED_POSITION, 15);
+
+  await pressButton(buttonName);
+
+  expect(getMapProps().camera).toEqual({ center: DRAGGED_POSITION, zoom: expectedZoom });
+});
+
+test("Zoom in stops at the closest zoom", async () => {
+  await renderNewResponse(LOCATION_SURVEY);
+  await openMapPicker();
+  await dragPicker(DRAGGED_POSITION, MAX_ZOOM - 0.5);
+
+  await pressButton("Zoom in");
+
+  expect(getMapProps().camera.zoom).toBe(MAX_ZOOM);
+});
+
+test("a zoom button keeps the chosen fix and its accuracy", async () => {
+  const { api, location } = await renderNewResponse(LOCATION_SURVEY);
+  await runAndSettle(() => location.emitFix({ accuracyM: 4 }));
+  await pressButton(USE_GPS_TARGET);
+  await openMapPicker();
+
+  await pressButton("Zoom out");
+  await pressButton("Confirm");
+
+  expect(await submitGeopoint(api)).toMatchObject({ source: "gps", accuracyM: 4 });
 });
 
 test("a late fix does not replace a point dragged in the picker", async () => {

@@ -109,6 +109,17 @@ test("a bookmark moves the map", async () => {
   expect(getMapProps().camera.center.lat).toBeCloseTo(DISTANT_CENTER.lat);
 });
 
+test.each([
+  ["Bookmarks", 167],
+  ["Zoom in", 95],
+])("leaves out %s when the buttons have a height of %i dp", async (name, height) => {
+  await renderFullMap();
+
+  fireEvent(screen.getByRole("button", { name }), "layout", { nativeEvent: { layout: { height } } });
+
+  expect(screen.queryByRole("button", { name })).toBeNull();
+});
+
 test("shows the attribution of the visible layers", async () => {
   const layers = [
     buildLayer({ attribution: "Town survey" }),

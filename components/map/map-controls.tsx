@@ -13,9 +13,8 @@ import { AddressResults } from "./address-results";
 import { AddressSearchBar } from "./address-search-bar";
 import { LayerSheet } from "./layer-sheet";
 import { MapButton } from "./map-button";
+import { MapTools, type MapSheetName } from "./map-tools";
 import { OfflineSheet } from "./offline-sheet";
-
-type SheetName = "layers" | "bookmarks" | "offline";
 
 interface MapControlsProps {
   map: MapController;
@@ -36,7 +35,7 @@ function findTypedGeopoint(query: string): Geopoint | undefined {
   return lat === undefined || lon === undefined ? undefined : { lat, lon, accuracyM: null, source: "manual" };
 }
 
-/** What floats over a full-screen map: back, search, and the buttons for layers, bookmarks and offline areas. */
+/** What floats over a full-screen map: back, search, and the round buttons with their sheets. */
 export function MapControls({
   map,
   hasResponseLayer = false,
@@ -49,10 +48,9 @@ export function MapControls({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { survey, viewport, isUnavailable } = map;
-  const { layers, bookmarks, hasAddressSearch } = survey.webMap;
   const search = useAddressSearch(map.surveyKey);
   const [query, setQuery] = useState("");
-  const [sheetName, setSheetName] = useState<SheetName>();
+  const [sheetName, setSheetName] = useState<MapSheetName>();
   const hasResults = search.state.status === "found" || search.state.status === "failed";
 
   function changeQuery(newQuery: string): void {
@@ -77,10 +75,6 @@ export function MapControls({
     onSelectBookmark(bounds);
   }
 
-  function getButtonProps(name: SheetName): { isActive: boolean; onPress: () => void } {
-    return { isActive: sheetName === name, onPress: () => setSheetName(name) };
-  }
-
   return (
     <View
       style={[
@@ -89,7 +83,7 @@ export function MapControls({
       ]}
     >
       <View style={styles.content}>
-        {hasAddressSearch ? (
+        {survey.webMap.hasAddressSearch ? (
           <ContentColumn style={styles.search}>
             <AddressSearchBar
               query={query}
@@ -107,24 +101,14 @@ export function MapControls({
           </View>
         )}
         {!hasResults && !isUnavailable && (
-          <View style={styles.buttons}>
-            {(layers.length > 0 || hasResponseLayer) && (
-              <MapButton {...getButtonProps("layers")} icon="layers-outline" label={t("map.layers")} />
-            )}
-            {bookmarks.length > 0 && (
-              <MapButton
-                {...getButtonProps("bookmarks")}
-                icon="bookmark-outline"
-                label={t("map.bookmarks")}
-              />
-            )}
-            <MapButton
-              {...getButtonProps("offline")}
-              icon="cloud-download-outline"
-              label={t("offline.title")}
-            />
+          <MapTools
+            map={map}
+            hasResponseLayer={hasResponseLayer}
+            openSheetName={sheetName}
+            onOpenSheet={setSheetName}
+          >
             {children}
-          </View>
+          </MapTools>
         )}
       </View>
       {(sheetName === "layers" || sheetName === "bookmarks") && (
@@ -149,22 +133,15 @@ export function MapControls({
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  overlay: { flex: 1, pointerEvents: "box-none" },
   content: {
     flex: 1,
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
     pointerEvents: "box-none",
   },
   search: { flexShrink: 1, gap: spacing.md, pointerEvents: "box-none" },
   backButton: { alignSelf: "flex-start" },
-  // A short map, as in landscape, takes a second column of buttons.
-  buttons: {
-    flex: 1,
-    flexWrap: "wrap-reverse",
-    alignContent: "flex-start",
-    gap: spacing.md,
-    pointerEvents: "box-none",
-  },
 });

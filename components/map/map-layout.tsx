@@ -99,8 +99,10 @@ export function MapLayout({
           colors={[`${colors.background}E6`, `${colors.background}00`]}
           style={[styles.statusBarFade, { height: insets.top * STATUS_BAR_FADE_RATIO }]}
         />
-        <MapAttribution map={map} />
         {controls}
+        <View style={styles.attribution}>
+          <MapAttribution map={map} />
+        </View>
       </View>
       <View
         style={[
@@ -122,7 +124,9 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   mapArea: { flex: 1 },
   map: { ...StyleSheet.absoluteFill, bottom: -CARD_OVERLAP_DP },
-  statusBarFade: { pointerEvents: "none" },
+  statusBarFade: { position: "absolute", width: "100%", pointerEvents: "none" },
+  // The controls end above this strip, which also holds the platform's logo.
+  attribution: { minHeight: spacing.xxl, justifyContent: "flex-end", pointerEvents: "none" },
   placeholder: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
   card: {
     maxHeight: "58%",

@@ -64,7 +64,9 @@ export function MapPreview({
           <Pill tone="warning" icon="map-outline" label={t(`map.problems.${problem}.title`)} />
         </View>
       )}
-      <MapAttribution map={map} />
+      <View style={[styles.attribution, styles.inert]}>
+        <MapAttribution map={map} />
+      </View>
       {children}
     </View>
   );
@@ -72,6 +74,7 @@ export function MapPreview({
 
 const styles = StyleSheet.create({
   preview: { overflow: "hidden" },
+  attribution: { ...StyleSheet.absoluteFill, justifyContent: "flex-end" },
   marker: { position: "absolute" },
   inert: { pointerEvents: "none" },
   centeredProblem: { top: spacing.sm, justifyContent: "center" },

@@ -6,8 +6,8 @@ import { collectPageWarnings } from "../support/page-errors";
 import { recordScreen } from "./record-screen";
 
 const SETTLE_DURATION_MS = 400;
-// As on a phone, icons and the wordmark do not scale with the text.
-const UNSCALED_TEXT_CSS = `[style*="ionicons"], [class*="r-fontFamily"] { text-size-adjust: 100% }`;
+// As on a phone, icons and the wordmark do not scale with the text, and a map's credits barely do.
+const UNSCALED_TEXT_CSS = `[style*="ionicons"], [class*="r-fontFamily"], [data-testid="map-attribution"] { text-size-adjust: 100% }`;
 
 /** Chromium's text of a logged error leaves out its `cause`, which is where Drizzle puts an injected fault. */
 function appendCausesToWarnings() {
