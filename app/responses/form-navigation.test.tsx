@@ -1,7 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { YES_NO_CHOICES } from "@/dev/demo/survey-builder";
-import { fillField, pressButton, pressControl, renderNewResponse, runAndSettle } from "@/test/render-app";
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderNewResponse,
+  renderSurveyHome,
+  runAndSettle,
+} from "@/test/render-app";
 import { REPEAT_TABLE_SURVEY, TWO_PAGE_SURVEY } from "@/test/surveys";
 
 const QUICK_SURVEY = {
@@ -90,4 +97,15 @@ test("outer groups form one breadcrumb above the innermost heading", async () =>
 
   expect(screen.getByText("House › Floor")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Room" })).toBeOnTheScreen();
+});
+
+test("a form with no visible question shows no progress", async () => {
+  await renderSurveyHome({
+    questions: [{ name: "site", type: "text", relevant: "1 = 2", labels: { en: "Site" } }],
+  });
+
+  await pressButton("New response");
+
+  expect(await screen.findByText("No questions to answer")).toBeOnTheScreen();
+  expect(screen.queryByRole("progressbar")).toBeNull();
 });

@@ -31,9 +31,9 @@ export function FormHeader({ backLabel, onBack, onOpenLanguages, onOpenMenu }: F
   const language = useFormLanguage();
   const { pages, pageIndex } = useFormPages();
   const pageNumber = pageIndex + 1;
-  const pageCount = Math.max(pages.length, 1);
+  const pageCount = pages.length;
   const pageNumberText = t("form.pageNumber", { pageNumber, pageCount });
-  useAnnouncement(pageNumberText);
+  useAnnouncement(pageCount > 0 ? pageNumberText : undefined);
 
   const actions = (
     <>
@@ -61,12 +61,14 @@ export function FormHeader({ backLabel, onBack, onOpenLanguages, onOpenMenu }: F
       backLabel={backLabel}
       onBack={onBack}
     >
-      <Row style={styles.progress}>
-        <ProgressBar label={t("form.progress")} value={pageNumber} maxValue={pageCount} />
-        <Text variant="captionStrong" isMuted>
-          {pageNumberText}
-        </Text>
-      </Row>
+      {pageCount > 0 && (
+        <Row style={styles.progress}>
+          <ProgressBar label={t("form.progress")} value={pageNumber} maxValue={pageCount} />
+          <Text variant="captionStrong" isMuted>
+            {pageNumberText}
+          </Text>
+        </Row>
+      )}
     </ScreenHeader>
   );
 }

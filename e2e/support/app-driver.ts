@@ -81,7 +81,7 @@ export class AppDriver {
 
   async startResponse() {
     await this.pressButton(this.t("surveyHome.newResponse.title"));
-    await this.page.getByRole("progressbar", { name: this.t("form.progress") }).waitFor();
+    await this.page.getByRole("button", { name: this.t("form.menu") }).waitFor();
   }
 
   /** A capture button's name is its action followed by its question's label. */
