@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ScreenProps } from "@/app/routes";
 import { SubmissionBadge } from "@/components/responses/submission-badge";
 import { SubmittedResponseCard } from "@/components/responses/submitted-response-card";
@@ -10,17 +10,24 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { size, spacing } from "@/constants/design-tokens";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useAppSelector } from "@/hooks/use-store";
 import { getListedStatus } from "@/lib/services/response-counts";
 import { acceptsNewResponses } from "@/lib/services/survey-service";
 import { useFindResponseQuery, useListSurveysQuery } from "@/store/local-data-api";
 import { selectWaitReason } from "@/store/sync-slice";
 
+// At the default text size. On a shorter screen the full-size badge would push the upload bar out of view.
+const MIN_FULL_LAYOUT_HEIGHT_DP = 740;
+
 /** Follows the submitted response live, from saved to sent. */
 export function SubmissionResultScreen({ navigation, route }: ScreenProps<"SubmissionResult">): ReactNode {
   const { accountId, surveyId, responseId } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
+  const isCompact = useSafeAreaFrame().height < MIN_FULL_LAYOUT_HEIGHT_DP * fontScale;
+  const gap = isCompact ? spacing.md : spacing.xxxl;
   const isPublic = useAppSelector((state) => state.auth.account?.id !== accountId);
   const survey = useListSurveysQuery(accountId).data?.find(({ id }) => id === surveyId);
   const { data: response } = useFindResponseQuery(responseId);
@@ -35,17 +42,14 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
 
   return (
     <Screen>
-      <ScreenScrollView
-        hasBottomBar
-        contentStyle={[styles.content, { paddingTop: insets.top + spacing.xxxl }]}
-      >
-        <View style={styles.summary}>
-          <SubmissionBadge isSent={outcome === "sent"} />
+      <ScreenScrollView hasBottomBar contentStyle={[styles.content, { paddingTop: insets.top + gap }]}>
+        <View style={[styles.summary, { gap }]}>
+          <SubmissionBadge isSent={outcome === "sent"} isCompact={isCompact} />
           <View style={styles.texts}>
-            <Text role="heading" variant="heading" isCentered>
+            <Text role="heading" variant={isCompact ? "title" : "heading"} isCentered>
               {title}
             </Text>
-            <Text isMuted isCentered>
+            <Text variant={isCompact ? "secondary" : "body"} isMuted isCentered>
               {t(isPublic && outcome === "sent" ? "result.sent.publicMessage" : `result.${outcome}.message`)}
             </Text>
           </View>
@@ -94,6 +98,6 @@ export function SubmissionResultScreen({ navigation, route }: ScreenProps<"Submi
 
 const styles = StyleSheet.create({
   content: { maxWidth: size.narrowContentWidth, paddingHorizontal: spacing.xl },
-  summary: { flexGrow: 1, justifyContent: "center", gap: spacing.xxxl },
+  summary: { flexGrow: 1, justifyContent: "center" },
   texts: { gap: spacing.sm },
 });

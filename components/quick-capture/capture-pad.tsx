@@ -22,6 +22,8 @@ import { CaptureReadiness, CaptureToast } from "./capture-status";
 
 // On Android each button's contour lines are a bitmap of several megabytes.
 const MAX_DECORATED_BUTTON_COUNT = 8;
+// A third column would make so few buttons twice as tall as they are wide on a tablet.
+const MAX_TWO_COLUMN_BUTTON_COUNT = 6;
 
 interface CapturePadProps {
   surveyKey: SurveyKey;
@@ -45,6 +47,7 @@ export function CapturePad({
   const blocker =
     location.status === "ready" || location.status === "searching" ? undefined : location.status;
   const hasBottomBar = feedback !== undefined || blocker === undefined;
+  const columnCounts = choices.length > MAX_TWO_COLUMN_BUTTON_COUNT ? [3, 2] : [2];
 
   useKeepAwake(isFocused);
   useEffect(() => void tracker.requestPermission(), [tracker]);
@@ -69,7 +72,7 @@ export function CapturePad({
         </Row>
         {/* In the scrolling content, because with large text it is taller than a small screen. */}
         {blocker && <LocationBlockerNotice blocker={blocker} alternative={t("quickCapture.alternative")} />}
-        <Grid columnCounts={[3, 2]} minColumnWidthDp={136} gapDp={spacing.md} fillsHeight>
+        <Grid columnCounts={columnCounts} minColumnWidthDp={136} gapDp={spacing.md} fillsHeight>
           {choices.map((choice, index) => (
             <CaptureButton
               key={index}

@@ -7,10 +7,11 @@ import { useColors } from "@/contexts/theme-context";
 
 interface SubmissionBadgeProps {
   isSent: boolean;
+  isCompact: boolean;
 }
 
 /** The cloud shows whether the response has been sent, and the tick that it is saved either way. */
-export function SubmissionBadge({ isSent }: SubmissionBadgeProps): ReactNode {
+export function SubmissionBadge({ isSent, isCompact }: SubmissionBadgeProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.badge}>
@@ -18,12 +19,13 @@ export function SubmissionBadge({ isSent }: SubmissionBadgeProps): ReactNode {
       <IconTile
         icon={isSent ? "cloud-done-outline" : "cloud-upload-outline"}
         tone={isSent ? "success" : "warning"}
-        size={136}
+        size={isCompact ? 72 : 136}
         isRound
       />
       <View style={[styles.tick, { backgroundColor: colors.background }]}>
         <IconTile
           icon="checkmark-sharp"
+          size={isCompact ? 26 : 44}
           isRound
           color={colors.background}
           backgroundColor={colors.tones.success.foreground}

@@ -14,6 +14,7 @@ import { Row, RowContent } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useColors } from "@/contexts/theme-context";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useModalFocus } from "@/hooks/use-modal-focus";
 import { usePermission } from "@/hooks/use-permission";
 import { AnswerField } from "./answer-field";
@@ -22,9 +23,10 @@ import type { QuestionInputProps } from "./question-input-props";
 function CodePreview({ code, onEdit }: { code: string; onEdit?: () => void }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row style={[styles.preview, { backgroundColor: colors.background }]}>
-      <IconTile icon="barcode-outline" />
+      {!isTextLarge && <IconTile icon="barcode-outline" />}
       <RowContent>
         <Text variant="label" numberOfLines={6} style={styles.code}>
           {code}
