@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { silenceLogs } from "@/test/console-logs";
 import { fireNativeEan13Scan, getNativeCameraView } from "@/test/native-camera";
 import { fillField, pressButton, renderNewResponse, runAndSettle, submitAndSend } from "@/test/render-app";
 import { BARCODE_SURVEY } from "@/test/surveys";
@@ -23,6 +24,18 @@ test("turns the torch on", async () => {
   await pressButton("Torch on");
 
   expect(getNativeCameraView().props.enableTorch).toBe(true);
+});
+
+test("Try again restarts a camera that did not start", async () => {
+  silenceLogs();
+  await renderNewResponse(BARCODE_SURVEY);
+  await pressButton("Scan barcode: Tag");
+  await runAndSettle(() => getNativeCameraView().props.onMountError({ nativeEvent: { message: "in use" } }));
+
+  await pressButton("Try again");
+  fireNativeEan13Scan("5901234123457");
+
+  expect(screen.getByText("5901234123457")).toBeOnTheScreen();
 });
 
 test("takes a typed code while the camera is denied", async () => {

@@ -69,6 +69,11 @@ export function ScannerModal({ title, onScan, onTypeCode, onClose }: ScannerModa
                 tone="warning"
                 title={t("media.barcode.cameraFailed.title")}
                 message={t("media.barcode.cameraFailed.message")}
+                action={{
+                  label: t("common.tryAgain"),
+                  icon: "refresh-outline",
+                  onPress: () => setHasCameraFailed(false),
+                }}
               />
             </ScrollView>
           ) : (
