@@ -31,6 +31,7 @@ import { NativeMapView } from "@/lib/device/native-map/native-map-view";
 import { createNetInfoNetworkMonitor } from "@/lib/device/network-monitor";
 import { expoPermissions } from "@/lib/device/permissions";
 import { createExpoPhotoPicker } from "@/lib/device/photo-picker";
+import { moveNativeScreenReaderFocus } from "@/lib/device/screen-reader";
 import { expoSecureStore } from "@/lib/device/secure-store";
 import { WebViewSignaturePad } from "@/lib/device/signature-pad";
 import { openExpoSqliteConnection } from "@/lib/device/sqlite-connection";
@@ -55,6 +56,7 @@ const services: DeviceServices = {
   keepScreenAwake: keepExpoScreenAwake,
   scheduleBackgroundSync: defineBackgroundSyncTask(() => runBackgroundSync(services)),
   setColorScheme: setNativeColorScheme,
+  moveScreenReaderFocus: moveNativeScreenReaderFocus,
   clock: systemClock,
   haptics: expoHaptics,
   permissions: expoPermissions,

@@ -36,6 +36,7 @@ const permissions = new FakePermissions();
 const links = new FakeLinks(consumeLinkParameter());
 let isAirplaneModeOn = false;
 let isMapUnavailable = false;
+let isCameraBusy = false;
 
 function updateNetworkStatus(): void {
   network.setStatus(isAirplaneModeOn || !navigator.onLine ? "offline" : "online");
@@ -76,8 +77,12 @@ bindSwitch("storage-full", (isOn) => {
   disk.isFull = isOn;
 });
 bindSwitch("camera-denied", (isOn) => permissions.setDenied("camera", isOn));
+bindSwitch("camera-busy", (isOn) => {
+  isCameraBusy = isOn;
+});
 bindSwitch("microphone-denied", (isOn) => permissions.setDenied("microphone", isOn));
 bindSwitch("location-denied", (isOn) => permissions.setDenied("location", isOn));
+bindSwitch("location-approximate", (isOn) => permissions.setLocationApproximate(isOn));
 bindSwitch("map-unavailable", (isOn) => {
   isMapUnavailable = isOn;
 });
@@ -99,6 +104,7 @@ const servicesWithoutStorage: Omit<DeviceServices, "files" | "tileStore" | "MapV
   setColorScheme: (scheme) => {
     document.documentElement.style.colorScheme = scheme === "system" ? "light dark" : scheme;
   },
+  moveScreenReaderFocus: () => undefined,
   clock: systemClock,
   haptics: { playFeedback: () => undefined },
   permissions,
@@ -114,7 +120,7 @@ const servicesWithoutStorage: Omit<DeviceServices, "files" | "tileStore" | "MapV
   appVersion: packageJson.version,
   cloudPortalUrl: `http://${location.hostname}:${serverPort}`,
   DatePicker: FakeDatePicker,
-  BarcodeScanner: FakeBarcodeScanner,
+  BarcodeScanner: (props) => <FakeBarcodeScanner {...props} isCameraBusy={isCameraBusy} />,
   SignaturePad: FakeSignaturePad,
 };
 

@@ -8,6 +8,7 @@ import { FakePermissions } from "@/dev/fakes/fake-permissions";
 import { createFakeSecureStore } from "@/dev/fakes/fake-secure-store";
 import { ExpoBarcodeScanner } from "@/lib/device/barcode-scanner";
 import type { DeviceServices } from "@/lib/device/device-services";
+import { moveNativeScreenReaderFocus } from "@/lib/device/screen-reader";
 import { createFakeServer, FakeApi, PORTAL } from "./fake-api";
 import { FakeClock } from "./fake-clock";
 import { FakeMapView } from "./fake-map-view";
@@ -57,6 +58,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
     },
     scheduleBackgroundSync: async (isNeeded) => void (system.isBackgroundSyncScheduled = isNeeded),
     setColorScheme: (colorScheme) => void (system.colorScheme = colorScheme),
+    moveScreenReaderFocus: moveNativeScreenReaderFocus,
     appVersion: "1.2.3",
     network,
     files: disk.wrapFileStore(media.files),

@@ -1,9 +1,11 @@
 import { describeErrorWithLabel } from "@cairnfield/form-text";
-import { useEffect, useState, type ReactNode } from "react";
+import { createRef, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { Screen } from "@/components/shared/screen";
+import { motion } from "@/constants/design-tokens";
+import { RefusalContext, type Refusal } from "@/contexts/refusal-context";
 import { useDeviceServices } from "@/contexts/services-context";
 import { useCompiledSurvey } from "@/contexts/survey-context";
 import { useFormBackAction } from "@/hooks/use-form-back-action";
@@ -27,11 +29,11 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
   const dispatch = useAppDispatch();
   const survey = useCompiledSurvey();
   const language = useFormLanguage();
-  const { haptics } = useDeviceServices();
+  const { haptics, clock, moveScreenReaderFocus } = useDeviceServices();
   const { showToast, showError } = useToast();
   const navigation = useFormNavigation();
   const [sheetName, setSheetName] = useState<FormSheetName | null>(null);
-  const [refusal, setRefusal] = useState<{ message: string }>();
+  const [refusal, setRefusal] = useState<Refusal>();
 
   useFormBackAction(navigation, (blocker) => {
     if (blocker === "unsaved") setSheetName("confirmLeave");
@@ -40,8 +42,14 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
 
   // A parent's effect runs last, so the announcement of the new page does not cut this one off.
   useEffect(() => {
-    if (refusal) AccessibilityInfo.announceForAccessibility(refusal.message);
-  }, [refusal]);
+    if (!refusal) return undefined;
+    const { announcement, errorRef } = refusal;
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+    // A screen reader cannot focus a view that is still fading in.
+    return clock.startTimer(() => {
+      if (errorRef.current) moveScreenReaderFocus(errorRef.current);
+    }, motion.slideDurationMs);
+  }, [refusal, clock, moveScreenReaderFocus]);
 
   function openSheet(name: FormSheetName): void {
     Keyboard.dismiss();
@@ -62,7 +70,8 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
       // While the keyboard hides, the scroll view restores its offset and would undo the scroll to the error.
       await KeyboardController.dismiss();
       // An error of the whole response or of an unlabelled calculation is on no page.
-      if (navigation.showQuestion(firstError.path)) setRefusal({ message });
+      if (navigation.showQuestion(firstError.path))
+        setRefusal({ path: firstError.path, errorRef: createRef(), announcement: message });
       else showToast("error", message);
     }
   }
@@ -80,6 +89,7 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
     }
     haptics.playFeedback("error");
     navigation.showQuestion(navigation.blockerPath);
+    setRefusal({ path: navigation.blockerPath, errorRef: createRef() });
     showToast("error", t("form.blockingNote"));
   }
 
@@ -96,7 +106,9 @@ export function FormEditor({ onClose, onSubmitted }: FormEditorProps): ReactNode
         onOpenLanguages={() => openSheet("languages")}
         onOpenMenu={() => openSheet("menu")}
       />
-      <FormPage navigation={navigation} />
+      <RefusalContext value={refusal}>
+        <FormPage navigation={navigation} />
+      </RefusalContext>
       {navigation.page && <FormFooter navigation={navigation} onNext={handleNext} onSubmit={handleSubmit} />}
       {sheetName && (
         <FormSheet

@@ -7,6 +7,7 @@ import { Panel } from "@/components/ui/panel";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
+import { useRefusalRef } from "@/contexts/refusal-context";
 import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useFormSelector } from "@/hooks/use-form-selector";
@@ -23,12 +24,14 @@ export function BlockingNoteCard({ path }: BlockingNoteCardProps): ReactNode {
   const { foreground, container } = colors.tones.error;
   const { label, hint } = useQuestionTexts(path);
   const message = useFormSelector((form) => describeBlockingNote(form, path));
+  const refusalRef = useRefusalRef(path);
   // A refused Submit announces its first error itself.
   const isSilent = useFormSelector((form) => form.isSubmitAttempted);
   useAnnouncement(isSilent ? undefined : `${message} ${getPlainText(label)}`);
 
   return (
     <Panel
+      ref={refusalRef}
       role="alert"
       accessible
       style={[styles.card, { backgroundColor: container, borderColor: foreground }]}

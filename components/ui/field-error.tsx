@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
+import type { View } from "react-native";
 import { useColors } from "@/contexts/theme-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { FirstLineIcon } from "./first-line-icon";
@@ -9,13 +10,16 @@ interface FieldErrorProps {
   message: string;
   /** Leaves the announcement to the caller. */
   isSilent?: boolean;
+  /** Read by screen readers instead of `message`. */
+  screenReaderText?: string;
+  ref?: Ref<View>;
 }
 
-export function FieldError({ message, isSilent }: FieldErrorProps): ReactNode {
+export function FieldError({ message, isSilent, screenReaderText, ref }: FieldErrorProps): ReactNode {
   const color = useColors().tones.error.foreground;
   useAnnouncement(isSilent ? undefined : message);
   return (
-    <Row role="alert" accessible gap="sm">
+    <Row ref={ref} role="alert" aria-label={screenReaderText} accessible gap="sm">
       <FirstLineIcon name="alert-circle" color={color} />
       <Text variant="secondaryStrong" color={color}>
         {message}

@@ -1,8 +1,21 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import type { BarcodeScannerProps } from "@/lib/device/barcode-scanner";
 
+interface FakeBarcodeScannerProps extends BarcodeScannerProps {
+  isCameraBusy: boolean;
+}
+
 /** A viewfinder that scans the text of its input when Enter is pressed. The torch brightens it. */
-export function FakeBarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps): ReactNode {
+export function FakeBarcodeScanner({
+  isTorchOn,
+  isCameraBusy,
+  onScan,
+  onError,
+}: FakeBarcodeScannerProps): ReactNode {
+  useEffect(() => {
+    if (isCameraBusy) onError(new Error("the camera is in use by another app"));
+  }, [isCameraBusy, onError]);
+
   return (
     <div
       style={{
@@ -26,6 +39,7 @@ export function FakeBarcodeScanner({ isTorchOn, onScan }: BarcodeScannerProps): 
           borderRadius: 14,
           font: "16px system-ui, sans-serif",
           textAlign: "center",
+          textSizeAdjust: "100%",
           colorScheme: "dark",
         }}
       />

@@ -67,9 +67,11 @@
       <label><input type="checkbox" id="mobile-data" disabled /> Mobile data</label>
       <label><input type="checkbox" id="storage-full" disabled /> Storage full</label>
       <label><input type="checkbox" id="camera-denied" disabled /> Camera denied</label>
+      <label><input type="checkbox" id="camera-busy" disabled /> Scanner camera busy</label>
       <label><input type="checkbox" id="microphone-denied" disabled /> Microphone denied</label>
       <label><input type="checkbox" id="location-denied" disabled /> Location denied</label>
       <label><input type="checkbox" id="location-off" disabled /> Location services off</label>
+      <label><input type="checkbox" id="location-approximate" disabled /> Precise Location off</label>
       <label><input type="checkbox" id="gps-no-signal" disabled /> No GPS signal</label>
       <label><input type="checkbox" id="gps-poor-accuracy" disabled /> Poor GPS accuracy</label>
       <label>GPS position <input id="gps-position" placeholder="52.73038, -4.07911" disabled /></label>

@@ -20,6 +20,7 @@ import type { MapViewProps } from "./map-view";
 import type { NetworkMonitor } from "./network-monitor";
 import type { Permissions } from "./permissions";
 import type { PhotoPicker } from "./photo-picker";
+import type { MoveScreenReaderFocus } from "./screen-reader";
 import type { SecureStore } from "./secure-store";
 import type { SignaturePadProps } from "./signature-pad";
 import type { SqliteConnection } from "./sqlite-connection";
@@ -41,6 +42,7 @@ export interface DeviceServices {
   keepScreenAwake: KeepScreenAwake;
   scheduleBackgroundSync: ScheduleBackgroundSync;
   setColorScheme: SetColorScheme;
+  moveScreenReaderFocus: MoveScreenReaderFocus;
   clock: Clock;
   haptics: Haptics;
   permissions: Permissions;
