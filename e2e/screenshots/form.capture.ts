@@ -2,10 +2,8 @@ import { PARK_FEEDBACK } from "@/dev/demo/park-feedback";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
 import { ARABIC_SURVEY, BLOCKING_NOTE_SURVEY } from "@/test/surveys";
-import { setQueryFault } from "../support/device-faults";
+import { setQueryFault, SURVEY_QUERY_PATTERN } from "../support/device-faults";
 import { test } from "./fixtures";
-
-const SURVEY_QUERY_PATTERN = /from "surveys" .*"surveys"."id" = \?/;
 
 test("Form questions", async ({ app, page, openNewResponse, captureScreen }) => {
   const { t } = app;

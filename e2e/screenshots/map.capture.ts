@@ -1,6 +1,6 @@
 import { ROAD_DEFECTS } from "@/dev/demo/road-defects";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
-import { setQueryFault } from "../support/device-faults";
+import { setQueryFault, SURVEY_QUERY_PATTERN } from "../support/device-faults";
 import { failRequests } from "../support/faults";
 import { test } from "./fixtures";
 
@@ -21,6 +21,10 @@ test("Location question", async ({ app, openNewResponse, captureScreen }) => {
   await app.getText(t("location.blockers.denied.title")).waitFor();
   await captureScreen("location-denied");
   await app.setSwitch("Location denied", false);
+  await app.setSwitch("Precise Location off", true);
+  await app.getText(t("location.blockers.approximate.title")).waitFor();
+  await captureScreen("location-approximate");
+  await app.setSwitch("Precise Location off", false);
   await app.setSwitch("No GPS signal", true);
   await app.setSwitch("Location services off", true);
   await app.getText(t("location.blockers.disabled.title")).waitFor();
@@ -147,6 +151,21 @@ test("Map of responses that does not open", async ({ app, page, openSurveyHome, 
   await setQueryFault(page, /"lat" is not null/, "no_reply");
   await app.pressButton(t("common.tryAgain"));
   await captureScreen("response-map-loading");
+});
+
+test("Quick capture that does not open", async ({ app, page, openSurveyHome, captureScreen }) => {
+  const { t } = app;
+  await openSurveyHome(ROAD_DEFECTS);
+  await app.waitForMapTiles();
+  await setQueryFault(page, SURVEY_QUERY_PATTERN, "failure");
+  await app.pressButton(t("quickCapture.title"));
+  await app.getText(t("errors.local.title")).waitFor();
+  await captureScreen("quick-capture-error");
+
+  await setQueryFault(page, SURVEY_QUERY_PATTERN, "no_reply");
+  await app.pressButton(t("common.tryAgain"));
+  await page.getByRole("progressbar", { name: t("common.loading") }).waitFor();
+  await captureScreen("quick-capture-loading");
 });
 
 test("Quick capture that does not save", async ({ app, admin, openSurveyHome, captureScreen }) => {

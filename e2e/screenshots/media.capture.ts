@@ -63,6 +63,14 @@ test("Media questions and their upload", async ({ app, page, captureScreen }) =>
   await captureScreen("list-outbox-upload-paused");
 });
 
+test("Scanner whose camera does not start", async ({ app, captureScreen }) => {
+  await app.pressButton(app.t("form.next"));
+  await app.setSwitch("Scanner camera busy", true);
+  await app.pressCaptureButton("barcode");
+  await app.getText(app.t("media.barcode.cameraFailed.title")).waitFor();
+  await captureScreen("media-scanner-failed");
+});
+
 test("Denied permissions", async ({ app, captureScreen }) => {
   await app.setSwitch("Camera denied", true);
   await app.setSwitch("Microphone denied", true);

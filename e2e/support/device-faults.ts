@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+/** Matches the read of one survey, which starts a form and quick capture. */
+export const SURVEY_QUERY_PATTERN = /from "surveys" .*"surveys"."id" = \?/;
+
 /** Makes the preview's SQLite statements that match `sqlPattern` fail, or never finish, until the page reloads. */
 export function setQueryFault(page: Page, sqlPattern: RegExp, fault: "failure" | "no_reply") {
   return page.evaluate(

@@ -18,6 +18,8 @@ export function collectPageErrors(page: Page): string[] {
 const EXPECTED_WARNINGS = [
   // The app logs each storage error that a test injects.
   /disk is full|no space left on device|disk I\/O error|is below minFreeBytes/,
+  // The scanner logs the failure that the preview's "Scanner camera busy" switch injects.
+  /the camera is in use by another app/,
   // react-native-web alone deprecates this prop, which libraries pass.
   /^props\.pointerEvents is deprecated/,
   // A development build of Reanimated reports that it obeys the setting.
