@@ -5,11 +5,11 @@ import { IoCloudUploadOutline, IoCreateOutline, IoDownloadOutline, IoTrashOutlin
 import { deleteTemplate, getTemplateFileUrl, renameTemplate, type ReportTemplate } from "~/api/reports";
 import { confirmAction } from "~/components/confirmation";
 import { IconTile } from "~/components/icon-tile";
+import { openNameDialog } from "~/components/name-dialog";
 import { Panel, PanelRow } from "~/components/panel";
 import { RowMenu } from "~/components/row-menu";
 import { showToast } from "~/components/toasts";
 import { useSurvey } from "~/features/survey/survey-layout";
-import { openNameDialog } from "~/features/web-maps/name-dialog";
 import { formatFileSize, formatTimeAgo } from "~/text/quantities";
 import { openTemplateDialog } from "./template-dialog";
 import { KIND_DESCRIPTIONS, STARTER_TEMPLATES, type TemplateOption } from "./template-kinds";
@@ -27,13 +27,12 @@ function TemplateMenu({ template }: { template: ReportTemplate }): ReactNode {
   });
 
   function openRenameDialog(): void {
-    const onSubmit = renaming.mutateAsync;
     openNameDialog({
       title: "Rename template",
       label: "Name",
       initialName: name,
       submitLabel: "Rename",
-      onSubmit,
+      onSubmit: renaming.mutateAsync,
     });
   }
 

@@ -5,11 +5,11 @@ import { useNavigate } from "react-router";
 import type { SurveyOverview } from "~/api/surveys";
 import { deleteWebMap, updateWebMap, type WebMap } from "~/api/web-maps";
 import { confirmAction } from "~/components/confirmation";
+import { openNameDialog } from "~/components/name-dialog";
 import { RowMenu } from "~/components/row-menu";
 import { showToast } from "~/components/toasts";
 import { formatCount } from "~/text/quantities";
 import { useMapSurveys } from "./map-surveys";
-import { openNameDialog } from "./name-dialog";
 
 function describeAffectedSurveys(surveys: SurveyOverview[] | undefined): string {
   if (surveys?.length === 0) return "No survey uses it.";

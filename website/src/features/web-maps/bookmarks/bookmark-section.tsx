@@ -4,12 +4,12 @@ import { IoAdd, IoBookmarkOutline, IoPencilOutline, IoScanOutline, IoTrashOutlin
 import type { WebMap } from "~/api/web-maps";
 import { confirmAction } from "~/components/confirmation";
 import { IconTile } from "~/components/icon-tile";
+import { openNameDialog } from "~/components/name-dialog";
 import { Pill } from "~/components/pill";
 import { RowMenu, type MenuAction } from "~/components/row-menu";
 import { showErrorToast, showToast } from "~/components/toasts";
 import { EditorSection } from "../editor-section";
 import { describeMapError } from "../map-errors";
-import { openNameDialog } from "../name-dialog";
 import type { Preview } from "../preview/use-preview";
 import { SortableList } from "../sortable-list";
 import classes from "../web-map-editor.module.css";
@@ -57,6 +57,7 @@ export function BookmarkSection({ webMap, preview }: { webMap: WebMap; preview: 
       placeholder: "Such as Town centre",
       submitLabel: "Add bookmark",
       onSubmit: (name) => appendBookmark({ name, ...extent }),
+      describeFailure: describeMapError,
     });
   }
 
@@ -71,6 +72,7 @@ export function BookmarkSection({ webMap, preview }: { webMap: WebMap; preview: 
         initialName: name,
         submitLabel: "Rename",
         onSubmit: (newName) => saveBookmarks(bookmarks.with(index, { ...bookmark, name: newName })),
+        describeFailure: describeMapError,
       });
     }
 

@@ -2,9 +2,9 @@ import { Stack, TextInput } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { modals } from "@mantine/modals";
 import type { ReactNode } from "react";
+import { describeError } from "~/api/error-text";
 import { MAX_NAME_LENGTH } from "~/api/limits";
-import { DialogActions } from "~/components/dialog-actions";
-import { describeMapError } from "./map-errors";
+import { DialogActions } from "./dialog-actions";
 
 interface NameFormProps {
   label: string;
@@ -13,9 +13,17 @@ interface NameFormProps {
   submitLabel: string;
   /** A rejection is shown beside the field. */
   onSubmit: (name: string) => Promise<unknown>;
+  describeFailure?: (error: unknown) => string;
 }
 
-function NameForm({ label, placeholder, initialName = "", submitLabel, onSubmit }: NameFormProps): ReactNode {
+function NameForm({
+  label,
+  placeholder,
+  initialName = "",
+  submitLabel,
+  onSubmit,
+  describeFailure = describeError,
+}: NameFormProps): ReactNode {
   const form = useForm({
     initialValues: { name: initialName },
     validate: { name: (name) => (name.trim() ? null : `Enter a ${label.toLowerCase()}.`) },
@@ -26,7 +34,7 @@ function NameForm({ label, placeholder, initialName = "", submitLabel, onSubmit 
       await onSubmit(name.trim());
       modals.closeAll();
     } catch (error) {
-      form.setFieldError("name", describeMapError(error));
+      form.setFieldError("name", describeFailure(error));
     }
   }
 
