@@ -73,7 +73,7 @@ test("failing layer", async ({ site, admin, captureScreen }) => {
 });
 
 test("country outlines", async ({ site, admin, captureScreen }) => {
-  for (const projectionWkid of [3857, 27700, 3460, 3031, 2263]) {
+  for (const projectionWkid of [3857, 4326, 27700, 3460, 3031, 2263]) {
     const { id } = await admin.createWebMap({ title: "New map", projectionWkid });
     await site.openPage(`/web-maps/${id}`);
     await waitForPreview(site.page);

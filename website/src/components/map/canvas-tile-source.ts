@@ -7,7 +7,7 @@ export const TILE_SIZE_PIXELS = 256;
 
 type DrawTile = (context: CanvasRenderingContext2D, url: string, tileCoord: TileCoord) => Promise<void>;
 
-/** A Web Mercator source whose tiles `drawTile` paints. A rejection is reported as a `tileloaderror` event. */
+/** A source whose tiles `drawTile` paints. A rejection is reported as a `tileloaderror` event. */
 export function createCanvasTileSource(options: Options, drawTile: DrawTile): XYZ {
   return new XYZ({
     ...options,

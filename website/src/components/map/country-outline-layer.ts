@@ -1,25 +1,29 @@
 import { getWidth, intersects, type Extent } from "ol/extent";
 import TileLayer from "ol/layer/Tile";
 import type OpenLayersMap from "ol/Map";
-import { createXYZ } from "ol/tilegrid";
+import { createXYZ, extentFromProjection } from "ol/tilegrid";
 import { createCanvasTileSource } from "./canvas-tile-source";
 import type { CountryShape } from "./country-shapes";
 
 const MAX_TILE_ZOOM = 16;
 const PIXEL_RATIO = 2;
-const TILE_GRID = createXYZ({ maxZoom: MAX_TILE_ZOOM });
-const WORLD_WIDTH_METRES = getWidth(TILE_GRID.getTileCoordExtent([0, 0, 0]));
 
-let shapesPromise: Promise<CountryShape[]> | undefined;
+/** Web Mercator ends at 85° of latitude, so a view that shows a pole needs tiles in degrees. */
+type TileProjectionCode = "EPSG:3857" | "EPSG:4326";
 
-function loadShapes(): Promise<CountryShape[]> {
-  shapesPromise ??= import("./country-shapes")
-    .then(({ fetchCountryShapes }) => fetchCountryShapes())
-    .catch((error: unknown) => {
-      shapesPromise = undefined;
-      throw error;
-    });
-  return shapesPromise;
+const shapePromises = new Map<TileProjectionCode, Promise<CountryShape[]>>();
+
+function loadShapes(projectionCode: TileProjectionCode): Promise<CountryShape[]> {
+  const shapePromise =
+    shapePromises.get(projectionCode) ??
+    import("./country-shapes")
+      .then(({ fetchCountryShapes }) => fetchCountryShapes(projectionCode))
+      .catch((error: unknown) => {
+        shapePromises.delete(projectionCode);
+        throw error;
+      });
+  shapePromises.set(projectionCode, shapePromise);
+  return shapePromise;
 }
 
 /** A canvas resolves neither `var()` nor `light-dark()`. */
@@ -46,17 +50,22 @@ function drawShapes(context: CanvasRenderingContext2D, shapes: CountryShape[], t
   }
 }
 
-async function drawTile(context: CanvasRenderingContext2D, tileExtent: Extent): Promise<void> {
-  const shapes = await loadShapes();
+async function drawTile(
+  context: CanvasRenderingContext2D,
+  tileExtent: Extent,
+  projectionCode: TileProjectionCode,
+): Promise<void> {
+  const shapes = await loadShapes(projectionCode);
   context.fillStyle = resolveThemeColor("--cf-surface");
   context.strokeStyle = resolveThemeColor("--cf-outline");
   context.lineWidth = 0.7 * PIXEL_RATIO;
   context.lineJoin = "round";
   const [left = 0, bottom = 0, right = 0, top = 0] = tileExtent;
   // A shape that crosses the antimeridian extends into a neighbouring copy of the world.
-  const worldIndex = Math.round((left + right) / 2 / WORLD_WIDTH_METRES);
+  const worldWidth = getWidth(extentFromProjection(projectionCode));
+  const worldIndex = Math.round((left + right) / 2 / worldWidth);
   for (const copyIndex of [worldIndex - 1, worldIndex, worldIndex + 1]) {
-    const offset = copyIndex * WORLD_WIDTH_METRES;
+    const offset = copyIndex * worldWidth;
     drawShapes(context, shapes, [left - offset, bottom, right - offset, top]);
   }
 }
@@ -66,16 +75,18 @@ async function drawTile(context: CanvasRenderingContext2D, tileExtent: Extent): 
  * across the map wherever a country lies outside a regional projection's domain.
  */
 export class CountryOutlineLayer extends TileLayer {
-  constructor() {
+  constructor(projectionCode: TileProjectionCode = "EPSG:3857") {
+    const tileGrid = createXYZ({ extent: extentFromProjection(projectionCode), maxZoom: MAX_TILE_ZOOM });
     const options = {
-      tileGrid: TILE_GRID,
+      projection: projectionCode,
+      tileGrid,
       tilePixelRatio: PIXEL_RATIO,
       tileUrlFunction: String,
       attributions: "Made with Natural Earth",
     };
     super({
       source: createCanvasTileSource(options, (context, _url, tileCoord) =>
-        drawTile(context, TILE_GRID.getTileCoordExtent(tileCoord)),
+        drawTile(context, tileGrid.getTileCoordExtent(tileCoord), projectionCode),
       ),
     });
   }

@@ -6,7 +6,7 @@ import Polygon from "ol/geom/Polygon";
 import { fromLonLat } from "ol/proj";
 import countriesUrl from "world-atlas/countries-50m.json?url";
 
-/** In Web Mercator metres. */
+/** In the units of the projection that `fetchCountryShapes` was given. */
 export interface CountryShape {
   rings: Coordinate[][];
   extent: Extent;
@@ -21,15 +21,17 @@ function flattenRing(ring: Coordinate[]): Coordinate[] {
     return [endLongitude, latitude];
   });
   if (Math.abs(endLongitude - startLongitude) > 180) points.push([endLongitude, -90], [startLongitude, -90]);
-  return points.map((point) => fromLonLat(point));
+  return points;
 }
 
-function toShape(polygon: Polygon): CountryShape {
-  const rings = polygon.getCoordinates().map(flattenRing);
+function toShape(polygon: Polygon, projectionCode: string): CountryShape {
+  const rings = polygon
+    .getCoordinates()
+    .map((ring) => flattenRing(ring).map((point) => fromLonLat(point, projectionCode)));
   return { rings, extent: boundingExtent(rings.flat()) };
 }
 
-export async function fetchCountryShapes(): Promise<CountryShape[]> {
+export async function fetchCountryShapes(projectionCode: string): Promise<CountryShape[]> {
   const response = await fetch(countriesUrl);
   if (!response.ok) throw new Error(`${countriesUrl} answered with status ${response.status}`);
   return new TopoJSON({ layers: ["countries"] })
@@ -37,5 +39,5 @@ export async function fetchCountryShapes(): Promise<CountryShape[]> {
     .map((feature) => feature.getGeometry())
     .flatMap((geometry) => (geometry instanceof MultiPolygon ? geometry.getPolygons() : [geometry]))
     .filter((geometry) => geometry instanceof Polygon)
-    .map(toShape);
+    .map((polygon) => toShape(polygon, projectionCode));
 }

@@ -48,7 +48,7 @@ export function LayerSection({ webMap, preview }: { webMap: WebMap; preview: Pre
   const showsBaseLayer = hasOwnBaseLayer
     ? baseLayers.some(({ visible }) => visible)
     : isDefaultLayerPending || Boolean(defaultLayer);
-  useCountryOutlines(preview.map, !showsBaseLayer);
+  useCountryOutlines(preview, !showsBaseLayer);
 
   function showNewLayer(layer: Layer): void {
     const otherLayers = layers.filter(({ id }) => id !== layer.id);

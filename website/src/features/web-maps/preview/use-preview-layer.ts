@@ -3,6 +3,7 @@ import type OpenLayersMap from "ol/Map";
 import { useEffect, useMemo, useReducer, useState } from "react";
 import { CountryOutlineLayer } from "~/components/map/country-outline-layer";
 import { createTileLayer, type MapLayer, type TileResult } from "~/components/map/map-layers";
+import type { Preview } from "./use-preview";
 
 const COUNTRY_OUTLINE_Z_INDEX = -2;
 export const DEFAULT_LAYER_Z_INDEX = -1;
@@ -56,7 +57,10 @@ export function usePreviewLayer(map: OpenLayersMap, layer: MapLayer, zIndex: num
   return { result: isCurrent ? history.result : undefined, reloadTiles };
 }
 
-export function useCountryOutlines(map: OpenLayersMap, isShown: boolean): void {
-  const layer = useMemo(() => (isShown ? new CountryOutlineLayer() : undefined), [isShown]);
+export function useCountryOutlines({ map, showsSouthPole }: Preview, isShown: boolean): void {
+  const layer = useMemo(
+    () => (isShown ? new CountryOutlineLayer(showsSouthPole ? "EPSG:4326" : "EPSG:3857") : undefined),
+    [isShown, showsSouthPole],
+  );
   useLayerOnMap(map, layer, COUNTRY_OUTLINE_Z_INDEX);
 }

@@ -20,6 +20,7 @@ export interface Preview {
   map: OpenLayersMap;
   /** False when the preview is in Web Mercator because the web map's projection cannot be drawn. */
   isProjected: boolean;
+  showsSouthPole: boolean;
   getVisibleExtent: () => BookmarkExtent;
   isViewWithin: (bounds: Bounds) => boolean;
   showBounds: (bounds: Bounds) => void;
@@ -81,6 +82,7 @@ export function usePreview(
   const preview: Preview = {
     map,
     isProjected,
+    showsSouthPole: isProjected && projection.areaOfUse?.bounds.south === -90,
     getVisibleExtent: () => {
       const [xmin = 0, ymin = 0, xmax = 0, ymax = 0] = view.calculateExtent();
       return { xmin, ymin, xmax, ymax };
