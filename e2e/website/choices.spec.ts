@@ -1,9 +1,9 @@
 import type { SurveyDefinition } from "@cairnfield/form-engine";
 import { expect } from "@playwright/test";
 import { buildChoiceList, buildDefinition } from "@/dev/demo/survey-builder";
-import { DesignerDriver } from "../support/designer-driver";
+import type { DesignerDriver } from "../support/designer-driver";
 import { MARKUP_TEXT } from "../support/website-driver";
-import { test as baseTest } from "./fixtures";
+import { test as designerTest } from "./designer-fixtures";
 
 const REGIONS = buildChoiceList("regions", { n: { en: "North" }, s: { en: "South" } });
 const OUTLINE = {
@@ -15,28 +15,9 @@ const OUTLINE = {
   choiceLists: [REGIONS],
 };
 
-interface Fixtures {
-  designer: DesignerDriver;
-  /** Opens the published outline with Region selected, and reads its stored draft. */
-  readDraft: () => Promise<SurveyDefinition>;
-  surveyId: string;
-}
-
-const test = baseTest.extend<Fixtures>({
-  surveyId: async ({ admin }, provide) => {
-    await provide(await admin.publishSurvey(buildDefinition(OUTLINE), {}));
-  },
-  designer: async ({ site, surveyId }, provide) => {
-    const designer = new DesignerDriver(site);
-    await designer.openSurvey(surveyId);
-    await provide(designer);
-  },
-  readDraft: async ({ admin, designer, surveyId }, provide) => {
-    await provide(async () => {
-      await designer.waitUntilSaved();
-      return admin.getDraft(surveyId);
-    });
-  },
+/** The designer opens the published `OUTLINE`, with Region selected. */
+const test = designerTest.extend({
+  surveyId: async ({ admin }, provide) => provide(await admin.publishSurvey(buildDefinition(OUTLINE), {})),
 });
 
 function listValues({ choiceLists }: SurveyDefinition) {
@@ -59,7 +40,7 @@ async function uploadChoices(site, text: string) {
   await site.page.getByRole("dialog").locator("input[type=file]").setInputFiles(file);
 }
 
-test("choices are typed with Enter and translated", async ({ site, designer, readDraft }) => {
+test("choices are typed with Enter and translated", async ({ site, designer, getSavedDraft }) => {
   await designer.addQuestion("Single choice", "Species");
 
   await typeChoices(designer, ["Oak", MARKUP_TEXT]);
@@ -67,67 +48,67 @@ test("choices are typed with Enter and translated", async ({ site, designer, rea
   await site.chooseOption("Language of the choice labels", "Spanish");
   await designer.getField("Choice 1 label").fill("Roble");
 
-  expect((await readDraft()).choiceLists.at(-1).items).toEqual([
+  expect((await getSavedDraft()).choiceLists.at(-1).items).toEqual([
     { value: "red_oak", labels: { en: "Red oak", es: "Roble" } },
     { value: "img_src_x_onerror_alert_1", labels: { en: MARKUP_TEXT } },
   ]);
   expect(await site.listAccessibilityViolations()).toEqual([]);
 });
 
-test("a choice that was typed without Enter is kept", async ({ designer, readDraft }) => {
+test("a choice that was typed without Enter is kept", async ({ designer, getSavedDraft }) => {
   await designer.getField("New choice").fill("East");
 
   await designer.selectQuestion("Ferry");
 
-  expect(listValues(await readDraft())).toEqual(["n", "s", "east"]);
+  expect(listValues(await getSavedDraft())).toEqual(["n", "s", "east"]);
 });
 
-test("a rule follows a changed stored value", async ({ site, designer, readDraft }) => {
+test("a rule follows a changed stored value", async ({ site, designer, getSavedDraft }) => {
   await designer.getField("Choice 1 stored value").fill("north");
   await site.page.keyboard.press("Enter");
 
   await expect(site.getText("Responses that were already sent keep “n”.")).toBeVisible();
-  expect((await readDraft()).questions[1].relevant).toBe("${region} = 'north'");
+  expect((await getSavedDraft()).questions[1].relevant).toBe("${region} = 'north'");
 });
 
-test("deleting a choice that a rule names asks first", async ({ site, readDraft }) => {
+test("deleting a choice that a rule names asks first", async ({ site, getSavedDraft }) => {
   await site.pressButton("Delete choice 1");
   await expect(site.getText(/This choice is used by “Ferry”/)).toBeVisible();
 
   await site.pressDialogButton("Delete choice");
 
-  expect(listValues(await readDraft())).toEqual(["s"]);
+  expect(listValues(await getSavedDraft())).toEqual(["s"]);
 });
 
-test("choices are reordered from the keyboard", async ({ site, designer, readDraft }) => {
+test("choices are reordered from the keyboard", async ({ site, designer, getSavedDraft }) => {
   await typeChoices(designer, ["East"]);
 
   await site.getButton("Move choice 1").press("ArrowDown");
   await site.page.keyboard.press("ArrowDown");
 
-  expect(listValues(await readDraft())).toEqual(["s", "east", "n"]);
+  expect(listValues(await getSavedDraft())).toEqual(["s", "east", "n"]);
 });
 
-test("choices are reordered by dragging", async ({ site, readDraft }) => {
+test("choices are reordered by dragging", async ({ site, getSavedDraft }) => {
   await site.getButton("Move choice 1").dragTo(site.getButton("Move choice 2"), { steps: 8 });
 
-  await expect.poll(async () => listValues(await readDraft())).toEqual(["s", "n"]);
+  await expect.poll(async () => listValues(await getSavedDraft())).toEqual(["s", "n"]);
 });
 
-test("another question's list is reused, then separated", async ({ site, designer, readDraft }) => {
+test("another question's list is reused, then separated", async ({ site, designer, getSavedDraft }) => {
   await designer.addQuestion("Multiple choice", "Visited");
 
   await site.pressButton("Reuse a list");
   await site.page.getByRole("option", { name: "Region" }).click();
   await expect(site.getText(/Shared with “Region”/)).toBeVisible();
-  expect((await readDraft()).choiceLists).toEqual([REGIONS]);
+  expect((await getSavedDraft()).choiceLists).toEqual([REGIONS]);
   await site.pressButton("Make a separate copy");
   await typeChoices(designer, ["East"]);
 
-  expect((await readDraft()).choiceLists.map(({ items }) => items.length)).toEqual([2, 3]);
+  expect((await getSavedDraft()).choiceLists.map(({ items }) => items.length)).toEqual([2, 3]);
 });
 
-test("a cascade is set up without an expression", async ({ site, designer, readDraft }) => {
+test("a cascade is set up without an expression", async ({ site, designer, getSavedDraft }) => {
   await designer.addQuestion("Single choice", "Ward");
   await typeChoices(designer, ["Quay"]);
 
@@ -136,7 +117,7 @@ test("a cascade is set up without an expression", async ({ site, designer, readD
   await site.chooseOption("Choice 1 Region", "South");
   await typeChoices(designer, ["Mill"]);
 
-  const { questions, choiceLists } = await readDraft();
+  const { questions, choiceLists } = await getSavedDraft();
   expect(questions.find(({ name }) => name === "ward").choiceFilter).toBe("region = ${region}");
   expect(choiceLists.at(-1).items.map(({ properties }) => properties)).toEqual([
     { region: "s" },
@@ -145,18 +126,18 @@ test("a cascade is set up without an expression", async ({ site, designer, readD
   expect(await site.listAccessibilityViolations()).toEqual([]);
 });
 
-test("pasted lines keep their commas and quotes", async ({ site, readDraft }) => {
+test("pasted lines keep their commas and quotes", async ({ site, getSavedDraft }) => {
   await pasteChoices(site, `East, upper\n"Old" town, 5" pipe\n${MARKUP_TEXT}`);
   await expect(site.page.getByRole("cell", { name: MARKUP_TEXT })).toBeVisible();
   expect(await site.listAccessibilityViolations()).toEqual([]);
 
   await site.pressDialogButton("Import 3 choices");
 
-  const labels = (await readDraft()).choiceLists[0].items.map((choice) => choice.labels.en);
+  const labels = (await getSavedDraft()).choiceLists[0].items.map((choice) => choice.labels.en);
   expect(labels).toEqual(["North", "South", "East, upper", `"Old" town, 5" pipe`, MARKUP_TEXT]);
 });
 
-test("a spreadsheet's CSV becomes a translated cascade", async ({ site, designer, readDraft }) => {
+test("a spreadsheet's CSV becomes a translated cascade", async ({ site, designer, getSavedDraft }) => {
   await designer.addQuestion("Single choice", "Ward");
 
   await uploadChoices(
@@ -166,7 +147,7 @@ test("a spreadsheet's CSV becomes a translated cascade", async ({ site, designer
   await site.pressDialogButton("Import 2 choices");
   await site.chooseOption("Filter 1 question", "Region");
 
-  const { questions, choiceLists } = await readDraft();
+  const { questions, choiceLists } = await getSavedDraft();
   expect(questions.find(({ name }) => name === "ward").choiceFilter).toBe("area = ${region}");
   expect(choiceLists.at(-1).items).toEqual([
     { value: "q", labels: { en: "Quay", es: "Muelle" }, properties: { area: "n" } },
@@ -174,25 +155,25 @@ test("a spreadsheet's CSV becomes a translated cascade", async ({ site, designer
   ]);
 });
 
-test("a column's role is corrected before replacing the list", async ({ site, readDraft }) => {
+test("a column's role is corrected before replacing the list", async ({ site, getSavedDraft }) => {
   await pasteChoices(site, "North\tNorte\nEast\tEste");
 
   await site.chooseOption("Column 2", "Label in Spanish");
   await site.page.getByRole("radio", { name: "Replace the list" }).check();
   await site.pressDialogButton("Import 2 choices");
 
-  expect((await readDraft()).choiceLists[0].items).toEqual([
+  expect((await getSavedDraft()).choiceLists[0].items).toEqual([
     { value: "n", labels: { en: "North", es: "Norte" } },
     { value: "east", labels: { en: "East", es: "Este" } },
   ]);
 });
 
-test("a file with a fault names its row and changes nothing", async ({ site, readDraft }) => {
+test("a file with a fault names its row and changes nothing", async ({ site, getSavedDraft }) => {
   await uploadChoices(site, "value,label\ne,East\ne,Estuary\n");
 
   await expect(site.getText("Row 3: “Estuary” repeats the stored value “e” of row 2.")).toBeVisible();
   await expect(site.getButton("Import 2 choices")).toBeDisabled();
-  expect((await readDraft()).choiceLists).toEqual([REGIONS]);
+  expect((await getSavedDraft()).choiceLists).toEqual([REGIONS]);
 });
 
 test("a list of 20,000 choices mounts only the rows in view", async ({ site, designer }) => {

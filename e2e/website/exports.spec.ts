@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { buildDefinition } from "@/dev/demo/survey-builder";
 import { queryDatabase } from "@/dev/query-database";
+import { submitAnswers } from "../support/responses";
 import { test as baseTest } from "./fixtures";
 import { buildQuestion, CHOICE_LISTS } from "./web-form-surveys";
 
@@ -19,18 +19,7 @@ const DEFINITION = buildDefinition({
 const test = baseTest.extend<{ surveyId: string }>({
   surveyId: async ({ admin }, provide) => {
     const surveyId = await admin.publishSurvey(DEFINITION, {});
-    const now = new Date().toISOString();
-    for (const tag of ["=oak", "elm"]) {
-      await admin.submitResponse(surveyId, {
-        id: randomUUID(),
-        revisionId: randomUUID(),
-        surveyVersion: 1,
-        answers: { tag, visit: "poor" },
-        createdAt: now,
-        submittedAt: now,
-        attachments: [],
-      });
-    }
+    for (const tag of ["=oak", "elm"]) await submitAnswers(admin, surveyId, { tag, visit: "poor" });
     await provide(surveyId);
   },
 });

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import type { Answers } from "@cairnfield/form-engine";
 import { expect } from "@playwright/test";
 import type { AdminClient } from "@/dev/admin-client";
 import { buildChoiceList, buildDefinition, type QuestionOutline } from "@/dev/demo/survey-builder";
+import { submitAnswers } from "../support/responses";
 import { MARKUP_TEXT, type WebsiteDriver } from "../support/website-driver";
 import { test as baseTest } from "./fixtures";
 
@@ -18,18 +18,7 @@ const TREE_QUESTIONS: QuestionOutline[] = [
 async function createSurvey(admin: AdminClient, questions: QuestionOutline[], answerSets: Answers[]) {
   const choiceLists = [buildChoiceList("condition", { good: { en: "Good" }, poor: { en: "Poor" } })];
   const surveyId = await admin.publishSurvey(buildDefinition({ title: "Trees", questions, choiceLists }), {});
-  const now = new Date().toISOString();
-  for (const answers of answerSets) {
-    const ids = { id: randomUUID(), revisionId: randomUUID() };
-    await admin.submitResponse(surveyId, {
-      ...ids,
-      surveyVersion: 1,
-      answers,
-      createdAt: now,
-      submittedAt: now,
-      attachments: [],
-    });
-  }
+  for (const answers of answerSets) await submitAnswers(admin, surveyId, answers);
   return surveyId;
 }
 

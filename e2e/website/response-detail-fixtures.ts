@@ -4,6 +4,7 @@ import type { AdminClient } from "@/dev/admin-client";
 import { drawSignature } from "@/dev/demo/responses/pictures";
 import { buildDefinition } from "@/dev/demo/survey-builder";
 import { createTreePhoto } from "../support/photos";
+import { submitAnswers } from "../support/responses";
 import { MARKUP_TEXT } from "../support/website-driver";
 import {
   buildQuestion,
@@ -52,30 +53,21 @@ export async function createInspection(admin: AdminClient) {
   ];
   const missingFile = buildFile("roots", "photo" as const, "image/jpeg", photo);
   const attachments = [...receivedFiles, missingFile].map(({ declaration }) => declaration);
-  const id = randomUUID();
-  const now = new Date().toISOString();
-  await admin.submitResponse(surveyId, {
-    id,
-    revisionId: randomUUID(),
-    surveyVersion: 1,
-    createdAt: now,
-    submittedAt: now,
-    attachments,
-    answers: {
-      tag: "T-04182",
-      visit: "poor",
-      location: { lat: 52.72997, lon: -4.08233, accuracyM: 3, source: "gps" },
-      remark: MARKUP_TEXT,
-      stems: [
-        {
-          id: randomUUID(),
-          answers: { diameter: 42, wounds: [{ id: randomUUID(), answers: { cause: "Mower" } }] },
-        },
-        { id: randomUUID(), answers: { diameter: 17 } },
-      ],
-      ...Object.fromEntries(attachments.map((file) => [file.questionName, file.id])),
-    },
-  });
+  const answers = {
+    tag: "T-04182",
+    visit: "poor",
+    location: { lat: 52.72997, lon: -4.08233, accuracyM: 3, source: "gps" },
+    remark: MARKUP_TEXT,
+    stems: [
+      {
+        id: randomUUID(),
+        answers: { diameter: 42, wounds: [{ id: randomUUID(), answers: { cause: "Mower" } }] },
+      },
+      { id: randomUUID(), answers: { diameter: 17 } },
+    ],
+    ...Object.fromEntries(attachments.map((file) => [file.questionName, file.id])),
+  };
+  const id = await submitAnswers(admin, surveyId, answers, attachments);
   for (const { declaration, content } of receivedFiles)
     await admin.uploadAttachment(id, declaration.id, content);
 

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import type { Answers } from "@cairnfield/form-engine";
 import type { Page } from "@playwright/test";
 import { buildChoiceList, type SurveyOutline } from "@/dev/demo/survey-builder";
+import { submitAnswers } from "../support/responses";
 import { test as websiteTest } from "./fixtures";
 
 const STREETS = Array.from({ length: 1_200 }, (_, index) => [`s${index}`, { en: `Street ${index}` }]);
@@ -24,17 +24,7 @@ export const test = websiteTest.extend<{ openResponses: (answerSets: Answers[]) 
   openResponses: async ({ site, page, admin, publishSurvey }, provide) => {
     await provide(async (answerSets) => {
       const surveyId = await publishSurvey(TREE_SURVEY);
-      const now = new Date().toISOString();
-      for (const answers of answerSets) {
-        const ids = { id: randomUUID(), revisionId: randomUUID(), surveyVersion: 1 };
-        await admin.submitResponse(surveyId, {
-          ...ids,
-          answers,
-          createdAt: now,
-          submittedAt: now,
-          attachments: [],
-        });
-      }
+      for (const answers of answerSets) await submitAnswers(admin, surveyId, answers);
       await site.openPage(`/surveys/${surveyId}`);
       await page.waitForURL(/overview$/);
       await page.getByRole("link", { name: `Responses ${answerSets.length}` }).click();

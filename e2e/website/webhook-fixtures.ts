@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { z } from "zod";
 import type { AdminClient } from "@/dev/admin-client";
+import { submitAnswers } from "../support/responses";
 import type { WebsiteDriver } from "../support/website-driver";
 
 /** A webhook endpoint on loopback, which records its requests. */
@@ -17,11 +17,11 @@ export class Receiver {
     response.writeHead(this.reply.status).end(this.reply.body);
   });
 
-  async start() {
+  async startServer() {
     await once(this.server.listen(0, "127.0.0.1"), "listening");
   }
 
-  stop() {
+  stopServer() {
     this.server.close().closeAllConnections();
   }
 
@@ -34,9 +34,9 @@ export class Receiver {
 // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
 export async function provideReceiver({}, provide: (receiver: Receiver) => Promise<void>) {
   const receiver = new Receiver();
-  await receiver.start();
+  await receiver.startServer();
   await provide(receiver);
-  receiver.stop();
+  receiver.stopServer();
 }
 
 /** Leaves the new webhook's secret on screen. */
@@ -49,14 +49,6 @@ export async function addWebhook(site: WebsiteDriver, url: string) {
 
 /** For the survey `ROAD_DEFECTS`. */
 export function submitDefect(admin: AdminClient, surveyId: string) {
-  const now = new Date().toISOString();
-  return admin.submitResponse(surveyId, {
-    id: randomUUID(),
-    revisionId: randomUUID(),
-    surveyVersion: 1,
-    answers: { location: { lat: 52.73, lon: -4.08, accuracyM: 4, source: "gps" }, defect_type: "crack" },
-    createdAt: now,
-    submittedAt: now,
-    attachments: [],
-  });
+  const location = { lat: 52.73, lon: -4.08, accuracyM: 4, source: "gps" } as const;
+  return submitAnswers(admin, surveyId, { location, defect_type: "crack" });
 }
