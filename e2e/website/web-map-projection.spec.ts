@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Route } from "@playwright/test";
 import { chooseProjection, getReadout, getStoredMap, test } from "./web-map-fixtures";
 
 test("keeps each bookmark on the same ground when the projection changes", async ({
@@ -26,4 +26,19 @@ test("refuses a projection that cannot show a bookmark", async ({ site, openEdit
     site.getText(/The bookmark “.+” is outside the area that .+Long Island.+ covers/),
   ).toBeVisible();
   expect(await site.listAccessibilityViolations()).toEqual([]);
+});
+
+test("typing replaces a projection name that arrived after the field was focused", async ({ site, page }) => {
+  const projectionRoute = new Promise<Route>((resolve) => void page.route("**/projections/3857", resolve));
+  const field = page.getByRole("combobox", { name: "Projection" });
+  await site.openPage("/web-maps");
+  await site.pressButton("New web map");
+  await expect(page.getByRole("textbox", { name: "Title" })).toBeFocused();
+  await field.focus();
+  await (await projectionRoute).continue();
+  await expect(field).toHaveValue(/Pseudo-Mercator/);
+
+  await page.keyboard.type("27700");
+
+  await expect(field).toHaveValue("27700");
 });

@@ -1,7 +1,7 @@
 import { Combobox, Group, Loader, Text, TextInput, useCombobox } from "@mantine/core";
 import { useDebouncedValue } from "@mantine/hooks";
 import { useQueries, useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { IoSearchOutline } from "react-icons/io5";
 import { describeError } from "~/api/error-text";
 import {
@@ -73,6 +73,13 @@ export function ProjectionSelect({ value, onChange, ...fieldProps }: ProjectionS
   const { projections, isSearching, emptyText } = useProjectionSearch(typedText?.trim() ?? "");
   const { data: chosen } = useQuery({ ...getProjectionQuery(value ?? 0), enabled: value !== null });
   const chosenText = chosen ? `${chosen.name} (${formatProjectionCode(chosen)})` : String(value ?? "");
+  const inputRef = useRef<HTMLInputElement>(null);
+  const isTyping = typedText !== null;
+
+  // The name can arrive after the focus. Unless it is selected again, typing would append to it.
+  useLayoutEffect(() => {
+    if (!isTyping && document.activeElement === inputRef.current) inputRef.current?.select();
+  }, [chosenText, isTyping]);
 
   function endSearch(): void {
     setTypedText(null);
@@ -91,6 +98,7 @@ export function ProjectionSelect({ value, onChange, ...fieldProps }: ProjectionS
       <Combobox.Target withExpandedAttribute>
         <TextInput
           {...fieldProps}
+          ref={inputRef}
           role="combobox"
           placeholder="Such as British National Grid, Texas or 27700"
           maxLength={200}
@@ -103,7 +111,7 @@ export function ProjectionSelect({ value, onChange, ...fieldProps }: ProjectionS
           }}
           onKeyDown={(event) => {
             // Enter would otherwise submit the form with the projection that was chosen before the search.
-            if (event.key === "Enter" && typedText !== null) event.preventDefault();
+            if (event.key === "Enter" && isTyping) event.preventDefault();
           }}
           onFocus={(event) => event.target.select()}
           onClick={() => combobox.openDropdown()}
