@@ -77,6 +77,15 @@ test("lists every issue of a template with a suggestion", async ({ site, survey 
   expect(await site.listAccessibilityViolations()).toEqual([]);
 });
 
+test("scrolls a template's issues into view in a short window", async ({ site, page, survey }) => {
+  await page.setViewportSize({ width: 800, height: 400 });
+  await site.openPage(`${survey.path}/reports`);
+
+  await uploadTemplate(site, "{tga}");
+
+  await expect(site.getText("1 placeholder to correct")).toBeInViewport(UPLOAD_TIMEOUT);
+});
+
 test("says that a PDF is not a template", async ({ site, survey }) => {
   await site.openPage(`${survey.path}/reports`);
   await site.pressButton("Upload template");

@@ -5,16 +5,13 @@ import type { CreatedFeedKey } from "~/api/feeds";
 import { CopyField } from "~/components/copy-field";
 import { Notice } from "~/components/notice";
 import { PanelSection } from "~/components/panel";
+import { scrollToCenter } from "~/components/scroll-to-center";
 import { ConnectionGuide } from "./connection-guide";
 import { findFeedUrl } from "./feed-urls";
 
-function scrollIntoView(element: HTMLElement | null): void {
-  element?.scrollIntoView({ block: "center" });
-}
-
 function CreatedKeyAddress({ name, url }: CreatedFeedKey): ReactNode {
   return (
-    <Stack gap="sm" ref={scrollIntoView}>
+    <Stack gap="sm" ref={scrollToCenter}>
       <Notice tone="success" title={`“${name}” is ready. Copy its address now.`}>
         It is not shown again after you leave this page. Keep it like a password: anyone who has it can read
         every response and its files.
