@@ -28,7 +28,8 @@ test("Exports", async ({ visitor, page, captureScreen }) => {
   await captureScreen("export-completed");
 
   const reply = await page.request.get(`${process.env.SERVER_URL}/surveys/${surveyId}/exports?kind=data`);
-  const [completed] = (await reply.json()).items;
+  // The newest export can be a running one of another variant, which shares the demo survey.
+  const completed = (await reply.json()).items.find(({ status }) => status === "completed");
   const unfinished = UNFINISHED_STATES.map((state) => ({
     ...completed,
     sizeBytes: null,

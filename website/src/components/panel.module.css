@@ -31,6 +31,17 @@
   min-width: 0;
 }
 
+/* A labelled button takes its own line before it squeezes the text. */
+.row:has(> :global(.mantine-Button-root)) {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  row-gap: 0.375rem;
+}
+
+.row:has(> :global(.mantine-Button-root)) > .rowText {
+  flex-basis: 9rem;
+}
+
 @media (width < 36em) {
   .section,
   .row {

@@ -30,6 +30,14 @@
   --cf-error-container: light-dark(#feece4, #35170d);
   --cf-info: light-dark(#1d5bc4, #8fb8ff);
   --cf-info-container: light-dark(#e6effd, #14223b);
+
+  --cf-chart-bar: light-dark(#d472b0, #b8558d);
+  --cf-pane-shadow: -8px 0 24px rgb(34 20 29 / 8%);
+
+  /* For what is drawn over a photo or a map, whose colours do not follow the scheme. */
+  --cf-overlay-background: #22141d;
+  --cf-overlay-text: #ffffff;
+  --cf-overlay-brand: #b8147c;
 }
 
 body {
@@ -51,7 +59,7 @@ input.mantine-Input-input {
 }
 
 .mantine-InputWrapper-label {
-  margin-bottom: 4px;
+  margin-bottom: 0.25rem;
 }
 
 .mantine-Switch-input:not(:checked):not(:disabled) + .mantine-Switch-track {
@@ -66,6 +74,7 @@ input.mantine-Input-input {
 .mantine-Drawer-title {
   font-size: 1.125rem;
   font-weight: 700;
+  line-height: 1.25;
 }
 
 .mantine-Table-thead {
@@ -78,8 +87,29 @@ input.mantine-Input-input {
   font-weight: 600;
 }
 
-:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled, [data-indeterminate]) {
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled, [data-indeterminate]),
+.mantine-RadioIndicator-indicator:not([data-checked], [data-disabled]) {
   border-color: var(--cf-outline);
+}
+
+.mantine-RadioCard-card {
+  border-color: var(--cf-control-border);
+}
+
+.mantine-RadioCard-card[data-checked] {
+  border-color: var(--cf-brand);
+  background: var(--cf-primary-container);
+  box-shadow: inset 0 0 0 1px var(--cf-brand);
+}
+
+.mantine-Code-root {
+  --code-bg: var(--cf-neutral-container);
+
+  border-radius: var(--mantine-radius-xs);
+}
+
+.mantine-Skeleton-root[data-visible]::after {
+  background: var(--cf-neutral-container);
 }
 
 /* Mantine's `respectReducedMotion` covers only what mounts and unmounts. A spinner keeps turning, as a status. */

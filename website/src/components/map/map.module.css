@@ -18,8 +18,8 @@
 }
 
 .viewport :global(.ol-zoom) {
-  top: 12px;
-  left: 12px;
+  top: 0.75rem;
+  left: 0.75rem;
   border-radius: var(--mantine-radius-sm);
   background: var(--cf-border);
   box-shadow: var(--mantine-shadow-md);
@@ -27,8 +27,8 @@
 }
 
 .viewport :global(.ol-zoom) button {
-  width: 36px;
-  height: 36px;
+  width: 2.25rem;
+  height: 2.25rem;
   margin: 0;
   border-radius: 0;
   outline: none;
@@ -59,7 +59,7 @@
 }
 
 .viewport :global(.ol-attribution) ul {
-  padding: 2px 10px;
+  padding: 0.125rem 0.625rem;
   color: var(--cf-secondary-text);
   font-size: 0.6875rem;
   text-shadow: none;
@@ -72,7 +72,7 @@
 
 @media (pointer: coarse) {
   .viewport :global(.ol-zoom) button {
-    width: 44px;
-    height: 44px;
+    width: 2.75rem;
+    height: 2.75rem;
   }
 }

@@ -8,6 +8,7 @@ import { z } from "zod";
 import { hasProblemCode } from "~/api/client";
 import { describeError } from "~/api/error-text";
 import { getPasswordLinkQuery, redeemPasswordLink, type User } from "~/api/session";
+import { EmailAddress } from "~/components/email-address";
 import { IconTile } from "~/components/icon-tile";
 import { Notice } from "~/components/notice";
 import { QueryState } from "~/components/query-state";
@@ -40,7 +41,8 @@ function NextSteps({ user }: { user: User }): ReactNode {
     <>
       <IconTile icon={IoCheckmark} tone="success" size={56} isRound />
       <EntryHeading title="Your password is set">
-        Your surveys are in the Cairnfield app on your phone. Sign in there as {user.email}.
+        Your surveys are in the Cairnfield app on your phone. Sign in there as{" "}
+        <EmailAddress address={user.email} />.
       </EntryHeading>
       <PhoneSetup serverUrl={location.origin} />
     </>

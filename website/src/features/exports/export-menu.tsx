@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { IoChevronDown, IoDownloadOutline, IoTimeOutline } from "react-icons/io5";
 import type { Dataset, ResponseFilter } from "~/api/datasets";
 import type { ExportFormat } from "~/api/exports";
+import { TALL_DROPDOWN_MIDDLEWARES } from "~/components/dropdown-middlewares";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount } from "~/text/quantities";
 import { openExportDialog } from "./export-dialog";
@@ -49,7 +50,7 @@ export function ExportMenu({ dataset, filter, matchingCount }: ExportMenuProps):
   }
 
   return (
-    <Menu width={256}>
+    <Menu width={256} middlewares={TALL_DROPDOWN_MIDDLEWARES}>
       <Menu.Target>
         <Button
           flex="none"

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { IoCloseOutline, IoDownloadOutline, IoRefreshOutline, IoTrashOutline } from "react-icons/io5";
 import { deleteExport, getExportFileUrl, isExportActive, retryExport, type Export } from "~/api/exports";
 import { IconTile } from "~/components/icon-tile";
+import { MetadataText } from "~/components/metadata-text";
 import { Notice } from "~/components/notice";
 import { formatCount, formatFileSize, formatTimeAgo } from "~/text/quantities";
 import { downloadWhenReady } from "./export-download";
@@ -110,7 +111,7 @@ export function ExportRow({ job, title, isNewest }: ExportRowProps): ReactNode {
     sizeBytes !== null && formatFileSize(sizeBytes),
     job.createdByName,
     formatTimeAgo(job.createdAt),
-  ];
+  ].filter((text) => typeof text === "string");
   return (
     <li className={classes.row}>
       <IconTile
@@ -121,9 +122,7 @@ export function ExportRow({ job, title, isNewest }: ExportRowProps): ReactNode {
         <Text size="sm" fw={600}>
           {title}
         </Text>
-        <Text size="xs" c="dimmed">
-          {metadataTexts.filter(Boolean).join(" · ")}
-        </Text>
+        <MetadataText parts={metadataTexts} />
       </div>
       <ExportActions job={job} title={title} />
       <div className={classes.details}>

@@ -1,6 +1,7 @@
 import { Checkbox, Input, Paper, ScrollArea, Stack, Text } from "@mantine/core";
 import { useState, type ReactNode } from "react";
 import type { Member } from "~/api/members";
+import { EmailAddress } from "~/components/email-address";
 import { formatNumber } from "~/text/quantities";
 import { searchMembers } from "./member-rules";
 import { MemberSearchField } from "./member-search-field";
@@ -45,7 +46,12 @@ export function MemberPicker({ members, selectedIds, onChange }: MemberPickerPro
               <Checkbox
                 key={id}
                 label={displayName}
-                description={status === "deactivated" ? `${email} · Deactivated` : email}
+                description={
+                  <>
+                    <EmailAddress address={email} />
+                    {status === "deactivated" && " · Deactivated"}
+                  </>
+                }
                 checked={selectedIdSet.has(id)}
                 styles={{ description: { marginTop: 0, overflowWrap: "anywhere" } }}
                 onChange={() => toggleMember(id)}

@@ -1,6 +1,7 @@
 import { Group, Table, Text, VisuallyHidden } from "@mantine/core";
 import type { ReactNode } from "react";
 import type { Member } from "~/api/members";
+import { EmailAddress } from "~/components/email-address";
 import { UserAvatar } from "~/components/user-avatar";
 import { useCurrentUser } from "~/features/auth/session-gate";
 import { formatCount, formatTimeAgo } from "~/text/quantities";
@@ -35,8 +36,8 @@ function MemberRow({ member, groupNames, isLastAdmin }: MemberRowProps): ReactNo
                 </Text>
               )}
             </Text>
-            <Text size="xs" c="dimmed" truncate title={member.email}>
-              {member.email}
+            <Text size="xs" c="dimmed">
+              <EmailAddress address={member.email} />
             </Text>
             <Group gap={6} mt={6} hiddenFrom="sm">
               <MemberStatus status={member.status} />

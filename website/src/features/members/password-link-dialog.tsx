@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import type { Schemas } from "~/api/client";
 import type { Member } from "~/api/members";
 import { CopyField } from "~/components/copy-field";
+import { EmailAddress } from "~/components/email-address";
 import { openDialog } from "~/components/form-dialog";
 import { Notice } from "~/components/notice";
 
@@ -13,7 +14,8 @@ function PasswordLink({ member, link }: Schemas["Invitation"]): ReactNode {
   return (
     <Stack gap="md">
       <Text size="sm">
-        Send this link to <b>{member.displayName}</b> ({member.email}) yourself, by e-mail or message.{" "}
+        Send this link to <b>{member.displayName}</b> (<EmailAddress address={member.email} />) yourself, by
+        e-mail or message.{" "}
         {isInvitation ? "It lets them choose a password." : "Their old password works until they use it."}
       </Text>
       <CopyField label="One-time link" value={link.url} />

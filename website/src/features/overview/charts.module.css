@@ -47,20 +47,22 @@ button.row[aria-pressed="true"] {
 }
 
 .label {
+  display: -webkit-box;
   max-width: 100%;
   overflow: hidden;
+  line-height: 1.2;
   text-align: left;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 
-.legend .label {
-  display: -webkit-box;
-  margin-block: 3px;
-  line-height: 1.2;
-  white-space: normal;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
+.row .label {
+  margin-block: 0.1875rem;
+}
+
+.ringText .label {
+  text-align: center;
+  -webkit-line-clamp: 1;
 }
 
 .count {
@@ -74,7 +76,7 @@ button.row[aria-pressed="true"] {
   max-width: 100%;
   height: 0.875rem;
   border-radius: 2px 4px 4px 2px;
-  background: var(--bar-color);
+  background: var(--cf-chart-bar);
 }
 
 .column {
@@ -83,7 +85,7 @@ button.row[aria-pressed="true"] {
   width: 100%;
   min-height: 2px;
   border-radius: 4px 4px 0 0;
-  background: var(--bar-color);
+  background: var(--cf-chart-bar);
 }
 
 :is(.bar, .column)[data-is-top],

@@ -1,15 +1,14 @@
-import { Select, Title } from "@mantine/core";
+import { Title } from "@mantine/core";
 import { useId, useState, type ReactNode } from "react";
 import { useNavigate, useSearchParams } from "react-router";
 import type { DatasetQuestion } from "~/api/datasets";
 import { useResponseFilter } from "~/features/response-filters/use-response-filter";
+import { ColorQuestionSelect } from "~/features/response-map/color-question-select";
 import { ResponseMap } from "~/features/response-map/response-map";
 import { findDefaultColorQuestion, listColorQuestions } from "~/features/responses/choice-colors";
 import { getResponsePath } from "~/features/responses/response-path";
 import { useSurvey } from "~/features/survey/survey-layout";
 import classes from "./overview.module.css";
-
-const MAX_SHOWN_QUESTION_COUNT = 100;
 
 /** `questions` are those outside every repeat. */
 export function LocationsCard({ questions }: { questions: DatasetQuestion[] }): ReactNode {
@@ -30,26 +29,13 @@ export function LocationsCard({ questions }: { questions: DatasetQuestion[] }): 
   return (
     <section className={classes.locations} aria-labelledby={titleId}>
       <div className={classes.cardHeader}>
-        <Title order={2} id={titleId} fz={15}>
+        <Title order={2} id={titleId} fz={15} mr="auto">
           Locations
         </Title>
         {colorQuestions.length > 0 && (
-          <Select
-            aria-label="Colour by"
-            classNames={{
-              root: classes.colorField,
-              input: classes.colorInput,
-              section: classes.colorSection,
-            }}
-            size="xs"
-            leftSection={<span aria-hidden>Colour by</span>}
-            leftSectionWidth={80}
-            leftSectionPointerEvents="none"
-            searchable={colorQuestions.length > MAX_SHOWN_QUESTION_COUNT}
-            limit={MAX_SHOWN_QUESTION_COUNT}
-            comboboxProps={{ shadow: "md" }}
-            data={colorQuestions.map(({ name, label }) => ({ value: name, label }))}
-            value={colorQuestion?.name ?? null}
+          <ColorQuestionSelect
+            questions={colorQuestions}
+            selectedQuestion={colorQuestion}
             onChange={setChosenName}
           />
         )}

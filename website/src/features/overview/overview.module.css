@@ -1,6 +1,4 @@
 .dashboard {
-  --bar-color: light-dark(#d472b0, #b8558d);
-
   display: grid;
   gap: 0.875rem;
   container-type: inline-size;
@@ -144,29 +142,10 @@
   border-top: 1px solid var(--cf-border);
 }
 
-.colorField {
-  flex: 0 1 18.75rem;
-  min-width: 0;
-  margin-left: auto;
-}
-
-.colorInput.colorInput {
-  height: 2rem;
-  font-size: 0.8125rem;
-  font-weight: 600;
-  text-overflow: ellipsis;
-}
-
-.colorSection.colorSection {
-  color: var(--cf-secondary-text);
-  font-size: 0.8125rem;
-}
-
 .sectionHeader {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
   min-height: 1.75rem;
   margin-bottom: 0.375rem;
 }

@@ -80,11 +80,12 @@ export function QuestionSection({ dataset }: { dataset: Dataset }): ReactNode {
             variant="subtle"
             size="compact-sm"
             fz={13}
+            ml="auto"
             rightSection={<Chevron size={14} aria-hidden />}
             aria-expanded={showsAll}
             onClick={() => setShowsAll(!showsAll)}
           >
-            {showsAll ? "Show fewer questions" : `Show all ${formatCount(questions.length, "question")}`}
+            {showsAll ? "Show fewer" : `Show all ${formatCount(questions.length, "question")}`}
           </Button>
         )}
       </div>

@@ -28,7 +28,7 @@ function TimelineChart({ bars, title }: { bars: TimelineBar[]; title: string }):
       h={CHART_HEIGHT_PX}
       data={bars}
       dataKey="firstDay"
-      series={[{ name: "count", label: "Responses", color: "var(--bar-color)" }]}
+      series={[{ name: "count", label: "Responses", color: "var(--cf-chart-bar)" }]}
       maxBarWidth={48}
       tickLine="none"
       strokeDasharray="0"

@@ -66,7 +66,7 @@
 .guide dd {
   margin: 2px 0 0;
   font-size: var(--mantine-font-size-xs);
-  color: var(--mantine-color-dimmed);
+  color: var(--cf-secondary-text);
 }
 
 @media (width < 36em) {

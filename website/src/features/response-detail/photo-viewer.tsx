@@ -34,7 +34,7 @@ export function PhotoViewer({ photos, openPhoto, onChange }: PhotoViewerProps): 
       onClose={() => onChange(undefined)}
       onKeyDown={handleKeyDown}
     >
-      <Image src={openPhoto?.file.url} alt={openPhoto?.label} fit="scale-down" h="calc(100dvh - 180px)" />
+      <Image src={openPhoto?.file.url} alt={openPhoto?.label} fit="scale-down" h="calc(100dvh - 11.25rem)" />
       <Group justify="center" gap="xs" mt="md">
         {photos.length > 1 && (
           <Group gap="xs">

@@ -6,7 +6,6 @@ import classes from "./filters.module.css";
 
 interface FilterChipProps {
   subject: string;
-  /** Never shortened, since it can reverse the meaning. */
   operator?: string;
   value: string;
   onRemove: () => void;
@@ -18,12 +17,11 @@ export function FilterChip({ subject, operator, value, onRemove, renderForm }: F
   const fullText = [subject, operator, value].filter(Boolean).join(" ");
   const text = (
     <>
-      <span dir="auto">{subject}</span> {operator && <span className={classes.operator}>{operator}</span>}{" "}
-      <b dir="auto">{value}</b>
+      <bdi>{subject}</bdi> {operator} <b dir="auto">{value}</b>
     </>
   );
   return (
-    <div className={classes.chip} title={fullText}>
+    <div className={classes.chip}>
       {renderForm ? (
         <FilterPopover
           renderTarget={(toggle) => (

@@ -1,6 +1,7 @@
 import { Popover } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import type { ReactNode } from "react";
+import { TALL_DROPDOWN_MIDDLEWARES } from "~/components/dropdown-middlewares";
 import classes from "./filters.module.css";
 
 interface FilterPopoverProps {
@@ -17,6 +18,7 @@ export function FilterPopover({ renderTarget, children }: FilterPopoverProps): R
       opened={isOpen}
       width={312}
       position="bottom-start"
+      middlewares={TALL_DROPDOWN_MIDDLEWARES}
       shadow="md"
       trapFocus
       returnFocus

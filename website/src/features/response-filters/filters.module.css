@@ -1,6 +1,6 @@
 .dropdown.dropdown {
   max-width: calc(100vw - 1.5rem);
-  max-height: calc(100dvh - 24px);
+  max-height: calc(100dvh - 1.5rem);
   padding: 0.75rem;
   overflow-y: auto;
   border-color: var(--cf-border);
@@ -10,8 +10,8 @@
 .chip {
   display: inline-flex;
   align-items: center;
-  max-width: min(100%, 26.25rem);
-  height: 2.25rem;
+  max-width: min(100%, 36rem);
+  min-height: 2.25rem;
   padding-right: 0.25rem;
   border-radius: var(--mantine-radius-md);
   background: var(--cf-primary-container);
@@ -19,30 +19,15 @@
 }
 
 .chipText.chipText {
-  display: flex;
-  align-items: center;
-  gap: 0.25rem;
+  align-self: stretch;
+  align-content: center;
   min-width: 0;
-  height: 100%;
-  padding-inline: 0.875rem 2px;
+  padding: 0.375rem 0.125rem 0.375rem 0.875rem;
   border-radius: inherit;
   font-size: 0.875rem;
   font-weight: 500;
-  white-space: nowrap;
-}
-
-.chipText > * {
-  overflow: hidden;
-  text-overflow: ellipsis;
-}
-
-.operator {
-  flex: none;
-}
-
-.chipText > b {
-  flex-shrink: 0.2;
-  max-width: 10.625rem;
+  line-height: 1.3;
+  overflow-wrap: anywhere;
 }
 
 .list {

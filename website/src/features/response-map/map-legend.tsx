@@ -1,5 +1,5 @@
 import { ColorSwatch } from "@mantine/core";
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import type { DatasetQuestion } from "~/api/datasets";
 import type { MapSummary } from "~/api/response-map";
 import { getChoiceColor, NEUTRAL_CHOICE_COLOR } from "~/features/responses/choice-colors";
@@ -13,7 +13,6 @@ interface LegendEntry {
 }
 
 interface MapLegendProps {
-  ref: Ref<HTMLUListElement>;
   summary: MapSummary;
   question: DatasetQuestion;
 }
@@ -34,9 +33,9 @@ function listEntries(summary: MapSummary, question: DatasetQuestion): LegendEntr
   return count === 0 ? entries : [...entries, { label, color: NEUTRAL_CHOICE_COLOR, count }];
 }
 
-export function MapLegend({ ref, summary, question }: MapLegendProps): ReactNode {
+export function MapLegend({ summary, question }: MapLegendProps): ReactNode {
   return (
-    <ul ref={ref} className={classes.legend} aria-label={`Locations by ${question.label}`}>
+    <ul className={classes.legend} aria-label={`Locations by ${question.label}`}>
       {listEntries(summary, question).map(({ label, color, count }) => (
         <li key={color} title={label}>
           <ColorSwatch color={color} size={10} withShadow={false} flex="none" />

@@ -22,16 +22,16 @@
 .controls,
 .actions {
   position: absolute;
-  top: 12px;
+  top: 0.75rem;
   display: flex;
   align-items: center;
-  gap: 8px;
+  gap: 0.5rem;
 }
 
 /* Only the controls take the pointer, so that the map can be dragged between them. */
 .controls {
   right: 5rem;
-  left: 64px;
+  left: 4rem;
   flex-wrap: wrap;
   pointer-events: none;
 }
@@ -42,35 +42,26 @@
 }
 
 .actions {
-  right: 12px;
+  right: 0.75rem;
 }
 
-.legend,
-.message {
-  position: absolute;
+/* Below the map, where it hides no point however many lines it has. */
+.legend {
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
-  padding: 7px 12px;
-  border-radius: var(--mantine-radius-sm);
-  background: var(--cf-background);
-  box-shadow: var(--mantine-shadow-md);
-  font-size: var(--mantine-font-size-xs);
-}
-
-.legend {
-  bottom: 1.625rem;
-  left: 12px;
+  grid-row: 3;
   gap: 0.125rem 0.875rem;
-  max-width: calc(100% - 1.5rem);
   margin: 0;
+  padding: 0.375rem 0.75rem;
+  border-top: 1px solid var(--cf-border);
+  font-size: var(--mantine-font-size-xs);
   list-style: none;
 }
 
 .legend li {
   display: flex;
   align-items: center;
-  gap: 6px;
+  gap: 0.375rem;
 }
 
 .legend span {
@@ -81,12 +72,20 @@
 }
 
 .message {
+  position: absolute;
   top: 50%;
   left: 50%;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
   justify-content: center;
-  gap: 8px;
+  gap: 0.5rem;
   width: max-content;
   max-width: calc(100% - 1.5rem);
+  padding: 0.4375rem 0.75rem;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--cf-background);
+  box-shadow: var(--mantine-shadow-md);
   font-size: var(--mantine-font-size-sm);
   transform: translate(-50%, -50%);
 }
@@ -95,23 +94,23 @@
   position: absolute;
   width: 1.875rem;
   height: 1.875rem;
-  border: 2px solid #b8147c;
+  border: 2px solid var(--cf-overlay-brand);
   border-radius: 50%;
-  background: rgb(184 20 124 / 16%);
-  box-shadow: 0 0 0 2px #fff;
+  background: color-mix(in srgb, var(--cf-overlay-brand) 16%, transparent);
+  box-shadow: 0 0 0 2px var(--mantine-color-white);
   transform: translate(-50%, -50%);
   pointer-events: none;
 }
 
 .selection span {
   position: absolute;
-  bottom: calc(100% + 8px);
+  bottom: calc(100% + 0.5rem);
   left: 50%;
   max-width: 15rem;
-  padding: 5px 10px;
+  padding: 0.3125rem 0.625rem;
   border-radius: var(--mantine-radius-sm);
-  background: #22141d;
-  color: #fff;
+  background: var(--cf-overlay-background);
+  color: var(--cf-overlay-text);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;
   overflow: hidden;
@@ -120,21 +119,14 @@
   transform: translateX(-50%);
 }
 
-/* On a phone the controls and the legend would hide most of the map, so they go above and below it. */
+/* On a phone the controls would hide most of the map, so they go above it. */
 @media (width < 36em) {
-  .controls,
-  .legend {
+  .controls {
     position: static;
-    max-width: none;
-    box-shadow: none;
   }
 
   .controls:not(:empty) {
     grid-row: 1;
     padding: 0.5rem;
-  }
-
-  .legend {
-    grid-row: 3;
   }
 }

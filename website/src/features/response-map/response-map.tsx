@@ -58,14 +58,13 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
   const summary = summaryQuery.data;
   const bounds = summary?.bounds;
   const controlsRef = useRef<HTMLDivElement>(null);
-  const legendRef = useRef<HTMLUListElement>(null);
 
   function fitAllLocations(): void {
     const mapElement = map.getTargetElement();
     if (!bounds || !mapElement) return;
     // The legend may just have taken a row from the map.
     map.updateSize();
-    const padding = getFitPadding(mapElement, controlsRef.current, legendRef.current);
+    const padding = getFitPadding(mapElement, controlsRef.current);
     fitMapToArea(map, bounds, { padding, maxZoom: MAX_FIT_ZOOM });
   }
 
@@ -122,9 +121,7 @@ export function ResponseMap(props: ResponseMapProps): ReactNode {
       {failedQueries.length === 0 && bounds === null && (
         <div className={classes.message}>No locations to show</div>
       )}
-      {summary && bounds && colorQuestion && (
-        <MapLegend ref={legendRef} summary={summary} question={colorQuestion} />
-      )}
+      {summary && bounds && colorQuestion && <MapLegend summary={summary} question={colorQuestion} />}
     </div>
   );
 }

@@ -1,3 +1,4 @@
+import type { Coordinate } from "ol/coordinate";
 import { containsCoordinate } from "ol/extent";
 import type OpenLayersMap from "ol/Map";
 import Overlay from "ol/Overlay";
@@ -5,10 +6,21 @@ import { fromLonLat } from "ol/proj";
 import { useEffect, useState, type ReactNode } from "react";
 import { createPortal } from "react-dom";
 import { getAnimationDurationMs } from "~/components/map/animation-duration";
+import { scaleWithText } from "~/theme/text-scale";
 import classes from "./response-map.module.css";
 
-/** Room for the label under the controls, and for the legend. */
-const MARGIN_PX = 100;
+/** Room for the label, which is centred above the point and must clear the controls. */
+const LABEL_MARGIN_PX = 100;
+const BOTTOM_MARGIN_PX = 32;
+
+function isWithinMargins(map: OpenLayersMap, point: Coordinate): boolean {
+  const view = map.getView();
+  const [left = 0, bottom = 0, right = 0, top = 0] = view.calculateExtent(map.getSize());
+  const resolution = view.getResolution() ?? 0;
+  const margin = scaleWithText(LABEL_MARGIN_PX) * resolution;
+  const bottomMargin = scaleWithText(BOTTOM_MARGIN_PX) * resolution;
+  return containsCoordinate([left + margin, bottom + bottomMargin, right - margin, top - margin], point);
+}
 
 interface SelectionMarkerProps {
   map: OpenLayersMap;
@@ -31,8 +43,7 @@ export function SelectionMarker({ map, lat, lon, label, pansIntoView }: Selectio
 
   useEffect(() => {
     const center = fromLonLat([lon, lat]);
-    const innerSize = (map.getSize() ?? []).map((length) => length - 2 * MARGIN_PX);
-    if (pansIntoView && !containsCoordinate(map.getView().calculateExtent(innerSize), center)) {
+    if (pansIntoView && !isWithinMargins(map, center)) {
       map.getView().animate({ center, duration: getAnimationDurationMs() });
     }
   }, [map, lat, lon, pansIntoView]);

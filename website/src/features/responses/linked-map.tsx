@@ -1,15 +1,13 @@
-import { Checkbox, Select } from "@mantine/core";
+import { Checkbox } from "@mantine/core";
 import { useState, type ReactNode } from "react";
-import { IoColorPaletteOutline } from "react-icons/io5";
 import type { Schemas } from "~/api/client";
 import type { DatasetQuestion } from "~/api/datasets";
 import { useResponseFilter } from "~/features/response-filters/use-response-filter";
+import { ColorQuestionSelect } from "~/features/response-map/color-question-select";
 import { ResponseMap } from "~/features/response-map/response-map";
 import { getRowTitle } from "./response-row";
 import classes from "./responses.module.css";
 import type { OpenResponse } from "./use-open-response";
-
-const MAX_SHOWN_QUESTION_COUNT = 100;
 
 interface LinkedMapProps {
   colorQuestions: DatasetQuestion[];
@@ -53,18 +51,9 @@ export function LinkedMap({
           Filter by map area
         </label>
         {colorQuestions.length > 1 && (
-          <Select
-            aria-label="Colour by"
-            classNames={{ input: classes.colorSelect }}
-            size="xs"
-            maw={{ xs: 220 }}
-            flex="1 1 9rem"
-            leftSection={<IoColorPaletteOutline size={16} aria-hidden />}
-            searchable={colorQuestions.length > MAX_SHOWN_QUESTION_COUNT}
-            limit={MAX_SHOWN_QUESTION_COUNT}
-            comboboxProps={{ width: 260, position: "bottom-start", shadow: "md" }}
-            data={colorQuestions.map(({ name, label }) => ({ value: name, label }))}
-            value={colorQuestion?.name}
+          <ColorQuestionSelect
+            questions={colorQuestions}
+            selectedQuestion={colorQuestion}
             onChange={onColorChange}
           />
         )}

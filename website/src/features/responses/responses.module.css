@@ -26,7 +26,7 @@
   width: var(--detail-width);
   border-left: 1px solid var(--cf-border);
   background: var(--cf-background);
-  box-shadow: -8px 0 24px rgb(34 20 29 / 8%);
+  box-shadow: var(--cf-pane-shadow);
 }
 
 .card {
@@ -51,27 +51,17 @@
   min-height: 16.25rem;
 }
 
-.mapControl,
-.colorSelect.colorSelect {
-  min-height: 2rem;
-  border: 1px solid var(--cf-border);
-  border-radius: var(--mantine-radius-sm);
-  background: var(--cf-background);
-  box-shadow: var(--mantine-shadow-sm);
-  font-size: 0.8125rem;
-  font-weight: 500;
-  text-overflow: ellipsis;
-}
-
-.colorSelect.colorSelect:focus {
-  border-color: var(--cf-brand);
-}
-
 .mapControl {
   display: flex;
   align-items: center;
   gap: 0.5rem;
+  min-height: 2rem;
   padding-inline: 0.625rem;
+  border: 1px solid var(--cf-outline);
+  border-radius: var(--mantine-radius-md);
+  background: var(--cf-background);
+  font-size: 0.8125rem;
+  font-weight: 500;
   cursor: pointer;
 }
 
@@ -197,6 +187,20 @@
   vertical-align: middle;
 }
 
+/* Beside the detail pane, cells are tighter and headings wrap, so that the default columns fit. */
+.page:has(.detailPane) .table :is(th, td):not(.checkboxCell) {
+  padding-inline: 0.5rem;
+}
+
+.page:has(.detailPane) .headingText {
+  display: -webkit-inline-box;
+  min-width: 4rem;
+  line-height: 1.2;
+  white-space: normal;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .secondaryText {
   color: var(--cf-secondary-text);
 }
@@ -235,18 +239,18 @@
   }
 }
 
-/* The map's controls and legend take rows of their own. */
 @media (width < 36em) {
+  /* Without their icons the actions fit on one row. */
+  .selectionBar :global(.mantine-Button-section) {
+    display: none;
+  }
+
+  /* The map's controls take rows of their own. */
   .card {
     min-height: 56rem;
   }
 
   .map {
     flex-basis: 30rem;
-  }
-
-  .mapControl,
-  .colorSelect.colorSelect {
-    box-shadow: none;
   }
 }

@@ -21,7 +21,7 @@ export function SurveyHeader({ title, status, actions }: SurveyHeaderProps): Rea
   const survey = useSurvey();
   const shownTitle = formatSurveyTitle(title ?? survey.title);
   const storedStatus = (
-    <>
+    <Group gap="xs">
       <StatusPill status={getSurveyStatus(survey)} />
       {survey.access === "public" && (
         <Pill tone="info" icon={IoGlobeOutline}>
@@ -33,7 +33,7 @@ export function SurveyHeader({ title, status, actions }: SurveyHeaderProps): Rea
           Version {survey.version}
         </Text>
       )}
-    </>
+    </Group>
   );
 
   return (

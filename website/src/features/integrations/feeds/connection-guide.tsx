@@ -15,7 +15,7 @@ function ProgramAddress({ program, feedUrl, tableName }: ProgramAddressProps): R
   const { name, readsCsv, buildScript } = program;
   const label = `${buildScript ? "Code" : "Address"} for ${name}`;
   if (feedUrl === undefined) {
-    return <TextInput label={label} placeholder="Create a key or paste its address above" disabled />;
+    return <TextInput label={label} placeholder="Needs the feed address above" disabled />;
   }
   const url = readsCsv ? getCsvUrl(feedUrl, tableName) : feedUrl;
   return <CopyField label={label} value={buildScript?.(url) ?? url} />;

@@ -8,6 +8,7 @@ import {
   type DeliverySummary,
   type Webhook,
 } from "~/api/webhooks";
+import { MetadataText } from "~/components/metadata-text";
 import { QueryState } from "~/components/query-state";
 import { StateMessage } from "~/components/state-message";
 import { formatCount } from "~/text/quantities";
@@ -58,9 +59,12 @@ function DeliveryList({
                 <Text span size="sm" fw={500}>
                   {TITLES_BY_EVENT[delivery.event]}
                 </Text>
-                <Text span size="xs" c="dimmed">
-                  {formatLogTime(delivery.createdAt)} · {formatCount(delivery.attempts.length, "attempt")}
-                </Text>
+                <MetadataText
+                  parts={[
+                    formatLogTime(delivery.createdAt),
+                    formatCount(delivery.attempts.length, "attempt"),
+                  ]}
+                />
               </Stack>
               <DeliveryPill delivery={delivery} />
             </Group>

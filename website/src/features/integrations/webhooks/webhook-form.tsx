@@ -64,7 +64,7 @@ function WebhookForm({ surveyId, webhook }: { surveyId: string; webhook?: Webhoo
       <TextInput
         label="Endpoint address"
         description="Each response is posted here as JSON, with all of its answers."
-        placeholder="https://example.org/hooks/cairnfield"
+        placeholder="https://example.org/webhook"
         type="url"
         autoComplete="off"
         data-autofocus

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { IoFlashOutline, IoListOutline, IoPaperPlaneOutline } from "react-icons/io5";
 import { retryFailedDeliveries, sendTestEvent, type Webhook } from "~/api/webhooks";
 import { IconTile } from "~/components/icon-tile";
+import { MetadataText } from "~/components/metadata-text";
 import { Notice } from "~/components/notice";
 import { PanelSection } from "~/components/panel";
 import { useSearchParameter } from "~/components/use-search-parameter";
@@ -18,13 +19,13 @@ import { WebhookMenu } from "./webhook-menu";
 import { describeAttempt, describeEvents, formatEndpoint } from "./webhook-text";
 import classes from "./webhooks.module.css";
 
-/** Such as "Status 503 · 2 minutes ago · 4 waiting". */
-function describeActivity({ lastAttempt, pendingCount }: Webhook): string {
+/** Such as "Status 503", "2 minutes ago" and "4 waiting". */
+function listActivityTexts({ lastAttempt, pendingCount }: Webhook): string[] {
   const parts = lastAttempt
     ? [describeAttempt(lastAttempt), formatTimeAgo(lastAttempt.startedAt)]
     : ["Nothing sent yet"];
   if (pendingCount > 0) parts.push(`${formatNumber(pendingCount)} waiting`);
-  return parts.join(" · ");
+  return parts;
 }
 
 function FailedDeliveriesNotice({ webhook }: { webhook: Webhook }): ReactNode {
@@ -62,19 +63,19 @@ export function WebhookRow({ webhook }: { webhook: Webhook }): ReactNode {
     <PanelSection>
       <Group gap={12} wrap="nowrap" align="flex-start">
         <IconTile icon={IoFlashOutline} tone={webhook.isPaused ? "neutral" : "primary"} />
-        <Group gap="xs" flex={1} miw={0} mih={36}>
+        <Group gap="xs" flex={1} miw={0} align="flex-start">
           <Stack gap={0} flex="1 1 12.5rem" miw={0}>
-            <Text size="sm" fw={500} truncate>
+            <Text size="sm" fw={500}>
               {endpoint}
             </Text>
             <Text size="xs" c="dimmed">
               {describeEvents(webhook)}
             </Text>
-            <Text size="xs" c="dimmed">
-              {describeActivity(webhook)}
-            </Text>
+            <MetadataText parts={listActivityTexts(webhook)} />
           </Stack>
-          <HealthPill webhook={webhook} />
+          <Group mih={36}>
+            <HealthPill webhook={webhook} />
+          </Group>
         </Group>
         <WebhookMenu webhook={webhook} />
       </Group>

@@ -109,7 +109,7 @@
   max-width: 15rem;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-sm);
-  background: white;
+  background: var(--mantine-color-white);
 }
 
 .player {
@@ -184,8 +184,8 @@
   max-width: calc(100% - 1rem);
   padding: 3px 0.625rem;
   border-radius: var(--mantine-radius-md);
-  background: #22141d;
-  color: white;
+  background: var(--cf-overlay-background);
+  color: var(--cf-overlay-text);
   font-size: 0.75rem;
   font-weight: 600;
   white-space: nowrap;
