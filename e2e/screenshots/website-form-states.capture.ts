@@ -88,6 +88,30 @@ test("signing and recording", async ({ form, captureScreen }) => {
   await captureScreen("form-signing-and-recording");
 });
 
+test("the barcode scanner, and a camera that fails", async ({ form, page, captureScreen }) => {
+  await form.openSurvey({ title: TITLE, questions: [buildQuestion("tag", "barcode", "Bench tag")] });
+  await form.pressButton("Scan barcode");
+  await page.waitForFunction(() => document.querySelector("video")?.currentTime > 0);
+  await captureScreen("form-scanner");
+  await form.pressButton("Cancel");
+
+  for (const [errorName, screenName] of [
+    ["NotReadableError", "form-scanner-failed"],
+    ["NotAllowedError", "form-scanner-denied"],
+  ]) {
+    await page.reload();
+    await page.evaluate((name) => {
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("no stream", name));
+    }, errorName);
+    await form.pressButton("Scan barcode");
+    await page
+      .getByRole("status")
+      .filter({ hasText: /camera/i })
+      .waitFor();
+    await captureScreen(screenName);
+  }
+});
+
 test("location access is denied", async ({ form, context, captureScreen }) => {
   await context.grantPermissions([]);
   await form.openSurvey({ title: TITLE, questions: [LOCATION] });

@@ -36,10 +36,18 @@ async function scanBarcode(video: HTMLVideoElement, signal: AbortSignal): Promis
   });
   const reader = new BrowserMultiFormatReader(new Map([[DecodeHintType.POSSIBLE_FORMATS, FORMATS]]));
   reader.timeBetweenDecodingAttempts = DECODE_INTERVAL_MS;
-  signal.addEventListener("abort", () => reader.reset());
+  signal.addEventListener("abort", () => {
+    reader.stopAsyncDecode();
+    stopStream(stream);
+  });
+  video.addEventListener("ended", () => reader.stopAsyncDecode(), { signal });
   try {
     signal.throwIfAborted();
-    return (await reader.decodeOnceFromStream(stream, video)).getText();
+    // `decodeOnceFromStream` would start the video twice, and log a warning.
+    video.srcObject = stream;
+    await video.play();
+    signal.throwIfAborted();
+    return (await reader.decodeOnce(video)).getText();
   } finally {
     stopStream(stream);
   }
