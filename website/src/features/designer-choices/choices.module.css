@@ -6,7 +6,7 @@
 
 .row {
   display: flex;
-  gap: 6px;
+  gap: 0.375rem;
   padding-block: 0.1875rem;
 }
 
@@ -24,7 +24,7 @@
 
 .headings {
   composes: row;
-  padding-inline: calc(1.5rem + 6px) calc(1.75rem + 6px);
+  padding-inline: 1.875rem 2.125rem;
   color: var(--cf-secondary-text);
   font-size: 0.75rem;
 }

@@ -90,6 +90,7 @@ export function ImportDialog({ scope, initialText, onChange, onClose }: ImportDi
               )}
             </FileButton>
             <Button
+              ml="auto"
               disabled={text.trim() === ""}
               loading={parsing.isPending}
               onClick={() => parsing.mutate(createPastedFile(text, hasColumns))}

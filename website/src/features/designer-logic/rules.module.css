@@ -42,7 +42,7 @@
   padding-left: calc(var(--lead-width) + 6px);
 }
 
-@container (max-width: 22.5rem) {
+@container (width <= 22.5rem) {
   .row + .row {
     margin-top: 8px;
   }

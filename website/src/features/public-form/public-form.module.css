@@ -86,7 +86,7 @@
   }
 
   .column {
-    margin-top: -44px;
+    margin-block: -44px 8px;
     padding: 12px;
     border: 1px solid var(--cf-border);
     border-radius: var(--mantine-radius-xl);
@@ -95,6 +95,6 @@
   }
 
   .pageFooter {
-    margin-top: 8px;
+    margin-top: 0;
   }
 }

@@ -32,7 +32,7 @@ function AddressBar({ url }: { url: string }): ReactNode {
   const { host, pathname } = new URL(url);
   return (
     <div className={classes.addressBar} aria-hidden>
-      <IoGlobeOutline size={13} />
+      <IoGlobeOutline size={14} />
       <Text inherit truncate>
         {host + pathname}
       </Text>

@@ -73,6 +73,11 @@
     padding-inline: 8px;
   }
 
+  .languageSummary {
+    min-width: 0;
+    padding-inline: 10px;
+  }
+
   .source {
     display: flex;
     grid-column: 1 / -1;

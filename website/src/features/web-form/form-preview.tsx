@@ -11,6 +11,7 @@ import {
 } from "react-icons/io5";
 import { Notice } from "~/components/notice";
 import { StateMessage } from "~/components/state-message";
+import { scaleWithText } from "~/theme/text-scale";
 import classes from "./preview/preview.module.css";
 import { RunningPreview } from "./preview/running-preview";
 
@@ -77,7 +78,8 @@ export function FormPreview({ definition, ...props }: FormPreviewProps): ReactNo
   const [restartCount, setRestartCount] = useState(0);
   const [device, setDevice] = useState("Phone");
   const { ref: containerRef, width: containerWidth } = useElementSize();
-  const tabletStyle = { maxWidth: TABLET_WIDTH_PX, zoom: Math.min(containerWidth / TABLET_WIDTH_PX, 1) };
+  const tabletWidthPx = scaleWithText(TABLET_WIDTH_PX);
+  const tabletStyle = { maxWidth: tabletWidthPx, zoom: Math.min(containerWidth / tabletWidthPx, 1) };
 
   return (
     <section className={classes.pane} aria-label="Live preview">

@@ -146,11 +146,6 @@
 }
 
 @media (width < 36em) {
-  .scroller,
-  .footer {
-    padding-inline: 16px;
-  }
-
   .tabIcon {
     display: none;
   }

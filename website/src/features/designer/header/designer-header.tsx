@@ -93,7 +93,7 @@ export function DesignerHeader({ saver }: { saver: DraftSaver }): ReactNode {
         ))}
       <Group gap={isNarrow ? 4 : "xs"} wrap="nowrap">
         <Button
-          px={isNarrow ? "xs" : "sm"}
+          px={isNarrow ? 7 : "sm"}
           aria-label={publishLabel}
           leftSection={!isNarrow && <IoArrowUpCircleOutline size={18} aria-hidden />}
           onClick={() => openDialog("publish")}

@@ -10,6 +10,7 @@
   background: var(--cf-background);
   color: var(--cf-text);
   font: inherit;
+  text-overflow: ellipsis;
   appearance: none;
 }
 

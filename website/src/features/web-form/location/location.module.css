@@ -11,8 +11,8 @@
 }
 
 .mapFrame .map :global(.ol-zoom) button {
-  width: 48px;
-  height: 48px;
+  width: 3rem;
+  height: 3rem;
 }
 
 .pin {

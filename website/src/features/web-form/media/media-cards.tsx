@@ -25,7 +25,7 @@ export function CaptureTarget({ kind, icon: Icon, isReadOnly, isBusy, onCapture 
   if (isReadOnly) return <Text c="dimmed">{t("form.notAnswered")}</Text>;
   return (
     <button type="button" className={classes.target} disabled={isBusy} onClick={onCapture}>
-      {isBusy ? <Loader size={30} /> : <Icon size={30} aria-hidden />}
+      {isBusy ? <Loader size={30} /> : <Icon size="1.875em" aria-hidden />}
       {t(isBusy ? "media.busy" : `media.${kind}.capture`)}
     </button>
   );

@@ -4,7 +4,7 @@
   align-items: center;
   justify-content: center;
   gap: 6px;
-  min-height: 112px;
+  min-height: 7rem;
   border: 1px dashed var(--cf-brand);
   border-radius: var(--mantine-radius-lg);
   background: var(--cf-tinted-background);
@@ -20,15 +20,16 @@
 .photo {
   display: block;
   width: 100%;
-  max-height: 320px;
+  max-height: 20rem;
   background: var(--cf-neutral-container);
   object-fit: contain;
 }
 
+/* The paper is white in both colour schemes. */
 .signature {
   display: block;
   width: 100%;
-  background: white;
+  background: var(--mantine-color-white);
 }
 
 canvas.signature {
@@ -54,7 +55,7 @@ canvas.signature {
   align-items: center;
   justify-content: flex-end;
   gap: 3px;
-  height: 40px;
+  height: 2.5rem;
   margin-bottom: 8px;
   overflow: hidden;
 }
@@ -75,7 +76,7 @@ canvas.signature {
 .viewfinder video {
   display: block;
   width: 100%;
-  height: 240px;
+  height: 15rem;
   background: var(--mantine-color-black);
   object-fit: cover;
 }
@@ -96,7 +97,6 @@ canvas.signature {
   overflow: hidden;
 }
 
-/* The paper is white in both colour schemes. */
 .pad span {
   position: absolute;
   inset: auto 20px 8px;

@@ -7,7 +7,7 @@ import { useFormSelector } from "../state/form-context";
 export function AppHeader(): ReactNode {
   const title = useFormSelector(({ survey }) => survey.definition.title);
   return (
-    <Group justify="space-between" gap="xs" wrap="nowrap" mih={48} mx={20} mt={10}>
+    <Group justify="space-between" gap="xs" wrap="nowrap" mih={48} mx="20px" mt={10}>
       <Text fz={17} fw={700} lh={1.25} lineClamp={2}>
         <bdi>{title}</bdi>
       </Text>

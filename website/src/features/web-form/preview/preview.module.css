@@ -65,3 +65,9 @@ header + .progress:empty {
 .footer {
   border-top: 1px solid var(--cf-border);
 }
+
+@media (width < 36em) {
+  .pane {
+    padding-inline: 12px;
+  }
+}

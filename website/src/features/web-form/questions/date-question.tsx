@@ -40,7 +40,7 @@ export function DateQuestion(props: QuestionInputProps): ReactNode {
           {...ariaProps}
           {...validityProps}
           className={controls.field}
-          style={{ flex: isDatetime ? "1 1 15rem" : "1 1 10rem" }}
+          style={{ flex: isDatetime ? "100 1 15rem" : "100 1 10rem" }}
           type={type}
           max={max}
           readOnly={isReadOnly}
@@ -49,7 +49,7 @@ export function DateQuestion(props: QuestionInputProps): ReactNode {
           onBlur={(event) => setIsIncomplete(event.target.validity.badInput)}
         />
         {!isReadOnly && (
-          <FormButton isLarge px="md" onClick={() => changeText(format(new Date(), pattern))}>
+          <FormButton isLarge px="md" flex="1 0 auto" onClick={() => changeText(format(new Date(), pattern))}>
             {t(question.type === "date" ? "form.today" : "form.now")}
           </FormButton>
         )}

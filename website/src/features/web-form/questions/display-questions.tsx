@@ -88,7 +88,7 @@ export function CalculationCard({ path }: QuestionProps): ReactNode {
     <>
       <div role="status" className={classes.calculation}>
         <span className={classes.calculationIcon}>
-          <IoCalculatorOutline size={22} aria-hidden />
+          <IoCalculatorOutline size={20} aria-hidden />
         </span>
         <Text component="div" flex="1 1 7em" miw={0}>
           <Text fw={600} lh={1.3}>

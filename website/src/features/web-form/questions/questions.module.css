@@ -14,6 +14,10 @@
   margin-bottom: -12px;
 }
 
+.question[data-marked] {
+  margin-top: 10px;
+}
+
 .question[data-marked]::before {
   content: "";
   position: absolute;
@@ -21,10 +25,6 @@
   border: 1px dashed var(--cf-brand);
   border-radius: var(--mantine-radius-lg);
   pointer-events: none;
-}
-
-.question[data-marked] {
-  margin-top: 10px;
 }
 
 .mark {
@@ -101,8 +101,8 @@
   display: grid;
   flex: none;
   place-items: center;
-  width: 40px;
-  height: 40px;
+  width: 2.5rem;
+  height: 2.5rem;
   border-radius: 50%;
   background: var(--cf-error);
   color: var(--cf-background);
@@ -128,8 +128,8 @@
 .calculationIcon {
   display: grid;
   place-items: center;
-  width: 44px;
-  height: 44px;
+  width: 2.75rem;
+  height: 2.75rem;
   border-radius: var(--mantine-radius-md);
   background: var(--cf-background);
   color: var(--cf-brand);
@@ -158,8 +158,8 @@
   position: relative;
   display: grid;
   place-items: center;
-  width: 52px;
-  height: 52px;
+  width: 3.25rem;
+  height: 3.25rem;
   border-radius: var(--mantine-radius-md);
   color: var(--cf-outline);
 }

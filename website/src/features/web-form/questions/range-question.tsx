@@ -37,9 +37,9 @@ function RatingStars({
             onChange={() => onChange(getValue(index))}
           />
           {index <= selectedIndex ? (
-            <IoStar size={36} aria-hidden />
+            <IoStar size="2.25em" aria-hidden />
           ) : (
-            <IoStarOutline size={36} aria-hidden />
+            <IoStarOutline size="2.25em" aria-hidden />
           )}
         </label>
       ))}

@@ -2,7 +2,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 56px;
+  min-height: 3.5rem;
   padding: 12px;
   border: 1px solid var(--cf-border);
   border-radius: var(--mantine-radius-lg);
@@ -45,7 +45,7 @@
 }
 
 .table :is(th, td) {
-  padding: 8px 10px;
+  padding: 0.5rem 0.625rem;
   text-align: start;
 }
 
@@ -80,15 +80,15 @@
 }
 
 .table .actionCell {
-  width: 48px;
+  width: 3rem;
   padding: 4px 0;
 }
 
 .actionCell button {
   display: grid;
   place-items: center;
-  width: 48px;
-  height: 48px;
+  width: 3rem;
+  height: 3rem;
   border: 0;
   outline-offset: -4px;
   background: none;
