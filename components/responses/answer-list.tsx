@@ -7,7 +7,8 @@ import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocationCard } from "@/components/location/location-card";
 import { ContentColumn } from "@/components/shared/screen";
-import { LoadingState, LocalErrorState } from "@/components/shared/state-message";
+import { LoadingState } from "@/components/shared/state-message";
+import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/design-tokens";
 import { useAppDispatch } from "@/hooks/use-store";
@@ -56,11 +57,6 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
     });
   }, [dispatch, responseId, content]);
 
-  function renderEmptyState(): ReactElement | undefined {
-    if (content === "loading") return <LoadingState />;
-    return content === "failed" ? <LocalErrorState onRetry={() => setContent("loading")} /> : undefined;
-  }
-
   const opened = typeof content === "object" ? content : undefined;
   const { entries, direction, geometry } = opened ? buildAnswerView(t, opened) : NO_ANSWERS;
   // One list for every state, so that `header` keeps its own state when the answers arrive.
@@ -74,6 +70,15 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
         ListHeaderComponent={
           <>
             {header}
+            {content === "failed" && (
+              <Notice
+                tone="error"
+                icon="warning-outline"
+                title={t("errors.local.title")}
+                message={t("errors.local.message")}
+                action={{ label: t("common.tryAgain"), onPress: () => setContent("loading") }}
+              />
+            )}
             {geometry && storedSurvey && <LocationCard survey={storedSurvey} geopoint={geometry} />}
             {opened && (
               <Text role="heading" variant="label" style={styles.answersTitle}>
@@ -83,7 +88,7 @@ export function AnswerList({ summary, header }: AnswerListProps): ReactNode {
           </>
         }
         ListHeaderComponentStyle={[styles.header, { direction: "ltr" }]}
-        ListEmptyComponent={renderEmptyState()}
+        ListEmptyComponent={content === "loading" ? <LoadingState /> : undefined}
         // A mounted attachment starts its download.
         windowSize={5}
         contentContainerStyle={[styles.content, { direction, paddingBottom: insets.bottom + spacing.lg }]}

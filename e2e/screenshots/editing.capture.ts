@@ -74,6 +74,7 @@ test("Response detail with a missing attachment", async ({ app, page, openNewRes
   await app.getText(t("errors.request.missing_file")).waitFor();
   await captureScreen("list-failed-missing-file");
   await app.getText("12 Harbour Street").click();
+  await app.waitForMapTiles();
   await app
     .getText(t("media.missingFile.title"))
     .evaluate((title) => title.scrollIntoView({ block: "center" }));
