@@ -33,7 +33,7 @@ describe("PUT /addresses", () => {
     { fault: "a truncated row", file: "label,lat,lon,note\n1 New Road,52,-4,\n2 New Road,52,-4" },
     { fault: "another format", file: '{"type": "FeatureCollection", "features": []}' },
   ])("keeps the old list after a file with $fault", async ({ file }, { admin }) => {
-    await uploadAddresses(admin, buildAddressCsv("1 Old Road"));
+    await uploadAddresses(admin, buildAddressCsv("1 Old Road")).expect(200);
 
     const reply = await uploadAddresses(admin, file);
 
@@ -42,7 +42,7 @@ describe("PUT /addresses", () => {
   });
 
   test("replaces the old list", async ({ admin }) => {
-    await uploadAddresses(admin, buildAddressCsv("1 Old Road", "2 Old Road"));
+    await uploadAddresses(admin, buildAddressCsv("1 Old Road", "2 Old Road")).expect(200);
 
     const reply = await uploadAddresses(admin, buildAddressCsv("1 New Road"));
 
@@ -59,7 +59,9 @@ describe("PUT /addresses", () => {
   });
 
   test("converts projected coordinates", async ({ admin }) => {
-    await uploadAddresses(admin, "label;easting;northing\nHarbour;259642,375;316736,32", { wkid: 27700 });
+    await uploadAddresses(admin, "label;easting;northing\nHarbour;259642,375;316736,32", {
+      wkid: 27700,
+    }).expect(200);
 
     const reply = await admin.get("/geocode?q=harbour");
 
@@ -80,9 +82,9 @@ describe("PUT /addresses", () => {
 });
 
 test("DELETE /addresses leaves nothing to search", async ({ admin }) => {
-  await uploadAddresses(admin, ADDRESS_CSV);
+  await uploadAddresses(admin, ADDRESS_CSV).expect(200);
 
-  await admin.delete("/addresses");
+  await admin.delete("/addresses").expect(204);
 
   expect((await admin.get("/addresses")).body).toEqual({ count: 0, isPublic: false, updatedAt: null });
   expect(await searchLabels(admin, "high")).toEqual([]);
@@ -101,21 +103,21 @@ describe("GET /geocode", () => {
     { query: "% _ * \\ \u0000", labels: [] },
     { query: "2 & high:* | !street';--", labels: ["2 High Street"] },
   ])("answers $query", async ({ query, labels }, { admin }) => {
-    await uploadAddresses(admin, ADDRESS_CSV);
+    await uploadAddresses(admin, ADDRESS_CSV).expect(200);
 
     expect(await searchLabels(admin, query)).toEqual(labels);
   });
 
   test("lists the first 10 matches by house number", async ({ admin }) => {
     const labels = Array.from({ length: 30 }, (_, index) => `${index + 1} Mill Road`);
-    await uploadAddresses(admin, buildAddressCsv(...labels.toReversed()));
+    await uploadAddresses(admin, buildAddressCsv(...labels.toReversed())).expect(200);
 
     expect(await searchLabels(admin, "mill")).toEqual(labels.slice(0, 10));
   });
 
   test("does not search another organization's list", async ({ admin, otherOrgAdmin }) => {
-    await uploadAddresses(admin, buildAddressCsv("1 North Road"));
-    await uploadAddresses(otherOrgAdmin, buildAddressCsv("1 South Road", "2 South Road"));
+    await uploadAddresses(admin, buildAddressCsv("1 North Road")).expect(200);
+    await uploadAddresses(otherOrgAdmin, buildAddressCsv("1 South Road", "2 South Road")).expect(200);
 
     expect(await searchLabels(admin, "road")).toEqual(["1 North Road"]);
   });
@@ -126,8 +128,8 @@ describe("GET /geocode", () => {
   ])(
     "gives a public code $resultCount results when isPublic is $isPublic",
     async ({ isPublic, resultCount }, { admin, anonymous, publicCode }) => {
-      await uploadAddresses(admin, ADDRESS_CSV);
-      await admin.patch("/addresses").send({ isPublic });
+      await uploadAddresses(admin, ADDRESS_CSV).expect(200);
+      await admin.patch("/addresses").send({ isPublic }).expect(200);
 
       const { body: results } = await anonymous.get("/geocode").query({ q: "highfield", publicCode });
       const { body: surveyMap } = await anonymous.get(`/public/${publicCode}/web-map`);

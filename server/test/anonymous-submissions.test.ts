@@ -5,7 +5,7 @@ import { responses } from "../src/db/schema/responses.ts";
 import { buildFile, declareFiles, downloadFile, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { test } from "./support/public-surveys.ts";
-import { ID_TAKEN_REPLY, NOT_FOUND_REPLY } from "./support/replies.ts";
+import { ID_TAKEN_REPLY, NOT_FOUND_REPLY, UNAUTHENTICATED_REPLY } from "./support/replies.ts";
 import {
   countByStatus,
   createDraftSurvey,
@@ -16,8 +16,6 @@ import {
   sendSubmission,
   updateSurvey,
 } from "./support/requests.ts";
-
-const UNAUTHENTICATED_REPLY = { status: 401, body: { code: "unauthenticated" } };
 
 describe("a new anonymous response", () => {
   test("is refused without a code", async ({ admin, anonymous, surveyId }) => {

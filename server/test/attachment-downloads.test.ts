@@ -8,6 +8,7 @@ import {
   test as baseTest,
   uploadFile,
 } from "./support/attachments.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import { createResponse } from "./support/requests.ts";
 
 const FILES = [PHOTO, AUDIO, SIGNATURE];
@@ -26,19 +27,19 @@ describe("GET /responses/:id/attachments/:attachmentId", () => {
   test("does not find a declared file that has not arrived", async ({ member, photoResponse }) => {
     const reply = await downloadFile(member, photoResponse.id, PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another organization's file", async ({ otherOrgAdmin, responseId }) => {
     const reply = await downloadFile(otherOrgAdmin, responseId, PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another member's file", async ({ otherMember, responseId }) => {
     const reply = await downloadFile(otherMember, responseId, PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another member's file through a copy of its declaration", async ({

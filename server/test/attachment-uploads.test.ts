@@ -30,31 +30,32 @@ import {
   WEBM_HEADER,
   WEBP_HEADER,
 } from "./support/media-files.ts";
+import { NOT_FOUND_REPLY, UNAUTHENTICATED_REPLY } from "./support/replies.ts";
 import { countByStatus, createPublishedSurvey, createResponse, runInParallel } from "./support/requests.ts";
 
 describe("access", () => {
   test("does not find an unknown response", async ({ member }) => {
     const reply = await uploadFile(member, randomUUID(), PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another organization's response", async ({ otherOrgAdmin, photoResponse }) => {
     const reply = await uploadFile(otherOrgAdmin, photoResponse.id, PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another member's response", async ({ otherMember, photoResponse }) => {
     const reply = await uploadFile(otherMember, photoResponse.id, PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find a member's response for an anonymous caller", async ({ anonymous, photoResponse }) => {
     const reply = await uploadFile(anonymous, photoResponse.id, PHOTO);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("refuses an expired token", async ({ member, photoResponse, clock }) => {
@@ -62,7 +63,7 @@ describe("access", () => {
 
     const reply = await uploadFile(member, photoResponse.id, PHOTO);
 
-    expect(reply).toMatchObject({ status: 401, body: { code: "unauthenticated" } });
+    expect(reply).toMatchObject(UNAUTHENTICATED_REPLY);
   });
 
   test("accepts an admin's upload to a member's response", async ({ admin, photoResponse }) => {

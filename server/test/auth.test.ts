@@ -1,26 +1,28 @@
 import { describe, expect } from "vitest";
 import { authTokens } from "../src/db/schema/accounts.ts";
-import { buildNewUser, PASSWORD } from "./support/factories.ts";
+import { buildNewUser } from "./support/factories.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { test } from "./support/fixtures.ts";
+import { UNAUTHENTICATED_REPLY } from "./support/replies.ts";
+import { sendLogin } from "./support/sessions.ts";
 
 describe("POST /auth/login", () => {
   test("refuses a wrong password", async ({ anonymous, admin }) => {
-    const reply = await anonymous.post("/auth/login").send({ email: admin.user.email, password: "wrong" });
+    const reply = await sendLogin(anonymous, admin.user.email, "wrong");
 
     expect(reply).toMatchObject({ status: 401, body: { code: "invalid_credentials" } });
   });
 
   test("answers an unknown e-mail address exactly as a wrong password", async ({ anonymous, admin }) => {
-    const expected = await anonymous.post("/auth/login").send({ email: admin.user.email, password: "wrong" });
+    const expected = await sendLogin(anonymous, admin.user.email, "wrong");
 
-    const reply = await anonymous.post("/auth/login").send({ email: "x@north.example", password: "wrong" });
+    const reply = await sendLogin(anonymous, "x@north.example", "wrong");
 
     expect(reply.body).toEqual(expected.body);
   });
 
   test("returns a token and its user", async ({ anonymous, admin }) => {
-    const reply = await anonymous.post("/auth/login").send({ email: admin.user.email, password: PASSWORD });
+    const reply = await sendLogin(anonymous, admin.user.email);
 
     expect(reply.body).toEqual({
       token: expect.stringMatching(/^[\w-]{43}$/),
@@ -38,16 +40,16 @@ describe("POST /auth/login", () => {
   test("ignores case and surrounding whitespace in the e-mail address", async ({ anonymous, admin }) => {
     const email = ` ${admin.user.email.toUpperCase()} `;
 
-    const reply = await anonymous.post("/auth/login").send({ email, password: PASSWORD });
+    const reply = await sendLogin(anonymous, email);
 
     expect(reply.status).toBe(200);
   });
 
   test("accepts the password in another Unicode normalization form", async ({ anonymous, admin }) => {
-    const { email, password, ...profile } = buildNewUser({ password: "contraseña".normalize("NFC") });
-    await admin.post("/users").send({ ...profile, email, password });
+    const newUser = buildNewUser({ password: "contraseña".normalize("NFC") });
+    await admin.post("/users").send(newUser).expect(201);
 
-    const reply = await anonymous.post("/auth/login").send({ email, password: password.normalize("NFD") });
+    const reply = await sendLogin(anonymous, newUser.email, "contraseña".normalize("NFD"));
 
     expect(reply.status).toBe(200);
   });
@@ -66,7 +68,7 @@ describe("bearer tokens", () => {
     async (header, { anonymous }) => {
       const reply = await anonymous.get("/surveys").set("Authorization", header);
 
-      expect(reply).toMatchObject({ status: 401, body: { code: "unauthenticated" } });
+      expect(reply).toMatchObject(UNAUTHENTICATED_REPLY);
     },
   );
 
@@ -75,7 +77,7 @@ describe("bearer tokens", () => {
 
     const reply = await admin.get("/surveys");
 
-    expect(reply).toMatchObject({ status: 401, body: { code: "unauthenticated" } });
+    expect(reply).toMatchObject(UNAUTHENTICATED_REPLY);
   });
 
   test("counts the 90 days from the token's last use", async ({ admin, clock }) => {
@@ -95,11 +97,11 @@ describe("POST /auth/logout", () => {
 
     const reply = await admin.get("/surveys");
 
-    expect(reply).toMatchObject({ status: 401, body: { code: "unauthenticated" } });
+    expect(reply).toMatchObject(UNAUTHENTICATED_REPLY);
   });
 
   test("leaves the user's other tokens valid", async ({ anonymous, admin }) => {
-    const login = await anonymous.post("/auth/login").send({ email: admin.user.email, password: PASSWORD });
+    const login = await sendLogin(anonymous, admin.user.email);
     await admin.post("/auth/logout").expect(204);
 
     const reply = await anonymous.get("/surveys").auth(login.body.token, { type: "bearer" });

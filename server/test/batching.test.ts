@@ -40,7 +40,7 @@ describe("requests that share a batch", () => {
     expect(users).toEqual([member.user, undefined, admin.user]);
   });
 
-  test("are each judged by their own access", async ({ dependencies, admin, member, otherOrgAdmin }) => {
+  test("are each authorized as their own user", async ({ dependencies, admin, member, otherOrgAdmin }) => {
     const { submissionService } = createServices(dependencies);
     const surveyId = await createPublishedSurvey(admin, { sharing: buildSharing() });
 

@@ -168,7 +168,7 @@ describe("exports", () => {
     },
   );
 
-  test("only an expired export loses its file", async ({
+  test("only an expired export's file is deleted", async ({
     admin,
     surveyId,
     runJobs,
@@ -247,7 +247,7 @@ describe("cached tiles", () => {
   });
 });
 
-describe("what a killed process left", () => {
+describe("files and jobs of a killed process", () => {
   test("a staged file is deleted after a day", async ({ dependencies, mediaDirectory }) => {
     for (const [name, ageMs] of Object.entries({ recent: DAY_MS - MINUTE_MS, stale: DAY_MS + MINUTE_MS })) {
       const path = join(mediaDirectory, STAGING_DIRECTORY_NAME, name);

@@ -110,7 +110,7 @@ describe("a closed survey", () => {
   }) => {
     const { id } = await createResponse(member, surveyId);
     await updateSurvey(admin, surveyId, { isClosed: true });
-    await setSharing(admin, surveyId, {});
+    await setSharing(admin, surveyId, {}).expect(200);
 
     const { body: page } = await member.get(`/surveys/${surveyId}/responses`);
     const { body: response } = await member.get(`/responses/${id}`);

@@ -1,35 +1,22 @@
 import { once } from "node:events";
-import { stat, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
 import { request } from "node:http";
-import { createServer } from "node:net";
 import { readMigrationFiles } from "drizzle-orm/migrator";
-import express from "express";
 import supertest from "supertest";
-import { describe, expect, onTestFinished } from "vitest";
-import { z } from "zod";
-import { createEmptyDatabase, generateTemporaryDatabaseUrl } from "../dev/databases.ts";
-import { runEntryPoint, startServerProcess } from "../dev/processes.ts";
+import { describe, expect } from "vitest";
+import { createEmptyDatabase } from "../dev/databases.ts";
+import { runEntryPoint } from "../dev/processes.ts";
 import { runWithConnection } from "../src/db/database.ts";
 import { assertMigrationsApplied } from "../src/db/migrator.ts";
 import { organizations } from "../src/db/schema/accounts.ts";
 import { MIGRATIONS_DIRECTORY } from "../src/paths.ts";
 import { reserveDatabaseUrl } from "./support/databases.ts";
 import { PASSWORD } from "./support/factories.ts";
-import { test } from "./support/fixtures.ts";
-import { getBaseUrl, startLoopbackServer } from "./support/loopback-server.ts";
+import { PUBLIC_URL, test } from "./support/fixtures.ts";
 import { applyEarlyMigrations } from "./support/migrations.ts";
-import { sendSsoStart } from "./support/sso.ts";
+import { startTestServer } from "./support/server-processes.ts";
+import { sendLogin } from "./support/sessions.ts";
 import { runInParallel } from "./support/requests.ts";
-
-const PUBLIC_URL = "https://surveys.example.org";
-const CONNECTION_FAILURE_PATTERN = /^Cannot connect to PostgreSQL .*DATABASE_URL.*\n$/;
-
-function startServer(entryPoint: string, databaseUrl: string, mediaDirectory: string, settings = {}) {
-  const abortController = new AbortController();
-  onTestFinished(() => abortController.abort());
-  const environment = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PUBLIC_URL, ...settings };
-  return startServerProcess(entryPoint, environment, abortController.signal);
-}
 
 async function createOutdatedDatabase(databaseUrl: string): Promise<void> {
   await createEmptyDatabase(databaseUrl);
@@ -79,7 +66,7 @@ describe("create-organization", () => {
     const email = "admin@east.example";
     await runCreateOrganization(databaseUrl, email, PASSWORD);
 
-    const reply = await anonymous.post("/auth/login").send({ email, password: PASSWORD });
+    const reply = await sendLogin(anonymous, email);
 
     expect(reply.body.user).toMatchObject({ role: "admin", orgName: "East Council" });
   });
@@ -95,7 +82,9 @@ describe("start", () => {
       const databaseUrl = reserveDatabaseUrl();
       await prepareDatabase(databaseUrl);
 
-      const servers = await runInParallel(2, () => startServer("src/main.ts", databaseUrl, mediaDirectory));
+      const servers = await runInParallel(2, () =>
+        startTestServer("src/main.ts", databaseUrl, mediaDirectory),
+      );
 
       const replies = await Promise.all(servers.map(({ baseUrl }) => supertest(baseUrl).get("/health")));
       const journal = await runWithConnection(databaseUrl, (database) =>
@@ -134,7 +123,7 @@ describe("start", () => {
     mediaDirectory,
     admin,
   }) => {
-    const server = await startServer("src/main.ts", databaseUrl, mediaDirectory);
+    const server = await startTestServer("src/main.ts", databaseUrl, mediaDirectory);
     const headers = { "Content-Type": "application/json", Expect: "100-continue" };
     const loginRequest = request(`${server.baseUrl}/auth/login`, { method: "POST", headers });
     await once(loginRequest, "continue");
@@ -145,108 +134,5 @@ describe("start", () => {
     const [reply] = await once(loginRequest, "response");
     expect(reply.statusCode).toBe(200);
     expect(await server.exitCode).toBe(0);
-  });
-});
-
-describe("dev", () => {
-  test("prints one line when the port does not answer as PostgreSQL", async () => {
-    const listener = createServer((socket) => socket.destroy()).listen(0, "127.0.0.1");
-    onTestFinished(() => void listener.close());
-    await once(listener, "listening");
-    const { port } = z.object({ port: z.int() }).parse(listener.address());
-
-    const result = await runEntryPoint(["dev/main.ts"], {
-      DATABASE_URL: `postgres://user@127.0.0.1:${port}/name`,
-    });
-
-    expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(CONNECTION_FAILURE_PATTERN) });
-  });
-
-  test("prints one line when PostgreSQL refuses the login", async () => {
-    const databaseUrl = new URL(generateTemporaryDatabaseUrl());
-    databaseUrl.username = "cairnfield_unknown_role";
-
-    const result = await runEntryPoint(["dev/main.ts"], { DATABASE_URL: databaseUrl.href });
-
-    expect(result).toEqual({
-      exitCode: 1,
-      stderr: expect.stringMatching(CONNECTION_FAILURE_PATTERN),
-    });
-  });
-
-  test("creates and migrates a missing database", async ({ mediaDirectory }) => {
-    const { baseUrl } = await startServer("dev/main.ts", reserveDatabaseUrl(), mediaDirectory);
-
-    const reply = await fetch(`${baseUrl}/portal`);
-
-    expect(reply.status).toBe(200);
-  });
-
-  test("creates the directory that MEDIA_DIRECTORY names", async ({ databaseUrl, mediaDirectory }) => {
-    await startServer("dev/main.ts", databaseUrl, mediaDirectory);
-
-    expect((await stat(mediaDirectory)).isDirectory()).toBe(true);
-  });
-
-  test("serves the demo identity provider", async ({ databaseUrl, mediaDirectory }) => {
-    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory);
-
-    const reply = await fetch(`${baseUrl}/dev-identity/.well-known/openid-configuration`);
-
-    expect(await reply.json()).toMatchObject({ token_endpoint: `${baseUrl}/dev-identity/token` });
-  });
-
-  test.for([
-    ["dev/main.ts", "sso_not_configured"],
-    ["src/main.ts", "invalid_request"],
-  ])(
-    "%s answers the preview's redirectUri with %s",
-    async ([entryPoint, expectedCode], { databaseUrl, mediaDirectory }) => {
-      const { baseUrl } = await startServer(entryPoint, databaseUrl, mediaDirectory);
-      const redirectUri = "http://localhost:8081/sso-return.html";
-
-      const reply = await sendSsoStart(supertest.agent(baseUrl), "unknown@north.example", { redirectUri });
-
-      expect(reply.body.code).toBe(expectedCode);
-    },
-  );
-
-  test.for([
-    ["/admin/src/main.tsx?t=1", "/admin/src/main.tsx?t=1"],
-    ["/s/ABCDE23456", "/admin/form.html"],
-  ])("forwards %s to VITE_URL as %s", async ([path, expectedPath], { databaseUrl, mediaDirectory }) => {
-    const vite = await startLoopbackServer(express().use(({ url }, response) => response.json(url)));
-    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory, {
-      VITE_URL: getBaseUrl(vite),
-    });
-
-    const reply = await fetch(baseUrl + path);
-
-    expect(await reply.json()).toBe(expectedPath);
-  });
-
-  test("refuses a website sign-in from another origin", async ({ databaseUrl, mediaDirectory, admin }) => {
-    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory);
-
-    const reply = await supertest(baseUrl)
-      .post("/auth/session")
-      .set("Origin", "http://localhost:8081")
-      .send({ email: admin.user.email, password: PASSWORD });
-
-    expect(reply.body.code).toBe("origin_not_allowed");
-  });
-
-  test("lets another origin read replies and their Retry-After header", async ({
-    databaseUrl,
-    mediaDirectory,
-  }) => {
-    const { baseUrl } = await startServer("dev/main.ts", databaseUrl, mediaDirectory);
-
-    const reply = await fetch(`${baseUrl}/portal`, { headers: { Origin: "https://preview.example" } });
-
-    expect(Object.fromEntries(reply.headers)).toMatchObject({
-      "access-control-allow-origin": "*",
-      "access-control-expose-headers": "Retry-After",
-    });
   });
 });

@@ -8,14 +8,14 @@ import { writeCsv } from "../src/modules/exports/csv-writer.ts";
 import { getBaseName } from "../src/modules/exports/file-names.ts";
 import { declareFiles, PHOTO } from "./support/attachments.ts";
 import {
-  AWKWARD_DEFECT_ROWS,
-  AWKWARD_FILES,
-  AWKWARD_LOCATION,
-  AWKWARD_SCALAR_ANSWERS,
   COMPLETE_SUBMISSION,
-  createAwkwardSurvey,
+  createEdgeCaseSurvey,
+  EDGE_CASE_DEFECT_ROWS,
+  EDGE_CASE_FILES,
+  EDGE_CASE_LOCATION,
+  EDGE_CASE_SCALAR_ANSWERS,
   UNLOCATED_SUBMISSION,
-} from "./support/awkward-survey.ts";
+} from "./support/edge-case-survey.ts";
 import { createExportContext } from "./support/export-context.ts";
 import { readCsv, readZip, runExport } from "./support/exports.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
@@ -43,6 +43,7 @@ describe("CSV text", () => {
       fc.property(fc.array(fc.tuple(cell, cell)), (rows) => {
         expect(parse(formatCsvRows(rows), { record_delimiter: "\r\n" })).toEqual(rows);
       }),
+      { seed: 7 },
     );
   });
 });
@@ -84,16 +85,19 @@ describe("a CSV export", () => {
   });
 
   test("equals what was submitted, apart from the formulas that it lists", async ({ admin, runJobs }) => {
-    const { content, notices } = await runExport(admin, runJobs, await createAwkwardSurvey(admin));
+    const { content, notices } = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin));
 
     const files = await readZip(content);
-    const expectedAnswers = Object.entries(AWKWARD_SCALAR_ANSWERS).map(([name, value]) => [name, `${value}`]);
-    expect(readCsv(files["awkward_survey.csv"])).toMatchObject([
+    const expectedAnswers = Object.entries(EDGE_CASE_SCALAR_ANSWERS).map(([name, value]) => [
+      name,
+      `${value}`,
+    ]);
+    expect(readCsv(files["edge_case_survey.csv"])).toMatchObject([
       {
         ...Object.fromEntries(expectedAnswers),
         formula: "'=1+1",
         hazards: "wires road",
-        location_lon: String(AWKWARD_LOCATION.lon),
+        location_lon: String(EDGE_CASE_LOCATION.lon),
       },
       { response_id: UNLOCATED_SUBMISSION.id, remarks: "no location", location_lon: "" },
     ]);
@@ -104,16 +108,16 @@ describe("a CSV export", () => {
   });
 
   test("has a file for each repeat, keyed to its parent", async ({ admin, runJobs }) => {
-    const { content } = await runExport(admin, runJobs, await createAwkwardSurvey(admin));
+    const { content } = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin));
 
     const files = await readZip(content);
-    const stems = readCsv(files["awkward_survey_stems.csv"]);
+    const stems = readCsv(files["edge_case_survey_stems.csv"]);
     expect(stems).toMatchObject([
       { response_id: COMPLETE_SUBMISSION.id, girth: "1.25" },
       { response_id: COMPLETE_SUBMISSION.id, girth: "3" },
     ]);
-    expect(readCsv(files["awkward_survey_defects.csv"])).toMatchObject([
-      { parent_row_id: stems[0].row_id, ...AWKWARD_DEFECT_ROWS[0].answers },
+    expect(readCsv(files["edge_case_survey_defects.csv"])).toMatchObject([
+      { parent_row_id: stems[0].row_id, ...EDGE_CASE_DEFECT_ROWS[0].answers },
       { parent_row_id: stems[0].row_id, defect: "'-split" },
     ]);
   });
@@ -121,9 +125,9 @@ describe("a CSV export", () => {
   test("has labels in the chosen language", async ({ admin, runJobs }) => {
     const options = { choiceFormat: "labels", language: "ar" } as const;
 
-    const { content } = await runExport(admin, runJobs, await createAwkwardSurvey(admin), options);
+    const { content } = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin), options);
 
-    const [row] = readCsv((await readZip(content))["awkward_survey.csv"]);
+    const [row] = readCsv((await readZip(content))["edge_case_survey.csv"]);
     expect(row).toMatchObject({ species: "دردار", hazards: "أسلاك, طريق" });
   });
 
@@ -136,14 +140,14 @@ describe("a CSV export", () => {
   });
 
   test("has each attachment at the path that its cell names", async ({ admin, runJobs }) => {
-    const surveyId = await createAwkwardSurvey(admin);
+    const surveyId = await createEdgeCaseSurvey(admin);
 
     const { content } = await runExport(admin, runJobs, surveyId, { includesAttachments: true });
 
     const files = await readZip(content);
-    const [row] = readCsv(files["awkward_survey.csv"]);
+    const [row] = readCsv(files["edge_case_survey.csv"]);
     expect([row.photo, row.audio, row.signature].map((path) => files[path])).toEqual(
-      AWKWARD_FILES.map((file) => file.content),
+      EDGE_CASE_FILES.map((file) => file.content),
     );
   });
 

@@ -11,7 +11,6 @@ import { createQueueLogger } from "../src/jobs/queue-logger.ts";
 import { enqueueJob } from "../src/jobs/queue.ts";
 import { superviseRunner } from "../src/jobs/supervisor.ts";
 import { createLogger } from "../src/logger.ts";
-import { OUTAGE_LOG_INTERVAL_MS } from "../src/outage-log-throttle.ts";
 import { startDatabaseProxy, type DatabaseProxy } from "./support/database-proxy.ts";
 import { buildSubmission } from "./support/factories.ts";
 import { test as baseTest } from "./support/fixtures.ts";
@@ -125,32 +124,4 @@ test("jobs run again after the queue could not record a result", async ({ databa
   await expect.poll(() => hasRunLaterJob, WAIT_OPTIONS).toBe(true);
   stopController.abort();
   await supervision;
-});
-
-describe("the log", () => {
-  const outageError = Object.assign(new Error("connect ECONNREFUSED"), { code: "ECONNREFUSED" });
-
-  test("has one line for an outage in each interval, which counts those dropped", ({ logLines }) => {
-    vi.useFakeTimers({ toFake: ["performance"] });
-    onTestFinished(() => void vi.useRealTimers());
-    const logger = createLogger("error", { write: (line) => logLines.push(line) });
-    for (let index = 0; index < 3; index++) logger.error({ error: outageError }, "request failed");
-    vi.advanceTimersByTime(OUTAGE_LOG_INTERVAL_MS);
-
-    logger.error({ error: outageError }, "request failed");
-
-    expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
-      { error: { code: "ECONNREFUSED" } },
-      { suppressedCount: 2 },
-    ]);
-  });
-
-  test("keeps another error during an outage", ({ logLines }) => {
-    const logger = createLogger("error", { write: (line) => logLines.push(line) });
-    logger.error({ error: outageError }, "request failed");
-
-    logger.error({ error: new TypeError("unrelated") }, "request failed");
-
-    expect(logLines).toHaveLength(2);
-  });
 });

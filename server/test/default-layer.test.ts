@@ -1,13 +1,13 @@
 import { describe, expect } from "vitest";
 import { createLayer, GEOJSON_SOURCE, requestTile, test as baseTest } from "./support/web-maps.ts";
 
-const test = baseTest.extend<{ publicSetting: string }>({
-  publicSetting: "",
-  settings: ({ xyzSource, publicSetting }, provide) =>
+const test = baseTest.extend<{ isPublicSetting: string }>({
+  isPublicSetting: "",
+  settings: ({ xyzSource, isPublicSetting }, provide) =>
     provide({
       BASE_LAYER_URL: `${xyzSource.baseUrl}/{z}/{x}/{y}.png?key=operator-secret`,
       BASE_LAYER_ATTRIBUTION: "© Survey Office",
-      BASE_LAYER_IS_PUBLIC: publicSetting,
+      BASE_LAYER_IS_PUBLIC: isPublicSetting,
     }),
 });
 
@@ -43,7 +43,7 @@ test("is below a web map's overlays", async ({ admin, surveyId, webMapId }) => {
   expect(reply.body.layers).toMatchObject([{ id: "default" }, { id }]);
 });
 
-test("gives way to a web map's own base layer", async ({ admin, surveyId, webMapId }) => {
+test("is replaced by a web map's own base layer", async ({ admin, surveyId, webMapId }) => {
   const { id } = await createLayer(admin, webMapId, GEOJSON_SOURCE, { isBaseLayer: true });
 
   const reply = await admin.get(`/surveys/${surveyId}/web-map`);
@@ -66,7 +66,7 @@ test("is closed to a public code by default", async ({ anonymous, publicCode }) 
 });
 
 describe("with BASE_LAYER_IS_PUBLIC", () => {
-  test.override({ publicSetting: "true" });
+  test.override({ isPublicSetting: "true" });
 
   test("replaces a private base layer for a public code", async ({
     admin,

@@ -4,6 +4,7 @@ import { declareFiles, downloadFile, PHOTO, test, uploadFile } from "./support/a
 import { buildEdit, buildSubmission } from "./support/factories.ts";
 import { DAY_MS, MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import type { Client } from "./support/fixtures.ts";
+import { ID_TAKEN_REPLY } from "./support/replies.ts";
 import {
   createPublishedSurvey,
   createResponse,
@@ -159,7 +160,7 @@ describe("a phone's request for a deleted response", () => {
 
     const reply = await member.put(`/responses/${original.id}`).send(buildEdit(original));
 
-    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+    expect(reply).toMatchObject(ID_TAKEN_REPLY);
   });
 
   test("an anonymous edit is refused with response_id_taken", async ({ admin, anonymous, surveyId }) => {
@@ -170,7 +171,7 @@ describe("a phone's request for a deleted response", () => {
 
     const reply = await sendSubmission(anonymous, surveyId, buildEdit(original, declareFiles()));
 
-    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+    expect(reply).toMatchObject(ID_TAKEN_REPLY);
   });
 
   test("a refused edit is accepted once the response is restored", async ({ admin, member }) => {

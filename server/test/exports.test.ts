@@ -196,7 +196,11 @@ describe("an export whose server was killed", () => {
     expect((await getExport(admin, abandonedExportId)).status).toBe("running");
   });
 
-  test("has failed after that", async ({ admin, abandonedExportId, clock }) => {
+  test("has failed once its last heartbeat is over 1 minute old", async ({
+    admin,
+    abandonedExportId,
+    clock,
+  }) => {
     clock.advanceTime(MINUTE_MS + 1);
 
     expect(await getExport(admin, abandonedExportId)).toMatchObject({

@@ -1,15 +1,15 @@
 import { expect } from "vitest";
 import type { Collection, Link } from "../src/modules/feeds/ogc-schemas.ts";
-import { AWKWARD_DEFINITION, AWKWARD_LOCATION, AWKWARD_STEM_ROWS } from "./support/awkward-survey.ts";
+import { EDGE_CASE_DEFINITION, EDGE_CASE_LOCATION, EDGE_CASE_STEM_ROWS } from "./support/edge-case-survey.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { createFeed, findLinkPath } from "./support/feeds.ts";
 import { PUBLIC_URL, test as baseTest } from "./support/fixtures.ts";
-import { createPublishedSurvey, createResponse, publishVersion } from "./support/requests.ts";
+import { createPublishedSurvey, createResponse, deleteResponse, publishVersion } from "./support/requests.ts";
 
 const test = baseTest.extend<{ surveyId: string; feedPath: string }>({
   surveyId: async ({ admin }, provide) =>
-    provide(await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION })),
+    provide(await createPublishedSurvey(admin, { definition: EDGE_CASE_DEFINITION })),
   feedPath: async ({ admin, surveyId }, provide) => provide((await createFeed(admin, surveyId)).path),
 });
 
@@ -36,6 +36,7 @@ test.for(["", "/collections", "/collections/stems"])(
     );
 
     const mediaTypes = replies.map((reply) => reply.get("Content-Type")?.replace("; charset=utf-8", ""));
+    expect(links).not.toEqual([]);
     expect(mediaTypes).toEqual(links.map(({ type }) => type));
   },
 );
@@ -70,22 +71,19 @@ test("lists a collection for each table, with no extent while it is empty", asyn
   const { body } = await anonymous.get(`${feedPath}/collections`).expect(200);
 
   expect(body.collections.map(({ id, title, extent }: Collection) => ({ id, title, extent }))).toEqual([
-    { id: "responses", title: "Awkward survey", extent: {} },
+    { id: "responses", title: "Edge case survey", extent: {} },
     { id: "stems", title: "Stems", extent: {} },
     { id: "defects", title: "defects", extent: {} },
   ]);
 });
 
 test("gives the extent of the undeleted responses", async ({ admin, anonymous, surveyId, feedPath }) => {
-  const createAt = (lat: number, lon: number): ReturnType<typeof createResponse> =>
-    createResponse(admin, surveyId, { answers: { location: { ...AWKWARD_LOCATION, lat, lon } } });
-  await createAt(10, -5);
-  await createAt(-20, 7.5);
-  const { id: deletedId } = await createAt(80, 170);
-  await admin
-    .post(`/surveys/${surveyId}/responses/delete`)
-    .send({ responseIds: [deletedId] })
-    .expect(200);
+  const createLocatedResponse = (lat: number, lon: number): ReturnType<typeof createResponse> =>
+    createResponse(admin, surveyId, { answers: { location: { ...EDGE_CASE_LOCATION, lat, lon } } });
+  await createLocatedResponse(10, -5);
+  await createLocatedResponse(-20, 7.5);
+  const { id: deletedId } = await createLocatedResponse(80, 170);
+  await deleteResponse(admin, surveyId, deletedId);
 
   const { body } = await anonymous.get(`${feedPath}/collections/responses`).expect(200);
 
@@ -97,7 +95,7 @@ test("gives the extent of the undeleted responses", async ({ admin, anonymous, s
 
 test("includes a repeat's own points in its extent", async ({ admin, anonymous, surveyId, feedPath }) => {
   await createResponse(admin, surveyId, {
-    answers: { location: AWKWARD_LOCATION, stems: [...AWKWARD_STEM_ROWS] },
+    answers: { location: EDGE_CASE_LOCATION, stems: [...EDGE_CASE_STEM_ROWS] },
   });
 
   const { body } = await anonymous.get(`${feedPath}/collections/stems`).expect(200);
@@ -122,10 +120,10 @@ test("renames a property that is reserved or differs from an earlier one only in
   admin,
   anonymous,
 }) => {
-  const defineSurvey = (...names: string[]): ReturnType<typeof buildDefinition> =>
+  const buildTextDefinition = (...names: string[]): ReturnType<typeof buildDefinition> =>
     buildDefinition({ questions: names.map((name) => buildQuestion(name)) });
-  const surveyId = await createPublishedSurvey(admin, { definition: defineSurvey("owner") });
-  await publishVersion(admin, surveyId, defineSurvey("Owner", "owner", "id", "geometry"));
+  const surveyId = await createPublishedSurvey(admin, { definition: buildTextDefinition("owner") });
+  await publishVersion(admin, surveyId, buildTextDefinition("Owner", "owner", "id", "geometry"));
   const answers = { Owner: "a", owner: "b", id: "c", geometry: "d" };
   await createResponse(admin, surveyId, { surveyVersion: 2, answers });
   const { path } = await createFeed(admin, surveyId);

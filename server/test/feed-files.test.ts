@@ -2,31 +2,28 @@ import { once } from "node:events";
 import { connect, type Socket } from "node:net";
 import { text as readText } from "node:stream/consumers";
 import { finished } from "node:stream/promises";
-import { parse } from "csv-parse/sync";
 import { describe, expect, onTestFinished, vi } from "vitest";
 import { createServices } from "../src/services.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import {
-  AWKWARD_DEFINITION,
-  AWKWARD_FILES,
-  AWKWARD_SCALAR_ANSWERS,
   COMPLETE_SUBMISSION,
-  createAwkwardSurvey,
+  createEdgeCaseSurvey,
+  EDGE_CASE_DEFINITION,
+  EDGE_CASE_FILES,
+  EDGE_CASE_SCALAR_ANSWERS,
   UNLOCATED_SUBMISSION,
-} from "./support/awkward-survey.ts";
+} from "./support/edge-case-survey.ts";
+import { readCsv } from "./support/exports.ts";
 import { buildEdit } from "./support/factories.ts";
 import { createFeed } from "./support/feeds.ts";
 import { test as baseTest } from "./support/fixtures.ts";
-import { createPublishedSurvey, createResponse, sendSubmission } from "./support/requests.ts";
+import { createPublishedSurvey, createResponse, deleteResponse, sendSubmission } from "./support/requests.ts";
+import { copyResponse } from "./support/responses.ts";
 
 // 60 MB of CSV, far more than the sockets' buffers hold.
 const LARGE_RESPONSE_COUNT = 3_000;
 const LARGE_ANSWER = "x".repeat(20_000);
 const POLLING_OPTIONS = { timeout: 30_000 };
-
-function parseCsv(text: string): Record<string, string>[] {
-  return parse(text, { bom: true, columns: true });
-}
 
 interface Fixtures {
   surveyId: string;
@@ -35,17 +32,12 @@ interface Fixtures {
 }
 
 const test = baseTest.extend<Fixtures>({
-  surveyId: async ({ admin }, provide) => provide(await createAwkwardSurvey(admin)),
+  surveyId: async ({ admin }, provide) => provide(await createEdgeCaseSurvey(admin)),
   feedPath: async ({ admin, surveyId }, provide) => provide((await createFeed(admin, surveyId)).path),
-  largeCsvPath: async ({ admin, pool }, provide) => {
+  largeCsvPath: async ({ admin, database }, provide) => {
     const surveyId = await createPublishedSurvey(admin);
-    await createResponse(admin, surveyId, { answers: { species: LARGE_ANSWER } });
-    const columns = "survey_id, survey_version, answers, submitted_at, created_at, received_at, revised_at";
-    await pool.query(
-      `insert into responses (id, revision_id, ${columns})
-       select gen_random_uuid(), gen_random_uuid(), ${columns} from responses, generate_series(2, $1)`,
-      [LARGE_RESPONSE_COUNT],
-    );
+    const { id } = await createResponse(admin, surveyId, { answers: { species: LARGE_ANSWER } });
+    await copyResponse(database, id, LARGE_RESPONSE_COUNT - 1);
     await provide(`${(await createFeed(admin, surveyId)).path}/tables/responses.csv`);
   },
 });
@@ -62,14 +54,14 @@ async function startDownload(baseUrl: string, path: string): Promise<Socket> {
 
 describe("CSV", () => {
   test("has every answer as submitted, with a formula neutralised", async ({ anonymous, feedPath }) => {
-    const expectedCells = Object.entries(AWKWARD_SCALAR_ANSWERS).map(([name, value]) => [
+    const expectedCells = Object.entries(EDGE_CASE_SCALAR_ANSWERS).map(([name, value]) => [
       name,
       String(value),
     ]);
 
     const { text } = await anonymous.get(`${feedPath}/tables/responses.csv`).expect(200);
 
-    expect(parseCsv(text)).toMatchObject([
+    expect(readCsv(text)).toMatchObject([
       { ...Object.fromEntries(expectedCells), formula: "'=1+1" },
       { response_id: UNLOCATED_SUBMISSION.id, response_lat: "" },
     ]);
@@ -85,7 +77,7 @@ describe("CSV", () => {
   test("has a repeat's rows with their response's id", async ({ anonymous, feedPath }) => {
     const { text } = await anonymous.get(`${feedPath}/tables/stems.csv`).expect(200);
 
-    expect(parseCsv(text)).toMatchObject([
+    expect(readCsv(text)).toMatchObject([
       { response_id: COMPLETE_SUBMISSION.id, girth: "1.25" },
       { response_id: COMPLETE_SUBMISSION.id, girth: "3" },
     ]);
@@ -120,9 +112,9 @@ describe("CSV", () => {
   }) => {
     const socket = await startDownload(admin.baseUrl, largeCsvPath);
 
-    const [ending] = await Promise.allSettled([finished(socket.resume()), pool.end()]);
+    const [streamResult] = await Promise.allSettled([finished(socket.resume()), pool.end()]);
 
-    expect(ending).toMatchObject({ status: "rejected", reason: { code: "ECONNRESET" } });
+    expect(streamResult).toMatchObject({ status: "rejected", reason: { code: "ECONNRESET" } });
     await expect.poll(() => logLines.join(""), POLLING_OPTIONS).toContain("request failed");
   });
 
@@ -144,7 +136,7 @@ describe("CSV", () => {
 });
 
 describe("attachments", () => {
-  const PHOTO_PATH = `attachments/${COMPLETE_SUBMISSION.id}/${AWKWARD_FILES[0].id}.jpg`;
+  const PHOTO_PATH = `attachments/${COMPLETE_SUBMISSION.id}/${EDGE_CASE_FILES[0].id}.jpg`;
 
   test("serves a file at the path in its cell", async ({ anonymous, feedPath }) => {
     const { body: feature } = await anonymous.get(
@@ -153,7 +145,7 @@ describe("attachments", () => {
 
     const { body } = await anonymous.get(`${feedPath}/${feature.properties.photo}`).expect(200);
 
-    expect(body).toEqual(AWKWARD_FILES[0].content);
+    expect(body).toEqual(EDGE_CASE_FILES[0].content);
   });
 
   test("refuses a file under another survey's key", async ({ admin, anonymous, feedPath }) => {
@@ -167,14 +159,13 @@ describe("attachments", () => {
   });
 
   test("refuses a deleted response's file", async ({ admin, anonymous, surveyId, feedPath }) => {
-    const responseIds = [COMPLETE_SUBMISSION.id];
-    await admin.post(`/surveys/${surveyId}/responses/delete`).send({ responseIds }).expect(200);
+    await deleteResponse(admin, surveyId, COMPLETE_SUBMISSION.id);
 
     expect((await anonymous.get(`${feedPath}/${PHOTO_PATH}`)).status).toBe(404);
   });
 
   test("refuses a file that an edit removed", async ({ admin, anonymous }) => {
-    const surveyId = await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION });
+    const surveyId = await createPublishedSurvey(admin, { definition: EDGE_CASE_DEFINITION });
     const response = await createResponse(admin, surveyId, declareFiles(PHOTO));
     await uploadFile(admin, response.id, PHOTO).expect(201);
     await admin

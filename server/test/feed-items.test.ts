@@ -1,11 +1,10 @@
-import { randomUUID } from "node:crypto";
 import type { Answers, Geopoint, RepeatRow } from "@cairnfield/form-engine";
 import { describe, expect } from "vitest";
-import { buildDefinition, buildQuestion } from "./support/factories.ts";
+import { buildDefinition, buildQuestion, buildRepeatRow } from "./support/factories.ts";
 import { DAY_MS, MINUTE_MS } from "./support/fake-clock.ts";
 import { createFeed, findLinkPath, readPages } from "./support/feeds.ts";
 import { test as baseTest } from "./support/fixtures.ts";
-import { createPublishedSurvey, createResponse } from "./support/requests.ts";
+import { createPublishedSurvey, createResponse, deleteResponse } from "./support/requests.ts";
 
 const DEFINITION = buildDefinition({
   questions: [
@@ -26,14 +25,14 @@ function buildPoint(lon: number, lat: number): Geopoint {
 }
 
 function buildRows(...answerSets: Answers[]): RepeatRow[] {
-  return answerSets.map((answers) => ({ id: randomUUID(), answers }));
+  return answerSets.map(buildRepeatRow);
 }
 
 interface Fixtures {
   surveyId: string;
   collectionsPath: string;
   /** Stores one response a day from `START_TIME`, and returns their ids. */
-  submit: (...answerSets: Answers[]) => Promise<string[]>;
+  submitResponses: (...answerSets: Answers[]) => Promise<string[]>;
   /** Follows `next` links from a path below the collections, and returns the tags on each page. */
   readTags: (path: string) => Promise<unknown[][]>;
 }
@@ -43,7 +42,7 @@ const test = baseTest.extend<Fixtures>({
     provide(await createPublishedSurvey(admin, { definition: DEFINITION })),
   collectionsPath: async ({ admin, surveyId }, provide) =>
     provide(`${(await createFeed(admin, surveyId)).path}/collections`),
-  submit: ({ admin, surveyId, clock }, provide) =>
+  submitResponses: ({ admin, surveyId, clock }, provide) =>
     provide(async (...answerSets) => {
       const ids: string[] = [];
       for (const answers of answerSets) {
@@ -62,8 +61,8 @@ const test = baseTest.extend<Fixtures>({
 });
 
 describe("paging", () => {
-  test("pages oldest first, with no next link on a full last page", async ({ submit, readTags }) => {
-    await submit({ tag: "a" }, { tag: "b" }, { tag: "c" }, { tag: "d" });
+  test("pages oldest first, with no next link on a full last page", async ({ submitResponses, readTags }) => {
+    await submitResponses({ tag: "a" }, { tag: "b" }, { tag: "c" }, { tag: "d" });
 
     expect(await readTags("responses/items?limit=2")).toEqual([
       ["a", "b"],
@@ -75,22 +74,19 @@ describe("paging", () => {
     admin,
     surveyId,
     collectionsPath,
-    submit,
+    submitResponses,
   }) => {
-    const [firstId, secondId] = await submit({ tag: "a" }, { tag: "b" });
+    const [firstId, secondId] = await submitResponses({ tag: "a" }, { tag: "b" });
     const { body: firstPage } = await admin.get(`${collectionsPath}/responses/items?limit=1`);
-    await admin
-      .post(`/surveys/${surveyId}/responses/delete`)
-      .send({ responseIds: [firstId] })
-      .expect(200);
+    await deleteResponse(admin, surveyId, firstId);
 
     const pages = await readPages(admin, findLinkPath(firstPage.links, "next") ?? "");
 
     expect(pages).toMatchObject([[{ id: secondId }]]);
   });
 
-  test("starts at an offset, and continues by cursor", async ({ submit, readTags }) => {
-    await submit({ tag: "a" }, { tag: "b" }, { tag: "c" }, { tag: "d" });
+  test("starts at an offset, and continues by cursor", async ({ submitResponses, readTags }) => {
+    await submitResponses({ tag: "a" }, { tag: "b" }, { tag: "c" }, { tag: "d" });
 
     expect(await readTags("responses/items?limit=2&offset=1&f=json")).toEqual([["b", "c"], ["d"]]);
   });
@@ -99,15 +95,12 @@ describe("paging", () => {
     admin,
     surveyId,
     collectionsPath,
-    submit,
+    submitResponses,
     readTags,
   }) => {
-    const [firstId] = await submit({ tag: "a" }, { tag: "b" }, { tag: "c" });
+    const [firstId] = await submitResponses({ tag: "a" }, { tag: "b" }, { tag: "c" });
     await admin.get(`${collectionsPath}/responses/items?limit=1&offset=0`).expect(200);
-    await admin
-      .post(`/surveys/${surveyId}/responses/delete`)
-      .send({ responseIds: [firstId] })
-      .expect(200);
+    await deleteResponse(admin, surveyId, firstId);
 
     expect(await readTags("responses/items?offset=1")).toEqual([["b", "c"]]);
   });
@@ -116,55 +109,58 @@ describe("paging", () => {
     admin,
     surveyId,
     clock,
-    submit,
+    submitResponses,
     readTags,
   }) => {
-    const [firstId] = await submit({ tag: "a" }, { tag: "b" }, { tag: "c" });
+    const [firstId] = await submitResponses({ tag: "a" }, { tag: "b" }, { tag: "c" });
     await readTags("responses/items?limit=1");
-    await admin
-      .post(`/surveys/${surveyId}/responses/delete`)
-      .send({ responseIds: [firstId] })
-      .expect(200);
+    await deleteResponse(admin, surveyId, firstId);
 
     clock.advanceTime(MINUTE_MS);
 
     expect(await readTags("responses/items?offset=1")).toEqual([["c"]]);
   });
 
-  test("does not continue from a page with another filter", async ({ submit, readTags }) => {
-    await submit({ tag: "a" }, { tag: "b" }, { tag: "c" });
+  test("does not continue from a page with another filter", async ({ submitResponses, readTags }) => {
+    await submitResponses({ tag: "a" }, { tag: "b" }, { tag: "c" });
     await readTags("responses/items?limit=1&datetime=2026-03-03/..");
 
     expect(await readTags("responses/items?offset=1")).toEqual([["b", "c"]]);
   });
 
-  test("accepts a limit above the maximum", async ({ submit, readTags }) => {
-    await submit({ tag: "a" });
+  test("accepts a limit above the maximum", async ({ submitResponses, readTags }) => {
+    await submitResponses({ tag: "a" });
 
     expect(await readTags("responses/items?limit=1000000")).toEqual([["a"]]);
   });
 
-  test("fills a page that takes several batches", async ({ submit, readTags }) => {
+  test("fills a page that takes several batches", async ({ submitResponses, readTags }) => {
     const tags = Array.from({ length: 1_200 }, (_, index) => String(index));
-    await submit({ stems: buildRows(...tags.map((tag) => ({ stem_tag: tag }))) });
+    await submitResponses({ stems: buildRows(...tags.map((tag) => ({ stem_tag: tag }))) });
 
     expect(await readTags("stems/items?limit=1100")).toEqual([tags.slice(0, 1_100), tags.slice(1_100)]);
   });
 
-  test("pages a repeat within a response and past responses with no rows", async ({ submit, readTags }) => {
+  test("pages a repeat within a response and past responses with no rows", async ({
+    submitResponses,
+    readTags,
+  }) => {
     const stems = buildRows({ stem_tag: "a" }, { stem_tag: "b" }, { stem_tag: "c" });
-    await submit({}, { stems }, {}, { stems: buildRows({ stem_tag: "d" }, { stem_tag: "e" }) }, {});
+    await submitResponses({}, { stems }, {}, { stems: buildRows({ stem_tag: "d" }, { stem_tag: "e" }) }, {});
 
     expect(await readTags("stems/items?limit=2")).toEqual([["a", "b"], ["c", "d"], ["e"]]);
   });
 
-  test("pages a nested repeat across its parent rows from an offset", async ({ submit, readTags }) => {
+  test("pages a nested repeat across its parent rows from an offset", async ({
+    submitResponses,
+    readTags,
+  }) => {
     const stems = buildRows(
       { defects: buildRows({ defect_tag: "a" }, { defect_tag: "b" }) },
       { stem_tag: "sound" },
       { defects: buildRows({ defect_tag: "c" }, { defect_tag: "d" }) },
     );
-    await submit({ stems });
+    await submitResponses({ stems });
 
     expect(await readTags("defects/items?limit=2&offset=1")).toEqual([["b", "c"], ["d"]]);
   });
@@ -191,15 +187,18 @@ describe("bbox", () => {
     { query: "bbox=170,0,-170,10", expectedTags: ["dateline", "unlocated"] },
     { query: "bbox=-200,-100,200,100&offset=2", expectedTags: ["north", "polar", "unlocated"] },
     { query: "bbox=0,0,5,10&datetime=2026-03-03", expectedTags: ["north"] },
-  ])("selects $expectedTags for $query", async ({ query, expectedTags }, { submit, readTags }) => {
-    await submit(...ANSWER_SETS);
+  ])("selects $expectedTags for $query", async ({ query, expectedTags }, { submitResponses, readTags }) => {
+    await submitResponses(...ANSWER_SETS);
 
     expect((await readTags(`responses/items?limit=1&${query}`)).flat()).toEqual(expectedTags);
   });
 
-  test("pages through responses that share a position or have none", async ({ submit, readTags }) => {
+  test("pages through responses that share a position or have none", async ({
+    submitResponses,
+    readTags,
+  }) => {
     const location = buildPoint(1, 1);
-    await submit({ tag: "a", location }, { tag: "b", location }, { tag: "c" }, { tag: "d" });
+    await submitResponses({ tag: "a", location }, { tag: "b", location }, { tag: "c" }, { tag: "d" });
 
     const tags = (await readTags("responses/items?limit=1&bbox=0,0,2,2")).flat();
 
@@ -211,7 +210,7 @@ describe("bbox", () => {
     { bbox: "170,0,-170,2", expectedTags: ["base outside", "crown outside", "unlocated"] },
   ])(
     "selects a repeat's rows in $bbox by their first point",
-    async ({ bbox, expectedTags }, { submit, readTags }) => {
+    async ({ bbox, expectedTags }, { submitResponses, readTags }) => {
       const [inside, outside] = [buildPoint(1, 1), buildPoint(-175, 1)];
       const stems = buildRows(
         { stem_tag: "base outside", base: outside, crown: inside },
@@ -220,7 +219,7 @@ describe("bbox", () => {
         { stem_tag: "crown inside", crown: inside },
         { stem_tag: "unlocated" },
       );
-      await submit({ location: buildPoint(50, 50), stems });
+      await submitResponses({ location: buildPoint(50, 50), stems });
 
       expect((await readTags(`stems/items?limit=2&bbox=${bbox}`)).flat()).toEqual(expectedTags);
     },
@@ -235,37 +234,43 @@ test.for([
   { datetime: "0000-01-01T00:00:00Z/9999-12-31T23:59:59Z", expectedTags: ["2nd", "3rd", "4th"] },
 ])(
   "selects $expectedTags for datetime $datetime",
-  async ({ datetime, expectedTags }, { submit, readTags }) => {
-    await submit({ tag: "2nd" }, { tag: "3rd" }, { tag: "4th" });
+  async ({ datetime, expectedTags }, { submitResponses, readTags }) => {
+    await submitResponses({ tag: "2nd" }, { tag: "3rd" }, { tag: "4th" });
 
     expect((await readTags(`responses/items?limit=1&datetime=${datetime}`)).flat()).toEqual(expectedTags);
   },
 );
 
-test("refuses each unknown or invalid parameter with 400", async ({ anonymous, collectionsPath }) => {
-  const queries = [
-    ["tag=a", "f=html", "cursor=abc", "offset=-1", "offset=1e30", "limit=0", "limit=1.5", "limit=1&limit=2"],
-    ["bbox=1,2,3", "bbox=0,5,1,4", "bbox=0,0,,1", "bbox=0,0,Infinity,1"],
-    ["datetime=today", "datetime=../..", "datetime=2026-02-30", "datetime=2026-03-04/2026-03-03"],
-  ].flat();
+test.for([
+  "tag=a",
+  "f=html",
+  "cursor=abc",
+  "offset=-1",
+  "offset=1e30",
+  "limit=0",
+  "limit=1.5",
+  "limit=1&limit=2",
+  "bbox=1,2,3",
+  "bbox=0,5,1,4",
+  "bbox=0,0,,1",
+  "bbox=0,0,Infinity,1",
+  "datetime=today",
+  "datetime=../..",
+  "datetime=2026-02-30",
+  "datetime=2026-03-04/2026-03-03",
+])("refuses the query %s with 400", async (query, { anonymous, collectionsPath }) => {
+  const reply = await anonymous.get(`${collectionsPath}/responses/items?${query}`);
 
-  const results = await Promise.all(
-    queries.map(async (query) => [
-      query,
-      (await anonymous.get(`${collectionsPath}/responses/items?${query}`)).status,
-    ]),
-  );
-
-  expect(results).toEqual(queries.map((query) => [query, 400]));
+  expect(reply.status).toBe(400);
 });
 
 describe("features", () => {
   test("gives a response with no location a null geometry and every property", async ({
     anonymous,
     collectionsPath,
-    submit,
+    submitResponses,
   }) => {
-    await submit({ tag: "a" });
+    await submitResponses({ tag: "a" });
 
     const { body: page } = await anonymous.get(`${collectionsPath}/responses/items`);
 
@@ -278,9 +283,9 @@ describe("features", () => {
   test("writes a whole decimal with a fraction, and an integer without", async ({
     anonymous,
     collectionsPath,
-    submit,
+    submitResponses,
   }) => {
-    await submit({ height: 3 });
+    await submitResponses({ height: 3 });
 
     const { text } = await anonymous.get(`${collectionsPath}/responses/items`);
 
@@ -290,8 +295,11 @@ describe("features", () => {
 
   test.for(["responses", "stems"])(
     "gets a feature of %s by its id",
-    async (tableName, { anonymous, collectionsPath, submit }) => {
-      await submit({ location: buildPoint(1, 2), stems: buildRows({ stem_tag: "a" }, { stem_tag: "b" }) });
+    async (tableName, { anonymous, collectionsPath, submitResponses }) => {
+      await submitResponses({
+        location: buildPoint(1, 2),
+        stems: buildRows({ stem_tag: "a" }, { stem_tag: "b" }),
+      });
       const itemsPath = `${collectionsPath}/${tableName}/items`;
       const expectedFeature = (await anonymous.get(itemsPath)).body.features.at(-1);
 
@@ -301,17 +309,25 @@ describe("features", () => {
     },
   );
 
-  test("finds no feature for a malformed id, another table's or another survey's", async ({
-    admin,
-    collectionsPath,
-    submit,
-  }) => {
-    const [responseId] = await submit({ stems: buildRows({ stem_tag: "a" }) });
-    const { id: otherId } = await createResponse(admin, await createPublishedSurvey(admin));
-    const paths = ["responses/items/1", `stems/items/${responseId}`, `responses/items/${otherId}`];
+  test("finds no feature for a malformed id", async ({ admin, collectionsPath }) => {
+    const reply = await admin.get(`${collectionsPath}/responses/items/1`);
 
-    const replies = await Promise.all(paths.map((path) => admin.get(`${collectionsPath}/${path}`)));
+    expect(reply.status).toBe(404);
+  });
 
-    expect(replies.map(({ status }) => status)).toEqual([404, 404, 404]);
+  test("finds no feature for another table's id", async ({ admin, collectionsPath, submitResponses }) => {
+    const [responseId] = await submitResponses({ stems: buildRows({ stem_tag: "a" }) });
+
+    const reply = await admin.get(`${collectionsPath}/stems/items/${responseId}`);
+
+    expect(reply.status).toBe(404);
+  });
+
+  test("finds no feature for another survey's id", async ({ admin, collectionsPath }) => {
+    const { id } = await createResponse(admin, await createPublishedSurvey(admin));
+
+    const reply = await admin.get(`${collectionsPath}/responses/items/${id}`);
+
+    expect(reply.status).toBe(404);
   });
 });

@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { AWKWARD_DEFINITION } from "./support/awkward-survey.ts";
+import { EDGE_CASE_DEFINITION } from "./support/edge-case-survey.ts";
 import { MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import { createFeed, type TestFeed } from "./support/feeds.ts";
 import { PUBLIC_URL, test as baseTest } from "./support/fixtures.ts";
@@ -53,7 +53,7 @@ test("refuses a key for an unpublished survey", async ({ admin }) => {
 });
 
 test("serves labels in the key's language", async ({ admin, anonymous }) => {
-  const surveyId = await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION });
+  const surveyId = await createPublishedSurvey(admin, { definition: EDGE_CASE_DEFINITION });
   await createResponse(admin, surveyId, { answers: { species: "oak" } });
   const { path } = await createFeed(admin, surveyId, { choiceFormat: "labels", language: "ar" });
 

@@ -39,7 +39,7 @@ describe("authors", () => {
     expect(body).toEqual({ members: [{ id, displayName, email }], hasAnonymous: false });
   });
 
-  test("include anonymous once a visitor has answered", async ({ admin, anonymous }) => {
+  test("include anonymous once an anonymous response is stored", async ({ admin, anonymous }) => {
     const surveyId = await createPublishedSurvey(admin);
     const publicCode = await enablePublicAccess(admin, surveyId);
     await createResponse(admin, surveyId);

@@ -2,16 +2,19 @@ import { describe, expect } from "vitest";
 import { startSource, type FakeSource } from "./support/map-sources.ts";
 import { buildAddressCsv, test as baseTest, uploadAddresses } from "./support/web-maps.ts";
 
-const PLACES = [{ place_id: 1, lat: "51.5073", lon: "-0.1276", display_name: "Mill Road, London" }];
+const NOMINATIM_RESULTS = [
+  { place_id: 1, lat: "51.5073", lon: "-0.1276", display_name: "Mill Road, London" },
+];
 const REMOTE_RESULT = { lat: 51.5073, lon: -0.1276, label: "Mill Road, London" };
 const LOCAL_RESULT = { lat: 52.73, lon: -4.08, label: "1 Mill Road" };
 
-const test = baseTest.extend<{ geocoder: FakeSource; publicSetting: string }>({
-  publicSetting: "",
+const test = baseTest.extend<{ geocoder: FakeSource; isPublicSetting: string }>({
+  isPublicSetting: "",
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
-  geocoder: async ({}, provide) => provide(await startSource(() => ({ body: JSON.stringify(PLACES) }))),
-  settings: ({ geocoder, publicSetting }, provide) =>
-    provide({ GEOCODER_URL: `${geocoder.baseUrl}/nominatim/?key=k`, GEOCODER_IS_PUBLIC: publicSetting }),
+  geocoder: async ({}, provide) =>
+    provide(await startSource(() => ({ body: JSON.stringify(NOMINATIM_RESULTS) }))),
+  settings: ({ geocoder, isPublicSetting }, provide) =>
+    provide({ GEOCODER_URL: `${geocoder.baseUrl}/nominatim/?key=k`, GEOCODER_IS_PUBLIC: isPublicSetting }),
 });
 
 test("is sent the query, its key and a User-Agent", async ({ admin, geocoder }) => {
@@ -26,13 +29,13 @@ test("is sent the query, its key and a User-Agent", async ({ admin, geocoder }) 
 });
 
 test("has its results listed after the organization's", async ({ admin }) => {
-  await uploadAddresses(admin, buildAddressCsv(LOCAL_RESULT.label));
+  await uploadAddresses(admin, buildAddressCsv(LOCAL_RESULT.label)).expect(200);
 
   expect((await admin.get("/geocode?q=mill")).body).toEqual([LOCAL_RESULT, REMOTE_RESULT]);
 });
 
 test("does not hide the organization's results when it fails", async ({ admin, geocoder }) => {
-  await uploadAddresses(admin, buildAddressCsv(LOCAL_RESULT.label));
+  await uploadAddresses(admin, buildAddressCsv(LOCAL_RESULT.label)).expect(200);
   geocoder.createReply = () => ({ status: 500 });
 
   expect((await admin.get("/geocode?q=mill")).body).toEqual([LOCAL_RESULT]);
@@ -68,7 +71,7 @@ test("is closed to a public code by default", async ({ anonymous, geocoder, publ
 });
 
 describe("with GEOCODER_IS_PUBLIC", () => {
-  test.override({ publicSetting: "true" });
+  test.override({ isPublicSetting: "true" });
 
   test("answers a public code", async ({ anonymous, publicCode }) => {
     expect((await anonymous.get("/geocode").query({ q: "mill", publicCode })).body).toEqual([REMOTE_RESULT]);

@@ -153,11 +153,17 @@ describe("PUT /layers/:id/features", () => {
     },
   );
 
-  test("changes the revision for new features, and not for the same ones", async ({ admin, layer }) => {
-    const { body: firstResult } = await uploadFeatures(admin, layer.id, buildPoint());
-    const { body: secondResult } = await uploadFeatures(admin, layer.id, buildPoint());
+  test("changes the revision for new features", async ({ admin, layer }) => {
+    const { body: updatedLayer } = await uploadFeatures(admin, layer.id, buildPoint()).expect(200);
 
-    expect(firstResult.revision).not.toBe(layer.revision);
+    expect(updatedLayer.revision).not.toBe(layer.revision);
+  });
+
+  test("keeps the revision for the same features", async ({ admin, layer }) => {
+    const { body: firstResult } = await uploadFeatures(admin, layer.id, buildPoint()).expect(200);
+
+    const { body: secondResult } = await uploadFeatures(admin, layer.id, buildPoint()).expect(200);
+
     expect(secondResult.revision).toBe(firstResult.revision);
   });
 });
@@ -168,19 +174,21 @@ describe("a GeoJSON tile", () => {
   });
 
   test("is empty between features", async ({ admin, layer }) => {
-    await uploadFeatures(admin, layer.id, buildCollection(buildPoint([-5, 52]), buildPoint([-3, 53])));
+    await uploadFeatures(admin, layer.id, buildCollection(buildPoint([-5, 52]), buildPoint([-3, 53]))).expect(
+      200,
+    );
 
     expect((await requestTile(admin, layer.id, TOWN_TILE_PATH)).status).toBe(204);
   });
 
   test.for([0, 22])("puts a point within a pixel at zoom %i", async (zoom, { admin, layer }) => {
-    await uploadFeatures(admin, layer.id, buildPoint());
+    await uploadFeatures(admin, layer.id, buildPoint()).expect(200);
 
     expect(await measureMarkerError(admin, layer.id, TOWN_POSITION, zoom)).toBeLessThan(1);
   });
 
   test("draws a point on a tile's corner in the neighbouring tile too", async ({ admin, layer }) => {
-    await uploadFeatures(admin, layer.id, buildPoint([0.001, -0.001]));
+    await uploadFeatures(admin, layer.id, buildPoint([0.001, -0.001])).expect(200);
 
     const { body: image } = await requestTile(admin, layer.id, "1/0/0");
 
@@ -189,13 +197,13 @@ describe("a GeoJSON tile", () => {
 
   test("puts a projected point east of the antimeridian within a pixel", async ({ admin, layer }) => {
     const crs = { properties: { name: "EPSG:3460" } };
-    await uploadFeatures(admin, layer.id, { ...buildPoint([2144030.458, 4043771.215]), crs });
+    await uploadFeatures(admin, layer.id, { ...buildPoint([2144030.458, 4043771.215]), crs }).expect(200);
 
     expect(await measureMarkerError(admin, layer.id, [-179.9, -16.6], 9)).toBeLessThan(1);
   });
 
   test("fills a polygon lightly, with no outline where the tile cuts it", async ({ admin, layer }) => {
-    await uploadFeatures(admin, layer.id, { type: "Polygon", coordinates: [buildSquare(40)] });
+    await uploadFeatures(admin, layer.id, { type: "Polygon", coordinates: [buildSquare(40)] }).expect(200);
 
     const { body: image } = await requestTile(admin, layer.id, "4/8/8");
 

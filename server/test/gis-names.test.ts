@@ -55,6 +55,7 @@ test("gives any columns distinct shapefile names of up to 10 ASCII characters", 
       expect(names.filter((name) => !/^[a-z]\w{0,9}$/i.test(name))).toEqual([]);
       expect(new Set(names.map((name) => name.toLowerCase())).size).toBe(columnNames.length);
     }),
+    { seed: 7 },
   );
 });
 

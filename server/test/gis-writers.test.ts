@@ -15,40 +15,40 @@ import {
   writeShapefile,
 } from "../src/modules/exports/gis/writers.ts";
 import {
-  AWKWARD_DEFINITION,
-  AWKWARD_LOCATION,
-  AWKWARD_SCALAR_ANSWERS,
   COMPLETE_SUBMISSION,
+  EDGE_CASE_DEFINITION,
+  EDGE_CASE_LOCATION,
+  EDGE_CASE_SCALAR_ANSWERS,
   LONG_TEXT,
   UNLOCATED_SUBMISSION,
-} from "./support/awkward-survey.ts";
+} from "./support/edge-case-survey.ts";
 import { createExportContext } from "./support/export-context.ts";
 import { readCsv } from "./support/exports.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
 
 type TestContext = Awaited<ReturnType<typeof createExportContext>>;
 
-const AWKWARD_POINT = { type: "Point", coordinates: [AWKWARD_LOCATION.lon, AWKWARD_LOCATION.lat] };
+const EDGE_CASE_POINT = { type: "Point", coordinates: [EDGE_CASE_LOCATION.lon, EDGE_CASE_LOCATION.lat] };
 const LOCATION_QUESTION = buildQuestion("location", { type: "geopoint" });
 
-async function writeAwkwardSurvey(
-  write: ExportWriter,
+async function writeEdgeCaseSurvey(
+  writeExport: ExportWriter,
   overrides?: Partial<ExportContext>,
 ): Promise<TestContext> {
   const answerSets = [COMPLETE_SUBMISSION.answers, UNLOCATED_SUBMISSION.answers];
-  const context = await createExportContext(AWKWARD_DEFINITION, answerSets, overrides);
-  await write(context);
+  const context = await createExportContext(EDGE_CASE_DEFINITION, answerSets, overrides);
+  await writeExport(context);
   return context;
 }
 
 async function writeSurvey(
-  write: ExportWriter,
+  writeExport: ExportWriter,
   questions: Question[],
   answerSets: Answers[],
   overrides?: Partial<ExportContext>,
 ): Promise<TestContext> {
   const context = await createExportContext(buildDefinition({ questions }), answerSets, overrides);
-  await write(context);
+  await writeExport(context);
   return context;
 }
 
@@ -77,7 +77,7 @@ function buildNotice(kind: string, text: string): object {
 
 describe("writeShapefile", () => {
   test("writes each answer in the field that fields.csv gives for it", async () => {
-    const context = await writeAwkwardSurvey(writeShapefile);
+    const context = await writeEdgeCaseSurvey(writeShapefile);
 
     const [feature] = await readShapefile(context);
     const mapping = readCsv(await readOutput(context, "fields.csv")).filter(
@@ -85,7 +85,7 @@ describe("writeShapefile", () => {
     );
     const cells = mapping.map(({ column, field = "" }) => [column, feature?.properties?.[field]]);
     expect(Object.fromEntries(cells)).toMatchObject({
-      ...AWKWARD_SCALAR_ANSWERS,
+      ...EDGE_CASE_SCALAR_ANSWERS,
       // 253 bytes: the next character has two.
       long_text: LONG_TEXT.slice(0, 127),
       planted_on: new Date(1987, 9, 16),
@@ -93,13 +93,13 @@ describe("writeShapefile", () => {
   });
 
   test("includes a response with no location", async () => {
-    const features = await readShapefile(await writeAwkwardSurvey(writeShapefile));
+    const features = await readShapefile(await writeEdgeCaseSurvey(writeShapefile));
 
-    expect(features.map(({ geometry }) => geometry)).toEqual([AWKWARD_POINT, null]);
+    expect(features.map(({ geometry }) => geometry)).toEqual([EDGE_CASE_POINT, null]);
   });
 
   test("writes a shapefile for a repeat with a geopoint, and a table for one without", async () => {
-    const { outputDirectory } = await writeAwkwardSurvey(writeShapefile);
+    const { outputDirectory } = await writeEdgeCaseSurvey(writeShapefile);
 
     expect((await readdir(outputDirectory)).filter((name) => /^(stems|defects)/.test(name)).sort()).toEqual([
       ...["defects.cpg", "defects.dbf"],
@@ -203,9 +203,9 @@ describe("writeShapefile", () => {
 
 describe("writeGeoPackage", () => {
   test("writes each answer", async () => {
-    const { Owner, checked_at, ...answers } = AWKWARD_SCALAR_ANSWERS;
+    const { Owner, checked_at, ...answers } = EDGE_CASE_SCALAR_ANSWERS;
 
-    const context = await writeAwkwardSurvey(writeGeoPackage);
+    const context = await writeEdgeCaseSurvey(writeGeoPackage);
 
     expect(queryGeoPackage(context, "select * from responses")).toMatchObject([
       { ...answers, Owner_2: Owner, checked_at: "2026-03-01T18:15:10.250Z", checked_at_local: checked_at },
@@ -214,7 +214,7 @@ describe("writeGeoPackage", () => {
   });
 
   test("has labels and no domain when it exports labels", async () => {
-    const context = await writeAwkwardSurvey(writeGeoPackage, { choiceFormat: "labels" });
+    const context = await writeEdgeCaseSurvey(writeGeoPackage, { choiceFormat: "labels" });
 
     expect(queryGeoPackage(context, "select species from responses")).toEqual([
       { species: "Ash & elm" },
@@ -270,7 +270,7 @@ describe("writeGeoPackage", () => {
 
 describe("writeFileGeodatabase", () => {
   test("reports each renamed field", async () => {
-    const { notices } = await writeAwkwardSurvey(writeFileGeodatabase);
+    const { notices } = await writeEdgeCaseSurvey(writeFileGeodatabase);
 
     expect(notices).toContainEqual(
       buildNotice("renamed", "shape → shape_, objectid → objectid_, select → select_, Owner → Owner_2."),
@@ -292,29 +292,29 @@ describe("writeFileGeodatabase", () => {
 
 test.each([writeShapefile, writeFileGeodatabase, writeGeoPackage])(
   "$name fails with GDAL's message when GDAL cannot write",
-  async (write) => {
+  async (writeExport) => {
     const context = await createExportContext(buildDefinition(), [{ species: "oak" }]);
     await rm(context.outputDirectory, { recursive: true });
 
-    await expect(write(context)).rejects.toThrow(/conversion of .* failed: ERROR/);
+    await expect(writeExport(context)).rejects.toThrow(/conversion of .* failed: ERROR/);
   },
 );
 
 describe("writeGeoJson", () => {
   test("writes each answer under its own name", async () => {
-    const context = await writeAwkwardSurvey(writeGeoJson);
+    const context = await writeEdgeCaseSurvey(writeGeoJson);
 
     expect(JSON.parse(await readOutput(context, "responses.geojson")).features).toMatchObject([
-      { geometry: AWKWARD_POINT, properties: AWKWARD_SCALAR_ANSWERS },
+      { geometry: EDGE_CASE_POINT, properties: EDGE_CASE_SCALAR_ANSWERS },
       { geometry: null, properties: { ...UNLOCATED_SUBMISSION.answers, depth: null } },
     ]);
   });
 
   test("stays in WGS 84 when a projection is requested, and says so", async () => {
-    const context = await writeAwkwardSurvey(writeGeoJson, { wkid: 27700 });
+    const context = await writeEdgeCaseSurvey(writeGeoJson, { wkid: 27700 });
 
     expect(JSON.parse(await readOutput(context, "responses.geojson")).features[0].geometry).toEqual(
-      AWKWARD_POINT,
+      EDGE_CASE_POINT,
     );
     expect(context.notices).toEqual([buildNotice("changed", "27700 was not applied")]);
   });

@@ -3,6 +3,7 @@ import { groups } from "../src/db/schema/accounts.ts";
 import { formerGrants } from "../src/db/schema/sharing.ts";
 import { buildSharing } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import { createGroup, createPublishedSurvey } from "./support/requests.ts";
 
 describe("GET /groups", () => {
@@ -43,7 +44,7 @@ describe("PATCH /groups/:id", () => {
 
     const reply = await otherOrgAdmin.patch(`/groups/${groupId}`).send({ name: "Parks" });
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("refuses a member of another organization", async ({ admin, otherOrgAdmin }) => {
@@ -96,7 +97,7 @@ describe("DELETE /groups/:id", () => {
 
     const reply = await otherOrgAdmin.delete(`/groups/${groupId}`);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("deletes only the named group", async ({ admin, member }) => {

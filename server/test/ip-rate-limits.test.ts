@@ -3,10 +3,11 @@ import { afterEach, describe, expect, vi } from "vitest";
 import { attachmentFiles } from "../src/db/schema/attachments.ts";
 import { IpRateLimiter } from "../src/modules/rate-limits/ip-rate-limiter.ts";
 import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
-import { buildNewUser, buildSubmission, PASSWORD } from "./support/factories.ts";
+import { buildNewUser, buildSubmission } from "./support/factories.ts";
 import { MINUTE_MS } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/public-surveys.ts";
 import { countByStatus, createResponse, runInParallel, sendSubmission } from "./support/requests.ts";
+import { sendLogin } from "./support/sessions.ts";
 import { configureProvider, obtainSsoCode, sendCodeExchange, sendSsoStart } from "./support/sso.ts";
 
 const CLIENT_ADDRESS = "127.0.0.1";
@@ -62,8 +63,8 @@ describe("40 phones behind one address", () => {
   test("each log in after a wrong password", async ({ anonymous, memberEmails }) => {
     const replies = await Promise.all(
       memberEmails.map(async (email) => {
-        await anonymous.post("/auth/login").send({ email, password: "wrong" }).expect(401);
-        return anonymous.post("/auth/login").send({ email, password: PASSWORD });
+        await sendLogin(anonymous, email, "wrong").expect(401);
+        return sendLogin(anonymous, email);
       }),
     );
 

@@ -74,6 +74,7 @@ describe("the size of a JSON body", () => {
       }),
     );
 
+    expect(jsonRoutes).not.toEqual([]);
     expect(problems).toMatchObject(jsonRoutes.map((route) => buildTooLargeProblem(getMaxBodyBytes(route))));
   });
 
@@ -114,14 +115,14 @@ describe("the size of a JSON body", () => {
 });
 
 describe.for([
-  { encoding: "gzip", compress: gzipSync },
-  { encoding: "deflate", compress: deflateSync },
-  { encoding: "br", compress: brotliCompressSync },
-])("a JSON body in $encoding", ({ encoding, compress }) => {
+  { encoding: "gzip", compressBody: gzipSync },
+  { encoding: "deflate", compressBody: deflateSync },
+  { encoding: "br", compressBody: brotliCompressSync },
+])("a JSON body in $encoding", ({ encoding, compressBody }) => {
   test("is accepted", async ({ admin }) => {
     const clientRequest = startRequest(admin, "post", "/groups", { "Content-Encoding": encoding });
 
-    clientRequest.end(compress(JSON.stringify({ name: "Añasco", memberIds: [] })));
+    clientRequest.end(compressBody(JSON.stringify({ name: "Añasco", memberIds: [] })));
 
     expect(await readReply(clientRequest)).toMatchObject({ name: "Añasco" });
   });
@@ -129,7 +130,7 @@ describe.for([
   test("is refused when it expands past the limit", async ({ admin }) => {
     const clientRequest = startRequest(admin, "post", RESPONSES_PATH, { "Content-Encoding": encoding });
 
-    clientRequest.end(compress(" ".repeat(MAX_RESPONSE_BYTES + 1)));
+    clientRequest.end(compressBody(" ".repeat(MAX_RESPONSE_BYTES + 1)));
 
     expect(await readReply(clientRequest)).toMatchObject(buildTooLargeProblem(MAX_RESPONSE_BYTES));
   });

@@ -5,9 +5,10 @@ import { PASSWORD } from "./support/factories.ts";
 import { MINUTE_MS } from "./support/fake-clock.ts";
 import { test } from "./support/fixtures.ts";
 import { countByStatus, runInParallel } from "./support/requests.ts";
+import { sendLogin } from "./support/sessions.ts";
 
-function sendLogin(client: Agent, email: string, password: string, forwardedFor = "192.0.2.1"): Test {
-  return client.post("/auth/login").set("X-Forwarded-For", forwardedFor).send({ email, password });
+function sendForwardedLogin(anonymous: Agent, email: string, password: string, forwardedFor: string): Test {
+  return sendLogin(anonymous, email, password).set("X-Forwarded-For", forwardedFor);
 }
 
 afterEach(() => {
@@ -23,7 +24,7 @@ describe("POST /auth/login rate limit", () => {
     expect(reply).toMatchObject({ status: 429, body: { code: "rate_limited" } });
   });
 
-  test("gives a verdict on only 10 of 30 parallel guesses", async ({ anonymous, admin }) => {
+  test("answers only 10 of 30 parallel wrong passwords with 401", async ({ anonymous, admin }) => {
     const replies = await runInParallel(30, (index) =>
       sendLogin(anonymous, admin.user.email, `guess ${index}`),
     );
@@ -72,9 +73,9 @@ describe("POST /auth/login rate limit", () => {
   });
 
   test("ignores X-Forwarded-For from an untrusted peer", async ({ anonymous, admin }) => {
-    await runInParallel(10, () => sendLogin(anonymous, admin.user.email, "wrong", "192.0.2.1"));
+    await runInParallel(10, () => sendForwardedLogin(anonymous, admin.user.email, "wrong", "192.0.2.1"));
 
-    const reply = await sendLogin(anonymous, admin.user.email, PASSWORD, "192.0.2.2");
+    const reply = await sendForwardedLogin(anonymous, admin.user.email, PASSWORD, "192.0.2.2");
 
     expect(reply.status).toBe(429);
   });
@@ -87,17 +88,19 @@ describe("POST /auth/login rate limit behind a trusted proxy", () => {
     anonymous,
     admin,
   }) => {
-    await runInParallel(50, (index) => sendLogin(anonymous, admin.user.email, "wrong", `192.0.2.${index}`));
+    await runInParallel(50, (index) =>
+      sendForwardedLogin(anonymous, admin.user.email, "wrong", `192.0.2.${index}`),
+    );
 
-    const reply = await sendLogin(anonymous, admin.user.email, PASSWORD, "192.0.2.200");
+    const reply = await sendForwardedLogin(anonymous, admin.user.email, PASSWORD, "192.0.2.200");
 
     expect(reply.status).toBe(429);
   });
 
   test("accepts a user whose account is being guessed from another address", async ({ anonymous, admin }) => {
-    await runInParallel(60, () => sendLogin(anonymous, admin.user.email, "wrong", "192.0.2.1"));
+    await runInParallel(60, () => sendForwardedLogin(anonymous, admin.user.email, "wrong", "192.0.2.1"));
 
-    const reply = await sendLogin(anonymous, admin.user.email, PASSWORD, "192.0.2.2");
+    const reply = await sendForwardedLogin(anonymous, admin.user.email, PASSWORD, "192.0.2.2");
 
     expect(reply.status).toBe(200);
   });

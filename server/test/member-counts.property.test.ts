@@ -11,7 +11,7 @@ import { selectMemberCounts } from "../src/modules/survey-overviews/member-count
 import { test } from "./support/fixtures.ts";
 import { createDraftSurvey, createGroup } from "./support/requests.ts";
 
-const RUN_COUNT = 60;
+const PARAMETERS = { seed: 7, numRuns: 60 };
 
 /** Inserts four active users and two deactivated ones. */
 async function insertUsers(database: Database, orgId: string): Promise<string[]> {
@@ -63,5 +63,5 @@ test("a member count equals the distinct active users in the grants view", async
     expect(memberCounts.get(surveyId)).toBe(await countGrantedUsers(database, surveyId));
   });
 
-  await fc.assert(property, { numRuns: RUN_COUNT });
+  await fc.assert(property, PARAMETERS);
 });

@@ -11,8 +11,9 @@ import {
   runInParallel,
   sendSubmission,
 } from "./support/requests.ts";
+import { sendLogin } from "./support/sessions.ts";
 import { configureProvider, obtainSsoCode, sendCodeExchange, sendSsoStart } from "./support/sso.ts";
-import { createLinkToken, sendLogin, sendRedemption } from "./support/website-session.ts";
+import { createLinkToken, sendRedemption } from "./support/website-session.ts";
 
 const NEW_PASSWORD = "a different password";
 const INVITED_ADMIN = { email: "invited@north.example", displayName: "Invited", role: "admin" };
@@ -59,7 +60,7 @@ describe("a change of role", () => {
     expect((await member.get("/users")).status).toBe(200);
   });
 
-  test("strands no response that a demoted admin had started", async ({ admin, member }) => {
+  test("lets a demoted admin submit a response that they had started", async ({ admin, member }) => {
     const surveyId = await createPublishedSurvey(admin, { sharing: buildSharing() });
     await sendUpdate(admin, member, { role: "admin" }).expect(200);
 
@@ -82,7 +83,7 @@ describe("the last admin", () => {
     },
   );
 
-  test("remains when two admins step down at once", async ({ admin, member }) => {
+  test("remains when two admins demote themselves at once", async ({ admin, member }) => {
     await sendUpdate(admin, member, { role: "admin" }).expect(200);
 
     const replies = await Promise.all(
@@ -92,7 +93,10 @@ describe("the last admin", () => {
     expect(countByStatus(replies)).toEqual({ 200: 1, 409: 1 });
   });
 
-  test("cannot remove the identity provider that is their only way in", async ({ admin, anonymous }) => {
+  test("cannot remove the identity provider that is their only sign-in method", async ({
+    admin,
+    anonymous,
+  }) => {
     await configureProvider(admin);
     await admin.post("/users/invitations").send(INVITED_ADMIN).expect(201);
     const { body: session } = await sendCodeExchange(
@@ -108,11 +112,21 @@ describe("the last admin", () => {
 });
 
 describe("a deactivated user", () => {
-  test("cannot use their token or password", async ({ admin, member, anonymous }) => {
+  test("has the status deactivated and no devices", async ({ admin, member }) => {
     const reply = await sendUpdate(admin, member, { isActive: false });
 
     expect(reply.body).toMatchObject({ status: "deactivated", deviceCount: 0 });
+  });
+
+  test("cannot use their token", async ({ admin, member }) => {
+    await sendUpdate(admin, member, { isActive: false }).expect(200);
+
     expect((await member.get("/surveys")).status).toBe(401);
+  });
+
+  test("cannot use their password", async ({ admin, member, anonymous }) => {
+    await sendUpdate(admin, member, { isActive: false }).expect(200);
+
     expect((await sendLogin(anonymous, member.user.email)).body.code).toBe("invalid_credentials");
   });
 
@@ -124,14 +138,21 @@ describe("a deactivated user", () => {
     expect(reply.body.code).toBe("password_link_invalid");
   });
 
-  test("can neither start nor finish single sign-on", async ({ admin, member, anonymous }) => {
+  test("cannot start single sign-on", async ({ admin, member, anonymous }) => {
+    await configureProvider(admin);
+
+    await sendUpdate(admin, member, { isActive: false }).expect(200);
+
+    expect((await sendSsoStart(anonymous, member.user.email)).body.code).toBe("sso_not_configured");
+  });
+
+  test("cannot exchange an earlier single sign-on code", async ({ admin, member, anonymous }) => {
     await configureProvider(admin);
     const code = await obtainSsoCode(anonymous, member.user.email);
 
     await sendUpdate(admin, member, { isActive: false }).expect(200);
 
     expect((await sendCodeExchange(anonymous, code)).body.code).toBe("invalid_sso_code");
-    expect((await sendSsoStart(anonymous, member.user.email)).body.code).toBe("sso_not_configured");
   });
 
   test("remains the author of their responses", async ({ admin, member }) => {

@@ -64,7 +64,7 @@ async function insertExportRow(pool: Pool): Promise<void> {
   );
 }
 
-const test = baseTest.extend<{ pool: Pool; author: Agent; administrator: Agent }>({
+const test = baseTest.extend<{ pool: Pool; storedAuthor: Agent; storedAdmin: Agent }>({
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
   pool: async ({}, provide) => {
     const databaseUrl = generateTemporaryDatabaseUrl();
@@ -82,15 +82,15 @@ const test = baseTest.extend<{ pool: Pool; author: Agent; administrator: Agent }
       await dropDatabase(databaseUrl);
     }
   },
-  author: ({ anonymous }, provide) => provide(anonymous.auth(TOKEN, { type: "bearer" })),
-  administrator: ({ anonymous }, provide) => provide(anonymous.auth(ADMIN_TOKEN, { type: "bearer" })),
+  storedAuthor: ({ anonymous }, provide) => provide(anonymous.auth(TOKEN, { type: "bearer" })),
+  storedAdmin: ({ anonymous }, provide) => provide(anonymous.auth(ADMIN_TOKEN, { type: "bearer" })),
 });
 
 describe("a response stored under migration 0000", () => {
-  test("is returned whole, with no attachments", async ({ author }) => {
+  test("is returned whole, with no attachments", async ({ storedAuthor }) => {
     const { id, revisionId, answers, geometry } = CURRENT_REVISION;
 
-    const reply = await author.get(`/responses/${id}`);
+    const reply = await storedAuthor.get(`/responses/${id}`);
 
     expect(reply.body).toEqual({
       id,
@@ -119,40 +119,42 @@ describe("a response stored under migration 0000", () => {
     ]);
   });
 
-  test("is acknowledged on a replay, with no file missing", async ({ author }) => {
-    const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(CURRENT_REVISION);
+  test("is acknowledged on a replay, with no file missing", async ({ storedAuthor }) => {
+    const reply = await storedAuthor.post(`/surveys/${SURVEY_ID}/responses`).send(CURRENT_REVISION);
 
     expect(reply).toMatchObject({ status: 200, body: { missingAttachmentIds: [] } });
   });
 
-  test("is complete, so its author cannot edit it when allowEdit is false", async ({ author }) => {
-    const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(buildEdit(CURRENT_REVISION));
+  test("is complete, so its author cannot edit it when allowEdit is false", async ({ storedAuthor }) => {
+    const reply = await storedAuthor
+      .post(`/surveys/${SURVEY_ID}/responses`)
+      .send(buildEdit(CURRENT_REVISION));
 
     expect(reply).toMatchObject({ status: 409, body: { code: "response_already_received" } });
   });
 });
 
 describe("a survey stored under migration 0000", () => {
-  test("is open", async ({ author }) => {
-    const reply = await author.get(`/surveys/${SURVEY_ID}`);
+  test("is open", async ({ storedAuthor }) => {
+    const reply = await storedAuthor.get(`/surveys/${SURVEY_ID}`);
 
     expect(reply.body).toMatchObject({ id: SURVEY_ID, isClosed: false });
   });
 
-  test("keeps its definition and has an empty map", async ({ author }) => {
-    const reply = await author.get(`/surveys/${SURVEY_ID}`);
+  test("keeps its definition and has an empty map", async ({ storedAuthor }) => {
+    const reply = await storedAuthor.get(`/surveys/${SURVEY_ID}`);
 
     expect(reply.body).toMatchObject({ definition: DEFINITION, webMapId: null, webMap: EMPTY_SURVEY_MAP });
   });
 
-  test("keeps its version, which is not retired", async ({ author }) => {
-    const reply = await author.get(`/surveys/${SURVEY_ID}/versions/1`);
+  test("keeps its version, which is not retired", async ({ storedAuthor }) => {
+    const reply = await storedAuthor.get(`/surveys/${SURVEY_ID}/versions/1`);
 
     expect(reply.body).toEqual({ version: 1, isRetired: false, definition: DEFINITION });
   });
 
-  test("keeps its draft, as revision 1", async ({ administrator }) => {
-    const reply = await administrator.get(`/surveys/${SURVEY_ID}/draft`);
+  test("keeps its draft, as revision 1", async ({ storedAdmin }) => {
+    const reply = await storedAdmin.get(`/surveys/${SURVEY_ID}/draft`);
 
     expect(reply.body).toEqual({
       definition: DEFINITION,
@@ -162,8 +164,8 @@ describe("a survey stored under migration 0000", () => {
     });
   });
 
-  test("has a complete overview", async ({ administrator }) => {
-    const reply = await administrator.get(`/survey-overviews/${SURVEY_ID}`);
+  test("has a complete overview", async ({ storedAdmin }) => {
+    const reply = await storedAdmin.get(`/survey-overviews/${SURVEY_ID}`);
 
     expect(reply.body).toMatchObject({
       title: "Street trees",
@@ -175,33 +177,33 @@ describe("a survey stored under migration 0000", () => {
     });
   });
 
-  test("has its located response on the map", async ({ administrator }) => {
-    const reply = await administrator.post(`/surveys/${SURVEY_ID}/map-summary`).send({});
+  test("has its located response on the map", async ({ storedAdmin }) => {
+    const reply = await storedAdmin.post(`/surveys/${SURVEY_ID}/map-summary`).send({});
 
     expect(reply.body).toMatchObject({ locatedCount: 1, bounds: { west: -123.37, south: 48.42 } });
   });
 
-  test("accepts a new response", async ({ author }) => {
-    const reply = await author.post(`/surveys/${SURVEY_ID}/responses`).send(buildSubmission());
+  test("accepts a new response", async ({ storedAuthor }) => {
+    const reply = await storedAuthor.post(`/surveys/${SURVEY_ID}/responses`).send(buildSubmission());
 
     expect(reply.status).toBe(201);
   });
 });
 
 test("a user stored under migration 0000 is active, as of their token's last use", async ({
-  administrator,
+  storedAdmin,
 }) => {
-  const reply = await administrator.get("/users");
+  const reply = await storedAdmin.get("/users");
 
   expect(reply.body.items).toContainEqual(
     expect.objectContaining({ id: USER_ID, status: "active", deviceCount: 1, lastActiveAt: START_TIME }),
   );
 });
 
-test("an export stored under migration 0005 has today's format and status names", async ({
-  administrator,
+test("an export stored under migration 0005 has the current format and status names", async ({
+  storedAdmin,
 }) => {
-  const reply = await administrator.get(`/exports/${EXPORT_ID}`);
+  const reply = await storedAdmin.get(`/exports/${EXPORT_ID}`);
 
   expect(reply.body).toMatchObject({ format: "filegdb", status: "pending" });
 });

@@ -4,12 +4,12 @@ import { IpRateLimiter } from "../src/modules/rate-limits/ip-rate-limiter.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { PUBLIC_URL, test as baseTest } from "./support/fixtures.ts";
 import { countByStatus, runInParallel } from "./support/requests.ts";
+import { sendLogin } from "./support/sessions.ts";
 import { configureProvider, obtainSsoCode, sendCodeExchange } from "./support/sso.ts";
 import {
   createLinkToken,
   getLinkToken,
   getSessionHeaders,
-  sendLogin,
   sendRedemption,
 } from "./support/website-session.ts";
 
@@ -58,7 +58,7 @@ describe("an invitation", () => {
     expect((await sendLogin(anonymous, INVITEE.email)).status).toBe(200);
   });
 
-  test("lets the user in by single sign-on, with no password", async ({ admin, anonymous }) => {
+  test("allows single sign-on, with no password", async ({ admin, anonymous }) => {
     await configureProvider(admin);
     await admin.post("/users/invitations").send(INVITEE).expect(201);
 
@@ -116,7 +116,7 @@ describe("a password link", () => {
     expect((await sendRedemption(anonymous, invitationToken)).body.code).toBe("password_link_invalid");
   });
 
-  test("is not stored in the clear", async ({ database, invitationToken }) => {
+  test("is not stored in plaintext", async ({ database, invitationToken }) => {
     const links = await database.select().from(passwordLinks);
 
     expect(links).toHaveLength(1);

@@ -3,7 +3,6 @@ import { Readable } from "node:stream";
 import { sql } from "drizzle-orm";
 import type { Pool } from "pg";
 import { describe, expect, vi } from "vitest";
-import type { Database } from "../src/db/database.ts";
 import { responses } from "../src/db/schema/responses.ts";
 import { surveys } from "../src/db/schema/surveys.ts";
 import { getAttachmentStorageKey } from "../src/modules/attachments/storage-keys.ts";
@@ -35,6 +34,7 @@ import {
   sendSubmission,
   setSharing,
 } from "./support/requests.ts";
+import { copyResponse } from "./support/responses.ts";
 import { createWebhook, Receiver } from "./support/webhooks.ts";
 
 const RESTORE_PERIOD_MS = 30 * DAY_MS;
@@ -56,14 +56,6 @@ async function listTablesContaining(pool: Pool, text: string): Promise<string[]>
   return tableNames;
 }
 
-/** Adds `copyCount` copies of the response, with no files. */
-async function copyResponse(database: Database, responseId: string, copyCount: number): Promise<void> {
-  const columns = sql`survey_id, survey_version, created_at, received_at, deleted_at, revision_id, answers,
-    submitted_at, revised_at`;
-  await database.execute(sql`insert into responses (id, ${columns})
-    select gen_random_uuid(), ${columns} from responses, generate_series(1, ${copyCount}) where id = ${responseId}`);
-}
-
 const test = baseTest.extend<{ storedResponse: ResponseSubmission }>({
   /** `photoResponse`, with its file. */
   storedResponse: async ({ member, photoResponse }, provide) => {
@@ -79,7 +71,8 @@ describe.for([
     restoreTarget: async (admin: Client, surveyId: string, responseId: string): Promise<boolean> => {
       const reply = await admin
         .post(`/surveys/${surveyId}/responses/restore`)
-        .send({ responseIds: [responseId] });
+        .send({ responseIds: [responseId] })
+        .expect(200);
       return reply.body.changedCount === 1;
     },
   },
@@ -200,8 +193,8 @@ describe("purging a response", () => {
     clock,
     dependencies,
   }) => {
-    const deleted = await createResponse(admin, surveyId, declareFiles(PHOTO));
-    await deleteResponse(admin, surveyId, deleted.id);
+    const deletedResponse = await createResponse(admin, surveyId, declareFiles(PHOTO));
+    await deleteResponse(admin, surveyId, deletedResponse.id);
     clock.advanceTime(RESTORE_PERIOD_MS);
 
     await runCleanup(dependencies);
@@ -271,8 +264,8 @@ describe("purging a response", () => {
 });
 
 describe("a purged response", () => {
-  const purgeTest = test.extend<{ purged: ResponseSubmission }>({
-    purged: async ({ admin, surveyId, photoResponse, clock, dependencies }, provide) => {
+  const purgeTest = test.extend<{ purgedResponse: ResponseSubmission }>({
+    purgedResponse: async ({ admin, surveyId, photoResponse, clock, dependencies }, provide) => {
       await deleteResponse(admin, surveyId, photoResponse.id);
       clock.advanceTime(RESTORE_PERIOD_MS);
       await runCleanup(dependencies);
@@ -280,11 +273,14 @@ describe("a purged response", () => {
     },
   });
 
-  purgeTest.for(["", "/history"])("gives 404 at /responses/:id%s", async (suffix, { admin, purged }) => {
-    expect(await admin.get(`/responses/${purged.id}${suffix}`)).toMatchObject(NOT_FOUND_REPLY);
-  });
+  purgeTest.for(["", "/history"])(
+    "gives 404 at /responses/:id%s",
+    async (suffix, { admin, purgedResponse }) => {
+      expect(await admin.get(`/responses/${purgedResponse.id}${suffix}`)).toMatchObject(NOT_FOUND_REPLY);
+    },
+  );
 
-  purgeTest("is not listed among the deleted responses", async ({ admin, surveyId, purged }) => {
+  purgeTest("is not listed among the deleted responses", async ({ admin, surveyId, purgedResponse }) => {
     const filter = { isDeleted: true };
 
     const reply = await admin
@@ -292,27 +288,27 @@ describe("a purged response", () => {
       .send({ filter, columnNames: [], limit: 10 })
       .expect(200);
 
-    expect(reply.text).not.toContain(purged.id);
+    expect(reply.text).not.toContain(purgedResponse.id);
   });
 
   purgeTest(
     "acknowledges a replay, asks for no file and stays deleted",
-    async ({ member, surveyId, purged }) => {
-      const reply = await sendSubmission(member, surveyId, purged);
+    async ({ member, surveyId, purgedResponse }) => {
+      const reply = await sendSubmission(member, surveyId, purgedResponse);
 
       expect(reply).toMatchObject({ status: 200, body: { missingAttachmentIds: [] } });
       expect((await member.get(`/surveys/${surveyId}/responses`)).body.items).toEqual([]);
     },
   );
 
-  purgeTest("refuses an edit", async ({ member, purged }) => {
-    const edit = buildEdit(purged, declareFiles());
+  purgeTest("refuses an edit", async ({ member, purgedResponse }) => {
+    const edit = buildEdit(purgedResponse, declareFiles());
 
-    expect(await member.put(`/responses/${purged.id}`).send(edit)).toMatchObject(ID_TAKEN_REPLY);
+    expect(await member.put(`/responses/${purgedResponse.id}`).send(edit)).toMatchObject(ID_TAKEN_REPLY);
   });
 
-  purgeTest("refuses a file", async ({ member, purged }) => {
-    expect(await uploadFile(member, purged.id, PHOTO)).toMatchObject(ID_TAKEN_REPLY);
+  purgeTest("refuses a file", async ({ member, purgedResponse }) => {
+    expect(await uploadFile(member, purgedResponse.id, PHOTO)).toMatchObject(ID_TAKEN_REPLY);
   });
 });
 
@@ -404,8 +400,8 @@ describe("purging a survey", () => {
 });
 
 describe("a purged survey", () => {
-  const purgeTest = test.extend<{ purged: ResponseSubmission }>({
-    purged: async ({ admin, surveyId, photoResponse, clock, dependencies }, provide) => {
+  const purgeTest = test.extend<{ purgedResponse: ResponseSubmission }>({
+    purgedResponse: async ({ admin, surveyId, photoResponse, clock, dependencies }, provide) => {
       await deleteSurvey(admin, surveyId);
       clock.advanceTime(RESTORE_PERIOD_MS);
       await runCleanup(dependencies);
@@ -413,17 +409,17 @@ describe("a purged survey", () => {
     },
   });
 
-  purgeTest("refuses a replay", async ({ member, surveyId, purged }) => {
-    expect(await sendSubmission(member, surveyId, purged)).toMatchObject(NOT_FOUND_REPLY);
+  purgeTest("refuses a replay", async ({ member, surveyId, purgedResponse }) => {
+    expect(await sendSubmission(member, surveyId, purgedResponse)).toMatchObject(NOT_FOUND_REPLY);
   });
 
-  purgeTest("refuses an edit", async ({ member, purged }) => {
-    expect(await member.put(`/responses/${purged.id}`).send(buildEdit(purged))).toMatchObject(
+  purgeTest("refuses an edit", async ({ member, purgedResponse }) => {
+    expect(await member.put(`/responses/${purgedResponse.id}`).send(buildEdit(purgedResponse))).toMatchObject(
       NOT_FOUND_REPLY,
     );
   });
 
-  purgeTest("refuses a file", async ({ member, purged }) => {
-    expect(await uploadFile(member, purged.id, PHOTO)).toMatchObject(NOT_FOUND_REPLY);
+  purgeTest("refuses a file", async ({ member, purgedResponse }) => {
+    expect(await uploadFile(member, purgedResponse.id, PHOTO)).toMatchObject(NOT_FOUND_REPLY);
   });
 });

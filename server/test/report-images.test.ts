@@ -26,7 +26,7 @@ const test = baseTest.extend<{ surveyId: string; webMapId: string }>({
   },
 });
 
-async function reportFile(
+async function renderFileReport(
   admin: Client,
   surveyId: string,
   file: TestFile,
@@ -37,7 +37,7 @@ async function reportFile(
   return readReport(admin, id, { templateId: await createTemplate(admin, surveyId, buildParagraphs(text)) });
 }
 
-async function reportMap(admin: Client, surveyId: string): Promise<WordPicture> {
+async function renderReportMap(admin: Client, surveyId: string): Promise<WordPicture> {
   const { id } = await createResponse(admin, surveyId, { answers: { geopoint: LOCATION } });
   const templateId = await createTemplate(admin, surveyId, buildParagraphs("{@map}"));
   return (await readReport(admin, id, { templateId })).pictures[0];
@@ -59,7 +59,7 @@ test("turns a photo upright, keeps its proportions and downsizes it", async ({ a
     .jpeg()
     .toBuffer();
 
-  const { pictures } = await reportFile(admin, surveyId, buildFile({ content }), "{photo:10cm}");
+  const { pictures } = await renderFileReport(admin, surveyId, buildFile({ content }), "{photo:10cm}");
 
   expect(pictures).toMatchObject([{ widthCm: 5, heightCm: 10 }]);
   expect(await sharp(pictures[0].content).metadata()).toMatchObject({ width: 400, height: 800 });
@@ -68,7 +68,7 @@ test("turns a photo upright, keeps its proportions and downsizes it", async ({ a
 test("converts a WebP photo, which Word cannot show", async ({ admin, surveyId }) => {
   const photo = buildFile({ content: await createImage("webp"), mime: "image/webp" });
 
-  const { pictures } = await reportFile(admin, surveyId, photo, "{photo}");
+  const { pictures } = await renderFileReport(admin, surveyId, photo, "{photo}");
 
   expect((await sharp(pictures[0].content).metadata()).format).toBe("jpeg");
 });
@@ -77,7 +77,7 @@ test("shows a transparent signature on white", async ({ admin, surveyId }) => {
   const create = { width: 300, height: 100, channels: 4, background: "transparent" } as const;
   const content = await sharp({ create }).png().toBuffer();
 
-  const { pictures } = await reportFile(
+  const { pictures } = await renderFileReport(
     admin,
     surveyId,
     buildFile({ content, kind: "signature", mime: "image/png" }),
@@ -89,7 +89,7 @@ test("shows a transparent signature on white", async ({ admin, surveyId }) => {
 });
 
 test("says that a photo cannot be decoded", async ({ admin, surveyId }) => {
-  const { paragraphs } = await reportFile(admin, surveyId, PHOTO, "{photo}");
+  const { paragraphs } = await renderFileReport(admin, surveyId, PHOTO, "{photo}");
 
   expect(paragraphs).toEqual(["[This photo could not be read]"]);
 });
@@ -117,7 +117,7 @@ test("draws a marker and the attribution on the survey's base layer", async ({
   const settings = { isBaseLayer: true, attribution: "© Town <GIS> & co" };
   await createLayer(admin, webMapId, buildXyzSource(await startXyzSource()), settings);
 
-  const map = await reportMap(admin, surveyId);
+  const map = await renderReportMap(admin, surveyId);
 
   expect(map.description).toBe("Map. © Town <GIS> & co");
   await expectColor(map, [10, 10], RGB.teal);
@@ -135,7 +135,7 @@ test.for([17, 14])(
     );
     await createLayer(admin, webMapId, buildXyzSource(source), { maxZoom });
 
-    const map = await reportMap(admin, surveyId);
+    const map = await renderReportMap(admin, surveyId);
 
     await expectColor(map, [512, 246], RGB.teal);
     await expectColor(map, [700, 246], RGB.background);
@@ -147,11 +147,11 @@ test("applies a layer's opacity and leaves out a hidden layer", async ({ admin, 
   await createLayer(admin, webMapId, source, { isBaseLayer: true, opacity: 0.5 });
   await createLayer(admin, webMapId, source, { visible: false });
 
-  await expectColor(await reportMap(admin, surveyId), [10, 10], [124, 186, 187]);
+  await expectColor(await renderReportMap(admin, surveyId), [10, 10], [124, 186, 187]);
 });
 
 test("draws a plain map for a survey with no layers", async ({ admin, surveyId }) => {
-  const map = await reportMap(admin, surveyId);
+  const map = await renderReportMap(admin, surveyId);
 
   await expectColor(map, [700, 246], RGB.background);
   await expectColor(map, [512, 226], RGB.marker);
@@ -162,7 +162,7 @@ test("draws a plain map that names a layer whose source fails", async ({ admin, 
   await createLayer(admin, webMapId, buildXyzSource(source), { isBaseLayer: true, attribution: "© Town" });
   source.createReply = () => ({ status: 500 });
 
-  const map = await reportMap(admin, surveyId);
+  const map = await renderReportMap(admin, surveyId);
 
   expect(map.description).toBe("Map. Streets could not be loaded");
   await expectColor(map, [512, 226], RGB.marker);

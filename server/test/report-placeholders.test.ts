@@ -1,10 +1,9 @@
 // Fills and checks templates with no database. report-templates.test.ts covers the routes.
 
 import { randomUUID } from "node:crypto";
-import { compileSurvey, type Answers } from "@cairnfield/form-engine";
+import type { Answers } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
 import { ProblemError } from "../src/http/problem.ts";
-import { buildDataset } from "../src/modules/datasets/dataset-builder.ts";
 import type { DatasetResponse } from "../src/modules/datasets/queries.ts";
 import { bindTemplate } from "../src/modules/reports/placeholders/binding.ts";
 import { listFields } from "../src/modules/reports/placeholders/catalogue.ts";
@@ -14,7 +13,9 @@ import type { TemplateKind } from "../src/modules/reports/schemas.ts";
 import type { TemplateIssue } from "../src/modules/reports/template-issue.ts";
 import { fillTemplate } from "../src/modules/reports/word/template-filler.ts";
 import { parseTemplate } from "../src/modules/reports/word/template-parser.ts";
-import { AWKWARD_DEFINITION, COMPLETE_SUBMISSION } from "./support/awkward-survey.ts";
+import { buildDatasetResponse, buildTestDataset } from "./support/datasets.ts";
+import { COMPLETE_SUBMISSION, EDGE_CASE_DEFINITION } from "./support/edge-case-survey.ts";
+import { readZip } from "./support/exports.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
 import {
   buildParagraphs,
@@ -27,28 +28,20 @@ import {
 
 const EXTRA_NAMES = ["site.code", "tree-id", "constructor", "map"];
 const DEFINITION = buildDefinition({
-  ...AWKWARD_DEFINITION,
-  questions: [...AWKWARD_DEFINITION.questions, ...EXTRA_NAMES.map((name) => buildQuestion(name))],
+  ...EDGE_CASE_DEFINITION,
+  questions: [...EDGE_CASE_DEFINITION.questions, ...EXTRA_NAMES.map((name) => buildQuestion(name))],
 });
-const DATASET = buildDataset(randomUUID(), new Map([[1, compileSurvey(DEFINITION)]]));
+const DATASET = buildTestDataset(DEFINITION);
 
 function buildResponse(answers: Answers): DatasetResponse {
   return {
-    ...COMPLETE_SUBMISSION,
-    answers: { ...COMPLETE_SUBMISSION.answers, ...answers },
-    userId: null,
-    userDisplayName: null,
-    userEmail: null,
-    deviceId: null,
-    missingFileIds: [],
-    geometry: null,
+    ...buildDatasetResponse(DATASET, { ...COMPLETE_SUBMISSION.answers, ...answers }),
+    attachments: COMPLETE_SUBMISSION.attachments,
     receivedAt: "2026-03-02T01:30:00.000Z",
-    editedAt: null,
-    deletedAt: null,
   };
 }
 
-async function fillFile(template: Buffer, answers: Answers = {}): Promise<WordContent> {
+async function fillFile(template: Buffer, answers: Answers = {}): Promise<Buffer> {
   const nodes = bindTemplate(await parseTemplate(template), listFields(DATASET, "response"));
   const values = await evaluateTemplate(nodes, {
     dataset: DATASET,
@@ -58,11 +51,11 @@ async function fillFile(template: Buffer, answers: Answers = {}): Promise<WordCo
     imageSource: { loadAttachment: () => Promise.resolve("PICTURE"), drawMap: () => Promise.resolve("MAP") },
     rowsByTable: new Map([[DATASET.rootTable, createReportRowBuilder(DATASET)(buildResponse(answers))]]),
   });
-  return readWordFile(await fillTemplate(template, values));
+  return fillTemplate(template, values);
 }
 
 async function fillBody(body: string, answers?: Answers): Promise<WordContent> {
-  return fillFile(await buildWordFile(body), answers);
+  return readWordFile(await fillFile(await buildWordFile(body), answers));
 }
 
 async function fillText(text: string, answers?: Answers): Promise<string> {
@@ -129,15 +122,21 @@ describe("a placeholder", () => {
   test("is filled in a header and a footer", async () => {
     const parts = { header: buildParagraphs("{@survey}"), footer: buildParagraphs("{tag}") };
 
-    const report = await fillFile(await buildWordFile("<w:p/>", parts));
+    const report = await readWordFile(await fillFile(await buildWordFile("<w:p/>", parts)));
 
-    expect(report).toMatchObject({ header: "Awkward survey", footer: "0012345678905" });
+    expect(report).toMatchObject({ header: "Edge case survey", footer: "0012345678905" });
   });
 
   test("is filled in a text box", async () => {
     const textBox = `<w:p><w:r><w:pict><w:txbxContent>${buildParagraphs("{#if tag}{tag}{/if}")}</w:txbxContent></w:pict></w:r></w:p>`;
+    const template = await buildWordFile(textBox);
 
-    expect(await listIssues(await buildWordFile(textBox))).toEqual([]);
+    const filesByPath = await readZip(await fillFile(template));
+
+    expect(await listIssues(template)).toEqual([]);
+    expect(String(filesByPath["word/document.xml"])).toMatch(
+      /<w:txbxContent>.*0012345678905.*<\/w:txbxContent>/s,
+    );
   });
 });
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import { reportTemplates } from "../src/db/schema/reports.ts";
 import { BYTES_PER_MEGABYTE } from "../src/units.ts";
-import { AWKWARD_DEFINITION } from "./support/awkward-survey.ts";
+import { EDGE_CASE_DEFINITION } from "./support/edge-case-survey.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/fixtures.ts";
 import { createTemplate, uploadTemplate } from "./support/reports.ts";
@@ -15,7 +15,7 @@ const TEMPLATE = await buildWordFile(BODY);
 
 const test = baseTest.extend<{ surveyId: string; templatesPath: string }>({
   surveyId: async ({ admin }, provide) =>
-    provide(await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION })),
+    provide(await createPublishedSurvey(admin, { definition: EDGE_CASE_DEFINITION })),
   templatesPath: ({ surveyId }, provide) => provide(`/surveys/${surveyId}/report-templates`),
 });
 

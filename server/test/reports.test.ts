@@ -1,8 +1,10 @@
-import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
-import type { Database } from "../src/db/database.ts";
 import type { ResponseFilter } from "../src/modules/datasets/schemas.ts";
-import { COMPLETE_SUBMISSION, createAwkwardSurvey, UNLOCATED_SUBMISSION } from "./support/awkward-survey.ts";
+import {
+  COMPLETE_SUBMISSION,
+  createEdgeCaseSurvey,
+  UNLOCATED_SUBMISSION,
+} from "./support/edge-case-survey.ts";
 import { getExport, readZip } from "./support/exports.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
 import { test as baseTest } from "./support/fixtures.ts";
@@ -14,6 +16,7 @@ import {
   sendReportExport,
 } from "./support/reports.ts";
 import { createPublishedSurvey, createResponse, publishVersion } from "./support/requests.ts";
+import { copyResponse } from "./support/responses.ts";
 import { buildParagraphs, readWordFile } from "./support/word-files.ts";
 
 const OAK_FILTER: ResponseFilter = {
@@ -27,7 +30,7 @@ interface ReportFixtures {
 }
 
 const test = baseTest.extend<ReportFixtures>({
-  surveyId: async ({ admin }, provide) => provide(await createAwkwardSurvey(admin)),
+  surveyId: async ({ admin }, provide) => provide(await createEdgeCaseSurvey(admin)),
   summarizeText: ({ admin, runJobs, surveyId }, provide) =>
     provide(async (text, filter) => {
       const templateId = await createTemplate(admin, surveyId, buildParagraphs(text), "summary");
@@ -36,18 +39,9 @@ const test = baseTest.extend<ReportFixtures>({
     }),
 });
 
-async function copyUnlocatedResponse(database: Database, copyCount: number): Promise<void> {
-  await database.execute(sql`
-    insert into responses (id, survey_id, survey_version, user_id, revision_id, answers,
-      submitted_at, created_at, received_at, revised_at)
-    select gen_random_uuid(), survey_id, survey_version, user_id, gen_random_uuid(), answers,
-      submitted_at, created_at, received_at, revised_at
-    from responses, generate_series(1, ${copyCount}::int) where id = ${UNLOCATED_SUBMISSION.id}`);
-}
-
 describe("one response's report", () => {
   test("has the starter template's answers, repeats, map, photo and signature", async ({ admin }) => {
-    await createAwkwardSurvey(admin);
+    await createEdgeCaseSurvey(admin);
 
     const { tables, pictures, header } = await readReport(admin, COMPLETE_SUBMISSION.id);
 
@@ -60,11 +54,11 @@ describe("one response's report", () => {
       ]),
     );
     expect(pictures.map(({ description }) => description)).toEqual(["Map", "photo", "signature"]);
-    expect(header).toBe("North Council\tAwkward survey");
+    expect(header).toBe("North Council\tEdge case survey");
   });
 
   test("has labels in the requested language", async ({ admin }) => {
-    await createAwkwardSurvey(admin);
+    await createEdgeCaseSurvey(admin);
 
     const { tables } = await readReport(admin, COMPLETE_SUBMISSION.id, { language: "ar" });
 
@@ -154,7 +148,7 @@ describe("a batch", () => {
   });
 
   test("is refused past 2,000 responses", async ({ admin, database, surveyId }) => {
-    await copyUnlocatedResponse(database, 1_999);
+    await copyResponse(database, UNLOCATED_SUBMISSION.id, 1_999);
 
     const { body: problem } = await sendReportExport(admin, surveyId).expect(422);
 
@@ -190,7 +184,7 @@ describe("a summary", () => {
   });
 
   test("lists 500 responses and counts the rest", async ({ database, summarizeText }) => {
-    await copyUnlocatedResponse(database, 1_500);
+    await copyResponse(database, UNLOCATED_SUBMISSION.id, 1_500);
 
     const text = await summarizeText("{@response_count} {@unlisted_count} {#@responses}x{/}");
 

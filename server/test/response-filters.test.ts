@@ -9,6 +9,7 @@ import { buildDefinition, buildQuestion } from "./support/factories.ts";
 import { DAY_MS } from "./support/fake-clock.ts";
 import { test as baseTest } from "./support/fixtures.ts";
 import { createPublishedSurvey, createResponse } from "./support/requests.ts";
+import { copyResponse } from "./support/responses.ts";
 
 const DEFINITION = buildDefinition({
   questions: [
@@ -134,18 +135,10 @@ test("searches a survey that has the largest number of questions and a long choi
   expect(reply.body).toEqual({ count: 1 });
 });
 
-test("streams each response once across batches that share a millisecond", async ({
-  admin,
-  database,
-  pool,
-}) => {
+test("streams each response once across batches that share a millisecond", async ({ admin, database }) => {
   const surveyId = await createPublishedSurvey(admin);
-  await createResponse(admin, surveyId);
-  const columns =
-    "survey_id, survey_version, revision_id, answers, submitted_at, created_at, received_at, revised_at";
-  await pool.query(
-    `insert into responses (id, ${columns}) select gen_random_uuid(), ${columns} from responses, generate_series(1, 2500)`,
-  );
+  const original = await createResponse(admin, surveyId);
+  await copyResponse(database, original.id, 2500);
   const dataset = await new DatasetService(database).getDataset(admin.user.orgId, surveyId);
 
   const ids = [];

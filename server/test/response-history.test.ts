@@ -1,13 +1,12 @@
-import { randomUUID } from "node:crypto";
-import type { Answers, RepeatRow } from "@cairnfield/form-engine";
+import type { Answers } from "@cairnfield/form-engine";
 import { describe, expect } from "vitest";
 import type { ResponseHistory, ResponseRevision } from "../src/modules/response-history/schemas.ts";
 import type { ResponseSubmission } from "../src/modules/responses/schemas.ts";
 import { buildFile, declareFiles, PHOTO } from "./support/attachments.ts";
-import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
+import { buildDefinition, buildEdit, buildQuestion, buildRepeatRow } from "./support/factories.ts";
 import { MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest, type Client } from "./support/fixtures.ts";
-import { createPublishedSurvey, createResponse, publishVersion } from "./support/requests.ts";
+import { createPublishedSurvey, createResponse, deleteResponse, publishVersion } from "./support/requests.ts";
 
 const CHOICES = [
   { value: "oak", labels: { en: "English oak" } },
@@ -39,10 +38,6 @@ interface HistoryFixtures {
 
 async function getHistory(admin: Client, responseId: string, query = {}): Promise<ResponseHistory> {
   return (await admin.get(`/responses/${responseId}/history`).query(query).expect(200)).body;
-}
-
-function buildRow(answers: Answers): RepeatRow {
-  return { id: randomUUID(), answers };
 }
 
 const test = baseTest.extend<HistoryFixtures>({
@@ -103,10 +98,7 @@ describe("revisions", () => {
 
   test("names who deleted the response", async ({ admin, surveyId, storeRevisions }) => {
     const responseId = await storeRevisions({});
-    await admin
-      .post(`/surveys/${surveyId}/responses/delete`)
-      .send({ responseIds: [responseId] })
-      .expect(200);
+    await deleteResponse(admin, surveyId, responseId);
 
     const { deletion } = await getHistory(admin, responseId);
 
@@ -141,11 +133,11 @@ describe("changes", () => {
   });
 
   test("lists a removed row with its answers, and not the row that moved up", async ({ compareAnswers }) => {
-    const keptRow = buildRow({ remark: "Sound" });
+    const remainingRow = buildRepeatRow({ remark: "Sound" });
 
     const revision = await compareAnswers(
-      { stems: [buildRow({ remark: "Split" }), keptRow] },
-      { stems: [keptRow] },
+      { stems: [buildRepeatRow({ remark: "Split" }), remainingRow] },
+      { stems: [remainingRow] },
     );
 
     const rowPath = [{ label: "Stems", rowNumber: 1 }];
@@ -156,8 +148,8 @@ describe("changes", () => {
   });
 
   test("locates a row that was added to a nested repeat", async ({ compareAnswers }) => {
-    const [firstStem, secondStem] = [buildRow({}), buildRow({})];
-    const woundedStem = { ...secondStem, answers: { wounds: [buildRow({ cause: "Mower" })] } };
+    const [firstStem, secondStem] = [buildRepeatRow({}), buildRepeatRow({})];
+    const woundedStem = { ...secondStem, answers: { wounds: [buildRepeatRow({ cause: "Mower" })] } };
 
     const revision = await compareAnswers(
       { stems: [firstStem, secondStem] },
@@ -195,7 +187,10 @@ describe("changes", () => {
   });
 
   test("counts the changes after the first 200", async ({ compareAnswers }) => {
-    const revision = await compareAnswers({}, { stems: Array.from({ length: 250 }, () => buildRow({})) });
+    const revision = await compareAnswers(
+      {},
+      { stems: Array.from({ length: 250 }, () => buildRepeatRow({})) },
+    );
 
     expect(revision?.changes).toHaveLength(200);
     expect(revision?.omittedChangeCount).toBe(50);
@@ -206,7 +201,7 @@ describe("changes", () => {
 
     const revision = await compareAnswers(
       {},
-      { stems: Array.from({ length: 8 }, () => buildRow({ remark })) },
+      { stems: Array.from({ length: 8 }, () => buildRepeatRow({ remark })) },
     );
 
     expect(revision?.changes.at(-1)).toMatchObject({ rowPath: [{ rowNumber: 5 }], to: remark });

@@ -4,7 +4,13 @@ import { PHOTO, test as attachmentTest, uploadFile } from "./support/attachments
 import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
 import { MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import { test as baseTest, type Client } from "./support/fixtures.ts";
-import { createPublishedSurvey, createResponse, publishVersion, runInParallel } from "./support/requests.ts";
+import {
+  createPublishedSurvey,
+  createResponse,
+  deleteResponse,
+  publishVersion,
+  runInParallel,
+} from "./support/requests.ts";
 
 const TREE_DEFINITION = buildDefinition({
   responseTitle: "concat(${tag}, ' · ', ${condition})",
@@ -108,9 +114,9 @@ describe("filters", () => {
   });
 
   test("a deleted response moves to the deleted view", async ({ admin, surveyId }) => {
-    const responseIds = (await getPage(admin, surveyId, { limit: 1 })).rows.map(({ id }) => id);
+    const [newestRow] = (await getPage(admin, surveyId, { limit: 1 })).rows;
 
-    await admin.post(`/surveys/${surveyId}/responses/delete`).send({ responseIds }).expect(200);
+    await deleteResponse(admin, surveyId, newestRow.id);
 
     expect(listTitles(await getPage(admin, surveyId))).toEqual(["d", "c"]);
     expect(listTitles(await getPage(admin, surveyId, { filter: { isDeleted: true } }))).toEqual(["e"]);
@@ -149,6 +155,7 @@ describe("a row", () => {
   });
 
   test("has a null cell for a question that a later version added", async ({ admin, surveyId }) => {
+    // Makes the server cache the first version's dataset.
     await getPage(admin, surveyId);
     await publishVersion(admin, surveyId, TREE_DEFINITION);
 

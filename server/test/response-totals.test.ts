@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 import { responses } from "../src/db/schema/responses.ts";
 import type { ResponseTotals, TotalsRequest } from "../src/modules/dashboards/schemas.ts";
+import { countBlockedQueries } from "./support/databases.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
 import { DAY_MS, MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import { test, type Client } from "./support/fixtures.ts";
@@ -139,7 +140,7 @@ describe("days", () => {
   });
 
   test.for(["1970-01-01T00:00:00Z", "2099-01-01T00:00:00Z"])(
-    "leave out a response whose device's clock said %s",
+    "omit a response whose createdAt is %s",
     async (createdAt, { admin }) => {
       const surveyId = await createPublishedSurvey(admin);
       await createResponse(admin, surveyId, { createdAt });
@@ -175,19 +176,21 @@ test("an unknown time zone is refused", async ({ admin }) => {
   expect(reply).toMatchObject({ status: 422, body: { code: "invalid_request" } });
 });
 
-test("slow aggregates leave the pool's other connections to other requests", async ({ admin, database }) => {
+test("slow aggregates leave the pool's other connections to other requests", async ({
+  admin,
+  database,
+  pool,
+}) => {
   const surveyId = await createPublishedSurvey(admin);
-  const countBlockedQueries = (): Promise<number> =>
-    database.$count(sql`pg_stat_activity`, sql`datname = current_database() and wait_event_type = 'Lock'`);
 
   const pendingTotals = await database.transaction(async (transaction) => {
     await transaction.execute(sql`lock table ${responses}`);
     const requests = Array.from({ length: 12 }, () => getTotals(admin, surveyId));
-    await expect.poll(countBlockedQueries, { timeout: 30_000 }).toBeGreaterThanOrEqual(3);
+    await expect.poll(() => countBlockedQueries(pool), { timeout: 30_000 }).toBeGreaterThanOrEqual(3);
 
     await admin.get("/groups").expect(200);
 
-    expect(await countBlockedQueries()).toBe(3);
+    expect(await countBlockedQueries(pool)).toBe(3);
     return requests;
   });
   await Promise.all(pendingTotals);

@@ -4,6 +4,7 @@ import type { ResponsePage } from "../src/modules/responses/schemas.ts";
 import { buildDefinition, buildEdit, buildQuestion } from "./support/factories.ts";
 import { MINUTE_MS, START_TIME } from "./support/fake-clock.ts";
 import { test, type Client } from "./support/fixtures.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import {
   createPublishedSurvey,
   createResponse,
@@ -27,7 +28,7 @@ describe("GET /surveys/:id/responses", () => {
 
     const reply = await otherOrgAdmin.get(`/surveys/${surveyId}/responses`);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test.for([
@@ -138,7 +139,7 @@ describe("GET /responses/:id", () => {
 
     const reply = await otherOrgAdmin.get(`/responses/${id}`);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another member's response", async ({ admin, member, otherMember }) => {
@@ -146,7 +147,7 @@ describe("GET /responses/:id", () => {
 
     const reply = await otherMember.get(`/responses/${id}`);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("gives an admin the response as it was submitted", async ({ admin, member }) => {

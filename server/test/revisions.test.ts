@@ -3,6 +3,7 @@ import { describe, expect } from "vitest";
 import { responseRevisions, responses } from "../src/db/schema/responses.ts";
 import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { test as baseTest } from "./support/fixtures.ts";
+import { ID_TAKEN_REPLY, NOT_FOUND_REPLY } from "./support/replies.ts";
 import {
   countByStatus,
   createPublishedSurvey,
@@ -27,7 +28,7 @@ describe("POST /surveys/:id/responses with a stored id", () => {
 
     const reply = await sendSubmission(otherOrgAdmin, otherSurveyId, buildEdit(original));
 
-    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+    expect(reply).toMatchObject(ID_TAKEN_REPLY);
   });
 
   test("refuses an edit by another member", async ({ member, otherMember, editableSurveyId }) => {
@@ -35,7 +36,7 @@ describe("POST /surveys/:id/responses with a stored id", () => {
 
     const reply = await sendSubmission(otherMember, editableSurveyId, buildEdit(original));
 
-    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+    expect(reply).toMatchObject(ID_TAKEN_REPLY);
   });
 
   test("refuses a replay by another member", async ({ member, otherMember, editableSurveyId }) => {
@@ -43,7 +44,7 @@ describe("POST /surveys/:id/responses with a stored id", () => {
 
     const reply = await sendSubmission(otherMember, editableSurveyId, original);
 
-    expect(reply).toMatchObject({ status: 409, body: { code: "response_id_taken" } });
+    expect(reply).toMatchObject(ID_TAKEN_REPLY);
   });
 
   test("refuses the author's edit when allowEdit is false", async ({ admin, member }) => {
@@ -179,7 +180,7 @@ describe("PUT /responses/:id", () => {
 
     const reply = await member.put(`/responses/${submission.id}`).send(submission);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("does not find another member's response", async ({ member, otherMember, editableSurveyId }) => {
@@ -187,7 +188,7 @@ describe("PUT /responses/:id", () => {
 
     const reply = await otherMember.put(`/responses/${edit.id}`).send(edit);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("refuses a body whose id is not the path's", async ({ member, editableSurveyId }) => {

@@ -3,6 +3,7 @@ import { buildDefinition, buildSharing, buildSubmission } from "./support/factor
 import { DAY_MS, MINUTE_MS } from "./support/fake-clock.ts";
 import { test, type Client } from "./support/fixtures.ts";
 import {
+  createDraftSurvey,
   createGroup,
   createPublishedSurvey,
   publishVersion,
@@ -27,10 +28,10 @@ describe("sharing a survey", () => {
     expect(reply).toMatchObject({ status: 422, body: { detail: expect.stringContaining("groupIds") } });
   });
 
-  test("starts with nobody", async ({ admin }) => {
-    const { body: survey } = await admin.post("/surveys").send({ definition: buildDefinition() });
+  test("starts with no users or groups", async ({ admin }) => {
+    const surveyId = await createDraftSurvey(admin);
 
-    const reply = await admin.get(`/surveys/${survey.id}/sharing`);
+    const reply = await admin.get(`/surveys/${surveyId}/sharing`);
 
     expect(reply.body).toEqual({ isOrganizationWide: false, userIds: [], groupIds: [] });
   });

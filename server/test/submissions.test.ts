@@ -4,6 +4,7 @@ import { describe, expect } from "vitest";
 import { responses } from "../src/db/schema/responses.ts";
 import { buildDefinition, buildQuestion, buildSubmission } from "./support/factories.ts";
 import { test } from "./support/fixtures.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import {
   countByStatus,
   createDraftSurvey,
@@ -23,7 +24,7 @@ describe("POST /surveys/:id/responses", () => {
 
     const reply = await sendSubmission(otherOrgAdmin, surveyId, buildSubmission());
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("refuses a member that the survey was never shared with", async ({ admin, member }) => {

@@ -27,13 +27,21 @@ describe("a duplicate", () => {
     expect((await admin.get("/survey-overviews")).body.items).toMatchObject([copy, { id: surveyId }]);
   });
 
-  test("keeps the web map, and is unpublished and unshared", async ({ admin, surveyId }) => {
+  test("keeps the web map", async ({ admin, surveyId }) => {
     const webMapId = await createWebMap(admin);
-    await updateSurvey(admin, surveyId, { webMapId, access: "public" });
+    await updateSurvey(admin, surveyId, { webMapId });
 
     const { body: copy } = await admin.post(`/surveys/${surveyId}/duplicate`).send({ title: "Park trees" });
 
-    expect(copy).toMatchObject({ webMapId, version: null, access: "org", publicCode: null });
+    expect(copy).toMatchObject({ webMapId });
+  });
+
+  test("of a public survey is unpublished and unshared", async ({ admin, surveyId }) => {
+    await updateSurvey(admin, surveyId, { access: "public" });
+
+    const { body: copy } = await admin.post(`/surveys/${surveyId}/duplicate`).send({ title: "Park trees" });
+
+    expect(copy).toMatchObject({ version: null, access: "org", publicCode: null });
     expect((await admin.get(`/surveys/${copy.id}/sharing`)).body).toEqual(buildSharing());
   });
 });
@@ -69,15 +77,25 @@ describe("a deleted survey", () => {
     );
   });
 
-  test("no longer answers to its public code", async ({ admin, anonymous, surveyId, publicCode }) => {
+  test("is not found by its public code", async ({ admin, anonymous, surveyId, publicCode }) => {
     await admin.delete(`/surveys/${surveyId}`).expect(204);
 
     expect((await anonymous.get(`/public/${publicCode}`)).status).toBe(404);
+  });
+
+  test("gives its public code no address search", async ({ admin, anonymous, surveyId, publicCode }) => {
+    await admin.delete(`/surveys/${surveyId}`).expect(204);
+
     expect((await anonymous.get("/geocode").query({ q: "mill", publicCode })).status).toBe(404);
+  });
+
+  test("refuses an anonymous response", async ({ admin, anonymous, surveyId, publicCode }) => {
+    await admin.delete(`/surveys/${surveyId}`).expect(204);
+
     expect((await sendSubmission(anonymous, surveyId, buildSubmission({ publicCode }))).status).toBe(404);
   });
 
-  test("refuses edits and files with survey_deleted, which a phone can retry", async ({
+  test("refuses an edit with survey_deleted, which a phone can retry", async ({
     admin,
     member,
     surveyId,
@@ -85,10 +103,18 @@ describe("a deleted survey", () => {
     const response = await createResponse(member, surveyId, declareFiles(PHOTO));
     await admin.delete(`/surveys/${surveyId}`).expect(204);
 
-    const editReply = await member.put(`/responses/${response.id}`).send(buildEdit(response));
-    const uploadReply = await uploadFile(member, response.id, PHOTO);
+    const reply = await member.put(`/responses/${response.id}`).send(buildEdit(response));
 
-    expect([editReply.body.code, uploadReply.body.code]).toEqual(["survey_deleted", "survey_deleted"]);
+    expect(reply.body.code).toBe("survey_deleted");
+  });
+
+  test("refuses a file with survey_deleted, which a phone can retry", async ({ admin, member, surveyId }) => {
+    const response = await createResponse(member, surveyId, declareFiles(PHOTO));
+    await admin.delete(`/surveys/${surveyId}`).expect(204);
+
+    const reply = await uploadFile(member, response.id, PHOTO);
+
+    expect(reply.body.code).toBe("survey_deleted");
   });
 
   test("accepts a refused response once it is restored", async ({ admin, member, surveyId }) => {
@@ -128,12 +154,19 @@ describe("a deleted survey", () => {
     expect((await admin.get("/survey-overviews")).body.items).toMatchObject([{ deletedAt: START_TIME }]);
   });
 
-  test("is neither listed nor restorable after 30 days", async ({ admin, surveyId, clock }) => {
+  test("is not among the overviews after 30 days", async ({ admin, surveyId, clock }) => {
     await admin.delete(`/surveys/${surveyId}`).expect(204);
 
     clock.advanceTime(30 * DAY_MS);
 
     expect((await admin.get("/survey-overviews")).body.items).toEqual([]);
+  });
+
+  test("cannot be restored after 30 days", async ({ admin, surveyId, clock }) => {
+    await admin.delete(`/surveys/${surveyId}`).expect(204);
+
+    clock.advanceTime(30 * DAY_MS);
+
     expect((await admin.post(`/surveys/${surveyId}/restore`)).status).toBe(404);
   });
 });

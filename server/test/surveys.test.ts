@@ -3,6 +3,7 @@ import { describe, expect } from "vitest";
 import { buildDefinition, buildQuestion, buildSharing } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { test } from "./support/fixtures.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import {
   createDraftSurvey,
   createPublishedSurvey,
@@ -138,7 +139,7 @@ describe("GET /surveys/:id", () => {
 
     const reply = await member.get(`/surveys/${surveyId}`);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("returns the latest published version", async ({ admin, member }) => {

@@ -3,6 +3,7 @@ import { declareFiles, PHOTO, uploadFile } from "./support/attachments.ts";
 import { buildDefinition, buildEdit, buildSubmission } from "./support/factories.ts";
 import { START_TIME } from "./support/fake-clock.ts";
 import { DEFINITION, test } from "./support/public-surveys.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 import {
   createResponse,
   publishVersion,
@@ -43,11 +44,11 @@ describe("GET /surveys/:id/versions/:version", () => {
     surveyId,
   }) => {
     await createResponse(member, surveyId);
-    await setSharing(admin, surveyId, {});
+    await setSharing(admin, surveyId, {}).expect(200);
 
     const reply = await otherMember.get(`/surveys/${surveyId}/versions/1`);
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("returns an unshared survey's version to a member with a response", async ({
@@ -56,7 +57,7 @@ describe("GET /surveys/:id/versions/:version", () => {
     surveyId,
   }) => {
     await createResponse(member, surveyId);
-    await setSharing(admin, surveyId, {});
+    await setSharing(admin, surveyId, {}).expect(200);
 
     const reply = await member.get(`/surveys/${surveyId}/versions/1`);
 
@@ -77,7 +78,7 @@ describe("PATCH /surveys/:id/versions/:version", () => {
   test("does not find a version that is not published", async ({ admin, surveyId }) => {
     const reply = await admin.patch(`/surveys/${surveyId}/versions/2`).send({ isRetired: true });
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 
   test("refuses to retire the latest version", async ({ admin, surveyId }) => {

@@ -9,7 +9,13 @@ import { generateWebhookSecret } from "../src/modules/webhooks/signature.ts";
 import { BYTES_PER_MEGABYTE } from "../src/units.ts";
 import { buildSubmission } from "./support/factories.ts";
 import { DAY_MS, MINUTE_MS } from "./support/fake-clock.ts";
-import { createPublishedSurvey, createResponse, runInParallel, sendSubmission } from "./support/requests.ts";
+import {
+  createPublishedSurvey,
+  createResponse,
+  deleteResponse,
+  runInParallel,
+  sendSubmission,
+} from "./support/requests.ts";
 import {
   createWebhook,
   listDeliveries,
@@ -240,8 +246,7 @@ test("a deleted response's event is not sent with another response's", async ({
 }) => {
   const deletedResponse = await createResponse(admin, webhook.surveyId);
   const otherResponse = await createResponse(admin, webhook.surveyId);
-  const selection = { responseIds: [deletedResponse.id] };
-  await admin.post(`/surveys/${webhook.surveyId}/responses/delete`).send(selection).expect(200);
+  await deleteResponse(admin, webhook.surveyId, deletedResponse.id);
 
   await dispatcher.sendDueDeliveries();
 
@@ -255,10 +260,12 @@ test("a deleted response's event is sent once the response is restored", async (
   receiver,
 }) => {
   const { id } = await createResponse(admin, webhook.surveyId);
-  const selection = { responseIds: [id] };
-  await admin.post(`/surveys/${webhook.surveyId}/responses/delete`).send(selection).expect(200);
+  await deleteResponse(admin, webhook.surveyId, id);
   await dispatcher.sendDueDeliveries();
-  await admin.post(`/surveys/${webhook.surveyId}/responses/restore`).send(selection).expect(200);
+  await admin
+    .post(`/surveys/${webhook.surveyId}/responses/restore`)
+    .send({ responseIds: [id] })
+    .expect(200);
 
   await dispatcher.sendDueDeliveries();
 
@@ -325,7 +332,7 @@ describe("with an endpoint that never replies", () => {
     expect(receiver.requests).toHaveLength(MAX_PARALLEL_WEBHOOKS_PER_ORGANIZATION);
   });
 
-  test("another server leaves the delivery alone during its lease", async ({
+  test("another server does not send the delivery during its lease", async ({
     otherDispatcher,
     receiver,
     clock,

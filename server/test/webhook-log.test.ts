@@ -133,15 +133,20 @@ describe("redelivery", () => {
 });
 
 describe("test event", () => {
-  test("is signed, and is sent even when paused", async ({ admin, webhook, receiver, clock }) => {
+  test("is signed", async ({ admin, webhook, receiver, clock }) => {
+    await admin.post(`/webhooks/${webhook.id}/test`).expect(201);
+
+    expect(verifyRequest(webhook.secret, receiver.requests[0], clock)).toMatchObject({
+      type: "response.test",
+    });
+  });
+
+  test("is sent while the webhook is paused", async ({ admin, webhook }) => {
     await setPaused(admin, webhook.id, true);
 
     const { body: delivery } = await admin.post(`/webhooks/${webhook.id}/test`).expect(201);
 
     expect(delivery).toMatchObject({ event: "test", status: "succeeded", responseId: null });
-    expect(verifyRequest(webhook.secret, receiver.requests[0], clock)).toMatchObject({
-      type: "response.test",
-    });
   });
 
   test("is not retried", async ({ admin, webhook, dispatcher, receiver, clock }) => {

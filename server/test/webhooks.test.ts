@@ -60,13 +60,13 @@ test("a deleted webhook's pending events are not sent", async ({ admin, webhook,
 });
 
 test.for([
-  { url: "not a URL", events: ["add"] },
-  { url: "ftp://hooks.example.org", events: ["add"] },
-  { url: `${UNUSED_URL}/${"x".repeat(2_000)}`, events: ["add"] },
-  { url: UNUSED_URL, events: [] },
-  { url: UNUSED_URL, events: ["test"] },
-])("refuses invalid webhook %#", async (newWebhook, { admin, surveyId }) => {
-  const { body: problem } = await admin.post(`/surveys/${surveyId}/webhooks`).send(newWebhook);
+  { fault: "an invalid URL", url: "not a URL", events: ["add"] },
+  { fault: "an ftp: URL", url: "ftp://hooks.example.org", events: ["add"] },
+  { fault: "a URL over 2,000 characters", url: `${UNUSED_URL}/${"x".repeat(2_000)}`, events: ["add"] },
+  { fault: "no events", url: UNUSED_URL, events: [] },
+  { fault: "the test event", url: UNUSED_URL, events: ["test"] },
+])("refuses a webhook with $fault", async ({ url, events }, { admin, surveyId }) => {
+  const { body: problem } = await admin.post(`/surveys/${surveyId}/webhooks`).send({ url, events });
 
   expect(problem.code).toBe("invalid_request");
 });

@@ -1,5 +1,6 @@
 import { describe, expect } from "vitest";
 import { test } from "./support/fixtures.ts";
+import { NOT_FOUND_REPLY } from "./support/replies.ts";
 
 const ASSET_PATH = "/admin/assets/index-1a2b3c.txt";
 
@@ -38,7 +39,7 @@ describe("an asset", () => {
   test("that is missing gives 404, not the page", async ({ anonymous }) => {
     const reply = await anonymous.get("/admin/assets/index-old.js");
 
-    expect(reply).toMatchObject({ status: 404, body: { code: "not_found" } });
+    expect(reply).toMatchObject(NOT_FOUND_REPLY);
   });
 });
 

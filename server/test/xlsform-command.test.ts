@@ -1,9 +1,10 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { runConvertCommand, type CommandResult } from "../dev/convert-command.ts";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_FILE_COUNT } from "../src/imports/limits.ts";
+import { createTemporaryDirectory } from "./support/temporary-directory.ts";
 import { buildWorkbook } from "./support/workbooks.ts";
 import { buildSpeciesWorkbook, SPECIES_CSV } from "./support/xlsform-files.ts";
 
@@ -12,8 +13,7 @@ async function convertFiles(
   files: Record<string, Buffer>,
   paths = Object.keys(files),
 ): Promise<CommandResult> {
-  const directory = await mkdtemp(join(tmpdir(), "cairnfield-xlsform-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   for (const [name, content] of Object.entries(files)) await writeFile(join(directory, name), content);
   return runConvertCommand(directory, paths);
 }

@@ -139,6 +139,7 @@ describe("POST /xlsforms/convert", () => {
     expect(reply.body).toMatchObject({
       code: "invalid_request",
       detail: expect.stringContaining("1 to 100"),
+      refusal: { reason: "count_limit", maxCount: MAX_IMPORT_FILE_COUNT },
     });
   });
 
@@ -187,6 +188,7 @@ describe("a conversion is refused as an invalid file", () => {
 
   test("after 60 seconds", async ({ dependencies }) => {
     vi.useFakeTimers({ toFake: ["setTimeout"] });
+    onTestFinished(() => void vi.useRealTimers());
     const childProcess = waitForChildProcess();
     const conversion = startConversion(dependencies);
     await childProcess;

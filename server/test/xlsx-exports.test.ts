@@ -8,11 +8,11 @@ import { getColumnLetters } from "../src/modules/exports/xlsx/cell-xml.ts";
 import type { SheetLimits } from "../src/modules/exports/xlsx/split-table.ts";
 import { writeXlsx } from "../src/modules/exports/xlsx/xlsx-writer.ts";
 import {
-  AWKWARD_LOCATION,
-  AWKWARD_SCALAR_ANSWERS,
-  createAwkwardSurvey,
+  createEdgeCaseSurvey,
+  EDGE_CASE_LOCATION,
+  EDGE_CASE_SCALAR_ANSWERS,
   UNLOCATED_SUBMISSION,
-} from "./support/awkward-survey.ts";
+} from "./support/edge-case-survey.ts";
 import { createExportContext } from "./support/export-context.ts";
 import { readZip, runExport } from "./support/exports.ts";
 import { buildDefinition, buildQuestion } from "./support/factories.ts";
@@ -38,21 +38,28 @@ function readRows(workbook: WorkBook, sheetName = "responses"): Record<string, u
 }
 
 test("a workbook equals what was submitted, with typed cells", async ({ admin, runJobs }) => {
-  const result = await runExport(admin, runJobs, await createAwkwardSurvey(admin), { format: "xlsx" });
+  const result = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin), { format: "xlsx" });
 
   const workbook = read(result.content);
   expect(readRows(workbook)).toMatchObject([
     {
-      ...AWKWARD_SCALAR_ANSWERS,
+      ...EDGE_CASE_SCALAR_ANSWERS,
       // SheetJS reads every CRLF as LF.
-      remarks: AWKWARD_SCALAR_ANSWERS.remarks.replace("\r\n", "\n"),
+      remarks: EDGE_CASE_SCALAR_ANSWERS.remarks.replace("\r\n", "\n"),
       planted_on: 32_066,
       visit_time: expect.closeTo((7 * 60 + 5) / (24 * 60), 10),
       checked_at: expect.closeTo(46_082 + (18 * 3600 + 15 * 60 + 10.25) / (24 * 3600), 9),
-      location_lon: AWKWARD_LOCATION.lon,
+      location_lon: EDGE_CASE_LOCATION.lon,
     },
     { response_id: UNLOCATED_SUBMISSION.id, remarks: "no location" },
   ]);
+});
+
+test("dates and times are formatted, with a notice that a datetime is in UTC", async ({ admin, runJobs }) => {
+  const result = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin), { format: "xlsx" });
+
+  const workbook = read(result.content);
+
   expect(utils.sheet_to_json(workbook.Sheets.responses, { raw: false })[0]).toMatchObject({
     planted_on: "1987-10-16",
     visit_time: "07:05",
@@ -62,7 +69,7 @@ test("a workbook equals what was submitted, with typed cells", async ({ admin, r
 });
 
 test("each repeat has a sheet", async ({ admin, runJobs }) => {
-  const { content } = await runExport(admin, runJobs, await createAwkwardSurvey(admin), { format: "xlsx" });
+  const { content } = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin), { format: "xlsx" });
 
   const workbook = read(content);
   expect(workbook.SheetNames).toEqual(["responses", "stems", "defects"]);

@@ -6,8 +6,8 @@ import { expect, test } from "vitest";
 import yauzl, { type Entry, type ZipFile } from "yauzl";
 import { generateZip, type ZipEntry } from "../src/modules/exports/zip/zip-archive.ts";
 import { encodeCentralHeader, encodeEndRecords } from "../src/modules/exports/zip/zip-records.ts";
-import { createTemporaryDirectory } from "./support/export-context.ts";
 import { readZip } from "./support/exports.ts";
+import { createTemporaryDirectory } from "./support/temporary-directory.ts";
 
 const openZip = promisify<Buffer, ZipFile>(yauzl.fromBuffer);
 

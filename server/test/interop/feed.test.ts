@@ -6,16 +6,16 @@ import { expect } from "vitest";
 import { createApp } from "../../src/app.ts";
 import type { RowFeature } from "../../src/modules/datasets/feature.ts";
 import {
-  AWKWARD_DEFECT_ROWS,
-  AWKWARD_DEFINITION,
-  AWKWARD_FILES,
-  AWKWARD_LOCATION,
-  AWKWARD_SCALAR_ANSWERS,
-  AWKWARD_STEM_POINT,
-  AWKWARD_STEM_ROWS,
   COMPLETE_SUBMISSION,
+  EDGE_CASE_DEFECT_ROWS,
+  EDGE_CASE_DEFINITION,
+  EDGE_CASE_FILES,
+  EDGE_CASE_LOCATION,
+  EDGE_CASE_SCALAR_ANSWERS,
+  EDGE_CASE_STEM_POINT,
+  EDGE_CASE_STEM_ROWS,
   UNLOCATED_SUBMISSION,
-} from "../support/awkward-survey.ts";
+} from "../support/edge-case-survey.ts";
 import { MINUTE_MS } from "../support/fake-clock.ts";
 import { createFeed } from "../support/feeds.ts";
 import { test as baseTest } from "../support/fixtures.ts";
@@ -40,7 +40,7 @@ async function readLayer(feedUrl: string, layerName: string, ...args: string[]):
 
 const test = baseTest.extend<{ feedUrl: string }>({
   feedUrl: async ({ admin, clock, dependencies }, provide) => {
-    const surveyId = await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION });
+    const surveyId = await createPublishedSurvey(admin, { definition: EDGE_CASE_DEFINITION });
     await createResponse(admin, surveyId, { answers: FIRST_PAGE_ANSWERS });
     clock.advanceTime(MINUTE_MS);
     await createResponse(admin, surveyId, COMPLETE_SUBMISSION);
@@ -77,8 +77,8 @@ test("ogrinfo takes the geometry and field types from the schema, not the first 
 });
 
 test("ogr2ogr reads every answer from every page", async ({ feedUrl }) => {
-  const { Owner, depth, ...answers } = AWKWARD_SCALAR_ANSWERS;
-  const { lat, lon, accuracyM } = AWKWARD_LOCATION;
+  const { Owner, depth, ...answers } = EDGE_CASE_SCALAR_ANSWERS;
+  const { lat, lon, accuracyM } = EDGE_CASE_LOCATION;
 
   const features = await readLayer(feedUrl, "responses");
 
@@ -96,7 +96,7 @@ test("ogr2ogr reads every answer from every page", async ({ feedUrl }) => {
         location_lat: lat,
         location_lon: lon,
         location_accuracy_m: accuracyM,
-        photo: `attachments/${COMPLETE_SUBMISSION.id}/${AWKWARD_FILES[0].id}.jpg`,
+        photo: `attachments/${COMPLETE_SUBMISSION.id}/${EDGE_CASE_FILES[0].id}.jpg`,
       },
     },
     { geometry: null, properties: UNLOCATED_SUBMISSION.answers },
@@ -104,7 +104,7 @@ test("ogr2ogr reads every answer from every page", async ({ feedUrl }) => {
 });
 
 test("ogr2ogr reads a decimal to its last digit", async ({ feedUrl }) => {
-  const condition = `depth = ${AWKWARD_SCALAR_ANSWERS.depth} and depth <> -0.3`;
+  const condition = `depth = ${EDGE_CASE_SCALAR_ANSWERS.depth} and depth <> -0.3`;
 
   const features = await readLayer(feedUrl, "responses", "-where", condition);
 
@@ -112,7 +112,7 @@ test("ogr2ogr reads a decimal to its last digit", async ({ feedUrl }) => {
 });
 
 test("ogr2ogr reads a repeat's rows with their own points", async ({ feedUrl }) => {
-  const { lat, lon } = AWKWARD_STEM_POINT;
+  const { lat, lon } = EDGE_CASE_STEM_POINT;
 
   expect(await readLayer(feedUrl, "stems")).toMatchObject([
     {
@@ -124,10 +124,10 @@ test("ogr2ogr reads a repeat's rows with their own points", async ({ feedUrl }) 
 });
 
 test("ogr2ogr reads a nested repeat's rows with their parent's id", async ({ feedUrl }) => {
-  const parentRowId = `${COMPLETE_SUBMISSION.id}_${AWKWARD_STEM_ROWS[0].id}`;
+  const parentRowId = `${COMPLETE_SUBMISSION.id}_${EDGE_CASE_STEM_ROWS[0].id}`;
 
   expect(await readLayer(feedUrl, "defects")).toMatchObject(
-    AWKWARD_DEFECT_ROWS.map(({ answers }) => ({ properties: { ...answers, parent_row_id: parentRowId } })),
+    EDGE_CASE_DEFECT_ROWS.map(({ answers }) => ({ properties: { ...answers, parent_row_id: parentRowId } })),
   );
 });
 

@@ -13,21 +13,22 @@ import {
 } from "../../src/modules/exports/gis/writers.ts";
 import type { DataExportRequest } from "../../src/modules/exports/schemas.ts";
 import {
-  AWKWARD_DEFECT_ROWS,
-  AWKWARD_DEFINITION,
-  AWKWARD_LOCATION,
-  AWKWARD_SCALAR_ANSWERS,
-  AWKWARD_STEM_POINT,
-  AWKWARD_STEM_ROWS,
   COMPLETE_SUBMISSION,
-  createAwkwardSurvey,
+  createEdgeCaseSurvey,
+  EDGE_CASE_DEFECT_ROWS,
+  EDGE_CASE_DEFINITION,
+  EDGE_CASE_LOCATION,
+  EDGE_CASE_SCALAR_ANSWERS,
+  EDGE_CASE_STEM_POINT,
+  EDGE_CASE_STEM_ROWS,
   LONG_TEXT,
   UNLOCATED_SUBMISSION,
-} from "../support/awkward-survey.ts";
-import { createExportContext, createTemporaryDirectory } from "../support/export-context.ts";
+} from "../support/edge-case-survey.ts";
+import { createExportContext } from "../support/export-context.ts";
 import { readCsv, readZip, runExport } from "../support/exports.ts";
 import { buildDefinition, buildQuestion } from "../support/factories.ts";
 import { test as baseTest } from "../support/fixtures.ts";
+import { createTemporaryDirectory } from "../support/temporary-directory.ts";
 
 type Cells = Record<string, unknown>;
 type Row = { geometry: unknown; properties: Cells };
@@ -51,12 +52,12 @@ async function readFeatures(path: string, layerName: string, ...args: string[]):
 
 /** GDAL rounds this number to -0.3 whenever it prints it, so only a filter shows that it read every digit. */
 async function readExactDepth(path: string): Promise<number | undefined> {
-  const { depth } = AWKWARD_SCALAR_ANSWERS;
+  const { depth } = EDGE_CASE_SCALAR_ANSWERS;
   const matches = await readFeatures(path, "responses", "-where", `depth = ${depth} and depth < -0.3`);
   return matches.length === 1 ? depth : undefined;
 }
 
-/** Reads the awkward survey's layers. A record of `mapping` renames a field to its column, unless it is an added one. */
+/** Reads the edge case survey's layers. A record of `mapping` renames a field to its column, unless it is an added one. */
 async function readTables(
   getPath: (layerName: string) => string,
   mapping: Record<string, string>[] = [],
@@ -95,7 +96,7 @@ function getGeopointCells(name: string, { lat, lon, accuracyM, source }: Geopoin
 }
 
 function getExpectedTables(answers: Cells, srs?: string): Tables {
-  const [firstStemId, secondStemId] = AWKWARD_STEM_ROWS.map(({ id }) => `${RESPONSE_ID}_${id}`);
+  const [firstStemId, secondStemId] = EDGE_CASE_STEM_ROWS.map(({ id }) => `${RESPONSE_ID}_${id}`);
   const filePaths = COMPLETE_SUBMISSION.attachments.map((file) => [
     file.questionName,
     getAttachmentPath(RESPONSE_ID, file),
@@ -103,13 +104,13 @@ function getExpectedTables(answers: Cells, srs?: string): Tables {
   const completeCells = {
     ...answers,
     ...Object.fromEntries(filePaths),
-    ...getGeopointCells("location", AWKWARD_LOCATION),
+    ...getGeopointCells("location", EDGE_CASE_LOCATION),
     response_id: RESPONSE_ID,
     hazards: "wires road",
   };
   return {
     responses: [
-      { geometry: getExpectedPoint(AWKWARD_LOCATION, srs), properties: completeCells },
+      { geometry: getExpectedPoint(EDGE_CASE_LOCATION, srs), properties: completeCells },
       {
         geometry: null,
         properties: { ...UNLOCATED_SUBMISSION.answers, response_id: UNLOCATED_SUBMISSION.id, balance: null },
@@ -117,17 +118,17 @@ function getExpectedTables(answers: Cells, srs?: string): Tables {
     ],
     stems: [
       {
-        geometry: getExpectedPoint(AWKWARD_STEM_POINT, srs),
+        geometry: getExpectedPoint(EDGE_CASE_STEM_POINT, srs),
         properties: {
           row_id: firstStemId,
           response_id: RESPONSE_ID,
           girth: 1.25,
-          ...getGeopointCells("stem_point", AWKWARD_STEM_POINT),
+          ...getGeopointCells("stem_point", EDGE_CASE_STEM_POINT),
         },
       },
       { geometry: null, properties: { row_id: secondStemId, response_id: RESPONSE_ID, girth: 3 } },
     ],
-    defects: AWKWARD_DEFECT_ROWS.map((row, index) => ({
+    defects: EDGE_CASE_DEFECT_ROWS.map((row, index) => ({
       geometry: null,
       properties: { ...row.answers, parent_row_id: firstStemId, row_number: index + 1 },
     })),
@@ -139,7 +140,7 @@ async function readCsvFile(directory: string, fileName: string): Promise<Record<
 }
 
 interface GisFixtures {
-  /** Exports the awkward survey through the API, and returns the directory of the unpacked download. */
+  /** Exports the edge case survey through the API, and returns the directory of the unpacked download. */
   exportSurvey: (options: Partial<DataExportRequest>) => Promise<string>;
 }
 
@@ -149,7 +150,7 @@ const test = baseTest.extend<GisFixtures>({
       const { fileName, content } = await runExport(
         admin,
         runJobs,
-        await createAwkwardSurvey(admin),
+        await createEdgeCaseSurvey(admin),
         options,
       );
       const files = fileName?.endsWith(".gpkg") ? { "survey.gpkg": content } : await readZip(content);
@@ -164,14 +165,14 @@ const test = baseTest.extend<GisFixtures>({
 
 describe("GDAL reads what was submitted from an exported", () => {
   const srs = `EPSG:${BRITISH_GRID_WKID}`;
-  const { Owner, checked_at, ...otherAnswers } = AWKWARD_SCALAR_ANSWERS;
+  const { Owner, checked_at, ...otherAnswers } = EDGE_CASE_SCALAR_ANSWERS;
 
   test("shapefile", async ({ exportSurvey }) => {
     const directory = await exportSurvey({ format: "shapefile", wkid: BRITISH_GRID_WKID });
 
     const tables = await readTables(() => directory, await readCsvFile(directory, "fields.csv"));
 
-    const answers = { ...AWKWARD_SCALAR_ANSWERS, long_text: LONG_TEXT.slice(0, 127) };
+    const answers = { ...EDGE_CASE_SCALAR_ANSWERS, long_text: LONG_TEXT.slice(0, 127) };
     expect(tables).toMatchObject(getExpectedTables(answers, srs));
     expect(await readCsvFile(directory, "full_text.csv")).toEqual([
       { layer: "responses", id: RESPONSE_ID, field: "long_text", text: LONG_TEXT },
@@ -181,11 +182,11 @@ describe("GDAL reads what was submitted from an exported", () => {
   test("file geodatabase", async ({ exportSurvey }) => {
     const directory = await exportSurvey({ format: "filegdb", wkid: BRITISH_GRID_WKID });
 
-    const path = join(directory, "awkward_survey.gdb");
+    const path = join(directory, "edge_case_survey.gdb");
     const tables = await readTables(() => path, await readCsvFile(directory, "fields.csv"));
 
     const answers = {
-      ...AWKWARD_SCALAR_ANSWERS,
+      ...EDGE_CASE_SCALAR_ANSWERS,
       planted_on: "1987-10-16T00:00:00Z",
       // Older versions of GDAL read whole seconds.
       checked_at: expect.stringMatching(/^2026-03-01T18:15:10(\.250)?Z$/),
@@ -214,16 +215,16 @@ describe("GDAL reads what was submitted from an exported", () => {
     const tables = await readTables((layerName) => join(directory, `${layerName}.geojson`));
 
     // GDAL takes "07:05" for a time, and prints it with seconds.
-    const answers = { ...AWKWARD_SCALAR_ANSWERS, visit_time: expect.stringMatching(/^07:05(:00)?$/) };
+    const answers = { ...EDGE_CASE_SCALAR_ANSWERS, visit_time: expect.stringMatching(/^07:05(:00)?$/) };
     expect(tables).toMatchObject(getExpectedTables(answers));
   });
 });
 
 describe.each([
-  { write: writeShapefile, fileName: "responses.shp" },
-  { write: writeFileGeodatabase, fileName: "survey.gdb" },
-  { write: writeGeoPackage, fileName: "survey.gpkg" },
-])("$fileName", ({ write, fileName }) => {
+  { writeExport: writeShapefile, fileName: "responses.shp" },
+  { writeExport: writeFileGeodatabase, fileName: "survey.gdb" },
+  { writeExport: writeGeoPackage, fileName: "survey.gpkg" },
+])("$fileName", ({ writeExport, fileName }) => {
   test.for([
     { wkid: 28992, srs: "EPSG:28992", name: "Amersfoort / RD New" },
     // Its authority puts the northing first.
@@ -232,9 +233,9 @@ describe.each([
     { wkid: 54009, srs: "ESRI:54009", name: "World_Mollweide" },
   ])("declares and applies projection $wkid", async ({ wkid, srs, name }) => {
     const location: Geopoint = { lat: 53.1, lon: 7.1, accuracyM: null, source: "map" };
-    const context = await createExportContext(AWKWARD_DEFINITION, [{ location }], { wkid });
+    const context = await createExportContext(EDGE_CASE_DEFINITION, [{ location }], { wkid });
 
-    await write(context);
+    await writeExport(context);
 
     const path = join(context.outputDirectory, fileName);
     expect(await runGdal("ogrinfo", "-so", path, "responses")).toContain(name);
@@ -244,9 +245,9 @@ describe.each([
   });
 
   test("is a point layer with its fields when no response matches", async () => {
-    const context = await createExportContext(AWKWARD_DEFINITION, []);
+    const context = await createExportContext(EDGE_CASE_DEFINITION, []);
 
-    await write(context);
+    await writeExport(context);
 
     const summary = await runGdal("ogrinfo", "-so", join(context.outputDirectory, fileName), "responses");
     expect(summary).toMatch(/Geometry: Point\nFeature Count: 0\n.*\nremarks: String/s);
@@ -254,13 +255,13 @@ describe.each([
 });
 
 describe.each([
-  { write: writeFileGeodatabase, fileName: "survey.gdb" },
-  { write: writeGeoPackage, fileName: "survey.gpkg" },
-])("$fileName", ({ write, fileName }) => {
+  { writeExport: writeFileGeodatabase, fileName: "survey.gdb" },
+  { writeExport: writeGeoPackage, fileName: "survey.gpkg" },
+])("$fileName", ({ writeExport, fileName }) => {
   test("gives a single choice a coded-value domain", async () => {
-    const context = await createExportContext(AWKWARD_DEFINITION, []);
+    const context = await createExportContext(EDGE_CASE_DEFINITION, []);
 
-    await write(context);
+    await writeExport(context);
 
     const path = join(context.outputDirectory, fileName);
     expect(await runGdal("ogrinfo", "-so", path, "responses")).toMatch(
@@ -276,9 +277,9 @@ describe.each([
       { remarks: "木".repeat(MAX_TEXT_ANSWER_LENGTH), planted_on: "0001-01-01" },
       { remarks: " padded ", planted_on: "9999-12-31" },
     ];
-    const context = await createExportContext(AWKWARD_DEFINITION, answerSets);
+    const context = await createExportContext(EDGE_CASE_DEFINITION, answerSets);
 
-    await write(context);
+    await writeExport(context);
 
     expect(await readFeatures(join(context.outputDirectory, fileName), "responses")).toMatchObject(
       answerSets.map(({ remarks, planted_on }) => ({
@@ -294,7 +295,7 @@ describe.each([
     ]);
     const context = await createExportContext(buildDefinition({ questions }), []);
 
-    await write(context);
+    await writeExport(context);
 
     const summary = await runGdal("ogrinfo", join(context.outputDirectory, fileName));
     expect(summary).toMatch(/السيقان \(None\).*x_gpkg_contents \(None\)/s);

@@ -2,10 +2,10 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect } from "vitest";
 import {
-  AWKWARD_SCALAR_ANSWERS,
   COMPLETE_SUBMISSION,
-  createAwkwardSurvey,
-} from "../support/awkward-survey.ts";
+  createEdgeCaseSurvey,
+  EDGE_CASE_SCALAR_ANSWERS,
+} from "../support/edge-case-survey.ts";
 import { test } from "../support/fixtures.ts";
 import { convertWithLibreOffice } from "../support/libre-office.ts";
 import { downloadReport, runReportExport, uploadTemplate } from "../support/reports.ts";
@@ -16,14 +16,14 @@ async function readTextInLibreOffice(content: Buffer): Promise<string> {
   return readFile(join(directory, "report.txt"), "utf8");
 }
 
-function expectAwkwardAnswers(text: string): void {
+function expectEdgeCaseAnswers(text: string): void {
   const {
     remarks,
     depth,
     species: _species,
     checked_at: _checkedAt,
     ...plainAnswers
-  } = AWKWARD_SCALAR_ANSWERS;
+  } = EDGE_CASE_SCALAR_ANSWERS;
   const expectedTextsByLabel = {
     ...plainAnswers,
     // A document has one kind of line break.
@@ -43,15 +43,15 @@ function expectAwkwardAnswers(text: string): void {
 }
 
 test("LibreOffice shows every answer of a report", async ({ admin }) => {
-  await createAwkwardSurvey(admin);
+  await createEdgeCaseSurvey(admin);
 
   const text = await readTextInLibreOffice(await downloadReport(admin, COMPLETE_SUBMISSION.id));
 
-  expectAwkwardAnswers(text);
+  expectEdgeCaseAnswers(text);
 });
 
 test("a template that LibreOffice has saved gives every answer", async ({ admin }) => {
-  const surveyId = await createAwkwardSurvey(admin);
+  const surveyId = await createEdgeCaseSurvey(admin);
   const starterPath = `/surveys/${surveyId}/report-templates/starter_response/file`;
   const { body: starter } = await admin.get(starterPath).responseType("blob").expect(200);
   // LibreOffice does not overwrite its input, and it tells a format by the content.
@@ -61,11 +61,11 @@ test("a template that LibreOffice has saved gives every answer", async ({ admin 
   const { body: template } = await uploadTemplate(admin, surveyId, savedTemplate).expect(201);
 
   const report = await downloadReport(admin, COMPLETE_SUBMISSION.id, { templateId: template.id });
-  expectAwkwardAnswers(await readTextInLibreOffice(report));
+  expectEdgeCaseAnswers(await readTextInLibreOffice(report));
 });
 
 test("LibreOffice shows a summary's counts", async ({ admin, runJobs }) => {
-  const surveyId = await createAwkwardSurvey(admin);
+  const surveyId = await createEdgeCaseSurvey(admin);
   const { content } = await runReportExport(admin, runJobs, surveyId, { templateId: "starter_summary" });
 
   const text = await readTextInLibreOffice(content);

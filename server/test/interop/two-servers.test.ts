@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import sharp from "sharp";
-import supertest, { type Agent, type Test } from "supertest";
+import supertest, { type Agent } from "supertest";
 import { describe, expect, onTestFinished } from "vitest";
 import type { ServerProcess } from "../../dev/processes.ts";
 import {
@@ -12,13 +12,7 @@ import {
   uploadFile,
 } from "../support/attachments.ts";
 import { createExport, downloadExport, getExport, readZip } from "../support/exports.ts";
-import {
-  buildDefinition,
-  buildEdit,
-  buildQuestion,
-  buildSubmission,
-  PASSWORD,
-} from "../support/factories.ts";
+import { buildDefinition, buildEdit, buildQuestion, buildSubmission } from "../support/factories.ts";
 import { createFeed } from "../support/feeds.ts";
 import type { Client } from "../support/fixtures.ts";
 import { createImage } from "../support/map-sources.ts";
@@ -32,6 +26,7 @@ import {
   runInParallel,
   sendSubmission,
 } from "../support/requests.ts";
+import { sendLogin } from "../support/sessions.ts";
 import { test } from "../support/two-servers.ts";
 import {
   buildAddressCsv,
@@ -51,10 +46,6 @@ const POLL_OPTIONS = { timeout: 120_000, interval: 200 };
 const MAX_LOGIN_FAILURE_COUNT = 10;
 // More than one dispatcher leases at once, so that both servers have deliveries to take.
 const EVENT_COUNT = 20;
-
-function sendLogin({ baseUrl, user }: Client, password: string): Test {
-  return supertest(baseUrl).post("/auth/login").send({ email: user.email, password });
-}
 
 /** A suspended process takes no job. Returns the function that resumes it. */
 function suspendProcess({ pid }: ServerProcess): () => void {
@@ -98,12 +89,13 @@ describe("sign-in", () => {
   });
 
   test("failed logins on both servers count towards one limit", async ({ firstClient, secondClient }) => {
-    const clients = [firstClient, secondClient];
+    const callers = [firstClient, secondClient].map(({ baseUrl }) => supertest.agent(baseUrl));
+    const { email } = firstClient.user;
     await runInParallel(MAX_LOGIN_FAILURE_COUNT, (index) =>
-      sendLogin(clients[index % 2], "wrong").expect(401),
+      sendLogin(callers[index % 2], email, "wrong").expect(401),
     );
 
-    const replies = await Promise.all(clients.map((client) => sendLogin(client, PASSWORD)));
+    const replies = await Promise.all(callers.map((caller) => sendLogin(caller, email)));
 
     expect(countByStatus(replies)).toEqual({ 429: 2 });
   });
@@ -138,7 +130,11 @@ describe("uploads", () => {
     expect(reply.body).toEqual(PHOTO.content);
   });
 
-  test("a range of that file downloads from the other", async ({ firstClient, secondClient, surveyId }) => {
+  test("a range of a file uploaded to one server downloads from the other", async ({
+    firstClient,
+    secondClient,
+    surveyId,
+  }) => {
     const { id } = await createResponse(firstClient, surveyId, declareFiles(PHOTO));
     await uploadFile(firstClient, id, PHOTO).expect(201);
 

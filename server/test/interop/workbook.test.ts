@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect } from "vitest";
-import { AWKWARD_SCALAR_ANSWERS, createAwkwardSurvey } from "../support/awkward-survey.ts";
+import { createEdgeCaseSurvey, EDGE_CASE_SCALAR_ANSWERS } from "../support/edge-case-survey.ts";
 import { readCsv, runExport } from "../support/exports.ts";
 import { test } from "../support/fixtures.ts";
 import { convertWithLibreOffice } from "../support/libre-office.ts";
@@ -16,16 +16,16 @@ async function openInLibreOffice(content: Buffer): Promise<(sheetName: string) =
 }
 
 test("LibreOffice shows every answer of a workbook", async ({ admin, runJobs }) => {
-  const { content } = await runExport(admin, runJobs, await createAwkwardSurvey(admin), { format: "xlsx" });
+  const { content } = await runExport(admin, runJobs, await createEdgeCaseSurvey(admin), { format: "xlsx" });
 
   const readSheet = await openInLibreOffice(content);
 
-  const expectedAnswers = Object.entries(AWKWARD_SCALAR_ANSWERS).map(([name, value]) => [name, `${value}`]);
+  const expectedAnswers = Object.entries(EDGE_CASE_SCALAR_ANSWERS).map(([name, value]) => [name, `${value}`]);
   expect(readCsv(await readSheet("responses"))).toMatchObject([
     {
       ...Object.fromEntries(expectedAnswers),
       // Calc has one kind of line break, and shows at most 15 digits.
-      remarks: AWKWARD_SCALAR_ANSWERS.remarks.replace("\r\n", "\n"),
+      remarks: EDGE_CASE_SCALAR_ANSWERS.remarks.replace("\r\n", "\n"),
       depth: "-0.3",
       checked_at: "2026-03-01 18:15:10 UTC",
     },

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Question, SurveyDefinition } from "@cairnfield/form-engine";
+import type { Answers, Question, RepeatRow, SurveyDefinition } from "@cairnfield/form-engine";
 import type { ResponseSubmission } from "../../src/modules/responses/schemas.ts";
 import type { Sharing } from "../../src/modules/sharing/schemas.ts";
 import type { NewUser } from "../../src/modules/users/schemas.ts";
@@ -65,4 +65,8 @@ export function buildEdit(
     answers: { species: "elm" },
     ...overrides,
   };
+}
+
+export function buildRepeatRow(answers: Answers): RepeatRow {
+  return { id: randomUUID(), answers };
 }

@@ -16,16 +16,15 @@ import type { OutboundPolicy } from "../../src/http/outbound-client.ts";
 import { createQueueLogger } from "../../src/jobs/queue-logger.ts";
 import { listJobGroups } from "../../src/jobs/runner.ts";
 import { createLogger } from "../../src/logger.ts";
-import { OrganizationService } from "../../src/modules/organizations/service.ts";
 import { APP_REDIRECT_URI } from "../../src/modules/sso/schemas.ts";
 import type { User } from "../../src/modules/users/schemas.ts";
 import { createServices } from "../../src/services.ts";
 import { openDirectoryStorage } from "../../src/storage/directory-storage.ts";
 import { createStaticWebsite } from "../../src/website/static-website.ts";
 import { Workers } from "../../src/workers/worker-process.ts";
-import { buildNewUser, PASSWORD } from "./factories.ts";
 import { FakeClock } from "./fake-clock.ts";
 import { getBaseUrl, listenOnLoopback, LOOPBACK_POLICY } from "./loopback-server.ts";
+import { createAdminClient, createMemberClient } from "./sessions.ts";
 
 export const PUBLIC_URL = "https://surveys.example.org";
 
@@ -53,33 +52,6 @@ interface Fixtures {
   member: Client;
   otherMember: Client;
   otherOrgAdmin: Client;
-}
-
-async function createClient(server: Server, email: string): Promise<Client> {
-  const { body: session } = await supertest(server)
-    .post("/auth/login")
-    .send({ email, password: PASSWORD })
-    .expect(200);
-  const agent = supertest.agent(server).auth(session.token, { type: "bearer" });
-  return Object.assign(agent, session, { baseUrl: getBaseUrl(server) });
-}
-
-async function createAdminClient(
-  server: Server,
-  database: Database,
-  orgName: string,
-  email: string,
-): Promise<Client> {
-  await new OrganizationService(database).createOrganization(
-    orgName,
-    buildNewUser({ email, displayName: "Admin" }),
-  );
-  return createClient(server, email);
-}
-
-async function createMemberClient(server: Server, admin: Client, email: string): Promise<Client> {
-  await admin.post("/users").send(buildNewUser({ email })).expect(201);
-  return createClient(server, email);
 }
 
 /** Each file has its own database, emptied before each test. A fixture exists only if a test names it. */
@@ -168,11 +140,9 @@ export const test = baseTest.extend<Fixtures>({
   },
   anonymous: ({ server }, provide) => provide(supertest.agent(server)),
   admin: async ({ server, database }, provide) =>
-    provide(await createAdminClient(server, database, "North Council", "admin@north.example")),
-  member: async ({ server, admin }, provide) =>
-    provide(await createMemberClient(server, admin, "member@north.example")),
-  otherMember: async ({ server, admin }, provide) =>
-    provide(await createMemberClient(server, admin, "other@north.example")),
+    provide(await createAdminClient(getBaseUrl(server), database, "North Council", "admin@north.example")),
+  member: async ({ admin }, provide) => provide(await createMemberClient(admin, "member@north.example")),
+  otherMember: async ({ admin }, provide) => provide(await createMemberClient(admin, "other@north.example")),
   otherOrgAdmin: async ({ server, database }, provide) =>
-    provide(await createAdminClient(server, database, "South Council", "admin@south.example")),
+    provide(await createAdminClient(getBaseUrl(server), database, "South Council", "admin@south.example")),
 });

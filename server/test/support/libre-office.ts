@@ -3,7 +3,7 @@ import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
-import { createTemporaryDirectory } from "./export-context.ts";
+import { createTemporaryDirectory } from "./temporary-directory.ts";
 
 /** Opens `content` as `fileName` and saves it with `filter`. Returns the directory that holds the result. */
 export async function convertWithLibreOffice(

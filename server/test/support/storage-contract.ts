@@ -9,7 +9,7 @@ export interface StorageUnderTest {
   storage: FileStorage;
   /** Lists what the store holds, without going through `storage`. */
   listFileNames(): Promise<string[]>;
-  /** Takes the store away, as an outage or an unmounted volume does. */
+  /** Makes the store unreachable, as an outage or an unmounted volume does. */
   disconnect(): Promise<void>;
 }
 
@@ -117,23 +117,23 @@ export function defineStorageContract(openStorage: () => Promise<StorageUnderTes
 
   test("deletes only the file that has the key", async ({ store, storage }) => {
     await storeFile(storage, "survey/deleted", "content");
-    await storeFile(storage, "survey/kept", "content");
+    await storeFile(storage, "survey/remaining", "content");
 
     await storage.deleteFile("survey/deleted");
 
-    expect(await store.listFileNames()).toEqual(["kept"]);
+    expect(await store.listFileNames()).toEqual(["remaining"]);
   });
 
   test("deletes a directory's files at any depth, and none that only shares its prefix", async ({
     store,
     storage,
   }) => {
-    for (const key of ["survey/a", "survey/response/b", "survey-2/kept"])
+    for (const key of ["survey/a", "survey/response/b", "survey-2/remaining"])
       await storeFile(storage, key, "content");
 
     await storage.deleteDirectory("survey");
 
-    expect(await store.listFileNames()).toEqual(["kept"]);
+    expect(await store.listFileNames()).toEqual(["remaining"]);
   });
 
   test.for(["deleteFile", "deleteDirectory"] as const)(

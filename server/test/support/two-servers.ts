@@ -1,9 +1,10 @@
 import { startServerProcess, type ServerProcess } from "../../dev/processes.ts";
 import { buildDefinition, buildQuestion } from "./factories.ts";
 import { test as baseTest, PUBLIC_URL, type Client } from "./fixtures.ts";
-import { createProcessAdmin, createProcessClient } from "./process-clients.ts";
+import { createProcessAdmin } from "./process-clients.ts";
 import { createPublishedSurvey, runInParallel } from "./requests.ts";
 import { startS3Server, type S3Server } from "./s3-server.ts";
+import { createClient } from "./sessions.ts";
 
 // The production entry point would refuse a webhook receiver that has no TLS.
 const ENTRY_POINT = "dev/main.ts";
@@ -47,7 +48,7 @@ export const test = baseTest.extend<TwoServerFixtures>({
   firstClient: async ({ databaseUrl, serverProcesses }, provide) =>
     provide(await createProcessAdmin(serverProcesses[0].baseUrl, databaseUrl)),
   secondClient: ({ firstClient, serverProcesses }, provide) =>
-    provide(createProcessClient(serverProcesses[1].baseUrl, firstClient)),
+    provide(createClient(serverProcesses[1].baseUrl, firstClient)),
   surveyId: async ({ firstClient }, provide) => {
     const questions = [buildQuestion("species"), buildQuestion("photo", { type: "photo" })];
     await provide(

@@ -18,10 +18,6 @@ export async function signInToWebsite(
   return getSessionHeaders(await sendSignIn(anonymous, email).expect(200));
 }
 
-export function sendLogin(anonymous: Agent, email: string, password = PASSWORD): Test {
-  return anonymous.post("/auth/login").send({ email, password });
-}
-
 export function getLinkToken(link: { url: string }): string {
   return new URL(link.url).hash.slice(1);
 }

@@ -1,7 +1,7 @@
 import { convertXlsform } from "../../src/modules/xlsforms/import/convert-xlsform.ts";
 import { buildWorkbook } from "./workbooks.ts";
 
-type Row = Record<string, unknown>;
+export type Row = Record<string, unknown>;
 
 export const YES_NO = [
   { list_name: "yes_no", name: "yes", label: "Yes" },

@@ -81,7 +81,7 @@ describe("the choices sheet", () => {
     expect((await convertForm([DISTRICT], { choices })).issues).toMatchObject([{ row: 3, column: "label" }]);
   });
 
-  test("with allow_choice_duplicates they are one choice", async () => {
+  test("two labels with one name are one choice with allow_choice_duplicates", async () => {
     const choices = [HARBOUR_ROW, { ...HARBOUR_ROW, label: "Port" }];
 
     const { lists } = await convertForm([DISTRICT], {

@@ -1,13 +1,13 @@
 import { describe, expect, test } from "vitest";
-import { convertForm, convertRow, YES_NO } from "../support/xlsforms.ts";
+import { convertForm, convertRow, YES_NO, type Row } from "../support/xlsforms.ts";
 
-function buildGroup(name, rows) {
+function buildGroup(name: string, rows: Row[]): Row[] {
   return [{ type: "begin group", name }, ...rows, { type: "end group" }];
 }
 
 const AGE = { type: "integer", name: "age", label: "Age" };
 
-function convertWithTwoAges(lastRow) {
+function convertWithTwoAges(lastRow: Row) {
   return convertForm([...buildGroup("mother", [AGE]), ...buildGroup("child", [AGE]), lastRow]);
 }
 
@@ -107,7 +107,7 @@ describe("a name that two rows have", () => {
 });
 
 describe("names", () => {
-  test("an invalid name is mended, and rules follow it", async () => {
+  test("an invalid name is replaced, also in the rules that read it", async () => {
     const { questions } = await convertForm([
       { type: "text", name: "1st name" },
       { type: "calculate", name: "copy", calculation: "${1st name}" },

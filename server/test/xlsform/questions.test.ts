@@ -4,13 +4,14 @@ import {
   getSubmissionAnswers,
   listPages,
   setFormContext,
+  type SurveyDefinition,
 } from "@cairnfield/form-engine";
 import { describe, expect, test } from "vitest";
 import { convertForm, convertRow } from "../support/xlsforms.ts";
 
 const CONTEXT = { now: "2030-03-02T09:30:00.000+01:00", username: "maya@example.org", deviceId: "phone-1" };
 
-function listPageNames(definition) {
+function listPageNames(definition: SurveyDefinition): string[] {
   const survey = compileSurvey(definition);
   return listPages(survey, createFormState(survey, undefined, CONTEXT)).map(({ name }) => name);
 }
@@ -131,7 +132,7 @@ describe("required", () => {
     expect(question.blocking).toBe(true);
   });
 
-  test("a required note with only its group's condition blocks on that", async () => {
+  test("a required note with no condition of its own blocks on its group's condition", async () => {
     const { questions } = await convertForm([
       { type: "begin group", name: "refusal", relevant: "1 > 2" },
       { type: "note", name: "stop", required: "yes" },
@@ -141,7 +142,7 @@ describe("required", () => {
     expect(questions.stop).toMatchObject({ blocking: true, relevant: "1 > 2" });
   });
 
-  test("a required note with no condition does not", async () => {
+  test("a required note with no condition gives a warning and does not block", async () => {
     const { question, warnings } = await convertRow({ type: "note", required: "yes" });
 
     expect({ blocking: question.blocking, warningCount: warnings.length }).toEqual({
@@ -230,7 +231,7 @@ describe("Survey123's columns", () => {
     expect((await convertRow({ "body::esri:visible": false })).question.relevant).toBe("false()");
   });
 
-  test("the others are warnings", async () => {
+  test("a field type and a style are warnings", async () => {
     const { issues } = await convertRow({
       "bind::esri:fieldType": "esriFieldTypeString",
       "body::esri:style": "height=5",

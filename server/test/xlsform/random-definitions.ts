@@ -16,7 +16,7 @@ const SELECT_TYPES = ["select_one", "select_multiple"];
 const OTHER_TYPES = ["photo", "audio", "signature", "note", "calculate"];
 const NAME_STEMS = ["tree", "constructor", "_id", "Höhe", "اسم", "a.b-c", "end", "label"];
 const PROPERTY_NAMES = ["district", "District", "label", "Name", "value", "image", "list name", "label::en"];
-const AWKWARD_TEXTS = [
+const EDGE_CASE_TEXTS = [
   ...[
     "=1+1",
     "+44",
@@ -46,25 +46,25 @@ const AWKWARD_TEXTS = [
   ...["it's", '"quoted"', "‘smart’ “quotes”", "🌳", "شجرة", "a\tb"],
 ];
 
-const text = fc
-  .oneof(fc.constantFrom(...AWKWARD_TEXTS), fc.string({ unit: "grapheme", maxLength: 12 }))
+const textArbitrary = fc
+  .oneof(fc.constantFrom(...EDGE_CASE_TEXTS), fc.string({ unit: "grapheme", maxLength: 12 }))
   .map((value) => value.trim())
   .filter((value) => value !== "" && !value.includes("${"));
 
-function generateTexts(languages, minKeys = 1) {
-  return fc.dictionary(fc.constantFrom(...languages), text, {
+function buildTextsArbitrary(languages, minKeys = 1) {
+  return fc.dictionary(fc.constantFrom(...languages), textArbitrary, {
     minKeys,
     maxKeys: languages.length,
     noNullPrototype: true,
   });
 }
 
-function generateChoiceList(languages) {
+function buildChoiceListArbitrary(languages) {
   const choice = fc.record(
     {
-      value: text.map((value) => value.replace(/\s/g, "_")),
-      labels: generateTexts(languages, 0),
-      properties: fc.dictionary(fc.constantFrom(...PROPERTY_NAMES), text, {
+      value: textArbitrary.map((value) => value.replace(/\s/g, "_")),
+      labels: buildTextsArbitrary(languages, 0),
+      properties: fc.dictionary(fc.constantFrom(...PROPERTY_NAMES), textArbitrary, {
         minKeys: 1,
         maxKeys: 3,
         noNullPrototype: true,
@@ -80,7 +80,7 @@ function generateChoiceList(languages) {
 }
 
 const DEFAULTS_BY_TYPE = {
-  text: fc.oneof(text.map(quoteText), fc.constant("concat('a', uuid())")),
+  text: fc.oneof(textArbitrary.map(quoteText), fc.constant("concat('a', uuid())")),
   integer: fc.integer().map(String),
   decimal: fc.constantFrom("2.5", "-0.125", "1 div 3"),
   range: fc.constant("1"),
@@ -88,19 +88,19 @@ const DEFAULTS_BY_TYPE = {
   time: fc.constantFrom("'09:05'", "now()"),
   datetime: fc.constant("now()"),
   calculate: fc.oneof(
-    text.map(quoteText),
+    textArbitrary.map(quoteText),
     fc.constantFrom("5", "''", "now()", "today()", "property('username')"),
   ),
 };
 
 /** Expressions read only the first question, `first`, so that every definition is valid. */
-function generateFields(type, languages, lists) {
+function buildFieldsArbitrary(type, languages, lists) {
   const condition = fc.oneof(
-    text.map((value) => `\${first} = ${quoteText(value)}`),
+    textArbitrary.map((value) => `\${first} = ${quoteText(value)}`),
     fc.constant("true()"),
   );
-  const texts = generateTexts(languages);
-  const common = { labels: generateTexts(languages, 0), hints: texts, relevant: condition };
+  const texts = buildTextsArbitrary(languages);
+  const common = { labels: buildTextsArbitrary(languages, 0), hints: texts, relevant: condition };
   const answerable = {
     required: fc.constant(true),
     requiredMsg: texts,
@@ -113,40 +113,40 @@ function generateFields(type, languages, lists) {
     ...(DEFAULTS_BY_TYPE[type] && { defaultValue: DEFAULTS_BY_TYPE[type] }),
   };
   const appearance = fc.constantFrom("hidden", "minimal", "field-list", "w2 multiline");
-  const generateRecord = (fields, requiredKeys = []) =>
+  const buildRecordArbitrary = (fields, requiredKeys = []) =>
     fc.record(
       { type: fc.constant(type), appearance, ...common, ...fields },
       { requiredKeys: ["type", "labels", ...requiredKeys] },
     );
 
-  if (type === "group") return generateRecord({});
+  if (type === "group") return buildRecordArbitrary({});
   if (type === "note")
     return fc.oneof(
-      generateRecord({}),
-      generateRecord({ blocking: fc.constant(true) }, ["blocking", "relevant"]),
+      buildRecordArbitrary({}),
+      buildRecordArbitrary({ blocking: fc.constant(true) }, ["blocking", "relevant"]),
     );
   if (type === "repeat")
-    return generateRecord({ ...answerable, repeatCount: fc.constantFrom("3", "${first}") });
+    return buildRecordArbitrary({ ...answerable, repeatCount: fc.constantFrom("3", "${first}") });
   if (type === "calculate")
     return fc.oneof(
-      generateRecord(computable, ["calculation"]),
-      generateRecord(computable, ["defaultValue"]),
+      buildRecordArbitrary(computable, ["calculation"]),
+      buildRecordArbitrary(computable, ["defaultValue"]),
     );
   if (type === "range")
-    return generateRecord({
+    return buildRecordArbitrary({
       ...answerable,
       ...computable,
       range: fc.constantFrom({ start: 0, end: 2.5, step: 0.5 }, { start: 5, end: -5, step: 1 }),
     });
   if (INPUT_TYPES.includes(type)) {
     return fc.oneof(
-      generateRecord({ ...answerable, ...computable }),
-      generateRecord({ ...computable, trigger: fc.constant("${first}") }, ["calculation", "trigger"]),
+      buildRecordArbitrary({ ...answerable, ...computable }),
+      buildRecordArbitrary({ ...computable, trigger: fc.constant("${first}") }, ["calculation", "trigger"]),
     );
   }
-  if (!SELECT_TYPES.includes(type)) return generateRecord(answerable);
+  if (!SELECT_TYPES.includes(type)) return buildRecordArbitrary(answerable);
   return fc.constantFrom(...lists).chain(({ id, items }) =>
-    generateRecord(
+    buildRecordArbitrary(
       {
         ...answerable,
         choiceListId: fc.constant(id),
@@ -158,15 +158,15 @@ function generateFields(type, languages, lists) {
   );
 }
 
-function generateNodes(languages, lists, depth) {
+function buildNodesArbitrary(languages, lists, depth) {
   const leaf = fc
     .constantFrom(...INPUT_TYPES, ...SELECT_TYPES, ...OTHER_TYPES)
-    .chain((type) => generateFields(type, languages, lists));
+    .chain((type) => buildFieldsArbitrary(type, languages, lists));
   if (depth === 0) return fc.array(leaf, { maxLength: 4 });
   const block = fc
     .tuple(
-      fc.constantFrom("group", "repeat").chain((type) => generateFields(type, languages, lists)),
-      generateNodes(languages, lists, depth - 1),
+      fc.constantFrom("group", "repeat").chain((type) => buildFieldsArbitrary(type, languages, lists)),
+      buildNodesArbitrary(languages, lists, depth - 1),
     )
     .map(([fields, children]) => ({ ...fields, children }));
   return fc.array(fc.oneof({ arbitrary: leaf, weight: 3 }, block), { maxLength: 6 });
@@ -192,32 +192,42 @@ function flattenNodes(nodes, parentIds = {}, questions = []) {
   return questions;
 }
 
-const dataTable = fc.record({
+const dataTableArbitrary = fc.record({
   id: fc.constantFrom("areas", "a name that is too long for a sheet", "2030/31"),
   columns: fc.constant(["id", "label", "Area (m²)"]),
-  rows: fc.array(fc.tuple(text, fc.oneof(text, fc.constant("")), text), { maxLength: 3 }),
+  rows: fc.array(fc.tuple(textArbitrary, fc.oneof(textArbitrary, fc.constant("")), textArbitrary), {
+    maxLength: 3,
+  }),
 });
 
 /** Publishable definitions with every question type and field, and text that spreadsheets or XLSForm treat specially. */
-export const randomDefinition = fc
+export const definitionArbitrary = fc
   .shuffledSubarray(["en", "es", "pt-BR", "pt-PT", "default", "Français (fr)", "العربية"], {
     minLength: 1,
     maxLength: 3,
   })
   .chain((languages) =>
     fc
-      .uniqueArray(generateChoiceList(languages), { minLength: 1, maxLength: 3, selector: ({ id }) => id })
+      .uniqueArray(buildChoiceListArbitrary(languages), {
+        minLength: 1,
+        maxLength: 3,
+        selector: ({ id }) => id,
+      })
       .chain((choiceLists) =>
         fc.record(
           {
-            title: text,
+            title: textArbitrary,
             languages: fc.constant(languages),
             defaultLang: fc.constantFrom(...languages),
             choiceLists: fc.constant(choiceLists),
-            questions: generateNodes(languages, choiceLists, 3).map((nodes) =>
+            questions: buildNodesArbitrary(languages, choiceLists, 3).map((nodes) =>
               flattenNodes([{ type: "text", name: "first", labels: {} }, ...nodes]),
             ),
-            dataTables: fc.uniqueArray(dataTable, { minLength: 1, selector: ({ id }) => id, maxLength: 2 }),
+            dataTables: fc.uniqueArray(dataTableArbitrary, {
+              minLength: 1,
+              selector: ({ id }) => id,
+              maxLength: 2,
+            }),
             responseTitle: fc.constant("concat('No. ', ${first})"),
           },
           { requiredKeys: ["title", "languages", "defaultLang", "choiceLists", "questions"] },

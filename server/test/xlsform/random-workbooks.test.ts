@@ -26,8 +26,8 @@ const TYPES = [
   ],
   ...["begin group", "end group", "begin repeat", "end repeat", "begin loop over trees"],
 ];
-const name = fc.constantFrom("a", "b", "c", "a_other", "__proto__", "2 x", "");
-const expression = fc.constantFrom(
+const nameArbitrary = fc.constantFrom("a", "b", "c", "a_other", "__proto__", "2 x", "");
+const expressionArbitrary = fc.constantFrom(
   ...[
     "${a}",
     "${b} > 1",
@@ -48,10 +48,10 @@ const expression = fc.constantFrom(
     "pulldata('sites', 'name', 'name', ${c})",
   ],
 );
-const row = fc.record(
+const rowArbitrary = fc.record(
   {
     type: fc.constantFrom(...TYPES),
-    name,
+    name: nameArbitrary,
     label: fc.constantFrom("Label", "${a} and ${z}", "<b>${b}"),
     appearance: fc.constantFrom("hidden", "field-list", "signature"),
     parameters: fc.constantFrom("step=0", "end=x", "value=kind"),
@@ -65,12 +65,12 @@ const row = fc.record(
         "trigger",
         "choice_filter",
         "repeat_count",
-      ].map((column) => [column, expression]),
+      ].map((column) => [column, expressionArbitrary]),
     ),
   },
   { requiredKeys: ["type", "name"] },
 );
-const choice = fc.record({
+const choiceArbitrary = fc.record({
   list_name: fc.constantFrom("trees", ""),
   name: fc.constantFrom("oak", "red oak", ""),
   label: fc.constantFrom("Oak", "${z}"),
@@ -79,9 +79,9 @@ const choice = fc.record({
 
 test("whatever faults a form has, what is imported can be published", async () => {
   const property = fc.asyncProperty(
-    fc.array(row, { maxLength: 8 }),
-    fc.array(choice, { minLength: 1, maxLength: 3 }),
-    fc.record({ instance_name: expression, quick_capture: name }),
+    fc.array(rowArbitrary, { maxLength: 8 }),
+    fc.array(choiceArbitrary, { minLength: 1, maxLength: 3 }),
+    fc.record({ instance_name: expressionArbitrary, quick_capture: nameArbitrary }),
     async (rows, choices, settings) => {
       const csvFiles = { "sites.csv": "name,label\nnorth,North" };
 

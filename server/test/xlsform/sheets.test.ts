@@ -5,6 +5,8 @@ import { convertXlsform } from "../../src/modules/xlsforms/import/convert-xlsfor
 import { buildWorkbook } from "../support/workbooks.ts";
 import { convertForm, convertRow, convertSheets } from "../support/xlsforms.ts";
 
+type Cell = string | undefined;
+
 const SURVEY = [
   ["type", "name", "label", "required", "relevant", "constraint", "constraint_message"],
   ["select_one sizes", "size", "Size", "yes"],
@@ -17,11 +19,11 @@ const CHOICES = [
 ];
 const CLEAN_SHEETS = { survey: SURVEY, choices: CHOICES, settings: [["form_title"], ["Street trees"]] };
 
-function mapSheets(mapRows) {
+function mapSheets(mapRows: (rows: Cell[][]) => Cell[][]): Record<string, Cell[][]> {
   return Object.fromEntries(Object.entries(CLEAN_SHEETS).map(([name, rows]) => [name, mapRows(rows)]));
 }
 
-function convertFile(content, name = "form.xlsx") {
+function convertFile(content: Buffer, name = "form.xlsx") {
   return convertXlsform([{ name, content }]);
 }
 
@@ -212,7 +214,7 @@ describe("settings", () => {
   });
 });
 
-function buildEncryptedWorkbook() {
+function buildEncryptedWorkbook(): Buffer {
   const container = CFB.utils.cfb_new();
   CFB.utils.cfb_add(container, "/EncryptedPackage", randomBytes(64));
   return CFB.write(container, { type: "buffer" });

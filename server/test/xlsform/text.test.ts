@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
-import { convertForm, convertRow } from "../support/xlsforms.ts";
+import { convertForm, convertRow, type Row } from "../support/xlsforms.ts";
 
-function convertLabels(cells, otherSheets?) {
+function convertLabels(cells: Row, otherSheets?: { choices?: Row[]; settings?: Row }) {
   return convertForm([{ type: "text", name: "q", ...cells }], otherSheets);
 }
 

@@ -20,6 +20,7 @@ import {
   uploadAddresses,
 } from "../web-maps.ts";
 import { createWebhook, listDeliveries } from "../webhooks.ts";
+import { createLinkToken } from "../website-session.ts";
 
 const QUESTIONS: Question[] = [
   buildQuestion("species", { type: "select_one", choiceListId: "species" }),
@@ -128,9 +129,6 @@ export function createRecords(admin: Client, anonymous: Agent, runJobs: () => Pr
       createLayer(admin, await getWebMapId(), buildXyzSource(await getMockServer()), { isPublic: true }),
     ),
     getFeatureLayer: memoizeValue(async () => createLayer(admin, await getWebMapId(), GEOJSON_SOURCE)),
-    getPasswordLinkToken: memoizeValue(async () => {
-      const { body: link } = await admin.post(`/users/${await getUserId()}/password-link`).expect(200);
-      return new URL(link.url).hash.slice(1);
-    }),
+    getPasswordLinkToken: memoizeValue(async () => createLinkToken(admin, await getUserId())),
   };
 }

@@ -1,11 +1,10 @@
 // A survey whose names and answers are those that export formats are known to change.
 
-import { randomUUID } from "node:crypto";
-import type { Answers, Geopoint, Question, RepeatRow } from "@cairnfield/form-engine";
+import type { Geopoint, Question } from "@cairnfield/form-engine";
 import sharp from "sharp";
 import type { ResponseSubmission } from "../../src/modules/responses/schemas.ts";
 import { AUDIO, buildFile, declareFiles, uploadFile } from "./attachments.ts";
-import { buildDefinition, buildQuestion, buildSubmission } from "./factories.ts";
+import { buildDefinition, buildQuestion, buildRepeatRow, buildSubmission } from "./factories.ts";
 import type { Client } from "./fixtures.ts";
 import { createPublishedSurvey, createResponse } from "./requests.ts";
 
@@ -15,7 +14,7 @@ export const LONG_TEXT = `x${"شجرة".repeat(1_249)}end`;
 const IMAGE = sharp({ create: { width: 64, height: 48, channels: 3, background: "green" } });
 
 /** The photo and the signature can be decoded. */
-export const AWKWARD_FILES = [
+export const EDGE_CASE_FILES = [
   buildFile({ content: await IMAGE.clone().jpeg().toBuffer() }),
   AUDIO,
   buildFile({ kind: "signature", mime: "image/png", content: await IMAGE.clone().png().toBuffer() }),
@@ -61,8 +60,8 @@ const QUESTIONS: Question[] = [
   buildQuestion("defect", { parentRepeatId: "defects" }),
 ];
 
-export const AWKWARD_DEFINITION = buildDefinition({
-  title: "Awkward survey",
+export const EDGE_CASE_DEFINITION = buildDefinition({
+  title: "Edge case survey",
   languages: ["en", "ar"],
   questions: QUESTIONS,
   choiceLists: [
@@ -84,7 +83,7 @@ export const AWKWARD_DEFINITION = buildDefinition({
 });
 
 /** The answers that are one cell each, unchanged, in the column of the same name. */
-export const AWKWARD_SCALAR_ANSWERS = {
+export const EDGE_CASE_SCALAR_ANSWERS = {
   remarks: 'شجرة كبيرة 🌳\nsecond line, "quoted"\r\n<third> & last',
   formula: "=1+1",
   long_text: LONG_TEXT,
@@ -108,34 +107,40 @@ export const AWKWARD_SCALAR_ANSWERS = {
   الاسم: "ليلى",
 };
 
-export const AWKWARD_LOCATION: Geopoint = { lat: 51.5072178, lon: -0.1275862, accuracyM: 4.5, source: "gps" };
-export const AWKWARD_STEM_POINT: Geopoint = { lat: 51.50731, lon: -0.12744, accuracyM: null, source: "map" };
+export const EDGE_CASE_LOCATION: Geopoint = {
+  lat: 51.5072178,
+  lon: -0.1275862,
+  accuracyM: 4.5,
+  source: "gps",
+};
+export const EDGE_CASE_STEM_POINT: Geopoint = {
+  lat: 51.50731,
+  lon: -0.12744,
+  accuracyM: null,
+  source: "map",
+};
 
-function buildRepeatRow(answers: Answers): RepeatRow {
-  return { id: randomUUID(), answers };
-}
-
-export const AWKWARD_DEFECT_ROWS = [
+export const EDGE_CASE_DEFECT_ROWS = [
   buildRepeatRow({ defect: "تجويف 🍄" }),
   buildRepeatRow({ defect: "-split" }),
 ] as const;
 
-export const AWKWARD_STEM_ROWS = [
-  buildRepeatRow({ girth: 1.25, stem_point: AWKWARD_STEM_POINT, defects: [...AWKWARD_DEFECT_ROWS] }),
+export const EDGE_CASE_STEM_ROWS = [
+  buildRepeatRow({ girth: 1.25, stem_point: EDGE_CASE_STEM_POINT, defects: [...EDGE_CASE_DEFECT_ROWS] }),
   buildRepeatRow({ girth: 3 }),
 ] as const;
 
-const { answers: fileAnswers, attachments } = declareFiles(...AWKWARD_FILES);
+const { answers: fileAnswers, attachments } = declareFiles(...EDGE_CASE_FILES);
 
 /** Answers every question. */
 export const COMPLETE_SUBMISSION: ResponseSubmission = buildSubmission({
   id: "10000000-0000-4000-8000-000000000001",
   answers: {
-    ...AWKWARD_SCALAR_ANSWERS,
+    ...EDGE_CASE_SCALAR_ANSWERS,
     ...fileAnswers,
     hazards: ["wires", "road"],
-    location: AWKWARD_LOCATION,
-    stems: [...AWKWARD_STEM_ROWS],
+    location: EDGE_CASE_LOCATION,
+    stems: [...EDGE_CASE_STEM_ROWS],
   },
   attachments,
 });
@@ -147,10 +152,10 @@ export const UNLOCATED_SUBMISSION: ResponseSubmission = buildSubmission({
 });
 
 /** Publishes the survey, stores both submissions with their files, and returns the survey's id. */
-export async function createAwkwardSurvey(admin: Client, author: Client = admin): Promise<string> {
-  const surveyId = await createPublishedSurvey(admin, { definition: AWKWARD_DEFINITION });
+export async function createEdgeCaseSurvey(admin: Client, author: Client = admin): Promise<string> {
+  const surveyId = await createPublishedSurvey(admin, { definition: EDGE_CASE_DEFINITION });
   await createResponse(author, surveyId, COMPLETE_SUBMISSION);
   await createResponse(author, surveyId, UNLOCATED_SUBMISSION);
-  for (const file of AWKWARD_FILES) await uploadFile(author, COMPLETE_SUBMISSION.id, file).expect(201);
+  for (const file of EDGE_CASE_FILES) await uploadFile(author, COMPLETE_SUBMISSION.id, file).expect(201);
   return surveyId;
 }
