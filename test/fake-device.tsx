@@ -111,5 +111,3 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}, shared
     setForeground,
   };
 }
-
-export { silenceLogs } from "./console-logs";

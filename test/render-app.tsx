@@ -71,3 +71,8 @@ export async function submitAndSend(api: FakeApi) {
   await screen.findByText("Response sent");
   return api.submissions.at(-1);
 }
+
+/** Submits the open `LOCATION_SURVEY` form and resolves to the geopoint that the server received. */
+export async function submitGeopoint(api: FakeApi) {
+  return (await submitAndSend(api)).answers.site_location;
+}

@@ -8,7 +8,7 @@ import {
   renderNewResponse,
   renderSurveyHome,
   runAndSettle,
-  submitAndSend,
+  submitGeopoint,
 } from "@/test/render-app";
 import { LOCATION_SURVEY } from "@/test/surveys";
 
@@ -19,10 +19,6 @@ async function typeCoordinates(lat: string, lon: string) {
   await fillField("Latitude", lat);
   await fillField("Longitude", lon);
   await pressButton("Use these coordinates");
-}
-
-async function submitGeopoint(api) {
-  return (await submitAndSend(api)).answers.site_location;
 }
 
 test("Use GPS records the platform's location event", async () => {

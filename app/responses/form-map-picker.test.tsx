@@ -18,6 +18,7 @@ import {
   renderNewResponse,
   runAndSettle,
   submitAndSend,
+  submitGeopoint,
 } from "@/test/render-app";
 import { LOCATION_SURVEY } from "@/test/surveys";
 
@@ -39,10 +40,6 @@ function pressPickerButton(name: string) {
 async function dragPicker(center, zoom: number) {
   dragMap(center, zoom);
   await runAndSettle(flushPromises);
-}
-
-async function submitGeopoint(api) {
-  return (await submitAndSend(api)).answers.site_location;
 }
 
 test("acceptance 6: dragging the platform's map and confirming shows the point with source map", async () => {
