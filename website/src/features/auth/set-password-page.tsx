@@ -1,4 +1,4 @@
-import { Button, Stack, TextInput } from "@mantine/core";
+import { Box, Button, Stack, TextInput } from "@mantine/core";
 import { schemaResolver, useForm } from "@mantine/form";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -42,7 +42,9 @@ function NextSteps({ user }: { user: User }): ReactNode {
       <IconTile icon={IoCheckmark} tone="success" size={56} isRound />
       <EntryHeading title="Your password is set">
         Your surveys are in the Cairnfield app on your phone. Sign in there as{" "}
-        <EmailAddress address={user.email} />.
+        <Box component="span" display="inline-block" maw="100%">
+          <EmailAddress address={user.email} />.
+        </Box>
       </EntryHeading>
       <PhoneSetup serverUrl={location.origin} />
     </>

@@ -1,4 +1,4 @@
-import { Button, Stack, Text } from "@mantine/core";
+import { Box, Button, Stack, Text } from "@mantine/core";
 import { modals } from "@mantine/modals";
 import { format } from "date-fns";
 import type { ReactNode } from "react";
@@ -14,8 +14,11 @@ function PasswordLink({ member, link }: Schemas["Invitation"]): ReactNode {
   return (
     <Stack gap="md">
       <Text size="sm">
-        Send this link to <b>{member.displayName}</b> (<EmailAddress address={member.email} />) yourself, by
-        e-mail or message.{" "}
+        Send this link to <b>{member.displayName}</b>{" "}
+        <Box component="span" display="inline-block" maw="100%">
+          (<EmailAddress address={member.email} />)
+        </Box>{" "}
+        yourself, by e-mail or message.{" "}
         {isInvitation ? "It lets them choose a password." : "Their old password works until they use it."}
       </Text>
       <CopyField label="One-time link" value={link.url} />
