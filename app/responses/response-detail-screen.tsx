@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
 import { AnswerList } from "@/components/responses/answer-list";
@@ -8,7 +9,7 @@ import { ResponseEditBar } from "@/components/responses/response-edit-bar";
 import { UnsentEditNotice } from "@/components/responses/unsent-edit-notice";
 import { Screen } from "@/components/shared/screen";
 import { ScreenHeader } from "@/components/shared/screen-header";
-import { LoadingState, LocalErrorState, StateMessage } from "@/components/shared/state-message";
+import { LoadingState, LocalErrorState } from "@/components/shared/state-message";
 import { useSurvey } from "@/hooks/use-survey";
 import type { ResponseSummary } from "@/lib/db/repositories/response-repository";
 import { getFormTarget, type FormTarget } from "@/store/form-slice";
@@ -25,6 +26,18 @@ export function ResponseDetailScreen({ navigation, route }: ScreenProps<"Respons
       : skipToken,
   );
 
+  const [lastEditId, setLastEditId] = useState<string>();
+  if (unsentEdit && unsentEdit.id !== lastEditId) setLastEditId(unsentEdit.id);
+
+  // A response is deleted when its edit has been sent, and when the user discards or resubmits a refused one.
+  const isDeleted = summary === null;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isDeleted || !isFocused) return;
+    if (lastEditId) navigation.replace("ResponseDetail", { responseId: lastEditId });
+    else navigation.goBack();
+  }, [isDeleted, isFocused, lastEditId, navigation]);
+
   // The form replaces this screen, because the response that it shows may not exist after the edit.
   function openForm(target: FormTarget): void {
     // A slow download can end after the user has moved on.
@@ -39,15 +52,7 @@ export function ResponseDetailScreen({ navigation, route }: ScreenProps<"Respons
   return (
     <Screen>
       <ScreenHeader title={survey?.title ?? t("detail.title")} onBack={() => navigation.goBack()} />
-      {summary === undefined &&
-        (isError ? <LocalErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
-      {summary === null && (
-        <StateMessage
-          icon="document-outline"
-          title={t("detail.missing.title")}
-          message={t("detail.missing.message")}
-        />
-      )}
+      {!summary && (isError ? <LocalErrorState onRetry={() => void refetch()} /> : <LoadingState />)}
       {summary && (
         <AnswerList
           summary={summary}
