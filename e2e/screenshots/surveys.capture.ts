@@ -9,6 +9,7 @@ import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
 import type { AppDriver } from "../support/app-driver";
 import { setQueryFault } from "../support/device-faults";
 import { failRequests } from "../support/faults";
+import { submitAnswers } from "../support/responses";
 import { fillRoadDefect } from "../support/road-defects";
 import { test } from "./fixtures";
 
@@ -121,20 +122,17 @@ test("A member with earlier responses", async ({ app, captureScreen }) => {
 
 test("Response detail with repeats", async ({ app, member, openSurveyHome, captureScreen }) => {
   const surveyId = await openSurveyHome(WATER_POINT_INSPECTION);
-  const submittedAt = new Date().toISOString();
   const readings = [{ id: randomUUID(), answers: { parameter: "ph", reading: 7.2 } }];
   const samples = [
-    { id: randomUUID(), answers: { bottle_code: "04812735", taken_at: formatISO(submittedAt), readings } },
+    { id: randomUUID(), answers: { bottle_code: "04812735", taken_at: formatISO(new Date()), readings } },
   ];
   const author = await AdminClient.signIn(process.env.SERVER_URL, member);
-  await author.submitResponse(surveyId, {
-    id: randomUUID(),
-    revisionId: randomUUID(),
-    surveyVersion: 1,
-    answers: { site_name: "Harbour fountain", is_flowing: "yes", volume: 5, fill_time: 20, samples },
-    createdAt: submittedAt,
-    submittedAt,
-    attachments: [],
+  await submitAnswers(author, surveyId, {
+    site_name: "Harbour fountain",
+    is_flowing: "yes",
+    volume: 5,
+    fill_time: 20,
+    samples,
   });
 
   await downloadSentResponses(app);

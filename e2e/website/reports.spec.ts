@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 import { buildDefinition } from "@/dev/demo/survey-builder";
+import { submitAnswers } from "../support/responses";
 import { test as baseTest } from "./fixtures";
 import { captureDownload, chooseTemplateFile, readParagraphs, uploadTemplate } from "./report-fixtures";
 import { buildQuestion } from "./web-form-surveys";
@@ -15,19 +15,8 @@ const DEFINITION = buildDefinition({
 const test = baseTest.extend<{ survey: { path: string; responseIds: string[] } }>({
   survey: async ({ admin }, provide) => {
     const surveyId = await admin.publishSurvey(DEFINITION, {});
-    const now = new Date().toISOString();
-    const responseIds = [randomUUID(), randomUUID()];
-    for (const [index, tag] of ["بلوط", "elm"].entries()) {
-      await admin.submitResponse(surveyId, {
-        id: responseIds[index],
-        revisionId: randomUUID(),
-        surveyVersion: 1,
-        answers: { tag },
-        createdAt: now,
-        submittedAt: now,
-        attachments: [],
-      });
-    }
+    const responseIds = [];
+    for (const tag of ["بلوط", "elm"]) responseIds.push(await submitAnswers(admin, surveyId, { tag }));
     await provide({ path: `/surveys/${surveyId}`, responseIds });
   },
 });

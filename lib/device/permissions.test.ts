@@ -1,3 +1,5 @@
+import { replaceNativeModule } from "@/test/native-modules";
+
 /** A native permission. A prompt is shown only while `status` is undetermined, and sets it to `userChoice`. */
 function createNativePermission() {
   const permission = {
@@ -32,14 +34,10 @@ globalThis.expo.modules.ExpoAudio = {
   getRecordingPermissionsAsync: nativePermissions.microphone.getResponse,
   requestRecordingPermissionsAsync: nativePermissions.microphone.requestPermission,
 };
-const modulesCore = jest.requireMock("expo-modules-core");
-const { requireNativeModule } = modulesCore;
-const locationModule = {
+replaceNativeModule("ExpoLocation", {
   getForegroundPermissionsAsync: nativePermissions.location.getResponse,
   requestForegroundPermissionsAsync: nativePermissions.location.requestPermission,
-};
-modulesCore.requireNativeModule = (name) =>
-  name === "ExpoLocation" ? locationModule : requireNativeModule(name);
+});
 const { expoPermissions } = jest.requireActual("./permissions");
 
 beforeEach(() => {
