@@ -12,10 +12,12 @@ async function openDemoTab(visitor: WebsiteDriver, path: string) {
 test("the legend lies below the map", async ({ visitor, page }) => {
   await openDemoTab(visitor, "overview");
 
-  const legendBox = await page.getByRole("list", { name: /^Locations by/ }).boundingBox();
-  const mapBox = await page.getByRole("application", { name: /^Map/ }).boundingBox();
-
-  expect(legendBox.y).toBeGreaterThanOrEqual(mapBox.y + mapBox.height);
+  // The totals can arrive between the two measurements and move the card.
+  await expect(async () => {
+    const legendBox = await page.getByRole("list", { name: /^Locations by/ }).boundingBox();
+    const mapBox = await page.getByRole("application", { name: /^Map/ }).boundingBox();
+    expect(legendBox.y).toBeGreaterThanOrEqual(mapBox.y + mapBox.height);
+  }).toPass();
 });
 
 test("the map's zoom buttons grow with the text size", async ({ visitor, page }) => {
