@@ -99,6 +99,29 @@ test("duplicating again after a lost reply makes one copy", async ({ site, admin
   expect(await admin.listSurveys()).toHaveLength(2);
 });
 
+test("the id of a lost copy is not reused once the server refuses it", async ({
+  site,
+  admin,
+  page,
+  publishSurvey,
+}) => {
+  const originalId = await publishSurvey(ONE_QUESTION_SURVEY);
+  const serverUrl = process.env.SERVER_URL;
+  await site.openPage("/surveys");
+  await site.dropNextReply("**/duplicate");
+  await site.chooseMenuItem(ACTIONS_MENU, "Duplicate");
+  await page.getByText(/^The server could not be reached/).waitFor();
+  const lostCopy = (await admin.listSurveys()).find(({ id }) => id !== originalId);
+  await page.request.delete(`${serverUrl}/surveys/${lostCopy.id}`, { headers: { Origin: serverUrl } });
+  const refusal = page.waitForResponse((response) => response.status() === 404);
+  await site.chooseMenuItem(ACTIONS_MENU, "Duplicate");
+  await (await refusal).finished();
+
+  await site.chooseMenuItem(ACTIONS_MENU, "Duplicate");
+
+  await expect(page).toHaveURL(/design$/);
+});
+
 test("a duplicate is an unpublished copy", async ({ site, admin, page, publishSurvey }) => {
   await publishSurvey(ONE_QUESTION_SURVEY);
   await site.openPage("/surveys");

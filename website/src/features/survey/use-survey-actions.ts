@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useNavigate } from "react-router";
 import { v4 as createUuid } from "uuid";
+import { hasProblemCode } from "~/api/client";
 import {
   deleteSurvey,
   duplicateSurvey,
@@ -32,13 +33,24 @@ export function useSurveyActions({ id, title, responseCount }: SurveyOverview): 
     mutationFn: (action: () => Promise<void>) => action(),
   });
   const download = useXlsformDownload(id);
-  /** Kept until the server replies, so that a retry after a lost reply creates no second copy. */
-  const pendingCopy = useRef<{ originalId: string; id: string }>(undefined);
+  /** Kept after a lost reply, so that a retry creates no second copy. */
+  const pendingCopyId = useRef<string>(undefined);
+
+  async function createCopy(): Promise<{ id: string }> {
+    pendingCopyId.current = pendingCopyId.current ?? createUuid();
+    try {
+      const copy = await duplicateSurvey(id, { id: pendingCopyId.current, title: `${title} (copy)` });
+      pendingCopyId.current = undefined;
+      return copy;
+    } catch (error) {
+      // The server refuses the id of a copy that was created and then deleted.
+      if (hasProblemCode(error, "not_found")) pendingCopyId.current = undefined;
+      throw error;
+    }
+  }
 
   async function openDuplicate(): Promise<void> {
-    if (pendingCopy.current?.originalId !== id) pendingCopy.current = { originalId: id, id: createUuid() };
-    const copy = await duplicateSurvey(id, { id: pendingCopy.current.id, title: `${title} (copy)` });
-    pendingCopy.current = undefined;
+    const copy = await createCopy();
     showToast("This is the copy. It is not published or shared yet.");
     await navigate(`/surveys/${copy.id}/design`);
   }
