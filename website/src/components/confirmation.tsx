@@ -1,6 +1,7 @@
 import { Text } from "@mantine/core";
 import { modals } from "@mantine/modals";
 import type { ReactNode } from "react";
+import classes from "./dialog-buttons.module.css";
 
 interface Confirmation {
   title: string;
@@ -17,6 +18,7 @@ export function confirmAction({ title, message, confirmLabel, onConfirm }: Confi
     labels: { confirm: confirmLabel, cancel: "Cancel" },
     confirmProps: { color: "error" },
     cancelProps: { "data-autofocus": true },
+    groupProps: { gap: "xs", className: classes.row },
     onConfirm,
   });
 }

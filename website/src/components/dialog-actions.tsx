@@ -1,5 +1,6 @@
-import { Button, Group } from "@mantine/core";
+import { Button } from "@mantine/core";
 import type { ReactNode } from "react";
+import { DialogButtons } from "./dialog-buttons";
 
 interface DialogActionsProps {
   submitLabel: string;
@@ -9,13 +10,13 @@ interface DialogActionsProps {
 
 export function DialogActions({ submitLabel, isPending, onCancel }: DialogActionsProps): ReactNode {
   return (
-    <Group justify="flex-end" gap="xs">
+    <DialogButtons>
       <Button variant="default" disabled={isPending} onClick={onCancel}>
         Cancel
       </Button>
       <Button type="submit" loading={isPending}>
         {submitLabel}
       </Button>
-    </Group>
+    </DialogButtons>
   );
 }

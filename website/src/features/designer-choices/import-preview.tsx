@@ -2,6 +2,7 @@ import type { Choice } from "@cairnfield/form-engine";
 import { Button, Checkbox, Group, List, Radio, Stack, Text } from "@mantine/core";
 import { useMemo, useState, type ReactNode } from "react";
 import type { ParsedTable } from "~/api/tables";
+import { DialogButtons } from "~/components/dialog-buttons";
 import { Notice } from "~/components/notice";
 import { getChoices } from "~/features/designer-logic/question-lookup";
 import { formatCount, formatNumber } from "~/text/quantities";
@@ -95,14 +96,14 @@ export function ImportPreview({ scope, parsedTable, onBack, onImport }: ImportPr
             `And ${formatNumber(faults.length - MAX_LISTED_FAULT_COUNT)} more.`}
         </Notice>
       )}
-      <Group justify="flex-end" gap="xs">
+      <DialogButtons>
         <Button variant="default" onClick={onBack}>
           Back
         </Button>
         <Button disabled={faults.length > 0} onClick={() => onImport(choices, importedCount)}>
           Import {formatCount(importedCount, "choice")}
         </Button>
-      </Group>
+      </DialogButtons>
     </Stack>
   );
 }

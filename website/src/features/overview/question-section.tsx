@@ -1,11 +1,11 @@
-import { Button, Title } from "@mantine/core";
+import { Title } from "@mantine/core";
 import { useInViewport } from "@mantine/hooks";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useId, useState, type ReactNode } from "react";
-import { IoChevronDown, IoChevronUp } from "react-icons/io5";
 import { getSummariesQuery, MAX_SUMMARIZED_QUESTION_COUNT } from "~/api/dashboards";
 import type { Dataset } from "~/api/datasets";
 import { ErrorState } from "~/components/query-state";
+import { ShowAllButton } from "~/components/show-all-button";
 import { useResponseFilter } from "~/features/response-filters/use-response-filter";
 import { useSurvey } from "~/features/survey/survey-layout";
 import { formatCount } from "~/text/quantities";
@@ -68,7 +68,6 @@ export function QuestionSection({ dataset }: { dataset: Dataset }): ReactNode {
   const featuredQuestions = listFeaturedQuestions(questions);
   if (questions.length === 0) return null;
 
-  const Chevron = showsAll ? IoChevronUp : IoChevronDown;
   return (
     <section className={classes.questions} aria-labelledby={titleId}>
       <div className={classes.sectionHeader}>
@@ -76,17 +75,14 @@ export function QuestionSection({ dataset }: { dataset: Dataset }): ReactNode {
           Answers by question
         </Title>
         {questions.length > featuredQuestions.length && (
-          <Button
-            variant="subtle"
+          <ShowAllButton
             size="compact-sm"
             fz={13}
             ml="auto"
-            rightSection={<Chevron size={14} aria-hidden />}
-            aria-expanded={showsAll}
-            onClick={() => setShowsAll(!showsAll)}
-          >
-            {showsAll ? "Show fewer" : `Show all ${formatCount(questions.length, "question")}`}
-          </Button>
+            countText={formatCount(questions.length, "question")}
+            isExpanded={showsAll}
+            onChange={setShowsAll}
+          />
         )}
       </div>
       {splitIntoBatches(showsAll ? questions : featuredQuestions).map((batch, index) => (

@@ -7,6 +7,7 @@ import { IoArrowUpCircleOutline, IoCheckmarkCircleOutline } from "react-icons/io
 import { Link } from "react-router";
 import { describeError } from "~/api/error-text";
 import { publishDraft } from "~/api/versions";
+import { DialogButtons } from "~/components/dialog-buttons";
 import { Notice } from "~/components/notice";
 import { StateMessage } from "~/components/state-message";
 import { isSharedWithAnyone } from "~/features/sharing/access-summary";
@@ -149,7 +150,7 @@ export function PublishDialog({
     >
       <Stack gap="md">
         {renderReview()}
-        <Group justify="flex-end" gap="xs">
+        <DialogButtons>
           <Button variant="default" onClick={onClose}>
             Keep editing
           </Button>
@@ -161,7 +162,7 @@ export function PublishDialog({
           >
             Publish
           </Button>
-        </Group>
+        </DialogButtons>
       </Stack>
     </Modal>
   );

@@ -8,10 +8,10 @@ import { IconTile } from "~/components/icon-tile";
 import { Panel, PanelRow, PanelSection } from "~/components/panel";
 import { Pill } from "~/components/pill";
 import { QueryState } from "~/components/query-state";
+import { ShowAllButton } from "~/components/show-all-button";
 import { formatSurveyTitle } from "~/text/fallback-names";
 import { formatNumber } from "~/text/quantities";
 import { listAttentionItems, type AttentionItem } from "./attention-items";
-import { ShowAllButton } from "./show-all-button";
 
 const COLLAPSED_ITEM_COUNT = 4;
 
@@ -61,7 +61,14 @@ function AttentionRows({ items }: { items: AttentionItem[] }): ReactNode {
         <AttentionRow key={item.path} item={item} />
       ))}
       {items.length > COLLAPSED_ITEM_COUNT && (
-        <ShowAllButton rowCount={items.length} isExpanded={isExpanded} onChange={setIsExpanded} />
+        <Box p={4}>
+          <ShowAllButton
+            fullWidth
+            countText={formatNumber(items.length)}
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
+          />
+        </Box>
       )}
     </>
   );

@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { IoCloudUploadOutline } from "react-icons/io5";
 import { useNavigate } from "react-router";
+import { DialogButtons } from "~/components/dialog-buttons";
 import { IconTile } from "~/components/icon-tile";
 import { LanguageSelect } from "~/features/translations/language-select";
 import classes from "./surveys.module.css";
@@ -72,7 +73,7 @@ export function NewSurveyDialog({ onImport, onClose }: NewSurveyDialogProps): Re
               ))}
             </SimpleGrid>
           </Radio.Group>
-          <Group justify="flex-end" gap="xs">
+          <DialogButtons>
             <Box flex={{ base: "1 1 100%", xs: 1 }}>
               <Button
                 variant="subtle"
@@ -89,7 +90,7 @@ export function NewSurveyDialog({ onImport, onClose }: NewSurveyDialogProps): Re
             <Button type="submit" loading={creation.isPending}>
               Create survey
             </Button>
-          </Group>
+          </DialogButtons>
         </Stack>
       </form>
     </Modal>

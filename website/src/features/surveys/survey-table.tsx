@@ -1,4 +1,5 @@
 import {
+  Box,
   Group,
   SegmentedControl,
   Table,
@@ -12,11 +13,12 @@ import { useState, type ReactNode } from "react";
 import { IoArrowDown, IoArrowUp, IoSearchOutline } from "react-icons/io5";
 import type { SurveyOverview } from "~/api/surveys";
 import { Panel, PanelSection } from "~/components/panel";
+import { ShowAllButton } from "~/components/show-all-button";
 import { StateMessage } from "~/components/state-message";
 import { summarizeAccess } from "~/features/sharing/access-summary";
 import { getSurveyStatus, type SurveyStatus } from "~/features/survey/survey-appearance";
+import { formatNumber } from "~/text/quantities";
 import { AccessFilter, type AccessChoice } from "./access-filter";
-import { ShowAllButton } from "./show-all-button";
 import { SurveyRow } from "./survey-row";
 import classes from "./surveys.module.css";
 
@@ -154,7 +156,14 @@ export function SurveyTable({ surveys }: { surveys: SurveyOverview[] }): ReactNo
         </Table>
       )}
       {rows.length > COLLAPSED_ROW_COUNT && (
-        <ShowAllButton rowCount={rows.length} isExpanded={isExpanded} onChange={setIsExpanded} />
+        <Box p={4}>
+          <ShowAllButton
+            fullWidth
+            countText={formatNumber(rows.length)}
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
+          />
+        </Box>
       )}
     </Panel>
   );

@@ -74,10 +74,6 @@
   opacity: 0.45;
 }
 
-.showAll {
-  padding: 0.25rem;
-}
-
 .panels {
   display: flex;
   flex-wrap: wrap;

@@ -1,5 +1,5 @@
-import { Button } from "@mantine/core";
 import { useState, type ReactNode } from "react";
+import { ShowAllButton } from "~/components/show-all-button";
 import { formatNumber } from "~/text/quantities";
 import classes from "./xlsform.module.css";
 
@@ -18,15 +18,13 @@ export function NameList({ label, names }: { label: string; names: string[] }): 
         ))}
       </ul>
       {names.length > INITIAL_NAME_COUNT && (
-        <Button
-          variant="subtle"
+        <ShowAllButton
           size="compact-sm"
           mt={4}
-          aria-expanded={isExpanded}
-          onClick={() => setIsExpanded(!isExpanded)}
-        >
-          {isExpanded ? "Show fewer" : `Show all ${formatNumber(names.length)}`}
-        </Button>
+          countText={formatNumber(names.length)}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
       )}
     </div>
   );

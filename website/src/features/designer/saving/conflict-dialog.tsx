@@ -1,5 +1,6 @@
-import { Box, Button, Group, Modal, Radio, SimpleGrid, Stack, Text } from "@mantine/core";
+import { Box, Button, Modal, Radio, SimpleGrid, Stack, Text } from "@mantine/core";
 import { useMemo, useState, type ReactNode } from "react";
+import { DialogButtons } from "~/components/dialog-buttons";
 import type { MergeSide } from "../merge/merge-values";
 import { useDesigner } from "../state/designer-context";
 import classes from "./conflict-dialog.module.css";
@@ -58,7 +59,7 @@ export function ConflictDialog({ saver, remoteDraft, onClose }: ConflictDialogPr
             </SimpleGrid>
           </Radio.Group>
         ))}
-        <Group justify="flex-end" gap="xs">
+        <DialogButtons>
           <Button variant="default" onClick={onClose}>
             Decide later
           </Button>
@@ -70,7 +71,7 @@ export function ConflictDialog({ saver, remoteDraft, onClose }: ConflictDialogPr
           >
             Save these choices
           </Button>
-        </Group>
+        </DialogButtons>
       </Stack>
     </Modal>
   );

@@ -1,8 +1,9 @@
-import { Button, Group, Modal, Text } from "@mantine/core";
+import { Button, Modal, Text } from "@mantine/core";
 import { useWindowEvent } from "@mantine/hooks";
 import { useEffect, type ReactNode } from "react";
 import { useBlocker } from "react-router";
 import { useStore } from "zustand";
+import { DialogButtons } from "~/components/dialog-buttons";
 import type { DraftSaver } from "./draft-saver";
 
 /** Saves before the admin leaves, and asks only when that fails. */
@@ -35,14 +36,14 @@ export function LeaveGuard({ saver }: { saver: DraftSaver }): ReactNode {
   return (
     <Modal opened title="Leave without saving?" onClose={blocker.reset}>
       <Text size="sm">Your latest changes could not be saved yet. If you leave now, they are lost.</Text>
-      <Group justify="flex-end" gap="xs" mt="lg">
+      <DialogButtons mt="lg">
         <Button variant="default" data-autofocus onClick={blocker.reset}>
           Stay here
         </Button>
         <Button color="error" onClick={discardEditsAndProceed}>
           Leave and lose changes
         </Button>
-      </Group>
+      </DialogButtons>
     </Modal>
   );
 }

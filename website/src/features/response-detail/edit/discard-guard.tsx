@@ -1,7 +1,8 @@
-import { Button, Group, Modal, Text } from "@mantine/core";
+import { Button, Modal, Text } from "@mantine/core";
 import { useWindowEvent } from "@mantine/hooks";
 import type { ReactNode } from "react";
 import { useBlocker } from "react-router";
+import { DialogButtons } from "~/components/dialog-buttons";
 
 interface DiscardGuardProps {
   hasUnsavedChanges: () => boolean;
@@ -20,14 +21,14 @@ export function DiscardGuard({ hasUnsavedChanges, message }: DiscardGuardProps):
       onClose={() => blocker.reset?.()}
     >
       <Text size="sm">{message}</Text>
-      <Group justify="flex-end" gap="xs" mt="lg">
+      <DialogButtons mt="lg">
         <Button variant="default" data-autofocus onClick={blocker.reset}>
           Keep editing
         </Button>
         <Button color="error" onClick={blocker.proceed}>
           Discard changes
         </Button>
-      </Group>
+      </DialogButtons>
     </Modal>
   );
 }

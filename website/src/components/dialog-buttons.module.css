@@ -1,0 +1,5 @@
+@media (width < 36em) {
+  .row > * {
+    flex-grow: 1;
+  }
+}
