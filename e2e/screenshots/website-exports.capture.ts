@@ -1,5 +1,5 @@
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
-import { signInToDemoSurvey } from "./demo-survey";
+import { signInToDemoSurvey } from "../support/demo-survey";
 import { test } from "./website-fixtures";
 
 const EXPORT_TIMEOUT_MS = 120_000;

@@ -1,6 +1,6 @@
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { WATER_POINT_INSPECTION } from "@/dev/demo/water-point-inspection";
-import { signInToDemoSurvey } from "./demo-survey";
+import { signInToDemoSurvey } from "../support/demo-survey";
 import { test } from "./website-fixtures";
 
 async function openDemoOverview(visitor, title: string, filter = {}) {

@@ -1,6 +1,6 @@
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { captureDownload, uploadTemplate } from "../website/report-fixtures";
-import { signInToDemoSurvey } from "./demo-survey";
+import { signInToDemoSurvey } from "../support/demo-survey";
 import { test } from "./website-fixtures";
 
 test("Reports", async ({ visitor, page, captureScreen }) => {

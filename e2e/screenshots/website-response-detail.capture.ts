@@ -2,7 +2,7 @@ import { AdminClient } from "@/dev/admin-client";
 import { DEMO_ADMIN } from "@/dev/demo/logins";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
 import { createInspection } from "../website/response-detail-fixtures";
-import { signInToDemoSurvey } from "./demo-survey";
+import { signInToDemoSurvey } from "../support/demo-survey";
 import { test } from "./website-fixtures";
 
 test("Response detail", async ({ site, page, admin, captureScreen }) => {

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
-import { signInToDemoSurvey } from "./demo-survey";
+import { signInToDemoSurvey } from "../support/demo-survey";
 import { test } from "./website-fixtures";
 
 async function waitForPopover(page: Page) {

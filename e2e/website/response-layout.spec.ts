@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { STREET_TREE_INVENTORY } from "@/dev/demo/street-tree-inventory";
-import { signInToDemoSurvey } from "../screenshots/demo-survey";
+import { signInToDemoSurvey } from "../support/demo-survey";
 import type { WebsiteDriver } from "../support/website-driver";
 import { test } from "./fixtures";
 

@@ -1,6 +1,6 @@
 import { DEMO_ADMIN } from "@/dev/demo/logins";
 import { queryDatabase } from "@/dev/query-database";
-import type { WebsiteDriver } from "../support/website-driver";
+import type { WebsiteDriver } from "./website-driver";
 
 // Other tests publish copies with the same title, so the seeded survey is the oldest.
 const SEEDED_SURVEY_SQL = "select id from surveys where title = $1 order by created_at limit 1";
