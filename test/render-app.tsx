@@ -61,7 +61,7 @@ export async function renderSurveyHome(...fixtureArguments: Parameters<typeof cr
 export async function renderNewResponse(...fixtureArguments: Parameters<typeof createServiceFixture>) {
   const fixture = await renderSurveyHome(...fixtureArguments);
   await pressButton("New response");
-  await screen.findByRole("progressbar");
+  await screen.findByRole("button", { name: "More options" });
   return fixture;
 }
 
