@@ -45,6 +45,9 @@ export class WebsiteDriver {
   /** Unlike `check()`, waits for the state: a switch that shows a pending request changes one task after the click. */
   async turnOnSwitch(name: string | RegExp) {
     const control = this.page.getByRole("switch", { name });
+    await control.waitFor();
+    // A panel that finishes loading moves the switches below it, and a forced click would miss.
+    await expect(this.page.getByRole("status", { name: "Loading", exact: true })).toHaveCount(0);
     await control.click({ force: true });
     await expect(control).toBeChecked();
   }
